@@ -1,0 +1,70 @@
+import type { Farmer, Unsubscribe } from '@crop-pool/client';
+import type { Language } from '@crop-pool/core';
+import type { ComponentType, Ref } from 'react';
+
+/** What an entry point hands to `Root`. */
+export interface PhonePorts {
+  /** Made by the entry, which shares it with the background task. `Root` starts it. */
+  farmer: Farmer;
+  camera: CameraPort;
+  notifications: NotificationPort;
+  speech: SpeechPort;
+  sharing: SharingPort;
+  /** Blocks screenshots and recording until released. */
+  blockScreenshots(): Unsubscribe;
+  /** The phone's languages as BCP 47 tags, favourite first. */
+  deviceLanguages(): string[];
+  /** Tells the platform which language is on screen, for screen readers and its own controls. */
+  announceLanguage(language: Language): void;
+}
+
+export interface Shutter {
+  /** Takes a JPEG at full resolution, and resolves with an address that an image view can show. */
+  capture(): Promise<string>;
+}
+
+export interface ViewfinderProps {
+  ref: Ref<Shutter>;
+  onReady(): void;
+  onError(error: unknown): void;
+}
+
+export interface CameraPort {
+  /** Asks if the system still allows asking, and says whether the camera may be used. */
+  requestPermission(): Promise<boolean>;
+  openSettings(): Promise<void>;
+  /** Fills its parent. The screen draws the shutter button and the guidance. */
+  Viewfinder: ComponentType<ViewfinderProps>;
+}
+
+export interface Reminder {
+  id: string;
+  poolId: string;
+  /** From now, because the phone's own date cannot be trusted. */
+  delayMs: number;
+  title: string;
+  body: string;
+}
+
+export interface NotificationPort {
+  /** `pushToken` is null when the build has no push service, or it cannot be reached. */
+  enable(channelName: string): Promise<{ granted: boolean; pushToken: string | null }>;
+  /** Replaces all reminders set before. */
+  setReminders(reminders: Reminder[]): Promise<void>;
+  /** Also reports the tap that launched the app. */
+  onOpen(listener: (poolId: string) => void): Unsubscribe;
+}
+
+export interface SpeechPort {
+  hasVoice(language: Language): Promise<boolean>;
+  /** Resolves when the speech ends or is stopped. */
+  speak(text: string, language: Language): Promise<void>;
+  stop(): void;
+}
+
+export interface SharingPort {
+  copy(text: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+  shareFile(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  sharePdf(document: { name: string; html: string }): Promise<void>;
+}

@@ -1,0 +1,38 @@
+import { ed25519 } from '@noble/curves/ed25519.js';
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha512 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { entropyToMnemonic, mnemonicToSeedSync } from '@scure/bip39';
+import { wordlist } from '@scure/bip39/wordlists/english.js';
+
+/** BIP-39: 128 bits make twelve words. */
+export const PHRASE_ENTROPY_BYTES = 16;
+
+export interface Identity {
+  seed: Uint8Array;
+  /** The Ed25519 public key in lowercase hex. */
+  farmerId: string;
+}
+
+export function phraseFromEntropy(entropy: Uint8Array): string {
+  return entropyToMnemonic(entropy, wordlist);
+}
+
+/** SLIP-0010, "Master key generation". */
+function privateKey(seed: Uint8Array): Uint8Array {
+  return hmac(sha512, utf8ToBytes('ed25519 seed'), seed).slice(0, 32);
+}
+
+export function identityFromPhrase(phrase: string): Identity {
+  const seed = mnemonicToSeedSync(phrase);
+  return { seed, farmerId: bytesToHex(ed25519.getPublicKey(privateKey(seed))) };
+}
+
+/** The label keeps a server from getting anything else signed by passing it off as a nonce. */
+export function signInMessage(nonce: string): Uint8Array {
+  return utf8ToBytes(`crop-pooling-bid/sign-in/v1|${nonce}`);
+}
+
+export function signNonce(seed: Uint8Array, nonce: string): string {
+  return bytesToHex(ed25519.sign(signInMessage(nonce), privateKey(seed)));
+}

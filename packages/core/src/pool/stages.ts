@@ -1,0 +1,97 @@
+import { LIMITS } from '../limits';
+import { DAY_MS, HOUR_MS } from '../time';
+
+export const OPEN_STAGES = ['seal', 'reveal', 'grading', 'bidding', 'delivery'] as const;
+export const STAGES = [...OPEN_STAGES, 'settled', 'cancelled'] as const;
+export type OpenStage = (typeof OPEN_STAGES)[number];
+export type Stage = (typeof STAGES)[number];
+export type DeadlinesMs = Record<OpenStage, number>;
+
+export const CANCEL_REASONS = [
+  'no_entries',
+  'too_few_revealed',
+  'too_few_left',
+  'no_bid_accepted',
+  'nothing_delivered',
+] as const;
+export type CancelReason = (typeof CANCEL_REASONS)[number];
+
+export const ENTRY_STATUSES = ['sealed', 'revealed', 'rejected', 'unrevealed', 'withdrawn'] as const;
+export type EntryStatus = (typeof ENTRY_STATUSES)[number];
+
+/** How long a pool waits past the delivery deadline for confirmations of recorded weights. */
+export const CONFIRMATION_GRACE_MS = 48 * HOUR_MS;
+export const MIN_ENTRIES = 2;
+
+export function isOpenStage(stage: Stage): stage is OpenStage {
+  return stage !== 'settled' && stage !== 'cancelled';
+}
+
+export function isBefore(stage: Stage, other: Stage): boolean {
+  return STAGES.indexOf(stage) < STAGES.indexOf(other);
+}
+
+/** The counts that decide each stage. */
+export interface StageFacts {
+  seal: { expectedCount: number; memberCount: number; entryCount: number };
+  reveal: { sealedCount: number; revealedCount: number };
+  grading: { gradesOwed: number };
+  bidding: { accepted: boolean };
+  /** `awaitingCount`: recorded weights above 0 that nobody has confirmed. */
+  delivery: { unconfirmedCount: number; awaitingCount: number; confirmedKg: number };
+}
+
+export type Transition =
+  { to: Exclude<Stage, 'seal' | 'cancelled'> } | { to: 'cancelled'; reason: CancelReason };
+
+const cancel = (reason: CancelReason): Transition => ({ to: 'cancelled', reason });
+
+const RULES: { [S in OpenStage]: (facts: StageFacts[S], overdueMs: number) => Transition | null } = {
+  seal({ expectedCount, memberCount, entryCount }, overdueMs) {
+    if (overdueMs < 0 && (memberCount < expectedCount || entryCount < memberCount)) return null;
+    return entryCount > 0 ? { to: 'reveal' } : cancel('no_entries');
+  },
+  reveal({ sealedCount, revealedCount }, overdueMs) {
+    if (overdueMs < 0 && sealedCount > 0) return null;
+    return revealedCount >= MIN_ENTRIES ? { to: 'grading' } : cancel('too_few_revealed');
+  },
+  grading({ gradesOwed }, overdueMs) {
+    return overdueMs < 0 && gradesOwed > 0 ? null : { to: 'bidding' };
+  },
+  bidding({ accepted }, overdueMs) {
+    if (accepted) return { to: 'delivery' };
+    return overdueMs < 0 ? null : cancel('no_bid_accepted');
+  },
+  delivery({ unconfirmedCount, awaitingCount, confirmedKg }, overdueMs) {
+    const waitMs = awaitingCount > 0 ? CONFIRMATION_GRACE_MS : 0;
+    if (overdueMs < waitMs && unconfirmedCount > 0) return null;
+    return confirmedKg > 0 ? { to: 'settled' } : cancel('nothing_delivered');
+  },
+};
+
+/** Where a pool goes from its stage, or null while it stays. A deadline of exactly now has passed. */
+export function nextStage<S extends OpenStage>(
+  stage: S,
+  facts: StageFacts[S],
+  deadlinesMs: DeadlinesMs,
+  nowMs: number,
+): Transition | null {
+  return RULES[stage](facts, nowMs - deadlinesMs[stage]);
+}
+
+export interface ScheduleFault {
+  stage: OpenStage;
+  code: 'deadline_past' | 'deadlines_out_of_order' | 'deadline_too_far';
+}
+
+export function scheduleFault(deadlinesMs: DeadlinesMs, nowMs: number): ScheduleFault | null {
+  let previousMs = nowMs;
+  for (const stage of OPEN_STAGES) {
+    const atMs = deadlinesMs[stage];
+    if (atMs <= nowMs) return { stage, code: 'deadline_past' };
+    if (atMs <= previousMs) return { stage, code: 'deadlines_out_of_order' };
+    if (atMs > nowMs + LIMITS.deadlineDays * DAY_MS) return { stage, code: 'deadline_too_far' };
+    previousMs = atMs;
+  }
+  return null;
+}
