@@ -1,0 +1,4 @@
+export * from './clock';
+export * from './foreground';
+export * from './http';
+export * from './sockets';
