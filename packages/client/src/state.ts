@@ -31,8 +31,11 @@ export type QueuedAction = {
     /** When the server stops taking it, if ever. */
     deadlineMs: number | null;
     attempts: number;
-    /** `refused` is final: it stays on show until dismissed, and holds nothing up. */
-    status: 'waiting' | 'sending' | 'refused';
+    /**
+     * - `received`: the pool has it. It stays in the list until the pool's view shows its effect.
+     * - `refused`: final. It stays on show until dismissed, and holds nothing up.
+     */
+    status: 'waiting' | 'sending' | 'received' | 'refused';
     /** A `ProblemCode`, a `LocalProblem`, or a newer server's code. */
     lastError: string | null;
     upload: { sentBytes: number; totalBytes: number } | null;

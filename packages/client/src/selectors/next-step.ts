@@ -1,0 +1,87 @@
+import { awaitsConfirmation, CONFIRMATION_GRACE_MS, isOpenStage, isTakingPart } from '@crop-pool/core';
+import type { PoolState } from '../state';
+import { isWaiting, pendingActions, refusedActions, type Outbox } from './actions';
+import { awaitingMyConfirmation, myVote, myWeight, sacksToGrade, stageOf, votableBids } from './pool';
+
+/** The steps that wait for the farmer. */
+export const OWED_STEPS = ['seal', 'reveal', 'grade', 'vote', 'record', 'confirm'] as const;
+export type OwedStep = (typeof OWED_STEPS)[number];
+
+export const STEPS = [
+  ...OWED_STEPS,
+  /** The create or join was refused. */
+  'not_joined',
+  'leaving',
+  /** `_saved`: on this phone, and not yet received by the pool. */
+  'seal_saved',
+  'sealed',
+  'restoring',
+  'opening_not_found',
+  'reveal_saved',
+  'revealed',
+  'graded',
+  'await_bids',
+  'voted',
+  'await_confirmation',
+  'delivered',
+  /** The deadline has passed, and the phone has not heard what followed. */
+  'closing',
+  /** A member whose entry is not in the sale. `view.myEntry` says why. */
+  'watching',
+  'settled',
+  'cancelled',
+] as const;
+export type Step = (typeof STEPS)[number];
+
+export function isOwed(step: Step): step is OwedStep {
+  return OWED_STEPS.includes(step as OwedStep);
+}
+
+function sealStep({ id, view }: PoolState, outbox: Outbox): Step {
+  if (view?.myEntry) return 'sealed';
+  const [seal] = pendingActions(outbox, id, 'seal');
+  if (!seal) return 'seal';
+  return isWaiting(seal) ? 'seal_saved' : 'sealed';
+}
+
+function revealStep({ id, view, opening }: PoolState, outbox: Outbox): Step {
+  if (view?.myEntry?.status === 'revealed') return 'revealed';
+  // A received reveal may have been rejected, so only the view can say "revealed".
+  if (pendingActions(outbox, id, 'reveal').length) return 'reveal_saved';
+  if (opening?.status === 'stored') return 'reveal';
+  return opening?.status === 'not_found' ? 'opening_not_found' : 'restoring';
+}
+
+function biddingStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
+  const bids = votableBids(pool, nowMs);
+  const { bidId } = myVote(pool, outbox);
+  if (bids.some(({ id }) => id === bidId)) return 'voted';
+  return bids.length ? 'vote' : 'await_bids';
+}
+
+function deliveryStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
+  const overdueMs = nowMs - pool.terms.deadlinesMs.delivery;
+  if (overdueMs >= CONFIRMATION_GRACE_MS) return 'closing';
+  const weight = myWeight(pool, outbox);
+  if (weight.recordedKg === null && overdueMs < 0) return 'record';
+  if (awaitingMyConfirmation(pool, outbox).length) return 'confirm';
+  if (weight.recordedKg === null) return 'closing';
+  return awaitsConfirmation(weight) ? 'await_confirmation' : 'delivered';
+}
+
+/** Where this farmer stands in a pool, going by the server's last view plus the pending actions. */
+export function nextStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
+  const stage = stageOf(pool);
+  if (pendingActions(outbox, pool.id, 'leave').length) return 'leaving';
+  if (!isOpenStage(stage)) return stage;
+  if (!pool.view && !pendingActions(outbox, pool.id, 'create', 'join').length) {
+    if (refusedActions(outbox, pool.id).length) return 'not_joined';
+  }
+  if (!isTakingPart(stage, pool.view?.myEntry?.status ?? null)) return 'watching';
+  if (stage === 'delivery') return deliveryStep(pool, outbox, nowMs);
+  if (nowMs >= pool.terms.deadlinesMs[stage]) return 'closing';
+  if (stage === 'seal') return sealStep(pool, outbox);
+  if (stage === 'reveal') return revealStep(pool, outbox);
+  if (stage === 'grading') return sacksToGrade(pool, outbox).length ? 'grade' : 'graded';
+  return biddingStep(pool, outbox, nowMs);
+}

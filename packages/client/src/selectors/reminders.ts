@@ -1,0 +1,83 @@
+import {
+  CONFIRMATION_GRACE_MS,
+  DAY_MS,
+  HOUR_MS,
+  isBefore,
+  isOpenStage,
+  MINUTE_MS,
+  OPEN_STAGES,
+  type OpenStage,
+} from '@crop-pool/core';
+import type { FarmerState, PoolState } from '../state';
+import { waitingActions, type Outbox } from './actions';
+import { isOwed, nextStep, type OwedStep, type Step } from './next-step';
+import { stageOf } from './pool';
+
+export interface DueReminder {
+  /** The same for the same reminder, however often the list is worked out. */
+  id: string;
+  poolId: string;
+  /** `unsent`: the step is done on this phone, which needs a connection to hand it in. */
+  kind: OwedStep | 'unsent';
+  /** In server time. */
+  atMs: number;
+  deadlineMs: number;
+}
+
+const LEADS_MS = [DAY_MS, 3 * HOUR_MS, 30 * MINUTE_MS];
+const LATER_STAGE_LEAD_MS = 3 * HOUR_MS;
+/** iOS keeps only the soonest 64. */
+const MAX_REMINDERS = 60;
+
+const DUTY: Record<OpenStage, OwedStep> = {
+  seal: 'seal',
+  reveal: 'reveal',
+  grading: 'grade',
+  bidding: 'vote',
+  delivery: 'record',
+};
+const OUT_OF_THE_SALE: readonly Step[] = ['not_joined', 'leaving', 'watching'];
+/** The stage's duty is still to come, though it cannot be done just now. */
+const NOT_YET_POSSIBLE: readonly Step[] = ['restoring', 'opening_not_found', 'await_bids'];
+
+function remindersOf(pool: PoolState, outbox: Outbox, nowMs: number): DueReminder[] {
+  const stage = stageOf(pool);
+  const step = nextStep(pool, outbox, nowMs);
+  if (!isOpenStage(stage) || OUT_OF_THE_SALE.includes(step)) return [];
+  const { deadlinesMs } = pool.terms;
+  const reminders: DueReminder[] = [];
+  const remind = (kind: DueReminder['kind'], deadlineMs: number, leadsMs = LEADS_MS): void => {
+    for (const leadMs of leadsMs) {
+      const atMs = deadlineMs - leadMs;
+      reminders.push({ id: `${pool.id}:${kind}:${atMs}`, poolId: pool.id, kind, atMs, deadlineMs });
+    }
+  };
+
+  const unsentMs = waitingActions(outbox, pool.id).flatMap(({ deadlineMs }) => deadlineMs ?? []);
+  if (isOwed(step)) remind(step, deadlinesMs[stage]);
+  else if (NOT_YET_POSSIBLE.includes(step)) remind(DUTY[stage], deadlinesMs[stage]);
+  else if (unsentMs.length) remind('unsent', Math.min(...unsentMs));
+  if (step === 'confirm') remind(step, deadlinesMs.delivery + CONFIRMATION_GRACE_MS);
+
+  // A phone that stays offline never hears that a stage has opened, so later duties are set now.
+  let opensMs = deadlinesMs[stage];
+  for (const later of OPEN_STAGES.filter((other) => isBefore(stage, other))) {
+    const halfMs = Math.floor((deadlinesMs[later] - opensMs) / 2);
+    remind(DUTY[later], deadlinesMs[later], [Math.min(LATER_STAGE_LEAD_MS, halfMs)]);
+    opensMs = deadlinesMs[later];
+  }
+  return reminders;
+}
+
+/** The local reminders still to come, soonest first. None while notifications are off. */
+export function dueReminders(
+  { pools, outbox, preferences }: Pick<FarmerState, 'pools' | 'outbox' | 'preferences'>,
+  nowMs: number,
+): DueReminder[] {
+  if (!preferences.notifications) return [];
+  return Object.values(pools)
+    .flatMap((pool) => remindersOf(pool, outbox, nowMs))
+    .filter(({ atMs }) => atMs > nowMs)
+    .sort((a, b) => a.atMs - b.atMs)
+    .slice(0, MAX_REMINDERS);
+}
