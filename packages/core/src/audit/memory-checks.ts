@@ -1,0 +1,61 @@
+import { isBefore, type Stage } from '../pool/stages';
+import { finding, findingOfAll, type AuditInput, type Finding } from './finding';
+import type { Witness } from './witness';
+
+const sawBefore = ({ stagesSeen }: Witness, stage: Stage): boolean =>
+  stagesSeen.some((seen) => isBefore(seen, stage));
+const sawAny = ({ stagesSeen }: Witness, ...stages: Stage[]): boolean =>
+  stages.some((stage) => stagesSeen.includes(stage));
+
+/** A change since first sight always fails. A match passes only if that sight came before the sale was made. */
+export const MEMORY_CHECKS = {
+  premium_rate({ witness, audit }: AuditInput): Finding {
+    return finding(audit.premiumRateBp === witness.premiumRateBp, sawBefore(witness, 'delivery'));
+  },
+
+  transport({ witness, audit }: AuditInput): Finding {
+    return finding(audit.transportMinor === witness.transportMinor, sawBefore(witness, 'delivery'));
+  },
+
+  my_entry({ farmerId, mySeat, opening, witness, audit }: AuditInput): Finding {
+    const mine = audit.openings.find(({ seat }) => seat === mySeat);
+    if (mine?.farmerId !== farmerId) return finding(false);
+    const { qtyKg, grade } = opening ?? mine;
+    const commitment = witness.myCommitment ?? mine.commitment;
+    return finding(
+      mine.qtyKg === qtyKg && mine.grade === grade && mine.commitment === commitment,
+      opening !== null || mySeat in witness.commitmentBySeat,
+    );
+  },
+
+  seals({ witness: { commitmentBySeat }, audit }: AuditInput): Finding {
+    const seen = audit.openings.filter(({ seat }) => seat in commitmentBySeat);
+    return findingOfAll(seen.map(({ seat, commitment }) => commitment === commitmentBySeat[seat]));
+  },
+
+  quantities({ witness, audit }: AuditInput): Finding {
+    const kgBySeat = new Map(audit.openings.map(({ seat, qtyKg }) => [String(seat), qtyKg]));
+    // Until it has seen the sale, a phone cannot know who withdrew before it.
+    const seen = Object.entries(witness.revealedKgBySeat).filter(
+      ([seat]) => witness.sale || kgBySeat.has(seat),
+    );
+    return findingOfAll(
+      seen.map(([seat, qtyKg]) => kgBySeat.get(seat) === qtyKg),
+      sawAny(witness, 'reveal', 'grading', 'bidding'),
+    );
+  },
+
+  bid({ witness, audit }: AuditInput): Finding {
+    const bidId = witness.sale?.bidId ?? audit.bidId;
+    const seenMinor = witness.amountMinorByBid[bidId];
+    return finding(
+      audit.bidId === bidId && audit.bidMinor === (seenMinor ?? audit.bidMinor),
+      seenMinor !== undefined && sawAny(witness, 'bidding'),
+    );
+  },
+
+  my_weight({ witness: { myWeight }, audit: { share } }: AuditInput): Finding {
+    const isComparable = myWeight?.shareVersion === share.version || (myWeight?.final && !share.provisional);
+    return isComparable ? finding(share.deliveredKg === myWeight?.countedKg) : { outcome: 'not_seen' };
+  },
+};

@@ -1,0 +1,31 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import { dateFormat } from './intl';
+
+// The month is always a word, because 01/02 is read both ways.
+const DAY = { day: 'numeric', month: 'short' } as const;
+
+/** Weekday, day, month and time, for deadlines. Without `timeZone` it is the device's own time. */
+export function formatDateTime(atMs: number, language: string, timeZone?: string): string {
+  return dateFormat(language, {
+    ...DAY,
+    weekday: 'short',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone,
+  }).format(atMs);
+}
+
+/** Day, month and year, for records. */
+export function formatDate(atMs: number, language: string, timeZone?: string): string {
+  return dateFormat(language, { ...DAY, year: 'numeric', timeZone }).format(atMs);
+}
+
+/** Rounds down, so that a countdown never promises time that is not there. */
+export function durationParts(ms: number): { days: number; hours: number; minutes: number } {
+  const leftMs = Math.max(ms, 0);
+  return {
+    days: Math.floor(leftMs / DAY_MS),
+    hours: Math.floor((leftMs % DAY_MS) / HOUR_MS),
+    minutes: Math.floor((leftMs % HOUR_MS) / MINUTE_MS),
+  };
+}

@@ -1,0 +1,88 @@
+import { formatDecimal } from '../format/numbers';
+import { LIMITS } from '../limits';
+import { readDigits } from './digits';
+import { plainText } from './plain-text';
+import { readAs, unreadable, type Reading, type Unreadable } from './reading';
+import { isKg, isMoneyUnit, isMultiplier, isPercent, type Side, type UnitTest } from './units';
+
+interface NumberRule {
+  decimals: number;
+  /** Both bounds count in 10^-decimals. */
+  min: bigint | number;
+  max: bigint | number;
+  isUnit: UnitTest;
+}
+
+const MAX_TYPED_CHARS = 200;
+
+function faultBeside(words: string, side: Side, isUnit: UnitTest): Unreadable | null {
+  if (words === '' || isUnit(words, side)) return null;
+  if (/^-|[-(]$/.test(words)) return unreadable('negative');
+  const multiplier = words.split(/[ .\p{Sc}]/u).find(isMultiplier);
+  return multiplier ? unreadable('shorthand', multiplier) : unreadable('wrong_unit', words);
+}
+
+/** The one reader under every numeric field. */
+function readNumber(
+  typed: string,
+  locale: string,
+  { decimals, min, max, isUnit }: NumberRule,
+): Reading<bigint> {
+  if (typed.trim().length > MAX_TYPED_CHARS) return unreadable('not_a_number');
+  const text = plainText(typed).replace(/،/g, ',');
+  if (text === '') return unreadable('empty');
+
+  const [, before = '', run, after = ''] =
+    /^((?![.,٫]\d)\D*|)([.,٫]?\d(?:[\d '.,٫٬]*\d)?)(\D*)$/.exec(text) ?? [];
+  if (!run) return unreadable('not_a_number');
+  // "Rs.50" is fifty, but "₹.50" is written for both fifty and a half.
+  if (/[ \p{Sc}][.,٫]$/u.test(before)) return unreadable('unclear_number', text);
+  // "/-", "/=", ",-" or a full stop closes a figure, so that nobody can add to it.
+  const unitAfter = after.replace(/^ ?(\/ ?[-=]+|=\/?|[.,]-*)/, '').replace(/\bonly$/i, '');
+  const fault =
+    faultBeside(before.trim(), 'before', isUnit) ?? faultBeside(unitAfter.trim(), 'after', isUnit);
+  if (fault) return fault;
+
+  // Keyboards add a space after a comma or a full stop.
+  const reading = readDigits(run.replace(/ ?([.,٫٬]) ?/g, '$1'), decimals, locale);
+  if (!reading.ok || (reading.value >= min && reading.value <= max)) return reading;
+  const [cause, bound] = reading.value < min ? (['too_small', min] as const) : (['too_large', max] as const);
+  return unreadable(cause, formatDecimal(Number(bound) / 10 ** decimals, decimals, locale));
+}
+
+function readSmallNumber(typed: string, locale: string, rule: NumberRule): Reading<number> {
+  const reading = readNumber(typed, locale, rule);
+  return reading.ok ? readAs(Number(reading.value)) : reading;
+}
+
+/** Ordinary units as typed, to minor units from 0 up. Given the pool's `currency`, it refuses any other code. */
+export function parseMoney(
+  text: string,
+  minorDigits: number,
+  locale: string,
+  currency?: string,
+): Reading<bigint> {
+  const isUnit: UnitTest = (words, side) => isMoneyUnit(words, side, currency);
+  return readNumber(text, locale, { decimals: minorDigits, min: 0, max: LIMITS.amountMinor, isUnit });
+}
+
+export function parseKg(text: string, locale: string, minKg = 1): Reading<number> {
+  return readSmallNumber(text, locale, { decimals: 0, min: minKg, max: LIMITS.qtyKg, isUnit: isKg });
+}
+
+export function parseWhole(text: string, locale: string, min: number, max: number): Reading<number> {
+  return readSmallNumber(text, locale, { decimals: 0, min, max, isUnit: () => false });
+}
+
+/** A premium rate typed as a percentage: "12.5" is 1250. */
+export function parsePercentBp(text: string, locale: string): Reading<number> {
+  return readSmallNumber(text, locale, { decimals: 2, min: 0, max: LIMITS.premiumRateBp, isUnit: isPercent });
+}
+
+export function bagsToKg(bags: number, kgPerBag: number): Reading<number> {
+  const totalKg = bags * kgPerBag;
+  if (bags < 0 || kgPerBag < 0) return unreadable('negative');
+  if (!Number.isInteger(totalKg)) return unreadable('not_whole');
+  if (totalKg < 1) return unreadable('too_small', '1');
+  return totalKg > LIMITS.qtyKg ? unreadable('too_large', String(LIMITS.qtyKg)) : readAs(totalKg);
+}
