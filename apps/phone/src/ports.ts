@@ -49,6 +49,8 @@ export interface Reminder {
 export interface NotificationPort {
   /** `pushToken` is null when the build has no push service, or it cannot be reached. */
   enable(channelName: string): Promise<{ granted: boolean; pushToken: string | null }>;
+  /** Drops all reminders, and stops the phone from registering with the push service again. */
+  disable(): Promise<void>;
   /** Replaces all reminders set before. */
   setReminders(reminders: Reminder[]): Promise<void>;
   /** Also reports the tap that launched the app. */

@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+import { problemCodeOf, problemText } from '../i18n/wording';
+import { useT } from './use-language';
+
+export interface Loaded<Value> {
+  /** Undefined while loading and after a failure. */
+  value: Value | undefined;
+  /** The failure in the farmer's words. */
+  error: string | null;
+  code: string | null;
+  reload(): void;
+}
+
+interface Outcome<Value> {
+  load: () => Promise<Value>;
+  attempt: number;
+  value?: Value;
+  code?: string;
+}
+
+/** Runs `load` whenever it changes, so wrap it in `useCallback`. An earlier load's answer is never shown. */
+export function useLoad<Value>(load: () => Promise<Value>): Loaded<Value> {
+  const t = useT();
+  const [attempt, setAttempt] = useState(0);
+  const [outcome, setOutcome] = useState<Outcome<Value>>();
+
+  useEffect(() => {
+    let wanted = true;
+    load().then(
+      (value) => wanted && setOutcome({ load, attempt, value }),
+      (error: unknown) => wanted && setOutcome({ load, attempt, code: problemCodeOf(error) }),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [load, attempt]);
+
+  const latest = outcome?.load === load && outcome.attempt === attempt ? outcome : undefined;
+  const code = latest?.code ?? null;
+  return {
+    value: latest?.value,
+    code,
+    error: code && problemText(t, code),
+    reload: () => setAttempt(attempt + 1),
+  };
+}

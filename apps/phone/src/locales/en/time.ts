@@ -1,0 +1,15 @@
+export const time = {
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  hours_one: '{{count}} hour',
+  hours_other: '{{count}} hours',
+  minutes_one: '{{count}} minute',
+  minutes_other: '{{count}} minutes',
+  seconds_one: '{{count}} second',
+  seconds_other: '{{count}} seconds',
+  pair: '{{large}} {{small}}',
+  left: '{{duration}} left',
+  up: 'Time is up',
+  ago: '{{duration}} ago',
+  justNow: 'just now',
+} as const;

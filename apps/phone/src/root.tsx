@@ -1,0 +1,31 @@
+import { directionOf } from '@crop-pool/core';
+import { ExpoRoot } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useStore } from 'zustand';
+import { PortsContext } from './hooks';
+import { closestLanguage, translator } from './i18n';
+import type { PhonePorts } from './ports';
+import { DirectionContext } from './ui';
+
+const routes = require.context('./app');
+
+export function Root({ ports }: { ports: PhonePorts }): ReactElement {
+  const chosen = useStore(ports.farmer.store, (state) => state.preferences.language);
+  const language = chosen ?? closestLanguage(ports.deviceLanguages());
+
+  useEffect(() => {
+    void ports.farmer.start();
+  }, [ports]);
+  useEffect(() => ports.announceLanguage(language), [ports, language]);
+
+  return (
+    <PortsContext value={ports}>
+      <I18nextProvider i18n={translator(language)}>
+        <DirectionContext value={directionOf(language)}>
+          <ExpoRoot context={routes} />
+        </DirectionContext>
+      </I18nextProvider>
+    </PortsContext>
+  );
+}

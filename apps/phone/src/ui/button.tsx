@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { makeStyles, size, space, useColors } from './theme';
+
+export interface ButtonProps {
+  label: string;
+  onPress(): void;
+  /** A screen has one `solid` button. */
+  variant?: 'solid' | 'outline' | 'text';
+  tone?: 'action' | 'danger';
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  /** For screen readers, where several buttons share a label. It should contain the label. */
+  spokenLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button(props: ButtonProps): ReactElement {
+  const { label, onPress, variant = 'solid', tone = 'action', icon, busy = false, disabled = false } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const solid = variant === 'solid';
+  const ink = disabled ? 'inkSoft' : solid ? 'onAction' : tone;
+  const paint = disabled ? colors.rule : colors[tone];
+  return (
+    <Pressable
+      role="button"
+      aria-label={props.spokenLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        solid && { minHeight: size.row, backgroundColor: paint },
+        variant === 'outline' && { borderWidth: 1.5, borderColor: paint },
+        pressed && (solid ? styles.dimmed : styles.tinted),
+        props.style,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} size={22} color={ink} />
+      )}
+      <Text variant="strong" color={ink} center style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  /** For screen readers. */
+  label: string;
+  onPress(): void;
+  onCover?: boolean;
+  outlined?: boolean;
+  disabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  onCover,
+  outlined,
+  disabled,
+}: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.square,
+        outlined && styles.outlined,
+        disabled && styles.faded,
+        pressed && (onCover ? styles.coverPressed : styles.tinted),
+      ]}
+    >
+      <Icon name={icon} color={onCover ? 'onCover' : 'action'} />
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: size.target,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: size.corner,
+  },
+  label: { flexShrink: 1 },
+  square: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: size.corner,
+  },
+  outlined: { borderWidth: 1.5, borderColor: colors.action },
+  dimmed: { opacity: 0.8 },
+  faded: { opacity: 0.35 },
+  tinted: { backgroundColor: colors.tint },
+  coverPressed: { backgroundColor: colors.coverPressed },
+}));

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Path } from 'react-native-svg';
+import { useT } from '../hooks/use-language';
+import { IconButton } from './button';
+import { rosette } from './shapes';
+import { Text } from './text';
+import { makeStyles, size, space, useColors } from './theme';
+
+const WATERMARK = rosette(100, 16, 16, 5) + rosette(62, 16, 10, 5);
+
+export interface CoverProps {
+  title: string;
+  subtitle?: string;
+  onBack?: (() => void) | null;
+  /** `IconButton`s with `onCover`. */
+  tools?: ReactNode;
+  /** Sits in the band, under the title. */
+  children?: ReactNode;
+  level?: 1 | 2;
+}
+
+export function Cover({ title, subtitle, onBack, tools, children, level = 1 }: CoverProps): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const colors = useColors();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.band, { paddingTop: top }]}>
+      <View aria-hidden style={styles.watermark}>
+        <Svg width={240} height={240} viewBox="-120 -120 240 240">
+          <Path d={WATERMARK} fill="none" stroke={colors.gilt} strokeWidth={0.6} strokeOpacity={0.2} />
+        </Svg>
+      </View>
+      <View style={styles.bar}>
+        {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} onCover />}
+        <View style={[styles.titles, !onBack && styles.indented]}>
+          <Text
+            variant={title.length > 16 ? 'heading' : 'title'}
+            color="onCover"
+            level={level}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="note" color="onCoverSoft" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {tools}
+      </View>
+      {children ? <View style={styles.more}>{children}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  band: { backgroundColor: colors.cover, borderBottomWidth: 3, borderColor: colors.gilt, overflow: 'hidden' },
+  watermark: { position: 'absolute', top: -110, end: -80, pointerEvents: 'none' },
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 76, padding: space.xs },
+  titles: { flex: 1, padding: space.xs },
+  indented: { paddingStart: space.md },
+  more: { paddingHorizontal: space.lg, paddingBottom: space.md },
+}));

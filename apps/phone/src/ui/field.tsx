@@ -1,0 +1,129 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useDirection } from './direction';
+import { Icon } from './icon';
+import { Text } from './text';
+import { makeStyles, size, space, type, useColors } from './theme';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  /** What was typed, as the app reads it. */
+  echo?: string | null;
+  error?: string | null;
+  /** Shown inside the box: kg, a currency. */
+  unit?: string;
+  /** Sets the text as a serif figure. */
+  figure?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  hint,
+  echo,
+  error,
+  unit,
+  figure,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const writingDirection = useDirection();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      <View>
+        <Text variant="strong">{label}</Text>
+        {hint ? <Text variant="note">{hint}</Text> : null}
+      </View>
+      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.inkSoft}
+          cursorColor={colors.action}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            figure && styles.figure,
+            input.multiline && styles.lines,
+            { writingDirection },
+            style,
+          ]}
+        />
+        {unit ? (
+          <Text variant="strong" color="inkSoft" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
+      </View>
+      <FieldError error={error} />
+      {echo && !error ? (
+        <View aria-live="polite" style={styles.remark}>
+          <Icon name="check" size={18} />
+          <Text variant="strong" color="action" style={styles.words}>
+            {echo}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+export function FieldError({ error }: { error?: string | null }): ReactElement | null {
+  const styles = useStyles();
+  if (!error) return null;
+  return (
+    <View role="alert" aria-live="assertive" style={styles.remark}>
+      <Icon name="warning" size={18} color="danger" />
+      <Text variant="label" color="danger" style={styles.words}>
+        {error}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 1,
+    backgroundColor: colors.slip,
+    borderWidth: 1,
+    borderColor: colors.inkSoft,
+    borderRadius: size.corner,
+  },
+  focused: { padding: 0, borderWidth: 2, borderColor: colors.action },
+  invalid: { padding: 0, borderWidth: 2, borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    color: colors.ink,
+    fontSize: type.body.fontSize,
+    // The box around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  figure: { ...type.heading, lineHeight: undefined },
+  lines: { minHeight: 2 * size.row, textAlignVertical: 'top' },
+  unit: { paddingEnd: space.md },
+  remark: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  words: { flexShrink: 1 },
+}));

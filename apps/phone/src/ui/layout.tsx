@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { Text } from './text';
+import { makeStyles, space } from './theme';
+
+interface GroupProps extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+export function Column({ gap = 'md', style, ...props }: GroupProps): ReactElement {
+  return <View {...props} style={[{ gap: space[gap] }, style]} />;
+}
+
+/** Side by side, wrapping onto further lines when the text is long or large. */
+export function Inline({ gap = 'sm', style, ...props }: GroupProps): ReactElement {
+  return <View {...props} style={[useStyles().inline, { gap: space[gap] }, style]} />;
+}
+
+interface SectionProps {
+  title: string;
+  /** Sits opposite the title. */
+  end?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A heading over a heavy rule. Its children follow with no gap, as ledger rows do. */
+export function Section({ title, end, children }: SectionProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View>
+      <Inline style={styles.head}>
+        <Text variant="heading" level={2} style={styles.title}>
+          {title}
+        </Text>
+        {end}
+      </Inline>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  head: {
+    justifyContent: 'space-between',
+    paddingVertical: space.sm,
+    borderBottomWidth: 2,
+    borderColor: colors.action,
+  },
+  title: { flexShrink: 1 },
+}));

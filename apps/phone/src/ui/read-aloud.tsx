@@ -1,0 +1,28 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useLanguage, useT } from '../hooks/use-language';
+import { useLoad } from '../hooks/use-load';
+import { usePorts } from '../hooks/use-ports';
+import { Button, IconButton } from './button';
+
+/** Draws nothing on a phone with no voice for the language. With `onCover` it is one of a screen's tools. */
+export function ReadAloud({ text, onCover }: { text: string; onCover?: boolean }): ReactElement | null {
+  const t = useT();
+  const language = useLanguage();
+  const { speech } = usePorts();
+  const voice = useLoad(useCallback(() => speech.hasVoice(language), [speech, language]));
+  const [speaking, setSpeaking] = useState(false);
+  // Leaving the screen, or its locking, ends the speech.
+  useFocusEffect(useCallback(() => (speaking ? () => speech.stop() : undefined), [speech, speaking]));
+  if (!voice.value) return null;
+
+  const finish = (): void => setSpeaking(false);
+  const speak = (): void => {
+    setSpeaking(true);
+    speech.speak(text, language).then(finish, finish);
+  };
+  const button = speaking
+    ? ({ icon: 'stop', label: t('common.stopReading'), onPress: finish } as const)
+    : ({ icon: 'speaker', label: t('common.readAloud'), onPress: speak } as const);
+  return onCover ? <IconButton {...button} onCover /> : <Button {...button} variant="outline" />;
+}

@@ -1,0 +1,127 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { makeStyles, size, space } from './theme';
+
+export interface RowProps {
+  label: string;
+  note?: string;
+  icon?: IconName;
+  /** Takes the icon's place: a photo, a swatch, a number. */
+  start?: ReactNode;
+  /** An amount, in serif. */
+  figure?: string;
+  /** Words at the end, where they are not an amount. */
+  value?: string;
+  /** A stamp, or on a row that cannot be pressed, a button. */
+  end?: ReactNode;
+  tone?: 'danger';
+  onPress?(): void;
+  /** Sits under the label. */
+  children?: ReactNode;
+}
+
+/** One ruled line of the ledger. What does not fit beside the label drops below it. */
+export function Row({
+  label,
+  note,
+  icon,
+  start,
+  figure,
+  value,
+  end,
+  tone,
+  onPress,
+  children,
+}: RowProps): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      {start ?? (icon && <Icon name={icon} color={tone} />)}
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <View style={styles.words}>
+            <Text color={tone}>{label}</Text>
+            {note ? <Text variant="note">{note}</Text> : null}
+          </View>
+          {value ? (
+            <Text variant="strong" style={styles.figure}>
+              {value}
+            </Text>
+          ) : null}
+          {figure ? (
+            <Text variant="heading" style={styles.figure}>
+              {figure}
+            </Text>
+          ) : null}
+          {end}
+        </View>
+        {children}
+      </View>
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {content}
+      <Icon name="next" size={18} color="inkSoft" />
+    </Pressable>
+  );
+}
+
+/** A sum: one rule above it and two below. */
+export function Total({
+  label,
+  note,
+  figure,
+}: {
+  label: string;
+  note?: string;
+  figure: string;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.secondRule}>
+      <View style={[styles.line, styles.total]}>
+        <View style={styles.words}>
+          <Text variant="strong">{label}</Text>
+          {note ? <Text variant="note">{note}</Text> : null}
+        </View>
+        <Text variant="heading" style={styles.figure}>
+          {figure}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.row,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  pressed: { backgroundColor: colors.tint },
+  body: { flex: 1, gap: space.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '38%' },
+  figure: { flexShrink: 1 },
+  total: { paddingVertical: space.lg, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.ink },
+  secondRule: { marginTop: -1, paddingBottom: 2, borderBottomWidth: 1, borderColor: colors.ink },
+}));

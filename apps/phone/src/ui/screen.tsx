@@ -1,0 +1,100 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Cover, type CoverProps } from './cover';
+import { makeStyles, size, space } from './theme';
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export interface ScreenProps extends Pick<CoverProps, 'title' | 'subtitle' | 'tools'> {
+  /** Goes back a screen unless given. Null leaves the arrow out. */
+  onBack?: (() => void) | null;
+  /** Sits in the cover band, under the title. */
+  cover?: ReactNode;
+  /** Stays under the cover while the page scrolls. */
+  banner?: ReactNode;
+  /** Pinned above the home bar and the keyboard. */
+  action?: ReactNode;
+  /** With false the children fill the page with no margins: for a `List` or the camera. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Marks the list that stands beside the main screen on a tablet. */
+  aside?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const {
+    title,
+    subtitle,
+    tools,
+    onBack = goBack,
+    action,
+    scroll = true,
+    scrollRef,
+    aside,
+    children,
+  } = props;
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      role={aside ? 'navigation' : 'main'}
+      behavior="padding"
+      // The keyboard covers the home bar, so the room left for that is given back.
+      keyboardVerticalOffset={-bottom}
+      style={styles.screen}
+    >
+      <Cover title={title} subtitle={subtitle} tools={tools} onBack={onBack} level={aside ? 2 : 1}>
+        {props.cover}
+      </Cover>
+      {props.banner}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.page]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.column, styles.fill]}>{children}</View>
+      )}
+      <View style={[Boolean(action) && styles.bar, { paddingBottom: bottom }]}>
+        {action ? <View style={[styles.column, styles.actions]}>{action}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+// Keeping the position would hide a row that arrives at the top.
+const FOLLOW_TOP = { disabled: true };
+
+/** A FlashList with the page's margins, for a `Screen` that does not scroll itself. */
+export function List<Item>(props: FlashListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FOLLOW_TOP}
+      contentContainerStyle={useStyles().list}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', maxWidth: size.page, alignSelf: 'center' },
+  page: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
+  fill: { flex: 1 },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+  bar: { backgroundColor: colors.slip, borderTopWidth: 1, borderColor: colors.rule },
+  actions: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

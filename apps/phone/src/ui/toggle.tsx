@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from './icon';
+import { Row, type RowProps } from './row';
+import { makeStyles } from './theme';
+
+interface ToggleProps extends Pick<RowProps, 'label' | 'note' | 'icon'> {
+  value: boolean;
+  onChange(value: boolean): void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, and a tick says "on" without colour. */
+export function Toggle({ value, onChange, disabled, ...row }: ToggleProps): ReactElement {
+  const styles = useStyles();
+  const track = (
+    <View style={[styles.track, value && styles.trackOn]}>
+      <View style={[styles.thumb, value && styles.thumbOn]}>{value && <Icon name="check" size={14} />}</View>
+    </View>
+  );
+  return (
+    <Pressable
+      role="switch"
+      aria-checked={value}
+      aria-label={row.label}
+      accessibilityHint={row.note}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <Row {...row} end={track} />
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  track: { width: 52, padding: 3, borderWidth: 2, borderColor: colors.inkSoft, borderRadius: 16 },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.action, borderColor: colors.action },
+  thumb: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.inkSoft,
+    borderRadius: 11,
+  },
+  thumbOn: { backgroundColor: colors.onAction },
+  pressed: { backgroundColor: colors.tint },
+}));
