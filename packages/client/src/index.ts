@@ -1,3 +1,4 @@
+export * from './create-farmer';
 export * from './farmer-api';
 export * from './farmer-error';
 export * from './ports';

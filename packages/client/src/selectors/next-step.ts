@@ -1,4 +1,4 @@
-import { awaitsConfirmation, CONFIRMATION_GRACE_MS, isOpenStage, isTakingPart } from '@crop-pool/core';
+import { awaitsConfirmation, isOpenStage, isTakingPart, type OpenStage } from '@crop-pool/core';
 import type { PoolState } from '../state';
 import { isWaiting, pendingActions, refusedActions, type Outbox } from './actions';
 import { awaitingMyConfirmation, myVote, myWeight, sacksToGrade, stageOf, votableBids } from './pool';
@@ -59,15 +59,24 @@ function biddingStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
   return bids.length ? 'vote' : 'await_bids';
 }
 
-function deliveryStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
-  const overdueMs = nowMs - pool.terms.deadlinesMs.delivery;
-  if (overdueMs >= CONFIRMATION_GRACE_MS) return 'closing';
+function deliveryStep(pool: PoolState, outbox: Outbox): Step {
   const weight = myWeight(pool, outbox);
-  if (weight.recordedKg === null && overdueMs < 0) return 'record';
+  if (weight.recordedKg === null && !pool.view?.graceEndsAtMs) return 'record';
   if (awaitingMyConfirmation(pool, outbox).length) return 'confirm';
   if (weight.recordedKg === null) return 'closing';
   return awaitsConfirmation(weight) ? 'await_confirmation' : 'delivered';
 }
+
+const STEP_IN_STAGE: Record<OpenStage, (pool: PoolState, outbox: Outbox, nowMs: number) => Step> = {
+  seal: sealStep,
+  reveal: revealStep,
+  grading: (pool, outbox) => (sacksToGrade(pool, outbox).length ? 'grade' : 'graded'),
+  bidding: biddingStep,
+  delivery: deliveryStep,
+};
+
+/** An owed step never gives way to `closing`: the phone's estimate may be wrong, or the deadline moved. */
+const IDLE_STEPS: readonly Step[] = ['sealed', 'revealed', 'graded', 'await_bids', 'voted'];
 
 /** Where this farmer stands in a pool, going by the server's last view plus the pending actions. */
 export function nextStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
@@ -78,10 +87,6 @@ export function nextStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
     if (refusedActions(outbox, pool.id).length) return 'not_joined';
   }
   if (!isTakingPart(stage, pool.view?.myEntry?.status ?? null)) return 'watching';
-  if (stage === 'delivery') return deliveryStep(pool, outbox, nowMs);
-  if (nowMs >= pool.terms.deadlinesMs[stage]) return 'closing';
-  if (stage === 'seal') return sealStep(pool, outbox);
-  if (stage === 'reveal') return revealStep(pool, outbox);
-  if (stage === 'grading') return sacksToGrade(pool, outbox).length ? 'grade' : 'graded';
-  return biddingStep(pool, outbox, nowMs);
+  const step = STEP_IN_STAGE[stage](pool, outbox, nowMs);
+  return IDLE_STEPS.includes(step) && nowMs >= pool.terms.deadlinesMs[stage] ? 'closing' : step;
 }

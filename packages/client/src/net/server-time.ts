@@ -1,0 +1,46 @@
+import { MINUTE_MS, SECOND_MS } from '@crop-pool/core';
+import type { ClockPort } from '../ports';
+import type { Scope } from '../runtime/scope';
+import type { Records } from '../storage/records';
+import { SLOTS } from '../storage/slots';
+
+const SAVE_ON_DRIFT_MS = 5 * SECOND_MS;
+const SAVE_EVERY_MS = 10 * MINUTE_MS;
+
+/** The server's clock, carried between answers. The phone's date only measures sleep and time switched off. */
+export class ServerTime {
+  private readonly clock: ClockPort;
+  private aheadOfMonotonicMs: number;
+  private saved: { serverMs: number; wallMs: number } | undefined;
+
+  constructor(
+    scope: Scope,
+    private readonly records: Records,
+  ) {
+    this.clock = scope.ports.clock;
+    this.saved = records.read(SLOTS.clock);
+    this.aheadOfMonotonicMs = this.byDateMs() - this.clock.monotonicMs();
+    scope.watch(scope.ports.foreground, (isInFront) => {
+      if (isInFront) this.aheadOfMonotonicMs += Math.max(0, this.byDateMs() - this.nowMs());
+    });
+  }
+
+  nowMs(): number {
+    return Math.round(this.clock.monotonicMs() + this.aheadOfMonotonicMs);
+  }
+
+  /** The stamp was made during the round trip, so the true time is at most that much later. */
+  hear(stampMs: number, roundTripMs: number): void {
+    const serverMs = Math.min(Math.max(this.nowMs(), stampMs), Math.round(stampMs + roundTripMs));
+    this.aheadOfMonotonicMs = serverMs - this.clock.monotonicMs();
+    const isRecent = this.saved && serverMs - this.saved.serverMs < SAVE_EVERY_MS;
+    if (isRecent && Math.abs(this.byDateMs() - serverMs) < SAVE_ON_DRIFT_MS) return;
+    this.saved = { serverMs, wallMs: this.clock.wallMs() };
+    this.records.saveWhenPossible(SLOTS.clock, this.saved);
+  }
+
+  private byDateMs(): number {
+    const wallMs = this.clock.wallMs();
+    return this.saved ? this.saved.serverMs + Math.max(0, wallMs - this.saved.wallMs) : wallMs;
+  }
+}
