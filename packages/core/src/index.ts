@@ -12,6 +12,7 @@ export * from './identity/identity';
 export * from './input/codes';
 export * from './input/numbers';
 export * from './input/phrase';
+export * from './input/plain-text';
 export * from './input/reading';
 export * from './languages';
 export * from './limits';

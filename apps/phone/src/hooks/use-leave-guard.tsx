@@ -1,8 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactElement } from 'react';
-import { Dialog } from '../ui/dialog';
-import { useT } from './use-language';
+import { UnsavedDialog } from '../ui/unsaved-dialog';
 
 export interface LeaveGuard {
   /** Render this anywhere in the screen. */
@@ -13,7 +12,6 @@ export interface LeaveGuard {
 
 /** Asks before the arrow, a swipe or the back key throws away what was typed. */
 export function useLeaveGuard(unsaved: boolean): LeaveGuard {
-  const t = useT();
   const navigation = useNavigation();
   const released = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
@@ -32,15 +30,6 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
     release: () => {
       released.current = true;
     },
-    dialog: (
-      <Dialog
-        open={held !== null}
-        title={t('common.unsaved.title')}
-        text={t('common.unsaved.text')}
-        confirm={{ label: t('common.unsaved.leave'), tone: 'danger', onPress: leave }}
-        closeLabel={t('common.unsaved.stay')}
-        onClose={() => setHeld(null)}
-      />
-    ),
+    dialog: <UnsavedDialog open={held !== null} onLeave={leave} onStay={() => setHeld(null)} />,
   };
 }

@@ -22,6 +22,8 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 /** Keeps a name or figure from reordering the sentence around it, where the two may run opposite ways. */
 function isolate(text: string, language: Language): string {
+  // A messaging app would take the closing mark for part of the address.
+  if (/^https?:\/\/[!-~]+$/.test(text)) return text;
   return directionOf(language) === 'rtl' || RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text;
 }
 

@@ -6,7 +6,7 @@ import { useT } from '../hooks/use-language';
 import { IconButton } from './button';
 import { rosette } from './shapes';
 import { Text } from './text';
-import { makeStyles, size, space, useColors } from './theme';
+import { makeStyles, space, useColors } from './theme';
 
 const WATERMARK = rosette(100, 16, 16, 5) + rosette(62, 16, 10, 5);
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { useDirection } from './direction';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -83,6 +83,36 @@ export function Field({
   );
 }
 
+interface SelectFieldProps extends Pick<FieldProps, 'label' | 'value' | 'error'> {
+  placeholder: string;
+  onPress(): void;
+}
+
+/** Looks like a field, and opens a list to choose from. */
+export function SelectField({ label, value, placeholder, error, onPress }: SelectFieldProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Pressable role="button" onPress={() => onPress()} style={styles.field}>
+        {({ pressed }) => (
+          <>
+            <Text variant="strong">{label}</Text>
+            <View style={[styles.box, pressed && styles.focused, Boolean(error) && styles.invalid]}>
+              <Text color={value ? 'ink' : 'inkSoft'} style={styles.chosen}>
+                {value ?? placeholder}
+              </Text>
+              <View style={styles.unit}>
+                <Icon name="down" size={20} />
+              </View>
+            </View>
+          </>
+        )}
+      </Pressable>
+      <FieldError error={error} />
+    </View>
+  );
+}
+
 export function FieldError({ error }: { error?: string | null }): ReactElement | null {
   const styles = useStyles();
   if (!error) return null;
@@ -123,6 +153,7 @@ const useStyles = makeStyles((colors) => ({
   },
   figure: { ...type.heading, lineHeight: undefined },
   lines: { minHeight: 2 * size.row, textAlignVertical: 'top' },
+  chosen: { flex: 1, padding: space.md },
   unit: { paddingEnd: space.md },
   remark: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   words: { flexShrink: 1 },

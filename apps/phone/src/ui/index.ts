@@ -1,10 +1,12 @@
 export * from './button';
 export * from './choice';
+export * from './code';
 export * from './countdown';
 export * from './dialog';
 export * from './direction';
 export * from './field';
 export * from './frame';
+export * from './harvest-picture';
 export * from './icon';
 export * from './layout';
 export * from './link-banner';
@@ -20,3 +22,4 @@ export * from './states';
 export * from './text';
 export * from './theme';
 export * from './toggle';
+export * from './unsaved-dialog';

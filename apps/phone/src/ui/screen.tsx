@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackKey } from '../hooks/use-back-key';
 import { Cover, type CoverProps } from './cover';
 import { makeStyles, size, space } from './theme';
 
@@ -42,6 +43,7 @@ export function Screen(props: ScreenProps): ReactElement {
   } = props;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  useBackKey(props.onBack);
   return (
     <KeyboardAvoidingView
       role={aside ? 'navigation' : 'main'}

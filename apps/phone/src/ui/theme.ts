@@ -52,7 +52,15 @@ const dark: Colors = {
 export const PALETTES = { light, dark };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export const size = { corner: 4, target: 48, row: 56, page: 640, sidebar: 320, tablet: 768 } as const;
+export const size = {
+  corner: 4,
+  target: 48,
+  row: 56,
+  page: 640,
+  sidebar: 320,
+  short: 700,
+  tablet: 768,
+} as const;
 
 const serif = {
   fontFamily: Platform.select({

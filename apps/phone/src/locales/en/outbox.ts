@@ -13,6 +13,7 @@ export const outbox = {
   refused: 'Not accepted',
   dismiss: 'Dismiss',
   upload: 'Photo: {{percent}} sent',
+  urgent: 'A closing time is near. Find a signal soon.',
   deadlineNear: 'Find a signal soon. This must arrive within {{duration}}.',
   deadlinePassed: 'The closing time has passed. The pool may refuse this.',
   actions: {

@@ -1,0 +1,1 @@
+export { ChangeLanguageScreen as default } from '../../settings/change-language-screen';

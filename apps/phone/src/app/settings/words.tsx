@@ -1,0 +1,1 @@
+export { ShowWordsScreen as default } from '../../settings/show-words-screen';

@@ -1,0 +1,19 @@
+import { useRoute } from 'expo-router';
+import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
+import { useFarmer } from './use-ports';
+
+const drafts = new Map<string, unknown>();
+
+/** A `useState` that outlasts the lock, which takes every screen down. It is kept in memory only. */
+export function useDraft<Value>(name: string, initial: Value): [Value, Dispatch<SetStateAction<Value>>] {
+  const { store } = useFarmer();
+  const key = `${useRoute().key}:${name}`;
+  const [value, setValue] = useState(() => (drafts.has(key) ? (drafts.get(key) as Value) : initial));
+  useEffect(() => {
+    drafts.delete(key);
+    return () => {
+      if (store.getState().phase === 'locked') drafts.set(key, value);
+    };
+  }, [store, key, value]);
+  return [value, setValue];
+}

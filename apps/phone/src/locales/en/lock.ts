@@ -1,0 +1,37 @@
+export const lock = {
+  pin: 'PIN',
+  enter: 'Enter your PIN',
+  unlock: 'Unlock',
+  eraseDigit: 'Erase the last digit',
+  wrong_one: 'Wrong PIN. {{count}} more try before you must wait.',
+  wrong_other: 'Wrong PIN. {{count}} more tries before you must wait.',
+  wait: 'Too many wrong tries. Try again in {{duration}}.',
+  newTitle: 'Your PIN',
+  choose: 'Choose a PIN',
+  chooseHint: '4 to 6 digits. It opens the app on this phone.',
+  repeat: 'Enter the same PIN again',
+  differed: 'The two PINs were not the same. Choose again.',
+  forgot: 'Forgot PIN',
+  forgotIntro: 'Type your 12 words to choose a new PIN. All your work stays on this phone.',
+  lostWords: 'I have lost my 12 words',
+  startOver: {
+    title: 'Erase the app’s data on this phone?',
+    text: 'Anything not yet sent will be lost.',
+    warning: 'Without your 12 words you can never get back into your pools.',
+    confirm: 'Erase and start again',
+  },
+  keyLost: {
+    title: 'This phone lost its key',
+    text: 'Your pools are safe, and your 12 words bring them back. Anything not yet sent must be done again.',
+  },
+  unreadable: {
+    title: 'Your data could not be opened',
+    text: 'Nothing was erased. Restart the phone or update the app, then try again.',
+    giveUp: 'It still does not open',
+  },
+  erased: {
+    title: 'Your data was deleted',
+    text: 'The service no longer knows this farmer. This happens when the data is deleted from another phone.',
+    clear: 'Clear this phone and start again',
+  },
+} as const;

@@ -1,0 +1,40 @@
+import { LANGUAGE_NAMES, type Language } from '@crop-pool/core';
+import type { ReactElement } from 'react';
+import { useAction, useFarmer, useLanguage, useT } from '../hooks';
+import { OFFERED_LANGUAGES } from '../i18n';
+import { Button, Choice, Medallion, Notice, Screen, useIsShort } from '../ui';
+
+const OPTIONS = OFFERED_LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+interface LanguageScreenProps {
+  onBack?: null;
+  doneLabel: string;
+  onDone(): void;
+}
+
+/** A tap changes the language at once, so the screen itself shows whether the choice was right. */
+export function LanguageScreen({ onBack, doneLabel, onDone }: LanguageScreenProps): ReactElement {
+  const t = useT();
+  const farmer = useFarmer();
+  const language = useLanguage();
+  const short = useIsShort();
+  const choose = useAction((chosen: Language) => farmer.setLanguage(chosen));
+  const finish = useAction(() => farmer.setLanguage(language).then(onDone));
+  return (
+    <Screen
+      title={t('onboarding.language')}
+      onBack={onBack}
+      action={<Button label={doneLabel} onPress={finish.run} />}
+    >
+      {!short && <Medallion icon="globe" />}
+      <Notice tone="danger" text={choose.error ?? finish.error} />
+      <Choice
+        label={t('onboarding.language')}
+        hideLabel
+        options={OPTIONS}
+        value={language}
+        onChange={choose.run}
+      />
+    </Screen>
+  );
+}

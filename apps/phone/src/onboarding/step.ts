@@ -1,0 +1,5 @@
+export interface StepProps {
+  subtitle?: string;
+  onBack(): void;
+  onNext(): void;
+}

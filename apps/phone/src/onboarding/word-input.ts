@@ -1,0 +1,12 @@
+import { Platform, type TextInputProps } from 'react-native';
+
+/** Latin letters whatever the language, from a keyboard that neither corrects nor remembers them. */
+export const WORD_INPUT = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  importantForAutofill: 'no',
+  keyboardType: Platform.select({ android: 'visible-password', ios: 'ascii-capable' } as const),
+  style: { writingDirection: 'ltr' },
+} as const satisfies TextInputProps;

@@ -1,0 +1,126 @@
+import { poolsInOrder, type PoolState } from '@crop-pool/client';
+import { router, useGlobalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAction, useFarmer, useFarmerState, useT } from '../hooks';
+import { RemindersOffer } from '../notifications/reminders-switch';
+import { OutboxBar } from '../outbox/outbox-bar';
+import { useOpenPool } from '../shell/navigation';
+import {
+  Button,
+  Empty,
+  Failed,
+  IconButton,
+  Inline,
+  LinkBanner,
+  List,
+  Loading,
+  Screen,
+  space,
+  useIsTablet,
+} from '../ui';
+import { PoolRow } from './pool-row';
+
+/** On a tablet the list stays beside every screen, once it has something in it. */
+export function useListIsAside(): boolean {
+  const any = useFarmerState(({ pools }) => Object.keys(pools).length > 0);
+  return useIsTablet() && any;
+}
+
+export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
+  const t = useT();
+  const alias = useFarmerState(({ profile }) => profile?.alias);
+  const pools = useFarmerState((state) => poolsInOrder(state.pools));
+  const empty = pools.length === 0;
+  const join = { label: t('pools.join'), onPress: () => router.navigate('/join') };
+  const create = { label: t('pools.create'), onPress: () => router.navigate('/create') };
+
+  return (
+    <Screen
+      aside={aside}
+      title={t('pools.title')}
+      subtitle={alias}
+      onBack={null}
+      tools={
+        <IconButton
+          icon="settings"
+          label={t('settings.title')}
+          onPress={() => router.navigate('/settings')}
+          onCover
+        />
+      }
+      banner={
+        <>
+          <LinkBanner checkedAtMs={pools[0]?.checkedAtMs} />
+          <OutboxBar />
+        </>
+      }
+      scroll={empty}
+      action={
+        empty ? (
+          <>
+            <Button {...join} icon="qr" />
+            <Button {...create} icon="plus" variant="outline" />
+          </>
+        ) : (
+          <Inline>
+            <Button {...create} variant="outline" style={styles.half} />
+            <Button {...join} variant="outline" style={styles.half} />
+          </Inline>
+        )
+      }
+    >
+      {empty ? (
+        <NoPools />
+      ) : aside ? (
+        <AsideList pools={pools} />
+      ) : (
+        <PoolList pools={pools} onOpen={pushPool} />
+      )}
+    </Screen>
+  );
+}
+
+const pushPool = (id: string): void => router.navigate(`/pool/${id}`);
+
+function AsideList({ pools }: { pools: PoolState[] }): ReactElement {
+  const { id } = useGlobalSearchParams<{ id?: string }>();
+  return <PoolList pools={pools} openId={id} onOpen={useOpenPool()} />;
+}
+
+interface PoolListProps {
+  pools: PoolState[];
+  openId?: string;
+  onOpen(poolId: string): void;
+}
+
+function PoolList({ pools, openId, onOpen }: PoolListProps): ReactElement {
+  const farmer = useFarmer();
+  const refresh = useAction(() => farmer.sync());
+  return (
+    <List
+      data={pools}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <PoolRow pool={item} current={item.id === openId} onOpen={onOpen} />}
+      refreshing={refresh.busy}
+      onRefresh={refresh.run}
+      ListFooterComponent={RemindersOffer}
+      contentContainerStyle={styles.edgeToEdge}
+    />
+  );
+}
+
+function NoPools(): ReactElement {
+  const t = useT();
+  const farmer = useFarmer();
+  const retry = useAction(() => farmer.sync());
+  const [known, offline] = useFarmerState(({ poolsKnown, link }) => [poolsKnown, link === 'offline']);
+  if (known) return <Empty icon="sack" title={t('pools.emptyTitle')} text={t('pools.emptyText')} />;
+  if (offline && !retry.busy) return <Failed text={t('pools.unknown')} onRetry={retry.run} />;
+  return <Loading text={t('pools.loading')} />;
+}
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, paddingHorizontal: space.sm },
+  edgeToEdge: { paddingHorizontal: 0 },
+});

@@ -1,0 +1,26 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useFarmer, useT } from '../hooks';
+import { PinCheck } from '../lock/pin-check';
+import { WordsScreen } from '../onboarding/words-screen';
+import { goBack, Screen } from '../ui';
+
+export function ShowWordsScreen(): ReactElement {
+  const t = useT();
+  const farmer = useFarmer();
+  const [phrase, setPhrase] = useState<string | null>(null);
+  // A screen opened on top must not leave the words waiting underneath for whoever goes back.
+  useFocusEffect(useCallback(() => () => setPhrase(null), []));
+  if (phrase)
+    return <WordsScreen phrase={phrase} nextLabel={t('common.done')} onBack={goBack} onNext={goBack} />;
+  return (
+    <Screen title={t('onboarding.words.title')}>
+      <PinCheck
+        icon="key"
+        hint={t('settings.showWordsHint')}
+        submitLabel={t('common.continue')}
+        check={(pin) => farmer.showPhrase(pin).then(setPhrase)}
+      />
+    </Screen>
+  );
+}

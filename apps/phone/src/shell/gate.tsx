@@ -1,0 +1,45 @@
+import type { FarmerState } from '@crop-pool/client';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFarmerState, useT } from '../hooks';
+import { LockScreen } from '../lock/lock-screen';
+import { ErasedScreen, KeyLostScreen, UnreadableScreen } from '../lock/trouble-screens';
+import { Onboarding } from '../onboarding/onboarding';
+import { makeStyles, Text } from '../ui';
+
+export function isAdmitted({ phase, link }: FarmerState): boolean {
+  return phase === 'unlocked' && link !== 'erased';
+}
+
+/** Whatever stands between the person holding the phone and the pools. */
+export function Gate(): ReactElement {
+  switch (useFarmerState((state) => state.phase)) {
+    case 'starting':
+      return <Starting />;
+    case 'new':
+      return <Onboarding />;
+    case 'locked':
+      return <LockScreen />;
+    case 'key_lost':
+      return <KeyLostScreen />;
+    case 'unreadable':
+      return <UnreadableScreen />;
+    case 'unlocked':
+      return <ErasedScreen />;
+  }
+}
+
+function Starting(): ReactElement {
+  const t = useT();
+  return (
+    <View aria-busy style={useStyles().cover}>
+      <Text variant="title" color="onCover" center>
+        {t('common.appName')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  cover: { flex: 1, justifyContent: 'center', backgroundColor: colors.cover },
+}));

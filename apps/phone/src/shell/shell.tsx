@@ -1,0 +1,65 @@
+import { LocaleProvider, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFarmerState } from '../hooks';
+import { useNotifications } from '../notifications/use-notifications';
+import { PoolsScreen, useListIsAside } from '../pools/pools-screen';
+import { Frame, makeStyles, size, useDirection } from '../ui';
+import { Gate, isAdmitted } from './gate';
+import { useHomeAfterWipe } from './navigation';
+
+function WhenAdmitted({ children }: { children: ReactNode }): ReactNode {
+  return useFarmerState(isAdmitted) ? children : null;
+}
+
+const guarded = ({ children }: { children: ReactNode }): ReactElement => (
+  <WhenAdmitted>{children}</WhenAdmitted>
+);
+
+/**
+ * The lock and onboarding are not routes, so no address can lead past them. While they show, the stack
+ * keeps its routes and takes new links, but every one of its screens is empty.
+ */
+export function Shell(): ReactElement {
+  const styles = useStyles();
+  const direction = useDirection();
+  const admitted = useFarmerState(isAdmitted);
+  useNotifications();
+  useHomeAfterWipe();
+  return (
+    <Frame>
+      <StatusBar style="light" />
+      <View style={styles.panes}>
+        {admitted && <Sidebar />}
+        <View aria-hidden={!admitted} style={styles.detail}>
+          <LocaleProvider direction={direction}>
+            <Stack screenLayout={guarded} screenOptions={{ headerShown: false, contentStyle: styles.page }} />
+          </LocaleProvider>
+        </View>
+        {!admitted && (
+          <View style={StyleSheet.absoluteFill}>
+            <Gate />
+          </View>
+        )}
+      </View>
+    </Frame>
+  );
+}
+
+function Sidebar(): ReactElement | null {
+  const styles = useStyles();
+  if (!useListIsAside()) return null;
+  return (
+    <View style={styles.sidebar}>
+      <PoolsScreen aside />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  sidebar: { width: size.sidebar, borderEndWidth: 1, borderColor: colors.gilt },
+  detail: { flex: 1 },
+  page: { backgroundColor: colors.page },
+}));
