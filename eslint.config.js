@@ -25,15 +25,28 @@ const imports = (files, patterns, ignores = []) => ({
 // Node and Chromium have all of these, so no test here would notice the crash on a phone.
 const message = 'Hermes lacks this.';
 const missingInHermes = [
-  ...['toSorted', 'formatToParts', 'isWellFormed', 'toWellFormed'].map((property) => ({ property, message })),
+  ...['toSorted', 'formatToParts', 'formatRange', 'isWellFormed', 'toWellFormed', 'throwIfAborted'].map(
+    (property) => ({ property, message }),
+  ),
   ...Object.entries({
     Object: ['groupBy'],
     Map: ['groupBy'],
     Array: ['fromAsync'],
-    Intl: ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale'],
+    Intl: [
+      'PluralRules',
+      'RelativeTimeFormat',
+      'ListFormat',
+      'DisplayNames',
+      'Segmenter',
+      'Locale',
+      'DurationFormat',
+      'supportedValuesOf',
+    ],
     crypto: ['getRandomValues', 'randomUUID', 'subtle'],
   }).flatMap(([object, properties]) => properties.map((property) => ({ object, property, message }))),
 ];
+
+const browserOnlyGlobals = ['window', 'document', 'navigator', 'location', 'localStorage', 'crypto'];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.data', 'test-results', '**/expo-env.d.ts']),
@@ -62,7 +75,11 @@ export default defineConfig(
   },
   {
     files: TESTS,
-    rules: { '@typescript-eslint/no-non-null-assertion': 'off', '@typescript-eslint/no-explicit-any': 'off' },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-explicit-any': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
   },
   {
     files: ['{apps,dev}/phone/**/*.{ts,tsx}'],
@@ -81,7 +98,7 @@ export default defineConfig(
   },
   {
     files: ['apps/phone/src/**'],
-    ignores: [...TESTS, 'apps/phone/src/native/**'],
-    rules: { 'no-restricted-globals': ['error', '__DEV__', 'fetch', 'WebSocket', 'window', 'document'] },
+    ignores: [...TESTS, 'apps/phone/src/platform/**'],
+    rules: { 'no-restricted-globals': ['error', '__DEV__', 'fetch', 'WebSocket', ...browserOnlyGlobals] },
   },
 );

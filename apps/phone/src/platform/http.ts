@@ -13,7 +13,7 @@ export const http: HttpPort = {
     const controller = new AbortController();
     const { signal } = controller;
     const response = new Promise<HttpResponse>((resolve, reject) => {
-      // On a phone, a body that is cut short leaves `text()` waiting for ever, even after an abort.
+      // On Android, an abort in mid-body would resolve with the half that had arrived.
       signal.addEventListener('abort', () => reject(new Error('The request was cancelled.')));
       fetch(url, { method, headers, body, signal, credentials: 'omit' }).then(read).then(resolve, reject);
     });

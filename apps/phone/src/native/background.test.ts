@@ -1,0 +1,105 @@
+// The real farmer on all the adapters together, as the entry wires them.
+import { filesOnPhone, newPhone } from './testing/fake-blob-util';
+
+import { waitingActions, type Farmer } from '@crop-pool/client';
+import { DAY_MS, QUERIES, SERVER_TIME_HEADER } from '@crop-pool/core';
+import { registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import { createNativePorts, syncInBackground } from '.';
+import { driveAppState } from '../platform/testing/app-state';
+import { disk, endProcess } from './testing/fake-mmkv';
+import { keystore } from './testing/fake-secure-store';
+
+jest.mock('react-native-mmkv', () => jest.requireActual('./testing/fake-mmkv'));
+jest.mock('expo-secure-store', () => jest.requireActual('./testing/fake-secure-store'));
+jest.mock('expo-notifications', () => jest.requireActual('./testing/fake-notifications'));
+jest.mock('react-native-vision-camera', () => jest.requireActual('./testing/fake-vision-camera'));
+jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { serverUrl: 'https://pool.example' } } }));
+jest.mock('expo-sharing', () => ({ shareAsync() {} }));
+jest.mock('@react-native-community/netinfo', () => ({ configure() {}, addEventListener() {} }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(),
+  BackgroundTaskResult: { Success: 1 },
+}));
+
+const inDays = (days: number) => Date.now() + days * DAY_MS;
+const TERMS = {
+  crop: 'Maize',
+  currency: 'KES',
+  minorDigits: 2,
+  premiumRateBp: 1000,
+  transportMinor: 0n,
+  expectedFarmers: 5,
+  deadlinesMs: {
+    seal: inDays(1),
+    reveal: inDays(2),
+    grading: inDays(3),
+    bidding: inDays(4),
+    delivery: inDays(5),
+  },
+};
+
+let farmer: Farmer;
+let moveApp: ReturnType<typeof driveAppState>;
+
+async function onboardOffline() {
+  globalThis.fetch = () => Promise.reject(new Error('No network'));
+  const ports = createNativePorts();
+  farmer = ports.farmer;
+  await farmer.start();
+  await farmer.createIdentity({ phrase: farmer.newPhrase(), alias: 'Farmer 1', pin: '2468' });
+  return ports;
+}
+
+beforeEach(() => {
+  newPhone('ios');
+  endProcess();
+  disk.files.clear();
+  keystore.phone = 'unlocked';
+  moveApp = driveAppState();
+});
+afterEach(() => farmer.stop());
+
+test('a launch with no screen, on a locked phone, has sent the queue by the time its task ends', async () => {
+  await onboardOffline();
+  await farmer.createPool(TERMS);
+  const [{ requestId }] = waitingActions(farmer.store.getState().outbox);
+  farmer.stop();
+  endProcess();
+
+  keystore.phone = 'locked';
+  moveApp('background');
+  const signIn: Record<string, object> = {
+    [`https://pool.example${QUERIES.nonce.path}`]: { nonce: 'a'.repeat(32) },
+    [`https://pool.example${QUERIES.session.path}`]: { token: 'token', alias: 'Farmer 1' },
+  };
+  const sent: unknown[] = [];
+  globalThis.fetch = async (url, request) => {
+    sent.push(request?.body);
+    const answer = signIn[String(url)];
+    if (!answer) throw new Error('The reply was lost');
+    return Response.json(answer, { headers: { [SERVER_TIME_HEADER]: String(Date.now()) } });
+  };
+  farmer = createNativePorts().farmer;
+  await syncInBackground(farmer);
+  const [name, runTask] = jest.mocked(defineTask).mock.lastCall!;
+  await runTask({} as never);
+
+  expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 15 });
+  expect(sent).toContainEqual(expect.stringContaining(requestId));
+});
+
+test('starting over leaves no key, value or shared file', async () => {
+  const { sharing } = await onboardOffline();
+  const [{ value: key }] = keystore.items.values();
+  await sharing.shareFile({ name: 'payout.csv', mimeType: 'text/csv', text: 'Farmer 1,1200' });
+  await farmer.startOver();
+
+  expect(filesOnPhone()).toEqual([]);
+  expect([...keystore.items.values()].map(({ value }) => value)).not.toContain(key);
+  expect([...disk.files.values()].flatMap(({ values }) => [...values.values()]).join()).not.toContain(
+    'Farmer 1',
+  );
+});

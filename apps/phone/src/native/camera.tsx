@@ -1,0 +1,52 @@
+import { useImperativeHandle, useSyncExternalStore, type ReactNode } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+import { Camera, CommonResolutions, usePhotoOutput, VisionCamera } from 'react-native-vision-camera';
+import { foreground } from '../platform';
+import type { CameraPort, ViewfinderProps } from '../ports';
+import { toUri, type Folders } from './folders';
+
+const PHOTO = {
+  // iOS would otherwise write HEIC, which the server refuses.
+  containerFormat: 'jpeg',
+  // The nearest size is used, so this is the sensor's largest up to about 50 MP: within the server's limits.
+  targetResolution: CommonResolutions['8k_4_3'],
+  // The farmer pays for every byte of it.
+  quality: 0.8,
+} as const;
+
+export function createCamera(folders: Folders): CameraPort {
+  function Viewfinder({ ref, onReady, onError }: ViewfinderProps): ReactNode {
+    const output = usePhotoOutput(PHOTO);
+    const isActive = useSyncExternalStore(foreground.subscribe, foreground.get);
+    useImperativeHandle(
+      ref,
+      () => ({
+        async capture() {
+          const { filePath } = await output.capturePhotoToFile({ flashMode: 'off' }, {});
+          return toUri(await folders.adopt(filePath, 'photo.jpg'));
+        },
+      }),
+      [output],
+    );
+    return (
+      <Camera
+        style={StyleSheet.absoluteFill}
+        device="back"
+        outputs={[output]}
+        isActive={isActive}
+        // Shows the whole frame, so that nobody is in the photo who was not on the screen.
+        resizeMode="contain"
+        enableNativeTapToFocusGesture
+        onStarted={onReady}
+        onError={onError}
+      />
+    );
+  }
+
+  return {
+    requestPermission: async () =>
+      VisionCamera.cameraPermissionStatus === 'authorized' || VisionCamera.requestCameraPermission(),
+    openSettings: () => Linking.openSettings(),
+    Viewfinder,
+  };
+}

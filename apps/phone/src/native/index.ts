@@ -1,0 +1,44 @@
+import { createFarmer } from '@crop-pool/client';
+import Constants from 'expo-constants';
+import { getLocales } from 'expo-localization';
+import { clock, foreground, http, sockets } from '../platform';
+import type { PhonePorts } from '../ports';
+import { createCamera } from './camera';
+import { createFiles } from './files';
+import { createFolders } from './folders';
+import { createNotifications } from './notifications';
+import { createOnline } from './online';
+import { randomBytes } from './random';
+import { blockScreenshots } from './screenshots';
+import { createSharing } from './sharing';
+import { speech } from './speech';
+import { createStorage } from './storage';
+
+export { syncInBackground } from './background';
+
+export function createNativePorts(): PhonePorts {
+  const folders = createFolders();
+  const storage = createStorage();
+  return {
+    farmer: createFarmer({
+      serverUrl: Constants.expoConfig?.extra?.serverUrl,
+      // A wiped phone keeps no unsent photo or shared statement either.
+      storage: { ...storage, destroy: () => storage.destroy().then(folders.emptyScratch) },
+      files: createFiles(folders),
+      online: createOnline(),
+      http,
+      sockets,
+      clock,
+      foreground,
+      randomBytes,
+    }),
+    camera: createCamera(folders),
+    notifications: createNotifications(),
+    sharing: createSharing(folders),
+    speech,
+    blockScreenshots,
+    deviceLanguages: () => getLocales().map(({ languageTag }) => languageTag),
+    // Expo has no call for this: a phone's own controls and screen reader keep the phone's language.
+    announceLanguage: () => {},
+  };
+}
