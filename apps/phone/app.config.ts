@@ -1,0 +1,94 @@
+// Lets this file import TypeScript from the workspace.
+import 'tsx/cjs';
+import { APP_SCHEME, type Language } from '@crop-pool/core';
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+import { serverUrlSetting } from './server-url';
+
+const COVER = '#0B3D2E';
+
+const { APP_ID = 'org.croppool.app', EAS_PROJECT_ID, GOOGLE_SERVICES_JSON } = process.env;
+
+/** iOS shows this in its own prompt, in the phone's language, before any of the app's code can word it. */
+const CAMERA_PURPOSE: Record<Language, string> = {
+  en: 'The camera takes the photo of your crop that neighbours grade and buyers see.',
+  sw: 'Kamera hupiga picha ya mazao yako ambayo majirani hukadiria na wanunuzi huona.',
+  hi: 'कैमरा आपकी फ़सल की वह फ़ोटो लेता है जिसे पड़ोसी परखते हैं और खरीदार देखते हैं।',
+  es: 'La cámara toma la foto de su cosecha que califican los vecinos y ven los compradores.',
+  fr: 'L’appareil prend la photo de votre récolte, que les voisins notent et que les acheteurs voient.',
+  ar: 'تلتقط الكاميرا صورة محصولك التي يقيّمها الجيران ويراها المشترون.',
+};
+
+/** Asked for by Expo's template or a library, for features that this app does not use. */
+const UNUSED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+/** Firebase would otherwise register every phone with Google at launch, notifications wanted or not. */
+const withPushOnRequest: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (android) => {
+    const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+    const application = getMainApplicationOrThrow(android.modResults);
+    addMetaDataItemToMainApplication(application, 'firebase_messaging_auto_init_enabled', 'false');
+    return android;
+  });
+
+const config: ExpoConfig = {
+  name: 'Crop Pool',
+  slug: 'crop-pooling-bid',
+  scheme: APP_SCHEME,
+  platforms: ['android', 'ios'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: COVER,
+  icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    Object.entries(CAMERA_PURPOSE).map(([language, purpose]) => [
+      language,
+      { ios: { NSCameraUsageDescription: purpose } },
+    ]),
+  ),
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    permissions: ['android.permission.CAMERA'],
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: COVER,
+    },
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSCameraUsageDescription: CAMERA_PURPOSE.en,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      CFBundleAllowMixedLocalizations: true,
+    },
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-background-task',
+    // The app mirrors itself for the language that the farmer picks, whatever the phone is set to.
+    ['expo-localization', { supportsRTL: false }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: COVER, defaultChannel: 'default' },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 280, backgroundColor: COVER }],
+  ],
+  extra: { serverUrl: serverUrlSetting(process.env), eas: { projectId: EAS_PROJECT_ID } },
+};
+
+export default withPushOnRequest(config);
