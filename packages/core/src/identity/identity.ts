@@ -23,9 +23,12 @@ function privateKey(seed: Uint8Array): Uint8Array {
   return hmac(sha512, utf8ToBytes('ed25519 seed'), seed).slice(0, 32);
 }
 
-export function identityFromPhrase(phrase: string): Identity {
-  const seed = mnemonicToSeedSync(phrase);
+export function identityFromSeed(seed: Uint8Array): Identity {
   return { seed, farmerId: bytesToHex(ed25519.getPublicKey(privateKey(seed))) };
+}
+
+export function identityFromPhrase(phrase: string): Identity {
+  return identityFromSeed(mnemonicToSeedSync(phrase));
 }
 
 /** The label keeps a server from getting anything else signed by passing it off as a nonce. */

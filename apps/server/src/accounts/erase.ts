@@ -1,0 +1,93 @@
+import { MIN_ENTRIES } from '@crop-pool/core';
+import { closeBids } from '../bids/close-bids';
+import type { Handler } from '../commands/handler';
+import { actorKey } from '../commands/outcomes';
+import { loadLot } from '../entries/lot';
+import { excuse } from '../grading/assignments';
+import { markLot } from '../grading/marks';
+import { dropUploads } from '../photos/removal';
+import type { LockedPool } from '../pools/locked-pool';
+import { removeMember } from '../pools/membership';
+import { extendIfAgreed } from '../pools/more-time';
+import { enterStage } from '../pools/stage-entry';
+import { reviewPhoto } from '../safety/photo-review';
+
+async function withdrawEntry(pool: LockedPool, seat: number): Promise<void> {
+  await pool.updateEntry(seat, {
+    status: 'withdrawn',
+    qty_kg: null,
+    grade: null,
+    salt: null,
+    marks: null,
+    vote_bid_id: null,
+    recorded_kg: null,
+    confirmed_kg: null,
+    confirmer_seat: null,
+    confirmed_at_ms: null,
+  });
+  const { stage } = pool.row;
+  if (stage !== 'grading' && stage !== 'bidding') return;
+
+  await excuse(pool, { sack_seat: seat });
+  // Grades already given stay: other sacks' scores rest on them.
+  await excuse(pool, { grader_seat: seat, status: 'open' });
+  await closeBids(pool, 'lapsed');
+  if ((await loadLot(pool.tx, pool.id)).length < MIN_ENTRIES) {
+    await enterStage(pool, { to: 'cancelled', reason: 'too_few_left' });
+  } else if (stage === 'bidding') {
+    await markLot(pool);
+  }
+}
+
+async function eraseMember(pool: LockedPool, accountId: number): Promise<void> {
+  const member = await pool.tx
+    .selectFrom('members as m')
+    .leftJoin('entries as e', (join) =>
+      join.onRef('e.pool_id', '=', 'm.pool_id').onRef('e.seat', '=', 'm.seat'),
+    )
+    .select(['m.seat', 'm.farmer_id', 'e.status'])
+    .where('m.pool_id', '=', pool.id)
+    .where('m.account_id', '=', accountId)
+    .executeTakeFirst();
+  if (!member) return;
+
+  const { seat, status } = member;
+  const { stage } = pool.row;
+  const sharesRestOnIt = status === 'revealed' && (stage === 'delivery' || stage === 'settled');
+  await pool.updateMember(seat, {
+    account_id: null,
+    alias: null,
+    alias_key: null,
+    wants_more_time: false,
+    // It breaks ties between remainders, and is part of the commitment that other phones check.
+    farmer_id: sharesRestOnIt ? member.farmer_id : null,
+  });
+  pool.rebase();
+  if (status) await reviewPhoto(pool, seat);
+
+  if (!status || stage === 'seal') await removeMember(pool, seat);
+  else if (!sharesRestOnIt && (status === 'sealed' || status === 'revealed')) await withdrawEntry(pool, seat);
+  await extendIfAgreed(pool);
+}
+
+export const erase: Handler<'erase'> = {
+  async otherPoolIds({ tx, caller }) {
+    // Holding the account keeps another phone from joining a pool that is not on this list.
+    await tx.selectFrom('accounts').select('id').where('id', '=', caller.accountId).forUpdate().execute();
+    const memberships = await tx
+      .selectFrom('members')
+      .select('pool_id')
+      .where('account_id', '=', caller.accountId)
+      .execute();
+    return memberships.map((member) => member.pool_id);
+  },
+
+  async run({ work, caller }) {
+    for (const pool of work.pools) await eraseMember(pool, caller.accountId);
+    await dropUploads(work, caller.accountId);
+    await work.tx.deleteFrom('requests').where('actor', '=', actorKey(caller)).execute();
+    // Blocks and push tokens go with it.
+    await work.tx.deleteFrom('accounts').where('id', '=', caller.accountId).execute();
+    return {};
+  },
+};

@@ -1,0 +1,28 @@
+import { PHOTO_TASKS, type PhotoJobs } from '../photos/jobs';
+import { advanceDuePools, poolDue } from '../pools/deadlines';
+import { PUSH_TASKS, type PushJobs } from '../push/jobs';
+import type { Services } from '../services';
+
+export interface JobPayloads extends PhotoJobs, PushJobs {
+  pool_due: { poolId: string };
+  sweep: object;
+}
+
+export type Tasks<Payloads> = {
+  [Name in keyof Payloads]: (services: Services, payload: Payloads[Name]) => Promise<void>;
+};
+
+async function sweep(services: Services): Promise<void> {
+  const { db, clock } = services;
+  await db.sql.deleteFrom('nonces').where('expires_at_ms', '<=', clock.nowMs()).execute();
+  await db.sql.deleteFrom('rate_counts').where('resets_at_ms', '<=', clock.nowMs()).execute();
+  await advanceDuePools(services);
+}
+
+/** Each may run twice, or on two processes at once. */
+export const TASKS: Tasks<JobPayloads> = { pool_due: poolDue, sweep, ...PHOTO_TASKS, ...PUSH_TASKS };
+
+export const CRONTAB = `
+* * * * * sweep ?max=1
+17 * * * * clean_photos ?max=1
+`;

@@ -1,0 +1,46 @@
+import type { DeadlinesMs, PoolTerms, SaleTerms } from '@crop-pool/core';
+import type { DeadlineColumns, Row } from '../db/tables';
+
+export function deadlinesOf(pool: DeadlineColumns): DeadlinesMs {
+  return {
+    seal: pool.seal_deadline_ms,
+    reveal: pool.reveal_deadline_ms,
+    grading: pool.grading_deadline_ms,
+    bidding: pool.bidding_deadline_ms,
+    delivery: pool.delivery_deadline_ms,
+  };
+}
+
+export function deadlineColumns(deadlinesMs: DeadlinesMs): DeadlineColumns {
+  return {
+    seal_deadline_ms: deadlinesMs.seal,
+    reveal_deadline_ms: deadlinesMs.reveal,
+    grading_deadline_ms: deadlinesMs.grading,
+    bidding_deadline_ms: deadlinesMs.bidding,
+    delivery_deadline_ms: deadlinesMs.delivery,
+  };
+}
+
+export function termsOf(pool: Row<'pools'>): PoolTerms {
+  return {
+    crop: pool.crop,
+    currency: pool.currency,
+    minorDigits: pool.minor_digits,
+    premiumRateBp: pool.premium_rate_bp,
+    transportMinor: pool.transport_minor,
+    expectedFarmers: pool.expected_farmers,
+    deadlinesMs: deadlinesOf(pool),
+  };
+}
+
+export function saleTerms(pool: Row<'pools'>, bidMinor: bigint): SaleTerms {
+  return { bidMinor, premiumRateBp: pool.premium_rate_bp, transportMinor: pool.transport_minor };
+}
+
+export function buyerPagePath(buyerToken: string): string {
+  return `/b/${buyerToken}`;
+}
+
+export function joinPagePath(code: string): string {
+  return `/j/${code}`;
+}

@@ -1,0 +1,79 @@
+import * as z from 'zod';
+
+const MIN_SECRET_CHARS = 32;
+const MIN_DISTINCT_CHARS = 10;
+
+/** It cannot measure randomness, but it stops a short word, a repeated one and a pasted example. */
+function isStrongSecret(secret: string): boolean {
+  const repeats = /^(.+?)\1+/.exec(secret)?.[0] ?? '';
+  return (
+    secret.length >= MIN_SECRET_CHARS &&
+    new Set(secret).size >= MIN_DISTINCT_CHARS &&
+    repeats.length < secret.length / 2 &&
+    !/change.?me/i.test(secret)
+  );
+}
+
+function isOrigin(text: string): boolean {
+  const url = URL.parse(text);
+  return url !== null && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/`;
+}
+
+function text(wanted: string, isGood: (value: string) => boolean = () => true): z.ZodString {
+  return z.string(`is not set: it must be ${wanted}`).refine(isGood, `must be ${wanted}`);
+}
+
+const port = text(
+  'a port number from 1 to 65535',
+  (value) => /^[1-9]\d*$/.test(value) && Number(value) <= 65_535,
+).transform(Number);
+
+export const storageSettings = z.object({
+  DATABASE_URL: text('an address such as postgres://user:password@host/database', (value) =>
+    /^postgres(ql)?:\/\//.test(value),
+  ),
+  PHOTO_DIR: text('the directory that holds the photos'),
+});
+
+export const serverSettings = storageSettings.extend({
+  JWT_SECRET: text(
+    `at least ${MIN_SECRET_CHARS} random characters, as from "openssl rand -hex 32"`,
+    isStrongSecret,
+  ),
+  PUBLIC_URL: text(
+    'the address that phones and buyers use, with no path, such as https://pool.example.org',
+    isOrigin,
+  ).transform((value) => new URL(value).origin),
+  PORT: port.default(3000),
+  HOST: text('an address to listen on').default('0.0.0.0'),
+  TRUST_PROXY: text("the proxy's addresses or ranges, parted by commas").default('loopback'),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: text('an address to listen on').default('127.0.0.1'),
+  EXPO_ACCESS_TOKEN: text("the access token of the app's Expo project").optional(),
+  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug'], 'must be error, warn, info or debug').default('info'),
+});
+
+/** Its message names each setting at fault, and never quotes a value. */
+export class SettingError extends Error {}
+
+export function readSettings<Schema extends z.ZodObject>(
+  schema: Schema,
+  env: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
+  const parsed = schema.safeParse(Object.fromEntries(given));
+  if (parsed.success) return parsed.data;
+  throw new SettingError(
+    parsed.error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join('\n'),
+  );
+}
+
+/** Blames a setting for the failure of the first step that uses it. */
+export async function using<Result>(settingName: string, step: () => Promise<Result>): Promise<Result> {
+  try {
+    return await step();
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new SettingError(`${settingName} cannot be used: ${message || code}.`);
+  }
+}

@@ -1,0 +1,35 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((dir) => BROWSER_NAMES.map((name) => join(dir, name)))
+    .find(existsSync);
+
+const phoneTests = { dependencies: ['web-build'], timeout: 180_000 };
+
+export default defineConfig({
+  testDir: 'tests',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: chromiumPath, args: ['--use-fake-device-for-media-stream'] },
+  },
+  projects: [
+    { name: 'web-build', testMatch: 'support/web-build.setup.ts', timeout: 600_000 },
+    { name: 'server', testMatch: '**/*.spec.ts', testIgnore: ['acceptance/**', 'browser/**'] },
+    { name: 'acceptance', testMatch: 'acceptance/**/*.spec.ts', ...phoneTests },
+    { name: 'browser', testMatch: 'browser/**/*.spec.ts', ...phoneTests },
+  ],
+});

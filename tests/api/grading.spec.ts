@@ -1,0 +1,112 @@
+import type { ApiFarmer } from '../support/actors';
+import { saleAt, type Sale } from '../support/sale';
+import { expect, test } from '../support/server';
+
+const sacksOf = async (farmer: ApiFarmer, { poolId }: Sale) =>
+  (await farmer.view(poolId)).mySacks.map(({ sackId }) => sackId);
+const ownSacks = ({ farmers, poolId }: Sale) =>
+  Promise.all(farmers.map(async (farmer) => (await farmer.view(poolId)).myEntry!.sackId));
+const SIX = { kgs: [10, 20, 30, 40, 50, 60] };
+
+test('a grade is final, and only for an assigned sack', async ({ server }) => {
+  const sale = await saleAt(server, 'grading', SIX);
+  const farmer = sale.farmers[0]!;
+  const assigned = await sacksOf(farmer, sale);
+  const grade = (sackId: string) => farmer.do('grade', { poolId: sale.poolId, sackId, scores: [5, 4, 3] });
+  await grade(assigned[0]!);
+  await expect(grade(assigned[0]!)).rejects.toThrow('already_graded');
+  const others = (await ownSacks(sale)).filter((sackId) => !assigned.includes(sackId));
+  expect(others).toHaveLength(3);
+  for (const sackId of others) await expect(grade(sackId)).rejects.toThrow('not_assigned');
+  expect((await sale.view()).lot).toBeNull();
+});
+
+test('an assignment left ungraded costs its grader premium, and an ungraded sack takes 3', async ({
+  server,
+}) => {
+  const sale = await saleAt(server, 'grading', { kgs: [100, 50] });
+  await sale.farmers[1]!.gradeAll(sale.poolId, [5, 4, 3]);
+  await server.jumpTo(sale.terms.deadlinesMs.grading);
+  const [idle, diligent] = await Promise.all(
+    sale.farmers.map(async (farmer) => (await farmer.view(sale.poolId)).lot),
+  );
+  expect(idle!.myMarks).toEqual({
+    medianHalves: [10, 8, 6],
+    graded: true,
+    deviationHalves: 24,
+    assignmentCount: 1,
+  });
+  expect(diligent!.myMarks).toEqual({
+    medianHalves: [6, 6, 6],
+    graded: false,
+    deviationHalves: 0,
+    assignmentCount: 1,
+  });
+  expect(idle!.gradeMixKg).toEqual({ A: 100, B: 0, C: 0, ungraded: 50 });
+});
+
+test('a block swaps the sack, holds in running and later pools, works one way, and can be undone', async ({
+  server,
+}) => {
+  const sale = await saleAt(server, 'grading', SIX);
+  const blocker = sale.farmers[0]!;
+  const [sackId] = await sacksOf(blocker, sale);
+  const blocked = sale.farmers[(await ownSacks(sale)).indexOf(sackId!)]!;
+  const pair = { farmers: [blocker, blocked], kgs: [1, 2] };
+  const running = await saleAt(server, 'grading', pair);
+
+  await blocker.do('block', { poolId: sale.poolId, sackId: sackId! });
+  const after = await sacksOf(blocker, sale);
+  expect(after).toHaveLength(3);
+  expect(after).not.toContain(sackId);
+  expect(after).not.toContain((await ownSacks(sale))[0]);
+  for (const other of [running, await saleAt(server, 'grading', pair)]) {
+    expect(await sacksOf(blocker, other)).toHaveLength(0);
+    expect(await sacksOf(blocked, other)).toHaveLength(1);
+  }
+
+  const { blocks } = await blocker.read('blocks', {});
+  expect(blocks).toEqual([{ id: expect.any(String), crop: 'Beans', blockedAtMs: expect.any(Number) }]);
+  await blocked.do('unblock', { blockId: blocks[0]!.id });
+  expect((await blocker.read('blocks', {})).blocks).toHaveLength(1);
+  await blocker.do('unblock', { blockId: blocks[0]!.id });
+  expect(await sacksOf(blocker, await saleAt(server, 'grading', pair))).toHaveLength(1);
+});
+
+test("replacements run out, and are never the grader's own sack or one seen before", async ({ server }) => {
+  const sale = await saleAt(server, 'grading', SIX);
+  const farmer = sale.farmers[0]!;
+  const seen = [];
+  for (let [sackId] = await sacksOf(farmer, sale); sackId; [sackId] = await sacksOf(farmer, sale)) {
+    seen.push(sackId);
+    await farmer.do('report', { poolId: sale.poolId, sackId, kind: 'unsafe', note: '' });
+  }
+  expect(seen.sort()).toEqual((await ownSacks(sale)).slice(1).sort());
+});
+
+test("a child safety report drops the reporter's grade and excuses the other graders", async ({ server }) => {
+  const sale = await saleAt(server, 'grading');
+  const { poolId } = sale;
+  const [owner, reporter, third] = sale.farmers as [ApiFarmer, ApiFarmer, ApiFarmer];
+  const sackId = (await ownSacks(sale))[0]!;
+  await reporter.do('grade', { poolId, sackId, scores: [1, 1, 1] });
+  await reporter.do('report', { poolId, sackId, kind: 'child_safety', note: 'A child is in the picture' });
+  expect(await sacksOf(third, sale)).not.toContain(sackId);
+
+  await sale.gradeAll();
+  expect((await owner.view(poolId)).lot).toMatchObject({ totalKg: 300, myMarks: { graded: false } });
+  expect((await third.view(poolId)).lot!.myMarks).toMatchObject({ assignmentCount: 1, deviationHalves: 0 });
+});
+
+test('reports and blocks are taken after the sale, and change no share', async ({ server }) => {
+  const sale = await saleAt(server, 'settled');
+  const { poolId } = sale;
+  const before = await sale.farmers[0]!.read('payout', { poolId });
+  const sackId = (await ownSacks(sale))[1]!;
+  await sale.farmers[0]!.do('report', { poolId, sackId, kind: 'child_safety', note: '' });
+  await sale.farmers[0]!.do('block', { poolId, sackId });
+  expect(await server.rows('select photo_state from entries where sack_id = $1', sackId)).toEqual([
+    { photo_state: 'hidden' },
+  ]);
+  expect(await sale.farmers[0]!.read('payout', { poolId })).toEqual(before);
+});

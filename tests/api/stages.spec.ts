@@ -1,0 +1,161 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, LIMITS, type OpenStage } from '@crop-pool/core';
+import { newFarmer, type ApiFarmer } from '../support/actors';
+import { saleAt, termsFrom } from '../support/sale';
+import { expect, test } from '../support/server';
+
+test('deadlines must lie ahead, in order, and within 366 days', async ({ server }) => {
+  const farmer = await newFarmer(server, 'Farmer 1');
+  const terms = termsFrom(server.clock.nowMs());
+  const create = (change: object, poolId = randomUUID()) =>
+    farmer.do('create', { poolId, ...terms, deadlinesMs: { ...terms.deadlinesMs, ...change } });
+  await expect(create({ seal: server.clock.nowMs() })).rejects.toThrow('deadline_past');
+  await expect(create({ grading: terms.deadlinesMs.reveal })).rejects.toThrow('deadlines_out_of_order');
+  await expect(create({ delivery: server.clock.nowMs() + 367 * DAY_MS })).rejects.toThrow(
+    /deadline_too_far.*366/,
+  );
+  const poolId = randomUUID();
+  expect((await create({}, poolId)).code).toMatch(/^[A-Z2-9]{6}$/);
+  await expect(create({}, poolId)).rejects.toThrow('pool_id_taken');
+});
+
+test('seal ends early only once the expected number have joined and all have sealed', async ({ server }) => {
+  const sale = await saleAt(server, 'seal', { kgs: [10, 20], terms: { expectedFarmers: 3 } });
+  const { poolId, code } = sale;
+  await sale.sealAll();
+  expect((await sale.view()).stage).toBe('seal');
+
+  const [third, fourth] = [await newFarmer(server, 'Farmer 3'), await newFarmer(server, 'Farmer 4')];
+  for (const farmer of [third, fourth]) await farmer.do('join', { code });
+  await third.seal(poolId, 30);
+  expect((await sale.view()).stage).toBe('seal');
+  await expect(third.do('leave', { poolId })).rejects.toThrow('already_sealed');
+
+  await fourth.do('leave', { poolId });
+  expect((await sale.view()).stage).toBe('reveal');
+  await expect(fourth.read('invitation', { code })).rejects.toThrow('stage_closed');
+  await expect(fourth.do('join', { code })).rejects.toThrow('stage_closed');
+  expect(await third.do('join', { code })).toEqual({ poolId, alias: 'Farmer 3' });
+});
+
+test('two members never show the same alias', async ({ server }) => {
+  const long = 'क'.repeat(LIMITS.aliasChars);
+  const farmers = await Promise.all(
+    ['Farmer', 'ＦＡＲＭＥＲ', 'Farmer (2)', 'Far\u200dmer', long, long].map((alias) =>
+      newFarmer(server, alias),
+    ),
+  );
+  const { members } = await (await saleAt(server, 'seal', { farmers })).view();
+  expect(members.map(({ alias }) => alias)).toEqual([
+    'Farmer',
+    'ＦＡＲＭＥＲ (2)',
+    'Farmer (2) (3)',
+    'Far\u200dmer (4)',
+    long,
+    `${'क'.repeat(20)} (6)`,
+  ]);
+});
+
+test("the first seal stands, and the loser's opening cannot get it rejected", async ({ server }) => {
+  const { farmers, poolId } = await saleAt(server, 'seal', { kgs: [1, 1] });
+  const [farmer, other] = farmers as [ApiFarmer, ApiFarmer];
+  const losing = await farmer.prepareSeal(poolId, 50);
+  const losingOpening = farmer.openings.get(poolId)!;
+  await farmer.seal(poolId, 120);
+  await expect(farmer.do('seal', losing)).rejects.toThrow('already_sealed');
+  await expect(farmer.reveal(poolId)).rejects.toThrow('stage_not_open');
+
+  await other.seal(poolId, 10);
+  await expect(farmer.do('reveal', losingOpening)).rejects.toThrow('no_entry');
+  expect(await farmer.reveal(poolId)).toEqual({ status: 'revealed' });
+  expect(await farmer.do('reveal', { ...farmer.openings.get(poolId)!, qtyKg: 150 })).toEqual({
+    status: 'revealed',
+  });
+  expect((await farmer.view(poolId)).myEntry).toMatchObject({ status: 'revealed', qtyKg: 120 });
+});
+
+test('rejected and unrevealed entries are left out, and their farmers only watch', async ({ server }) => {
+  const { farmers, poolId, terms } = await saleAt(server, 'reveal', { kgs: [10, 20, 30, 40] });
+  const [first, second, tamperer, absent] = farmers as [ApiFarmer, ApiFarmer, ApiFarmer, ApiFarmer];
+  await Promise.all([first.reveal(poolId), second.reveal(poolId)]);
+  expect(await tamperer.do('reveal', { ...tamperer.openings.get(poolId)!, grade: 'B' })).toEqual({
+    status: 'rejected',
+  });
+  expect(await tamperer.reveal(poolId)).toEqual({ status: 'rejected' });
+
+  await server.jumpTo(terms.deadlinesMs.grading);
+  const view = await first.view(poolId);
+  expect(view.members.map(({ entryStatus }) => entryStatus)).toEqual([
+    'revealed',
+    'revealed',
+    'rejected',
+    'unrevealed',
+  ]);
+  expect(view).toMatchObject({ stage: 'bidding', lot: { totalKg: 30, gradeMixKg: { ungraded: 30 } } });
+  expect(await absent.view(poolId)).toMatchObject({ stage: 'bidding', lot: null, buyerUrl: null });
+  await expect(absent.do('vote', { poolId, bidId: null })).rejects.toThrow('not_taking_part');
+});
+
+for (const [stage, cancelReason] of [
+  ['seal', 'no_entries'],
+  ['reveal', 'too_few_revealed'],
+  ['grading', 'no_bid_accepted'],
+  ['delivery', 'nothing_delivered'],
+] as const) {
+  test(`a pool left alone from ${stage} catches up to cancelled: ${cancelReason}`, async ({ server }) => {
+    const sale = await saleAt(server, stage);
+    server.clock.jumpTo(sale.terms.deadlinesMs.delivery);
+    expect(await sale.view()).toMatchObject({ stage: 'cancelled', cancelReason, myShare: null });
+  });
+}
+
+test('a deadline fires with nobody connected, and across a restart', async ({ server }) => {
+  const farmer = await newFarmer(server, 'Farmer 1');
+  const terms = termsFrom(server.clock.nowMs());
+  terms.deadlinesMs.seal = server.clock.nowMs() + 2500;
+  await farmer.do('create', { poolId: randomUUID(), ...terms });
+  await server.stop();
+  await server.start();
+  await expect.poll(() => server.rows('select stage from pools')).toEqual([{ stage: 'cancelled' }]);
+});
+
+test('more than half, and at least two, move a deadline and the later ones by a day', async ({ server }) => {
+  const sale = await saleAt(server, 'grading', { kgs: [900, 1, 1, 1] });
+  const { poolId, terms } = sale;
+  const ask = (at: number, extensionCount: number, wanted = true, stage: OpenStage = 'grading') =>
+    sale.farmers[at]!.do('extend', { poolId, stage, extensionCount, wanted });
+
+  await ask(0, 0);
+  await ask(0, 0);
+  await ask(1, 0);
+  await ask(1, 0, false);
+  await ask(2, 0);
+  expect(await sale.view()).toMatchObject({ extensionCount: 0, deadlinesMs: terms.deadlinesMs });
+  await ask(3, 0);
+  const { grading, bidding, delivery } = terms.deadlinesMs;
+  const view = await sale.view();
+  expect(view.deadlinesMs).toEqual({
+    ...terms.deadlinesMs,
+    grading: grading + DAY_MS,
+    bidding: bidding + DAY_MS,
+    delivery: delivery + DAY_MS,
+  });
+  expect(view.members.filter((member) => member.wantsMoreTime)).toEqual([]);
+
+  await expect(ask(1, 0)).rejects.toThrow('already_extended');
+  await expect(ask(1, 1, true, 'reveal')).rejects.toThrow('stage_closed');
+  for (let round = 1; round < LIMITS.extensions; round++)
+    await Promise.all([1, 2, 3].map((at) => ask(at, round)));
+  await expect(ask(0, LIMITS.extensions)).rejects.toThrow(/no_more_extensions.*14/);
+});
+
+test('an initiator who is alone in the pool cannot move a deadline', async ({ server }) => {
+  const sale = await saleAt(server, 'seal', { kgs: [10] });
+  await sale.farmers[0]!.do('extend', {
+    poolId: sale.poolId,
+    stage: 'seal',
+    extensionCount: 0,
+    wanted: true,
+  });
+  expect((await sale.view()).deadlinesMs).toEqual(sale.terms.deadlinesMs);
+});

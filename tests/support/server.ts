@@ -1,0 +1,124 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { buildServer, migrate, openDatabase, type ServerOptions } from '@crop-pool/server';
+import { test as base } from '@playwright/test';
+import { createScratchDatabase } from '../../dev/database';
+import { createMovableClock } from '../../dev/movable-clock';
+
+export { expect } from '@playwright/test';
+
+export const JWT_SECRET = '7c1f0b9a5e3d48c2a6f4e8d0b7193c5e2a4d6f8091b3c5d7';
+
+export async function freePort() {
+  const probe = createServer();
+  await new Promise<void>((resolve) => probe.listen(0, '127.0.0.1', resolve));
+  const { port } = probe.address() as AddressInfo;
+  await new Promise((resolve) => probe.close(resolve));
+  return port;
+}
+
+/** The real server in this process, on a migrated database, with a clock that the test can move. */
+export async function startServer(
+  databaseUrl: string,
+  photoDir: string,
+  options: Partial<ServerOptions> = {},
+) {
+  const db = openDatabase(databaseUrl);
+  const clock = createMovableClock();
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const logLines: string[] = [];
+
+  const start = async () => {
+    const built = await buildServer({
+      db,
+      clock,
+      photoDir,
+      push: null,
+      jwtSecret: JWT_SECRET,
+      publicUrl: url,
+      corsOrigins: [/^http:\/\/(localhost|127\.0\.0\.1):\d+$/],
+      logger: { level: 'debug', stream: { write: (line) => void logLines.push(line) } },
+      ...options,
+    });
+    await built.app.listen({ port, host: '127.0.0.1' });
+    return built;
+  };
+
+  const server = {
+    url,
+    port,
+    databaseUrl,
+    photoDir,
+    db,
+    clock,
+    logLines,
+    built: await start(),
+    /** Runs SQL and returns its rows. */
+    rows: async (text: string, ...values: unknown[]) => (await db.pool.query(text, values)).rows,
+    /** Moves the clock and lets every deadline up to there fire. */
+    async jumpTo(atMs: number) {
+      clock.jumpTo(atMs);
+      await server.built.advanceDuePools();
+    },
+    async stop() {
+      const closed = server.built.app.close();
+      for (const socket of server.built.app.websocketServer.clients) socket.terminate();
+      const cutting = setInterval(() => server.built.app.server.closeAllConnections(), 20);
+      await closed.finally(() => clearInterval(cutting));
+    },
+    /** After `stop`: the same address, database and photos. */
+    async start() {
+      server.built = await start();
+    },
+    async close() {
+      await server.stop();
+      await db.close();
+    },
+  };
+  return server;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startServer>>;
+
+interface Fixtures {
+  databaseUrl: string;
+  photoDir: string;
+  serverOptions: Partial<ServerOptions>;
+  server: TestServer;
+}
+
+export const test = base.extend<Fixtures, { templateUrl: string }>({
+  templateUrl: [
+    async ({}, use) => {
+      const template = await createScratchDatabase();
+      const db = openDatabase(template.url);
+      await migrate(db);
+      await db.close();
+      await use(template.url);
+      await template.drop();
+    },
+    { scope: 'worker' },
+  ],
+  async databaseUrl({ templateUrl }, use) {
+    const database = await createScratchDatabase(templateUrl);
+    await use(database.url);
+    await database.drop();
+  },
+  async photoDir({}, use) {
+    const dir = await mkdtemp(join(tmpdir(), 'crop-pool-photos-'));
+    await use(dir);
+    await rm(dir, { recursive: true, force: true });
+  },
+  serverOptions: [{}, { option: true }],
+  async server({ databaseUrl, photoDir, serverOptions }, use, testInfo) {
+    const server = await startServer(databaseUrl, photoDir, serverOptions);
+    await use(server);
+    const errors = server.logLines.filter((line) => JSON.parse(line).level >= 50);
+    if (testInfo.status !== testInfo.expectedStatus && errors.length)
+      console.error(errors.slice(0, 5).join(''));
+    await server.close();
+  },
+});
