@@ -62,6 +62,12 @@ async function eraseMember(pool: LockedPool, accountId: number): Promise<void> {
     // It breaks ties between remainders, and is part of the commitment that other phones check.
     farmer_id: sharesRestOnIt ? member.farmer_id : null,
   });
+  await pool.tx
+    .updateTable('reports')
+    .set({ note: '' })
+    .where('pool_id', '=', pool.id)
+    .where('reporter_seat', '=', seat)
+    .execute();
   pool.rebase();
   if (status) await reviewPhoto(pool, seat);
 

@@ -1,6 +1,7 @@
 import { Logger, runMigrations } from 'graphile-worker';
 import { Migrator } from 'kysely';
 import type { Database } from './database';
+import { renumberIfRestored } from './lineage';
 import * as firstSchema from './migrations/001-first-schema';
 
 /** Append only: a released migration never changes. */
@@ -18,6 +19,7 @@ export async function migrate(db: Database): Promise<void> {
     const migrator = new Migrator({ db: db.sql, provider: { getMigrations: async () => MIGRATIONS } });
     const { error } = await migrator.migrateToLatest();
     if (error) throw error;
+    await renumberIfRestored(db.sql);
   } finally {
     await turn.end();
   }

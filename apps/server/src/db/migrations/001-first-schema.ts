@@ -219,6 +219,8 @@ create index push_tokens_by_account on push_tokens (account_id);
 -- A crash may empty these two: it costs a phone one more sign-in, and a guesser gains one window.
 create unlogged table nonces (nonce text primary key, expires_at_ms bigint not null);
 create unlogged table rate_counts (key text primary key, count integer not null, resets_at_ms bigint not null);
+
+create unlogged table lineage (written_by xid not null default pg_current_xact_id()::xid);
 `;
 
 export async function up(db: Kysely<unknown>): Promise<void> {

@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { isOpenStage, type CommandInput, type CommandName, type Stage } from '@crop-pool/core';
+import { termsFrom } from './sale';
+
+/** A well-formed input for every command. */
+export function sampleInputs(
+  pool: { poolId: string; code: string; stage: Stage; sackId?: string },
+  nowMs: number,
+): { [Name in CommandName]: CommandInput<Name> } {
+  const { poolId, code, stage, sackId = '0'.repeat(24) } = pool;
+  const [entryId, hash] = [randomUUID(), '0'.repeat(64)];
+  return {
+    create: { poolId: randomUUID(), ...termsFrom(nowMs) },
+    join: { code },
+    leave: { poolId },
+    seal: { poolId, entryId, commitment: hash, photoHash: hash },
+    reveal: { poolId, entryId, qtyKg: 1, grade: 'A', salt: hash },
+    grade: { poolId, sackId, scores: [3, 3, 3] },
+    bid: { amountMinor: 5000n, label: 'Buyer 2', validHours: 24 },
+    withdraw: { receiptToken: '0'.repeat(32) },
+    vote: { poolId, bidId: null },
+    delivery: { poolId, deliveredKg: 1 },
+    confirm: { poolId, seat: 2, deliveredKg: 2, typed: true },
+    allocate: { poolId },
+    extend: { poolId, stage: isOpenStage(stage) ? stage : 'delivery', extensionCount: 0, wanted: false },
+    report: { poolId, sackId, kind: 'unsafe', note: '' },
+    block: { poolId, sackId },
+    unblock: { blockId: randomUUID() },
+    notify: { pushToken: 'ExpoPushToken[sample]', language: 'en', enabled: false },
+    erase: {},
+  };
+}

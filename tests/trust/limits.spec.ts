@@ -1,0 +1,114 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { CLOSE_CODES, HOUR_MS, identityFromSeed, LIMITS } from '@crop-pool/core';
+import { GUESS_LIMITS, LOAD_LIMITS } from '../../apps/server/src/guards/rate-limits';
+import { Actor, ApiFarmer, newFarmer, smallPhoto, type Answer } from '../support/actors';
+import { saleAt, termsFrom } from '../support/sale';
+import { expect, startServer, test } from '../support/server';
+import { subscribe } from '../support/socket';
+
+const times = <Result>(count: number, act: (at: number) => Promise<Result>) =>
+  Promise.all(Array.from({ length: count }, (_, at) => act(at)));
+const countOf = (answers: Answer[], code: string) => answers.filter(({ body }) => body.code === code).length;
+
+test('wrong join codes are counted across processes, even when sent all at once', async ({ server }) => {
+  const other = await startServer(server.databaseUrl, server.photoDir);
+  const { code } = await saleAt(server, 'seal');
+  const guesser = await newFarmer(server, 'Farmer 4');
+  const answers = await times(40, (at) =>
+    at % 2
+      ? guesser.ask('invitation', { code: 'AAAAAA' })
+      : guesser.via(other.url).send('join', { code: 'BBBBBB' }),
+  );
+  await other.close();
+  expect(countOf(answers, 'unknown_code')).toBe(GUESS_LIMITS.byFarmer.max);
+
+  const blocked = await guesser.ask('invitation', { code });
+  expect([blocked.status, blocked.body.retry]).toEqual([429, true]);
+  server.clock.jumpTo(server.clock.nowMs() + 1000 * Number(blocked.headers.get('retry-after')));
+  expect(await guesser.read('invitation', { code })).toMatchObject({
+    crop: 'Beans',
+    memberCount: 3,
+    joined: false,
+  });
+});
+
+test('fresh identities do not buy an address more guesses', async ({ server }) => {
+  await (await newFarmer(server, 'Farmer 1')).ask('invitation', { code: 'AAAAAA' });
+  await server.rows(
+    `update rate_counts set count = $1 where key like 'address:%'`,
+    GUESS_LIMITS.byAddress.max,
+  );
+  const fresh = await newFarmer(server, 'Farmer 2');
+  await expect(fresh.read('invitation', { code: 'AAAAAA' })).rejects.toThrow('rate_limited');
+  fresh.headers = { 'x-forwarded-for': '127.0.0.2' };
+  await expect(fresh.read('invitation', { code: 'AAAAAA' })).rejects.toThrow('unknown_code');
+});
+
+test('sign-ins, new pools and sockets are limited, and the limits lift', async ({ server }) => {
+  const farmer = await newFarmer(server, 'Farmer 1');
+  const create = (requestId?: string) =>
+    farmer.send('create', { poolId: randomUUID(), ...termsFrom(server.clock.nowMs()) }, requestId);
+  const [{ body }] = (await times(LOAD_LIMITS.poolsByFarmer.max, () => create())) as [Answer];
+  const requestId = randomUUID();
+  expect((await create(requestId)).status).toBe(429);
+
+  const sockets = await times(LOAD_LIMITS.socketsByFarmer.max + 1, () =>
+    subscribe(farmer, body.result.poolId),
+  );
+  expect(sockets.map(({ closeCode }) => closeCode).filter(Boolean)).toEqual([CLOSE_CODES.rateLimited]);
+
+  for (let used = 2; used < LOAD_LIMITS.signInsByAddress.max; used++)
+    server.built.services.limiter.take('signInsByAddress', '127.0.0.1');
+  await expect(new Actor(server.url).read('nonce', {})).rejects.toThrow('rate_limited');
+
+  server.clock.jumpTo(server.clock.nowMs() + HOUR_MS);
+  await farmer.signIn();
+  expect((await create(requestId)).status).toBe(200);
+});
+
+test('one address cannot fill the bid board, and a full board says so but takes replacements', async ({
+  server,
+}) => {
+  const { buyer } = await saleAt(server, 'bidding');
+  const offer = { amountMinor: 5000n, label: 'Buyer 1', validHours: 1 };
+  const from = (address: number) =>
+    Object.assign(buyer.via(server.url), { headers: { 'x-forwarded-for': `127.0.1.${address}` } });
+  const { max } = LOAD_LIMITS.bidsByAddressAndPool;
+  const first = await times(max + 3, () => buyer.send('bid', offer));
+  expect(countOf(first, 'rate_limited')).toBe(3);
+
+  for (let placed = max; placed < LIMITS.openBids; placed += 20)
+    await times(20, () => from(placed / 20).do('bid', offer));
+  await expect(from(0).do('bid', offer)).rejects.toThrow(/too_many_bids.*1000/);
+  const { receiptToken } = first.find(({ status }) => status === 200)!.body.result;
+  expect(await from(0).do('bid', { ...offer, receiptToken })).toMatchObject({ bidId: LIMITS.openBids + 1 });
+});
+
+test('a full pool behind one address meets no limit, and the next farmer is told that it is full', async ({
+  server,
+}) => {
+  test.slow();
+  const farmers = await times(LIMITS.members, (at) =>
+    new ApiFarmer(server.url, `Farmer ${at + 1}`, '', identityFromSeed(randomBytes(64))).signIn(),
+  );
+  const sale = await saleAt(server, 'seal', { farmers: farmers.slice(0, 1) });
+  const { poolId, code } = sale;
+  const everyone = <Result>(act: (farmer: ApiFarmer) => Promise<Result>) => Promise.all(farmers.map(act));
+
+  expect(
+    countOf(await everyone((farmer) => farmer.ask('invitation', { code: 'AAAAAA' })), 'unknown_code'),
+  ).toBe(LIMITS.members);
+  await everyone((farmer) => farmer.do('join', { code }));
+  await expect((await newFarmer(server, 'Farmer 501')).do('join', { code })).rejects.toThrow(
+    /pool_full.*500/,
+  );
+
+  const photo = await smallPhoto(16, 16);
+  await everyone((farmer) => farmer.seal(poolId, 50, 'A', photo));
+  await everyone((farmer) => farmer.reveal(poolId));
+  const sockets = await everyone((farmer) => subscribe(farmer, poolId));
+  expect(sockets.filter(({ messages }) => messages[0]?.type === 'subscribed')).toHaveLength(LIMITS.members);
+  expect(await server.rows('select distinct count(*) from assignments group by sack_seat')).toEqual([
+    { count: 3 },
+  ]);
+});
