@@ -1,0 +1,1 @@
+export { BidsScreen as default } from '../../../bids/bids-screen';

@@ -1,0 +1,1 @@
+export { PaydayScreen as default } from '../../../payday/payday-screen';

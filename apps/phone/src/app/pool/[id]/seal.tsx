@@ -1,0 +1,1 @@
+export { SealScreen as default } from '../../../seal/seal-screen';

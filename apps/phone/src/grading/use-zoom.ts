@@ -1,0 +1,67 @@
+import { useRef, useState } from 'react';
+import { Animated, type GestureResponderEvent, type ViewProps, type ViewStyle } from 'react-native';
+import { followGrip, gripOf, MAX_SCALE, WHOLE_PHOTO, zoomBy, type Grip, type Zoom } from './zoom';
+
+export interface Zooming {
+  /** For the view that holds the photo. Its children must let touches through. */
+  frameProps: ViewProps;
+  photoStyle: Animated.WithAnimatedObject<ViewStyle>;
+  isZoomed: boolean;
+  isLargest: boolean;
+  zoomBy(factor: number): void;
+}
+
+/** Pinch and drag. Fingers move the photo without a render. */
+export function useZoom(onZoomIn: () => void): Zooming {
+  const [offset] = useState(() => new Animated.ValueXY());
+  const [scale] = useState(() => new Animated.Value(1));
+  const [isZoomed, setZoomed] = useState(false);
+  const [isLargest, setLargest] = useState(false);
+  const zoom = useRef(WHOLE_PHOTO);
+  const frame = useRef({ width: 0, height: 0 });
+  const middle = useRef({ x: 0, y: 0 });
+  const grip = useRef<Grip | null>(null);
+
+  const show = (next: Zoom): void => {
+    if (zoom.current.scale === 1 && next.scale > 1) onZoomIn();
+    zoom.current = next;
+    offset.setValue(next);
+    scale.setValue(next.scale);
+    setZoomed(next.scale > 1);
+    setLargest(next.scale === MAX_SCALE);
+  };
+
+  const takeGrip = ({ nativeEvent }: GestureResponderEvent): void => {
+    const [first, second] = nativeEvent.touches.map(({ pageX, pageY }) => ({
+      x: pageX - middle.current.x,
+      y: pageY - middle.current.y,
+    }));
+    grip.current = first ? gripOf([first, second]) : null;
+  };
+
+  const frameProps: ViewProps = {
+    onLayout: ({ nativeEvent }) => (frame.current = nativeEvent.layout),
+    onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => false,
+    onResponderGrant: ({ nativeEvent: { pageX, pageY, locationX, locationY } }) => {
+      const { width, height } = frame.current;
+      middle.current = { x: pageX - locationX + width / 2, y: pageY - locationY + height / 2 };
+    },
+    // A finger that lands or lifts shifts the midpoint, which must not move the photo.
+    onResponderStart: takeGrip,
+    onResponderEnd: takeGrip,
+    onResponderMove: (event) => {
+      const from = grip.current;
+      takeGrip(event);
+      if (from && grip.current) show(followGrip(zoom.current, from, grip.current, frame.current));
+    },
+  };
+
+  return {
+    frameProps,
+    photoStyle: { transform: [...offset.getTranslateTransform(), { scale }] },
+    isZoomed,
+    isLargest,
+    zoomBy: (factor) => show(zoomBy(zoom.current, factor, frame.current)),
+  };
+}

@@ -1,0 +1,26 @@
+import { followGrip, gripOf, MAX_SCALE, WHOLE_PHOTO, zoomBy } from './zoom';
+
+const frame = { width: 360, height: 240 };
+
+test('a pinch keeps the spot between the fingers where it is', () => {
+  const from = gripOf([
+    { x: 40, y: 20 },
+    { x: 80, y: 20 },
+  ]);
+  const to = gripOf([
+    { x: 0, y: 20 },
+    { x: 120, y: 20 },
+  ]);
+  expect(followGrip(WHOLE_PHOTO, from, to, frame)).toEqual({ scale: 3, x: -120, y: -40 });
+});
+
+test('one finger drags an enlarged photo as far as its edge', () => {
+  const zoom = zoomBy(WHOLE_PHOTO, 2, frame);
+  const dragged = followGrip(zoom, gripOf([{ x: 0, y: 0 }]), gripOf([{ x: 500, y: -30 }]), frame);
+  expect(dragged).toEqual({ scale: 2, x: 180, y: -30 });
+});
+
+test('zooming stops at the whole photo and at the largest scale', () => {
+  expect(zoomBy({ scale: 2, x: 100, y: -50 }, 0.1, frame)).toEqual(WHOLE_PHOTO);
+  expect(zoomBy(WHOLE_PHOTO, 100, frame).scale).toBe(MAX_SCALE);
+});

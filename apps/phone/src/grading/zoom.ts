@@ -1,0 +1,47 @@
+/** Measured from the middle of the frame. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Frame {
+  width: number;
+  height: number;
+}
+
+/** How much the photo is enlarged, and where its middle lies. */
+export interface Zoom extends Point {
+  scale: number;
+}
+
+/** The fingers on the photo: their midpoint, and how far apart they are (0 for one finger). */
+export interface Grip extends Point {
+  spread: number;
+}
+
+export const WHOLE_PHOTO: Zoom = { scale: 1, x: 0, y: 0 };
+export const MAX_SCALE = 8;
+
+const clamp = (value: number, min: number, max: number): number => Math.min(Math.max(value, min), max);
+
+export function gripOf([first, second = first]: readonly [Point, Point?]): Grip {
+  return {
+    x: (first.x + second.x) / 2,
+    y: (first.y + second.y) / 2,
+    spread: Math.hypot(first.x - second.x, first.y - second.y),
+  };
+}
+
+/** The spot that was under the fingers stays under them, and the photo never leaves the frame. */
+export function followGrip(zoom: Zoom, from: Grip, to: Grip, { width, height }: Frame): Zoom {
+  const scale = clamp(from.spread ? (zoom.scale * to.spread) / from.spread : zoom.scale, 1, MAX_SCALE);
+  const along = (axis: keyof Point, length: number): number => {
+    const slack = ((scale - 1) * length) / 2;
+    return clamp(to[axis] - ((from[axis] - zoom[axis]) * scale) / zoom.scale, -slack, slack);
+  };
+  return scale === 1 ? WHOLE_PHOTO : { scale, x: along('x', width), y: along('y', height) };
+}
+
+export function zoomBy(zoom: Zoom, factor: number, frame: Frame): Zoom {
+  return followGrip(zoom, { x: 0, y: 0, spread: 1 }, { x: 0, y: 0, spread: factor }, frame);
+}

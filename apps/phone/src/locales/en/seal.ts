@@ -1,0 +1,50 @@
+export const seal = {
+  quantity: 'How much will you bring?',
+  bags: {
+    open: 'Count in bags',
+    count: 'Number of bags',
+    each: 'Weight of one bag',
+    total: 'In all',
+    use: 'Use this weight',
+  },
+  grade: 'How good is your crop?',
+  gradeMissing: 'Choose a grade.',
+  grades: { A: 'Best', B: 'Good', C: 'Fair' },
+  spokenGrade: 'Grade {{grade}}: {{meaning}}',
+  photo: {
+    title: 'Photo of your sack',
+    take: 'Take a photo',
+    retake: 'Take it again',
+    missing: 'Take a photo of your sack.',
+  },
+  camera: {
+    guide: 'Show only the crop. No people and no name tags.',
+    shutter: 'Take the photo',
+    review: 'Is the crop sharp and well lit, with no people or name tags?',
+    use: 'Use this photo',
+    deniedTitle: 'The camera is not allowed',
+    deniedText:
+      'Your neighbours grade your crop from a photo, so an entry needs one. Allow the camera, then come back here.',
+    settings: 'Open Settings',
+    failed:
+      'The camera did not work. Close other apps that use it, check that the phone has free space, and try again.',
+  },
+  autoReveal: 'Open my entry for me when reveal starts',
+  autoRevealOn: 'This phone needs a connection during reveal to do it.',
+  autoRevealOff: 'You must come back and open it during reveal, or your crop is left out.',
+  action: 'Seal my entry',
+  confirm: {
+    title: 'Is this right?',
+    text: 'A sealed entry can never be changed.',
+    yes: 'Yes, seal it',
+    no: 'Change something',
+  },
+  weight: 'Weight',
+  ownGrade: 'Your own grade',
+  refused: 'Your entry is not sealed yet',
+  willOpen:
+    'This phone will open your entry when reveal starts, if it has a connection. Look in then to be sure.',
+  ended: 'Sealing has ended. Go back to the pool for the next step.',
+  closedTitle: 'Stage closed',
+  closedText: 'This pool takes no more entries.',
+} as const;

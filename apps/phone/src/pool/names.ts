@@ -1,0 +1,12 @@
+import type { MemberView } from '@crop-pool/core';
+import type { TFunction } from 'i18next';
+
+/** Given `mySeat`, the farmer's own name is marked. */
+export function nameOf(
+  t: TFunction,
+  { alias, seat }: Pick<MemberView, 'alias' | 'seat'>,
+  mySeat?: number,
+): string {
+  if (alias === null) return t('pool.roster.noName');
+  return seat === mySeat ? t('pool.roster.me', { alias }) : alias;
+}

@@ -1,0 +1,71 @@
+import { isWaiting, type Step } from '@crop-pool/client';
+import type { MemberView, PoolView } from '@crop-pool/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat, useT } from '../hooks';
+import { Column, Inline, Medallion, Notice, Progress, ReadAloud, space, Stamp, Text } from '../ui';
+import type { PoolProps } from './pool-route';
+import { STEP_LOOKS, stepText } from './steps';
+
+/** What to do now, in a picture and one sentence. */
+export function StepNow({ pool: { view }, outbox, step }: PoolProps & { step: Step }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { icon, stamp } = STEP_LOOKS[step];
+  const title = t(`pool.steps.${step}.title`);
+  const text = stepText(t, format, step, view);
+  return (
+    <Column>
+      <View aria-live="polite" style={styles.step}>
+        <Medallion icon={icon} size={84} />
+        <Column gap="xs" style={styles.words}>
+          <Text variant="heading" level={2}>
+            {title}
+          </Text>
+          <Text>{text}</Text>
+        </Column>
+      </View>
+      <Inline style={styles.marks}>
+        <ReadAloud text={t('pool.spokenStep', { title, text })} />
+        {stamp && !outbox.some(isWaiting) && <Stamp large label={t(`pool.stamps.${stamp}`)} />}
+      </Inline>
+    </Column>
+  );
+}
+
+/** How far the whole group has come in this stage. */
+export function GroupProgress({
+  view: { stage, members, expectedFarmers },
+}: {
+  view: PoolView;
+}): ReactElement | null {
+  const t = useT();
+  if (stage !== 'seal' && stage !== 'reveal' && stage !== 'delivery') return null;
+  const count = (test: (member: MemberView) => boolean): number => members.filter(test).length;
+  const entries = count(({ entryStatus }) => entryStatus !== null && entryStatus !== 'withdrawn');
+  const present = count(({ alias }) => alias !== null);
+  const { done, total } = {
+    seal: { done: entries, total: Math.max(expectedFarmers, present) },
+    reveal: { done: entries - count(({ entryStatus }) => entryStatus === 'sealed'), total: entries },
+    delivery: {
+      done: count(({ confirmedKg }) => confirmedKg !== null),
+      total: count(({ entryStatus }) => entryStatus === 'revealed'),
+    },
+  }[stage];
+  return <Progress value={done / total} label={t(`pool.progress.${stage}`, { done, total })} />;
+}
+
+export function GraceNotice({ view: { stage, graceEndsAtMs } }: { view: PoolView }): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  if (stage !== 'delivery' || graceEndsAtMs === null) return null;
+  return (
+    <Notice tone="caution" icon="clock" text={t('pool.grace', { time: format.dateTime(graceEndsAtMs) })} />
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  marks: { justifyContent: 'space-between' },
+});

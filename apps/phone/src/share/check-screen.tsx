@@ -1,0 +1,80 @@
+import type { AuditOutcome, AuditReport } from '@crop-pool/core';
+import { useCallback, type ReactElement } from 'react';
+import { useFarmer, useT } from '../hooks';
+import { PoolPage } from '../pool/pool-page';
+import { saleRoute, type SaleProps } from '../pool/pool-route';
+import { useFetched } from '../pool/use-fetched';
+import { Button, Empty, Failed, Loading, ReadAloud, Row, Section, type RowProps } from '../ui';
+
+/** Worst first. */
+const OUTCOMES = ['failed', 'not_seen', 'passed'] as const;
+const MARKS: Record<AuditOutcome, Pick<RowProps, 'icon' | 'tone'>> = {
+  failed: { icon: 'cross', tone: 'danger' },
+  not_seen: { icon: 'minus' },
+  passed: { icon: 'check' },
+};
+
+function CheckPool({ pool }: SaleProps): ReactElement {
+  const t = useT();
+  const farmer = useFarmer();
+  const report = useFetched(useCallback(() => farmer.checkPool(pool.id), [farmer, pool.id]));
+  return (
+    <PoolPage
+      pool={pool}
+      title={t('check.title')}
+      action={
+        report.value && (
+          <Button variant="outline" icon="refresh" label={t('check.again')} onPress={report.reload} />
+        )
+      }
+    >
+      {report.value ? (
+        <Findings {...report.value} />
+      ) : report.error ? (
+        <Failed text={report.error} onRetry={report.reload} />
+      ) : (
+        <Loading text={t('check.working')} />
+      )}
+    </PoolPage>
+  );
+}
+
+function Findings({ ok, checks }: AuditReport): ReactElement {
+  const t = useT();
+  const found = OUTCOMES.filter((outcome) => checks.some((check) => check.outcome === outcome));
+  const [verdict = 'not_seen'] = found;
+  const title = t(`check.verdict.${verdict}.title`);
+  const text = t(`check.verdict.${verdict}.text`);
+  return (
+    <>
+      <Empty icon={ok ? 'shieldCheck' : 'warning'} tone={ok ? 'action' : 'danger'} title={title} text={text}>
+        <ReadAloud text={t('pool.spokenStep', { title, text })} />
+      </Empty>
+      {found.map((outcome) => (
+        <Section key={outcome} title={t(`check.outcomes.${outcome}`)}>
+          {checks
+            .filter((check) => check.outcome === outcome)
+            .map(({ name, count = 1 }) => (
+              <Row
+                key={name}
+                {...MARKS[outcome]}
+                label={t(`check.checks.${name}.name`)}
+                note={
+                  outcome === 'not_seen'
+                    ? t('check.notSeen')
+                    : t(`check.checks.${name}.${outcome}`, { number: count })
+                }
+              />
+            ))}
+        </Section>
+      ))}
+      <Section title={t('check.beyond.title')}>
+        <Row icon="star" label={t('check.beyond.scores')} />
+        <Row icon="scale" label={t('check.beyond.truth')} />
+        <Row icon="people" label={t('check.beyond.people')} />
+      </Section>
+    </>
+  );
+}
+
+export const CheckScreen = saleRoute(CheckPool, { title: 'check.title', notYet: 'share.notOpen' });

@@ -1,0 +1,145 @@
+import { myMember } from '@crop-pool/client';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLanguage, useT } from '../hooks';
+import { Bar } from '../pool/bar';
+import { LeadFigure } from '../pool/lead-figure';
+import { openPage, PoolPage } from '../pool/pool-page';
+import { saleRoute, type SaleProps } from '../pool/pool-route';
+import {
+  Button,
+  Column,
+  Icon,
+  Inline,
+  makeStyles,
+  Notice,
+  ReadAloud,
+  Row,
+  Section,
+  size,
+  space,
+  Stamp,
+  Text,
+  Total,
+  useColors,
+  type ColorName,
+  type IconName,
+} from '../ui';
+import { PARTS, shareAmounts, shareLedgers, type Ledger, type Part } from './share-lines';
+
+const KEYS: Record<Part, { icon: IconName; color: ColorName; ink: ColorName }> = {
+  core: { icon: 'sack', color: 'action', ink: 'onAction' },
+  premium: { icon: 'star', color: 'gilt', ink: 'cover' },
+  transport: { icon: 'truck', color: 'rule', ink: 'ink' },
+};
+
+function MyShare(sale: SaleProps): ReactElement {
+  const { pool, share } = sale;
+  const t = useT();
+  const styles = useStyles();
+  const colors = useColors();
+  const language = useLanguage();
+  const amounts = shareAmounts(sale, language);
+  const spoken = t('share.spoken', amounts);
+  const { provisional } = share;
+  return (
+    <PoolPage
+      pool={pool}
+      title={t('share.title')}
+      tools={
+        <ReadAloud onCover text={provisional ? t('share.spokenProvisional', { share: spoken }) : spoken} />
+      }
+      action={
+        <Button icon="shieldCheck" label={t('check.title')} onPress={() => openPage(pool.id, 'check')} />
+      }
+    >
+      <Column gap="xs">
+        <Text variant="heading" level={2} color="inkSoft" center>
+          {t('share.kept')}
+        </Text>
+        <LeadFigure figure={amounts.kept} />
+        <Inline style={styles.centred}>
+          <Stamp
+            icon={provisional ? 'clock' : 'check'}
+            label={t(provisional ? 'share.provisional' : 'share.final')}
+          />
+        </Inline>
+        {provisional && (
+          <Text variant="note" center>
+            {t('share.provisionalNote')}
+          </Text>
+        )}
+      </Column>
+      {provisional && myMember(pool)?.confirmedKg === null && (
+        <Notice tone="caution" icon="scale" text={t('share.unconfirmedMine')} />
+      )}
+      {share.deliveredKg === 0 && <Notice text={t('share.nothingCounted')} />}
+
+      <View>
+        <Bar
+          height={space.xxl}
+          whole={Number(share.totalMinor)}
+          parts={PARTS.map((part) => ({ value: Number(share[part].amountMinor), color: KEYS[part].color }))}
+        />
+        {PARTS.map((part) => (
+          <Row
+            key={part}
+            start={
+              <View style={[styles.key, { backgroundColor: colors[KEYS[part].color] }]}>
+                <Icon name={KEYS[part].icon} size={20} color={KEYS[part].ink} />
+              </View>
+            }
+            label={t(`share.parts.${part}.name`)}
+            note={t(`share.parts.${part}.note`)}
+            figure={amounts[part]}
+          />
+        ))}
+        <Total label={t('share.total')} note={t('share.totalNote')} figure={amounts.total} />
+        <Row
+          icon="file"
+          label={t('payday.title')}
+          note={t('payday.summary')}
+          onPress={() => openPage(pool.id, 'payday')}
+        />
+      </View>
+      {shareLedgers(sale, language).map((ledger) => (
+        <LedgerSection key={ledger.title} {...ledger} />
+      ))}
+    </PoolPage>
+  );
+}
+
+function LedgerSection({ title, lines, footnote }: Ledger): ReactElement {
+  const styles = useStyles();
+  return (
+    <Section title={title}>
+      {lines.map(({ total, note, ...line }, at) =>
+        total ? (
+          <Total key={at} {...line} />
+        ) : (
+          <Row key={at} {...line}>
+            {note ? (
+              <Text variant="note" style={styles.working}>
+                {note}
+              </Text>
+            ) : null}
+          </Row>
+        ),
+      )}
+      {footnote ? (
+        <Text variant="note" style={styles.footnote}>
+          {footnote}
+        </Text>
+      ) : null}
+    </Section>
+  );
+}
+
+export const ShareScreen = saleRoute(MyShare, { title: 'share.title', notYet: 'share.notOpen' });
+
+const useStyles = makeStyles(() => ({
+  centred: { justifyContent: 'center' },
+  key: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: size.corner },
+  working: { marginTop: -space.sm },
+  footnote: { paddingTop: space.sm },
+}));
