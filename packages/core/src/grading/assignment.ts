@@ -1,6 +1,7 @@
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { evenOut, type Farmer } from './even-out';
 
 export const SACKS_PER_GRADER = 3;
 
@@ -28,6 +29,12 @@ function after<Id>(ring: readonly Id[], index: number, count = ring.length - 1):
   return [...ahead, ...ring.slice(0, Math.min(index, count - ahead.length))];
 }
 
+function leastGraded<Sack>(sacks: readonly Sack[], graderCount: (sack: Sack) => number): Sack | undefined {
+  let best: Sack | undefined;
+  for (const sack of sacks) if (best === undefined || graderCount(sack) < graderCount(best)) best = sack;
+  return best;
+}
+
 /** The allowed sack with the fewest graders; among equals, the next one round the ring. */
 export function nextSack<Id>(
   ring: readonly Id[],
@@ -35,45 +42,7 @@ export function nextSack<Id>(
   isAllowed: (sack: Id) => boolean,
   graderCount: (sack: Id) => number,
 ): Id | undefined {
-  let best: Id | undefined;
-  for (const sack of after(ring, ring.indexOf(grader))) {
-    if (isAllowed(sack) && (best === undefined || graderCount(sack) < graderCount(best))) best = sack;
-  }
-  return best;
-}
-
-interface Sack<Id> {
-  owner: Id;
-  graders: Set<Id>;
-}
-
-/**
- * Passes a grader along a chain of sacks, from `start` to one with at least two graders fewer.
- * When no such chain is left the spread is as even as the blocks allow.
- */
-function relieve<Id>(
-  start: Sack<Id>,
-  sacks: readonly Sack<Id>[],
-  mayTake: (grader: Id, sack: Sack<Id>) => boolean,
-): boolean {
-  const isLight = (sack: Sack<Id>): boolean => sack.graders.size <= start.graders.size - 2;
-  if (!sacks.some(isLight)) return false;
-  const reached = new Map<Sack<Id>, { from: Sack<Id>; grader: Id } | null>([[start, null]]);
-  for (const from of reached.keys()) {
-    for (const grader of from.graders) {
-      for (const sack of sacks) {
-        if (reached.has(sack) || !mayTake(grader, sack)) continue;
-        reached.set(sack, { from, grader });
-        if (!isLight(sack)) continue;
-        for (let to = sack, step = reached.get(to); step; to = step.from, step = reached.get(to)) {
-          step.from.graders.delete(step.grader);
-          to.graders.add(step.grader);
-        }
-        return true;
-      }
-    }
-  }
-  return false;
+  return leastGraded(after(ring, ring.indexOf(grader)).filter(isAllowed), graderCount);
 }
 
 /** Each farmer grades the next three round the ring, so each sack gets three. Blocks are then made up for. */
@@ -81,23 +50,29 @@ export function assignSacks<Id>(
   ring: readonly Id[],
   hasBlocked: (grader: Id, owner: Id) => boolean,
 ): Assignment<Id>[] {
-  const sacks = ring.map((owner) => ({ owner, graders: new Set<Id>() }));
-  const mayTake = (grader: Id, { owner, graders }: Sack<Id>): boolean =>
-    grader !== owner && !graders.has(grader) && !hasBlocked(grader, owner);
+  const farmers = ring.map((id, index): Farmer<Id> => {
+    let allowed: Farmer<Id>[] | undefined;
+    return {
+      id,
+      graders: new Set(),
+      mayGrade: () => (allowed ??= after(farmers, index).filter((owner) => !hasBlocked(id, owner.id))),
+    };
+  });
 
-  const shortOfOne: Sack<Id>[] = [];
-  sacks.forEach((own, index) => {
-    for (const sack of after(sacks, index, SACKS_PER_GRADER)) {
-      if (mayTake(own.owner, sack)) sack.graders.add(own.owner);
-      else shortOfOne.push(own);
+  const shortOfOne: Farmer<Id>[] = [];
+  farmers.forEach((grader, index) => {
+    for (const sack of after(farmers, index, SACKS_PER_GRADER)) {
+      if (hasBlocked(grader.id, sack.id)) shortOfOne.push(grader);
+      else sack.graders.add(grader);
     }
   });
-  for (const own of shortOfOne) {
-    const isAllowed = (sack: Sack<Id>): boolean => mayTake(own.owner, sack);
-    nextSack(sacks, own, isAllowed, (sack) => sack.graders.size)?.graders.add(own.owner);
+  for (const grader of shortOfOne) {
+    const open = grader.mayGrade().filter((sack) => !sack.graders.has(grader));
+    leastGraded(open, (sack) => sack.graders.size)?.graders.add(grader);
   }
-  let uneven = shortOfOne.length > 0;
-  while (uneven) uneven = sacks.filter((sack) => relieve(sack, sacks, mayTake)).length > 0;
+  if (shortOfOne.length > 0) evenOut(farmers);
 
-  return sacks.flatMap(({ owner, graders }) => [...graders].map((grader) => ({ grader, sack: owner })));
+  return farmers.flatMap(({ id, graders }) =>
+    [...graders].map((grader) => ({ grader: grader.id, sack: id })),
+  );
 }

@@ -1,3 +1,5 @@
+import { MedianTally } from './median-tally';
+
 export const CRITERIA = ['size', 'damage', 'moisture'] as const;
 export type Criterion = (typeof CRITERIA)[number];
 
@@ -27,60 +29,58 @@ export interface Ratio {
   denominator: number;
 }
 
-const UNGRADED_HALVES = 6;
 const BEST_SACK_HALVES = 10 * CRITERIA.length;
 const WORST_DEVIATION_HALVES = 8 * CRITERIA.length;
 
-function medianHalves(scores: number[]): number {
-  scores.sort((a, b) => a - b);
-  const low = scores[(scores.length - 1) >> 1];
-  const high = scores[scores.length >> 1];
-  return low === undefined || high === undefined ? UNGRADED_HALVES : low + high;
-}
-
-function perCriterion(value: (index: 0 | 1 | 2) => number): Scores {
-  return [value(0), value(1), value(2)];
-}
-
-function total([size, damage, moisture]: Scores): number {
-  return size + damage + moisture;
-}
-
-export function consensusHalves(grades: readonly Scores[]): Scores {
-  return perCriterion((index) => medianHalves(grades.map((scores) => scores[index])));
+function deviationHalves(scores: Scores | null, medianHalves: Scores): number {
+  if (!scores) return WORST_DEVIATION_HALVES;
+  return (
+    Math.abs(2 * scores[0] - medianHalves[0]) +
+    Math.abs(2 * scores[1] - medianHalves[1]) +
+    Math.abs(2 * scores[2] - medianHalves[2])
+  );
 }
 
 /** Works through a pool's grades once, and answers with any farmer's marks. */
 export function markFarmers<Id>(records: readonly GradeRecord<Id>[]): (farmer: Id) => Marks {
-  const received = new Map<Id, Scores[]>();
-  for (const { sack, scores } of records) {
-    if (!scores) continue;
-    const grades = received.get(sack) ?? [];
-    grades.push(scores);
-    received.set(sack, grades);
-  }
-  const medians = new Map([...received].map(([sack, grades]) => [sack, consensusHalves(grades)]));
-  const mediansOf = (sack: Id): Scores => medians.get(sack) ?? consensusHalves([]);
+  // Number 0 stands for every farmer whom no record names.
+  const numbers = new Map<Id, number>();
+  const numberOf = (farmer: Id): number => numbers.get(farmer) ?? numbers.set(farmer, numbers.size + 1).size;
+  const sacks = records.map(({ sack }) => numberOf(sack));
+  const graders = records.map(({ grader }) => numberOf(grader));
+  const length = numbers.size + 1;
 
-  const noWork = { deviationHalves: 0, assignmentCount: 0 };
-  const work = new Map<Id, typeof noWork>();
-  for (const { grader, sack, scores } of records) {
-    const consensus = mediansOf(sack);
-    const offHalves = scores
-      ? total(perCriterion((index) => Math.abs(2 * scores[index] - consensus[index])))
-      : WORST_DEVIATION_HALVES;
-    const { deviationHalves, assignmentCount } = work.get(grader) ?? noWork;
-    work.set(grader, { deviationHalves: deviationHalves + offHalves, assignmentCount: assignmentCount + 1 });
-  }
-  return (farmer) => {
-    const { deviationHalves, assignmentCount } = work.get(farmer) ?? noWork;
-    return { medianHalves: mediansOf(farmer), graded: medians.has(farmer), deviationHalves, assignmentCount };
-  };
+  const [size, damage, moisture] = [
+    new MedianTally(length),
+    new MedianTally(length),
+    new MedianTally(length),
+  ];
+  sacks.forEach((sack, at) => {
+    const scores = records[at]?.scores;
+    if (!scores) return;
+    size.add(sack, scores[0]);
+    damage.add(sack, scores[1]);
+    moisture.add(sack, scores[2]);
+  });
+  const all = Array.from({ length }, (_, sack): Marks => ({
+    medianHalves: [size.medianHalves(sack), damage.medianHalves(sack), moisture.medianHalves(sack)],
+    graded: size.count(sack) > 0,
+    deviationHalves: 0,
+    assignmentCount: 0,
+  }));
+  const marksAt = (farmer = 0): Marks => all[farmer] as Marks;
+
+  records.forEach(({ scores }, at) => {
+    const grader = marksAt(graders[at]);
+    grader.deviationHalves += deviationHalves(scores, marksAt(sacks[at]).medianHalves);
+    grader.assignmentCount++;
+  });
+  return (farmer) => marksAt(numbers.get(farmer));
 }
 
 /** The mean of the three medians ÷ 5. */
 export function quality({ medianHalves }: Pick<Marks, 'medianHalves'>): Ratio {
-  return { numerator: total(medianHalves), denominator: BEST_SACK_HALVES };
+  return { numerator: medianHalves[0] + medianHalves[1] + medianHalves[2], denominator: BEST_SACK_HALVES };
 }
 
 /** 1 − mean deviation ÷ 4, and 1 for a farmer who had nothing to grade. */

@@ -26,7 +26,8 @@ export function allocateMarked<Farmer extends DeliveredEntry & { marks: Marks }>
     .reduce((lcm, next) => (lcm * next) / gcd(lcm, next), WEIGHT_SCALE);
   const rows = inTieOrder(farmers).map((farmer) => {
     const entry = { revealedKg: farmer.revealedKg, weightPerKg: weightPerKg(farmer.marks, scale) };
-    return Object.assign(splitRow(entry, farmer.deliveredKg), { farmer });
+    const { deliveredKg, premiumWeight } = splitRow(entry, farmer.deliveredKg);
+    return { deliveredKg, premiumWeight, farmer };
   });
   return splitBid(terms, rows);
 }

@@ -1,3 +1,5 @@
+import { sortedPlaces } from './sorted-places';
+
 export interface Portion {
   amountMinor: bigint;
   /** Place in the queue for leftover units; 1 is first. */
@@ -16,18 +18,25 @@ export function sumOf(values: readonly bigint[]): bigint {
  */
 export function apportion(amountMinor: bigint, weights: readonly bigint[]): Portion[] {
   const totalWeight = sumOf(weights);
-  const parts = weights.map((weight, index) => {
+  const remainders = new Array<bigint>(weights.length);
+  let leftoverMinor = amountMinor;
+  const portions = weights.map((weight, at) => {
     const exact = amountMinor * weight;
-    const portion = { amountMinor: exact / totalWeight, remainderRank: 0, roundedUp: false };
-    return { portion, index, remainder: exact % totalWeight };
+    const floor = exact / totalWeight;
+    remainders[at] = exact % totalWeight;
+    leftoverMinor -= floor;
+    return { amountMinor: floor, remainderRank: 0, roundedUp: false };
   });
-  const portions = parts.map(({ portion }) => portion);
-  const leftoverCount = Number(amountMinor - sumOf(portions.map((portion) => portion.amountMinor)));
 
-  parts.sort((a, b) =>
-    a.remainder === b.remainder ? a.index - b.index : a.remainder > b.remainder ? -1 : 1,
-  );
-  parts.forEach(({ portion }, place) => {
+  const remainder = (at: number): bigint => remainders[at] as bigint;
+  const roughTotal = Number(totalWeight);
+  const leftoverCount = Number(leftoverMinor);
+  sortedPlaces(
+    weights.length,
+    (at) => 1 - Number(remainder(at)) / roughTotal,
+    (a, b) => (remainder(a) === remainder(b) ? 0 : remainder(a) > remainder(b) ? -1 : 1),
+  ).forEach((at, place) => {
+    const portion = portions[at] as Portion;
     portion.remainderRank = place + 1;
     portion.roundedUp = place < leftoverCount;
     if (portion.roundedUp) portion.amountMinor += 1n;

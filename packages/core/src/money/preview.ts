@@ -47,6 +47,8 @@ export function previewShare(terms: SaleTerms, lot: LotRows, { percent, who }: S
   };
   const fixedBid = outcome(terms.bidMinor);
   const paidByKg =
-    totalKg === revealedKg ? fixedBid : outcome((terms.bidMinor * BigInt(totalKg)) / BigInt(revealedKg));
+    totalKg === revealedKg || totalKg === 0
+      ? fixedBid
+      : outcome((terms.bidMinor * BigInt(totalKg)) / BigInt(revealedKg));
   return { totalKg, myKg: rows[lot.myRow]?.deliveredKg ?? 0, fixedBid, paidByKg };
 }

@@ -1,5 +1,6 @@
 import { premiumFactor, type Marks } from '../grading/scores';
 import { apportion, sumOf, type Portion } from './apportion';
+import { sortedPlaces } from './sorted-places';
 
 export interface SaleTerms {
   bidMinor: bigint;
@@ -76,21 +77,31 @@ export function splitBid<Row extends SplitRow>(
   if (!coversCosts(terms)) return { refused: 'bid_too_low' };
   const kgs = rows.map((row) => BigInt(row.deliveredKg));
   const weights = rows.map((row) => row.premiumWeight);
-  const totalKg = Number(sumOf(kgs));
+  const totalKg = rows.reduce((sum, row) => sum + row.deliveredKg, 0);
   const totalWeight = sumOf(weights);
   if (totalKg === 0 || totalWeight === 0n) return { refused: 'nothing_delivered' };
 
   const pots = potsOf(terms);
-  const core = apportion(pots.coreMinor, kgs);
-  const premium = apportion(pots.premiumMinor, weights);
-  const transport = apportion(pots.transportMinor, kgs);
-  const shares = rows.map((row, at) =>
-    Object.assign(shareOf(core[at] as Portion, premium[at] as Portion, transport[at] as Portion), { row }),
-  );
+  const cores = apportion(pots.coreMinor, kgs);
+  const premiums = apportion(pots.premiumMinor, weights);
+  const transports = apportion(pots.transportMinor, kgs);
+  const shares = rows.map((row, at) => {
+    const { core, premium, transport, keptMinor, totalMinor } = shareOf(
+      cores[at] as Portion,
+      premiums[at] as Portion,
+      transports[at] as Portion,
+    );
+    return { row, core, premium, transport, keptMinor, totalMinor };
+  });
   return { pots, totalKg, totalWeight, shares };
 }
 
 /** Plain code-unit order: a locale's collation could differ from one device to the next. */
 export function inTieOrder<Farmer extends { id: string }>(farmers: readonly Farmer[]): Farmer[] {
-  return [...farmers].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const farmer = (at: number): Farmer => farmers[at] as Farmer;
+  return sortedPlaces(
+    farmers.length,
+    (at) => parseInt(farmer(at).id.slice(0, 7), 16) / 16 ** 7,
+    (a, b) => (farmer(a).id < farmer(b).id ? -1 : 1),
+  ).map(farmer);
 }
