@@ -54,8 +54,10 @@ export const MEMORY_CHECKS = {
     );
   },
 
-  my_weight({ witness: { myWeight }, audit: { share } }: AuditInput): Finding {
-    const isComparable = myWeight?.shareVersion === share.version || (myWeight?.final && !share.provisional);
-    return isComparable ? finding(share.deliveredKg === myWeight?.countedKg) : { outcome: 'not_seen' };
+  my_weight({ witness, audit: { share } }: AuditInput): Finding {
+    const seen = witness.myWeight;
+    const isComparable = seen && (seen.shareVersion === share.version || (seen.final && !share.provisional));
+    if (!isComparable) return { outcome: 'not_seen' };
+    return finding(share.deliveredKg === seen.countedKg, sawAny(witness, 'delivery'));
   },
 };

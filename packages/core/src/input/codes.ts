@@ -8,7 +8,11 @@ const captures = (text: string, pattern: RegExp): string[] =>
   [...text.matchAll(pattern)].map(([, captured = '']) => captured);
 
 /** Codes have no 0 or 1, so those can only be a misread O or I. */
-const asJoinCode = (text: string): string => text.toUpperCase().replace(/0/g, 'O').replace(/1/g, 'I');
+const asJoinCode = (text: string): string =>
+  text
+    .replace(/[a-z]/g, (letter) => letter.toUpperCase())
+    .replace(/0/g, 'O')
+    .replace(/1/g, 'I');
 
 /** In running text a code stands out from six-letter words by its capitals or a digit. */
 function codesInMessage(text: string): string[] {

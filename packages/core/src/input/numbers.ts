@@ -1,9 +1,10 @@
 import { formatDecimal } from '../format/numbers';
 import { LIMITS } from '../limits';
 import { readDigits } from './digits';
+import { isMoneyUnit } from './money-units';
 import { plainText } from './plain-text';
 import { readAs, unreadable, type Reading, type Unreadable } from './reading';
-import { isKg, isMoneyUnit, isMultiplier, isPercent, type Side, type UnitTest } from './units';
+import { isKg, isMultiplier, isPercent, type Side, type UnitTest } from './units';
 
 interface NumberRule {
   decimals: number;
@@ -18,7 +19,10 @@ const MAX_TYPED_CHARS = 200;
 function faultBeside(words: string, side: Side, isUnit: UnitTest): Unreadable | null {
   if (words === '' || isUnit(words, side)) return null;
   if (/^-|[-(]$/.test(words)) return unreadable('negative');
-  const multiplier = words.split(/[ .\p{Sc}]/u).find(isMultiplier);
+  // A lone letter multiplies only what stands before it.
+  const multiplier = words
+    .split(/[ .\p{Sc}]/u)
+    .find((word) => isMultiplier(word) && (side === 'after' || word.length > 1));
   return multiplier ? unreadable('shorthand', multiplier) : unreadable('wrong_unit', words);
 }
 
@@ -36,7 +40,7 @@ function readNumber(
     /^((?![.,٫]\d)\D*|)([.,٫]?\d(?:[\d '.,٫٬]*\d)?)(\D*)$/.exec(text) ?? [];
   if (!run) return unreadable('not_a_number');
   // "Rs.50" is fifty, but "₹.50" is written for both fifty and a half.
-  if (/[ \p{Sc}][.,٫]$/u.test(before)) return unreadable('unclear_number', text);
+  if (/[ %٪:\p{Sc}][.,٫]$/u.test(before)) return unreadable('unclear_number', text);
   // "/-", "/=", ",-" or a full stop closes a figure, so that nobody can add to it.
   const unitAfter = after.replace(/^ ?(\/ ?[-=]+|=\/?|[.,]-*)/, '').replace(/\bonly$/i, '');
   const fault =
@@ -55,7 +59,7 @@ function readSmallNumber(typed: string, locale: string, rule: NumberRule): Readi
   return reading.ok ? readAs(Number(reading.value)) : reading;
 }
 
-/** Ordinary units as typed, to minor units from 0 up. Given the pool's `currency`, it refuses any other code. */
+/** Ordinary units as typed, to minor units from 0 up. Given the pool's `currency`, it refuses any other. */
 export function parseMoney(
   text: string,
   minorDigits: number,

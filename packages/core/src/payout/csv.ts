@@ -21,9 +21,11 @@ const BYTE_ORDER_MARK = '\ufeff';
 const TEXT_MARK = '\u200e';
 /** From twelve digits a spreadsheet shows a number as 1.23E+11. */
 const PLAIN_NUMBER_LIMIT = 100_000_000_000n;
-const MONTH = 'jan|ene|fe[bv]|mar|a[pbv]r|ma[yi]|ju[nli]|aug|ago|aou|sep|oct|nov|d[ei]c';
+const MONTH =
+  'jan(uary|v|vier)?|ene(ro)?|feb(ruary|rero)?|fevr(ier)?|mar(ch|s|zo)?|a[pbv]r(il)?|ma(y|yo|i)|ju[nl](e|y|io)?|' +
+  'jui(n|l|llet)|aug(ust)?|ago(sto)?|aout|(sept?|nov|d[ei]c)(i?emb(er|re))?|oct(ober|obre|ubre)?';
 const LOOKS_LIKE_A_VALUE = new RegExp(
-  `^(\\P{L}*\\d|(${MONTH})[a-z]*\\W*\\d|(true|false|vrai|faux|verdadero|falso)$|#)`,
+  `^(\\P{L}*\\d|(${MONTH})\\W*\\d|(true|false|vrai|faux|verdadero|falso)$|#)`,
   'u',
 );
 

@@ -1,0 +1,37 @@
+import { Books } from '../testing/books';
+import { applyPoolUpdate, poolUpdate, poolView } from './pool-view';
+
+const books = Object.assign(new Books(), { stage: 'delivery' });
+for (const entry of books.entries) entry.status = 'revealed';
+const onWire = JSON.parse(JSON.stringify(poolView.encode(books.view())));
+const held = poolView.parse(onWire);
+const noChanges = poolUpdate.parse({ ...onWire, version: 2, base: null, members: [], bids: [] });
+
+test('a whole view replaces what was held, rows that have gone included', () => {
+  const update = poolUpdate.parse({ ...onWire, base: onWire, members: onWire.members.slice(1) });
+  expect(applyPoolUpdate(held, update)).toEqual({ ...held, members: held.members.slice(1) });
+  expect(applyPoolUpdate(undefined, update)).toEqual(applyPoolUpdate(held, update));
+});
+
+test('changed rows replace their old selves, and new ones fall into order', () => {
+  const [first, second] = held.bids;
+  const bids = [
+    { ...second!, id: 10 },
+    { ...first!, votedKg: 120 },
+  ];
+  expect(applyPoolUpdate(held, { ...noChanges, bids })).toEqual({
+    ...held,
+    version: 2,
+    bids: [bids[1], second, bids[0]],
+  });
+});
+
+test('lists without changes keep their identity', () => {
+  const next = applyPoolUpdate(held, noChanges);
+  expect(next?.members).toBe(held.members);
+  expect(next?.bids).toBe(held.bids);
+});
+
+test('changes with nothing to apply them to give no view', () => {
+  expect(applyPoolUpdate(undefined, noChanges)).toBeNull();
+});
