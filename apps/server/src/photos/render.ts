@@ -1,0 +1,49 @@
+import { LIMITS, type PhotoSize } from '@crop-pool/core';
+import sharp, { type Sharp } from 'sharp';
+
+interface Budget {
+  edgePx: number;
+  maxBytes: number;
+}
+
+/** These two are fetched without being asked for, on prepaid data, so their size is bounded for any picture. */
+const BUDGETS = {
+  list: { edgePx: 320, maxBytes: 12_000 },
+  screen: { edgePx: 1280, maxBytes: 100_000 },
+} satisfies Record<string, Budget>;
+/** Below the last of these, WebP smears the blemishes that graders look for, and fewer pixels serve them better. */
+const QUALITIES = [80, 60, 40];
+/** Every pixel of a 16 MP photo. More would not fit in a cheap phone's memory. */
+const FULL_EDGE_PX = 4608;
+
+// No photo is rendered twice at one size, so the cache would only hold on to memory.
+sharp.cache(false);
+
+/** sharp leaves all metadata behind unless it is asked to keep some. */
+function upright(original: Buffer, edgePx: number): Sharp {
+  // A sealed photo cannot be retaken, so whatever can be made out of a flawed one is shown.
+  return sharp(original, { failOn: 'none', limitInputPixels: LIMITS.photoPixels })
+    .timeout({ seconds: 60 })
+    .autoOrient()
+    .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true });
+}
+
+async function renderWithin(original: Buffer, { edgePx, maxBytes }: Budget): Promise<Buffer> {
+  const { data, info } = await upright(original, edgePx).raw().toBuffer({ resolveWithObject: true });
+  let fitPx = Math.max(info.width, info.height);
+  for (let step = 0; ;) {
+    const copy = await sharp(data, { raw: info })
+      .resize(fitPx, fitPx, { fit: 'inside' })
+      .webp({ quality: QUALITIES[step] })
+      .toBuffer();
+    if (copy.length <= maxBytes) return copy;
+    if (step < QUALITIES.length - 1) step++;
+    else fitPx = Math.floor(fitPx * Math.min(0.9, Math.sqrt(maxBytes / copy.length)));
+  }
+}
+
+/** An upright WebP of a JPEG, with no metadata. */
+export function render(original: Buffer, size: PhotoSize): Promise<Buffer> {
+  if (size !== 'full') return renderWithin(original, BUDGETS[size]);
+  return upright(original, FULL_EDGE_PX).webp({ quality: 60, effort: 2 }).toBuffer();
+}
