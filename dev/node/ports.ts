@@ -33,7 +33,7 @@ export function createNodePorts({
     http,
     storage: createMemoryStorage(),
     files: createMemoryFiles(http),
-    sockets: nodeSockets,
+    sockets: { ...nodeSockets },
     randomBytes: (length) => getRandomValues(new Uint8Array(length)),
     online: createSignal(true),
     foreground: createSignal(true),

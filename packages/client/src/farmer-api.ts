@@ -46,7 +46,10 @@ export interface Farmer {
   stop(): void;
   /** The best estimate of the server's clock. */
   serverNowMs(): number;
-  /** Reads every pool and tries the whole outbox now, automatic reveals included. Never rejects. */
+  /**
+   * Reads every pool and tries the whole outbox now, uploads and automatic reveals included. It resolves
+   * when each of them is done or has failed once, which can take minutes, and it never rejects.
+   */
   sync(): Promise<void>;
 
   newPhrase(): string;

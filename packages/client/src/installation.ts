@@ -133,6 +133,7 @@ export class Installation {
       const records = (this.records = new Records(store));
       this.usePreferences(records.read(SLOTS.preferences) ?? this.preferences);
       const vault = records.readIntact(SLOTS.vault);
+      if (!vault && store.get(SLOTS.outbox.key)) return 'key_lost';
       if (vault) this.begin(records, new Vault(records, vault));
       else await this.removeFiles(scope);
       return scope.ended ? null : vault ? 'locked' : 'new';

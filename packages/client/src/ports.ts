@@ -71,7 +71,7 @@ export type OnProgress = (doneBytes: number) => void;
 
 /** Lasting files, by bare name: the directory that holds them can move between launches. */
 export interface FilePort {
-  /** Copies a photo from where the camera left it into lasting storage. */
+  /** Copies a photo from where the camera left it into lasting storage. `photo_file_lost` if it is gone. */
   keep(sourceUri: string, name: string): Promise<void>;
   /** Null when the file is missing. */
   sizeBytes(name: string): Promise<number | null>;

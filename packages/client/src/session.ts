@@ -1,6 +1,8 @@
 import { isOpenStage } from '@crop-pool/core';
 import type { Vault } from './identity/vault';
-import { Live, type SocketStatus } from './net/live';
+import { command } from './net/command';
+import { Link } from './net/link';
+import { Live } from './net/live';
 import { ServerTime } from './net/server-time';
 import { SignedChannel } from './net/sign-in';
 import { Transport } from './net/transport';
@@ -41,10 +43,15 @@ export class Session {
   private readonly reader: PoolReader;
   private readonly lister: PoolLister;
   private readonly live: Live;
-  private socket: SocketStatus = 'connecting';
-  private isReachable = true;
-  private isKnown = true;
-  private mayBeOffline = false;
+  private readonly link = new Link({
+    changed: () => this.publish(),
+    inDoubt: () => this.lister.job.nudge(),
+    socketChanged: (isBack) => {
+      this.poll();
+      if (isBack) this.retry('nudge');
+    },
+  });
+  private isErasing = false;
 
   /** Throws, having written nothing, when stored work cannot be read. */
   constructor(
@@ -64,14 +71,13 @@ export class Session {
     this.transport = new Transport(scope, {
       answered: (serverMs, roundTripMs) => {
         this.time.hear(serverMs, roundTripMs);
-        this.setReachable(true);
+        this.link.setReachable(true);
       },
-      unanswered: () => this.setReachable(false),
+      unanswered: () => this.link.setReachable(false),
     });
     const channel = (this.channel = new SignedChannel(this.transport, records, vault, (isKnown) => {
-      if (!isKnown && vault.record.erasing) return host.erased();
-      this.isKnown = isKnown;
-      this.publish();
+      if (!isKnown && vault.record.erasing) host.erased();
+      else this.link.setKnown(isKnown);
     }));
     this.reader = new PoolReader(scope, channel, cache, outbox, (poolId) => this.afterRead(poolId));
     this.lister = new PoolLister(scope, channel, records, cache, this.reader, () => this.afterList());
@@ -83,7 +89,7 @@ export class Session {
     this.photos = new PhotoStore(scope, channel, records, host.state);
     this.writer = new Writer(this);
     this.live = new Live(scope, channel, () => [...cache.pools.keys()].filter((id) => this.isRunning(id)), {
-      status: (status) => this.setSocket(status),
+      status: (status) => this.link.setSocket(status),
       pool: (poolId, type, version) => {
         if (type === 'subscribed') this.reader.compare(poolId, version, this.time.nowMs());
         else this.reader.hear(poolId, type, version);
@@ -100,7 +106,7 @@ export class Session {
     for (const poolId of this.cache.pools.keys()) this.openings.review(poolId);
     scope.watch(scope.ports.online, (isOnline) => {
       if (isOnline) this.transport.cutAll();
-      else this.setReachable(false);
+      else this.link.setReachable(false);
       this.wake(isOnline);
     });
     scope.watch(scope.ports.foreground, (isInFront) => this.wake(isInFront));
@@ -115,13 +121,19 @@ export class Session {
     this.cache.flush();
   }
 
+  /** Marks the vault first, so that a deletion whose answer is lost is still finished. */
+  async erase(): Promise<void> {
+    this.vault.note({ erasing: true });
+    this.isErasing = true;
+    const request = { kind: 'erase', requestId: newUuid(this.scope.ports), input: {} } as const;
+    await command(this.channel, request).finally(() => (this.isErasing = false));
+  }
+
   private wake(tryEverything: boolean): void {
     this.live.reopen();
     this.poll();
     this.cache.flush();
-    if (!tryEverything) return;
-    this.lister.job.force();
-    this.retry('force');
+    if (tryEverything) void this.sync();
   }
 
   private retry(how: 'nudge' | 'force'): void {
@@ -132,27 +144,8 @@ export class Session {
   }
 
   private poll(): void {
-    const periodMs = this.socket === 'live' ? POLL_BESIDE_SOCKET_MS : POLL_MS;
+    const periodMs = this.link.socket === 'live' ? POLL_BESIDE_SOCKET_MS : POLL_MS;
     this.lister.pollEvery(this.scope.ports.foreground.get() ? periodMs : null);
-  }
-
-  private setReachable(isReachable: boolean): void {
-    if (isReachable === this.isReachable) return;
-    this.isReachable = isReachable;
-    this.publish();
-  }
-
-  private setSocket(status: SocketStatus): void {
-    const before = this.socket;
-    // After two failures in a row, find out whether it is the socket or the whole link.
-    if (status === 'down' && before === 'down' && this.mayBeOffline) this.lister.job.nudge();
-    this.mayBeOffline = status === 'down' && before === 'live';
-    if (status === before) return;
-    this.socket = status;
-    this.poll();
-    if (status === 'live') this.isReachable = true;
-    if (status === 'live' && before === 'down') this.retry('nudge');
-    this.publish();
   }
 
   private isRunning(poolId: string): boolean {
@@ -170,15 +163,10 @@ export class Session {
 
   /** The server answers, so nothing need sit out a wait that a dead link caused. */
   private afterList(): void {
+    if (this.vault.record.erasing && !this.isErasing) this.vault.note({ erasing: false });
     this.retry('nudge');
     this.live.hurry();
     this.publish();
-  }
-
-  private link(): FarmerState['link'] {
-    if (!this.isKnown) return 'erased';
-    if (this.socket !== 'live' && !this.isReachable) return 'offline';
-    return this.socket === 'down' ? 'polling' : this.socket;
   }
 
   private publish(): void {
@@ -187,7 +175,7 @@ export class Session {
     const { farmerId, alias } = this.vault.record;
     this.host.show({
       profile: reuse(profile, { farmerId, alias }),
-      link: this.link(),
+      link: this.link.status,
       poolsKnown: this.lister.poolsKnown,
       pools: poolStates(this, pools),
       outbox: this.outbox.actions,

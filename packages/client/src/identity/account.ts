@@ -10,10 +10,8 @@ import {
 import type { Farmer } from '../farmer-api';
 import { FarmerError } from '../farmer-error';
 import type { Installation } from '../installation';
-import { command } from '../net/command';
 import { signIn } from '../net/sign-in';
 import { Transport } from '../net/transport';
-import { newUuid } from '../runtime/uuid';
 import { PIN_TRIES } from './pin-gate';
 import type { NewVault, Vault } from './vault';
 
@@ -95,15 +93,12 @@ export function accountOf(installation: Installation): Account {
     },
 
     async erase(pin) {
-      const vault = behindPin(pin);
-      const { channel } = installation.requireIdentity().session;
-      vault.note({ erasing: true });
-      await command(channel, { kind: 'erase', requestId: newUuid(ports), input: {} }).catch(
-        (error: unknown) => {
-          // With the identity gone, a sign-in has already learnt of the deletion and begun the wipe.
-          if (installation.identity) throw error;
-        },
-      );
+      behindPin(pin);
+      const { session } = installation.requireIdentity();
+      await session.erase().catch((error: unknown) => {
+        // With the identity gone, a sign-in has already learnt of the deletion and begun the wipe.
+        if (installation.identity) throw error;
+      });
       await installation.wipe();
     },
 

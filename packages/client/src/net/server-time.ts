@@ -22,6 +22,7 @@ export class ServerTime {
     this.aheadOfMonotonicMs = this.byDateMs() - this.clock.monotonicMs();
     scope.watch(scope.ports.foreground, (isInFront) => {
       if (isInFront) this.aheadOfMonotonicMs += Math.max(0, this.byDateMs() - this.nowMs());
+      else if (this.saved) this.save();
     });
   }
 
@@ -34,8 +35,11 @@ export class ServerTime {
     const serverMs = Math.min(Math.max(this.nowMs(), stampMs), Math.round(stampMs + roundTripMs));
     this.aheadOfMonotonicMs = serverMs - this.clock.monotonicMs();
     const isRecent = this.saved && serverMs - this.saved.serverMs < SAVE_EVERY_MS;
-    if (isRecent && Math.abs(this.byDateMs() - serverMs) < SAVE_ON_DRIFT_MS) return;
-    this.saved = { serverMs, wallMs: this.clock.wallMs() };
+    if (!isRecent || Math.abs(this.byDateMs() - serverMs) >= SAVE_ON_DRIFT_MS) this.save();
+  }
+
+  private save(): void {
+    this.saved = { serverMs: this.nowMs(), wallMs: this.clock.wallMs() };
     this.records.saveWhenPossible(SLOTS.clock, this.saved);
   }
 

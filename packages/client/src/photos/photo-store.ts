@@ -103,7 +103,8 @@ export class PhotoStore {
     const { pools, outbox } = this.state();
     const ofPool = ({ id, view }: PoolState): string[] => {
       const shunned = this.shunnedSacks(id);
-      return [...(view?.mySacks ?? []), ...(view?.myEntry ? [view.myEntry] : [])]
+      const ungraded = view?.mySacks.filter(({ graded }) => !graded) ?? [];
+      return [...ungraded, ...(view?.myEntry ? [view.myEntry] : [])]
         .filter(({ sackId }) => !shunned.includes(sackId))
         .flatMap(({ sackId }) => PHOTO_SIZES.map((size) => sackPhotoName(id, sackId, size)));
     };

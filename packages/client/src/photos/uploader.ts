@@ -1,13 +1,10 @@
-import { uploadPath, UPLOADS_PATH } from '@crop-pool/core';
-import { FarmerError } from '../farmer-error';
-import { failureOf, LONG_PATIENCE_MS, SHORT_PATIENCE_MS, type Channel } from '../net/answers';
-import type { Answer, Call } from '../net/transport';
+import { LONG_PATIENCE_MS, type Channel } from '../net/answers';
+import type { Answer } from '../net/transport';
 import { codeOf, FinalFailure } from '../runtime/failure';
 import type { Scope } from '../runtime/scope';
 import { ownPhotoName } from './names';
 import { SliceSize } from './slice-size';
-
-declare function btoa(text: string): string;
+import { askOffset, offsetAfter, OffsetInDoubt, sliceRequest, type Entry, type Offset } from './tus';
 
 export interface UploadListener {
   progress(upload: { sentBytes: number; totalBytes: number }): void;
@@ -15,41 +12,16 @@ export interface UploadListener {
   advanced(): void;
 }
 
-interface Entry {
-  poolId: string;
-  entryId: string;
-}
-
-/** How much of a photo the server holds. Null when it has no such upload. */
-type Offset = number | null;
-
-const TUS = { 'tus-resumable': '1.0.0' };
-/** A wrong offset, a writer that still holds the lock, or an upload that has expired. */
-const ASK_AGAIN = [404, 409, 410, 423];
-/** An answer to HEAD has no body. After one of these, creating the upload either works or gives the reason. */
-const NOTHING_TO_RESUME = [403, 404, 410, 413, 415, 422];
-
-function offsetOf(answer: Answer): number {
-  const offset = Number(answer.headers['upload-offset']);
-  if (answer.status >= 300 || !Number.isSafeInteger(offset) || offset < 0) throw failureOf(answer);
-  return offset;
-}
-
-function target({ poolId, entryId }: Entry, offset: Offset, totalBytes: number): Omit<Call, 'patienceMs'> {
-  const headers = { ...TUS, 'content-type': 'application/offset+octet-stream' };
-  if (offset !== null) {
-    const path = uploadPath(poolId, entryId);
-    return { method: 'PATCH', path, headers: { ...headers, 'upload-offset': String(offset) } };
-  }
-  const metadata = `poolId ${btoa(poolId)},entryId ${btoa(entryId)}`;
-  return {
-    method: 'POST',
-    path: UPLOADS_PATH,
-    headers: { ...headers, 'upload-length': String(totalBytes), 'upload-metadata': metadata },
+function byWholePercent(totalBytes: number, listener: UploadListener): (sentBytes: number) => void {
+  let shownPercent: number | undefined;
+  return (sentBytes) => {
+    const percent = Math.floor((100 * sentBytes) / totalBytes);
+    if (percent !== shownPercent) listener.progress({ sentBytes, totalBytes });
+    shownPercent = percent;
   };
 }
 
-/** tus 1.0 with creation-with-upload: https://tus.io/protocols/resumable-upload */
+/** Sends the farmer's own photo in slices, from wherever the server has got to. */
 export class Uploader {
   private readonly slice = new SliceSize();
   /** By entry. One that is missing here has to be asked for. */
@@ -66,23 +38,17 @@ export class Uploader {
     this.offsets.set(entryId, null);
   }
 
-  /** Carries on through cuts for as long as each try gains something. */
+  /** Carries on through cuts, without a wait, for as long as bytes get through between them. */
   async upload(entry: Entry, listener: UploadListener): Promise<void> {
     const { entryId } = entry;
     const totalBytes = await this.scope.ports.files.sizeBytes(ownPhotoName(entryId));
     if (!totalBytes) throw new FinalFailure('photo_file_lost');
-    let shownPercent: number | undefined;
-    const show = (sentBytes: number): void => {
-      const percent = Math.floor((100 * sentBytes) / totalBytes);
-      if (percent !== shownPercent) listener.progress({ sentBytes, totalBytes });
-      shownPercent = percent;
-    };
+    const show = byWholePercent(totalBytes, listener);
 
-    let lastStartByte = -1;
-    let setback: unknown = new FarmerError('unavailable');
+    let lastSetbackByte = -1;
     for (;;) {
       const known = this.offsets.get(entryId);
-      const offset = known === undefined ? await this.askOffset(entry) : known;
+      const offset = known === undefined ? await askOffset(this.channel, entry) : known;
       const startByte = Math.min(offset ?? 0, totalBytes);
       show(startByte);
       if (startByte > (this.furthestBytes.get(entryId) ?? 0)) {
@@ -90,33 +56,19 @@ export class Uploader {
         listener.advanced();
       }
       if (startByte === totalBytes) return;
-      if (startByte <= lastStartByte) throw setback;
-      lastStartByte = startByte;
 
       this.offsets.delete(entryId);
       try {
         const answer = await this.sendSlice(entry, offset, totalBytes, show);
-        if (answer.status === 404 && offset === null) throw failureOf(answer);
-        if (!ASK_AGAIN.includes(answer.status)) this.offsets.set(entryId, offsetOf(answer));
-        else this.slice.cut();
+        this.offsets.set(entryId, offsetAfter(offset, answer));
       } catch (error) {
         // Whatever went wrong, the next try should risk few of the farmer's bytes.
         this.slice.cut();
-        if (codeOf(error) !== 'offline') throw error;
-        setback = error;
+        const canResume = error instanceof OffsetInDoubt || codeOf(error) === 'offline';
+        if (!canResume || startByte <= lastSetbackByte) throw error;
+        lastSetbackByte = startByte;
       }
     }
-  }
-
-  private async askOffset({ poolId, entryId }: Entry): Promise<Offset> {
-    const path = uploadPath(poolId, entryId);
-    const answer = await this.channel.send({
-      method: 'HEAD',
-      path,
-      headers: TUS,
-      patienceMs: SHORT_PATIENCE_MS,
-    });
-    return NOTHING_TO_RESUME.includes(answer.status) ? null : offsetOf(answer);
   }
 
   private async sendSlice(
@@ -130,7 +82,7 @@ export class Uploader {
     const endByte = Math.min(totalBytes, startByte + this.slice.bytes);
     const startedAtMs = clock.monotonicMs();
     const answer = await this.channel.send({
-      ...target(entry, offset, totalBytes),
+      ...sliceRequest(entry, offset, totalBytes),
       patienceMs: LONG_PATIENCE_MS,
       via: (request, alive) =>
         files.upload(request, { name: ownPhotoName(entry.entryId), startByte, endByte }, (doneBytes) => {

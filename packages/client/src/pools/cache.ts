@@ -69,7 +69,7 @@ export class PoolCache {
 
   confirm(poolId: string, checkedAtMs: number): void {
     const held = this.pools.get(poolId);
-    if (!held || checkedAtMs <= held.checkedAtMs) return;
+    if (!held) return;
     this.pools.set(poolId, { ...held, checkedAtMs });
     this.saveWithin(poolId, SAVE_AGE_AFTER_MS);
   }

@@ -7,9 +7,9 @@ import { pendingActions, type ActionOf } from '../selectors/actions';
 import type { OpeningState } from '../state';
 import type { PoolCache } from './cache';
 
-/** The search holds the thread for half a frame, and looks at the clock after each step. */
-const SLICE_MS = 8;
-const STEP_KG = 10;
+/** Short enough that a tap is still answered at once, and long beside the frame that each pause costs. */
+const SLICE_MS = 24;
+const STEP_KG = 20;
 const SHOW_EVERY_MS = 200;
 
 type Search = Exclude<OpeningState, { status: 'stored' }>;

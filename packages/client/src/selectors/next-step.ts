@@ -81,11 +81,10 @@ const IDLE_STEPS: readonly Step[] = ['sealed', 'revealed', 'graded', 'await_bids
 /** Where this farmer stands in a pool, going by the server's last view plus the pending actions. */
 export function nextStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
   const stage = stageOf(pool);
-  if (pendingActions(outbox, pool.id, 'leave').length) return 'leaving';
+  const lastMove = pendingActions(outbox, pool.id, 'create', 'join', 'leave').at(-1);
+  if (lastMove?.kind === 'leave') return 'leaving';
   if (!isOpenStage(stage)) return stage;
-  if (!pool.view && !pendingActions(outbox, pool.id, 'create', 'join').length) {
-    if (refusedActions(outbox, pool.id).length) return 'not_joined';
-  }
+  if (!pool.view && !lastMove && refusedActions(outbox, pool.id).length) return 'not_joined';
   if (!isTakingPart(stage, pool.view?.myEntry?.status ?? null)) return 'watching';
   const step = STEP_IN_STAGE[stage](pool, outbox, nowMs);
   return IDLE_STEPS.includes(step) && nowMs >= pool.terms.deadlinesMs[stage] ? 'closing' : step;

@@ -11,7 +11,7 @@ import {
 import type { FarmerState, PoolState } from '../state';
 import { waitingActions, type Outbox } from './actions';
 import { isOwed, nextStep, type OwedStep, type Step } from './next-step';
-import { stageOf } from './pool';
+import { awaitingMyConfirmation, stageOf } from './pool';
 
 export interface DueReminder {
   /** The same for the same reminder, however often the list is worked out. */
@@ -53,11 +53,15 @@ function remindersOf(pool: PoolState, outbox: Outbox, nowMs: number): DueReminde
     }
   };
 
-  const unsentMs = waitingActions(outbox, pool.id).flatMap(({ deadlineMs }) => deadlineMs ?? []);
+  const unsent = waitingActions(outbox, pool.id);
   if (isOwed(step)) remind(step, deadlinesMs[stage]);
   else if (NOT_YET_POSSIBLE.includes(step)) remind(DUTY[stage], deadlinesMs[stage]);
-  else if (unsentMs.length) remind('unsent', Math.min(...unsentMs));
-  if (step === 'confirm') remind(step, deadlinesMs.delivery + CONFIRMATION_GRACE_MS);
+  else if (unsent.some(({ deadlineMs }) => deadlineMs === deadlinesMs[stage]))
+    remind('unsent', deadlinesMs[stage]);
+
+  const lastChanceMs = deadlinesMs.delivery + CONFIRMATION_GRACE_MS;
+  if (awaitingMyConfirmation(pool, outbox).length) remind('confirm', lastChanceMs);
+  else if (unsent.some(({ kind }) => kind === 'confirm')) remind('unsent', lastChanceMs);
 
   // A phone that stays offline never hears that a stage has opened, so later duties are set now.
   let opensMs = deadlinesMs[stage];

@@ -1,0 +1,133 @@
+import { MINUTE_MS } from '@crop-pool/core';
+import { readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { smallPhoto } from '../support/actors';
+import { saleAt } from '../support/sale';
+import { expect, test } from './phones';
+
+const KB = 1024;
+/** Noise, which comes to about 3 MB. */
+let photo: Buffer;
+test.beforeAll(async () => {
+  photo = await smallPhoto(2500, 1900);
+});
+
+test('a good link takes a photo in two requests, and the phone then frees its copy', async ({ phoneAt }) => {
+  const { phone, poolId } = await phoneAt('seal');
+  await phone.seal(poolId, { photo });
+  await phone.farmer.sync();
+  expect(phone.pool(poolId).view!.myEntry).toMatchObject({ status: 'sealed' });
+  expect(phone.requests(/uploads/)).toHaveLength(2);
+  expect(phone.files.values.size).toBe(0);
+});
+
+test('a cut every 256 KB costs at most 15% more, and progress shows throughout', async ({ phoneAt }) => {
+  const { phone, poolId } = await phoneAt('seal');
+  const shown = new Set<number | undefined>();
+  phone.farmer.store.subscribe(({ outbox }) => shown.add(outbox[0]?.upload?.sentBytes));
+  phone.link.fault = { kind: 'cut', everyBytes: 256 * KB };
+  await phone.seal(poolId, { photo });
+  // The second is for a cut that falls on the seal itself.
+  await phone.farmer.sync();
+  await phone.farmer.sync();
+  expect(phone.step(poolId)).toBe('sealed');
+  expect(phone.link.faultCount).toBeGreaterThanOrEqual(Math.floor(photo.length / (256 * KB)));
+  expect(phone.link.sentBytes / photo.length).toBeLessThanOrEqual(1.15);
+  expect(shown.size).toBeGreaterThan(50);
+});
+
+test('an upload carries on after a stall, an app kill and a server restart', async ({ phoneAt, server }) => {
+  const { phone, poolId } = await phoneAt('seal');
+  const { link } = phone;
+  link.fault = { kind: 'stall', everyBytes: 256 * KB };
+  await phone.seal(poolId, { photo });
+  await phone.until(() => link.faultCount === 1);
+
+  phone.clock.advance(MINUTE_MS);
+  await phone.until(() => link.faultCount === 2);
+
+  await phone.restart();
+  await phone.until(() => link.faultCount === 3);
+
+  await server.stop();
+  link.sever();
+  await server.start();
+  link.mend();
+  await phone.farmer.sync();
+  expect(phone.step(poolId)).toBe('sealed');
+  expect(phone.requests(/^POST \/v1\/uploads/)).toHaveLength(1);
+  expect(link.sentBytes / photo.length).toBeLessThanOrEqual(1.08);
+});
+
+test("a stuck upload holds up its own pool's later actions, and no other pool's", async ({
+  phoneAt,
+  server,
+}) => {
+  const { phone, poolId, farmers } = await phoneAt('seal');
+  const other = await saleAt(server, 'delivery', { farmers });
+  await phone.farmer.sync();
+  phone.link.fateOf = (request) => (request.includes('uploads') ? 'stall' : 'pass');
+  await phone.seal(poolId);
+  await phone.farmer.queue('extend', { poolId, stage: 'seal', extensionCount: 0, wanted: true });
+  await phone.farmer.queue('delivery', { poolId: other.poolId, deliveredKg: 95 });
+  await phone.until(({ pools }) => pools[other.poolId]!.view!.members[0]!.recordedKg === 95);
+  expect(phone.state().outbox).toMatchObject([
+    { kind: 'seal', status: 'sending' },
+    { kind: 'extend', attempts: 0 },
+  ]);
+});
+
+test('a photo that the server has lost before the seal is sent again', async ({ phoneAt, server }) => {
+  const { phone, poolId } = await phoneAt('seal');
+  phone.link.fateOf = (request) => (request === 'POST /v1/seal' ? 'cut' : 'pass');
+  await phone.seal(poolId);
+  await phone.farmer.sync();
+  for (const file of await readdir(server.photoDir, { recursive: true, withFileTypes: true })) {
+    if (file.isFile()) await rm(join(file.parentPath, file.name));
+  }
+  phone.link.mend();
+  await phone.farmer.sync();
+  await phone.farmer.sync();
+  expect(phone.step(poolId)).toBe('sealed');
+  expect(phone.requests(/^POST \/v1\/uploads/)).toHaveLength(2);
+});
+
+test('a lost photo file and a damaged photo are each explained, and the farmer seals again', async ({
+  phoneAt,
+}) => {
+  const { phone, poolId } = await phoneAt('seal');
+  phone.link.sever();
+  await phone.seal(poolId);
+  await phone.farmer.sync();
+  phone.files.values.clear();
+  phone.link.mend();
+  await phone.farmer.sync();
+  expect(phone.step(poolId)).toBe('seal');
+
+  await phone.seal(poolId, { photo: photo.subarray(0, 100 * KB) });
+  await phone.farmer.sync();
+  await phone.seal(poolId, { qtyKg: 130 });
+  await phone.farmer.sync();
+  const refusals = phone.state().outbox;
+  expect(refusals.map(({ lastError }) => lastError)).toEqual(['photo_file_lost', 'photo_damaged']);
+
+  for (const { requestId } of refusals) await phone.farmer.dismiss(requestId);
+  expect(phone.pool(poolId)).toMatchObject({
+    opening: { qtyKg: 130 },
+    view: { myEntry: { status: 'sealed' } },
+  });
+});
+
+test('a seal applied in time is not called late when its answer was lost', async ({ phoneAt, server }) => {
+  const { phone, poolId, terms } = await phoneAt('seal');
+  phone.link.fateOf = (request) => (request === 'POST /v1/seal' ? 'lose-reply' : 'pass');
+  phone.foreground.set(false);
+  await phone.seal(poolId, { autoReveal: false });
+  await phone.until(({ outbox }) => outbox[0]!.lastError);
+  phone.farmer.stop();
+  await server.jumpTo(terms.deadlinesMs.seal);
+  phone.link.mend();
+  await phone.restart();
+  await phone.farmer.sync();
+  expect([phone.state().outbox, phone.step(poolId)]).toEqual([[], 'reveal']);
+});
