@@ -28,7 +28,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'web-build', testMatch: 'support/web-build.setup.ts', timeout: 600_000 },
-    { name: 'server', testMatch: '**/*.spec.ts', testIgnore: ['acceptance/**', 'browser/**'] },
+    {
+      name: 'server',
+      testMatch: '**/*.spec.ts',
+      testIgnore: ['acceptance/**', 'browser/**', 'operations/**'],
+    },
+    { name: 'server-build', testMatch: 'support/server-build.setup.ts' },
+    { name: 'operations', testMatch: 'operations/**/*.spec.ts', dependencies: ['server-build'] },
     { name: 'acceptance', testMatch: 'acceptance/**/*.spec.ts', ...phoneTests },
     { name: 'browser', testMatch: 'browser/**/*.spec.ts', ...phoneTests },
   ],
