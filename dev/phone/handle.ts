@@ -1,0 +1,11 @@
+import { device } from './stand-ins/device';
+import { reminders, tapNotification } from './stand-ins/notifications';
+import { ports } from './stand-ins/ports';
+import { shared } from './stand-ins/sharing';
+
+/** The phone from the outside, as `devPhone` in the browser's console and in tests. */
+export const handle = { farmer: ports.farmer, device, reminders, tapNotification, shared };
+
+declare global {
+  var devPhone: typeof handle;
+}

@@ -1,0 +1,16 @@
+import { controlPath, type Controls } from '../../controls';
+import { serverUrl } from '../this-phone';
+
+export async function control<Name extends keyof Controls>(
+  name: Name,
+  input: Parameters<Controls[Name]>[0],
+): Promise<Awaited<ReturnType<Controls[Name]>>> {
+  const response = await fetch(serverUrl + controlPath(name), {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(input),
+  });
+  const answer = await response.json();
+  if (!response.ok) throw new Error(answer.message);
+  return answer;
+}

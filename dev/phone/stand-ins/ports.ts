@@ -1,0 +1,35 @@
+import { createFarmer } from '@crop-pool/client';
+import { directionOf } from '@crop-pool/core';
+import { clock, foreground, http, sockets } from '@crop-pool/phone/src/platform';
+import type { PhonePorts } from '@crop-pool/phone/src/ports';
+import { phoneName, serverUrl } from '../this-phone';
+import { camera } from './camera';
+import { createFiles } from './files';
+import { online, withAirplaneMode } from './network';
+import { notifications } from './notifications';
+import { sharing } from './sharing';
+import { speech } from './speech';
+import { createStorage } from './storage';
+
+export const ports: PhonePorts = {
+  farmer: createFarmer({
+    serverUrl,
+    storage: createStorage(localStorage, phoneName),
+    ...withAirplaneMode({ http, sockets, files: createFiles(phoneName) }),
+    clock,
+    randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
+    online,
+    foreground,
+  }),
+  camera,
+  notifications,
+  speech,
+  sharing,
+  // A page has no say over screenshots.
+  blockScreenshots: () => () => undefined,
+  deviceLanguages: () => [...navigator.languages],
+  announceLanguage(language) {
+    document.documentElement.lang = language;
+    document.documentElement.dir = directionOf(language);
+  },
+};

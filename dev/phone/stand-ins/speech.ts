@@ -1,0 +1,17 @@
+import type { SpeechPort } from '@crop-pool/phone/src/ports';
+
+// The browser starts loading its voices at the first call, and answers it with none.
+speechSynthesis.getVoices();
+
+export const speech: SpeechPort = {
+  hasVoice: async (language) =>
+    speechSynthesis.getVoices().some(({ lang }) => lang.split(/[-_]/)[0] === language),
+  speak: (text, language) =>
+    new Promise((resolve) => {
+      const utterance = new SpeechSynthesisUtterance(text);
+      utterance.lang = language;
+      utterance.onend = utterance.onerror = () => resolve();
+      speechSynthesis.speak(utterance);
+    }),
+  stop: () => speechSynthesis.cancel(),
+};

@@ -1,0 +1,36 @@
+import { commandPath, LIMITS, type PoolView } from '@crop-pool/core';
+
+const LABEL = 'Practice buyer';
+const FIRST_PRICE_PER_KG = 92;
+const PRICE_STEP_PER_KG = 4;
+/** Long enough to outlast a jump of the clock. */
+const VALID_HOURS = 30 * 24;
+
+export function practiceBidCount({ bids }: PoolView): number {
+  return bids.filter(({ label }) => label.startsWith(LABEL)).length;
+}
+
+/** Bids through the buyer's API. Each practice buyer offers a little more than the one before. */
+export async function placePracticeBid(
+  serverUrl: string,
+  view: PoolView,
+  buyerNumber = practiceBidCount(view) + 1,
+): Promise<void> {
+  const { lot, buyerUrl, minorDigits, transportMinor } = view;
+  if (!lot || !buyerUrl) throw new Error('Only a farmer who is still in the sale has the buyer link.');
+  const pricePerKg = FIRST_PRICE_PER_KG + PRICE_STEP_PER_KG * (buyerNumber - 1);
+  const cropMinor = BigInt(lot.totalKg * pricePerKg) * 10n ** BigInt(minorDigits);
+  // Twice the transport cost covers it at any premium rate.
+  const amountMinor = cropMinor > 2n * transportMinor ? cropMinor : cropMinor + 2n * transportMinor;
+  const response = await fetch(serverUrl + commandPath('bid'), {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', authorization: `Bearer ${buyerUrl.split('/').at(-1)}` },
+    body: JSON.stringify({
+      requestId: crypto.randomUUID(),
+      amountMinor: String(amountMinor < LIMITS.amountMinor ? amountMinor : LIMITS.amountMinor),
+      label: `${LABEL} ${buyerNumber}`,
+      validHours: VALID_HOURS,
+    }),
+  });
+  if (!response.ok) throw new Error(`The practice bid was refused: ${await response.text()}`);
+}
