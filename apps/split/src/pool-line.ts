@@ -5,17 +5,25 @@ const must = (be: string): { error: (issue: { input?: unknown }) => string } => 
   error: ({ input }) => (input === undefined ? 'is missing' : `must be ${be}`),
 });
 
-const whole = (min: number, max: number): z.ZodInt =>
-  z
-    .int(must(`a whole number from ${min} to ${max}`))
-    .min(min)
-    .max(max);
+const DIGITS = /^\d{1,30}$/;
+const MAX_ITEMS = 300_000;
+
+/** Digits in quotes will do as well. */
+function whole(min: number, max: number): z.ZodType<number> {
+  return z.preprocess(
+    (value) => (typeof value === 'string' && DIGITS.test(value) ? Number(value) : value),
+    z
+      .int(must(`a whole number from ${min} to ${max}`))
+      .min(min)
+      .max(max),
+  );
+}
 
 /** A JSON number will do as well, as long as it is small enough to be exact. */
 function big(min: bigint, max: bigint): z.ZodType<bigint> {
   const range = must(`a string of digits from "${min}" to "${max}"`);
   return z
-    .union([z.string().regex(/^\d{1,30}$/, range), z.int(range)], range)
+    .union([z.string().regex(DIGITS, range), z.int(range)], range)
     .transform(BigInt)
     .pipe(z.bigint(range).min(min).max(max));
 }
@@ -25,8 +33,15 @@ const id = z.string(must('text in UTF-8, not empty')).regex(/^[^\ufffd]+$/);
 const deliveredKg = whole(0, LIMITS.qtyKg);
 const score = whole(1, 5);
 
-const listOf = <Shape extends z.ZodRawShape>(shape: Shape): z.ZodArray<z.ZodObject<Shape>> =>
-  z.array(z.object(shape, must('an object')), must('a list'));
+/** The length is checked first, or millions of bad items would each be described. */
+function listOf<Shape extends z.ZodRawShape>(shape: Shape): z.ZodType<z.output<z.ZodObject<Shape>>[]> {
+  return z
+    .custom(
+      (value) => Array.isArray(value) && value.length <= MAX_ITEMS,
+      must(`a list of at most ${MAX_ITEMS}`),
+    )
+    .pipe(z.array(z.object(shape, must('an object'))));
+}
 
 const terms = z.object({
   bidMinor: big(1n, LIMITS.amountMinor),
@@ -34,18 +49,22 @@ const terms = z.object({
   transportMinor: big(0n, LIMITS.amountMinor),
 });
 
-const gradedPool = terms.extend({
-  farmers: listOf({ id, revealedKg: whole(1, LIMITS.qtyKg), deliveredKg }),
-  grades: listOf({
-    grader: id,
-    sack: id,
-    scores: z.tuple([score, score, score], must('three scores, or null')).nullable(),
+const gradedPool = z.compile(
+  terms.extend({
+    farmers: listOf({ id, revealedKg: whole(1, LIMITS.qtyKg), deliveredKg }),
+    grades: listOf({
+      grader: id,
+      sack: id,
+      scores: z.tuple([score, score, score], must('three scores, or null')).nullable(),
+    }),
   }),
-});
+);
 
-const namelessPool = terms.extend({
-  rows: listOf({ deliveredKg, premiumWeight: big(0n, WEIGHT_SCALE * BigInt(LIMITS.qtyKg)) }),
-});
+const namelessPool = z.compile(
+  terms.extend({
+    rows: listOf({ deliveredKg, premiumWeight: big(0n, WEIGHT_SCALE * BigInt(LIMITS.qtyKg)) }),
+  }),
+);
 
 type GradedPool = z.output<typeof gradedPool>;
 type NamelessPool = z.output<typeof namelessPool>;
@@ -58,12 +77,17 @@ function checkIds(pool: GradedPool): GradedPool {
     if (placeById.has(id)) throw new MalformedLine(`farmers[${at}].id repeats that of an earlier farmer`);
     placeById.set(id, at);
   });
+  const placeOf = (id: string, at: number, field: string): number => {
+    const place = placeById.get(id);
+    if (place !== undefined) return place;
+    throw new MalformedLine(
+      `grades[${at}].${field} is not among the farmers: ${JSON.stringify(id.slice(0, 80))}`,
+    );
+  };
   const pairs = new Set<number>();
   pool.grades.forEach((grade, at) => {
-    const grader = placeById.get(grade.grader);
-    const sack = placeById.get(grade.sack);
-    if (grader === undefined) throw new MalformedLine(`grades[${at}].grader is not among the farmers`);
-    if (sack === undefined) throw new MalformedLine(`grades[${at}].sack is not among the farmers`);
+    const grader = placeOf(grade.grader, at, 'grader');
+    const sack = placeOf(grade.sack, at, 'sack');
     if (grader === sack) throw new MalformedLine(`grades[${at}].sack is the grader's own`);
     const pair = grader * placeById.size + sack;
     if (pairs.has(pair)) throw new MalformedLine(`grades[${at}] repeats an earlier grader and sack`);

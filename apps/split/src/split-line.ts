@@ -13,7 +13,7 @@ function answer<Row>(split: Split<Row> | SplitRefusal, idOf: (row: Row, at: numb
   return JSON.stringify({ shares });
 }
 
-/** One pool in, one line of shares out. Nameless rows are numbered from 1, as on the payout sheet. */
+/** One pool in, one line of shares out. Nameless rows are numbered from 1. */
 export function splitLine(line: string): string {
   const pool = readPool(line);
   return 'rows' in pool

@@ -31,7 +31,7 @@ export async function* splitStream(
       lineNumber++;
       try {
         if (line.length > MAX_LINE_CHARS) throw new MalformedLine(`longer than ${MAX_LINE_CHARS} characters`);
-        // This also takes off a byte order mark and the CR of a CRLF.
+        // This also takes off a byte order mark.
         const text = line.trim();
         if (text !== '') answers += `${splitLine(text)}\n`;
       } catch (error) {
