@@ -1,0 +1,5 @@
+import type { Catalogue } from '../catalogue';
+import { pages } from './pages';
+import { push } from './push';
+
+export const ar: Catalogue = { pages, push };

@@ -1,0 +1,42 @@
+import { coversCosts, pricePerKgMinor } from '@crop-pool/core';
+import type { ComponentChildren, VNode } from 'preact';
+import type { Lot, Offer } from '../buyer-view';
+import { useFormat } from '../format';
+import type { LotProps } from '../ui/lot-parts';
+import { Figure, Lead, Row } from '../ui/parts';
+import { useVisit } from '../visit';
+
+export function isTooLow({ premiumRateBp, transportMinor }: Lot, { amountMinor }: Offer): boolean {
+  return !coversCosts({ bidMinor: amountMinor, premiumRateBp, transportMinor });
+}
+
+interface OfferProps extends LotProps {
+  offer: Offer;
+  label: string;
+  /** More rows. */
+  children?: ComponentChildren;
+}
+
+export function OfferLedger({ lot, offer, label, children }: OfferProps): VNode {
+  const { t } = useVisit();
+  const format = useFormat();
+  return (
+    <section class="tight">
+      <Lead label={label} figure={format.money(offer.amountMinor, lot)} />
+      <dl>
+        <Row label={t('pages.review.perKg')}>
+          <Figure>{format.money(pricePerKgMinor(offer.amountMinor, offer.lotKg), lot)}</Figure>
+        </Row>
+        <Row label={t('pages.lot.weight')}>
+          <Figure>{format.kg(offer.lotKg)}</Figure>
+        </Row>
+        <Row label={t('pages.review.label')}>
+          <b>
+            <bdi>{offer.label}</bdi>
+          </b>
+        </Row>
+        {children}
+      </dl>
+    </section>
+  );
+}

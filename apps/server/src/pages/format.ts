@@ -1,0 +1,73 @@
+import { durationParts, formatCount, formatDateTime, formatMoney } from '@crop-pool/core';
+import type { MoneyTerms } from '@crop-pool/core';
+import { timeZoneOf } from './time-zones';
+import { useVisit } from './visit';
+
+export interface Format {
+  money(amountMinor: bigint, terms: MoneyTerms): string;
+  kg(weightKg: number): string;
+  count(count: number): string;
+  /** Its two largest units, rounded down. */
+  duration(ms: number): string;
+  /** The time left until a moment this far ahead, or how long ago it was. */
+  distance(aheadMs: number): string;
+  dateTime(atMs: number, terms: MoneyTerms): string;
+  zoneName(atMs: number, terms: MoneyTerms): string;
+}
+
+const formatters = new Map<string, unknown>();
+
+/** Building a formatter costs more than drawing a whole page. */
+function kept<Formatter>(key: string, build: () => Formatter): Formatter {
+  if (!formatters.has(key)) formatters.set(key, build());
+  return formatters.get(key) as Formatter;
+}
+
+type Span = [count: number, unit: 'day' | 'hour' | 'minute'];
+
+function spans(ms: number): [Span, ...Span[]] {
+  const { days, hours, minutes } = durationParts(ms);
+  const pair = (large: Span, small: Span): [Span, ...Span[]] => (small[0] ? [large, small] : [large]);
+  if (days) return pair([days, 'day'], [hours, 'hour']);
+  return hours ? pair([hours, 'hour'], [minutes, 'minute']) : [[minutes, 'minute']];
+}
+
+export function useFormat(): Format {
+  const { t, language, locale } = useVisit();
+
+  const spanText = ([count, unit]: Span): string =>
+    kept(
+      `${language} ${unit}`,
+      () => new Intl.NumberFormat(`${language}-u-nu-latn`, { style: 'unit', unit, unitDisplay: 'long' }),
+    ).format(count);
+
+  const duration = (ms: number): string =>
+    kept(`${language} list`, () => new Intl.ListFormat(language)).format(spans(ms).map(spanText));
+
+  function ago(ms: number): string {
+    const [[count, unit]] = spans(ms);
+    const numeric = count ? 'always' : 'auto';
+    return kept(
+      `${language} ${numeric}`,
+      () => new Intl.RelativeTimeFormat(`${language}-u-nu-latn`, { numeric }),
+    ).format(-count, count ? unit : 'second');
+  }
+
+  return {
+    money: (amountMinor, terms) => formatMoney(amountMinor, terms, locale),
+    kg: (weightKg) => t('pages.kg', { amount: formatCount(weightKg, locale) }).replace(' ', '\u00a0'),
+    count: (count) => formatCount(count, locale),
+    duration,
+    distance: (aheadMs) =>
+      aheadMs > 0 ? t('pages.timeLeft', { duration: duration(aheadMs) }) : ago(-aheadMs),
+    dateTime: (atMs, { currency }) => formatDateTime(atMs, language, timeZoneOf(currency)),
+    zoneName(atMs, { currency }) {
+      const timeZone = timeZoneOf(currency);
+      const parts = kept(
+        `${language} ${timeZone}`,
+        () => new Intl.DateTimeFormat(language, { timeZone, timeZoneName: 'long' }),
+      ).formatToParts(atMs);
+      return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
+    },
+  };
+}

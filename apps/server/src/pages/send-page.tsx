@@ -1,0 +1,27 @@
+import type { FastifyReply } from 'fastify';
+import type { VNode } from 'preact';
+import { render } from 'preact-render-to-string';
+import { VisitContext, visitOf } from './visit';
+
+export function sendPage(reply: FastifyReply, page: VNode): FastifyReply {
+  const html = render(<VisitContext.Provider value={visitOf(reply.request)}>{page}</VisitContext.Provider>);
+  return reply
+    .type('text/html; charset=utf-8')
+    .header('vary', 'accept-language')
+    .send(`<!doctype html>${html}`);
+}
+
+/** For a page that says why what was asked for cannot be done. */
+export function sendRefusal(reply: FastifyReply, page: VNode): FastifyReply {
+  return sendPage(reply.code(422), page);
+}
+
+/** Back must find the same copy of a form: a new one would have a new draft id, and so make a second bid. */
+export function keptForBack(reply: FastifyReply): FastifyReply {
+  return reply.header('cache-control', 'private, max-age=0');
+}
+
+/** A POST that took effect ends here, so that a reload or Back repeats a GET. */
+export function sendOn(reply: FastifyReply, url: string): FastifyReply {
+  return reply.redirect(visitOf(reply.request).link(url), 303);
+}

@@ -1,0 +1,100 @@
+import type { ComponentChildren, VNode } from 'preact';
+import { Icon, Medallion, type IconName } from './icon';
+
+interface Labelled {
+  label: string;
+  note?: string;
+  children: ComponentChildren;
+}
+
+/** The one large figure of a page. A long one is set smaller, since a figure must not break across lines. */
+export function Lead({ label, note, figure }: { label: string; note?: string; figure: string }): VNode {
+  return (
+    <div>
+      <p class="soft">{label}</p>
+      <p class={figure.length > 14 ? 'lead long' : 'lead'}>
+        <bdi>{figure}</bdi>
+      </p>
+      {note && <p class="note">{note}</p>}
+    </div>
+  );
+}
+
+/** A ruled line of the ledger, inside a `dl`. */
+export function Row({ label, note, children }: Labelled): VNode {
+  return (
+    <div class="row">
+      <dt>
+        {label}
+        {note && <small>{note}</small>}
+      </dt>
+      <dd>{children}</dd>
+    </div>
+  );
+}
+
+export function Figure({ children }: { children: string }): VNode {
+  return <bdi class="figure">{children}</bdi>;
+}
+
+/** SVG, because the content security policy allows no style attribute to carry a width. */
+export function Bar({ percent, muted }: { percent: number; muted?: boolean }): VNode {
+  return (
+    <svg class={muted ? 'bar pointing soft' : 'bar pointing'} aria-hidden="true">
+      <rect width={`${percent}%`} height="100%" />
+    </svg>
+  );
+}
+
+export function Notice({ tone, children }: { tone: 'caution' | 'danger'; children: string }): VNode {
+  return (
+    <p class={`notice ${tone}`} role={tone === 'danger' ? 'alert' : undefined}>
+      <Icon name={tone === 'danger' ? 'warning' : 'info'} />
+      <span>{children}</span>
+    </p>
+  );
+}
+
+export interface StampLook {
+  /** `pencil`: the pool does not have it yet. `spent`: it no longer counts. */
+  kind: 'recorded' | 'pencil' | 'spent';
+  icon: IconName;
+}
+
+export function Stamp({ kind, icon, children }: StampLook & { children: string }): VNode {
+  return (
+    <p class={`stamp ${kind}`} role="status">
+      <Icon name={icon} />
+      {children}
+    </p>
+  );
+}
+
+/** Spaced in groups for the eye, yet copied as one word. */
+export function Code({ id, code, group }: { id: string; code: string; group: number }): VNode {
+  return (
+    <code id={id} dir="ltr">
+      {Array.from({ length: Math.ceil(code.length / group) }, (_, at) => (
+        <span>{code.slice(at * group, (at + 1) * group)}</span>
+      ))}
+    </code>
+  );
+}
+
+export function Message({
+  icon,
+  title,
+  children,
+}: {
+  icon: IconName;
+  title?: string;
+  children: string;
+}): VNode {
+  return (
+    <div class="message">
+      <Medallion icon={icon} />
+      {title && <h2>{title}</h2>}
+      <p>{children}</p>
+    </div>
+  );
+}
