@@ -1,4 +1,5 @@
-import { LIMITS, WEIGHT_SCALE } from '@crop-pool/core';
+import { LIMITS } from '@crop-pool/core/limits';
+import { WEIGHT_SCALE } from '@crop-pool/core/money/split';
 import * as z from 'zod';
 
 const must = (be: string): { error: (issue: { input?: unknown }) => string } => ({

@@ -1,4 +1,6 @@
-import { allocate, splitBid, type Split, type SplitRefusal } from '@crop-pool/core';
+// Core's index would also load the cryptography and every wire schema, which slows the start.
+import { allocate } from '@crop-pool/core/money/allocation';
+import { splitBid, type Split, type SplitRefusal } from '@crop-pool/core/money/split';
 import { readPool } from './pool-line';
 
 function answer<Row>(split: Split<Row> | SplitRefusal, idOf: (row: Row, at: number) => string): string {
