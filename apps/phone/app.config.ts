@@ -41,7 +41,7 @@ const withPushOnRequest: ConfigPlugin = (config) =>
   });
 
 const config: ExpoConfig = {
-  name: 'Crop Pool',
+  name: 'Crop Pooling Bid',
   slug: 'crop-pooling-bid',
   scheme: APP_SCHEME,
   platforms: ['android', 'ios'],

@@ -4,5 +4,5 @@ import { Root } from './src/root';
 
 const ports = createNativePorts();
 
-void syncInBackground(ports.farmer);
+void syncInBackground(ports);
 registerRootComponent(() => <Root ports={ports} />);
