@@ -36,16 +36,22 @@ export function takeIn(request: IncomingMessage): Intake {
     if ((output.desiredSize ?? 0) <= 0) request.pause();
   }
 
+  function letGo(): void {
+    stopped = true;
+    clearTimeout(timer);
+    // The rest is read and dropped, since a phone hears a refusal only once it has sent its whole slice.
+    request.off('data', take).resume();
+  }
+
   function stop(): void {
     if (stopped) return;
-    stopped = true;
-    request.off('data', take).resume();
+    letGo();
     flush();
     output.close();
   }
 
   const pieces = new ReadableStream<Uint8Array>(
-    { start: (controller) => void (output = controller), pull: () => void request.resume() },
+    { start: (controller) => void (output = controller), pull: () => void request.resume(), cancel: letGo },
     new ByteLengthQueuingStrategy({ highWaterMark: PIECE_BYTES }),
   );
   request.on('data', take).on('end', stop).on('close', stop);

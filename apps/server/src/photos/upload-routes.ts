@@ -1,5 +1,5 @@
 import { COMMANDS, fields, Refusal, uploadPath, UPLOADS_PATH } from '@crop-pool/core';
-import { Metadata } from '@tus/server';
+import { Metadata, TUS_RESUMABLE } from '@tus/server';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { farmerCaller, type FarmerCaller } from '../accounts/callers';
@@ -16,7 +16,7 @@ const ROUTES = [
 ] as const;
 
 // The library's other headers are CORS for every origin, and bytes that a phone would pay for with each slice.
-const ANSWER_HEADERS = ['tus-resumable', 'location', 'upload-offset', 'upload-length'];
+const ANSWER_HEADERS = ['location', 'upload-offset', 'upload-length'];
 
 const photoKey = z.object({ poolId: fields.uuid, entryId: fields.uuid });
 
@@ -48,6 +48,7 @@ export function addUploadRoutes(scope: FastifyInstance, services: Services): voi
   }
 
   async function handler(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+    reply.header('tus-resumable', TUS_RESUMABLE);
     const caller = farmerCaller(services, request);
     const intake = takeIn(request.raw);
     const { status, headers } = await answer(request, caller, intake).finally(intake.stop);
