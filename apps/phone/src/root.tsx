@@ -8,7 +8,8 @@ import { closestLanguage, translator } from './i18n';
 import type { PhonePorts } from './ports';
 import { DirectionContext } from './ui';
 
-const routes = require.context('./app');
+// One element for good: drawn again, as on a change of language, ExpoRoot would remount every screen.
+const routes = <ExpoRoot context={require.context('./app')} />;
 
 export function Root({ ports }: { ports: PhonePorts }): ReactElement {
   const chosen = useStore(ports.farmer.store, (state) => state.preferences.language);
@@ -22,9 +23,7 @@ export function Root({ ports }: { ports: PhonePorts }): ReactElement {
   return (
     <PortsContext value={ports}>
       <I18nextProvider i18n={translator(language)}>
-        <DirectionContext value={directionOf(language)}>
-          <ExpoRoot context={routes} />
-        </DirectionContext>
+        <DirectionContext value={directionOf(language)}>{routes}</DirectionContext>
       </I18nextProvider>
     </PortsContext>
   );

@@ -47,7 +47,9 @@ export function DeadlineDialog({
         {fault ? (
           <FieldError error={problemText(t, fault.code)} />
         ) : (
-          <Text variant="note">{t('create.closesIn', { duration: format.duration(atMs - nowMs) })}</Text>
+          <Text variant="note" center>
+            {t('create.closesIn', { duration: format.duration(atMs - nowMs) })}
+          </Text>
         )}
       </Column>
       <Column gap="sm">

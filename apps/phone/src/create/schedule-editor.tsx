@@ -40,7 +40,7 @@ export function ScheduleEditor({ schedule, nowMs, onChange }: ScheduleEditorProp
           key={stage}
           icon={STAGE_ICONS[stage]}
           label={t(`stages.${stage}`)}
-          value={format.dateTime(deadlinesMs[stage])}
+          note={t('pools.closes', { when: format.dateTime(deadlinesMs[stage]) })}
           onPress={() => edit(stage)}
         >
           {fault?.stage === stage && <FieldError error={problemText(t, fault.code)} />}

@@ -7,6 +7,7 @@ interface KeypadProps {
   onDigit(digit: string): void;
   onErase(): void;
   onSubmit(): void;
+  tone: 'action' | 'danger';
   submitLabel: string;
   canSubmit: boolean;
   busy: boolean;
@@ -18,6 +19,7 @@ export function Keypad({
   onDigit,
   onErase,
   onSubmit,
+  tone,
   submitLabel,
   canSubmit,
   busy,
@@ -47,7 +49,7 @@ export function Keypad({
         {digitKey('0')}
         <Key
           label={submitLabel}
-          face={canSubmit || busy ? 'solid' : 'bare'}
+          face={canSubmit || busy ? tone : 'bare'}
           disabled={!canSubmit}
           onPress={onSubmit}
         >
@@ -64,7 +66,7 @@ export function Keypad({
 
 interface KeyProps {
   label: string;
-  face: 'digit' | 'bare' | 'solid';
+  face: 'digit' | 'bare' | KeypadProps['tone'];
   disabled: boolean;
   onPress(): void;
   children: ReactNode;
@@ -95,6 +97,7 @@ const useStyles = makeStyles((colors) => ({
   },
   digit: { backgroundColor: colors.slip, borderColor: colors.rule },
   bare: { backgroundColor: colors.tint, borderColor: colors.tint },
-  solid: { backgroundColor: colors.action, borderColor: colors.action },
+  danger: { backgroundColor: colors.danger, borderColor: colors.danger },
+  action: { backgroundColor: colors.action, borderColor: colors.action },
   pressed: { backgroundColor: colors.rule },
 }));

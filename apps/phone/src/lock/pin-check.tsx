@@ -14,7 +14,7 @@ function roundWait(waitMs: number): number {
   return Math.ceil(waitMs / stepMs) * stepMs;
 }
 
-interface PinCheckProps extends Pick<PinEntryProps, 'icon' | 'hint' | 'submitLabel'> {
+interface PinCheckProps extends Pick<PinEntryProps, 'icon' | 'tone' | 'hint' | 'submitLabel'> {
   /** Any of the farmer's calls that takes the PIN. */
   check(pin: string): Promise<unknown>;
 }

@@ -10,6 +10,7 @@ const SLOTS = [false, false, false, false, true, true];
 
 export interface PinEntryProps {
   icon: IconName;
+  tone?: 'action' | 'danger';
   prompt: string;
   hint?: string;
   /** Takes the hint's place. */
@@ -21,7 +22,17 @@ export interface PinEntryProps {
 }
 
 export function PinEntry(props: PinEntryProps): ReactElement {
-  const { icon, prompt, hint, error, submitLabel, onSubmit, busy = false, disabled = false } = props;
+  const {
+    icon,
+    tone = 'action',
+    prompt,
+    hint,
+    error,
+    submitLabel,
+    onSubmit,
+    busy = false,
+    disabled = false,
+  } = props;
   const t = useT();
   const styles = useStyles();
   const short = useIsShort();
@@ -40,7 +51,11 @@ export function PinEntry(props: PinEntryProps): ReactElement {
   return (
     <View style={styles.entry}>
       <View style={styles.display}>
-        {!short && <Medallion icon={icon} size={104} />}
+        {!short && (
+          <View style={styles.picture}>
+            <Medallion icon={icon} tone={tone} size={112} />
+          </View>
+        )}
         <Text variant="heading" level={2} center>
           {prompt}
         </Text>
@@ -83,7 +98,7 @@ export function PinEntry(props: PinEntryProps): ReactElement {
         onDigit={(digit) => type(pin + digit)}
         onErase={() => type(pin.slice(0, -1))}
         onSubmit={submit}
-        {...{ submitLabel, canSubmit, busy, disabled }}
+        {...{ tone, submitLabel, canSubmit, busy, disabled }}
       />
     </View>
   );
@@ -91,7 +106,7 @@ export function PinEntry(props: PinEntryProps): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   entry: { flexGrow: 1, justifyContent: 'center' },
-  display: { flexGrow: 1, maxHeight: 420, justifyContent: 'center', gap: space.xs },
+  display: { flexGrow: 1, justifyContent: 'center', gap: space.xs },
   slots: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -103,5 +118,6 @@ const useStyles = makeStyles((colors) => ({
   optional: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inkSoft },
   filled: { borderStyle: 'solid', borderColor: colors.action, backgroundColor: colors.action },
   input: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
-  remark: { minHeight: 44 },
+  picture: { marginBottom: space.sm },
+  remark: { minHeight: size.target, paddingBottom: space.sm },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useT } from '../hooks';
-import { Button, HarvestPicture, IconButton, ReadAloud, Row, Screen, Text } from '../ui';
+import { Button, Column, HarvestPicture, IconButton, ReadAloud, Row, Screen, Text } from '../ui';
 
 export function WelcomeScreen({
   onChoose,
@@ -11,7 +11,8 @@ export function WelcomeScreen({
   const t = useT();
   return (
     <Screen
-      title={t('common.appName')}
+      title={t('onboarding.welcome.title')}
+      subtitle={t('common.appName')}
       onBack={null}
       tools={
         <>
@@ -36,15 +37,17 @@ export function WelcomeScreen({
         </>
       }
     >
-      <HarvestPicture />
-      <Text variant="title" level={2} center>
-        {t('onboarding.welcome.headline')}
-      </Text>
-      <View>
-        <Row icon="sack" label={t('onboarding.welcome.pool')} />
-        <Row icon="tag" label={t('onboarding.welcome.bid')} />
-        <Row icon="coins" label={t('onboarding.welcome.share')} />
-      </View>
+      <Column style={{ flexGrow: 1, justifyContent: 'center' }}>
+        <HarvestPicture />
+        <Text variant="title" level={2} center>
+          {t('onboarding.welcome.headline')}
+        </Text>
+        <View>
+          <Row icon="sack" label={t('onboarding.welcome.pool')} />
+          <Row icon="tag" label={t('onboarding.welcome.bid')} />
+          <Row icon="coins" label={t('onboarding.welcome.share')} />
+        </View>
+      </Column>
     </Screen>
   );
 }

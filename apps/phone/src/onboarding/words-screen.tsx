@@ -2,7 +2,7 @@ import { PHRASE_WORDS } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSecretScreen, useT } from '../hooks';
-import { Button, Directed, makeStyles, Notice, ReadAloud, Screen, space, Text } from '../ui';
+import { Button, Directed, makeStyles, Notice, ReadAloud, Screen, space, Text, useIsShort } from '../ui';
 import type { StepProps } from './step';
 
 const PER_COLUMN = PHRASE_WORDS / 2;
@@ -15,6 +15,7 @@ interface WordsScreenProps extends StepProps {
 export function WordsScreen({ phrase, nextLabel, onNext, ...screen }: WordsScreenProps): ReactElement {
   const t = useT();
   const styles = useStyles();
+  const short = useIsShort();
   const words = phrase.split(' ');
   useSecretScreen();
   return (
@@ -30,7 +31,7 @@ export function WordsScreen({ phrase, nextLabel, onNext, ...screen }: WordsScree
         {[0, PER_COLUMN].map((first) => (
           <View key={first} role="list" style={styles.column}>
             {words.slice(first, first + PER_COLUMN).map((word, index) => (
-              <View key={index} accessible role="listitem" style={styles.line}>
+              <View key={index} accessible role="listitem" style={[styles.line, !short && styles.airy]}>
                 <Text variant="note" style={styles.number}>
                   {first + index + 1}
                 </Text>
@@ -58,9 +59,10 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'baseline',
     gap: space.sm,
-    paddingVertical: 10,
+    paddingVertical: space.xs,
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  airy: { paddingVertical: space.md },
   number: { minWidth: 20 },
 }));

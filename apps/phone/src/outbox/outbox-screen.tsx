@@ -1,7 +1,7 @@
 import { isWaiting, refusedActions, waitingActions } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { useAction, useFarmer, useFarmerState, useT } from '../hooks';
-import { Button, Empty, goBack, LinkBanner, List, Notice, Screen, space, Text } from '../ui';
+import { Button, Empty, FieldError, goBack, LinkBanner, List, Screen, space, Text } from '../ui';
 import { ActionRow } from './action-row';
 
 export function OutboxScreen(): ReactElement {
@@ -22,11 +22,7 @@ export function OutboxScreen(): ReactElement {
       action={
         waiting ? (
           <>
-            <Notice
-              tone="caution"
-              icon="offline"
-              text={tried && offline && !send.busy ? t('outbox.stillOffline') : null}
-            />
+            <FieldError error={tried && offline && !send.busy ? t('outbox.stillOffline') : null} />
             <Button icon="refresh" label={t('outbox.tryNow')} busy={send.busy} onPress={send.run} />
           </>
         ) : (

@@ -11,7 +11,18 @@ import { isBefore, isOpenStage, OPEN_STAGES, type OpenStage } from '@crop-pool/c
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useFarmerState, useFormat, useServerNow, useT } from '../hooks';
-import { Countdown, Icon, Inline, makeStyles, Medallion, space, STAGE_ICONS, Stamp, Text } from '../ui';
+import {
+  Countdown,
+  Icon,
+  Inline,
+  makeStyles,
+  Medallion,
+  space,
+  STAGE_ICONS,
+  Stamp,
+  Text,
+  useIsLargeText,
+} from '../ui';
 
 interface PoolRowProps {
   pool: PoolState;
@@ -24,6 +35,7 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
   const t = useT();
   const styles = useStyles();
   const format = useFormat();
+  const large = useIsLargeText();
   const nowMs = useServerNow();
   const step = useFarmerState(({ outbox }) => nextStep(pool, outbox, nowMs));
   const stage = stageOf(pool);
@@ -39,10 +51,13 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
       style={({ pressed }) => [styles.row, (pressed || current) && styles.tinted]}
     >
       <View style={styles.head}>
-        <Medallion icon={STAGE_ICONS[stage]} size={60} />
+        {large ? <Icon name={STAGE_ICONS[stage]} /> : <Medallion icon={STAGE_ICONS[stage]} size={60} />}
         <View style={styles.words}>
           <Text variant="heading">{pool.terms.crop}</Text>
-          <Text variant={owed || share ? 'strong' : 'body'} color={owed ? 'action' : 'inkSoft'}>
+          <Text
+            variant={owed || share ? 'strong' : 'body'}
+            color={owed ? 'action' : share ? 'ink' : 'inkSoft'}
+          >
             {share
               ? t('pools.kept', { amount: format.money(share.keptMinor, pool.terms) })
               : t(`pools.steps.${step}`)}

@@ -1,5 +1,5 @@
 import { poolsInOrder, type PoolState } from '@crop-pool/client';
-import { router, useGlobalSearchParams } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAction, useFarmer, useFarmerState, useT } from '../hooks';
@@ -51,7 +51,7 @@ export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
       }
       banner={
         <>
-          <LinkBanner checkedAtMs={pools[0]?.checkedAtMs} />
+          <LinkBanner checkedAtMs={pools.find(({ view }) => view)?.checkedAtMs} />
           <OutboxBar />
         </>
       }
@@ -84,7 +84,7 @@ export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
 const pushPool = (id: string): void => router.navigate(`/pool/${id}`);
 
 function AsideList({ pools }: { pools: PoolState[] }): ReactElement {
-  const { id } = useGlobalSearchParams<{ id?: string }>();
+  const [, , id] = usePathname().split('/');
   return <PoolList pools={pools} openId={id} onOpen={useOpenPool()} />;
 }
 

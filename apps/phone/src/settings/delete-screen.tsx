@@ -19,6 +19,7 @@ export function DeleteScreen(): ReactElement {
       <Screen title={t('settings.delete.title')} onBack={() => setDecided(false)}>
         <PinCheck
           icon="trash"
+          tone="danger"
           hint={t('settings.delete.pinHint')}
           submitLabel={t('settings.delete.confirm')}
           check={(pin) => farmer.erase(pin)}

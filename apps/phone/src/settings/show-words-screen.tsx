@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
+import { AppState } from 'react-native';
 import { useFarmer, useT } from '../hooks';
 import { PinCheck } from '../lock/pin-check';
 import { WordsScreen } from '../onboarding/words-screen';
@@ -9,8 +10,16 @@ export function ShowWordsScreen(): ReactElement {
   const t = useT();
   const farmer = useFarmer();
   const [phrase, setPhrase] = useState<string | null>(null);
-  // A screen opened on top must not leave the words waiting underneath for whoever goes back.
-  useFocusEffect(useCallback(() => () => setPhrase(null), []));
+  // The words must not wait under another screen or app for whoever picks the phone up next.
+  useFocusEffect(
+    useCallback(() => {
+      const away = AppState.addEventListener('change', () => setPhrase(null));
+      return () => {
+        away.remove();
+        setPhrase(null);
+      };
+    }, []),
+  );
   if (phrase)
     return <WordsScreen phrase={phrase} nextLabel={t('common.done')} onBack={goBack} onNext={goBack} />;
   return (

@@ -1,36 +1,50 @@
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Directed } from './direction';
 import { size, useColors } from './theme';
 
-type Room = 'short' | 'phone' | 'tablet';
-
-const RoomContext = createContext<Room>('phone');
+const TabletContext = createContext(false);
+const ShortContext = createContext(false);
 
 export function useIsTablet(): boolean {
-  return use(RoomContext) === 'tablet';
+  return use(TabletContext);
 }
 
-/** On a phone this short, a picture gives way to the controls. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= 1.5;
+}
+
+/** So few lines fit that pictures give way to the controls. */
 export function useIsShort(): boolean {
-  return use(RoomContext) === 'short';
+  const large = useIsLargeText();
+  return use(ShortContext) || large;
 }
 
-function roomOf({ width, height }: { width: number; height: number }): Room {
-  if (width >= size.tablet) return 'tablet';
-  return height < size.short ? 'short' : 'phone';
+function watchKeyboard(onChange: () => void): () => void {
+  const listeners = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+export function useIsKeyboardOpen(): boolean {
+  return useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
 }
 
 /** The app's outermost view. It keeps clear of a notch at the side, and measures the room that it was given. */
 export function Frame({ children }: { children: ReactNode }): ReactElement {
-  const [room, setRoom] = useState<Room>('phone');
+  const [room, setRoom] = useState({ width: 0, height: Infinity });
   const { left, right } = useSafeAreaInsets();
   return (
     <Directed
-      onLayout={({ nativeEvent }) => setRoom(roomOf(nativeEvent.layout))}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
       style={{ flex: 1, paddingHorizontal: Math.max(left, right), backgroundColor: useColors().cover }}
     >
-      <RoomContext value={room}>{children}</RoomContext>
+      <TabletContext value={room.width >= size.tablet}>
+        <ShortContext value={room.height < size.short}>{children}</ShortContext>
+      </TabletContext>
     </Directed>
   );
 }

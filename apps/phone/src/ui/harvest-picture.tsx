@@ -38,8 +38,8 @@ const EAR = `M0-17v-33${repeat(3, (index) => `M0 ${-23 - 8 * index}q-9-1-9-9 9 1
 /** Three farmers' sacks standing as one lot before the sun. */
 export function HarvestPicture(): ReactElement {
   const { action, gilt, giltWash, slip } = useColors();
-  const short = useIsShort();
-  const height = useIsTablet() ? 280 : short ? 116 : 172;
+  const tablet = useIsTablet();
+  const height = useIsShort() ? 116 : tablet ? 260 : 176;
   const sack = (transform: string): ReactElement => (
     <G transform={transform}>
       <Path d={SACK} fill={slip} strokeWidth={2} />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from './frame';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { makeStyles, size, space } from './theme';
@@ -36,12 +37,18 @@ export function Row({
   children,
 }: RowProps): ReactElement {
   const styles = useStyles();
+  const words = useIsLargeText() ? styles.largeWords : styles.words;
   const content = (
     <>
-      {start ?? (icon && <Icon name={icon} color={tone} />)}
+      {start ??
+        (icon && (
+          <View style={Boolean(children) && styles.top}>
+            <Icon name={icon} color={tone} />
+          </View>
+        ))}
       <View style={styles.body}>
         <View style={styles.line}>
-          <View style={styles.words}>
+          <View style={words}>
             <Text color={tone}>{label}</Text>
             {note ? <Text variant="note">{note}</Text> : null}
           </View>
@@ -85,10 +92,11 @@ export function Total({
   figure: string;
 }): ReactElement {
   const styles = useStyles();
+  const words = useIsLargeText() ? styles.largeWords : styles.words;
   return (
     <View style={styles.secondRule}>
       <View style={[styles.line, styles.total]}>
-        <View style={styles.words}>
+        <View style={words}>
           <Text variant="strong">{label}</Text>
           {note ? <Text variant="note">{note}</Text> : null}
         </View>
@@ -110,6 +118,7 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  top: { alignSelf: 'flex-start' },
   pressed: { backgroundColor: colors.tint },
   body: { flex: 1, gap: space.sm },
   line: {
@@ -121,6 +130,7 @@ const useStyles = makeStyles((colors) => ({
     rowGap: space.xs,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '38%' },
+  largeWords: { flexGrow: 1, flexShrink: 1, flexBasis: '70%' },
   figure: { flexShrink: 1 },
   total: { paddingVertical: space.lg, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.ink },
   secondRule: { marginTop: -1, paddingBottom: 2, borderBottomWidth: 1, borderColor: colors.ink },

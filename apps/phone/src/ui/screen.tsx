@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackKey } from '../hooks/use-back-key';
 import { Cover, type CoverProps } from './cover';
+import { useIsKeyboardOpen, useIsShort } from './frame';
 import { makeStyles, size, space } from './theme';
 
 export function goBack(): void {
@@ -42,7 +43,10 @@ export function Screen(props: ScreenProps): ReactElement {
     children,
   } = props;
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const typing = useIsKeyboardOpen();
+  // Between the keyboard and the cover there would be no room for the field.
+  const cramped = useIsShort() && typing;
   useBackKey(props.onBack);
   return (
     <KeyboardAvoidingView
@@ -52,10 +56,16 @@ export function Screen(props: ScreenProps): ReactElement {
       keyboardVerticalOffset={-bottom}
       style={styles.screen}
     >
-      <Cover title={title} subtitle={subtitle} tools={tools} onBack={onBack} level={aside ? 2 : 1}>
-        {props.cover}
-      </Cover>
-      {props.banner}
+      {cramped ? (
+        <View style={[styles.statusBar, { height: top }]} />
+      ) : (
+        <>
+          <Cover title={title} subtitle={subtitle} tools={tools} onBack={onBack} level={aside ? 2 : 1}>
+            {props.cover}
+          </Cover>
+          {props.banner}
+        </>
+      )}
       {scroll ? (
         <ScrollView
           ref={scrollRef}
@@ -93,6 +103,7 @@ export function List<Item>(props: FlashListProps<Item>): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
+  statusBar: { backgroundColor: colors.cover },
   column: { width: '100%', maxWidth: size.page, alignSelf: 'center' },
   page: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
   fill: { flex: 1 },

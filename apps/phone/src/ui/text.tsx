@@ -12,7 +12,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 // Type that starts large grows less, as Android's own scaling does, so that a figure still fits a line.
-const MAX_SCALE: Partial<Record<keyof typeof type, number>> = { lead: 1.2, title: 1.4 };
+const MAX_SCALE: Partial<Record<keyof typeof type, number>> = { lead: 1.2, title: 1.4, heading: 1.7 };
 
 export function Text({ variant = 'body', color, center, level, style, ...props }: TextProps): ReactElement {
   const colors = useColors();

@@ -9,7 +9,7 @@ export const common = {
   loading: 'One moment…',
   failed: 'That did not work',
   unknownProblem: 'The pool refused this ({{code}}). Updating the app may help.',
-  offline: 'No connection. Your work is kept on this phone.',
+  offline: 'No connection. You can keep working.',
   offlineSince: 'No connection. Last updated {{ago}}.',
   savedOnPhone: 'Saved on this phone',
   receivedByPool: 'Received by the pool',

@@ -1,7 +1,7 @@
 export const create = {
   title: 'New pool',
   submit: 'Create pool',
-  mend: 'Check the marked answers above.',
+  mend: 'Check the marked answers.',
   crop: 'Crop',
   cropHint: 'One crop for the whole pool, weighed in kg.',
   currency: 'Currency',

@@ -2,6 +2,7 @@ export const onboarding = {
   language: 'Language',
   step: 'Step {{step}} of {{steps}}',
   welcome: {
+    title: 'Welcome',
     headline: 'Sell together',
     pool: 'Put your sacks into one lot.',
     bid: 'Buyers bid. Farmers choose.',
@@ -19,7 +20,7 @@ export const onboarding = {
   },
   words: {
     title: 'Your 12 words',
-    intro: 'Write these on paper, in order. If you lose this phone, only they bring your pools back.',
+    intro: 'Write all 12 on paper, in order. You need them if you lose this phone.',
     secret: 'Show them to nobody. Whoever has them can act as you.',
     written: 'I have written them down',
   },

@@ -1,0 +1,28 @@
+import { translator } from './translator';
+import { problemText } from './wording';
+
+const { t } = translator('en');
+
+test.each(['<b>&', '{{code}}', '{{link}}', '$t(common.back)', "$& $' $$"])(
+  'a crop named %s stays text',
+  (crop) => {
+    expect(t('invite.copyMessage', { crop, code: 'K7MQO2', link: 'https://example.org/b' })).toBe(
+      `${crop}\nCode for farmers: K7MQO2\nLink for buyers: https://example.org/b`,
+    );
+  },
+);
+
+test('a name that runs the other way is isolated, and a link never is', () => {
+  expect(t('onboarding.restore.found', { alias: 'أمينة' })).toBe('Welcome back, \u2068أمينة\u2069');
+  const message = translator('ar').t('invite.buyerMessage', {
+    crop: 'Maize',
+    when: '',
+    link: 'https://example.org/b',
+  });
+  expect(message).toContain('\u2068Maize\u2069');
+  expect(message).toMatch(/\shttps:\/\/example\.org\/b$/);
+});
+
+test.each(['quota_exceeded', 'constructor'])('the unknown refusal %s is still put into words', (code) => {
+  expect(problemText(t, code)).toBe(`The pool refused this (${code}). Updating the app may help.`);
+});

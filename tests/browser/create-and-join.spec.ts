@@ -1,0 +1,121 @@
+import { DAY_MS, HOUR_MS } from '@crop-pool/core';
+import { newFarmer } from '../support/actors';
+import { expect, test } from '../support/browser';
+import { saleAt } from '../support/sale';
+import { expectAccessible } from '../support/screens/access';
+import { fillPoolForm, join, openPool, poolRow } from '../support/screens/pools';
+import { button, field, row, title } from '../support/screens/words';
+
+test('a pool is created from figures as people type them, on the server’s calendar', async ({
+  openPhone,
+  server,
+}) => {
+  await server.jumpTo(server.clock.nowMs() + 40 * DAY_MS);
+  const me = await newFarmer(server, 'Amina');
+  const phone = await openPhone({
+    farmer: { alias: me.alias, phrase: me.phrase },
+    path: '/create',
+    timezoneId: 'Africa/Nairobi',
+  });
+  const { page } = phone;
+  await expect.poll(async () => (await phone.state()).link).toBe('live');
+
+  await fillPoolForm(page, {
+    crop: ' White  maize ',
+    currency: 'kenya',
+    transport: '1,500/=',
+    premium: '31',
+    expected: '1',
+  });
+  await expect(page.getByText('KES 1,500.00')).toBeVisible();
+  await button(page, 'Create pool').click();
+  await expect(page.getByRole('alert')).toContainText(['The most is 30', 'The least is 2']);
+  await expectAccessible(page);
+  await field(page, 'Quality premium').fill('12,5 %');
+  await field(page, 'Farmers expected').fill('٥');
+
+  await row(page, 'Reveal').click();
+  await button(page, '1 day earlier').click({ clickCount: 2 });
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('after the one before');
+  await expect(button(page, 'Set this time')).toBeDisabled();
+  await expectAccessible(page);
+  await button(page, '1 hour later').click();
+  await button(page, 'Set this time').click();
+  await button(page, 'Create pool').click();
+
+  await expect(title(page, 'White maize')).toBeVisible();
+  await expect.poll(async () => (await me.read('pools', {})).pools).toHaveLength(1);
+  const pool = await me.view(page.url().split('/').at(-1)!);
+  expect(pool).toMatchObject({
+    currency: 'KES',
+    minorDigits: 2,
+    transportMinor: 150_000n,
+    premiumRateBp: 1250,
+    expectedFarmers: 5,
+  });
+  const { seal, reveal, grading } = pool.deadlinesMs;
+  // Six in the evening in Nairobi.
+  expect([seal % DAY_MS, reveal - seal, grading - reveal]).toEqual([15 * HOUR_MS, HOUR_MS, 2 * DAY_MS]);
+});
+
+test('joining names a bad, unknown or closed code, and shows the terms first', async ({
+  openPhone,
+  server,
+}) => {
+  const [open, closed] = await Promise.all([saleAt(server, 'seal'), saleAt(server, 'reveal')]);
+  const { page } = await openPhone({ farmer: { alias: 'Amina' }, path: '/join' });
+  const lookUp = async (code: string) => {
+    await field(page, 'Pool code').fill(code);
+    await button(page, 'See the terms').click();
+  };
+  for (const [code, answer] of Object.entries({
+    K7M: '6 letters',
+    K7MQO2: 'No pool has this code',
+    [closed.code]: 'Stage closed',
+  })) {
+    await lookUp(code);
+    await expect(page.getByRole('alert')).toContainText(answer);
+  }
+
+  await lookUp(` ${open.code.slice(0, 3)}-${open.code.slice(3)} `.toLowerCase());
+  await expect(page.getByRole('main')).toContainText(/10%.*KES\s10\.00/);
+  await expectAccessible(page);
+  expect((await open.view()).members).toHaveLength(3);
+  await button(page, 'Join this pool').click();
+  await expect.poll(async () => (await open.view()).members).toHaveLength(4);
+});
+
+test('farmers are sent the code, and a buyer never is', async ({ openPhone, server }) => {
+  const { farmers, poolId, code, buyerUrl } = await saleAt(server, 'seal');
+  const { alias, phrase } = farmers[0]!;
+  const { page, shared } = await openPhone({ farmer: { alias, phrase }, path: `/invite/${poolId}` });
+  const sentBy = async (label: string) => {
+    await button(page, label).click();
+    const { text } = await shared();
+    return { code: text!.includes(code), buyerLink: text!.includes(buyerUrl) };
+  };
+  expect(await sentBy('Invite farmers')).toEqual({ code: true, buyerLink: false });
+  expect(await sentBy('Send to a buyer')).toEqual({ code: false, buyerLink: true });
+  expect(await sentBy('Copy code and buyer link')).toEqual({ code: true, buyerLink: true });
+  await expectAccessible(page);
+});
+
+test('on a tablet the list stays beside the pool, on the side where reading starts', async ({
+  openPhone,
+  server,
+}) => {
+  const { alias, phrase } = (await saleAt(server, 'seal')).farmers[0]!;
+  const maize = await saleAt(server, 'seal', { terms: { crop: 'Maize' } });
+  const { page } = await openPhone({ farmer: { alias, phrase }, viewport: { width: 1024, height: 768 } });
+  await expect(poolRow(page, 'Beans')).toBeVisible();
+  await expectAccessible(page);
+  await join(page, maize.code);
+  await expect(title(page, 'Maize')).toBeVisible();
+  await openPool(page, 'Beans');
+  await expect(title(page, 'Beans')).toBeVisible();
+
+  const listX = async () => (await page.getByRole('navigation').boundingBox())!.x;
+  expect(await listX()).toBe(0);
+  await page.evaluate(() => devPhone.farmer.setLanguage('ar'));
+  await expect.poll(listX).toBeGreaterThan(700);
+});

@@ -1,0 +1,81 @@
+import { expect, test } from '../support/browser';
+import { saleAt } from '../support/sale';
+import { expectAccessible } from '../support/screens/access';
+import {
+  chooseLanguage,
+  choosePin,
+  confirmWords,
+  enterPin,
+  startAsNewFarmer,
+  typePhrase,
+} from '../support/screens/identity';
+import { poolRow } from '../support/screens/pools';
+import { button, field, title } from '../support/screens/words';
+
+test('an invitation on a fresh install leads through onboarding to its terms', async ({
+  openPhone,
+  server,
+}) => {
+  const sale = await saleAt(server, 'seal');
+  const { page } = await openPhone({
+    path: `/join?code=${sale.code}`,
+    viewport: { width: 320, height: 568 },
+  });
+  await chooseLanguage(page);
+  await expectAccessible(page);
+  const phrase = await startAsNewFarmer(page, '  Amina ');
+
+  await confirmWords(page, 'maize '.repeat(12));
+  await expect(page.getByRole('alert')).toHaveCount(3);
+  await expectAccessible(page);
+  await confirmWords(page, phrase.toUpperCase());
+
+  await enterPin(page, '1357');
+  await enterPin(page, '1358');
+  await expect(page.getByRole('alert')).toContainText('not the same');
+  await choosePin(page, '135790');
+
+  await button(page, 'Join this pool').click();
+  await expect.poll(async () => (await sale.view()).members.at(-1)?.alias).toBe('Amina');
+});
+
+test('restoring suggests words, names a wrong one and refuses an unknown farmer', async ({
+  openPhone,
+  server,
+}) => {
+  const { farmers } = await saleAt(server, 'seal');
+  const { page, phrase: strangers } = await openPhone({ colorScheme: 'dark' });
+  await chooseLanguage(page);
+  await button(page, 'I have my 12 words').click();
+
+  const words = field(page, 'Your 12 words');
+  await words.fill('legal winer saus');
+  await expect(page.getByRole('alert')).toContainText('“winer” is not in the word list');
+  await expectAccessible(page);
+  await button(page, 'sausage').click();
+  await expect(words).toHaveValue('legal winer sausage ');
+
+  await typePhrase(page, strangers);
+  await expect(page.getByRole('alert')).toContainText('No farmer is known');
+
+  const numbered = farmers[0]!.phrase.split(' ').map((word, index) => `${index + 1}. ${word}`);
+  await typePhrase(page, numbered.join('\n'));
+  await expect(page.getByText('Welcome back, Farmer 1')).toBeVisible();
+  await choosePin(page, '2468');
+  await expect(poolRow(page, 'Beans')).toContainText('Seal your entry');
+});
+
+test('a lost key is explained, and the twelve words lead back to the pools', async ({
+  openPhone,
+  server,
+}) => {
+  const { alias, phrase } = (await saleAt(server, 'seal')).farmers[0]!;
+  const { page } = await openPhone({ farmer: { alias, phrase } });
+  await page.evaluate(() => localStorage.removeItem('phone-1/key'));
+  await page.reload();
+  await expect(title(page, 'This phone lost its key')).toBeVisible();
+  await button(page, 'I have my 12 words').click();
+  await typePhrase(page, phrase);
+  await choosePin(page, '2468');
+  await expect(poolRow(page, 'Beans')).toBeVisible();
+});
