@@ -116,8 +116,8 @@ test('nonsense in the address, headers or form of any route never fails the serv
     entryId,
     sackId,
     size: 'list',
-    buyerToken: sale.buyer.token!,
-    ...(await sale.bid()),
+    token: sale.buyer.token!,
+    receipt: (await sale.bid()).receiptToken,
   } as never;
   const before = await dumpTables(server);
   for (const [at, { method, url }] of server.built.routes
@@ -128,7 +128,7 @@ test('nonsense in the address, headers or form of any route never fails the serv
       const path = url.replace(/:(\w+)/g, (_all, name) =>
         index++ === spoiled ? junk : (good[name] ?? junk),
       );
-      const form = ['since', 'page', 'lang', 'amount', 'label', 'validHours', 'requestId', 'receipt']
+      const form = ['since', 'page', 'lang', 'amount', 'label', 'hours', 'kg', 'requestId', 'receipt']
         .map((key) => `${key}=${junk}`)
         .join('&');
       const upload = {
