@@ -54,6 +54,7 @@ export function assignSacks<Id>(
     let allowed: Farmer<Id>[] | undefined;
     return {
       id,
+      index,
       graders: new Set(),
       mayGrade: () => (allowed ??= after(farmers, index).filter((owner) => !hasBlocked(id, owner.id))),
     };

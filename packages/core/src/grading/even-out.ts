@@ -1,6 +1,8 @@
 /** A farmer is both a grader and a sack. */
 export interface Farmer<Id> {
   id: Id;
+  /** The place in the ring. */
+  index: number;
   /** Those who grade this farmer's sack. */
   graders: Set<Farmer<Id>>;
   mayGrade(): readonly Farmer<Id>[];
@@ -12,13 +14,16 @@ type Moves<Id> = Map<Farmer<Id>, { grader: Farmer<Id>; from: Farmer<Id> } | null
 /** Searches for a chain of moves from `start` to a sack with at least two graders fewer. */
 function findChain<Id>(start: Farmer<Id>, open: Set<Farmer<Id>>): { moves: Moves<Id>; end?: Farmer<Id> } {
   const moves: Moves<Id> = new Map([[start, null]]);
+  const unreached: boolean[] = [];
+  for (const sack of open) unreached[sack.index] = sack !== start;
   const tried = new Set<Farmer<Id>>();
   for (const from of moves.keys()) {
     for (const grader of from.graders) {
       if (tried.has(grader)) continue;
       tried.add(grader);
       for (const sack of grader.mayGrade()) {
-        if (moves.has(sack) || !open.has(sack) || sack.graders.has(grader)) continue;
+        if (!unreached[sack.index] || sack.graders.has(grader)) continue;
+        unreached[sack.index] = false;
         moves.set(sack, { grader, from });
         if (sack.graders.size <= start.graders.size - 2) return { moves, end: sack };
       }

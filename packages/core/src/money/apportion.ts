@@ -18,28 +18,31 @@ export function sumOf(values: readonly bigint[]): bigint {
  */
 export function apportion(amountMinor: bigint, weights: readonly bigint[]): Portion[] {
   const totalWeight = sumOf(weights);
-  const remainders = new Array<bigint>(weights.length);
-  let leftoverMinor = amountMinor;
-  const portions = weights.map((weight, at) => {
-    const exact = amountMinor * weight;
-    const floor = exact / totalWeight;
-    remainders[at] = exact % totalWeight;
-    leftoverMinor -= floor;
-    return { amountMinor: floor, remainderRank: 0, roundedUp: false };
-  });
-
-  const remainder = (at: number): bigint => remainders[at] as bigint;
   const roughTotal = Number(totalWeight);
-  const leftoverCount = Number(leftoverMinor);
+  const roughRemainders = new Float64Array(weights.length);
+  const floors = weights.map((weight, at) => {
+    const exact = amountMinor * weight;
+    roughRemainders[at] = Number(exact % totalWeight);
+    return exact / totalWeight;
+  });
+  const leftoverCount = Number(amountMinor - sumOf(floors));
+
+  // Past 2^53, close remainders can become the same Number, though they never change places.
+  const isRoughExact = Number.isSafeInteger(roughTotal);
+  const remainder = (at: number): bigint => (amountMinor * (weights[at] as bigint)) % totalWeight;
+  const ranks = new Uint32Array(weights.length);
   sortedPlaces(
     weights.length,
-    (at) => 1 - Number(remainder(at)) / roughTotal,
-    (a, b) => (remainder(a) === remainder(b) ? 0 : remainder(a) > remainder(b) ? -1 : 1),
-  ).forEach((at, place) => {
-    const portion = portions[at] as Portion;
-    portion.remainderRank = place + 1;
-    portion.roundedUp = place < leftoverCount;
-    if (portion.roundedUp) portion.amountMinor += 1n;
+    (at) => 1 - (roughRemainders[at] as number) / roughTotal,
+    (a, b) => {
+      const gap = (roughRemainders[b] as number) - (roughRemainders[a] as number);
+      return gap !== 0 || isRoughExact ? Math.sign(gap) : Number(remainder(b) - remainder(a));
+    },
+  ).forEach((at, place) => (ranks[at] = place + 1));
+
+  return floors.map((floor, at) => {
+    const remainderRank = ranks[at] as number;
+    const roundedUp = remainderRank <= leftoverCount;
+    return { amountMinor: roundedUp ? floor + 1n : floor, remainderRank, roundedUp };
   });
-  return portions;
 }
