@@ -61,7 +61,7 @@ function Line({ label, figure, strong }: { label: string; figure: string; strong
       <Text variant={strong ? 'body' : 'note'} style={styles.label}>
         {label}
       </Text>
-      <Text variant={strong ? 'strong' : 'note'} color={strong ? 'action' : 'ink'} style={styles.figure}>
+      <Text variant={strong ? 'heading' : 'note'} color={strong ? 'action' : 'ink'} style={styles.figure}>
         {figure}
       </Text>
     </Inline>

@@ -14,6 +14,7 @@ import type { LotProps } from '../pool/pool-route';
 import { Column, Icon, Inline, makeStyles, space, Stamp, Text } from '../ui';
 import { BidPreview } from './bid-preview';
 import type { BoardLine } from './board';
+import { BuyerName } from './buyer-name';
 
 interface BidRowProps extends BoardLine, Pick<LotProps, 'lot'> {
   terms: PoolTerms;
@@ -31,14 +32,21 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
   const styles = useStyles();
   const live = standing === 'open' || standing === 'accepted';
   const offer = (
-    <View style={styles.offer}>
-      <Text variant={live ? 'title' : 'heading'} color={live ? 'ink' : 'inkSoft'}>
-        {format.money(bid.amountMinor, terms)}
-      </Text>
+    <View>
+      <View style={styles.head}>
+        <Text variant={live ? 'title' : 'heading'} color={live ? 'ink' : 'inkSoft'} style={styles.words}>
+          {format.money(bid.amountMinor, terms)}
+        </Text>
+        {standing === 'open' && (
+          <View style={[styles.dot, chosen && styles.filled]}>
+            {chosen && <Icon name="check" size={18} color="onAction" />}
+          </View>
+        )}
+      </View>
       <Text variant={live ? 'strong' : 'note'}>
         {t('bids.perKg', { amount: format.money(pricePerKgMinor(bid.amountMinor, lot.totalKg), terms) })}
       </Text>
-      <Text variant={live ? 'body' : 'note'}>{t('bids.buyer', { label: bid.label })}</Text>
+      <BuyerName label={bid.label} />
       <Text variant="note">{t('bids.placed', { time: format.dateTime(bid.createdAtMs) })}</Text>
       {standing === 'open' && (
         <Text variant="note">{t('bids.validUntil', { time: format.dateTime(bid.validUntilMs) })}</Text>
@@ -72,12 +80,7 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
       onPress={() => onChoose(bid.id)}
       style={({ pressed }) => [styles.row, (chosen || pressed) && styles.chosen]}
     >
-      <View style={styles.head}>
-        {offer}
-        <View style={[styles.dot, chosen && styles.filled]}>
-          {chosen && <Icon name="check" size={18} color="onAction" />}
-        </View>
-      </View>
+      {offer}
       <MyPart {...props} />
       <Votes bid={bid} totalKg={lot.totalKg} />
       {vote === 'received' && <Stamp icon="vote" label={t('bids.myVote')} />}
@@ -126,8 +129,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.inkSoft,
   },
   chosen: { backgroundColor: colors.tint },
-  head: { flexDirection: 'row', gap: space.md },
-  offer: { flexGrow: 1, flexShrink: 1 },
+  head: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   dot: {
     width: 32,
     height: 32,
@@ -140,5 +142,5 @@ const useStyles = makeStyles((colors) => ({
   filled: { backgroundColor: colors.action },
   votes: { paddingTop: space.xs },
   tally: { justifyContent: 'space-between', rowGap: 0 },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, minWidth: 0 },
 }));

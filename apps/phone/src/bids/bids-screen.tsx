@@ -1,12 +1,13 @@
 import { myVote } from '@crop-pool/client';
 import type { Scenario } from '@crop-pool/core';
+import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useServerNow, useT } from '../hooks';
 import { SendToBuyer } from '../invite/share-buttons';
 import { BackToPool, PoolPage } from '../pool/pool-page';
 import { lotRoute, type LotProps } from '../pool/pool-route';
 import { Refusals, Unreceived } from '../pool/queued';
-import { Column, Empty, List, space } from '../ui';
+import { Button, Column, Empty, List, space } from '../ui';
 import { BidRow } from './bid-row';
 import { boardLines } from './board';
 import { BoardHeader } from './board-header';
@@ -24,13 +25,20 @@ function BidBoard({ pool, outbox, view, lot }: LotProps): ReactElement {
   const chosen = open.find(({ id }) => id === (tappedId ?? mine.bidId));
   const bidding = view.stage === 'bidding';
 
-  const action = !bidding ? (
-    <BackToPool poolId={pool.id} />
-  ) : open.length > 0 ? (
-    <VoteAction view={view} lot={lot} chosen={chosen} voted={voted} />
-  ) : (
-    <SendToBuyer view={view} variant="solid" />
-  );
+  const action =
+    view.stage === 'delivery' ? (
+      <Button
+        icon="truck"
+        label={t('pool.go.delivery')}
+        onPress={() => router.replace(`/pool/${pool.id}/delivery`)}
+      />
+    ) : !bidding ? (
+      <BackToPool poolId={pool.id} />
+    ) : open.length > 0 ? (
+      <VoteAction view={view} lot={lot} chosen={chosen} voted={voted} />
+    ) : (
+      <SendToBuyer view={view} variant="solid" />
+    );
   return (
     <PoolPage pool={pool} title={t('bids.title')} scroll={false} action={action}>
       <List

@@ -2,8 +2,10 @@ import { hasMajority, type BidView } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { useAction, useFarmer, useFarmerState, useFormat, useT } from '../hooks';
 import { LeadFigure } from '../pool/lead-figure';
+import { BackToPool } from '../pool/pool-page';
 import type { LotProps } from '../pool/pool-route';
-import { Button, Dialog, Notice, Text } from '../ui';
+import { Button, Dialog, Notice } from '../ui';
+import { BuyerName } from './buyer-name';
 
 interface VoteActionProps extends Pick<LotProps, 'view' | 'lot'> {
   chosen: BidView | undefined;
@@ -32,13 +34,17 @@ export function VoteAction({ view, lot, chosen, voted }: VoteActionProps): React
     <>
       <Notice tone="danger" text={vote.error} />
       {chosen === voted ? (
-        <Button
-          variant="outline"
-          icon="cross"
-          label={t('bids.retract')}
-          busy={vote.busy}
-          onPress={() => vote.run(null)}
-        />
+        // Not in the vote button's place, where a double tap would undo the vote.
+        <>
+          <Button
+            variant="text"
+            icon="cross"
+            label={t('bids.retract')}
+            busy={vote.busy}
+            onPress={() => vote.run(null)}
+          />
+          <BackToPool poolId={view.id} />
+        </>
       ) : (
         <Button
           icon="vote"
@@ -54,7 +60,7 @@ export function VoteAction({ view, lot, chosen, voted }: VoteActionProps): React
         onClose={() => setAskedBidId(null)}
       >
         <LeadFigure figure={amount} />
-        <Text center>{t('bids.buyer', { label: chosen.label })}</Text>
+        <BuyerName center label={chosen.label} />
         <Notice tone="caution" text={t(`bids.${warning}.text`)} />
       </Dialog>
     </>

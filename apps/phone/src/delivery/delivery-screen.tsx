@@ -9,11 +9,12 @@ import { awaitsConfirmation, type MemberView } from '@crop-pool/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useFarmer, useT } from '../hooks';
 import { nameOf } from '../pool/names';
+import { Footnote } from '../pool/notes';
 import { openPage, PoolPage } from '../pool/pool-page';
 import { saleRoute, type SaleProps } from '../pool/pool-route';
 import { Refusals } from '../pool/queued';
 import { GraceNotice } from '../pool/step-now';
-import { Button, Column, List, Section, space, Text } from '../ui';
+import { Button, Column, List, Section, space } from '../ui';
 import { ConfirmDialog } from './confirm-dialog';
 import { Handover } from './handover';
 import { MyWeight } from './my-weight';
@@ -79,11 +80,7 @@ function Delivery(sale: SaleProps): ReactElement {
             <Handover {...sale} />
             <MyWeight {...sale} onCorrect={record} />
             <Section title={t('delivery.neighbours.title')}>
-              {running && (
-                <Text variant="note" style={{ paddingTop: space.sm }}>
-                  {t('delivery.neighbours.hint')}
-                </Text>
-              )}
+              {running && <Footnote text={t('delivery.neighbours.hint')} />}
             </Section>
           </Column>
         }

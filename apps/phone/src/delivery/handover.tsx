@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BuyerName } from '../bids/buyer-name';
 import { useFormat, useT } from '../hooks';
 import type { SaleProps } from '../pool/pool-route';
 import { Code, Column, Progress, Text } from '../ui';
@@ -15,11 +16,7 @@ export function Handover({ view, lot }: SaleProps): ReactElement | null {
     <>
       <Column gap="xs">
         <Code code={sale.handoverCode} label={t('delivery.handover.title')} />
-        {label ? (
-          <Text variant="strong" center>
-            {t('bids.buyer', { label })}
-          </Text>
-        ) : null}
+        {label ? <BuyerName center label={label} /> : null}
         <Text variant="note" center>
           {t('delivery.handover.hint')}
         </Text>

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useFormat, useT } from '../hooks';
 import { nameOf } from '../pool/names';
 import { Receipt } from '../pool/queued';
-import { Button, Row, Stamp } from '../ui';
+import { Button, Row, Stamp, Text } from '../ui';
 import { tappableKg } from './confirm-dialog';
 
 interface NeighbourRowProps {
@@ -46,16 +46,12 @@ export const NeighbourRow = memo(function NeighbourRow({
   const tapKg = tappableKg(member);
   const kg = tapKg === null ? '' : format.kg(tapKg);
   const agreed = sawKg === recordedKg;
-  function note(): string | undefined {
-    if (sawKg === undefined)
-      return kg ? undefined : t(`delivery.neighbours.${awaits ? 'mustType' : 'noRecord'}`);
-    return t(`delivery.neighbours.${awaits && !agreed ? 'differs' : 'youSaw'}`, { kg: format.kg(sawKg) });
-  }
+  const record = kg ? 'recorded' : awaits ? 'mustType' : 'noRecord';
   const way = kg ? 'confirm' : 'type';
   return (
     <Row
       label={alias}
-      note={note()}
+      note={awaits || confirmedKg === null ? t(`delivery.neighbours.${record}`, { kg }) : undefined}
       end={
         !agreed && (
           <Button
@@ -68,7 +64,14 @@ export const NeighbourRow = memo(function NeighbourRow({
         )
       }
     >
-      {sawKg !== undefined && <Receipt waiting={waiting} label={t('common.receivedByPool')} />}
+      {sawKg !== undefined && (
+        <>
+          <Text variant="note">
+            {t(`delivery.neighbours.${awaits && !agreed ? 'differs' : 'youSaw'}`, { kg: format.kg(sawKg) })}
+          </Text>
+          <Receipt waiting={waiting} label={t('common.receivedByPool')} />
+        </>
+      )}
     </Row>
   );
 });

@@ -1,14 +1,14 @@
 import { isWaiting, pendingActions, sacksToGrade } from '@crop-pool/client';
 import { isBefore } from '@crop-pool/core';
-import { useState, type ReactElement } from 'react';
+import { useState } from 'react';
 import { useT } from '../hooks';
 import { BackToPool, PoolPage } from '../pool/pool-page';
 import { poolRoute, Unavailable } from '../pool/pool-route';
 import { Receipt, Refusals } from '../pool/queued';
-import { Thumbnail } from '../seal/photo-field';
-import { Empty, IconButton, Row, Section } from '../ui';
+import { Empty } from '../ui';
+import { GradedSacks } from './graded-sacks';
 import { SackGrader } from './sack-grader';
-import { useSackPhoto, type Sack } from './sack-photo';
+import type { Sack } from './sack-photo';
 import { SafetyDialog } from './safety-dialog';
 
 export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
@@ -52,17 +52,7 @@ export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
             <Empty icon="star" title={t('grading.closedTitle')} text={t('grading.closedText')} />
           )}
           {sacks.length > 0 && (
-            <Section title={t('grading.gradedSacks')}>
-              {sacks.map((sackId, index) => (
-                <GradedSack
-                  key={sackId}
-                  sack={{ poolId, sackId }}
-                  number={index + 1}
-                  total={sacks.length}
-                  onReport={setReporting}
-                />
-              ))}
-            </Section>
+            <GradedSacks sacks={sacks.map((sackId) => ({ poolId, sackId }))} onReport={setReporting} />
           )}
         </PoolPage>
       )}
@@ -70,30 +60,3 @@ export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
     </>
   );
 });
-
-interface GradedSackProps {
-  sack: Sack;
-  number: number;
-  total: number;
-  onReport(sack: Sack): void;
-}
-
-function GradedSack({ sack, number, total, onReport }: GradedSackProps): ReactElement {
-  const t = useT();
-  // The copy that was graded is already on the phone, so a smaller one would only cost data.
-  const photo = useSackPhoto(sack, 'screen');
-  return (
-    <Row
-      start={<Thumbnail uri={photo.value} />}
-      label={t('grading.position', { number, total })}
-      end={
-        <IconButton
-          outlined
-          icon="flag"
-          label={t('grading.safety.openFor', { number })}
-          onPress={() => onReport(sack)}
-        />
-      }
-    />
-  );
-}

@@ -96,7 +96,7 @@ export function SackGrader({ pool, view, sackId, title, onReport, children }: Sa
 }
 
 const useStyles = makeStyles((colors) => ({
-  photo: { height: '42%', backgroundColor: colors.tint },
+  photo: { height: '46%', backgroundColor: colors.tint, borderBottomWidth: 1, borderColor: colors.rule },
   inset: { marginTop: space.lg, marginHorizontal: space.lg },
   scales: { flex: 1 },
   page: { gap: space.md, padding: space.lg, paddingTop: space.md },

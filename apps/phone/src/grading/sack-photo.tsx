@@ -1,6 +1,6 @@
 import type { PhotoSize } from '@crop-pool/core';
 import { useCallback, useState, type ReactElement } from 'react';
-import { Animated, Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Image, ScrollView, View } from 'react-native';
 import { useFarmer, useT, type Loaded } from '../hooks';
 import { useFetched } from '../pool/use-fetched';
 import { Button, IconButton, Loading, makeStyles, size, space, Text } from '../ui';
@@ -44,7 +44,7 @@ function Zoomable({ sack, uri }: { sack: Sack; uri: string }): ReactElement {
   // The full photo costs many times the data, so it waits until the farmer looks closer.
   const [closer, setCloser] = useState(false);
   const full = useSackPhoto(sack, closer ? 'full' : null);
-  const zoom = useZoom(() => (full.error ? full.reload() : setCloser(true)));
+  const zoom = useZoom(uri, () => (full.error ? full.reload() : setCloser(true)));
   return (
     <>
       <View {...zoom.frameProps} accessible role="img" aria-label={t('grading.photo')} style={styles.frame}>
@@ -83,7 +83,7 @@ const useStyles = makeStyles((colors) => ({
   frame: {
     flex: 1,
     overflow: 'hidden',
-    backgroundColor: colors.cover,
+
     touchAction: 'none',
     userSelect: 'none',
   },
@@ -105,5 +105,5 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },
-  buttons: { bottom: space.sm, end: space.sm, flexDirection: 'row' },
+  buttons: { bottom: space.sm, end: space.sm, flexDirection: 'column-reverse' },
 }));

@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
-import { Animated, type GestureResponderEvent, type ViewProps, type ViewStyle } from 'react-native';
-import { followGrip, gripOf, MAX_SCALE, WHOLE_PHOTO, zoomBy, type Grip, type Zoom } from './zoom';
+import { useEffect, useRef, useState } from 'react';
+import { Animated, Image, type GestureResponderEvent, type ViewProps, type ViewStyle } from 'react-native';
+import { followGrip, gripOf, MAX_SCALE, WHOLE_PHOTO, zoomBy, type Frame, type Grip, type Zoom } from './zoom';
 
 export interface Zooming {
   /** For the view that holds the photo. Its children must let touches through. */
@@ -12,15 +12,19 @@ export interface Zooming {
 }
 
 /** Pinch and drag. Fingers move the photo without a render. */
-export function useZoom(onZoomIn: () => void): Zooming {
+export function useZoom(photoUri: string, onZoomIn: () => void): Zooming {
   const [offset] = useState(() => new Animated.ValueXY());
   const [scale] = useState(() => new Animated.Value(1));
   const [isZoomed, setZoomed] = useState(false);
   const [isLargest, setLargest] = useState(false);
   const zoom = useRef(WHOLE_PHOTO);
-  const frame = useRef({ width: 0, height: 0 });
+  const frame = useRef<Frame>({ width: 0, height: 0 });
   const middle = useRef({ x: 0, y: 0 });
   const grip = useRef<Grip | null>(null);
+
+  useEffect(() => {
+    Image.getSize(photoUri, (width, height) => (frame.current.photoAspect = width / height));
+  }, [photoUri]);
 
   const show = (next: Zoom): void => {
     if (zoom.current.scale === 1 && next.scale > 1) onZoomIn();
@@ -40,7 +44,7 @@ export function useZoom(onZoomIn: () => void): Zooming {
   };
 
   const frameProps: ViewProps = {
-    onLayout: ({ nativeEvent }) => (frame.current = nativeEvent.layout),
+    onLayout: ({ nativeEvent }) => Object.assign(frame.current, nativeEvent.layout),
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant: ({ nativeEvent: { pageX, pageY, locationX, locationY } }) => {

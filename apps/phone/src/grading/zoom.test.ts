@@ -20,6 +20,17 @@ test('one finger drags an enlarged photo as far as its edge', () => {
   expect(dragged).toEqual({ scale: 2, x: 180, y: -30 });
 });
 
+test('an upright photo cannot be dragged out into the margins beside it', () => {
+  const upright = { ...frame, photoAspect: 3 / 4 };
+  const dragged = followGrip(
+    zoomBy(WHOLE_PHOTO, 4, upright),
+    gripOf([{ x: 0, y: 0 }]),
+    gripOf([{ x: 900, y: 900 }]),
+    upright,
+  );
+  expect(dragged).toEqual({ scale: 4, x: 180, y: 360 });
+});
+
 test('zooming stops at the whole photo and at the largest scale', () => {
   expect(zoomBy({ scale: 2, x: 100, y: -50 }, 0.1, frame)).toEqual(WHOLE_PHOTO);
   expect(zoomBy(WHOLE_PHOTO, 100, frame).scale).toBe(MAX_SCALE);

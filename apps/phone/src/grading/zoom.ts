@@ -7,6 +7,8 @@ export interface Point {
 export interface Frame {
   width: number;
   height: number;
+  /** The photo's width ÷ height, once known. It is fitted whole, so it may not fill the frame. */
+  photoAspect?: number;
 }
 
 /** How much the photo is enlarged, and where its middle lies. */
@@ -33,13 +35,20 @@ export function gripOf([first, second = first]: readonly [Point, Point?]): Grip 
 }
 
 /** The spot that was under the fingers stays under them, and the photo never leaves the frame. */
-export function followGrip(zoom: Zoom, from: Grip, to: Grip, { width, height }: Frame): Zoom {
+export function followGrip(
+  zoom: Zoom,
+  from: Grip,
+  to: Grip,
+  { width, height, photoAspect = width / height }: Frame,
+): Zoom {
   const scale = clamp(from.spread ? (zoom.scale * to.spread) / from.spread : zoom.scale, 1, MAX_SCALE);
-  const along = (axis: keyof Point, length: number): number => {
-    const slack = ((scale - 1) * length) / 2;
+  const along = (axis: keyof Point, length: number, photoLength: number): number => {
+    const slack = Math.max(0, scale * Math.min(length, photoLength) - length) / 2;
     return clamp(to[axis] - ((from[axis] - zoom[axis]) * scale) / zoom.scale, -slack, slack);
   };
-  return scale === 1 ? WHOLE_PHOTO : { scale, x: along('x', width), y: along('y', height) };
+  return scale === 1
+    ? WHOLE_PHOTO
+    : { scale, x: along('x', width, height * photoAspect), y: along('y', height, width / photoAspect) };
 }
 
 export function zoomBy(zoom: Zoom, factor: number, frame: Frame): Zoom {

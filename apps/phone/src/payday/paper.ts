@@ -31,9 +31,10 @@ const STYLE = html`<style>
   table { width: 100%; border-collapse: collapse }
   tr { break-inside: avoid }
   th, td { padding: 3pt 4pt; border-bottom: 0.75pt solid ${rule}; text-align: start }
-  .sheet td { padding-block: 9pt }
-  .end, .figure { text-align: end }
-  .figure { white-space: nowrap }
+  .sheet td, .sheet th { padding: 9pt 6pt }
+  .end, .figure, .number { text-align: end }
+  .figure, .number { white-space: nowrap }
+  th { vertical-align: top }
   .lead { font-size: 20pt }
   .total td { border-top: 1.5pt solid ${ink}; border-bottom: 3pt double ${ink}; font-weight: 700 }
   .stamp { padding: 4pt 10pt; border: 2pt solid; color: ${stamp}; font-weight: 700; white-space: nowrap }

@@ -1,14 +1,14 @@
 import { resplit } from '@crop-pool/core';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useDraft, useFarmer, useFormat, useLanguage, useT } from '../hooks';
-import { nameOf } from '../pool/names';
+import { useAction, useDraft, useFarmer, useFormat, useLanguage, useT } from '../hooks';
+import { LeadFigure } from '../pool/lead-figure';
 import { PoolPage } from '../pool/pool-page';
 import { saleRoute, type SaleProps } from '../pool/pool-route';
 import { useFetched } from '../pool/use-fetched';
-import { Button, Column, Failed, List, Loading, Notice, Row, Section, space, Text, Total } from '../ui';
+import { Button, Column, Failed, List, Loading, Notice, Row, Section, space, Text } from '../ui';
 import { PaidDialog } from './paid-dialog';
-import { differentAmountLabel, inSeatOrder, sheetTotals, type Sheet } from './sheet';
+import { PayoutRow, PayoutTotal } from './payout-rows';
+import { differentAmountLabel, inSeatOrder, type Sheet } from './sheet';
 import { usePapers } from './use-papers';
 
 function Payday(sale: SaleProps): ReactElement {
@@ -19,6 +19,7 @@ function Payday(sale: SaleProps): ReactElement {
   const language = useLanguage();
   const farmer = useFarmer();
   const papers = usePapers(sale);
+  const send = useAction((paper: () => Promise<void>) => paper());
   const [paidMinor, setPaidMinor] = useDraft<bigint | null>('paidMinor', null);
   const [asking, setAsking] = useState<Sheet | null>(null);
 
@@ -34,13 +35,7 @@ function Payday(sale: SaleProps): ReactElement {
   }, [stored.value, paidMinor, terms]);
   const different = sheet && differentAmountLabel(sheet, language);
 
-  const figures = (row: ReturnType<typeof sheetTotals>): string =>
-    t('payday.sheet.rowNote', {
-      kg: format.kg(row.deliveredKg),
-      transport: format.money(row.transportMinor, terms),
-      total: format.money(row.totalMinor, terms),
-    });
-  const totals = sheet && sheetTotals(sheet.payout);
+  const mine = sheet?.payout.rows.find(({ seat }) => seat === view.mySeat);
 
   const header = (
     <Column gap="lg" style={{ paddingTop: space.lg }}>
@@ -49,16 +44,23 @@ function Payday(sale: SaleProps): ReactElement {
         icon="clock"
         text={stale ? t('payday.sheet.stale') : share.provisional ? t('share.provisionalNote') : null}
       />
-      <Notice tone="caution" icon="coins" title={t('payday.paid.title')} text={different}>
-        <Button variant="outline" label={t('payday.paid.reset')} onPress={() => setPaidMinor(null)} />
-      </Notice>
+      {different && mine && (
+        <Column gap="xs">
+          <Text variant="heading" level={2} color="inkSoft" center>
+            {t('bids.preview.kept')}
+          </Text>
+          <LeadFigure figure={format.money(mine.keptMinor, terms)} />
+          <Notice tone="caution" icon="coins" text={different} />
+          <Button variant="text" label={t('payday.paid.reset')} onPress={() => setPaidMinor(null)} />
+        </Column>
+      )}
       <Section title={t('payday.papers')}>
         {!different && (
           <Row
             icon="send"
             label={t('payday.statement.text')}
             note={t('payday.statement.textNote')}
-            onPress={() => papers.run('statementText')}
+            onPress={() => send.run(papers.statementText)}
           />
         )}
         {sheet && (
@@ -68,20 +70,20 @@ function Payday(sale: SaleProps): ReactElement {
                 icon="file"
                 label={t('payday.sheet.pdf')}
                 note={t('payday.sheet.pdfNote')}
-                onPress={() => papers.run('pdf', sheet)}
+                onPress={() => send.run(() => papers.sheetPdf(sheet))}
               />
             )}
             <Row
               icon="table"
               label={t('payday.sheet.csv')}
               note={t('payday.sheet.csvNote')}
-              onPress={() => papers.run('csv', sheet)}
+              onPress={() => send.run(() => papers.sheetCsv(sheet))}
             />
             <Row
               icon="shieldCheck"
               label={t('payday.rows.share')}
               note={t('payday.rows.note')}
-              onPress={() => papers.run('rows', sheet)}
+              onPress={() => send.run(() => papers.namelessRows(sheet))}
             />
           </>
         )}
@@ -104,41 +106,31 @@ function Payday(sale: SaleProps): ReactElement {
   );
   const action = (
     <>
-      <Notice tone="danger" text={papers.error} />
+      <Notice tone="danger" text={send.error} />
       <Button
         icon="share"
         label={t(different ? 'payday.sheet.pdf' : 'payday.statement.pdf')}
-        busy={papers.busy}
-        onPress={() => (sheet && different ? papers.run('pdf', sheet) : papers.run('statementPdf'))}
+        busy={send.busy}
+        onPress={() => send.run(sheet && different ? () => papers.sheetPdf(sheet) : papers.statementPdf)}
       />
     </>
   );
   return (
-    <PoolPage pool={pool} title={t('payday.title')} scroll={false} action={action}>
+    <PoolPage
+      pool={pool}
+      title={t(different ? 'payday.paid.title' : 'payday.title')}
+      scroll={false}
+      action={action}
+    >
       <List
+        // Another amount starts again from the top, where it is labelled.
+        key={different}
         data={sheet ? inSeatOrder(sheet.payout) : []}
         keyExtractor={({ seat }) => String(seat)}
-        renderItem={({ item }) => (
-          <Row label={nameOf(t, item, view.mySeat)} figure={format.money(item.keptMinor, terms)}>
-            <Text variant="note">{figures(item)}</Text>
-            {item.unconfirmedKg !== null && (
-              <Text variant="note">
-                {t('payday.sheet.unconfirmed', { kg: format.kg(item.unconfirmedKg) })}
-              </Text>
-            )}
-          </Row>
-        )}
+        renderItem={({ item }) => <PayoutRow row={item} view={view} />}
         ListHeaderComponent={header}
-        ListFooterComponent={
-          totals && (
-            <Column gap="sm">
-              <Total label={t('payday.sheet.allKept')} figure={format.money(totals.keptMinor, terms)} />
-              <Text variant="note">{figures(totals)}</Text>
-              <Text variant="note">{t('payday.noMoney')}</Text>
-            </Column>
-          )
-        }
-      />
+        ListFooterComponent={sheet && <PayoutTotal payout={sheet.payout} view={view} />}
+      />{' '}
       {asking && <PaidDialog {...asking} onPaid={setPaidMinor} onClose={() => setAsking(null)} />}
     </PoolPage>
   );

@@ -1,4 +1,11 @@
-import { payoutCsv, sumOf, type Language, type PayoutView, type PoolTerms } from '@crop-pool/core';
+import {
+  formatAmount,
+  payoutCsv,
+  sumOf,
+  type Language,
+  type PayoutView,
+  type PoolTerms,
+} from '@crop-pool/core';
 import { formatFor, translator } from '../i18n';
 import { nameOf } from '../pool/names';
 import { html, type Html } from './html';
@@ -11,7 +18,7 @@ export interface Sheet {
   acceptedMinor: bigint;
 }
 
-type Figures = Pick<
+export type Figures = Pick<
   PayoutView['rows'][number],
   'deliveredKg' | 'keptMinor' | 'transportMinor' | 'totalMinor'
 >;
@@ -58,13 +65,18 @@ export function sheetHtml(sheet: Sheet, printing: Printing): string {
   const { t } = translator(printing.language);
   const format = formatFor(printing.language);
   const { payout, terms } = sheet;
-  const cells = ({ deliveredKg, keptMinor, transportMinor, totalMinor }: Figures): Html[] =>
-    [
-      format.count(deliveredKg),
-      ...[keptMinor, transportMinor, totalMinor].map((minor) => format.money(minor, terms)),
-    ].map((figure) => html`<td class="figure">${figure}</td>`);
+  const amount = (amountMinor: bigint): string =>
+    formatAmount(amountMinor, terms.minorDigits, printing.language);
+  const cells = ({ deliveredKg, keptMinor, transportMinor, totalMinor }: Figures): Html =>
+    html`<td class="number">${format.count(deliveredKg)}</td>
+      <td class="figure">${amount(keptMinor)}</td>
+      <td class="number">${amount(transportMinor)}</td>
+      <td class="number">${amount(totalMinor)}</td>`;
   const headings = (['deliveredKg', 'kept', 'transport', 'total'] as const).map(
-    (column) => html`<th class="end">${t(`payday.sheet.${column}`)}</th>`,
+    (column) =>
+      html`<th class="end">
+        ${t(`payday.sheet.${column}`)}<br /><small>${column !== 'deliveredKg' && terms.currency}</small>
+      </th>`,
   );
   const rows = inSeatOrder(payout).map((row) => {
     const note =

@@ -1,41 +1,47 @@
 import { namelessRowsLine } from '@crop-pool/core';
-import { useAction, useLanguage, usePorts, useT, type Action } from '../hooks';
+import { useLanguage, usePorts, useT } from '../hooks';
 import type { Sale } from '../share/share-lines';
+import type { Printing } from './paper';
 import { sheetCsv, sheetHtml, type Sheet } from './sheet';
 import { statementHtml, statementText } from './statement';
 
-export type Papers = Action<
-  [form: 'statementPdf' | 'statementText'] | [form: 'pdf' | 'csv' | 'rows', sheet: Sheet]
->;
+export interface Papers {
+  statementPdf(): Promise<void>;
+  statementText(): Promise<void>;
+  sheetPdf(sheet: Sheet): Promise<void>;
+  sheetCsv(sheet: Sheet): Promise<void>;
+  namelessRows(sheet: Sheet): Promise<void>;
+}
 
-/** Hands a statement, or a form of the payout sheet, to the phone's share sheet. */
+/** Each hands one document to the phone's share sheet. */
 export function usePapers(sale: Sale): Papers {
   const t = useT();
   const language = useLanguage();
   const { farmer, sharing } = usePorts();
   const { crop } = sale.view;
-  return useAction(async (form: string, sheet?: Sheet) => {
-    const printing = { language, nowMs: farmer.serverNowMs() };
-    if (form === 'statementText') return sharing.shareText(statementText(sale, language));
-    if (!sheet) {
-      return sharing.sharePdf({
+  const printing = (): Printing => ({ language, nowMs: farmer.serverNowMs() });
+  const fileName = ({ payout, acceptedMinor }: Sheet, extension: string): string =>
+    `${t(payout.bidMinor === acceptedMinor ? 'payday.sheet.file' : 'payday.paid.file', { crop })}.${extension}`;
+  return {
+    statementPdf: () =>
+      sharing.sharePdf({
         name: `${t('payday.statement.file', { crop })}.pdf`,
-        html: statementHtml(sale, printing),
-      });
-    }
-    const asBid = sheet.payout.bidMinor === sheet.acceptedMinor;
-    const name = t(asBid ? 'payday.sheet.file' : 'payday.paid.file', { crop });
-    if (form === 'pdf') return sharing.sharePdf({ name: `${name}.pdf`, html: sheetHtml(sheet, printing) });
-    if (form === 'csv')
-      return sharing.shareFile({
-        name: `${name}.csv`,
+        html: statementHtml(sale, printing()),
+      }),
+    statementText: () => sharing.shareText(statementText(sale, language)),
+    sheetPdf: (sheet) =>
+      sharing.sharePdf({ name: fileName(sheet, 'pdf'), html: sheetHtml(sheet, printing()) }),
+    sheetCsv: (sheet) =>
+      sharing.shareFile({
+        name: fileName(sheet, 'csv'),
         mimeType: 'text/csv',
         text: sheetCsv(sheet, language),
-      });
-    return sharing.shareFile({
-      name: `${name}.json`,
-      mimeType: 'application/json',
-      text: `${namelessRowsLine(sheet.payout)}\n`,
-    });
-  });
+      }),
+    namelessRows: (sheet) =>
+      sharing.shareFile({
+        name: fileName(sheet, 'json'),
+        mimeType: 'application/json',
+        text: `${namelessRowsLine(sheet.payout)}\n`,
+      }),
+  };
 }

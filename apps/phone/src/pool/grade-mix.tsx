@@ -1,8 +1,9 @@
 import { formatPercent, GRADES, isWeakEstimate } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useFormat, useLanguage, useT } from '../hooks';
-import { Row, Section, space, Text, Total } from '../ui';
+import { Row, Section, Total } from '../ui';
 import { Bar } from './bar';
+import { Footnote } from './notes';
 import type { LotProps } from './pool-route';
 
 export function GradeMix({ lot: { gradeMixKg, totalKg, rows } }: Pick<LotProps, 'lot'>): ReactElement {
@@ -25,9 +26,7 @@ export function GradeMix({ lot: { gradeMixKg, totalKg, rows } }: Pick<LotProps, 
         </Row>
       ))}
       <Total label={t('pool.mix.total')} figure={format.kg(totalKg)} />
-      <Text variant="note" style={{ paddingTop: space.sm }}>
-        {t(isWeakEstimate(rows.length) ? 'pool.mix.weakNote' : 'pool.mix.note')}
-      </Text>
+      <Footnote text={t(isWeakEstimate(rows.length) ? 'pool.mix.weakNote' : 'pool.mix.note')} />
     </Section>
   );
 }

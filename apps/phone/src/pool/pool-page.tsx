@@ -2,7 +2,7 @@ import type { PoolState } from '@crop-pool/client';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useT } from '../hooks';
-import { Button, LinkBanner, Screen, type ButtonProps, type ScreenProps } from '../ui';
+import { Button, LinkBanner, Screen, type ScreenProps } from '../ui';
 
 export type PageName =
   'farmers' | 'seal' | 'reveal' | 'grade' | 'bids' | 'delivery' | 'share' | 'check' | 'payday';
@@ -18,16 +18,7 @@ export function PoolPage({ pool, ...screen }: ScreenProps & { pool: PoolState })
   );
 }
 
-export function BackToPool({
-  poolId,
-  variant,
-}: { poolId: string } & Pick<ButtonProps, 'variant'>): ReactElement {
+export function BackToPool({ poolId }: { poolId: string }): ReactElement {
   const t = useT();
-  return (
-    <Button
-      variant={variant}
-      label={t('pool.backToPool')}
-      onPress={() => router.dismissTo(`/pool/${poolId}`)}
-    />
-  );
+  return <Button label={t('pool.backToPool')} onPress={() => router.dismissTo(`/pool/${poolId}`)} />;
 }

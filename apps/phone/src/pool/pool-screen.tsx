@@ -1,4 +1,4 @@
-import { nextStep, stageOf } from '@crop-pool/client';
+import { moreTime, nextStep, stageOf } from '@crop-pool/client';
 import { isBefore } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useServerNow, useT } from '../hooks';
@@ -25,6 +25,10 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
   const stage = stageOf(pool);
   const { icon, page } = STEP_LOOKS[step];
   const forSale = Boolean(view?.buyerUrl) && isBefore(stage, 'delivery');
+  const asks = moreTime(pool, outbox);
+  // A neighbour's plea for time is no use at the foot of the page.
+  const othersAsk = asks !== null && asks.askedCount > Number(asks.iAsked);
+  const more = view && <MoreTime pool={pool} outbox={outbox} view={view} />;
   const invite = (): void => router.navigate(`/invite/${id}`);
 
   return (
@@ -54,11 +58,12 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
             </Column>
           )}
           {(stage === 'grading' || stage === 'bidding') && <SendToBuyer view={view} />}
+          {othersAsk && more}
           <SalePages pool={pool} view={view} />
           {view.lot && <GradeMix lot={view.lot} />}
           <Roster view={view} />
           <Terms terms={terms} />
-          <MoreTime pool={pool} outbox={outbox} view={view} />
+          {!othersAsk && more}
           <LeavePool pool={pool} outbox={outbox} />
         </>
       ) : (

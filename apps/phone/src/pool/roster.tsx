@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormat, useT } from '../hooks';
 import { Column, List, Notice, Row, Section, space, Stamp, Text, type RowProps } from '../ui';
 import { nameOf } from './names';
+import { Footnote } from './notes';
 import { openPage, PoolPage } from './pool-page';
 import { poolRoute } from './pool-route';
 
@@ -40,9 +41,7 @@ export function Roster({ view }: { view: PoolView }): ReactElement {
       {members.length > SHOWN_ON_POOL && (
         <Row icon="people" label={t('pool.roster.all')} onPress={() => openPage(view.id, 'farmers')} />
       )}
-      <Text variant="note" style={{ paddingTop: space.sm }}>
-        {t('pool.roster.note')}
-      </Text>
+      <Footnote text={t('pool.roster.note')} />
     </Section>
   );
 }

@@ -1,7 +1,8 @@
 import type { PoolState } from '@crop-pool/client';
 import type { PoolView } from '@crop-pool/core';
-import type { ReactElement } from 'react';
-import { useFormat, useT } from '../hooks';
+import { useMemo, type ReactElement } from 'react';
+import { boardLines } from '../bids/board';
+import { useFormat, useServerNow, useT } from '../hooks';
 import { entryOf } from '../seal/entry-rows';
 import { Row, Section } from '../ui';
 import { openPage } from './pool-page';
@@ -10,6 +11,8 @@ import { openPage } from './pool-page';
 export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): ReactElement | null {
   const t = useT();
   const format = useFormat();
+  const nowMs = useServerNow();
+  const [top] = useMemo(() => boardLines(pool, nowMs), [pool, nowMs]);
   const { id, stage, myEntry, lot, myShare } = view;
   if (!myEntry) return null;
   const entry = entryOf(pool);
@@ -24,7 +27,17 @@ export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): 
       {stage === 'grading' && view.mySacks.length > 0 && (
         <Row icon="star" label={t('stages.grading')} onPress={() => openPage(id, 'grade')} />
       )}
-      {lot && <Row icon="tag" label={t('bids.title')} onPress={() => openPage(id, 'bids')} />}
+      {lot && (
+        <Row
+          icon="tag"
+          label={t('bids.title')}
+          {...((top?.standing === 'open' || top?.standing === 'accepted') && {
+            note: t(top.standing === 'open' ? 'bids.highest' : 'bids.status.accepted'),
+            figure: format.money(top.bid.amountMinor, view),
+          })}
+          onPress={() => openPage(id, 'bids')}
+        />
+      )}
       {myShare && stage !== 'cancelled' && (
         <>
           <Row icon="truck" label={t('stages.delivery')} onPress={() => openPage(id, 'delivery')} />

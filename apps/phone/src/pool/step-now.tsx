@@ -1,9 +1,9 @@
 import { isWaiting, type Step } from '@crop-pool/client';
 import type { MemberView, PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useFormat, useT } from '../hooks';
-import { Column, Inline, Medallion, Notice, Progress, ReadAloud, space, Stamp, Text } from '../ui';
+import { Column, Inline, Notice, Progress, ReadAloud, Stamp } from '../ui';
+import { Headline } from './headline';
 import type { PoolProps } from './pool-route';
 import { STEP_LOOKS, stepText } from './steps';
 
@@ -16,16 +16,8 @@ export function StepNow({ pool: { view }, outbox, step }: PoolProps & { step: St
   const text = stepText(t, format, step, view);
   return (
     <Column>
-      <View aria-live="polite" style={styles.step}>
-        <Medallion icon={icon} size={84} />
-        <Column gap="xs" style={styles.words}>
-          <Text variant="heading" level={2}>
-            {title}
-          </Text>
-          <Text>{text}</Text>
-        </Column>
-      </View>
-      <Inline style={styles.marks}>
+      <Headline icon={icon} title={title} text={text} />
+      <Inline style={{ justifyContent: 'space-between' }}>
         <ReadAloud text={t('pool.spokenStep', { title, text })} />
         {stamp && !outbox.some(isWaiting) && <Stamp large label={t(`pool.stamps.${stamp}`)} />}
       </Inline>
@@ -63,9 +55,3 @@ export function GraceNotice({ view: { stage, graceEndsAtMs } }: { view: PoolView
     <Notice tone="caution" icon="clock" text={t('pool.grace', { time: format.dateTime(graceEndsAtMs) })} />
   );
 }
-
-const styles = StyleSheet.create({
-  step: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
-  marks: { justifyContent: 'space-between' },
-});

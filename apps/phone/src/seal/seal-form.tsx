@@ -29,7 +29,10 @@ export function SealForm({ pool, outbox }: PoolProps): ReactElement {
   const [submitted, setSubmitted] = useState(false);
   const [toConfirm, setToConfirm] = useState<SealInput | null>(null);
   const guard = useLeaveGuard(Boolean(photoUri || (!earlier && (qtyKg.field.value || grade))));
-  const seal = useAction((entry: SealInput) => farmer.seal(entry));
+  const seal = useAction(async (entry: SealInput) => {
+    await farmer.seal(entry);
+    if (refusal) await farmer.dismiss(refusal.requestId);
+  });
   const closeHelper = (): void => setHelper(null);
 
   function review(): void {

@@ -1,5 +1,6 @@
 import { isWaiting, pendingActions, stageOf } from '@crop-pool/client';
 import { useT } from '../hooks';
+import { Headline } from '../pool/headline';
 import { BackToPool, PoolPage } from '../pool/pool-page';
 import { poolRoute } from '../pool/pool-route';
 import { Unreceived } from '../pool/queued';
@@ -18,22 +19,31 @@ export const SealScreen = poolRoute(function SealPage({ pool, outbox }) {
   return (
     <PoolPage pool={pool} title={t('pool.myEntry')} action={<BackToPool poolId={pool.id} />}>
       {sealed ? (
-        <Empty
-          icon="lock"
-          title={t('pool.steps.sealed.title')}
-          text={t(open ? 'pool.steps.sealed.text' : 'seal.ended')}
-        >
+        <>
+          <Headline
+            icon="lock"
+            title={t('pool.steps.sealed.title')}
+            text={t(open ? 'pool.steps.sealed.text' : 'seal.ended')}
+          />
           <Stamp large label={t('pool.stamps.sealed')} />
-        </Empty>
+        </>
       ) : queued ? (
-        <Empty icon="send" title={t('pool.steps.seal_saved.title')} text={t('pool.steps.seal_saved.text')} />
+        <Headline
+          icon="send"
+          title={t('pool.steps.seal_saved.title')}
+          text={t('pool.steps.seal_saved.text')}
+        />
       ) : (
         <Empty icon="clock" title={t('seal.closedTitle')} text={t('seal.closedText')} />
       )}
       <Unreceived outbox={outbox.filter(({ kind }) => kind === 'seal')} />
       {(sealed || queued) && <EntryRows entry={entryOf(pool)} />}
       {open && opening?.status === 'stored' && (
-        <Notice icon="unlock" text={t(opening.autoReveal ? 'seal.willOpen' : 'seal.autoRevealOff')} />
+        <Notice
+          icon="unlock"
+          tone={opening.autoReveal ? 'info' : 'caution'}
+          text={t(opening.autoReveal ? 'seal.willOpen' : 'seal.autoRevealOff')}
+        />
       )}
     </PoolPage>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useLanguage, useT } from '../hooks';
 import { Bar } from '../pool/bar';
 import { LeadFigure } from '../pool/lead-figure';
+import { Footnote, WideNote } from '../pool/notes';
 import { openPage, PoolPage } from '../pool/pool-page';
 import { saleRoute, type SaleProps } from '../pool/pool-route';
 import {
@@ -90,9 +91,10 @@ function MyShare(sale: SaleProps): ReactElement {
               </View>
             }
             label={t(`share.parts.${part}.name`)}
-            note={t(`share.parts.${part}.note`)}
             figure={amounts[part]}
-          />
+          >
+            <WideNote text={t(`share.parts.${part}.note`)} />
+          </Row>
         ))}
         <Total label={t('share.total')} note={t('share.totalNote')} figure={amounts.total} />
         <Row
@@ -110,7 +112,6 @@ function MyShare(sale: SaleProps): ReactElement {
 }
 
 function LedgerSection({ title, lines, footnote }: Ledger): ReactElement {
-  const styles = useStyles();
   return (
     <Section title={title}>
       {lines.map(({ total, note, ...line }, at) =>
@@ -118,19 +119,11 @@ function LedgerSection({ title, lines, footnote }: Ledger): ReactElement {
           <Total key={at} {...line} />
         ) : (
           <Row key={at} {...line}>
-            {note ? (
-              <Text variant="note" style={styles.working}>
-                {note}
-              </Text>
-            ) : null}
+            <WideNote text={note} />
           </Row>
         ),
       )}
-      {footnote ? (
-        <Text variant="note" style={styles.footnote}>
-          {footnote}
-        </Text>
-      ) : null}
+      {footnote ? <Footnote text={footnote} /> : null}
     </Section>
   );
 }
@@ -140,6 +133,4 @@ export const ShareScreen = saleRoute(MyShare, { title: 'share.title', notYet: 's
 const useStyles = makeStyles(() => ({
   centred: { justifyContent: 'center' },
   key: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: size.corner },
-  working: { marginTop: -space.sm },
-  footnote: { paddingTop: space.sm },
 }));

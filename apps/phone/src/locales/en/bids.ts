@@ -8,7 +8,8 @@ export const bids = {
   sold: 'The pool has accepted a bid',
   unsold: 'No bid was accepted',
   perKg: '{{amount}} per kg',
-  buyer: '{{label}} (unverified name)',
+  unverified: 'Unverified',
+  highest: 'Highest',
   placed: 'Placed {{time}}',
   validUntil: 'Valid until {{time}}',
   keepAbout: 'You would keep about',
@@ -41,7 +42,7 @@ export const bids = {
     confirm: 'Yes, vote for this bid',
   },
   preview: {
-    title: 'How much of the crop arrives?',
+    title: 'What if less crop arrives?',
     onlyMine: 'Only my delivery is short',
     weights: 'Preview: {{total}} arrive, and {{mine}} of that is yours. Nothing is saved.',
     fixedBid: 'If the buyer pays the whole bid',

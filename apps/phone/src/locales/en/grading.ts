@@ -18,13 +18,12 @@ export const grading = {
   final: 'A saved grade cannot be changed. Scores close to your neighbours’ scores earn you more premium.',
   smallPool: 'This pool is small, so others may be able to guess your scores.',
   save: 'Save the grade',
-  gradedSacks: 'Sacks you graded',
   closedTitle: 'Grading has ended',
   closedText: 'The pool shows the grades of the whole lot.',
   safety: {
     open: 'Report or block',
-    prompt: 'Something is wrong with this photo',
-    openFor: 'Report or block: sack {{number}}',
+    prompt: 'Something is wrong',
+    whichSack: 'Which sack?',
     private: 'The other farmer is not told who did this.',
     note: 'What is wrong? (optional)',
     unsafe: {

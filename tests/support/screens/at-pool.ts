@@ -1,0 +1,8 @@
+import type { PhoneOptions } from '../browser';
+import type { Sale } from '../sale';
+
+/** Opens a small phone on the sale's pool, as the farmer at this index. */
+export function atPool({ poolId, farmers }: Sale, at = 0): PhoneOptions {
+  const { alias, phrase } = farmers[at]!;
+  return { path: `/pool/${poolId}`, farmer: { alias, phrase }, viewport: { width: 320, height: 640 } };
+}
