@@ -47,6 +47,7 @@ test('above 110% of the promise, the confirmer must type the weight', async ({ s
   await record(sale, 1, 110);
   expect(await confirm(sale, 2, 1, 110)).toEqual({ confirmed: true });
   await record(sale, 2, 111);
+  expect((await sheet(sale))[1]!.unconfirmedKg).toBeNull();
   await expect(confirm(sale, 1, 2, 111)).rejects.toThrow('type_the_weight');
   expect(await confirm(sale, 1, 2, 111, true)).toEqual({ confirmed: true });
 });

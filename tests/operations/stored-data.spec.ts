@@ -41,7 +41,7 @@ test('a sale backed up at grading is restored into an empty database and directo
   runAsDocumented('Backup', testInfo.outputDir, { DATABASE_URL: databaseUrl, PHOTO_DIR: photoDir });
 
   await sale.gradeAll();
-  await sale.bid(7777n);
+  const lostBid = await sale.bid(7777n);
   const ahead = await sale.view();
   const latecomer = Object.assign(await newFarmer(lost, 'Farmer 4'), { renews: false });
   await lost.kill('SIGKILL');
@@ -59,7 +59,9 @@ test('a sale backed up at grading is restored into an empty database and directo
   expect((await farmers[0]!.fetch(photoPath(poolId, update.mySacks[0]!.sackId, 'full'))).status).toBe(200);
 
   await sale.gradeAll();
-  await sale.accept((await sale.bid()).bidId);
+  const { bidId } = await sale.bid();
+  await expect(farmers[0]!.do('vote', { poolId, bidId: lostBid.bidId })).rejects.toThrow('bid_closed');
+  await sale.accept(bidId);
   for (const at of farmers.keys()) await sale.deliver(at);
   const { rows, provisional } = await farmers[0]!.read('payout', { poolId });
   expect([provisional, rows.map((row) => row.totalMinor)]).toEqual([false, [33_335n, 33_333n, 33_333n]]);

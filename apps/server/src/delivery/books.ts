@@ -1,4 +1,4 @@
-import { awaitsConfirmation, QUERIES, Refusal, type Grade } from '@crop-pool/core';
+import { awaitsConfirmation, isUnusuallyHeavy, QUERIES, Refusal, type Grade } from '@crop-pool/core';
 import { sql } from 'kysely';
 import type { Session } from '../accounts/tokens';
 import type { Row } from '../db/tables';
@@ -75,6 +75,17 @@ export const audit: Reader<'audit'> = async (services, caller, { poolId }) => {
   };
 };
 
+function unconfirmedKg({
+  recorded_kg: recordedKg,
+  confirmed_kg: confirmedKg,
+  qty_kg,
+  provisional,
+}: BookRow): number | null {
+  if (!awaitsConfirmation({ recordedKg, confirmedKg })) return null;
+  // Its confirmer must type what the scale showed, not copy it from this sheet.
+  return provisional && isUnusuallyHeavy(recordedKg ?? 0, qty_kg) ? null : recordedKg;
+}
+
 export const payout: Reader<'payout'> = async (services, caller, { poolId }) => {
   const { pool, rows, mine } = await openBooks(services, caller, poolId, 'payout');
   return {
@@ -86,9 +97,7 @@ export const payout: Reader<'payout'> = async (services, caller, { poolId }) => 
       alias: row.alias,
       deliveredKg: row.delivered_kg,
       premiumWeight: row.premium_weight,
-      unconfirmedKg: awaitsConfirmation({ recordedKg: row.recorded_kg, confirmedKg: row.confirmed_kg })
-        ? row.recorded_kg
-        : null,
+      unconfirmedKg: unconfirmedKg(row),
       keptMinor: row.core_minor + row.premium_minor,
       transportMinor: row.transport_minor,
       totalMinor: row.total_minor,
