@@ -22,7 +22,7 @@ export function createMemoryFiles(http: Pick<NodeHttp, 'exchange'>): MemoryFiles
   }
 
   function write(name: string, bytes: Uint8Array): void {
-    if (files.full) throw new Error('No space is left');
+    if (files.full) throw new FarmerError('storage_full');
     values.set(name, bytes);
   }
 

@@ -52,6 +52,13 @@ test("a portal's page never passes for a photo, and photos go when reported or d
   expect(await phone.files.list()).toEqual([]);
 });
 
+test('a photo that there is no room for is not blamed on the link', async ({ phoneAt }) => {
+  const { phone, poolId } = await phoneAt('grading', { kgs: [100, 100] });
+  const [sackId] = sacksToGrade(phone.pool(poolId), []);
+  phone.files.full = true;
+  await expect(phone.farmer.photo(poolId, sackId!, 'full')).rejects.toThrow('storage_full');
+});
+
 test('a dead socket is noticed by heartbeat, and polling stands in until it is back', async ({ phoneAt }) => {
   const { phone, poolId, bid } = await phoneAt('bidding');
   const holdsBids = (count: number) => phone.until(({ pools }) => pools[poolId]!.view!.bids.length === count);

@@ -48,7 +48,10 @@ export interface HttpResponse {
   body: string;
 }
 
-/** Any status resolves; a broken link or `cancel` rejects. Timeouts are the caller's job. */
+/**
+ * Any status resolves; a broken link or `cancel` rejects. Timeouts are the caller's job.
+ * A `FarmerError`, such as `storage_full`, says that the fault is the phone's own.
+ */
 export interface Transfer {
   response: Promise<HttpResponse>;
   cancel(): void;

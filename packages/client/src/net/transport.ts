@@ -37,7 +37,11 @@ export class Transport {
   async send(call: Call): Promise<Answer> {
     const { clock } = this.scope.ports;
     const sentAtMs = clock.monotonicMs();
-    const response = await this.exchange(call).catch(() => null);
+    const response = await this.exchange(call).catch((error: unknown) => {
+      // A port that names the cause, such as a full disk, is not reporting a broken link.
+      if (error instanceof FarmerError) throw error;
+      return null;
+    });
     const serverMs = Number(response?.headers[SERVER_TIME_HEADER]);
     if (!response || !(serverMs > 0) || this.scope.ended) {
       this.listener?.unanswered();
@@ -55,7 +59,7 @@ export class Transport {
   private exchange({ method, path, headers, body, patienceMs, via }: Call): Promise<HttpResponse | null> {
     const { scope } = this;
     if (scope.ended) return Promise.resolve(null);
-    return new Promise((resolve) => {
+    return new Promise((resolve, reject) => {
       const request = { method, url: scope.ports.serverUrl + path, headers: { ...headers } };
       if (body) request.headers['content-type'] = 'application/json';
       let aliveAtMs = scope.ports.clock.monotonicMs();
@@ -77,7 +81,7 @@ export class Transport {
       };
       let stopWatching = scope.after(patienceMs, watch);
       this.givingUp.add(finish);
-      transfer.response.then((answered) => (response = answered)).then(finish, finish);
+      void transfer.response.then((answered) => (response = answered), reject).then(finish);
     });
   }
 }
