@@ -37,9 +37,7 @@ export async function startDevServer(databaseUrl: string): Promise<Pick<Practice
 
   // A browser has no app to hand an invitation's link to, so the link leads to the app's web address.
   app.addHook('onSend', async (_request, _reply, payload) =>
-    typeof payload === 'string'
-      ? payload.replace(`<a href="${APP_SCHEME}://`, `<a href="${APP_URL}/`)
-      : payload,
+    typeof payload === 'string' ? payload.replace(`href="${APP_SCHEME}://`, `href="${APP_URL}/`) : payload,
   );
 
   const practice = app

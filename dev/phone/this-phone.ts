@@ -20,7 +20,8 @@ export const showsTools = localStorage.getItem(BROWSER_KEYS.appOnly) === null;
 export function openAnotherPhone(): void {
   const next = Math.max(phoneNumber, Number(localStorage.getItem(COUNT_KEY))) + 1;
   localStorage.setItem(COUNT_KEY, String(next));
-  window.open(`/?phone=${next}`, '_blank', 'noopener');
+  // A tab would hide this phone, and a hidden phone is an app in the background.
+  window.open(`/?phone=${next}`, '_blank', 'noopener,popup,width=400,height=860');
 }
 
 /** Two tabs on one phone's storage would overwrite each other's queue, so the newest tab takes the phone. */

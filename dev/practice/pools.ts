@@ -15,15 +15,15 @@ export interface Plan {
   waitsAt: OpenStage;
 }
 
-/** One farmer short, so that it waits for a person to join and seal. */
+/** One farmer short, so that it waits for a person. Its code outlasts another pool's jumps of the clock. */
 export const POOL_TO_JOIN: Plan = {
   crop: 'Practice beans',
   expectedFarmers: HOST_NEIGHBOURS + 1,
-  deadlineDays: { seal: 3, reveal: 4, grading: 6, bidding: 9, delivery: 14 },
+  deadlineDays: { seal: 21, reveal: 22, grading: 24, bidding: 27, delivery: 32 },
   waitsAt: 'seal',
 };
 
-/** Bidding lasts long enough to outlive the jumps of the clock that other sales bring. */
+/** Full, so that it runs on to bidding. Nobody there votes unasked. */
 export const POOL_TO_BID_FOR: Plan = {
   crop: 'Practice maize',
   expectedFarmers: HOST_NEIGHBOURS,

@@ -30,7 +30,7 @@ export function Panel({ farmer }: { farmer: Farmer }): ReactElement {
           {status && <p className="code">{status.code}</p>}
           <p>
             {status
-              ? 'Enter this code in the app. Four practice neighbours are in, and they go at your pace.'
+              ? 'To start a sale, join with this code. Four practice neighbours are in, and go at your pace.'
               : 'Waiting for the development server.'}
           </p>
         </section>

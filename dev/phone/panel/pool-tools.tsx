@@ -64,6 +64,11 @@ export function PoolTools({ farmer }: { farmer: Farmer }): ReactElement {
       >
         Jump the clock to the next deadline
       </button>
+      {view?.buyerUrl && (
+        <a href={view.buyerUrl} target="_blank" rel="noreferrer">
+          See my pool as a buyer
+        </a>
+      )}
       <p role="status">{outcome}</p>
     </section>
   );

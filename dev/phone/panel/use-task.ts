@@ -1,4 +1,8 @@
-import { useState } from 'react';
+import { SECOND_MS } from '@crop-pool/core';
+import { useEffect, useState } from 'react';
+
+const IDLE = { busy: false, outcome: '' };
+const OUTCOME_SHOWN_MS = 15 * SECOND_MS;
 
 export interface Task {
   busy: boolean;
@@ -8,7 +12,13 @@ export interface Task {
 }
 
 export function useTask(): Task {
-  const [state, setState] = useState({ busy: false, outcome: '' });
+  const [state, setState] = useState(IDLE);
+  useEffect(() => {
+    if (state.busy || !state.outcome) return;
+    const timer = setTimeout(() => setState(IDLE), OUTCOME_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [state]);
+
   return {
     ...state,
     run(task) {
