@@ -29,8 +29,12 @@ function watchKeyboard(onChange: () => void): () => void {
   return () => listeners.forEach((listener) => listener.remove());
 }
 
+/** iOS also reports a keyboard for the thin bar of a hardware one, and for a field that asks for none. */
 export function useIsKeyboardOpen(): boolean {
-  return useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+  return useSyncExternalStore(
+    watchKeyboard,
+    () => Keyboard.isVisible() && (Keyboard.metrics()?.height ?? 0) > 2 * size.row,
+  );
 }
 
 /** The app's outermost view. It keeps clear of a notch at the side, and measures the room that it was given. */
