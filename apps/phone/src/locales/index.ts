@@ -1,5 +1,7 @@
 import type { Language } from '@crop-pool/core';
+import { ar } from './ar';
 import { en } from './en';
+import { sw } from './sw';
 
 type Mirror<Part> = { readonly [Key in keyof Part]: Part[Key] extends string ? string : Mirror<Part[Key]> };
 
@@ -7,4 +9,4 @@ type Mirror<Part> = { readonly [Key in keyof Part]: Part[Key] extends string ? s
 export type Catalogue = Mirror<typeof en>;
 
 /** The app offers the languages that are listed here. */
-export const CATALOGUES: Partial<Record<Language, Catalogue>> = { en };
+export const CATALOGUES: Partial<Record<Language, Catalogue>> = { en, sw, ar };

@@ -1,0 +1,37 @@
+export const lock = {
+  pin: 'PIN',
+  enter: 'Weka PIN yako',
+  unlock: 'Fungua',
+  eraseDigit: 'Futa tarakimu ya mwisho',
+  wrong_one: 'PIN si sahihi. Umebakiza jaribio {{count}} kabla ya kusubiri.',
+  wrong_other: 'PIN si sahihi. Umebakiza majaribio {{count}} kabla ya kusubiri.',
+  wait: 'Umekosea mara nyingi mno. Jaribu tena baada ya {{duration}}.',
+  newTitle: 'PIN yako',
+  choose: 'Chagua PIN',
+  chooseHint: 'Tarakimu 4 hadi 6. Hufungua programu kwenye simu hii.',
+  repeat: 'Weka PIN hiyo tena',
+  differed: 'PIN hizo mbili hazifanani. Chagua tena.',
+  forgot: 'Nimesahau PIN',
+  forgotIntro: 'Andika maneno yako 12 ili uchague PIN mpya. Kazi yako yote inabaki kwenye simu hii.',
+  lostWords: 'Nimepoteza maneno 12',
+  startOver: {
+    title: 'Ufute data ya programu kwenye simu hii?',
+    text: 'Chochote ambacho hakijatumwa kitapotea.',
+    warning: 'Bila maneno yako 12 hutaweza kamwe kurudi kwenye vikundi vyako.',
+    confirm: 'Futa, anza upya',
+  },
+  keyLost: {
+    title: 'Simu hii imepoteza ufunguo wake',
+    text: 'Vikundi vyako viko salama, na maneno yako 12 yatavirudisha. Ambacho hakikutumwa itabidi ukirudie.',
+  },
+  unreadable: {
+    title: 'Data yako haikufunguka',
+    text: 'Hakuna kilichofutwa. Zima simu na uiwashe, au sasisha programu, kisha ujaribu tena.',
+    giveUp: 'Bado haifunguki',
+  },
+  erased: {
+    title: 'Data yako imefutwa',
+    text: 'Huduma haimtambui tena mkulima huyu. Hii hutokea data ikifutwa kwa simu nyingine.',
+    clear: 'Futa hapa, anza upya',
+  },
+} as const;

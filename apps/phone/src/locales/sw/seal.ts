@@ -1,0 +1,50 @@
+export const seal = {
+  quantity: 'Utaleta kilo ngapi?',
+  bags: {
+    open: 'Hesabu kwa magunia',
+    count: 'Idadi ya magunia',
+    each: 'Uzito wa gunia moja',
+    total: 'Jumla',
+    use: 'Tumia uzito huu',
+  },
+  grade: 'Mazao yako yana ubora gani?',
+  gradeMissing: 'Chagua daraja.',
+  grades: { A: 'Bora', B: 'Mazuri', C: 'Wastani' },
+  spokenGrade: 'Daraja {{grade}}: {{meaning}}',
+  photo: {
+    title: 'Picha ya gunia lako',
+    take: 'Piga picha',
+    retake: 'Piga tena',
+    missing: 'Piga picha ya gunia lako.',
+  },
+  camera: {
+    guide: 'Onyesha mazao tu. Bila watu wala vibandiko vya majina.',
+    shutter: 'Piga sasa',
+    review: 'Mazao yanaonekana vizuri, bila watu wala majina?',
+    use: 'Tumia picha hii',
+    deniedTitle: 'Kamera haijaruhusiwa',
+    deniedText:
+      'Majirani hukagua mazao yako kwa picha, kwa hiyo ingizo linahitaji picha. Ruhusu kamera, kisha urudi hapa.',
+    settings: 'Fungua Mipangilio',
+    failed:
+      'Kamera haikufanya kazi. Funga programu nyingine zinazoitumia, hakikisha simu ina nafasi, kisha ujaribu tena.',
+  },
+  autoReveal: 'Nifungulie ingizo muda wa kufungua ukianza',
+  autoRevealOn: 'Simu hii itahitaji mtandao wakati huo.',
+  autoRevealOff: 'Lazima urudi ulifungue wakati wa kufungua, la sivyo mazao yako yataachwa.',
+  action: 'Funga ingizo langu',
+  confirm: {
+    title: 'Hivi ni sahihi?',
+    text: 'Ingizo likifungwa halibadiliki kamwe.',
+    yes: 'Ndiyo, lifunge',
+    no: 'Nataka kubadilisha',
+  },
+  weight: 'Uzito',
+  ownGrade: 'Daraja ulilojipa',
+  refused: 'Ingizo lako bado halijafungwa',
+  willOpen:
+    'Simu hii itafungua ingizo lako muda wa kufungua ukianza, ikiwa na mtandao. Angalia wakati huo ili uhakikishe.',
+  ended: 'Muda wa kufunga umeisha. Rudi kwa kikundi uone hatua inayofuata.',
+  closedTitle: 'Hatua imefungwa',
+  closedText: 'Kikundi hiki hakipokei maingizo tena.',
+} as const;

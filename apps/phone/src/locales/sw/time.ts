@@ -1,0 +1,15 @@
+export const time = {
+  days_one: 'siku {{count}}',
+  days_other: 'siku {{count}}',
+  hours_one: 'saa {{count}}',
+  hours_other: 'saa {{count}}',
+  minutes_one: 'dakika {{count}}',
+  minutes_other: 'dakika {{count}}',
+  seconds_one: 'sekunde {{count}}',
+  seconds_other: 'sekunde {{count}}',
+  pair: '{{large}} na {{small}}',
+  left: 'Bado {{duration}}',
+  up: 'Muda umeisha',
+  ago: '{{duration}} nyuma',
+  justNow: 'sasa hivi',
+} as const;
