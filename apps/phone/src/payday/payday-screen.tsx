@@ -130,7 +130,7 @@ function Payday(sale: SaleProps): ReactElement {
         renderItem={({ item }) => <PayoutRow row={item} view={view} />}
         ListHeaderComponent={header}
         ListFooterComponent={sheet && <PayoutTotal payout={sheet.payout} view={view} />}
-      />{' '}
+      />
       {asking && <PaidDialog {...asking} onPaid={setPaidMinor} onClose={() => setAsking(null)} />}
     </PoolPage>
   );
