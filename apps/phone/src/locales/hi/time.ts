@@ -1,0 +1,15 @@
+export const time = {
+  days_one: '{{count}} दिन',
+  days_other: '{{count}} दिन',
+  hours_one: '{{count}} घंटा',
+  hours_other: '{{count}} घंटे',
+  minutes_one: '{{count}} मिनट',
+  minutes_other: '{{count}} मिनट',
+  seconds_one: '{{count}} सेकंड',
+  seconds_other: '{{count}} सेकंड',
+  pair: '{{large}} {{small}}',
+  left: '{{duration}} बाकी',
+  up: 'समय खत्म',
+  ago: '{{duration}} पहले',
+  justNow: 'अभी-अभी',
+} as const;
