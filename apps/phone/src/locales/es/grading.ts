@@ -1,0 +1,51 @@
+export const grading = {
+  notOpen: 'La calificación empieza después de abrir los aportes.',
+  position: 'Saco {{number}} de {{total}}',
+  photo: 'Foto del saco',
+  photoOffline: 'Esta foto aún no está en su teléfono. Se cargará cuando haya conexión.',
+  zoomIn: 'Acercar',
+  zoomOut: 'Alejar',
+  sharpening: 'Cargando una foto más clara…',
+  notSharper: 'No se cargó la foto más clara.',
+  criteria: {
+    size: { name: 'Tamaño parejo', worst: 'Muy disparejo', best: 'Todo igual' },
+    damage: { name: 'Sin daños', worst: 'Mucho daño', best: 'Ningún daño' },
+    moisture: { name: 'Firme y seco', worst: 'Húmedo o blando', best: 'Firme, seco' },
+  },
+  score: '{{score}} de 5',
+  endScore: '{{score}} de 5: {{meaning}}',
+  scoreMissing: 'Elija una nota del 1 al 5.',
+  final:
+    'Las notas guardadas no se pueden cambiar. Si se parecen a las que ponen sus vecinos, usted gana más prima.',
+  smallPool: 'Este grupo es pequeño, así que otros podrían adivinar qué notas puso usted.',
+  save: 'Guardar las notas',
+  closedTitle: 'La calificación terminó',
+  closedText: 'En el grupo puede ver las calidades de todo el lote.',
+  safety: {
+    open: 'Reportar o bloquear',
+    prompt: 'Algo está mal',
+    whichSack: '¿Cuál saco?',
+    private: 'Al otro agricultor no se le dice quién fue.',
+    note: '¿Qué está mal? (opcional)',
+    unsafe: {
+      title: 'Reportar una foto ofensiva o peligrosa',
+      text: 'Usted no volverá a ver esta foto y, si le puso notas, ya no cuentan. Cuando dos agricultores la reportan, los compradores también dejan de verla.',
+      confirm: 'Reportar la foto',
+      done: 'Usted no volverá a ver esa foto.',
+    },
+    child_safety: {
+      title: 'Reportar un riesgo para un niño o niña',
+      text: 'En cuanto el reporte llega al grupo, la foto se oculta para todos. El reporte pasa a una lista para quien maneja este servicio. No podemos prometer que alguien lo lea pronto.',
+      confirm: 'Enviar el reporte',
+      done: 'Cuando el reporte llegue al grupo, esa foto no se le mostrará a nadie.',
+    },
+    block: {
+      title: 'Bloquear a este agricultor',
+      text: 'Nunca le tocará calificar los sacos de este agricultor, en ningún grupo. Puede quitar el bloqueo en Ajustes.',
+      confirm: 'Bloquear al agricultor',
+      done: 'Puede quitar este bloqueo en Ajustes.',
+    },
+    danger:
+      'Si un niño o niña está en peligro, avise ahora a la policía local o a una línea de ayuda para niños.',
+  },
+} as const;

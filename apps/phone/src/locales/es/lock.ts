@@ -1,0 +1,38 @@
+export const lock = {
+  pin: 'PIN',
+  enter: 'Escriba su PIN',
+  unlock: 'Entrar',
+  eraseDigit: 'Borrar el último número',
+  wrong_one: 'PIN equivocado. Le queda {{count}} intento antes de tener que esperar.',
+  wrong_many: 'PIN equivocado. Le quedan {{count}} intentos antes de tener que esperar.',
+  wrong_other: 'PIN equivocado. Le quedan {{count}} intentos antes de tener que esperar.',
+  wait: 'Demasiados intentos equivocados. Intente de nuevo en {{duration}}.',
+  newTitle: 'Su PIN',
+  choose: 'Elija un PIN',
+  chooseHint: 'Una clave de 4 a 6 números. Abre la aplicación en este teléfono.',
+  repeat: 'Repita el mismo PIN',
+  differed: 'Los dos PIN no eran iguales. Elija de nuevo.',
+  forgot: 'Olvidé mi PIN',
+  forgotIntro: 'Escriba sus 12 palabras para elegir otro PIN. Todo lo que hizo sigue en este teléfono.',
+  lostWords: 'Perdí mis 12 palabras',
+  startOver: {
+    title: '¿Borrar los datos de la aplicación en este teléfono?',
+    text: 'Se perderá lo que aún no se haya enviado.',
+    warning: 'Sin sus 12 palabras nunca podrá volver a entrar en sus grupos.',
+    confirm: 'Borrar y empezar de cero',
+  },
+  keyLost: {
+    title: 'Este teléfono perdió su llave',
+    text: 'Sus grupos están a salvo y los recupera con sus 12 palabras. Tendrá que repetir lo que aún no se había enviado.',
+  },
+  unreadable: {
+    title: 'No se pudieron abrir sus datos',
+    text: 'No se borró nada. Apague y prenda el teléfono, o actualice la aplicación. Luego intente de nuevo.',
+    giveUp: 'Sigue sin abrir',
+  },
+  erased: {
+    title: 'Sus datos se borraron',
+    text: 'El servicio ya no reconoce a este agricultor. Esto pasa cuando los datos se borran desde otro teléfono.',
+    clear: 'Vaciar la aplicación y empezar de cero',
+  },
+} as const;

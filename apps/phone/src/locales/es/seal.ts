@@ -1,0 +1,50 @@
+export const seal = {
+  quantity: '¿Cuánto va a traer?',
+  bags: {
+    open: 'Contar por sacos',
+    count: 'Cuántos sacos',
+    each: 'Peso de un saco',
+    total: 'En total',
+    use: 'Usar este peso',
+  },
+  grade: '¿Qué tan buena es su cosecha?',
+  gradeMissing: 'Elija una calidad.',
+  grades: { A: 'La mejor', B: 'Buena', C: 'Regular' },
+  spokenGrade: 'Calidad {{grade}}: {{meaning}}',
+  photo: {
+    title: 'Foto de su saco',
+    take: 'Tomar una foto',
+    retake: 'Tomar otra',
+    missing: 'Tome una foto de su saco.',
+  },
+  camera: {
+    guide: 'Muestre solo la cosecha, sin personas ni nombres escritos.',
+    shutter: 'Tomar la foto',
+    review: '¿La cosecha se ve clara y con buena luz, sin personas ni nombres escritos?',
+    use: 'Usar esta foto',
+    deniedTitle: 'Falta el permiso de la cámara',
+    deniedText:
+      'Sus vecinos califican su cosecha con una foto, así que el aporte necesita una. Dé permiso a la cámara y vuelva aquí.',
+    settings: 'Abrir ajustes del teléfono',
+    failed:
+      'La cámara no funcionó. Cierre otras aplicaciones que la usen, revise que el teléfono tenga espacio e intente de nuevo.',
+  },
+  autoReveal: 'Que el teléfono abra mi aporte al empezar la etapa de abrir',
+  autoRevealOn: 'Para eso, este teléfono necesita conexión durante la etapa de abrir.',
+  autoRevealOff: 'Tendrá que volver y abrirlo durante la etapa de abrir, o su cosecha queda fuera.',
+  action: 'Sellar mi aporte',
+  confirm: {
+    title: '¿Está bien así?',
+    text: 'Un aporte sellado no se puede cambiar nunca.',
+    yes: 'Sí, sellarlo',
+    no: 'Cambiar algo',
+  },
+  weight: 'Peso',
+  ownGrade: 'Calidad según usted',
+  refused: 'Su aporte aún no está sellado',
+  willOpen:
+    'Si tiene conexión, este teléfono abrirá su aporte cuando empiece la etapa de abrir. Entre en ese momento para asegurarse.',
+  ended: 'La etapa de sellar terminó. Vuelva al grupo para ver qué sigue.',
+  closedTitle: 'Etapa cerrada',
+  closedText: 'Este grupo ya no recibe aportes.',
+} as const;
