@@ -1,0 +1,52 @@
+export const delivery = {
+  notOpen: 'La livraison commence quand une offre est acceptée.',
+  handover: {
+    title: 'Code de remise',
+    hint: 'Demandez à l’acheteur de le dire en premier. Seul l’acheteur choisi a ce code.',
+  },
+  mine: {
+    title: 'Mes kilos',
+    promised: 'Vous avez promis',
+    recorded: 'Vous avez inscrit',
+    confirmed: 'Vous avez livré',
+    waiting: 'Ce poids compte quand un autre producteur le confirme sur son téléphone.',
+    correcting: 'Le poids déjà confirmé compte tant qu’un autre producteur n’a pas confirmé celui-ci.',
+    neverConfirmed: 'Personne n’a confirmé ce poids à temps, donc il ne compte pas.',
+    record: 'Inscrire mes kilos',
+    correct: 'Corriger mes kilos',
+    field: 'Poids sur la balance',
+    hint: 'Si vous n’avez rien apporté, écrivez 0. Il n’y a jamais d’amende si vous apportez moins.',
+    heavy:
+      'C’est beaucoup plus que votre promesse de {{kg}}. Vérifiez le nombre : une erreur diminue la part de tous les autres.',
+    save: 'Enregistrer mes kilos',
+  },
+  retype: 'Changer le nombre',
+  saveHeavy: 'Oui, c’est bien {{kg}}',
+  lot: 'Lot entier : {{delivered}} confirmés sur {{promised}} promis',
+  neighbours: {
+    title: 'Les kilos des voisins',
+    hint: 'Confirmez seulement un poids que vous avez vu sur la balance.',
+    noRecord: 'Pas encore de poids',
+    neverConfirmed: 'Aucun poids confirmé',
+    mustType: 'Poids inscrit. Il faut l’écrire pour le confirmer.',
+    youSaw: 'Vous avez vu {{kg}}. Cela compte quand le groupe reçoit le même poids de vous deux.',
+    differs:
+      'Vous avez vu {{kg}}, mais cette personne a inscrit un autre poids. Regardez la balance ensemble.',
+    confirm: 'Confirmer',
+    recorded: 'A inscrit {{kg}}',
+    confirmFor: 'Confirmer {{kg}} pour {{alias}}',
+    type: 'Écrire',
+    typeFor: 'Écrire le poids livré par {{alias}}',
+    next: 'Confirmer pour {{alias}}',
+    tapTitle: 'Avez-vous vu {{alias}} livrer ce poids ?',
+    tapYes: 'Oui, j’ai vu',
+    other: 'J’ai vu un autre poids',
+    typeTitle: 'Combien a livré {{alias}} ?',
+    field: 'Poids que vous avez vu sur la balance',
+    heavyRecord:
+      'Le poids inscrit dépasse de beaucoup la promesse. Une erreur diminue la part de tous les autres : écrivez ce que vous avez vu vous-même.',
+    heavy:
+      'C’est beaucoup plus que promis. Vérifiez le nombre : une erreur diminue la part de tous les autres.',
+    save: 'Confirmer ce poids',
+  },
+} as const;

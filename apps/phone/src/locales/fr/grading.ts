@@ -1,0 +1,51 @@
+export const grading = {
+  notOpen: 'La notation commence après l’ouverture des apports.',
+  position: 'Sac {{number}} sur {{total}}',
+  photo: 'Photo du sac',
+  photoOffline: 'Cette photo n’est pas encore sur votre téléphone. Elle arrivera quand il y aura du réseau.',
+  zoomIn: 'Agrandir',
+  zoomOut: 'Réduire',
+  sharpening: 'Une photo plus nette arrive…',
+  notSharper: 'La photo plus nette n’est pas arrivée.',
+  criteria: {
+    size: { name: 'Même taille', worst: 'Très mélangé', best: 'Tous pareils' },
+    damage: { name: 'Sans dégâts', worst: 'Très abîmé', best: 'Aucun dégât' },
+    moisture: { name: 'Ferme et sec', worst: 'Humide ou mou', best: 'Ferme, sec' },
+  },
+  score: '{{score}} sur 5',
+  endScore: '{{score}} sur 5 : {{meaning}}',
+  scoreMissing: 'Choisissez une note de 1 à 5.',
+  final:
+    'Une note enregistrée ne peut plus changer. Si vos notes sont proches de celles que donnent vos voisins, votre prime est plus grande.',
+  smallPool: 'Ce groupe est petit : les autres pourraient deviner les notes que vous donnez.',
+  save: 'Enregistrer les notes',
+  closedTitle: 'La notation est terminée',
+  closedText: 'La page du groupe montre les qualités de tout le lot.',
+  safety: {
+    open: 'Signaler ou bloquer',
+    prompt: 'Il y a un problème',
+    whichSack: 'Quel sac ?',
+    private: 'On ne dit pas à l’autre producteur qui a fait cela.',
+    note: 'Quel est le problème ? (pas obligatoire)',
+    unsafe: {
+      title: 'Signaler une photo choquante ou dangereuse',
+      text: 'Vous ne verrez plus cette photo et, si vous l’avez notée, vos notes ne comptent plus. Quand deux producteurs la signalent, les acheteurs aussi cessent de la voir.',
+      confirm: 'Signaler la photo',
+      done: 'Vous ne verrez plus cette photo.',
+    },
+    child_safety: {
+      title: 'Signaler un risque pour un enfant',
+      text: 'Dès que l’alerte arrive au groupe, la photo est cachée à tout le monde. L’alerte va sur une liste pour ceux qui font marcher ce service. Nous ne pouvons pas promettre que quelqu’un la lira bientôt.',
+      confirm: 'Envoyer l’alerte',
+      done: 'Dès que le groupe aura l’alerte, cette photo ne sera plus montrée à personne.',
+    },
+    block: {
+      title: 'Bloquer ce producteur',
+      text: 'Vous n’aurez plus jamais ses sacs à noter, dans aucun groupe. Vous pouvez le débloquer dans Paramètres.',
+      confirm: 'Bloquer le producteur',
+      done: 'Vous pouvez le débloquer dans Paramètres.',
+    },
+    danger:
+      'Si un enfant est en danger, prévenez tout de suite la police la plus proche ou appelez un numéro d’aide aux enfants.',
+  },
+} as const;

@@ -1,0 +1,56 @@
+export const payday = {
+  title: 'Jour de paie',
+  summary: 'Votre fiche et la liste de paiement',
+  papers: 'Envoyer ou imprimer',
+  noMoney: 'Aucun argent ne passe par cette application. Ce sont les membres du groupe qui le distribuent.',
+  statement: {
+    title: 'Fiche du producteur',
+    lead: '{{alias}} garde {{kept}}',
+    pdf: 'Envoyer ma fiche (PDF)',
+    text: 'Ma fiche en message',
+    textNote: 'Texte court pour SMS ou messagerie',
+    file: 'Fiche - {{crop}}',
+    // The SMS alphabet has no curly apostrophe, and one would more than double the messages paid for.
+    message:
+      '{{alias}}, {{crop}}, {{kg}} ({{status}}). Vous gardez {{kept}} : base {{core}} + prime {{premium}}. Transport {{transport}}. Total {{total}} sur une offre de {{bid}}.',
+  },
+  sheet: {
+    title: 'Liste de paiement',
+    pdf: 'Liste de paiement à imprimer (PDF)',
+    pdfNote: 'Le montant de chaque producteur, avec une place pour signer',
+    csv: 'Liste de paiement en tableau (CSV)',
+    csvNote: 'S’ouvre dans un tableur',
+    file: 'Paiement - {{crop}}',
+    alias: 'Producteur',
+    deliveredKg: 'Poids (kg)',
+    kept: 'À garder',
+    transport: 'Transport',
+    total: 'Total',
+    provisionalTotal: '{{total}}, provisoire',
+    signature: 'Signature',
+    unconfirmedKg: 'Inscrit mais pas confirmé (kg)',
+    unconfirmed: 'Un poids de {{kg}} a été inscrit, mais pas confirmé.',
+    rowNote: '{{kg}}. Avec {{transport}} de transport, le total fait {{total}}.',
+    stale:
+      'Cette liste de paiement n’est pas à jour. Cherchez du réseau avant de l’utiliser pour distribuer l’argent.',
+    allKept: 'Tous les producteurs gardent',
+  },
+  rows: {
+    share: 'Les chiffres, sans les noms',
+    note: 'Pour ceux qui veulent refaire les calculs',
+  },
+  paid: {
+    open: 'L’acheteur a payé un autre montant',
+    openNote: 'Partager ce montant avec les mêmes règles',
+    field: 'Montant payé par l’acheteur',
+    split: 'Partager ce montant',
+    bid_too_low: 'Cela ne suffit pas pour la prime et le transport.',
+    nothing_delivered: 'Rien n’a été livré, donc il n’y a rien à partager.',
+    title: 'Un autre montant',
+    label:
+      'Ici, on partage ce que l’acheteur a payé ({{paid}}), pas l’offre acceptée de {{bid}}. Les comptes enregistrés du groupe ne changent pas.',
+    total: 'Total de l’autre montant payé',
+    reset: 'Revenir à l’offre acceptée',
+    file: 'Autre montant - {{crop}}',
+  },
+} as const;
