@@ -33,6 +33,6 @@ export const lock = {
   erased: {
     title: 'Sus datos se borraron',
     text: 'El servicio ya no reconoce a este agricultor. Esto pasa cuando los datos se borran desde otro teléfono.',
-    clear: 'Vaciar la aplicación y empezar de cero',
+    clear: 'Limpiar y empezar de cero',
   },
 } as const;
