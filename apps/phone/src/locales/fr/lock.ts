@@ -34,6 +34,6 @@ export const lock = {
   erased: {
     title: 'Vos données ont été effacées',
     text: 'Le service ne connaît plus ce producteur. Cela arrive quand les données sont effacées depuis un autre téléphone.',
-    clear: 'Vider l’application et recommencer',
+    clear: 'Vider et recommencer',
   },
 } as const;

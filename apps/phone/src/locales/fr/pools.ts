@@ -1,6 +1,6 @@
 export const pools = {
   title: 'Mes groupes',
-  join: 'Rejoindre avec un code',
+  join: 'Rejoindre',
   create: 'Créer un groupe',
   choose: 'Choisissez un groupe dans la liste.',
   emptyTitle: 'Pas encore de groupe',
