@@ -35,7 +35,7 @@ function wantedKeys(source: Wordings, language: string) {
     }
     // i18next tries `_zero` for a count of 0 in every language, whatever its own forms.
     const ownZero = texts.get(`${stem}_zero`);
-    for (const form of [...rules.resolvedOptions().pluralCategories, ...(ownZero ? ['zero'] : [])]) {
+    for (const form of [...rules.resolvedOptions().pluralCategories, ...(ownZero ? ['zero'] : [])].sort()) {
       const used = form === 'zero' && ownZero ? placeholdersOf(ownZero) : names;
       const must = standsForOneNumber(rules, form) ? used.filter((name) => name !== 'count') : used;
       wanted.set(`${stem}_${form}`, { must, may: [...names, 'count'] });

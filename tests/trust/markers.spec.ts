@@ -46,7 +46,7 @@ async function lookEverywhere(server: TestServer, viewer: Actor, values: Record<
 
 /** Digits by themselves, however they are grouped, and not as part of a hash, time or port. */
 const asNumber = (value: number | bigint | string) =>
-  new RegExp(`(?<![\\w.-]|\\d:)${[...String(value)].join('[,. ]?')}(?![\\w-])`);
+  new RegExp(`(?<![\\w.-]|\\d:)${[...String(value)].join('(?:[,. ]|</span><span>)?')}(?![\\w-])`);
 
 function found(text: string, markers: (string | RegExp)[]) {
   return markers.filter((marker) => (typeof marker === 'string' ? text.includes(marker) : marker.test(text)));

@@ -1,3 +1,4 @@
+import cookie from '@fastify/cookie';
 import formbody from '@fastify/formbody';
 import { Refusal } from '@crop-pool/core';
 import type { FastifyInstance } from 'fastify';
@@ -24,6 +25,7 @@ async function answerStrayLinks(scope: FastifyInstance): Promise<void> {
 export async function addPages(app: FastifyInstance, services: Services): Promise<void> {
   await app.register(async (scope) => {
     await addPageHeaders(scope);
+    await scope.register(cookie);
     await scope.register(formbody);
     scope.setErrorHandler((error, _request, reply) => sendTrouble(reply, error));
     for (const path of [buyerPagePath, joinPagePath]) {

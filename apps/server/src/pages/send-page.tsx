@@ -16,11 +16,6 @@ export function sendRefusal(reply: FastifyReply, page: VNode): FastifyReply {
   return sendPage(reply.code(422), page);
 }
 
-/** Back must find the same copy of a form: a new one would have a new draft id, and so make a second bid. */
-export function keptForBack(reply: FastifyReply): FastifyReply {
-  return reply.header('cache-control', 'private, max-age=0');
-}
-
 /** A POST that took effect ends here, so that a reload or Back repeats a GET. */
 export function sendOn(reply: FastifyReply, url: string): FastifyReply {
   return reply.redirect(visitOf(reply.request).link(url), 303);

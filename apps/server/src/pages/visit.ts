@@ -7,7 +7,7 @@ import { translator, type Translate } from '../locales';
 
 export type Query = Record<string, string | number | bigint | undefined>;
 
-/** Who is reading, as far as one request says. The pages set no cookie, so a chosen language rides in each link. */
+/** Who is reading, as far as one request says. A chosen language rides in each link, so bookmarks keep it. */
 export interface Visit {
   language: Language;
   /** Set when it came from the switch, not from the browser. */

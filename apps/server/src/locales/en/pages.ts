@@ -136,7 +136,7 @@ export const pages = {
   },
   withdraw: {
     title: 'Withdraw your bid?',
-    text: 'The farmers can no longer accept it, and its votes are lost. You can bid again while bidding is open.',
+    text: 'Once withdrawn, it cannot be accepted and loses its votes. You can bid again while bidding is open.',
     confirm: 'Yes, withdraw it',
     keep: 'Keep my bid',
     tooLate: 'This bid is no longer open, so it cannot be withdrawn.',
@@ -183,7 +183,7 @@ export const pages = {
   },
   join: {
     title: 'Join a pool',
-    context: 'Sell your crop together with your neighbours',
+    context: 'Sell together with your neighbours',
     code: 'Pool code',
     open: 'Open in the app',
     noApp: 'No app on this phone?',

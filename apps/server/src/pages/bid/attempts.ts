@@ -7,8 +7,8 @@ import type { Sql } from '../../db/tables';
 /** Past this many from one form, a bid still replaces the one before. Only its requestId is random. */
 const NUMBERED_ATTEMPTS = 16;
 
-function requestIdOf(draftId: string, attempt: number): string {
-  return hash('sha256', `${draftId} ${attempt}`).replace(
+function requestIdOf(draftSecret: string, attempt: number): string {
+  return hash('sha256', `${draftSecret} ${attempt}`).replace(
     /^(.{8})(.{4})(.{4})(.{4})(.{12}).*/,
     '$1-$2-$3-$4-$5',
   );
@@ -21,11 +21,13 @@ export interface Attempts {
 }
 
 /**
- * A draft's requestIds follow from its id, so the stored outcomes tell what has been placed from it. That is
- * how a buyer who goes Back and changes the amount replaces their bid, with no cookie and no second bid.
+ * A draft's requestIds follow from its secret, so the stored outcomes tell what has been placed from it. That is
+ * how a buyer who goes Back and changes the amount replaces their bid and makes no second one.
  */
-export async function loadAttempts(db: Sql, caller: BuyerCaller, draftId: string): Promise<Attempts> {
-  const requestIds = Array.from({ length: NUMBERED_ATTEMPTS }, (_, attempt) => requestIdOf(draftId, attempt));
+export async function loadAttempts(db: Sql, caller: BuyerCaller, draftSecret: string): Promise<Attempts> {
+  const requestIds = Array.from({ length: NUMBERED_ATTEMPTS }, (_, attempt) =>
+    requestIdOf(draftSecret, attempt),
+  );
   const outcomes = await db
     .selectFrom('requests')
     .select(['request_id', 'result'])

@@ -11,7 +11,7 @@ export const VALIDITY_HOURS = [24, 3 * 24, 7 * 24, LONGEST_HOURS];
 
 /** A bid on its way from the form to the pool. It lives in the address, so Back, reload and retry lose nothing. */
 export interface Draft {
-  /** Secret, and new with each form. It ties together whatever is placed from that form. */
+  /** New with each visit to the lot. It ties together whatever is placed from that form. */
   id: string;
   typedAmount: string;
   amountMinor: Reading<bigint>;
@@ -47,6 +47,10 @@ function readAmount(typed: string, { minorDigits, currency }: Lot, locale: strin
 /** The shortest choice that lasts until bidding closes. */
 function usualValidHours({ deadlinesMs, nowMs }: Lot): number {
   return VALIDITY_HOURS.find((hours) => nowMs + hours * HOUR_MS >= deadlinesMs.bidding) ?? LONGEST_HOURS;
+}
+
+export function blankDraft(lot: Lot): Draft {
+  return readDraft({}, lot, 'en');
 }
 
 export function readDraft(query: object, lot: Lot, locale: string): Draft {

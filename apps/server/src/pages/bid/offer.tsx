@@ -10,6 +10,14 @@ export function isTooLow({ premiumRateBp, transportMinor }: Lot, { amountMinor }
   return !coversCosts({ bidMinor: amountMinor, premiumRateBp, transportMinor });
 }
 
+const PHONE_NUMBER = /(\+?\p{Nd}[\p{Nd} -]*\p{Nd})/u;
+
+/** Beside Arabic letters the groups of a phone number would stand in reverse order, so it gets its own direction. */
+function BuyerLabel({ label }: { label: string }): VNode {
+  const parts = label.split(PHONE_NUMBER).map((part, at) => (at % 2 ? <span dir="ltr">{part}</span> : part));
+  return <bdi class="buyer">{parts}</bdi>;
+}
+
 interface OfferProps extends LotProps {
   offer: Offer;
   label: string;
@@ -30,10 +38,8 @@ export function OfferLedger({ lot, offer, label, children }: OfferProps): VNode 
         <Row label={t('pages.lot.weight')}>
           <Figure>{format.kg(offer.lotKg)}</Figure>
         </Row>
-        <Row label={t('pages.review.label')}>
-          <b>
-            <bdi>{offer.label}</bdi>
-          </b>
+        <Row label={t('pages.review.label')} wordy>
+          <BuyerLabel label={offer.label} />
         </Row>
         {children}
       </dl>

@@ -44,7 +44,7 @@ export function ReviewPage({ lot, draft, offer, requestId, earlier }: ReviewProp
           {t('pages.review.draft')}
         </Stamp>
         {tooLow && <Notice tone="danger">{t('pages.review.tooLow')}</Notice>}
-        {earlier?.status === 'open' && (
+        {earlier && (
           <Notice tone="caution">
             {t('pages.review.replaces', { amount: format.money(earlier.amountMinor, lot) })}
           </Notice>

@@ -6,11 +6,12 @@ import { loadOwnBid, openLot, type OwnBid } from '../buyer-view';
 import { ShutPage } from '../lot/shut-page';
 import { paths, type BuyerRoute } from '../paths';
 import { duringBidding } from '../rules';
-import { keptForBack, sendOn, sendPage, sendRefusal } from '../send-page';
+import { sendOn, sendPage, sendRefusal } from '../send-page';
 import { buyerOf, nullIfRefused, submissionOf } from '../submission';
 import { visitOf } from '../visit';
 import { loadAttempts } from './attempts';
 import { FormPage } from './bid-form';
+import { draftForForm, draftSecret } from './browser-key';
 import { bidOf, readDraft } from './draft';
 import { AlreadyPlacedPage, ReviewPage } from './review-page';
 
@@ -30,7 +31,7 @@ export function addBidRoutes(app: FastifyInstance, services: Services): void {
   async function review(request: FastifyRequest<BuyerRoute>, reply: FastifyReply): Promise<FastifyReply> {
     const lot = await openLot(services, request.params.token);
     const typed = readDraft(request.query, lot, visitOf(request).locale);
-    const attempts = await loadAttempts(sql, buyerOf(request, lot), typed.id);
+    const attempts = await loadAttempts(sql, buyerOf(request, lot), draftSecret(request, typed));
     const receiptToken = typed.receiptToken ?? attempts.receiptToken;
     const earlier = receiptToken ? await loadOwnBid(sql, lot, receiptToken) : undefined;
     const draft = { ...typed, receiptToken };
@@ -47,8 +48,9 @@ export function addBidRoutes(app: FastifyInstance, services: Services): void {
       return sendPage(reply, <AlreadyPlacedPage lot={lot} draft={draft} bid={earlier} />);
     }
     if (shut) return sendRefusal(reply, <ShutPage lot={lot} receiptToken={receiptToken} refusedBid />);
-    if (!bid || draft.lotKg !== lot.totalKg)
-      return sendRefusal(reply, <FormPage lot={lot} draft={draft} sent />);
+    if (!bid || draft.lotKg !== lot.totalKg) {
+      return sendRefusal(reply, <FormPage lot={lot} draft={draftForForm(reply, lot, draft)} sent />);
+    }
 
     const offer = { ...bid, lotKg: lot.totalKg, validUntilMs: lot.nowMs + bid.validHours * HOUR_MS };
     return sendPage(
@@ -71,7 +73,7 @@ export function addBidRoutes(app: FastifyInstance, services: Services): void {
       const draft = readDraft(request.query, lot, visitOf(request).locale);
       if (lot.stage !== 'bidding')
         return sendRefusal(reply, <ShutPage lot={lot} receiptToken={draft.receiptToken} />);
-      return sendPage(keptForBack(reply), <FormPage lot={lot} draft={draft} />);
+      return sendPage(reply, <FormPage lot={lot} draft={draftForForm(reply, lot, draft)} />);
     },
   );
 

@@ -1,6 +1,6 @@
 import type { VNode } from 'preact';
 import { BidForm } from '../bid/bid-form';
-import { readDraft } from '../bid/draft';
+import type { Draft } from '../bid/draft';
 import type { Grades } from '../buyer-view';
 import { useFormat } from '../format';
 import { Layout } from '../ui/layout';
@@ -10,8 +10,13 @@ import { useVisit } from '../visit';
 import { GradeChart } from './grade-chart';
 import { PhotoSection, type PhotoProps } from './photo-pages';
 
-export function LotPage({ lot, grades, sackIds }: PhotoProps & { grades: Grades }): VNode {
-  const { t, locale } = useVisit();
+export function LotPage({
+  lot,
+  grades,
+  sackIds,
+  draft,
+}: PhotoProps & { grades: Grades; draft: Draft }): VNode {
+  const { t } = useVisit();
   const format = useFormat();
   return (
     <Layout title={lot.crop} context={t('pages.lot.context')} wide>
@@ -44,7 +49,7 @@ export function LotPage({ lot, grades, sackIds }: PhotoProps & { grades: Grades 
               <h2>{t('pages.form.title')}</h2>
               <p class="soft">{t('pages.form.intro')}</p>
             </div>
-            <BidForm lot={lot} draft={readDraft({}, lot, locale)} />
+            <BidForm lot={lot} draft={draft} />
             <FindLink lot={lot} look="plain" />
           </div>
         </section>

@@ -2,10 +2,12 @@ import { accessProblem, fields, PHOTO_SIZES, Refusal } from '@crop-pool/core';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Services } from '../../services';
+import { draftForForm } from '../bid/browser-key';
+import { blankDraft } from '../bid/draft';
 import { loadGrades, openLot, shownPhotos, shownSackIds } from '../buyer-view';
 import { paths, type BuyerRoute } from '../paths';
 import { duringBidding, forBuyer } from '../rules';
-import { keptForBack, sendPage, sendRefusal } from '../send-page';
+import { sendPage, sendRefusal } from '../send-page';
 import { LotPage } from './lot-page';
 import { GalleryPage, PhotoGonePage, PhotoPage } from './photo-pages';
 import { ShutPage } from './shut-page';
@@ -20,7 +22,8 @@ export function addLotRoutes(app: FastifyInstance, services: Services): void {
     const lot = await openLot(services, request.params.token);
     if (lot.stage !== 'bidding') return sendPage(reply, <ShutPage lot={lot} />);
     const [grades, sackIds] = await Promise.all([loadGrades(sql, lot), shownSackIds(sql, lot)]);
-    return sendPage(keptForBack(reply), <LotPage lot={lot} grades={grades} sackIds={sackIds} />);
+    const draft = draftForForm(reply, lot, blankDraft(lot));
+    return sendPage(reply, <LotPage lot={lot} draft={draft} grades={grades} sackIds={sackIds} />);
   });
 
   app.get<BuyerRoute>(

@@ -52,6 +52,18 @@ function Winnings({ lot, handover }: LotProps & { handover: Handover }): VNode {
   );
 }
 
+/** It stands first while the bid is open, so that nobody leaves without having seen it. */
+function Token({ bid }: { bid: OwnBid }): VNode {
+  const { t } = useVisit();
+  return (
+    <section class="token tight">
+      <h2>{t('pages.receipt.token')}</h2>
+      <Code id="receipt-token" code={bid.receiptToken} group={4} />
+      <p class="note">{t('pages.receipt.tokenNote')}</p>
+    </section>
+  );
+}
+
 function Actions({ lot, bid }: BidProps): VNode {
   const { t, link } = useVisit();
   const format = useFormat();
@@ -108,6 +120,7 @@ export function ReceiptPage({ lot, bid, handover, tooLate }: ReceiptProps): VNod
           <p>{t(`pages.receipt.story.${story}`)}</p>
         )}
       </div>
+      {status === 'open' && <Token bid={bid} />}
       {handover && <Winnings lot={lot} handover={handover} />}
       <OfferLedger lot={lot} offer={bid} label={t('pages.receipt.amount')}>
         <TimeRow lot={lot} label={t('pages.receipt.placed')} atMs={Math.min(bid.placedAtMs, lot.nowMs)} />
@@ -118,11 +131,7 @@ export function ReceiptPage({ lot, bid, handover, tooLate }: ReceiptProps): VNod
           <TimeRow lot={lot} label={t('pages.lot.delivery')} atMs={lot.deadlinesMs.delivery} />
         )}
       </OfferLedger>
-      <section class="token tight">
-        <h2>{t('pages.receipt.token')}</h2>
-        <Code id="receipt-token" code={bid.receiptToken} group={4} />
-        <p class="note">{t('pages.receipt.tokenNote')}</p>
-      </section>
+      {status !== 'open' && <Token bid={bid} />}
       <Actions lot={lot} bid={bid} />
     </LotLayout>
   );

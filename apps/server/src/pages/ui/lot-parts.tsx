@@ -21,7 +21,7 @@ export function LotLayout({ lot, ...layout }: LotProps & LayoutProps): VNode {
 export function TimeRow({ lot, label, atMs }: LotProps & { label: string; atMs: number }): VNode {
   const format = useFormat();
   return (
-    <Row label={label} note={format.distance(atMs - lot.nowMs)}>
+    <Row label={label} note={format.distance(atMs - lot.nowMs)} wordy>
       <time dateTime={new Date(atMs).toISOString()}>
         {format.dateTime(atMs, lot)} <small>{format.zoneName(atMs, lot)}</small>
       </time>

@@ -1,34 +1,38 @@
 import type { ComponentChildren, VNode } from 'preact';
 import { Icon, Medallion, type IconName } from './icon';
 
-interface Labelled {
-  label: string;
-  note?: string;
-  children: ComponentChildren;
-}
+const UNIT_SPACE = /(?<!\d)\u00a0|\u00a0(?!\d)/g;
 
-/** The one large figure of a page. A long one is set smaller, since a figure must not break across lines. */
+/** The one large figure of a page. To keep its digits on one line, a long one is smaller and its unit may wrap. */
 export function Lead({ label, note, figure }: { label: string; note?: string; figure: string }): VNode {
   return (
     <div>
       <p class="soft">{label}</p>
       <p class={figure.length > 14 ? 'lead long' : 'lead'}>
-        <bdi>{figure}</bdi>
+        <bdi>{figure.replace(UNIT_SPACE, ' ')}</bdi>
       </p>
       {note && <p class="note">{note}</p>}
     </div>
   );
 }
 
+interface RowProps {
+  label: string;
+  note?: string;
+  /** Its value is words, which may wrap beside the label. A figure moves under the label instead. */
+  wordy?: boolean;
+  children: ComponentChildren;
+}
+
 /** A ruled line of the ledger, inside a `dl`. */
-export function Row({ label, note, children }: Labelled): VNode {
+export function Row({ label, note, wordy, children }: RowProps): VNode {
   return (
     <div class="row">
       <dt>
         {label}
         {note && <small>{note}</small>}
       </dt>
-      <dd>{children}</dd>
+      <dd class={wordy ? 'wordy' : undefined}>{children}</dd>
     </div>
   );
 }

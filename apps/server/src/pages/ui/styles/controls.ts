@@ -2,7 +2,7 @@ export const CONTROLS = /* CSS */ `
   .button {
     display: flex; align-items: center; justify-content: center; gap: 8px; width: 100%; min-height: 52px; padding: 8px 16px;
     border: 1.5px solid var(--action); border-radius: 4px; background: none; color: var(--action);
-    font: inherit; font-weight: 700; text-align: center; text-decoration: none; cursor: pointer;
+    font: inherit; font-weight: 700; text-align: center; text-wrap: balance; text-decoration: none; cursor: pointer;
   }
   .button:hover, .button:active { background: var(--tint); }
   .button.solid { background: var(--action); color: var(--on-action); }
@@ -24,7 +24,7 @@ export const CONTROLS = /* CSS */ `
   .slip span { flex: none; padding: 0 12px; border-inline-end: 1px solid var(--rule); color: var(--ink-soft); font-weight: 700; }
   .slip input { width: 100%; min-width: 0; min-height: 52px; padding: 8px 12px; border: 0; outline: 0; background: none; color: inherit; }
   .slip input:not([inputmode]) { font: inherit; }
-  [inputmode] { font-size: 1.625rem; }
+  [inputmode] { font-size: min(1.625rem, 10vw); }
   [dir=rtl] .slip input { text-align: right; }
   .fault { margin-top: 8px; color: var(--danger); font-weight: 700; }
 

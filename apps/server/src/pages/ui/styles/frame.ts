@@ -1,3 +1,4 @@
+// Large type is capped by the screen's width, so that at 200% a word or figure still fits on a line.
 export const FRAME = /* CSS */ `
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html { -webkit-text-size-adjust: 100%; scroll-padding: 6rem 0; }
@@ -12,8 +13,9 @@ export const FRAME = /* CSS */ `
   h1, h2, time, .lead, .figure, .stamp, .plate code, [inputmode] {
     font-family: var(--serif); font-weight: 700; font-variant-numeric: lining-nums tabular-nums;
   }
-  h1 { font-size: 1.625rem; line-height: 1.35; }
-  h2, .figure { font-size: 1.25rem; line-height: 1.4; }
+  h1 { font-size: min(1.625rem, 13vw); line-height: 1.35; }
+  h2, .figure { font-size: min(1.25rem, 11vw); line-height: 1.4; }
+  h2:lang(ar) { font-size: min(1.4rem, 12vw); }
   small, .note { display: block; font: 400 0.875rem/1.45 var(--sans); color: var(--ink-soft); }
   .centred { text-align: center; }
   .icon, .medallion { fill: none; stroke: currentColor; stroke-linecap: round; stroke-linejoin: round; }

@@ -1,16 +1,19 @@
 export const LEDGER = /* CSS */ `
-  .lead { font-size: 2.5rem; font-size: min(2.5rem, 10.5vw); line-height: 1.3; }
-  .lead.long { font-size: min(2.5rem, 7.5vw); }
+  .lead { font-size: 2.5rem; font-size: clamp(1.25rem, 10.5vw, 2.5rem); line-height: 1.3; }
+  .lead.long { font-size: clamp(1.125rem, 8.5vw, 2.5rem); }
   dl, .chart { border-top: 1px solid var(--rule); }
   .row, .chart li { padding: 10px 0; border-bottom: 1px solid var(--rule); }
   .row, .line { display: flex; flex-wrap: wrap; align-items: center; align-content: center; gap: 4px 16px; }
   .row { min-height: 56px; }
   .row dt, .line > :first-child { flex: 1 1 7rem; }
-  .row dd { max-width: 100%; margin-inline-start: auto; text-align: end; }
+  .row dd, .line .figure { max-width: 100%; margin-inline-start: auto; text-align: end; }
+  .row .wordy { flex: 9 1 9rem; max-width: max-content; }
   .bar {
     display: block; width: 100%; height: 12px; margin: 8px 0 4px; border-radius: 2px;
     background: var(--tint); color: var(--action); fill: currentColor;
   }
+  .buyer { font-weight: 700; }
+  .buyer span { display: inline-block; }
   .soft { color: var(--ink-soft); }
 
   .notice, .fault { display: flex; gap: 8px; }
@@ -21,7 +24,8 @@ export const LEDGER = /* CSS */ `
 
   .stamp {
     display: inline-flex; align-items: center; gap: 8px; padding: 6px 16px;
-    border: 3px solid; border-radius: 4px; color: var(--ink-soft); font-size: 1.25rem; transform: rotate(-3deg);
+    border: 3px solid; border-radius: 4px; color: var(--ink-soft); font-size: min(1.25rem, 9vw);
+    transform: rotate(-3deg);
   }
   .stamp.recorded { color: var(--stamp); }
   .stamp.pencil { padding: 3px 8px; border: 1.5px dashed; font: 700 0.875rem/1.45 var(--sans); transform: none; }
@@ -29,14 +33,14 @@ export const LEDGER = /* CSS */ `
   code { display: block; -webkit-user-select: all; user-select: all; text-align: center; }
   code span { display: inline-block; margin: 0 0.2em; }
   .plate { padding: 16px 0; border-top: 1px solid; border-bottom: 4px double; text-align: center; }
-  .plate code { font-size: 2.5rem; letter-spacing: 0.1em; }
+  .plate code { font-size: 2.5rem; font-size: min(2.5rem, 16vw); letter-spacing: 0.1em; }
   .token code {
     padding: 12px 8px; border: 1px solid var(--rule); border-radius: 4px; background: var(--slip);
     font: 700 1.25rem/1.6 ui-monospace, monospace;
   }
   .token span { min-width: 25%; margin: 0; padding: 0 4px; }
 
-  .message { max-width: 30rem; margin-inline: auto; padding-top: 8px; text-align: center; }
+  .message { max-width: 30rem; margin-inline: auto; padding-top: 8px; text-align: center; text-wrap: balance; }
   .message h2 { margin-bottom: 8px; }
   .medallion { display: block; width: 128px; height: 128px; margin: 0 auto 16px; color: var(--action); stroke-width: 0.4; }
   .wash { fill: var(--gilt-wash); }
