@@ -1,4 +1,4 @@
-import { open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { open, readdir, rename, rm, type FileHandle } from 'node:fs/promises';
 import { randomHex } from '../random';
 
 /** Another process may remove any file at any moment, so a missing one is an answer and not a fault. */
@@ -15,11 +15,26 @@ export async function namesIn(dir: string): Promise<string[]> {
   return (await ifPresent(readdir(dir))) ?? [];
 }
 
+/** One call to the disk as a rule, where `writeFile` makes one for every 512 KB. */
+export async function writeAt(file: FileHandle, offset: number, chunks: Buffer[]): Promise<void> {
+  const { bytesWritten } = await file.writev(chunks, offset);
+  if (bytesWritten === byteCount(chunks)) return;
+  // A disk that fills up takes what fits, and gives the reason at the next write.
+  await writeAt(file, offset + bytesWritten, [Buffer.concat(chunks).subarray(bytesWritten)]);
+}
+
+export function byteCount(chunks: Buffer[]): number {
+  return chunks.reduce((total, chunk) => total + chunk.length, 0);
+}
+
 /** Afterwards the path holds all of the bytes or none of them, even after a power cut. */
 export async function writeWhole(path: string, bytes: Buffer): Promise<void> {
   const draft = `${path}.${randomHex(8)}.draft`;
   try {
-    await writeFile(draft, bytes, { flush: true });
+    const file = await open(draft, 'wx');
+    await writeAt(file, 0, [bytes])
+      .then(() => file.sync())
+      .finally(() => file.close());
     await rename(draft, path);
   } catch (error) {
     await rm(draft, { force: true });

@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import { SECOND_MS } from '@crop-pool/core';
 
-const PIECE_BYTES = 1024 * 1024;
+export const PIECE_BYTES = 2 * 1024 * 1024;
 const PIECE_MS = SECOND_MS;
 
 export interface Intake {
@@ -23,7 +23,7 @@ export function takeIn(request: IncomingMessage): Intake {
 
   function flush(): void {
     clearTimeout(timer);
-    if (heldBytes > 0) output.enqueue(Buffer.concat(chunks));
+    for (const chunk of chunks) output.enqueue(chunk);
     chunks = [];
     heldBytes = 0;
   }

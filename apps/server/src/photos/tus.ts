@@ -1,6 +1,10 @@
-import type { Readable } from 'node:stream';
+import { Writable, type Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { callbackify } from 'node:util';
 import { LIMITS, Refusal, uploadPath, UPLOADS_PATH } from '@crop-pool/core';
 import { DataStore, ERRORS, Server, Upload, type Locker } from '@tus/server';
+import { byteCount } from './disk';
+import { PIECE_BYTES } from './intake';
 import type { Shelf, UploadKey } from './layout';
 import { append, createUpload, findUpload, type UploadFile } from './uploads';
 
@@ -41,13 +45,22 @@ class AppendOnlyStore extends DataStore {
     return new Upload({ id, size: lengthBytes ?? 0, offset: receivedBytes });
   }
 
-  override async write(pieces: Readable, id: string, start: number): Promise<number> {
+  override async write(body: Readable, id: string, start: number): Promise<number> {
     const file = await this.#find(id);
     let offset = start;
-    for await (const piece of pieces as AsyncIterable<Buffer>) {
+    const save = async (writes: { chunk: Buffer }[]): Promise<void> => {
+      const piece = writes.map(({ chunk }) => chunk);
       if (!(await append(this.#shelf, file, offset, piece))) throw ERRORS.INVALID_OFFSET;
-      offset += piece.length;
-    }
+      offset += byteCount(piece);
+    };
+    const disk = new Writable({ highWaterMark: PIECE_BYTES, writev: callbackify(save) });
+    // A piece's chunks all come in one turn of the event loop, and go to the disk together without being copied.
+    body.on('data', () => {
+      if (disk.writableCorked) return;
+      disk.cork();
+      setImmediate(() => disk.uncork());
+    });
+    await pipeline(body, disk);
     return offset;
   }
 }

@@ -2,7 +2,7 @@ import { mkdir, open, stat, unlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIMITS } from '@crop-pool/core';
 import { sql } from 'kysely';
-import { ifPresent, namesIn } from './disk';
+import { ifPresent, namesIn, writeAt } from './disk';
 import type { Shelf, UploadKey } from './layout';
 import { removeUnlessNeeded } from './originals';
 
@@ -68,7 +68,7 @@ export async function createUpload(shelf: Shelf, key: UploadKey, lengthBytes: nu
  * Adds a piece if the upload ends exactly where the piece starts, and says whether it did. The lock lasts for one
  * write to the disk, never for a wait on the phone, so a dead request stands in nobody's way.
  */
-export function append({ db }: Shelf, upload: UploadFile, offset: number, piece: Buffer): Promise<boolean> {
+export function append({ db }: Shelf, upload: UploadFile, offset: number, piece: Buffer[]): Promise<boolean> {
   const lockName = `upload ${upload.accountId} ${upload.entryId}`;
   return db.transaction().execute(async (tx) => {
     const owner = await sql`
@@ -78,9 +78,7 @@ export function append({ db }: Shelf, upload: UploadFile, offset: number, piece:
     if (!file) return false;
     try {
       if ((await file.stat()).size !== offset) return false;
-      for (let done = 0; done < piece.length;) {
-        done += (await file.write(piece, done, piece.length - done, offset + done)).bytesWritten;
-      }
+      await writeAt(file, offset, piece);
       return true;
     } finally {
       await file.close();

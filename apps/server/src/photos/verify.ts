@@ -1,6 +1,6 @@
-import { subtle } from 'node:crypto';
-import { readFile, stat } from 'node:fs/promises';
-import { Refusal } from '@crop-pool/core';
+import { createHash } from 'node:crypto';
+import { open, stat } from 'node:fs/promises';
+import { LIMITS, Refusal } from '@crop-pool/core';
 import { ifPresent, writeWhole } from './disk';
 import { jpegProblem } from './jpeg';
 import type { Shelf, UploadKey } from './layout';
@@ -15,6 +15,28 @@ export interface CheckedUpload {
   checkedPath: string;
 }
 
+const READ_BYTES = 2 * 1024 * 1024;
+
+/** One for each check that may run at once. A fresh buffer for every photo costs more than hashing it. */
+const spareRooms: Buffer[] = [];
+
+async function readHashing(path: string, room: Buffer): Promise<{ bytes: Buffer; hash: string }> {
+  const hash = createHash('sha256');
+  const file = await open(path);
+  let filled = 0;
+  try {
+    while (filled < room.length) {
+      const { bytesRead } = await file.read(room, filled, Math.min(READ_BYTES, room.length - filled));
+      if (bytesRead === 0) break;
+      hash.update(room.subarray(filled, filled + bytesRead));
+      filled += bytesRead;
+    }
+  } finally {
+    await file.close();
+  }
+  return { bytes: room.subarray(0, filled), hash: hash.digest('hex') };
+}
+
 /** Checks an upload, and writes the very bytes that passed to a new file, which no uploader has ever had open. */
 export async function checkUpload(shelf: Shelf, claim: PhotoClaim): Promise<CheckedUpload | Refusal> {
   const upload = await findUpload(shelf, claim);
@@ -25,10 +47,14 @@ export async function checkUpload(shelf: Shelf, claim: PhotoClaim): Promise<Chec
   };
   if (await ifPresent(stat(checked.checkedPath))) return checked;
 
-  const bytes = await readFile(upload.path);
-  const hash = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
-  const problem = hash === claim.photoHash ? await jpegProblem(bytes) : 'photo_mismatch';
-  if (problem) return new Refusal(problem);
-  await writeWhole(checked.checkedPath, bytes);
-  return checked;
+  const room = spareRooms.pop() ?? Buffer.allocUnsafe(LIMITS.photoBytes);
+  try {
+    const { bytes, hash } = await readHashing(upload.path, room.subarray(0, upload.receivedBytes));
+    const problem = hash === claim.photoHash ? await jpegProblem(bytes) : 'photo_mismatch';
+    if (problem) return new Refusal(problem);
+    await writeWhole(checked.checkedPath, bytes);
+    return checked;
+  } finally {
+    spareRooms.push(room);
+  }
 }

@@ -7,7 +7,7 @@ import { layoutOf } from '../photos/layout';
 import { createExpoPush } from '../push/push-sender';
 import { randomHex } from '../random';
 import type { Services } from '../services';
-import { readSettings, SettingError, storageSettings, using } from '../settings';
+import { readSettings, storageSettings, using } from '../settings';
 import { decide, safetyQueue, type QueueItem } from './queue';
 
 const USAGE = `The queue of child safety reports. Needs DATABASE_URL and PHOTO_DIR.
