@@ -26,7 +26,7 @@ test('a vote is cast, moved and taken back, and the deciding one is asked about 
 
   await preview(page, 50);
   await expect(bidRow(page, 'Depot')).toContainText(
-    /whole bid.*5\.05.*250\.00.*what arrives.*505\.00.*123\.7[56]/,
+    /whole bid.*5\.05.*250\.00.*what arrives.*505\.00.*123\.74/,
   );
   await page.getByRole('switch', { name: 'Only my delivery is short' }).check();
   await expect(page.getByRole('main')).toContainText(/350\skg arrive, and 50\skg/);
