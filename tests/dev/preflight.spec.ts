@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { requireFreePort } from '../../dev/preflight';
-import { expect, freePort, test } from '../support/server';
+import { freePort } from '../../dev/free-port';
+import { expect, test } from '../support/server';
 
 test('with no database, npm run dev says in one sentence what to do', async () => {
   const DATABASE_URL = `postgres://farmer:hidden-word@127.0.0.1:${await freePort()}/crop_pool`;

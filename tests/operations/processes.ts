@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { openDatabase, type Database } from '@crop-pool/server';
-import { test as base, expect, freePort, JWT_SECRET } from '../support/server';
+import { freePort } from '../../dev/free-port';
+import { test as base, expect, JWT_SECRET } from '../support/server';
 
 export { expect };
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createScratchDatabase } from '../../dev/database';
 import { saleAt, termsFrom } from '../support/sale';
-import { freePort } from '../support/server';
+import { freePort } from '../../dev/free-port';
 import { subscribe } from '../support/socket';
 import { expect, holdCommands, test } from './processes';
 

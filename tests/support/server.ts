@@ -1,23 +1,15 @@
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildServer, migrate, openDatabase, type ServerOptions } from '@crop-pool/server';
 import { test as base } from '@playwright/test';
 import { createScratchDatabase } from '../../dev/database';
+import { freePort } from '../../dev/free-port';
 import { createMovableClock } from '../../dev/movable-clock';
 
 export { expect } from '@playwright/test';
 
 export const JWT_SECRET = '7c1f0b9a5e3d48c2a6f4e8d0b7193c5e2a4d6f8091b3c5d7';
-
-export async function freePort() {
-  const probe = createServer();
-  await new Promise<void>((resolve) => probe.listen(0, '127.0.0.1', resolve));
-  const { port } = probe.address() as AddressInfo;
-  await new Promise((resolve) => probe.close(resolve));
-  return port;
-}
 
 /** The real server in this process, on a migrated database, with a clock that the test can move. */
 export async function startServer(
