@@ -3,7 +3,7 @@ export const push = {
   grading: 'Empezó la calificación. Mire los sacos de sus vecinos y califíquelos.',
   bidding: 'Los compradores ya pueden ofertar. Mire las ofertas y vote.',
   delivery: 'Se aceptó una oferta. Entregue su cosecha y anote el peso.',
-  confirm: 'Faltan pesos por confirmar. Confirme los que usted vio.',
+  confirm: 'Faltan kilos por confirmar. Confirme los que usted vio.',
   settled: 'La venta terminó. Vea su parte.',
   cancelled: 'Este grupo se canceló. Ábralo para ver el motivo.',
 } as const;
