@@ -2,7 +2,7 @@ import 'intl-pluralrules';
 import { directionOf, LANGUAGES, type Language } from '@crop-pool/core';
 import { createInstance, type i18n } from 'i18next';
 import { CATALOGUES } from '../locales';
-import { en } from '../locales/en';
+import type { en } from '../locales/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,11 +10,9 @@ declare module 'i18next' {
   }
 }
 
-export const OFFERED_LANGUAGES = LANGUAGES.filter((language) => language in CATALOGUES);
-
 /** The first of the phone's languages that the app speaks. */
 export function closestLanguage(tags: string[]): Language {
-  const spoken = tags.map((tag) => OFFERED_LANGUAGES.find((language) => language === tag.split('-')[0]));
+  const spoken = tags.map((tag) => LANGUAGES.find((language) => language === tag.split('-')[0]));
   return spoken.find(Boolean) ?? 'en';
 }
 
@@ -35,7 +33,7 @@ export function translator(language: Language): i18n {
     translators.set(language, (instance = createInstance()));
     void instance.init({
       lng: language,
-      resources: { [language]: { translation: CATALOGUES[language] ?? en } },
+      resources: { [language]: { translation: CATALOGUES[language] } },
       initAsync: false,
       // Screens draw text, never markup. Whoever puts a sentence into HTML escapes it there.
       interpolation: { escape: (value) => isolate(value, language) },

@@ -1,10 +1,9 @@
-import { LANGUAGE_NAMES, type Language } from '@crop-pool/core';
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useAction, useFarmer, useLanguage, useT } from '../hooks';
-import { OFFERED_LANGUAGES } from '../i18n';
 import { Button, Choice, Medallion, Notice, Screen, useIsShort } from '../ui';
 
-const OPTIONS = OFFERED_LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 interface LanguageScreenProps {
   onBack?: null;
