@@ -67,9 +67,11 @@ export function createNodeHttp(): NodeHttp {
     };
   };
 
+  return { ...httpOver(exchange), exchange, close: () => agent.destroy() };
+}
+
+export function httpOver(exchange: NodeHttp['exchange']): HttpPort {
   return {
-    exchange,
-    close: () => agent.destroy(),
     send({ body, ...request }) {
       const { response, cancel } = exchange(request, { body: body ? Buffer.from(body) : undefined });
       return { response: response.then(asText), cancel };

@@ -3,6 +3,8 @@ import type { KeyValueStore, StoragePort } from '@crop-pool/client';
 /** A phone's store in memory. It outlives the farmers that open it. */
 export interface MemoryStorage extends StoragePort {
   values: Map<string, string>;
+  /** What `open` gives when nothing is at fault. */
+  store: KeyValueStore;
   /** `full` fails every `set`, `key_lost` and `unavailable` the next `open`. */
   fault: 'full' | 'key_lost' | 'unavailable' | null;
   /** Called ahead of each `set` and `remove`. If it throws, the write is not made. */
@@ -26,6 +28,7 @@ export function createMemoryStorage(): MemoryStorage {
   };
   const storage: MemoryStorage = {
     values,
+    store,
     fault: null,
     beforeWrite: null,
     async open() {

@@ -1,0 +1,97 @@
+import type { HttpRequest } from '@crop-pool/client';
+import { COMMAND_NAMES, commandPath, COMMANDS, type CommandName } from '@crop-pool/core';
+import type { Reply } from '../world/host';
+import type { Books } from './books';
+import { Breach, requireSame } from './breach';
+import { blankMember, EFFECTS, type Case, type PoolCommand } from './effects';
+import type { Ledger } from './ledger';
+import { IS_ALLOWED, IS_IN_TIME } from './permissions';
+
+const BY_PATH = new Map(COMMAND_NAMES.map((name) => [commandPath(name), name]));
+
+export function commandAt(path: string): CommandName | undefined {
+  return BY_PATH.get(path);
+}
+
+/** Undefined for a buyer, and before sign-in. */
+export function senderOf({ headers }: HttpRequest): string | undefined {
+  const claims = headers.authorization?.split('.')[1];
+  return claims && JSON.parse(Buffer.from(claims, 'base64url').toString()).farmerId;
+}
+
+/** The server's final word on a command, as it went over the wire. */
+export interface Verdict {
+  name: CommandName;
+  requestId: string;
+  /** Names the command in a finding. */
+  label: string;
+  farmerId: string | undefined;
+  input: unknown;
+  status: number;
+  outcome: { result: object } | { refusal: string };
+}
+
+/** Null when the answer asks for another try. */
+export function verdictOf(
+  who: string,
+  name: CommandName,
+  request: HttpRequest,
+  sent: string,
+  { status, bytes }: Reply,
+): Verdict | null {
+  const { requestId, ...given } = JSON.parse(sent);
+  const { result, code, retry } = JSON.parse(bytes.toString());
+  if (retry) return null;
+  return {
+    name,
+    requestId,
+    status,
+    label: `${who}'s ${name} ${requestId.slice(0, 8)}`,
+    farmerId: senderOf(request),
+    input: COMMANDS[name].input.parse(given),
+    outcome: result ? { result } : { refusal: code },
+  };
+}
+
+export function checkRepeat(first: Verdict, { label, status, outcome }: Verdict): void {
+  const before = 'result' in first.outcome ? 'applied' : 'refused';
+  if (status === 200) throw new Breach('once', `${label} had been ${before}, and its repeat was applied`);
+  if ('result' in first.outcome && 'refusal' in outcome) {
+    throw new Breach('once', `${label} had been applied, and its repeat was refused with ${outcome.refusal}`);
+  }
+  requireSame('once', outcome, first.outcome, `for the repeat of ${label}, answer`);
+}
+
+/** Holds a command's first verdict against the rules, and enters it in the ledger if it was applied. */
+export function enter<Name extends PoolCommand>(
+  ledger: Ledger,
+  books: Books,
+  name: Name,
+  verdict: Verdict,
+): void {
+  const { label, farmerId, input, outcome } = verdict;
+  const me = ledger.member(farmerId) ?? blankMember(0);
+  const given = { ledger, books, input, farmerId, me, result: {}, ...outcome } as Case<Name>;
+  const isInTime = IS_IN_TIME[name]?.(given) ?? true;
+  const isAllowed = IS_ALLOWED[name]?.(given) ?? true;
+
+  if ('refusal' in outcome) {
+    // The ledger does not follow the bytes of uploads.
+    if (!isInTime || !isAllowed || outcome.refusal === 'photo_mismatch') return;
+    throw new Breach(
+      'once',
+      `${label} was in time and within the rules, and was refused with ${outcome.refusal}`,
+    );
+  }
+  if (!isInTime) {
+    const passed = Object.entries(ledger.facts.deadlinesMs).findLast(([, atMs]) => atMs <= ledger.nowMs);
+    const lateness = passed ? `${ledger.nowMs - passed[1]} ms after the ${passed[0]} deadline, ` : '';
+    throw new Breach(
+      'time',
+      `${label} was applied ${lateness}when the stage had to be ${ledger.facts.stage}`,
+    );
+  }
+  if (!isAllowed) throw new Breach('once', `${label} is against the rules, and was applied`);
+  EFFECTS[name](given);
+  ledger.extendIfAgreed();
+}

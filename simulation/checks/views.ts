@@ -1,0 +1,51 @@
+import type { HttpRequest } from '@crop-pool/client';
+import { isBefore, isOpenStage, poolUpdate, type PoolView, type Stage } from '@crop-pool/core';
+import type { Dice } from '../dice';
+import type { Host, Reply } from '../world/host';
+import { Breach } from './breach';
+import { senderOf } from './commands';
+
+/** Each costs a second read. */
+const SAMPLED_SHARE = 0.1;
+
+export function requireForward(where: string, before: Stage | undefined, now: Stage): void {
+  if (!before || before === now || (isOpenStage(before) && isBefore(before, now))) return;
+  throw new Breach('time', `${where} went from ${before} to ${now}`);
+}
+
+/** Whole views read straight from the server, to hold against those that phones piece together from changes. */
+export class TrueViews {
+  private readonly credentials = new Map<string, HttpRequest['headers']>();
+  private readonly samples = new Map<string, PoolView>();
+
+  constructor(
+    private readonly host: Host,
+    private readonly dice: Dice,
+  ) {}
+
+  /** Call before anything else reaches the server, so that a sample is of the same moment as the reply. */
+  async notice(request: HttpRequest, { status }: Reply): Promise<void> {
+    const farmerId = request.method === 'GET' && status === 200 && senderOf(request);
+    if (!farmerId) return;
+    this.credentials.set(farmerId, request.headers);
+    const [path = '', since] = request.url.split('?since=');
+    const view = since && this.dice.chance(SAMPLED_SHARE) && (await this.read(farmerId, path));
+    if (view) this.samples.set(`${farmerId} ${view.version}`, view);
+  }
+
+  sample(farmerId: string, version: number): PoolView | undefined {
+    return this.samples.get(`${farmerId} ${version}`);
+  }
+
+  /** Null if the server shows this farmer no such pool. */
+  async read(farmerId: string, path: string): Promise<PoolView | null> {
+    const reply = await this.host.send({
+      method: 'GET',
+      url: path,
+      headers: this.credentials.get(farmerId) ?? {},
+    });
+    if (reply.status !== 200) return null;
+    const { base, ...rows } = poolUpdate.parse(JSON.parse(reply.bytes.toString()));
+    return base && { ...base, ...rows };
+  }
+}

@@ -1,0 +1,83 @@
+import type { Socket, SocketPort } from '@crop-pool/client';
+import { SECOND_MS } from '@crop-pool/core';
+import { nodeSockets } from '../../dev/node/sockets';
+import type { Link } from './link';
+
+const ABNORMAL_CLOSURE = 1006;
+
+/** One direction of a socket: it takes time, and keeps the order. */
+function lane(link: Link): (run: () => unknown, extraMs?: number) => void {
+  const { timeline } = link.world;
+  let lastAtMs = 0;
+  return (run, extraMs = 0) => {
+    lastAtMs = Math.max(lastAtMs, timeline.nowMs + link.latencyMs() + extraMs);
+    timeline.after(lastAtMs - timeline.nowMs, run);
+  };
+}
+
+/** Real WebSockets, whose frames cross a bad link in virtual time. */
+export function socketsOver(link: Link): SocketPort {
+  const { timeline, host, journal } = link.world;
+  return {
+    open(path, on) {
+      const [up, down] = [lane(link), lane(link)];
+      let real: Socket | undefined;
+      let state: 'carrying' | 'silent' | 'closed' = 'carrying';
+      const isCarrying = (): boolean => state === 'carrying' && link.hasSignal;
+      // A frame and the reply to the request that caused it race in real time, so frames wait here for a fixed turn.
+      const arrived: (() => void)[] = [];
+      const takeArrived = (): void => arrived.splice(0).forEach((take) => take());
+
+      function close(): void {
+        state = 'closed';
+        real?.close();
+        host.onQuiet.delete(takeArrived);
+      }
+
+      function cut(code = ABNORMAL_CLOSURE): void {
+        if (state !== 'carrying') return;
+        close();
+        on.close(code);
+      }
+
+      function message(text: string): void {
+        const fault = link.drawFault(['event dropped', 'event delayed', 'event duplicated']);
+        const hear = (): void => {
+          if (!isCarrying()) return;
+          journal.note(link.name, `hears ${text}`);
+          on.message(text);
+        };
+        if (fault === 'event duplicated') down(hear);
+        if (fault !== 'event dropped') down(hear, fault ? link.dice.int(0, 20 * SECOND_MS) : 0);
+      }
+
+      up(async () => {
+        if (!host.running || !isCarrying()) return cut();
+        const url = host.running.origin.replace(/^http/, 'ws') + path;
+        host.onQuiet.add(takeArrived);
+        await new Promise((resolve) => {
+          real = nodeSockets.open(url, {
+            message: (text) => arrived.push(() => message(text)),
+            open: () => resolve(down(() => isCarrying() && on.open())),
+            close: (code) => resolve(arrived.push(() => down(() => cut(code)))),
+          });
+        });
+        timeline.after(link.dice.int(0, 20 * SECOND_MS), () => {
+          const fault = isCarrying() && link.drawFault(['socket cut', 'socket gone silent']);
+          if (fault === 'socket cut') cut();
+          else if (fault) state = 'silent';
+        });
+      });
+
+      return {
+        close,
+        send: (text) =>
+          up(async () => {
+            if (!isCarrying()) return;
+            real?.send(text);
+            await host.quiet();
+          }),
+      };
+    },
+  };
+}
