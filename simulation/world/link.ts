@@ -20,8 +20,9 @@ const FAULTS = {
   read: [...ANY_REQUEST, 'old reply repeated'],
   upload: [...ANY_REQUEST, 'upload cut', 'upload cut'],
   command: [...ANY_REQUEST, 'reply dropped', 'request raced by its twin'],
+  lastMinute: ['request held until the deadline'],
 } as const satisfies Record<string, readonly CountedEvent[]>;
-type Fault = (typeof FAULTS)[keyof typeof FAULTS][number] | 'request held until the deadline';
+type Fault = (typeof FAULTS)[keyof typeof FAULTS][number];
 
 const DELAYS_MS: Weighted<Range> = [
   [5, [SECOND_MS, 25 * SECOND_MS]],
@@ -50,8 +51,8 @@ export class Link {
   }
 
   /** Usually none. */
-  drawFault<Name extends CountedEvent>(faults: readonly Name[]): Name | null {
-    if (!this.dice.chance(this.world.faultRate)) return null;
+  drawFault<Name extends CountedEvent>(faults: readonly Name[], rate = this.world.faultRate): Name | null {
+    if (!this.dice.chance(rate)) return null;
     const fault = this.dice.pick(faults);
     this.world.journal.count(fault, this.name);
     return fault;
@@ -67,13 +68,13 @@ export class Link {
     return { response, cancel };
   };
 
-  private faultsFor({ url, headers }: HttpRequest, body: Uint8Array | undefined): readonly Fault[] {
-    if (commandAt(url)) {
-      const hasDeadline = this.world.referee.ledger?.openStage();
-      return hasDeadline ? [...FAULTS.command, 'request held until the deadline'] : FAULTS.command;
-    }
-    if (body && 'tus-resumable' in headers) return FAULTS.upload;
-    return this.oldReplies.has(url) ? FAULTS.read : ANY_REQUEST;
+  private faultFor({ url, headers }: HttpRequest, body: Uint8Array | undefined): Fault | null {
+    const { referee, timeline } = this.world;
+    if (body && 'tus-resumable' in headers) return this.drawFault(FAULTS.upload);
+    if (!commandAt(url)) return this.drawFault(this.oldReplies.has(url) ? FAULTS.read : ANY_REQUEST);
+    // Held for longer, a command would be overtaken by its own retry.
+    const isLastMinute = (referee.ledger?.closesAtMs() ?? Infinity) - timeline.nowMs < 30 * SECOND_MS;
+    return (isLastMinute && this.drawFault(FAULTS.lastMinute, 0.4)) || this.drawFault(FAULTS.command);
   }
 
   private carry(
@@ -84,7 +85,7 @@ export class Link {
   ): void {
     const { dice } = this;
     const { timeline, host, referee } = this.world;
-    const fault = this.drawFault(this.faultsFor(request, body));
+    const fault = this.faultFor(request, body);
     // Half of all losses are silent, and only the sender's patience ends them.
     const lose = (): void => void (dice.chance(0.5) && timeline.after(this.latencyMs(), reset));
     const bringBack = (reply: Reply): void =>
