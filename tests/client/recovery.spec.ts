@@ -1,3 +1,4 @@
+import { DAY_MS } from '@crop-pool/core';
 import { expect, PIN, test, type Phone } from './phones';
 
 function expectWiped(phone: Phone) {
@@ -90,11 +91,32 @@ for (const then of ['asking again', 'a restart']) {
   });
 }
 
-test('a deletion that never arrived does not wipe the phone long afterwards', async ({ phoneAt }) => {
+test('a deletion that lands after the phone has heard from the server again still wipes it', async ({
+  phoneAt,
+}) => {
+  const { phone } = await phoneAt('seal');
+  const { send } = phone.http;
+  const held: Parameters<typeof send>[0][] = [];
+  phone.http.send = (request) => {
+    if (!request.url.endsWith('/v1/erase')) return send(request);
+    held.push(request);
+    return { response: Promise.reject(new Error('cut')), cancel() {} };
+  };
+  await expect(phone.farmer.erase(PIN)).rejects.toThrow('offline');
+  await phone.farmer.sync();
+
+  expect((await send(held[0]!).response).status).toBe(200);
+  await phone.farmer.sync();
+  await phone.until(({ phase }) => phase === 'new');
+  expectWiped(phone);
+});
+
+test('a deletion that never arrived does not wipe the phone long afterwards', async ({ phoneAt, server }) => {
   const { phone, farmers } = await phoneAt('seal');
   phone.link.sever();
   await expect(phone.farmer.erase(PIN)).rejects.toThrow('offline');
   phone.link.mend();
+  await server.jumpTo(server.clock.nowMs() + DAY_MS);
   await phone.farmer.sync();
   await farmers[0]!.do('erase', {});
   await phone.farmer.sync();

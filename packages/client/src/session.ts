@@ -75,10 +75,9 @@ export class Session {
       },
       unanswered: () => this.link.setReachable(false),
     });
-    const channel = (this.channel = new SignedChannel(this.transport, records, vault, (isKnown) => {
-      if (!isKnown && vault.record.erasing) host.erased();
-      else this.link.setKnown(isKnown);
-    }));
+    const channel = (this.channel = new SignedChannel(this.transport, records, vault, (isKnown) =>
+      this.afterSignIn(isKnown),
+    ));
     this.reader = new PoolReader(scope, channel, cache, outbox, (poolId) => this.afterRead(poolId));
     this.lister = new PoolLister(scope, channel, records, cache, this.reader, () => this.afterList());
     this.sender = new Sender(scope, channel, outbox, cache, (poolId) => this.reader.job(poolId).nudge());
@@ -153,6 +152,14 @@ export class Session {
     return !!view && isOpenStage(view.stage);
   }
 
+  private afterSignIn(isKnown: boolean): void {
+    const { erasing } = this.vault.record;
+    if (erasing && !isKnown) return this.host.erased();
+    // A new token follows the end of the old one, so a deletion that is still on its way can no longer land.
+    if (erasing && !this.isErasing) this.vault.note({ erasing: false });
+    this.link.setKnown(isKnown);
+  }
+
   private afterRead(poolId: string): void {
     this.openings.review(poolId);
     this.sender.nudge(poolId);
@@ -163,7 +170,6 @@ export class Session {
 
   /** The server answers, so nothing need sit out a wait that a dead link caused. */
   private afterList(): void {
-    if (this.vault.record.erasing && !this.isErasing) this.vault.note({ erasing: false });
     this.retry('nudge');
     this.live.hurry();
     this.publish();
