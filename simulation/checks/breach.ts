@@ -15,7 +15,7 @@ export class Breach extends Error {
 }
 
 export function show(value: unknown): string {
-  return inspect(value, { depth: 4, breakLength: Infinity });
+  return inspect(value, { depth: 1, breakLength: Infinity });
 }
 
 const isNested = (value: unknown): value is Record<string, unknown> =>

@@ -13,10 +13,15 @@ export function commandAt(path: string): CommandName | undefined {
   return BY_PATH.get(path);
 }
 
-/** Undefined for a buyer, and before sign-in. */
-export function senderOf({ headers }: HttpRequest): string | undefined {
+export interface Sender {
+  farmerId: string;
+  accountId: number;
+}
+
+/** Read from the session token. Undefined for a buyer, and before sign-in. */
+export function senderOf({ headers }: HttpRequest): Sender | undefined {
   const claims = headers.authorization?.split('.')[1];
-  return claims && JSON.parse(Buffer.from(claims, 'base64url').toString()).farmerId;
+  return claims && JSON.parse(Buffer.from(claims, 'base64url').toString());
 }
 
 /** The server's final word on a command, as it went over the wire. */
@@ -47,7 +52,7 @@ export function verdictOf(
     requestId,
     status,
     label: `${who}'s ${name} ${requestId.slice(0, 8)}`,
-    farmerId: senderOf(request),
+    farmerId: senderOf(request)?.farmerId,
     input: COMMANDS[name].input.parse(given),
     outcome: result ? { result } : { refusal: code },
   };

@@ -1,4 +1,4 @@
-import type { Farmer, FarmerState } from '@crop-pool/client';
+import { nextStep, type Farmer, type FarmerState } from '@crop-pool/client';
 import { isOpenStage, queryRequest, SECOND_MS } from '@crop-pool/core';
 import type { Person } from '../people/person';
 import type { Phone } from '../world/phone';
@@ -36,11 +36,17 @@ async function checkPhone(
   const state = app.store.getState();
   if (!state.profile) return;
   const { farmerId } = state.profile;
-  if (state.link === 'erased' && referee.erasedFarmerIds.has(farmerId)) return;
+  if (referee.erasures.get(farmerId) === phone.name) {
+    throw new Breach('ending', `${phone.name} had its farmer's data deleted, and has not been wiped`);
+  }
+  if (state.link === 'erased' && referee.erasures.has(farmerId)) return;
 
   requireSame('ending', state.link, 'live', `on a sound network, ${phone.name}'s link`);
   if (unfinished(state).length)
     throw new Breach('ending', `${phone.name} is stuck with ${unfinished(state).join(', ')}`);
+  const step = state.pools[poolId] && nextStep(state.pools[poolId], state.outbox, app.serverNowMs());
+  if (step && step !== 'not_joined')
+    requireSame('ending', step, ledger.facts.stage, `${phone.name}'s last step`);
   const view = viewIn(state);
   const whole = await timeline.still(() =>
     referee.views.read(farmerId, queryRequest('pool', { poolId }).path),

@@ -19,7 +19,8 @@ export class Referee {
   readonly verdicts = new Map<string, Verdict>();
   /** The requestIds that some phone has shown as refused. */
   readonly shownRefused = new Set<string>();
-  readonly erasedFarmerIds = new Set<string | undefined>();
+  /** By farmerId, the phone whose request for deletion was applied. */
+  readonly erasures = new Map<string | undefined, string>();
   readonly views: TrueViews;
   private kept: Ledger | null = null;
   private cancelTimer: (() => void) | undefined;
@@ -52,7 +53,7 @@ export class Referee {
       journal.note(who, `${request.method} ${request.url} ${reply.status}`, name && `${body} ${reply.bytes}`);
       if (host.errorLines.length) throw new Error(`The server logged ${host.errorLines.splice(0).join('')}`);
       const verdict = name && verdictOf(who, name, request, String(body), reply);
-      if (verdict) this.judge(verdict);
+      if (verdict) this.judge(who, verdict);
       await this.views.notice(request, reply);
     }
     if (name || this.isOverdue()) await this.inspect();
@@ -73,7 +74,7 @@ export class Referee {
     return (this.books?.dueAtMs ?? Infinity) <= this.world.timeline.nowMs;
   }
 
-  private judge(verdict: Verdict): void {
+  private judge(who: string, verdict: Verdict): void {
     const { journal, timeline } = this.world;
     const { name, requestId, label, farmerId, input, status, outcome } = verdict;
     const first = this.verdicts.get(requestId);
@@ -87,7 +88,7 @@ export class Referee {
     if (status === 200 && this.shownRefused.has(requestId)) {
       throw new Breach('once', `${label} was applied after its phone had shown it as refused`);
     }
-    if (status === 200 && name === 'erase') this.erasedFarmerIds.add(farmerId);
+    if (status === 200 && name === 'erase') this.erasures.set(farmerId, who);
 
     const { ledger, books } = this;
     if (name !== 'create') return void (ledger && books && enter(ledger, books, name, verdict));

@@ -38,8 +38,7 @@ export class ScreenWatch {
   }
 
   private checkIdentity({ phase, profile }: FarmerState): void {
-    const isWiped =
-      phase === 'new' && this.farmerId && !this.world.referee.erasedFarmerIds.has(this.farmerId);
+    const isWiped = phase === 'new' && this.farmerId && !this.world.referee.erasures.has(this.farmerId);
     if (isWiped || phase === 'key_lost' || phase === 'unreadable') {
       throw new Breach('once', `${this.name} has lost what it had stored, and is in phase ${phase}`);
     }

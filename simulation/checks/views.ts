@@ -3,7 +3,7 @@ import { isBefore, isOpenStage, poolUpdate, type PoolView, type Stage } from '@c
 import type { Dice } from '../dice';
 import type { Host, Reply } from '../world/host';
 import { Breach } from './breach';
-import { senderOf } from './commands';
+import { senderOf, type Sender } from './commands';
 
 /** Each costs a second read. */
 const SAMPLED_SHARE = 0.1;
@@ -15,7 +15,7 @@ export function requireForward(where: string, before: Stage | undefined, now: St
 
 /** Whole views read straight from the server, to hold against those that phones piece together from changes. */
 export class TrueViews {
-  private readonly credentials = new Map<string, HttpRequest['headers']>();
+  private readonly senders = new Map<string, Sender>();
   private readonly samples = new Map<string, PoolView>();
 
   constructor(
@@ -25,9 +25,10 @@ export class TrueViews {
 
   /** Call before anything else reaches the server, so that a sample is of the same moment as the reply. */
   async notice(request: HttpRequest, { status }: Reply): Promise<void> {
-    const farmerId = request.method === 'GET' && status === 200 && senderOf(request);
-    if (!farmerId) return;
-    this.credentials.set(farmerId, request.headers);
+    const sender = request.method === 'GET' && status === 200 && senderOf(request);
+    if (!sender) return;
+    const { farmerId } = sender;
+    this.senders.set(farmerId, sender);
     const [path = '', since] = request.url.split('?since=');
     const view = since && this.dice.chance(SAMPLED_SHARE) && (await this.read(farmerId, path));
     if (view) this.samples.set(`${farmerId} ${view.version}`, view);
@@ -39,11 +40,10 @@ export class TrueViews {
 
   /** Null if the server shows this farmer no such pool. */
   async read(farmerId: string, path: string): Promise<PoolView | null> {
-    const reply = await this.host.send({
-      method: 'GET',
-      url: path,
-      headers: this.credentials.get(farmerId) ?? {},
-    });
+    const sender = this.senders.get(farmerId);
+    // The phone's own token may have expired since its last read.
+    const authorization = `Bearer ${sender && this.host.running?.services.tokens.issue(sender)}`;
+    const reply = await this.host.send({ method: 'GET', url: path, headers: { authorization } });
     if (reply.status !== 200) return null;
     const { base, ...rows } = poolUpdate.parse(JSON.parse(reply.bytes.toString()));
     return base && { ...base, ...rows };

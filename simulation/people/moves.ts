@@ -23,10 +23,14 @@ export function nextMove(world: World, person: Person, phone: Phone, app: Farmer
   const { phase, link, poolsKnown, pools, outbox } = app.store.getState();
   const { dice } = person;
   if (phase === 'new')
-    return !world.referee.erasedFarmerIds.has(person.farmerId) && enrol(world, person, phone, app);
+    return !world.referee.erasures.has(person.farmerId) && enrol(world, person, phone, app);
   if (phase === 'locked') return app.unlock(PIN);
   if (link === 'erased' || !poolsKnown) return;
-  if (person.isAboutTo('delete data') && dice.chance(0.4)) return app.erase(PIN);
+  if (person.isAboutTo('delete data') && dice.chance(0.4)) {
+    // Some try only once.
+    if (dice.chance(0.5)) person.goesOnTo('delete data');
+    return app.erase(PIN);
+  }
 
   const [refused] = refusedActions(outbox);
   if (refused && dice.chance(0.6)) {

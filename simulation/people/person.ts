@@ -19,15 +19,16 @@ export const PIN = '2468';
 /** Few, so that pools have clashes for the server to number. */
 const ALIASES = ['Hill farm', 'River farm', 'Shamba', 'खेत', 'مزرعة'];
 
+const ANY_STAGE = ['seal', ...OPEN_STAGES, 'settled'] as const;
+/** How likely each is, and the stages from which it may strike. One farmer can have several. */
 const QUIRKS = [
-  [69, null],
-  [15, 'change phone'],
-  [5, 'vanish'],
-  [5, 'delete data'],
-  [4, 'tamper'],
-  [2, 'leave'],
+  ['change phone', 0.15, ANY_STAGE],
+  ['vanish', 0.04, ANY_STAGE],
+  ['delete data', 0.04, ANY_STAGE],
+  ['tamper', 0.03, ['seal']],
+  ['leave', 0.04, ['seal']],
 ] as const;
-type Quirk = (typeof QUIRKS)[number][1];
+type Quirk = (typeof QUIRKS)[number][0];
 
 const HARVESTS_KG: Weighted<Range> = [
   [5, [1, 20]],
@@ -53,9 +54,7 @@ export class Person {
   readonly typedKg: number[] = [];
   hasTampered = false;
   hasVanished = false;
-  /** Set to null once it has been acted out. */
-  quirk: Quirk;
-  private readonly quirkStage: Stage;
+  private readonly quirks = new Map<Quirk, Stage>();
   private phoneCount = 0;
   private knownId: string | undefined;
 
@@ -67,11 +66,9 @@ export class Person {
     const dice = (this.dice = world.dice.fork(this.name));
     this.phrase = phraseFromEntropy(dice.bytes(PHRASE_ENTROPY_BYTES));
     this.alias = dice.pick(ALIASES);
-    this.quirk = dice.weighted<Quirk>(QUIRKS);
-    this.quirkStage =
-      this.quirk === 'tamper' || this.quirk === 'leave'
-        ? 'seal'
-        : dice.pick([...OPEN_STAGES, 'seal', 'settled']);
+    for (const [quirk, chance, stages] of QUIRKS) {
+      if (dice.chance(chance * world.plan.restlessness)) this.quirks.set(quirk, dice.pick(stages));
+    }
     const phone = this.addPhone();
     if (dice.chance(0.75)) setUpEarlier(phone, this.phrase, this.alias);
   }
@@ -87,10 +84,16 @@ export class Person {
     return phone;
   }
 
-  /** Whether this is their quirk, and its time has come. */
+  /** Whether they have this quirk, and its time has come. */
   isAboutTo(quirk: Quirk): boolean {
     const { books } = this.world.referee;
-    return this.quirk === quirk && !!books && !isBefore(books.facts.stage, this.quirkStage);
+    const fromStage = this.quirks.get(quirk);
+    return !!fromStage && !!books && !isBefore(books.facts.stage, fromStage);
+  }
+
+  /** The same, but true only once. */
+  goesOnTo(quirk: Quirk): boolean {
+    return this.isAboutTo(quirk) && this.quirks.delete(quirk);
   }
 
   typeQuantityKg(): number {

@@ -26,6 +26,8 @@ const STAGE_LENGTHS_MS: Weighted<Range> = [
 export interface Plan {
   farmerCount: number;
   faultRate: number;
+  /** Multiplies the chance of each quirk, so that in some pools they pile up. */
+  restlessness: number;
   /** A step that the whole village fails to take. */
   flop: 'nobody seals' | 'nobody bids' | 'nobody delivers' | null;
   /** The stage in which most farmers ask for another day. */
@@ -52,6 +54,7 @@ export function drawPlan(dice: Dice): Plan {
     farmerCount,
     pricePerKgMinor,
     faultRate: dice.pick([0.02, 0.1, 0.1, 0.2, 0.35]),
+    restlessness: dice.chance(0.15) ? 5 : 1,
     flop: dice.chance(0.06) ? dice.pick(['nobody seals', 'nobody bids', 'nobody delivers']) : null,
     slowStage: dice.chance(0.2) ? dice.pick(OPEN_STAGES) : null,
     isRound: dice.chance(0.5),

@@ -54,10 +54,7 @@ const vote: Move = ({ dice, app, pool, poolId, outbox }) => {
 /** What a farmer does about the step that the app puts before them. */
 export const STEP_MOVES: Partial<Record<Step, Move>> = {
   seal({ world, person, phone, dice, app, poolId }) {
-    if (person.isAboutTo('leave')) {
-      person.quirk = null;
-      return app.queue('leave', { poolId });
-    }
+    if (person.goesOnTo('leave')) return app.queue('leave', { poolId });
     if (world.plan.flop === 'nobody seals') return;
     return app.seal({
       poolId,

@@ -8,9 +8,8 @@ export function tamper({ journal }: World, person: Person, phone: Phone): void {
   const { storage, files } = phone;
   const outbox = JSON.parse(storage.values.get('outbox') ?? '{}');
   const [opening] = Object.values<{ qtyKg: number }>(outbox.openings ?? {});
-  if (!opening) return;
+  if (!opening || !person.goesOnTo('tamper')) return;
   phone.close();
-  person.quirk = null;
   const [unsentName] = [...files.values].find(([, bytes]) => bytes === SACK_PHOTO) ?? [];
   if (unsentName) {
     files.values.set(unsentName, BETTER_PHOTO);

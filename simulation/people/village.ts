@@ -67,13 +67,11 @@ export class Village {
 
   private actOutQuirk(person: Person): void {
     const { journal } = this.world;
-    if (person.isAboutTo('vanish')) {
-      person.quirk = null;
+    if (person.goesOnTo('vanish')) {
       person.hasVanished = true;
       journal.count('vanished', person.name);
     }
-    if (person.isAboutTo('change phone') && person.farmerId) {
-      person.quirk = null;
+    if (person.farmerId && person.goesOnTo('change phone')) {
       if (person.dice.chance(0.4) && !person.phones.some((phone) => this.inHand.has(phone))) {
         person.phones = [];
         journal.count('phone lost', person.name);
@@ -85,7 +83,7 @@ export class Village {
   /** The chance that a farmer comes to a gathering. Reminders and neighbours tell them when they are needed. */
   private urge(person: Person): number {
     if (person.hasVanished) return 0;
-    if (this.world.referee.erasedFarmerIds.has(person.farmerId)) return 0.05;
+    if (this.world.referee.erasures.has(person.farmerId)) return 0.05;
     return person.isAboutTo('delete data') || this.isNeeded(person) ? 0.75 : 0.02;
   }
 

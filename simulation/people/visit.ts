@@ -52,7 +52,7 @@ async function useApp(
 /** From picking a phone up until the system closes the app. `actAtMs` makes the farmer dawdle until then. */
 export async function visit(world: World, person: Person, phone: Phone, actAtMs?: number): Promise<void> {
   const { timeline, journal } = world;
-  if (person.isAboutTo('tamper')) tamper(world, person, phone);
+  tamper(world, person, phone);
   troublePhone(world, phone);
   if (phone.watch.farmerId && person.dice.chance(0.08)) {
     journal.count('background task', phone.name);
