@@ -8,9 +8,10 @@ import type { TestServer } from '../support/server';
 import { entryOf, expect, filesOf, jobsDone, refusalOf, test } from './helpers';
 
 async function sealed(server: TestServer, photo: Buffer) {
-  const { poolId, farmers } = await saleAt(server, 'seal', { kgs: [1] });
+  const { poolId, farmers, terms } = await saleAt(server, 'seal', { kgs: [1] });
   const owner = farmers[0]!;
   await owner.seal(poolId, 1, 'A', photo);
+  await server.jumpTo(terms.deadlinesMs.seal);
   const entry = await entryOf(owner, poolId);
   const copy = async (size: PhotoSize) => Buffer.from(await (await entry.fetchAs(owner, size)).arrayBuffer());
   return { poolId, owner, entry, copy };
@@ -111,11 +112,16 @@ test('a backlog of copies takes one worker, and deadlines fire meanwhile', async
   const held = new Promise<Buffer>((resolve) => (release = resolve));
   server.built.services.photos.copy = () => held;
   try {
-    const { poolId, terms } = await saleAt(server, 'reveal', { kgs: [1, 2, 3, 4, 5, 6] });
+    const sales = await Promise.all(
+      Array.from({ length: 6 }, () => saleAt(server, 'reveal', { kgs: [1, 2] })),
+    );
+    const { poolId, terms } = sales[0]!;
     server.clock.jumpTo(terms.deadlinesMs.reveal);
     await server.rows(`select graphile_worker.add_job('pool_due', $1)`, { poolId });
-    await expect.poll(() => server.rows('select stage from pools')).toEqual([{ stage: 'cancelled' }]);
-    const running = `select id from graphile_worker.jobs where task_identifier = 'copy_photo' and locked_at is not null`;
+    await expect
+      .poll(() => server.rows('select stage from pools where id = $1', poolId))
+      .toEqual([{ stage: 'cancelled' }]);
+    const running = `select id from graphile_worker.jobs where task_identifier = 'copy_photos' and locked_at is not null`;
     await expect.poll(() => server.rows(running)).toHaveLength(1);
   } finally {
     release(Buffer.alloc(0));

@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { pino, type DestinationStream, type LevelWithSilent } from 'pino';
+import { destination, pino, type DestinationStream, type LevelWithSilent } from 'pino';
 
 export interface LogOptions {
   level: LevelWithSilent;
@@ -7,7 +7,7 @@ export interface LogOptions {
   stream?: DestinationStream;
 }
 
-export function createLog({ level, stream }: LogOptions): FastifyBaseLogger {
+export function createLog({ level, stream = destination({ sync: false }) }: LogOptions): FastifyBaseLogger {
   // An error's other fields can quote a whole row or request, with its salts and tokens.
   const err = ({ name, message, code, stack }: NodeJS.ErrnoException): object => ({
     name,

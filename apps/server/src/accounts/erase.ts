@@ -1,10 +1,10 @@
 import { MIN_ENTRIES } from '@crop-pool/core';
+import { sql } from 'kysely';
 import { closeBids } from '../bids/close-bids';
 import type { Handler } from '../commands/handler';
 import { actorKey } from '../commands/outcomes';
-import { loadLot } from '../entries/lot';
 import { excuse } from '../grading/assignments';
-import { markLot } from '../grading/marks';
+import { markEntries } from '../grading/marks';
 import { dropUploads } from '../photos/removal';
 import type { LockedPool } from '../pools/locked-pool';
 import { removeMember } from '../pools/membership';
@@ -12,8 +12,8 @@ import { extendIfAgreed } from '../pools/more-time';
 import { enterStage } from '../pools/stage-entry';
 import { reviewPhoto } from '../safety/photo-review';
 
-async function withdrawEntry(pool: LockedPool, seat: number): Promise<void> {
-  await pool.updateEntry(seat, {
+async function withdrawEntry(pool: LockedPool, seat: number, qtyKg: number): Promise<void> {
+  pool.updateEntry(seat, {
     status: 'withdrawn',
     qty_kg: null,
     grade: null,
@@ -28,14 +28,19 @@ async function withdrawEntry(pool: LockedPool, seat: number): Promise<void> {
   const { stage } = pool.row;
   if (stage !== 'grading' && stage !== 'bidding') return;
 
-  await excuse(pool, { sack_seat: seat });
+  const graderSeats = await excuse(pool, { sack_seat: seat });
   // Grades already given stay: other sacks' scores rest on them.
   await excuse(pool, { grader_seat: seat, status: 'open' });
   await closeBids(pool, 'lapsed');
-  if ((await loadLot(pool.tx, pool.id)).length < MIN_ENTRIES) {
+  const left = await sql`
+    select from entries where pool_id = ${pool.id} and status = 'revealed' limit ${MIN_ENTRIES}`.execute(
+    pool.tx,
+  );
+  if (left.rows.length < MIN_ENTRIES) {
     await enterStage(pool, { to: 'cancelled', reason: 'too_few_left' });
   } else if (stage === 'bidding') {
-    await markLot(pool);
+    await markEntries(pool, graderSeats);
+    pool.set({ lot_kg: pool.row.lot_kg - qtyKg });
   }
 }
 
@@ -45,7 +50,7 @@ async function eraseMember(pool: LockedPool, accountId: number): Promise<void> {
     .leftJoin('entries as e', (join) =>
       join.onRef('e.pool_id', '=', 'm.pool_id').onRef('e.seat', '=', 'm.seat'),
     )
-    .select(['m.seat', 'm.farmer_id', 'e.status'])
+    .select(['m.seat', 'm.farmer_id', 'e.status', 'e.qty_kg'])
     .where('m.pool_id', '=', pool.id)
     .where('m.account_id', '=', accountId)
     .executeTakeFirst();
@@ -54,7 +59,7 @@ async function eraseMember(pool: LockedPool, accountId: number): Promise<void> {
   const { seat, status } = member;
   const { stage } = pool.row;
   const sharesRestOnIt = status === 'revealed' && (stage === 'delivery' || stage === 'settled');
-  await pool.updateMember(seat, {
+  pool.updateMember(seat, {
     account_id: null,
     alias: null,
     alias_key: null,
@@ -72,7 +77,8 @@ async function eraseMember(pool: LockedPool, accountId: number): Promise<void> {
   if (status) await reviewPhoto(pool, seat);
 
   if (!status || stage === 'seal') await removeMember(pool, seat);
-  else if (!sharesRestOnIt && (status === 'sealed' || status === 'revealed')) await withdrawEntry(pool, seat);
+  else if (!sharesRestOnIt && (status === 'sealed' || status === 'revealed'))
+    await withdrawEntry(pool, seat, member.qty_kg ?? 0);
   await extendIfAgreed(pool);
 }
 

@@ -1,15 +1,15 @@
 import { coversCosts, hasMajority, Refusal } from '@crop-pool/core';
 import { sql } from 'kysely';
 import type { Handler } from '../commands/handler';
+import { updateRow } from '../db/statements';
 import type { Row } from '../db/tables';
 import type { LockedPool } from '../pools/locked-pool';
 import { saleTerms } from '../pools/terms';
 import { randomCode } from '../random';
 
-async function accept(pool: LockedPool, bidId: number): Promise<void> {
-  await sql`update bids set status = 'accepted' where pool_id = ${pool.id} and id = ${bidId}`.execute(
-    pool.tx,
-  );
+function accept(pool: LockedPool, bidId: number): void {
+  pool.work.send(updateRow('bids', { pool_id: pool.id, id: bidId }, { status: 'accepted' }));
+  pool.stepsDone();
   // Digits, because it is said aloud beside a lorry, by people who may not share an alphabet.
   pool.set({ accepted_bid_id: bidId, handover_code: randomCode('0123456789', 6) });
 }
@@ -35,7 +35,7 @@ export const vote: Handler<'vote'> = {
     if (!chosen) throw new Refusal(bidId > pool.row.last_bid_id ? 'unknown_bid' : 'bid_closed');
     if (!coversCosts(saleTerms(pool.row, chosen.amount_minor))) throw new Refusal('bid_too_low');
     const accepted = hasMajority(chosen.voted_kg, pool.row.lot_kg);
-    if (accepted) await accept(pool, bidId);
+    if (accepted) accept(pool, bidId);
     return { accepted };
   },
 };

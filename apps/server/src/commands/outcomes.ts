@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 import { Refusal, type CommandName } from '@crop-pool/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import pg from 'pg';
 import type { Caller } from '../accounts/callers';
-import type { Row, Sql } from '../db/tables';
+import type { Row } from '../db/tables';
 import type { OwnEntry } from './handler';
 
 export type Outcome = Pick<Row<'requests'>, 'fingerprint' | 'result' | 'refusal'>;
@@ -26,23 +27,17 @@ export function requestKey(name: CommandName, caller: Caller, requestId: string,
   return { actor: actorKey(caller), requestId, fingerprint: hash('sha256', text, 'buffer') };
 }
 
-export interface Standing {
+export type Standing = (Outcome | { fingerprint: null }) & {
   /** Null for a buyer, and for a farmer whose account is gone. */
   alias: string | null;
   seat: number | null;
   entry: OwnEntry | null;
-  outcome: Outcome | null;
-}
+};
 
-/** Who is asking, and whether they have asked this before, in one round trip. */
-export async function loadStanding(
-  db: Sql,
-  key: RequestKey,
-  caller: Caller,
-  poolId: string | null,
-): Promise<Standing> {
+/** One row: who is asking, and whether they have asked this before. */
+export function standingOf(key: RequestKey, caller: Caller, poolId: string | null): RawBuilder<Standing> {
   const farmer = caller.kind === 'farmer' ? caller : { accountId: null, farmerId: null };
-  const { rows } = await sql<Omit<Standing, 'outcome'> & (Outcome | { fingerprint: null })>`
+  return sql`
     select a.alias, m.seat, r.fingerprint, r.result, r.refusal,
       (select to_json(e) from (
         select id, status, commitment, photo_hash, qty_kg, vote_bid_id, confirmed_kg
@@ -50,23 +45,22 @@ export async function loadStanding(
     from (select) asking
     left join requests r on r.actor = ${key.actor} and r.request_id = ${key.requestId}
     left join accounts a on a.id = ${farmer.accountId} and a.farmer_id = ${farmer.farmerId}
-    left join members m on m.account_id = a.id and m.pool_id = ${poolId}`.execute(db);
-  const row = rows[0] as (typeof rows)[number];
-  return { alias: row.alias, seat: row.seat, entry: row.entry, outcome: row.fingerprint ? row : null };
+    left join members m on m.account_id = a.id and m.pool_id = ${poolId}`;
 }
 
-/** Says whether it was stored: it is not when a twin of the request got there first. */
-export async function storeOutcome(
-  db: Sql,
+export function storingOutcome(
   key: RequestKey,
   { result, refusal }: Omit<Outcome, 'fingerprint'>,
   nowMs: number,
-): Promise<boolean> {
-  const { numAffectedRows } = await sql`
+): RawBuilder<unknown> {
+  return sql`
     insert into requests (actor, request_id, fingerprint, result, refusal, received_at_ms)
-    values (${key.actor}, ${key.requestId}, ${key.fingerprint}, ${result}, ${refusal}, ${nowMs})
-    on conflict do nothing`.execute(db);
-  return Boolean(numAffectedRows);
+    values (${key.actor}, ${key.requestId}, ${key.fingerprint}, ${result}, ${refusal}, ${nowMs})`;
+}
+
+/** A twin of the request, on another connection, stored its outcome first. */
+export function isOvertaken(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === 'requests_pkey';
 }
 
 /** The first answer again: its result as it went over the wire, or its refusal thrown. */

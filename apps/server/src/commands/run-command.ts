@@ -1,11 +1,14 @@
 import { accessProblem, COMMANDS, PROBLEMS, Refusal } from '@crop-pool/core';
 import type { CommandName, CommandResult, CommandRule } from '@crop-pool/core';
+import { sql } from 'kysely';
 import type { Caller } from '../accounts/callers';
+import type { Sql } from '../db/tables';
 import { applyOverdue, withPools } from '../pools/work';
 import type { Services } from '../services';
 import type { Command } from './handler';
 import { HANDLERS } from './handlers';
-import { loadStanding, replay, requestKey, storeOutcome, type Outcome, type RequestKey } from './outcomes';
+import { isOvertaken, replay, requestKey, standingOf, storingOutcome } from './outcomes';
+import type { Outcome, RequestKey, Standing } from './outcomes';
 
 type Fields = Record<string, unknown>;
 
@@ -22,9 +25,6 @@ interface AnyCommand {
   input: Fields & { poolId?: string };
 }
 
-/** Rolls back a request whose twin, on another connection, has stored its outcome in the meantime. */
-class Overtaken extends Error {}
-
 async function attempt(
   services: Services,
   name: CommandName,
@@ -36,33 +36,31 @@ async function attempt(
   const poolId =
     caller.kind === 'buyer' ? caller.poolId : rule.who === 'farmer' ? null : (input.poolId ?? null);
   const prepared = await handler.prepare?.({ services, caller, input });
+  const poolIds = async (tx: Sql): Promise<string[]> => [
+    ...(poolId ? [poolId] : []),
+    ...((await handler.otherPoolIds?.({ tx, caller, input, prepared })) ?? []),
+  ];
 
-  return withPools(
-    services,
-    async (tx) => [
-      ...(poolId ? [poolId] : []),
-      ...((await handler.otherPoolIds?.({ tx, caller, input, prepared })) ?? []),
-    ],
-    async (work) => {
-      const { alias, seat, entry, outcome } = await loadStanding(work.tx, key, caller, poolId);
-      if (caller.kind === 'farmer' && alias === null) throw new Refusal('unauthenticated');
-      // Before the stage is looked at: a late repeat of what was applied in time is not late.
-      if (outcome) return outcome;
+  return withPools(services, { poolIds, andRead: standingOf(key, caller, poolId) }, async (work, found) => {
+    const standing = found[0] as Standing;
+    const { alias, seat, entry } = standing;
+    if (caller.kind === 'farmer' && alias === null) throw new Refusal('unauthenticated');
+    // Before the stage is looked at: a late repeat of what was applied in time is not late.
+    if (standing.fingerprint) return standing;
 
-      await applyOverdue(work);
-      const pool = work.pools.find(({ id }) => id === poolId);
-      const member = seat === null ? null : { entryStatus: entry?.status ?? null };
-      const problem = pool ? accessProblem(rule, pool.row.stage, member) : poolId && 'unknown_pool';
-      if (problem) throw new Refusal(problem);
+    await applyOverdue(work);
+    const pool = work.pools.find(({ id }) => id === poolId);
+    const member = seat === null ? null : { entryStatus: entry?.status ?? null };
+    const problem = pool ? accessProblem(rule, pool.row.stage, member) : poolId && 'unknown_pool';
+    if (problem) throw new Refusal(problem);
 
-      const fresh = await handler.run({ work, pool, caller, alias, me: { seat, entry }, input, prepared });
-      if (handler.seenByActorAlone && caller.kind === 'farmer') pool?.announceTo(caller.accountId);
-      else pool?.announce();
-      const result = rule.result.encode(fresh);
-      if (!(await storeOutcome(work.tx, key, { result, refusal: null }, work.nowMs))) throw new Overtaken();
-      return { fresh };
-    },
-  );
+    const fresh = await handler.run({ work, pool, caller, alias, me: { seat, entry }, input, prepared });
+    if (handler.seenByActorAlone && caller.kind === 'farmer') pool?.announceTo(caller.accountId);
+    else pool?.announce();
+    const result = rule.result.encode(fresh);
+    work.send(storingOutcome(key, { result, refusal: null }, work.nowMs));
+    return { fresh };
+  });
 }
 
 /** A final refusal is stored too, or a delayed copy of a request shown as refused could still take effect. */
@@ -72,14 +70,14 @@ async function outcomeOfFailure(
   caller: Caller,
   error: unknown,
 ): Promise<Outcome> {
-  if (error instanceof Refusal && !PROBLEMS[error.code].retry) {
-    if (await storeOutcome(db.sql, key, { result: null, refusal: error.code }, clock.nowMs())) throw error;
-  } else if (!(error instanceof Overtaken)) {
-    throw error;
+  if (!isOvertaken(error)) {
+    if (!(error instanceof Refusal) || PROBLEMS[error.code].retry) throw error;
+    const storing = storingOutcome(key, { result: null, refusal: error.code }, clock.nowMs());
+    if ((await sql`${storing} on conflict do nothing`.execute(db.sql)).numAffectedRows) throw error;
   }
-  const { outcome } = await loadStanding(db.sql, key, caller, null);
-  if (!outcome) throw new Refusal('unavailable');
-  return outcome;
+  const [stored] = (await standingOf(key, caller, null).execute(db.sql)).rows;
+  if (!stored?.fingerprint) throw new Refusal('unavailable');
+  return stored;
 }
 
 export interface CommandAnswer<Name extends CommandName> {

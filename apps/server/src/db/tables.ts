@@ -32,6 +32,8 @@ interface Pools extends DeadlineColumns {
   cancel_reason: CancelReason | null;
   grace_ends_at_ms: number | null;
   extension_count: Generated<number>;
+  /** The stage cannot be complete before so many more steps, so until then nothing need be counted. */
+  steps_left: Generated<number>;
   /** Seats are never reused. The initiator has the first. */
   last_seat: Generated<number>;
   last_bid_id: Generated<number>;

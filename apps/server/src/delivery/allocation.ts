@@ -11,16 +11,16 @@ function remainderOf({ remainderRank, roundedUp }: Portion): Remainders['core'] 
   return { remainderRank, roundedUp };
 }
 
+async function acceptedMinor({ id, row, tx }: LockedPool): Promise<bigint> {
+  const { rows } = await sql<{ amount_minor: bigint }>`
+    select amount_minor from bids where pool_id = ${id} and id = ${row.accepted_bid_id}`.execute(tx);
+  return rows[0]?.amount_minor as bigint;
+}
+
 /** Works the shares out from the pool's own records, and stores them as the next version. */
 export async function storeAllocation(pool: LockedPool): Promise<void> {
   const final = pool.row.stage === 'settled';
-  const { amount_minor: bidMinor } = await pool.tx
-    .selectFrom('bids')
-    .select('amount_minor')
-    .where('pool_id', '=', pool.id)
-    .where('id', '=', pool.row.accepted_bid_id)
-    .executeTakeFirstOrThrow();
-  const lot = await loadLot(pool.tx, pool.id);
+  const [lot, bidMinor] = await Promise.all([loadLot(pool.tx, pool.id), acceptedMinor(pool)]);
   const split = allocateMarked(
     saleTerms(pool.row, bidMinor),
     lot.map((entry) => Object.assign(entry, { deliveredKg: countedKg(entry, final) })),
@@ -28,22 +28,14 @@ export async function storeAllocation(pool: LockedPool): Promise<void> {
   // Every weight is confirmed at 0 kg, so this same transaction goes on to cancel the pool.
   if ('refused' in split) return;
 
-  const figures = {
-    provisional: !final,
-    bid_minor: bidMinor,
-    core_pot_minor: split.pots.coreMinor,
-    premium_pot_minor: split.pots.premiumMinor,
-    transport_pot_minor: split.pots.transportMinor,
-    total_kg: split.totalKg,
-    total_weight: split.totalWeight,
-  };
-  await pool.tx
-    .insertInto('allocations')
-    .values({ pool_id: pool.id, ...figures })
-    .onConflict((conflict) =>
-      conflict.column('pool_id').doUpdateSet({ ...figures, version: sql`allocations.version + 1` }),
-    )
-    .execute();
+  const { pots } = split;
+  pool.work.send(sql`
+    insert into allocations (pool_id, provisional, bid_minor, core_pot_minor, premium_pot_minor, transport_pot_minor,
+      total_kg, total_weight)
+    values (${pool.id}, ${!final}, ${bidMinor}, ${pots.coreMinor}, ${pots.premiumMinor}, ${pots.transportMinor},
+      ${split.totalKg}, ${split.totalWeight})
+    on conflict (pool_id) do update set version = allocations.version + 1,
+      provisional = excluded.provisional, total_kg = excluded.total_kg, total_weight = excluded.total_weight`);
 
   const shares = split.shares.map(({ row, core, premium, transport, totalMinor }, tieOrder) => ({
     pool_id: pool.id,
@@ -57,13 +49,13 @@ export async function storeAllocation(pool: LockedPool): Promise<void> {
     total_minor: String(totalMinor),
     remainders: { core: remainderOf(core), premium: remainderOf(premium), transport: remainderOf(transport) },
   }));
-  await sql`
+  pool.work.send(sql`
     insert into shares select * from json_populate_recordset(null::shares, ${JSON.stringify(shares)})
     on conflict (pool_id, seat) do update set
       delivered_kg = excluded.delivered_kg, premium_weight = excluded.premium_weight,
       core_minor = excluded.core_minor, premium_minor = excluded.premium_minor,
       transport_minor = excluded.transport_minor, total_minor = excluded.total_minor, remainders = excluded.remainders
-    where shares is distinct from excluded`.execute(pool.tx);
+    where shares is distinct from excluded`);
 }
 
 /** Each change of a weight stores its allocation in the same transaction, so the stored one is always current. */

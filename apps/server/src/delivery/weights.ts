@@ -1,5 +1,7 @@
 import { isUnusuallyHeavy, Refusal } from '@crop-pool/core';
+import { sql } from 'kysely';
 import type { Handler } from '../commands/handler';
+import type { Row } from '../db/tables';
 import type { LockedPool } from '../pools/locked-pool';
 import { storeAllocation } from './allocation';
 
@@ -9,7 +11,7 @@ async function countWeight(
   deliveredKg: number,
   confirmerSeat: number,
 ): Promise<void> {
-  await pool.updateEntry(seat, {
+  pool.updateEntry(seat, {
     recorded_kg: deliveredKg,
     confirmed_kg: deliveredKg,
     confirmer_seat: confirmerSeat,
@@ -17,7 +19,8 @@ async function countWeight(
     version: pool.version,
   });
   // Otherwise a neighbour's old slip of the thumb could later be cashed by recording that number.
-  await pool.tx.deleteFrom('confirmations').where('pool_id', '=', pool.id).where('seat', '=', seat).execute();
+  pool.work.send(sql`delete from confirmations where pool_id = ${pool.id} and seat = ${seat}`);
+  pool.stepsDone();
   await storeAllocation(pool);
   pool.announce();
 }
@@ -25,13 +28,12 @@ async function countWeight(
 export const delivery: Handler<'delivery'> = {
   async run({ pool, me: { seat, entry }, input: { deliveredKg } }) {
     if (pool.row.grace_ends_at_ms !== null) throw new Refusal('stage_closed');
-    const witness = await pool.tx
-      .selectFrom('confirmations')
-      .select('confirmer_seat')
-      .where((where) => where.and({ pool_id: pool.id, seat, delivered_kg: deliveredKg }))
-      .executeTakeFirst();
+    const { rows } = await sql<{ confirmer_seat: number }>`
+      select confirmer_seat from confirmations
+      where pool_id = ${pool.id} and seat = ${seat} and delivered_kg = ${deliveredKg}`.execute(pool.tx);
+    const [witness] = rows;
     if (witness) await countWeight(pool, seat, deliveredKg, witness.confirmer_seat);
-    else await pool.updateEntry(seat, { recorded_kg: deliveredKg, version: pool.version });
+    else pool.updateEntry(seat, { recorded_kg: deliveredKg, version: pool.version });
     return { confirmed: witness !== undefined || entry.confirmed_kg === deliveredKg };
   },
 };
@@ -40,11 +42,10 @@ export const confirm: Handler<'confirm'> = {
   seenByActorAlone: true,
   async run({ pool, me, input: { seat, deliveredKg, typed } }) {
     if (seat === me.seat) throw new Refusal('own_weight');
-    const neighbour = await pool.tx
-      .selectFrom('entries')
-      .select(['qty_kg', 'recorded_kg', 'confirmed_kg'])
-      .where((where) => where.and({ pool_id: pool.id, seat }))
-      .executeTakeFirst();
+    const { rows } = await sql<Pick<Row<'entries'>, 'qty_kg' | 'recorded_kg' | 'confirmed_kg'>>`
+      select qty_kg, recorded_kg, confirmed_kg from entries
+      where pool_id = ${pool.id} and seat = ${seat}`.execute(pool.tx);
+    const [neighbour] = rows;
     if (!neighbour?.qty_kg) throw new Refusal('unknown_neighbour');
     if (!typed && isUnusuallyHeavy(deliveredKg, neighbour.qty_kg)) throw new Refusal('type_the_weight');
 

@@ -8,14 +8,15 @@ export const reveal: Handler<'reveal'> = {
     if (entry?.id !== input.entryId) throw new Refusal('no_entry');
     if (entry.status !== 'sealed') return { status: entry.status === 'revealed' ? 'revealed' : 'rejected' };
 
+    pool.stepsDone();
     const { version } = pool;
     const context = { poolId: pool.id, farmerId: caller.farmerId, photoHash: entry.photo_hash };
     if (commit(context, input) !== entry.commitment) {
-      await pool.updateEntry(seat, { status: 'rejected', version });
+      pool.updateEntry(seat, { status: 'rejected', version });
       await extendIfAgreed(pool);
       return { status: 'rejected' };
     }
-    await pool.updateEntry(seat, {
+    pool.updateEntry(seat, {
       status: 'revealed',
       qty_kg: input.qtyKg,
       grade: input.grade,

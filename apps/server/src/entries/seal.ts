@@ -1,4 +1,5 @@
 import { Refusal } from '@crop-pool/core';
+import { sql } from 'kysely';
 import type { Handler } from '../commands/handler';
 import type { VerifiedPhoto } from '../photos/photo-store';
 import { randomHex } from '../random';
@@ -11,21 +12,13 @@ export const seal: Handler<'seal', VerifiedPhoto | Refusal> = {
     if (me.entry) throw new Refusal('already_sealed');
     if (photo instanceof Refusal) throw photo;
     const sealedAtMs = pool.work.nowMs;
-    const added = await pool.tx
-      .insertInto('entries')
-      .values({
-        pool_id: pool.id,
-        seat: me.seat,
-        id: input.entryId,
-        sack_id: randomHex(12),
-        commitment: input.commitment,
-        photo_hash: input.photoHash,
-        sealed_at_ms: sealedAtMs,
-        version: pool.version,
-      })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .executeTakeFirst();
-    if (!added.numInsertedOrUpdatedRows) throw new Refusal('entry_id_taken');
+    const { numAffectedRows } = await sql`
+      insert into entries (pool_id, seat, id, sack_id, commitment, photo_hash, sealed_at_ms, version)
+      values (${pool.id}, ${me.seat}, ${input.entryId}, ${randomHex(12)}, ${input.commitment}, ${input.photoHash},
+        ${sealedAtMs}, ${pool.version})
+      on conflict (id) do nothing`.execute(pool.tx);
+    if (!numAffectedRows) throw new Refusal('entry_id_taken');
+    pool.stepsDone();
     await photo.keep(pool.work);
     return { sealedAtMs };
   },

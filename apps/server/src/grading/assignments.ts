@@ -26,23 +26,26 @@ export async function assignGraders(pool: LockedPool): Promise<void> {
   );
 }
 
-/** Excuses the assignments that match, dropping any grades among them. Says whether there were any. */
+/** Excuses the assignments that match, dropping any grades among them. Returns their graders' seats. */
 export async function excuse(
   pool: LockedPool,
   match: Partial<Pick<Row<'assignments'>, 'grader_seat' | 'sack_seat' | 'status'>>,
-): Promise<boolean> {
-  const { numUpdatedRows } = await pool.tx
+): Promise<number[]> {
+  const excused = await pool.tx
     .updateTable('assignments')
     .set({ status: 'excused', scores: null, graded_at_ms: null })
     .where((where) => where.and({ pool_id: pool.id, ...match }))
-    .executeTakeFirst();
-  return numUpdatedRows > 0n;
+    .returning('grader_seat')
+    .execute();
+  pool.stepsDone(excused.length);
+  return excused.map((row) => row.grader_seat);
 }
 
 /** Swaps an ungraded assignment for the allowed sack with the fewest graders, where one is left. */
 export async function replaceSack(pool: LockedPool, graderSeat: number, sackSeat: number): Promise<void> {
   if (pool.row.stage !== 'grading') return;
-  if (!(await excuse(pool, { grader_seat: graderSeat, sack_seat: sackSeat, status: 'open' }))) return;
+  const excused = await excuse(pool, { grader_seat: graderSeat, sack_seat: sackSeat, status: 'open' });
+  if (excused.length === 0) return;
   await sql`
     insert into assignments (pool_id, grader_seat, sack_seat)
     select ${pool.id}, ${graderSeat}, seat from (
@@ -85,6 +88,7 @@ export const grade: Handler<'grade'> = {
     const { numAffectedRows } = await sql`
       update assignments set status = 'graded', scores = ${input.scores}, graded_at_ms = ${pool.work.nowMs}
       where ${isAssignment(pool, me.seat, input.sackId)} and status = 'open'`.execute(pool.tx);
+    pool.stepsDone();
     if (numAffectedRows) return {};
     const { status } = await findAssignment(pool, me.seat, input.sackId);
     throw new Refusal(status === 'graded' ? 'already_graded' : 'not_assigned');

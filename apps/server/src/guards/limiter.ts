@@ -1,9 +1,9 @@
 import { Refusal, SECOND_MS } from '@crop-pool/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { FarmerCaller } from '../accounts/callers';
 import type { Sql } from '../db/tables';
 import type { Clock } from '../services';
-import { GUESS_LIMITS, LOAD_LIMITS, type RateLimit } from './rate-limits';
+import { GUESS_LIMITS, LOAD_LIMITS } from './rate-limits';
 
 export class RateLimited extends Refusal {
   readonly retryAfterSeconds: number;
@@ -21,21 +21,16 @@ export interface Limiter {
   guess<Found>(caller: FarmerCaller, find: () => Promise<Found | undefined>): Promise<Found | undefined>;
 }
 
+function adding(nowMs: number): RawBuilder<unknown> {
+  return sql`on conflict (key) do update set
+    count = excluded.count + case when held.resets_at_ms > ${nowMs} then held.count else 0 end,
+    resets_at_ms = case when held.resets_at_ms > ${nowMs} then held.resets_at_ms else excluded.resets_at_ms end
+    returning count, resets_at_ms`;
+}
+
 export function createLimiter(db: Sql, clock: Clock): Limiter {
   // All keys of a limit share one window, so that memory is freed by dropping the window.
   const windows = new Map<string, { endsAtMs: number; counts: Map<string | number, number> }>();
-
-  async function takeShared(key: string, { max, windowMs }: RateLimit): Promise<void> {
-    const nowMs = clock.nowMs();
-    const { rows } = await sql<{ count: number; resets_at_ms: number }>`
-      insert into rate_counts as held values (${key}, 1, ${nowMs + windowMs})
-      on conflict (key) do update set
-        count = case when held.resets_at_ms > ${nowMs} then held.count + 1 else 1 end,
-        resets_at_ms = case when held.resets_at_ms > ${nowMs} then held.resets_at_ms else excluded.resets_at_ms end
-      returning count, resets_at_ms`.execute(db);
-    const over = rows.find((row) => row.count > max);
-    if (over) throw new RateLimited('wrong codes', over.resets_at_ms - nowMs);
-  }
 
   return {
     take(limit, key) {
@@ -50,18 +45,23 @@ export function createLimiter(db: Sql, clock: Clock): Limiter {
       window.counts.set(key, count);
     },
 
-    // Charged first and refunded on a hit: guesses sent all at once would slip past a count taken afterwards.
+    // A hit queues for the counts as a miss does, so guesses sent all at once learn no more than one by one.
     async guess({ accountId, address }, find) {
-      const farmerKey = `farmer:${accountId}`;
-      const addressKey = `address:${address}`;
-      await takeShared(farmerKey, GUESS_LIMITS.byFarmer);
-      await takeShared(addressKey, GUESS_LIMITS.byAddress);
       const found = await find();
-      if (found !== undefined) {
-        await sql`update rate_counts set count = count - 1 where key in (${farmerKey}, ${addressKey})`.execute(
-          db,
-        );
-      }
+      const nowMs = clock.nowMs();
+      const misses = found === undefined ? 1 : 0;
+      const { byFarmer, byAddress } = GUESS_LIMITS;
+      // A farmer who is over their own limit uses up nothing of the address, which neighbours share.
+      const { rows } = await sql<{ resets_at_ms: number }>`
+        with farmer as (
+          insert into rate_counts as held values (${`farmer:${accountId}`}, ${misses}, ${nowMs + byFarmer.windowMs})
+          ${adding(nowMs)}),
+        address as (
+          insert into rate_counts as held select ${`address:${address}`}, ${misses}, ${nowMs + byAddress.windowMs}
+          from farmer where count < ${byFarmer.max + misses} ${adding(nowMs)})
+        select resets_at_ms from farmer where count >= ${byFarmer.max + misses} union all
+        select resets_at_ms from address where count >= ${byAddress.max + misses}`.execute(db);
+      if (rows[0]) throw new RateLimited('wrong codes', rows[0].resets_at_ms - nowMs);
       return found;
     },
   };

@@ -6,7 +6,6 @@ import {
   fields,
   QUERIES,
   QUERY_NAMES,
-  Refusal,
 } from '@crop-pool/core';
 import type { CommandName, CommandRule, QueryName, QueryRule } from '@crop-pool/core';
 import type { FastifyInstance } from 'fastify';
@@ -20,6 +19,7 @@ import { invitation } from '../pools/membership';
 import { pool, pools } from '../pools/reads';
 import { blocks } from '../safety/blocks';
 import type { Services } from '../services';
+import { parseInput } from './parse-input';
 import type { Reader } from './reader';
 
 const READERS: { [Name in QueryName]: Reader<Name> } = {
@@ -32,18 +32,6 @@ const READERS: { [Name in QueryName]: Reader<Name> } = {
   payout,
   blocks,
 };
-
-function describe(issue: z.core.$ZodIssue): string {
-  const field = issue.path.join('.') || 'body';
-  if (issue.code === 'too_big') return `${field}: at most ${issue.maximum}`;
-  return `${field}: ${issue.code === 'too_small' ? `at least ${issue.minimum}` : issue.message}`;
-}
-
-function parse<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
-  const parsed = schema.safeParse(data);
-  if (parsed.success) return parsed.data;
-  throw new Refusal('invalid_request', parsed.error.issues.slice(0, 5).map(describe).join('; '));
-}
 
 function addCommand(app: FastifyInstance, services: Services, name: CommandName): void {
   const rule: CommandRule = COMMANDS[name];
@@ -59,7 +47,7 @@ function addCommand(app: FastifyInstance, services: Services, name: CommandName)
         rule.who === 'buyer'
           ? await buyerCaller(services, request, bearerToken(request))
           : farmerCaller(services, request);
-      const { requestId, ...input } = parse(body, request.body);
+      const { requestId, ...input } = parseInput(body, request.body);
       const command = { caller, requestId, input } as Command<CommandName> & { requestId: string };
       const answer = await runCommand(services, name, command);
       const result = rule.result.encode(answer.result);
@@ -86,7 +74,7 @@ function addQuery(app: FastifyInstance, services: Services, name: QueryName): vo
       const sent =
         rule.method === 'GET' ? Object.assign({}, request.query, request.params) : (request.body ?? {});
       // Encoding keeps only the fields that the schema lists, so a new column cannot leak.
-      return rule.result.encode(await read(services, caller, parse(rule.input, sent)));
+      return rule.result.encode(await read(services, caller, parseInput(rule.input, sent)));
     },
   });
 }

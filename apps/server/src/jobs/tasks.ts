@@ -1,13 +1,17 @@
+import type { CopyJobs } from '../photos/copy-job';
 import { PHOTO_TASKS, type PhotoJobs } from '../photos/jobs';
 import { advanceDuePools, poolDue } from '../pools/deadlines';
 import { PUSH_TASKS, type PushJobs } from '../push/jobs';
 import type { Services } from '../services';
 
-export interface JobPayloads extends PhotoJobs, PushJobs {
+interface QuickJobs extends PhotoJobs, PushJobs {
   pool_due: { poolId: string };
   sweep: object;
 }
 
+export type JobPayloads = QuickJobs & CopyJobs;
+
+/** Each may run twice, or on two processes at once. */
 export type Tasks<Payloads> = {
   [Name in keyof Payloads]: (services: Services, payload: Payloads[Name]) => Promise<void>;
 };
@@ -19,8 +23,7 @@ async function sweep(services: Services): Promise<void> {
   await advanceDuePools(services);
 }
 
-/** Each may run twice, or on two processes at once. */
-export const TASKS: Tasks<JobPayloads> = { pool_due: poolDue, sweep, ...PHOTO_TASKS, ...PUSH_TASKS };
+export const QUICK_TASKS: Tasks<QuickJobs> = { pool_due: poolDue, sweep, ...PHOTO_TASKS, ...PUSH_TASKS };
 
 export const CRONTAB = `
 * * * * * sweep ?max=1

@@ -1,12 +1,24 @@
 import { Logger, run, type Runner, type Task } from 'graphile-worker';
+import { COPY_TASKS } from '../photos/copy-job';
 import type { Services } from '../services';
-import { CRONTAB, TASKS } from './tasks';
+import { CRONTAB, QUICK_TASKS, type JobPayloads, type Tasks } from './tasks';
 
-const CONCURRENCY = 4;
 const POLL_INTERVAL_MS = 1000;
 
-export function startWorker(services: Services): Promise<Runner> {
-  const tasks = Object.entries(TASKS).map(([name, task]): [string, Task] => [
+interface Crew {
+  tasks: Partial<Tasks<JobPayloads>>;
+  concurrency: number;
+  crontab: string;
+}
+
+/** Copies have one worker of their own, so that a backlog of photos leaves deadlines and the other cores free. */
+const CREWS: Crew[] = [
+  { tasks: QUICK_TASKS, concurrency: 4, crontab: CRONTAB },
+  { tasks: COPY_TASKS, concurrency: 1, crontab: '# none' },
+];
+
+function startCrew(services: Services, { tasks, ...options }: Crew): Promise<Runner> {
+  const taskList = Object.entries(tasks).map(([name, task]): [string, Task] => [
     name,
     (payload) => task(services, payload as never),
   ]);
@@ -18,12 +30,16 @@ export function startWorker(services: Services): Promise<Runner> {
     );
   });
   return run({
+    ...options,
     pgPool: services.db.pool,
-    taskList: Object.fromEntries(tasks),
-    crontab: CRONTAB,
-    concurrency: CONCURRENCY,
+    taskList: Object.fromEntries(taskList),
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     logger,
   });
+}
+
+export async function startWorker(services: Services): Promise<{ stop(): Promise<unknown> }> {
+  const runners = await Promise.all(CREWS.map((crew) => startCrew(services, crew)));
+  return { stop: () => Promise.all(runners.map((runner) => runner.stop())) };
 }

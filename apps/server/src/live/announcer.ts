@@ -1,9 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { PoolEventType } from '@crop-pool/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import type { Sql } from '../db/tables';
 
 export const NOTIFY_CHANNEL = 'pool_events';
+/** A payload holds 8,000 bytes, and an announcement takes under 130. */
+const BATCH_SIZE = 60;
+/** Only a busy server waits: the first announcement after a lull goes at once. */
+const GATHER_MS = 10;
 
 export interface Announcement {
   type: PoolEventType;
@@ -24,21 +29,22 @@ export interface Announcer {
  * all commits wait in line. The hub's regular check makes up for an announcement lost to a crash.
  */
 export function createAnnouncer(db: Sql, log: FastifyBaseLogger): Announcer {
-  const waiting: string[] = [];
+  const waiting: Announcement[] = [];
   let sending: Promise<void> | null = null;
 
   async function send(): Promise<void> {
     while (waiting.length > 0) {
-      await sql`select count(pg_notify(${NOTIFY_CHANNEL}, payload)) from unnest(${waiting.splice(0)}::text[]) payload`
+      await sql`select pg_notify(${NOTIFY_CHANNEL}, ${JSON.stringify(waiting.splice(0, BATCH_SIZE))})`
         .execute(db)
         .catch((err: unknown) => log.warn({ err }, 'live updates were not announced'));
+      if (waiting.length < BATCH_SIZE) await sleep(GATHER_MS);
     }
     sending = null;
   }
 
   return {
     announce(announcement) {
-      waiting.push(JSON.stringify(announcement));
+      waiting.push(announcement);
       sending ??= send();
     },
     drained: async () => sending ?? undefined,

@@ -19,7 +19,9 @@ export function listen({ db, log }: Services, on: ListenerEvents): () => Promise
     const client = db.newClient();
     const end = (): void => void client.end();
     const ended = new Promise((resolve) => client.once('end', resolve).once('error', resolve));
-    client.on('notification', ({ payload = '' }) => on.announcement(JSON.parse(payload) as Announcement));
+    client.on('notification', ({ payload = '' }) =>
+      (JSON.parse(payload) as Announcement[]).forEach(on.announcement),
+    );
     try {
       await client.connect();
       await client.query(`listen ${NOTIFY_CHANNEL}`);

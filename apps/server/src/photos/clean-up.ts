@@ -5,16 +5,16 @@ import { uploadProblem } from './access';
 import { namesIn } from './disk';
 import type { PhotoKey, Shelf } from './layout';
 import { removeUnlessNeeded } from './originals';
-import { discard, uploadFiles } from './uploads';
+import { discard, heldFiles, uploadFiles } from './uploads';
 
 const ABANDONED_AFTER_MS = 7 * DAY_MS;
 
 /** Drops a farmer's uploads that can no longer be sealed, or that nobody has added to for a week. */
 export async function cleanUploadsOf(shelf: Shelf, accountId: number, nowMs: number): Promise<void> {
-  for (const file of await uploadFiles(shelf, accountId)) {
+  for (const file of await heldFiles(shelf, accountId)) {
     // A file's time comes from the machine's clock, so it is held against that one.
     const abandoned = Date.now() - file.writtenAtMs > ABANDONED_AFTER_MS;
-    if (abandoned || (await uploadProblem(shelf.db, file, nowMs))) await discard(shelf, file);
+    if (abandoned || (await uploadProblem(shelf.db.sql, file, nowMs))) await discard(shelf, file);
   }
   await rmdir(shelf.paths.uploadsOf(accountId)).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'ENOTEMPTY' && error.code !== 'ENOENT') throw error;
@@ -32,8 +32,10 @@ export async function wipePhoto(shelf: Shelf, key: PhotoKey): Promise<void> {
   await removeUnlessNeeded(shelf, key);
   const { rows: owners } = await sql<{ account_id: number }>`
     select account_id from entries join members using (pool_id, seat)
-    where id = ${key.entryId} and account_id is not null`.execute(shelf.db);
+    where id = ${key.entryId} and account_id is not null`.execute(shelf.db.sql);
   for (const { account_id } of owners) {
-    for (const file of await uploadFiles(shelf, account_id, key.poolId)) await discard(shelf, file);
+    for (const file of await uploadFiles(shelf, account_id)) {
+      if (file.poolId === key.poolId) await discard(shelf, file);
+    }
   }
 }

@@ -8,7 +8,7 @@ export async function makeCopy({ paths }: Shelf, key: PhotoKey, size: PhotoSize)
   const original = await ifPresent(readFile(paths.original(key)));
   if (!original) throw new Refusal('not_found');
   const copy = await render(original, size);
-  await mkdir(paths.copies(key), { recursive: true });
+  await ifPresent(mkdir(paths.copies(key), { recursive: true }));
   await ifPresent(writeWhole(paths.copy(key, size), copy));
   if (await ifPresent(stat(paths.original(key)))) return copy;
   // The photo was removed meanwhile.

@@ -1,11 +1,12 @@
 import type { IncomingMessage } from 'node:http';
+import { Readable } from 'node:stream';
 import { SECOND_MS } from '@crop-pool/core';
 
-export const PIECE_BYTES = 2 * 1024 * 1024;
+const PIECE_BYTES = 4 * 1024 * 1024;
 const PIECE_MS = SECOND_MS;
 
 export interface Intake {
-  pieces: ReadableStream<Uint8Array>;
+  pieces: AsyncIterable<Buffer[]>;
   /** Ends the pieces with what has arrived so far. */
   stop(): void;
 }
@@ -15,7 +16,7 @@ export interface Intake {
  * away what nobody has read yet. Here a cut is an early end, and every byte that the farmer paid for is kept.
  */
 export function takeIn(request: IncomingMessage): Intake {
-  let output: ReadableStreamDefaultController<Uint8Array>;
+  const pieces = new Readable({ objectMode: true, highWaterMark: 1, read: () => request.resume() });
   let chunks: Buffer[] = [];
   let heldBytes = 0;
   let timer: NodeJS.Timeout | undefined;
@@ -23,7 +24,7 @@ export function takeIn(request: IncomingMessage): Intake {
 
   function flush(): void {
     clearTimeout(timer);
-    for (const chunk of chunks) output.enqueue(chunk);
+    if (heldBytes > 0 && !pieces.push(chunks)) request.pause();
     chunks = [];
     heldBytes = 0;
   }
@@ -33,27 +34,17 @@ export function takeIn(request: IncomingMessage): Intake {
     chunks.push(chunk);
     heldBytes += chunk.length;
     if (heldBytes >= PIECE_BYTES) flush();
-    if ((output.desiredSize ?? 0) <= 0) request.pause();
-  }
-
-  function letGo(): void {
-    stopped = true;
-    clearTimeout(timer);
-    // The rest is read and dropped, since a phone hears a refusal only once it has sent its whole slice.
-    request.off('data', take).resume();
   }
 
   function stop(): void {
     if (stopped) return;
-    letGo();
+    stopped = true;
     flush();
-    output.close();
+    pieces.push(null);
+    // The rest is read and dropped, since a phone hears a refusal only once it has sent its whole slice.
+    request.off('data', take).resume();
   }
 
-  const pieces = new ReadableStream<Uint8Array>(
-    { start: (controller) => void (output = controller), pull: () => void request.resume(), cancel: letGo },
-    new ByteLengthQueuingStrategy({ highWaterMark: PIECE_BYTES }),
-  );
   request.on('data', take).on('end', stop).on('close', stop);
   if (request.destroyed) stop();
   return { pieces, stop };

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { LIMITS, type ProblemCode } from '@crop-pool/core';
 import sharp from 'sharp';
@@ -42,6 +43,22 @@ async function segmentsOf(jpeg: Buffer): Promise<Buffer[] | null> {
   return null;
 }
 
+/** By hash. Most cameras write the same tables into every photo. */
+const soundTables = new Set<string>();
+const MAX_SOUND_TABLES = 10_000;
+
+async function decodes(onePixel: Buffer): Promise<boolean> {
+  const name = hash('sha256', onePixel);
+  if (soundTables.has(name)) return true;
+  const decoded = await sharp(onePixel, { failOn: 'none' })
+    .raw()
+    .toBuffer()
+    .catch(() => null);
+  if (soundTables.size >= MAX_SOUND_TABLES) soundTables.clear();
+  if (decoded) soundTables.add(name);
+  return decoded !== null;
+}
+
 /** Why these bytes are not a whole JPEG within the limits. Decoding them all would cost twenty times the hash. */
 export async function jpegProblem(bytes: Buffer): Promise<ProblemCode | null> {
   if (bytes[0] !== MARK || bytes[1] !== START_OF_IMAGE) return 'photo_not_jpeg';
@@ -60,9 +77,5 @@ export async function jpegProblem(bytes: Buffer): Promise<ProblemCode | null> {
   frame.writeUInt16BE(1, FRAME.heightAt);
   frame.writeUInt16BE(1, FRAME.widthAt);
   const onePixel = Buffer.concat([bytes.subarray(0, 2), ...segments, Buffer.of(MARK, END_OF_IMAGE)]);
-  const decoded = await sharp(onePixel, { failOn: 'none' })
-    .raw()
-    .toBuffer()
-    .catch(() => null);
-  return decoded ? null : 'photo_damaged';
+  return (await decodes(onePixel)) ? null : 'photo_damaged';
 }

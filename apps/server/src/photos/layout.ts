@@ -1,6 +1,6 @@
 import { join, resolve } from 'node:path';
 import type { PhotoSize } from '@crop-pool/core';
-import type { Sql } from '../db/tables';
+import type { Database } from '../db/database';
 
 export interface PhotoKey {
   poolId: string;
@@ -27,7 +27,7 @@ export interface Layout {
 /** The disk and the database that all server processes share. */
 export interface Shelf {
   paths: Layout;
-  db: Sql;
+  db: Database;
 }
 
 export function layoutOf(photoDir: string): Layout {

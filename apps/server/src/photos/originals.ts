@@ -6,16 +6,19 @@ import type { PhotoKey, Shelf } from './layout';
 /** Call with the pool locked and the entry inserted. The source stays, so a seal that rolls back can be sent again. */
 export async function placeOriginal({ paths }: Shelf, key: PhotoKey, source: string): Promise<void> {
   const original = paths.original(key);
-  await mkdir(dirname(original), { recursive: true });
-  // Anything here was left by a seal that never committed.
-  await ifPresent(unlink(original));
-  await link(source, original);
-  await Promise.all([syncDir(dirname(original)), syncDir(paths.pools)]);
+  await link(source, original).catch(async () => {
+    // Either this is the pool's first photo, or a seal that never committed has left one here.
+    await mkdir(dirname(original), { recursive: true });
+    await syncDir(paths.pools);
+    await ifPresent(unlink(original));
+    await link(source, original);
+  });
+  await syncDir(dirname(original));
 }
 
 /** Removes the copies, and the original unless an entry needs it. The pool's lock keeps out a seal in progress. */
 export async function removeUnlessNeeded({ db, paths }: Shelf, key: PhotoKey): Promise<void> {
-  await db.transaction().execute(async (tx) => {
+  await db.transaction(async ({ sql: tx }) => {
     await tx.selectFrom('pools').select('id').where('id', '=', key.poolId).forShare().execute();
     const needed = await tx
       .selectFrom('entries')

@@ -5,7 +5,6 @@ import type { Work } from '../pools/work';
 import type { Services } from '../services';
 import { makeCopy } from './copies';
 import { ifPresent, syncDir } from './disk';
-import { queueCopies } from './jobs';
 import { layoutOf, type PhotoKey, type Shelf } from './layout';
 import { placeOriginal } from './originals';
 import { checkUpload, type CheckedUpload, type PhotoClaim } from './verify';
@@ -39,7 +38,7 @@ function workbench<Result>(atOnce: number): (name: string, task: () => Promise<R
 }
 
 export async function openPhotoStore({ db, log, photoDir }: PhotoStoreOptions): Promise<PhotoStore> {
-  const shelf: Shelf = { db: db.sql, paths: layoutOf(photoDir) };
+  const shelf: Shelf = { db, paths: layoutOf(photoDir) };
   await mkdir(shelf.paths.pools, { recursive: true });
   await syncDir(photoDir);
   const checking = workbench<CheckedUpload | Refusal | null>(8);
@@ -63,7 +62,6 @@ export async function openPhotoStore({ db, log, photoDir }: PhotoStoreOptions): 
         async keep(work) {
           const placed = await ifPresent(placeOriginal(shelf, claim, checked.checkedPath));
           if (placed === null) throw new Refusal('photo_missing');
-          await queueCopies(work.tx, { poolId, entryId });
           work.afterCommit(() => tidy(checked));
         },
       };

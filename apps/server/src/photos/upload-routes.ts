@@ -1,13 +1,10 @@
-import { COMMANDS, fields, Refusal, uploadPath, UPLOADS_PATH } from '@crop-pool/core';
-import { Metadata, TUS_RESUMABLE } from '@tus/server';
+import { COMMANDS, Refusal, uploadPath, UPLOADS_PATH } from '@crop-pool/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import * as z from 'zod';
-import { farmerCaller, type FarmerCaller } from '../accounts/callers';
+import { farmerCaller } from '../accounts/callers';
 import type { Services } from '../services';
 import { uploadProblem } from './access';
 import { takeIn, type Intake } from './intake';
-import type { PhotoKey } from './layout';
-import { createTus } from './tus';
+import { namedPhoto, TUS_METHODS, TUS_VERSION } from './tus';
 
 const ROUTES = [
   { method: 'POST', url: UPLOADS_PATH, summary: "Start a photo's upload (tus 1.0)" },
@@ -15,45 +12,43 @@ const ROUTES = [
   { method: 'PATCH', url: uploadPath(':poolId', ':entryId'), summary: 'Carry on with an upload' },
 ] as const;
 
-// The library's other headers are CORS for every origin, and bytes that a phone would pay for with each slice.
-const ANSWER_HEADERS = ['location', 'upload-offset', 'upload-length'];
-
-const photoKey = z.object({ poolId: fields.uuid, entryId: fields.uuid });
-
-function namedPhoto({ method, headers, params }: FastifyRequest): PhotoKey {
-  try {
-    return photoKey.parse(method === 'POST' ? Metadata.parse(String(headers['upload-metadata'])) : params);
-  } catch {
-    throw new Refusal('invalid_request', 'an upload is named by its poolId and entryId');
-  }
-}
-
 /** Call in a scope of its own: it turns the parsing of bodies off. */
 export function addUploadRoutes(scope: FastifyInstance, services: Services): void {
-  const { db, clock, limiter, photos, publicUrl } = services;
-  const tus = createTus(photos);
+  const { db, clock, limiter, photos: shelf } = services;
+  const newest = new Map<string, { intake: Intake; done: Promise<void> }>();
 
-  async function answer(request: FastifyRequest, caller: FarmerCaller, intake: Intake): Promise<Response> {
-    const { method, headers } = request;
-    const key = { ...namedPhoto(request), accountId: caller.accountId };
-    const problem = await uploadProblem(db.sql, key, clock.nowMs());
-    if (problem) throw new Refusal(problem);
-    if (method === 'POST') {
-      limiter.take('uploadsByFarmer', caller.accountId);
-      limiter.take('uploadsByAddress', caller.address);
-    }
-    const body = method === 'HEAD' ? null : intake.pieces;
-    const init = { method, headers: headers as Record<string, string>, body, duplex: 'half' as const };
-    return tus(new Request(publicUrl + UPLOADS_PATH, init), { key, giveWay: intake.stop });
+  /** The newest request for an upload goes on as soon as the one before, which may have stalled, has saved what it holds. */
+  async function takeOver(name: string, intake: Intake, serve: () => Promise<void>): Promise<void> {
+    const before = newest.get(name);
+    before?.intake.stop();
+    const done = before ? before.done.then(serve, serve) : serve();
+    newest.set(name, { intake, done });
+    await done.finally(() => {
+      intake.stop();
+      if (newest.get(name)?.done === done) newest.delete(name);
+    });
   }
 
   async function handler(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
-    reply.header('tus-resumable', TUS_RESUMABLE);
-    const caller = farmerCaller(services, request);
+    reply.header('tus-resumable', TUS_VERSION);
+    const { accountId, address } = farmerCaller(services, request);
+    const key = { ...namedPhoto(request), accountId };
     const intake = takeIn(request.raw);
-    const { status, headers } = await answer(request, caller, intake).finally(intake.stop);
-    for (const name of ANSWER_HEADERS) if (headers.has(name)) reply.header(name, headers.get(name));
-    return reply.code(status).send();
+    await takeOver(JSON.stringify(key), intake, async () => {
+      const problem = await uploadProblem(db.sql, key, clock.nowMs());
+      if (problem) throw new Refusal(problem);
+      if (request.method === 'POST') {
+        limiter.take('uploadsByFarmer', accountId);
+        limiter.take('uploadsByAddress', address);
+      }
+      await TUS_METHODS[request.method as keyof typeof TUS_METHODS]({
+        shelf,
+        key,
+        reply,
+        pieces: intake.pieces,
+      });
+    });
+    return reply.send();
   }
 
   scope.removeAllContentTypeParsers();

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { open, stat } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import { LIMITS, Refusal } from '@crop-pool/core';
-import { ifPresent, writeWhole } from './disk';
+import { writeWhole } from './disk';
 import { jpegProblem } from './jpeg';
 import type { Shelf, UploadKey } from './layout';
 import { findUpload } from './uploads';
@@ -15,7 +15,7 @@ export interface CheckedUpload {
   checkedPath: string;
 }
 
-const READ_BYTES = 2 * 1024 * 1024;
+const READ_BYTES = 4 * 1024 * 1024;
 
 /** One for each check that may run at once. A fresh buffer for every photo costs more than hashing it. */
 const spareRooms: Buffer[] = [];
@@ -40,16 +40,16 @@ async function readHashing(path: string, room: Buffer): Promise<{ bytes: Buffer;
 /** Checks an upload, and writes the very bytes that passed to a new file, which no uploader has ever had open. */
 export async function checkUpload(shelf: Shelf, claim: PhotoClaim): Promise<CheckedUpload | Refusal> {
   const upload = await findUpload(shelf, claim);
-  if (!upload || upload.receivedBytes !== upload.lengthBytes) return new Refusal('photo_missing');
+  if (!upload) return new Refusal('photo_missing');
   const checked = {
     uploadPath: upload.path,
     checkedPath: shelf.paths.upload(claim, `${claim.photoHash}.jpg`),
   };
-  if (await ifPresent(stat(checked.checkedPath))) return checked;
 
   const room = spareRooms.pop() ?? Buffer.allocUnsafe(LIMITS.photoBytes);
   try {
-    const { bytes, hash } = await readHashing(upload.path, room.subarray(0, upload.receivedBytes));
+    const { bytes, hash } = await readHashing(upload.path, room.subarray(0, upload.lengthBytes));
+    if (bytes.length < upload.lengthBytes) return new Refusal('photo_missing');
     const problem = hash === claim.photoHash ? await jpegProblem(bytes) : 'photo_mismatch';
     if (problem) return new Refusal(problem);
     await writeWhole(checked.checkedPath, bytes);

@@ -1,4 +1,4 @@
-import { isOpenStage, nextStage } from '@crop-pool/core';
+import { isOpenStage, nextStage, stepsLeft } from '@crop-pool/core';
 import type { OpenStage, StageFacts, Transition } from '@crop-pool/core';
 import { sql, type RawBuilder } from 'kysely';
 import { expireBids } from '../bids/close-bids';
@@ -46,7 +46,12 @@ const FACTS: { [S in OpenStage]: (pool: LockedPool) => Promise<StageFacts[S]> } 
 };
 
 async function transitionFrom<S extends OpenStage>(stage: S, pool: LockedPool): Promise<Transition | null> {
-  return nextStage<S>(stage, await FACTS[stage](pool), deadlinesOf(pool.row), pool.work.nowMs);
+  const { row, work } = pool;
+  const deadlinesMs = deadlinesOf(row);
+  if (row.steps_left > 0 && work.nowMs < deadlinesMs[stage]) return null;
+  const facts = await FACTS[stage](pool);
+  pool.set({ steps_left: stepsLeft<S>(stage, facts) });
+  return nextStage<S>(stage, facts, deadlinesMs, work.nowMs);
 }
 
 export function isDue({ due_at_ms }: Pick<Row<'pools'>, 'due_at_ms'>, nowMs: number): boolean {

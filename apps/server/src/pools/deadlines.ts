@@ -1,17 +1,13 @@
 import type { Services } from '../services';
-import { applyOverdue, catchUp, withPools } from './work';
+import { applyOverdue, catchUp, withPool } from './work';
 
 /** The job that fires at a pool's deadline, with nobody connected. */
 export function poolDue(services: Services, { poolId }: { poolId: string }): Promise<void> {
-  return withPools(
-    services,
-    () => [poolId],
-    async (work) => {
-      await applyOverdue(work);
-      // Nothing changed if it fired early: the database's clock, which times jobs, can run ahead of the server's.
-      for (const pool of work.pools) if (!pool.changed) await pool.setTimer();
-    },
-  );
+  return withPool(services, poolId, async (work) => {
+    await applyOverdue(work);
+    // Nothing changed if it fired early: the database's clock, which times jobs, can run ahead of the server's.
+    for (const pool of work.pools) if (!pool.changed) await pool.setTimer();
+  });
 }
 
 /** Covers for timers that were lost: a killed process leaves the job that it was running locked for hours. */

@@ -1,5 +1,6 @@
 import { isOpenStage, POOL_EVENTS, type PoolEventType } from '@crop-pool/core';
 import type { Updateable } from 'kysely';
+import { updateRow } from '../db/statements';
 import type { Row, Sql, Tables } from '../db/tables';
 import { enqueue } from '../jobs/enqueue';
 import type { Announcement } from '../live/announcer';
@@ -52,26 +53,21 @@ export class LockedPool {
 
   /** For a change that is more than some rows: every phone fetches the whole view. */
   rebase(event?: PoolEventType): void {
-    this.set({ base_version: this.version });
+    this.set({ base_version: this.version, steps_left: 0 });
     this.announce(event);
   }
 
-  async updateMember(seat: number, columns: Updateable<Tables['members']>): Promise<void> {
-    await this.tx
-      .updateTable('members')
-      .set(columns)
-      .where('pool_id', '=', this.id)
-      .where('seat', '=', seat)
-      .execute();
+  /** For each seal, reveal, grade or confirmed weight that the stage no longer waits for. */
+  stepsDone(count = 1): void {
+    this.set({ steps_left: Math.max(0, this.row.steps_left - count) });
   }
 
-  async updateEntry(seat: number, columns: Updateable<Tables['entries']>): Promise<void> {
-    await this.tx
-      .updateTable('entries')
-      .set(columns)
-      .where('pool_id', '=', this.id)
-      .where('seat', '=', seat)
-      .execute();
+  updateMember(seat: number, columns: Updateable<Tables['members']>): void {
+    this.work.send(updateRow('members', { pool_id: this.id, seat }, columns));
+  }
+
+  updateEntry(seat: number, columns: Updateable<Tables['entries']>): void {
+    this.work.send(updateRow('entries', { pool_id: this.id, seat }, columns));
   }
 
   /** Has a job look at the pool when it is next due, in place of any job set before. */
@@ -92,7 +88,7 @@ export class LockedPool {
     const due_at_ms = dueAtMs(row);
     if (due_at_ms !== row.due_at_ms) await this.setTimer();
     this.set({ due_at_ms, version });
-    await this.tx.updateTable('pools').set(this.#changes).where('id', '=', poolId).execute();
+    this.work.send(updateRow('pools', { id: poolId }, this.#changes));
 
     const type = POOL_EVENTS.find((event) => this.#events.has(event));
     if (!type)

@@ -30,21 +30,12 @@ export async function addMember(
   pool.set({ last_seat: seat });
   pool.announce();
   for (let alias = wantedAlias, number = seat; ; alias = numbered(wantedAlias, number++)) {
-    const added = await pool.tx
-      .insertInto('members')
-      .values({
-        pool_id: pool.id,
-        seat,
-        account_id: caller.accountId,
-        farmer_id: caller.farmerId,
-        alias,
-        alias_key: lookalikeKey(alias),
-        joined_at_ms: pool.work.nowMs,
-        version: pool.version,
-      })
-      .onConflict((conflict) => conflict.columns(['alias_key', 'pool_id']).doNothing())
-      .executeTakeFirst();
-    if (added.numInsertedOrUpdatedRows) return alias;
+    const { numAffectedRows } = await sql`
+      insert into members (pool_id, seat, account_id, farmer_id, alias, alias_key, joined_at_ms, version)
+      values (${pool.id}, ${seat}, ${caller.accountId}, ${caller.farmerId}, ${alias}, ${lookalikeKey(alias)},
+        ${pool.work.nowMs}, ${pool.version})
+      on conflict (alias_key, pool_id) do nothing`.execute(pool.tx);
+    if (numAffectedRows) return alias;
   }
 }
 

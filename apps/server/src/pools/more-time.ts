@@ -48,7 +48,7 @@ export const extend: Handler<'extend'> = {
     if (stage !== input.stage || grace_ends_at_ms !== null) throw new Refusal('stage_closed');
     if (input.extensionCount !== extension_count) throw new Refusal('already_extended');
     if (extension_count >= LIMITS.extensions) throw new Refusal('no_more_extensions');
-    await pool.updateMember(me.seat, { wants_more_time: input.wanted, version: pool.version });
+    pool.updateMember(me.seat, { wants_more_time: input.wanted, version: pool.version });
     if (input.wanted) await extendIfAgreed(pool);
     return {};
   },

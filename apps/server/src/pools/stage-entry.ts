@@ -3,6 +3,7 @@ import { closeBids } from '../bids/close-bids';
 import { storeAllocation } from '../delivery/allocation';
 import { assignGraders } from '../grading/assignments';
 import { markLot } from '../grading/marks';
+import { queueCopies } from '../photos/copy-job';
 import { queueStagePush } from '../push/stage-push';
 import type { LockedPool } from './locked-pool';
 import { clearAsks } from './more-time';
@@ -22,6 +23,7 @@ async function leaveStage(pool: LockedPool): Promise<void> {
 }
 
 const ON_ENTRY: Partial<Record<Transition['to'], (pool: LockedPool) => Promise<unknown>>> = {
+  reveal: (pool) => queueCopies(pool.tx, pool.id),
   grading: assignGraders,
   bidding: markLot,
   delivery: storeAllocation,

@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
+import type { Statement } from '../db/statements';
 import type { Row, Sql } from '../db/tables';
+import type { Transaction } from '../db/transaction';
 import type { Services } from '../services';
 import { advance, isDue } from './advance';
 import { LockedPool } from './locked-pool';
 
 /** One transaction, and the pools that it has locked. */
-export interface Work {
+export interface Work extends Pick<Transaction, 'send'> {
   readonly services: Services;
   readonly tx: Sql;
   /** Read after the locks are held, so that a pool never sees time run backwards. */
@@ -20,31 +22,41 @@ export async function applyOverdue(work: Work): Promise<void> {
   for (const pool of work.pools) if (isDue(pool.row, work.nowMs)) await advance(pool);
 }
 
+export interface Locking<Found> {
+  poolIds(tx: Sql): Promise<string[]> | string[];
+  /** Read once the locks are held, in the same round trip. */
+  andRead?: Statement<Found>;
+}
+
 /** The only way that a pool changes: lock, run, advance if complete, raise the version, commit, announce. */
-export async function withPools<Result>(
+export async function withPools<Result, Found = never>(
   services: Services,
-  findPoolIds: (tx: Sql) => Promise<string[]> | string[],
-  run: (work: Work) => Promise<Result>,
+  locking: Locking<Found>,
+  run: (work: Work, found: Found[]) => Promise<Result>,
 ): Promise<Result> {
   const effects: (() => void)[] = [];
-  const result = await services.db.sql.transaction().execute(async (tx) => {
-    const rows: Row<'pools'>[] = [];
+  const result = await services.db.transaction(async (transaction) => {
     // Always in the same order, so that two transactions cannot wait for each other.
-    for (const id of [...new Set(await findPoolIds(tx))].sort()) {
-      rows.push(
-        ...(await sql<Row<'pools'>>`select * from pools where id = ${id} for no key update`.execute(tx)).rows,
+    const locks = [...new Set(await locking.poolIds(transaction.sql))]
+      .sort()
+      .map((id) =>
+        transaction.rows(sql<Row<'pools'>>`select * from pools where id = ${id} for no key update`),
       );
-    }
+    const [found, ...rows] = await Promise.all([
+      locking.andRead ? transaction.rows(locking.andRead) : [],
+      ...locks,
+    ]);
     const work: Work = {
       services,
-      tx,
+      tx: transaction.sql,
+      send: (statement) => transaction.send(statement),
       nowMs: services.clock.nowMs(),
       pools: [],
       afterCommit: (effect) => effects.push(effect),
     };
-    work.pools.push(...rows.map((row) => new LockedPool(work, row)));
+    work.pools.push(...rows.flat().map((row) => new LockedPool(work, row)));
 
-    const result = await run(work);
+    const result = await run(work, found);
     for (const pool of work.pools) {
       if (!pool.changed) continue;
       await advance(pool);
@@ -57,8 +69,16 @@ export async function withPools<Result>(
   return result;
 }
 
+export function withPool<Result>(
+  services: Services,
+  poolId: string,
+  run: (work: Work) => Promise<Result>,
+): Promise<Result> {
+  return withPools(services, { poolIds: () => [poolId] }, run);
+}
+
 export function catchUp(services: Services, poolId: string): Promise<void> {
-  return withPools(services, () => [poolId], applyOverdue);
+  return withPool(services, poolId, applyOverdue);
 }
 
 /** Reads a pool, first applying any deadline that has passed, since timed jobs run a little late. */

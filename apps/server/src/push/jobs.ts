@@ -60,7 +60,7 @@ export const PUSH_TASKS: Tasks<PushJobs> = {
   async push_news(services, news) {
     const ids = (await messagesFor(services, news)).map(({ tokenId }) => tokenId);
     if (ids.length === 0) return;
-    await services.db.sql.transaction().execute(async (tx) => {
+    await services.db.transaction(async ({ sql: tx }) => {
       while (ids.length > 0) {
         const batch = { ...news, tokenIds: ids.splice(0, BATCH_SIZE), retries: 0 };
         await enqueue(tx, 'push_batch', batch, { priority: PUSH_PRIORITY });

@@ -36,7 +36,7 @@ export async function reviewPhoto(pool: LockedPool, seat: number): Promise<void>
   const state = verdict(photo);
   if (state === photo.state) return;
 
-  await pool.updateEntry(seat, { photo_state: state });
+  pool.updateEntry(seat, { photo_state: state });
   if (state === 'removed') await removePhoto(pool.work, { poolId: pool.id, entryId: photo.entryId });
   if ((state === 'hidden' || state === 'removed') && pool.row.stage === 'grading') {
     await excuse(pool, { sack_seat: seat, status: 'open' });

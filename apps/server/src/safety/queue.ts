@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { PhotoState, Sql } from '../db/tables';
 import type { PhotoKey } from '../photos/layout';
 import { wipePhoto } from '../photos/clean-up';
-import { applyOverdue, withPools } from '../pools/work';
+import { applyOverdue, withPool } from '../pools/work';
 import type { Services } from '../services';
 import { reviewPhoto } from './photo-review';
 
@@ -33,27 +33,23 @@ export async function decide(
   { id, poolId, entryId }: QueueItem,
   status: 'upheld' | 'cleared',
 ): Promise<PhotoState | null> {
-  const state = await withPools(
-    services,
-    () => [poolId],
-    async (work) => {
-      await applyOverdue(work);
-      const [pool] = work.pools;
-      const close = work.tx
-        .updateTable('reports')
-        .set({ status })
-        .where('pool_id', '=', poolId)
-        .where('status', '=', 'open');
-      const report = await close.where('id', '=', id).returning('sack_seat').executeTakeFirst();
-      if (!pool || !report) return null;
-      // With the photo gone, its other reports leave nothing to decide.
-      if (status === 'upheld') await close.where('sack_seat', '=', report.sack_seat).execute();
-      await reviewPhoto(pool, report.sack_seat);
-      pool.announce();
-      const entry = work.tx.selectFrom('entries').select('photo_state').where('id', '=', entryId);
-      return (await entry.executeTakeFirstOrThrow()).photo_state;
-    },
-  );
+  const state = await withPool(services, poolId, async (work) => {
+    await applyOverdue(work);
+    const [pool] = work.pools;
+    const close = work.tx
+      .updateTable('reports')
+      .set({ status })
+      .where('pool_id', '=', poolId)
+      .where('status', '=', 'open');
+    const report = await close.where('id', '=', id).returning('sack_seat').executeTakeFirst();
+    if (!pool || !report) return null;
+    // With the photo gone, its other reports leave nothing to decide.
+    if (status === 'upheld') await close.where('sack_seat', '=', report.sack_seat).execute();
+    await reviewPhoto(pool, report.sack_seat);
+    pool.announce();
+    const entry = work.tx.selectFrom('entries').select('photo_state').where('id', '=', entryId);
+    return (await entry.executeTakeFirstOrThrow()).photo_state;
+  });
   // A job is queued for this too, but no server may be running to do it.
   if (state === 'removed') await wipePhoto(services.photos, { poolId, entryId });
   return state;

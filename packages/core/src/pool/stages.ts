@@ -46,28 +46,42 @@ export type Transition =
 
 const cancel = (reason: CancelReason): Transition => ({ to: 'cancelled', reason });
 
-const RULES: { [S in OpenStage]: (facts: StageFacts[S], overdueMs: number) => Transition | null } = {
-  seal({ expectedCount, memberCount, entryCount }, overdueMs) {
-    if (overdueMs < 0 && (memberCount < expectedCount || entryCount < memberCount)) return null;
-    return entryCount > 0 ? { to: 'reveal' } : cancel('no_entries');
+interface StageRule<Facts> {
+  /** How many seals, reveals, grades or weights the stage still waits for. */
+  stepsLeft(facts: Facts): number;
+  /** How long past its deadline it goes on waiting. */
+  graceMs?(facts: Facts): number;
+  end(facts: Facts): Transition;
+}
+
+const RULES: { [S in OpenStage]: StageRule<StageFacts[S]> } = {
+  seal: {
+    stepsLeft: (facts) => Math.max(facts.expectedCount, facts.memberCount) - facts.entryCount,
+    end: ({ entryCount }) => (entryCount > 0 ? { to: 'reveal' } : cancel('no_entries')),
   },
-  reveal({ sealedCount, revealedCount }, overdueMs) {
-    if (overdueMs < 0 && sealedCount > 0) return null;
-    return revealedCount >= MIN_ENTRIES ? { to: 'grading' } : cancel('too_few_revealed');
+  reveal: {
+    stepsLeft: ({ sealedCount }) => sealedCount,
+    end: ({ revealedCount }) =>
+      revealedCount >= MIN_ENTRIES ? { to: 'grading' } : cancel('too_few_revealed'),
   },
-  grading({ gradesOwed }, overdueMs) {
-    return overdueMs < 0 && gradesOwed > 0 ? null : { to: 'bidding' };
+  grading: {
+    stepsLeft: ({ gradesOwed }) => gradesOwed,
+    end: () => ({ to: 'bidding' }),
   },
-  bidding({ accepted }, overdueMs) {
-    if (accepted) return { to: 'delivery' };
-    return overdueMs < 0 ? null : cancel('no_bid_accepted');
+  bidding: {
+    stepsLeft: ({ accepted }) => (accepted ? 0 : 1),
+    end: ({ accepted }) => (accepted ? { to: 'delivery' } : cancel('no_bid_accepted')),
   },
-  delivery({ unconfirmedCount, awaitingCount, confirmedKg }, overdueMs) {
-    const waitMs = awaitingCount > 0 ? CONFIRMATION_GRACE_MS : 0;
-    if (overdueMs < waitMs && unconfirmedCount > 0) return null;
-    return confirmedKg > 0 ? { to: 'settled' } : cancel('nothing_delivered');
+  delivery: {
+    stepsLeft: ({ unconfirmedCount }) => unconfirmedCount,
+    graceMs: ({ awaitingCount }) => (awaitingCount > 0 ? CONFIRMATION_GRACE_MS : 0),
+    end: ({ confirmedKg }) => (confirmedKg > 0 ? { to: 'settled' } : cancel('nothing_delivered')),
   },
 };
+
+export function stepsLeft<S extends OpenStage>(stage: S, facts: StageFacts[S]): number {
+  return RULES[stage].stepsLeft(facts);
+}
 
 /** Where a pool goes from its stage, or null while it stays. A deadline of exactly now has passed. */
 export function nextStage<S extends OpenStage>(
@@ -76,7 +90,9 @@ export function nextStage<S extends OpenStage>(
   deadlinesMs: DeadlinesMs,
   nowMs: number,
 ): Transition | null {
-  return RULES[stage](facts, nowMs - deadlinesMs[stage]);
+  const rule = RULES[stage];
+  const waits = rule.stepsLeft(facts) > 0 && nowMs < deadlinesMs[stage] + (rule.graceMs?.(facts) ?? 0);
+  return waits ? null : rule.end(facts);
 }
 
 export interface ScheduleFault {

@@ -1,11 +1,26 @@
 import { sql, type Kysely } from 'kysely';
 
 // Times are milliseconds from the server's clock, never the database's. Money is numeric, which is read as BigInt.
+// A domain is checked only when its column is written, whereas every update pays for all of a table's checks.
 const SCHEMA = `
 create domain hash as text check (length(value) = 64 and value !~ '[^0-9a-f]');
 create domain alias as text check (length(value) between 1 and 24);
 create domain minor as numeric(16, 0) check (value between 0 and 1e15);
 create domain kg as integer check (value between 0 and 100000);
+create domain revealed_kg as kg check (value > 0);
+create domain join_code as text check (value ~ '^[A-Z2-9]{6}$');
+create domain label as text check (length(value) between 1 and 40);
+create domain minor_digits as smallint check (value between 0 and 4);
+create domain premium_rate_bp as integer check (value between 0 and 3000);
+create domain farmer_count as integer check (value between 2 and 500);
+create domain extension_count as smallint check (value <= 14);
+create domain stage as text
+  check (value in ('seal', 'reveal', 'grading', 'bidding', 'delivery', 'settled', 'cancelled'));
+create domain bid_status as text
+  check (value in ('open', 'accepted', 'expired', 'withdrawn', 'lapsed', 'passed_over'));
+create domain entry_status as text check (value in ('sealed', 'revealed', 'rejected', 'unrevealed', 'withdrawn'));
+create domain photo_state as text check (value in ('shown', 'hidden_from_buyers', 'hidden', 'removed'));
+create domain grade as text check (value in ('A', 'B', 'C'));
 
 create table accounts (
   id bigint generated always as identity primary key,
@@ -27,26 +42,26 @@ create table requests (
 
 create table pools (
   id uuid primary key,
-  code text not null unique check (code ~ '^[A-Z2-9]{6}$'),
+  code join_code not null unique,
   buyer_token text not null unique,
   shuffle_seed bytea not null,
-  crop text not null check (length(crop) between 1 and 40),
+  crop label not null,
   currency char(3) not null,
-  minor_digits smallint not null check (minor_digits between 0 and 4),
-  premium_rate_bp integer not null check (premium_rate_bp between 0 and 3000),
+  minor_digits minor_digits not null,
+  premium_rate_bp premium_rate_bp not null,
   transport_minor minor not null,
-  expected_farmers integer not null check (expected_farmers between 2 and 500),
+  expected_farmers farmer_count not null,
   created_at_ms bigint not null,
   seal_deadline_ms bigint not null,
   reveal_deadline_ms bigint not null,
   grading_deadline_ms bigint not null,
   bidding_deadline_ms bigint not null,
   delivery_deadline_ms bigint not null,
-  stage text not null default 'seal'
-    check (stage in ('seal', 'reveal', 'grading', 'bidding', 'delivery', 'settled', 'cancelled')),
+  stage stage not null default 'seal',
   cancel_reason text,
   grace_ends_at_ms bigint,
-  extension_count smallint not null default 0 check (extension_count <= 14),
+  extension_count extension_count not null default 0,
+  steps_left integer not null default 0,
   last_seat integer not null default 0,
   last_bid_id integer not null default 0,
   lot_kg integer not null default 0,
@@ -84,13 +99,12 @@ create table bids (
   pool_id uuid not null references pools,
   id integer not null,
   amount_minor minor not null check (amount_minor > 0),
-  label text not null check (length(label) between 1 and 40),
+  label label not null,
   receipt_token text not null,
   lot_kg integer not null,
   created_at_ms bigint not null,
   valid_until_ms bigint not null,
-  status text not null default 'open'
-    check (status in ('open', 'accepted', 'expired', 'withdrawn', 'lapsed', 'passed_over')),
+  status bid_status not null default 'open',
   voted_kg integer not null default 0 check (voted_kg >= 0),
   voted_heads integer not null default 0,
   version bigint not null,
@@ -108,13 +122,11 @@ create table entries (
   sack_id text not null unique,
   commitment hash not null,
   photo_hash hash not null,
-  photo_state text not null default 'shown'
-    check (photo_state in ('shown', 'hidden_from_buyers', 'hidden', 'removed')),
+  photo_state photo_state not null default 'shown',
   sealed_at_ms bigint not null,
-  status text not null default 'sealed'
-    check (status in ('sealed', 'revealed', 'rejected', 'unrevealed', 'withdrawn')),
-  qty_kg kg check (qty_kg > 0),
-  grade text check (grade in ('A', 'B', 'C')),
+  status entry_status not null default 'sealed',
+  qty_kg revealed_kg,
+  grade grade,
   salt hash,
   shuffle_place integer,
   marks jsonb,
