@@ -14,6 +14,7 @@ import {
   useT,
 } from '../hooks';
 import { Button, Field, FieldError, LinkBanner, Notice, Screen, SelectField, type FieldProps } from '../ui';
+import { currencyName } from './currency-names';
 import { CurrencyPicker } from './currency-picker';
 import { readFigures, resolveTerms, type PoolForm } from './pool-form';
 import { ScheduleEditor } from './schedule-editor';
@@ -103,7 +104,9 @@ export function CreateScreen(): ReactElement {
         label={t('create.currency')}
         placeholder={t('create.currencyMissing')}
         value={
-          currency ? t('create.currencyChosen', { name: currency.name, code: currency.code }) : undefined
+          currency
+            ? t('create.currencyChosen', { name: currencyName(currency, language), code: currency.code })
+            : undefined
         }
         error={errors.currency?.message}
         onPress={() => setPicking(true)}

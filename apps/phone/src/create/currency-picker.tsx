@@ -1,8 +1,9 @@
-import { searchCurrencies, type Currency } from '@crop-pool/core';
+import type { Currency } from '@crop-pool/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePorts, useT } from '../hooks';
+import { useLanguage, usePorts, useT } from '../hooks';
 import { Empty, Field, List, Row, Screen, space } from '../ui';
+import { currencyName, findCurrencies } from './currency-names';
 
 interface CurrencyPickerProps {
   onPick(currency: Currency): void;
@@ -11,14 +12,15 @@ interface CurrencyPickerProps {
 
 export function CurrencyPicker({ onPick, onBack }: CurrencyPickerProps): ReactElement {
   const t = useT();
+  const language = useLanguage();
   const ports = usePorts();
   const [search, setSearch] = useState('');
   const found = useMemo(() => {
     // ISO 4217 codes start with their country's code, so the phone's own region can come first.
     const regions = ports.deviceLanguages().flatMap((tag) => tag.split('-'));
     const isLocal = ({ code }: Currency): number => Number(!search && regions.includes(code.slice(0, 2)));
-    return searchCurrencies(search).sort((a, b) => isLocal(b) - isLocal(a));
-  }, [ports, search]);
+    return findCurrencies(search, language).sort((a, b) => isLocal(b) - isLocal(a));
+  }, [ports, search, language]);
 
   return (
     <Screen title={t('create.currency')} onBack={onBack} scroll={false}>
@@ -36,7 +38,9 @@ export function CurrencyPicker({ onPick, onBack }: CurrencyPickerProps): ReactEl
       <List
         data={found}
         keyExtractor={({ code }) => code}
-        renderItem={({ item }) => <Row label={item.name} figure={item.code} onPress={() => onPick(item)} />}
+        renderItem={({ item }) => (
+          <Row label={currencyName(item, language)} figure={item.code} onPress={() => onPick(item)} />
+        )}
         ListEmptyComponent={
           <Empty icon="search" title={t('create.noCurrency')} text={t('create.noCurrencyText')} />
         }
