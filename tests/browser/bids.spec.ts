@@ -49,6 +49,28 @@ test('a vote is cast, moved and taken back, and the deciding one is asked about 
   await expect(title(page, 'The pool has accepted a bid')).toBeVisible();
 });
 
+test('in Arabic, the groups of a buyer’s phone number stay in order', async ({ openPhone, server }) => {
+  const sale = await saleAt(server, 'bidding');
+  const labels = ['+00 111 222 3333', 'مطحنة 000-444-5555', 'مخزن ٠٠٠ ٦٦٦ ٧٧٧٧'];
+  for (const label of labels) await sale.bid(100_000n, label);
+  const { page } = await openPhone({ ...atPool(sale), viewport: { width: 600, height: 1400 } });
+  await openPage(page, 'bids');
+  await page.evaluate(() => devPhone.farmer.setLanguage('ar'));
+  await expect(page.locator('html')).toHaveAttribute('lang', 'ar');
+
+  for (const label of labels) {
+    const lefts = await page.getByText(label.slice(-4)).evaluate(({ firstChild: text }) =>
+      [...text!.textContent!.matchAll(/\p{Nd}/gu)].map(({ index }) => {
+        const digit = new Range();
+        digit.setStart(text!, index);
+        digit.setEnd(text!, index + 1);
+        return digit.getBoundingClientRect().left;
+      }),
+    );
+    expect(lefts, label).toEqual(lefts.toSorted((a, b) => a - b));
+  }
+});
+
 test('the board names a farmer who holds the majority alone, and draws only the bids in sight', async ({
   openPhone,
   server,

@@ -16,7 +16,7 @@ export function closestLanguage(tags: string[]): Language {
   return spoken.find(Boolean) ?? 'en';
 }
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+export const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 /** Keeps a name or figure from reordering the sentence around it, where the two may run opposite ways. */
 function isolate(text: string, language: Language): string {
