@@ -44,6 +44,11 @@ test('a sack is graded unnamed, and its full photo is fetched only on zoom', asy
   await button(page, 'Zoom out').click();
   await expect.poll(photoWidth).toBeCloseTo(1.5 * 320);
 
+  const fours = page.getByRole('radio', { name: '4 of 5' });
+  await fours.nth(0).check();
+  await fours.nth(1).check();
+  await expect(fours.nth(2)).toBeInViewport({ ratio: 1 });
+
   expect(await gradeAll(page)).toBe(2);
   expect(await fullFetches()).toBe(1);
   await expect

@@ -43,10 +43,14 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
           </View>
         )}
       </View>
-      <Text variant={live ? 'strong' : 'note'}>
+      <Text variant={live ? 'strong' : 'note'} maxFontSizeMultiplier={1.5}>
         {t('bids.perKg', { amount: format.money(pricePerKgMinor(bid.amountMinor, lot.totalKg), terms) })}
       </Text>
       <BuyerName label={bid.label} />
+    </View>
+  );
+  const times = (
+    <View>
       <Text variant="note">{t('bids.placed', { time: format.dateTime(bid.createdAtMs) })}</Text>
       {standing === 'open' && (
         <Text variant="note">{t('bids.validUntil', { time: format.dateTime(bid.validUntilMs) })}</Text>
@@ -61,6 +65,7 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
         <Text variant="label" color={standing === 'too_low' ? 'caution' : 'inkSoft'}>
           {t(`bids.status.${standing}`)}
         </Text>
+        {times}
       </View>
     );
   }
@@ -70,6 +75,7 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
         <Stamp label={t('bids.status.accepted')} />
         {offer}
         <Votes bid={bid} totalKg={lot.totalKg} />
+        {times}
       </View>
     );
   }
@@ -81,10 +87,11 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
       style={({ pressed }) => [styles.row, (chosen || pressed) && styles.chosen]}
     >
       {offer}
-      <MyPart {...props} />
-      <Votes bid={bid} totalKg={lot.totalKg} />
       {vote === 'received' && <Stamp icon="vote" label={t('bids.myVote')} />}
       {vote === 'saved' && <Stamp kind="pencil" label={t('bids.myVoteSaved')} />}
+      <MyPart {...props} />
+      <Votes bid={bid} totalKg={lot.totalKg} />
+      {times}
     </Pressable>
   );
 });

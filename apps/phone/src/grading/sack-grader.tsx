@@ -1,5 +1,5 @@
 import { canGuessGraders, CRITERIA, type Criterion, type PoolView } from '@crop-pool/core';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAction, useDraft, useFarmer, useLeaveGuard, useT } from '../hooks';
 import { PoolPage } from '../pool/pool-page';
@@ -7,6 +7,7 @@ import type { PoolProps } from '../pool/pool-route';
 import { Button, IconButton, makeStyles, Notice, space, Text, useIsTablet } from '../ui';
 import { SackPhoto, useSackPhoto } from './sack-photo';
 import { ScoreScale } from './score-scale';
+import { useScrollIntoView } from './use-scroll-into-view';
 
 interface SackGraderProps extends Pick<PoolProps, 'pool'> {
   view: PoolView;
@@ -28,16 +29,25 @@ export function SackGrader({ pool, view, sackId, title, onReport, children }: Sa
   const [scores, setScores] = useDraft<Partial<Record<Criterion, number>>>(sackId, {});
   const [submitted, setSubmitted] = useState(false);
   const guard = useLeaveGuard(Object.keys(scores).length > 0);
-  const scales = useRef<ScrollView>(null);
-  const scaleTops = useRef<Partial<Record<Criterion, number>>>({});
+  const scales = useScrollIntoView<Criterion>();
+
+  /** On a small phone the last scale starts out of sight, with nothing to say that it is there. */
+  function showNextScale(given: typeof scores): void {
+    const unscored = CRITERIA.find((criterion) => !given[criterion]);
+    if (unscored) scales.show(unscored);
+  }
+
+  function mark(criterion: Criterion, score: number): void {
+    setScores((given) => ({ ...given, [criterion]: score }));
+    if (!scores[criterion]) showNextScale({ ...scores, [criterion]: score });
+  }
 
   const save = useAction(async () => {
     const { size, damage, moisture } = scores;
     if (size && damage && moisture)
       return farmer.queue('grade', { ...sack, scores: [size, damage, moisture] });
     setSubmitted(true);
-    const unscored = CRITERIA.find((criterion) => !scores[criterion]);
-    return scales.current?.scrollTo({ y: unscored && scaleTops.current[unscored] });
+    return showNextScale(scores);
   });
 
   const entryCount = view.members.filter(({ entryStatus }) => entryStatus === 'revealed').length;
@@ -64,20 +74,16 @@ export function SackGrader({ pool, view, sackId, title, onReport, children }: Sa
       <View style={[styles.photo, tablet && styles.inset]}>
         <SackPhoto sack={sack} photo={photo} />
       </View>
-      <ScrollView ref={scales} style={styles.scales} contentContainerStyle={styles.page}>
+      <ScrollView {...scales.paneProps} style={styles.scales} contentContainerStyle={styles.page}>
         {children}
         {canGuessGraders(entryCount) && <Notice icon="eye" text={t('grading.smallPool')} />}
         {CRITERIA.map((criterion) => (
-          <View
-            key={criterion}
-            style={styles.scale}
-            onLayout={({ nativeEvent }) => (scaleTops.current[criterion] = nativeEvent.layout.y - space.sm)}
-          >
+          <View key={criterion} style={styles.scale} onLayout={(event) => scales.measure(criterion, event)}>
             <ScoreScale
               criterion={criterion}
               score={scores[criterion]}
               missing={submitted && !scores[criterion]}
-              onChange={(score) => setScores((given) => ({ ...given, [criterion]: score }))}
+              onChange={(score) => mark(criterion, score)}
             />
           </View>
         ))}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useAction, useFarmer, useT } from '../hooks';
 import { problemText, textFault } from '../i18n';
 import { Receipt } from '../pool/queued';
-import { Dialog, Field, Notice, Row, Text, type IconName } from '../ui';
+import { Dialog, Field, Notice, Row, space, Text, type IconName } from '../ui';
 import type { Sack } from './sack-photo';
 
 const CONCERNS = [...REPORT_KINDS, 'block'] as const;
@@ -35,7 +35,8 @@ export function SafetyDialog({ sack, outbox, onClose }: SafetyDialogProps): Reac
   if (!concern) {
     return (
       <Dialog open title={t('grading.safety.open')} text={t('grading.safety.private')} onClose={onClose}>
-        <View>
+        {/* The last row's rule lies on that of the dialog's foot. */}
+        <View style={{ marginBottom: -space.lg - 1 }}>
           {CONCERNS.map((kind) => (
             <Row
               key={kind}

@@ -2,8 +2,9 @@ import { isBefore, type PoolView } from '@crop-pool/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarmerState, useT } from '../hooks';
+import { AwaitingPools } from '../pools/awaiting-pools';
 import { NotFoundScreen } from '../shell/not-found-screen';
-import { Code, Column, Empty, LinkBanner, Loading, Screen, Text } from '../ui';
+import { Code, Column, Empty, LinkBanner, Screen, Text } from '../ui';
 import { QrCode } from './qr-code';
 import { CopyCodeAndLink, InviteFarmers, SendToBuyer } from './share-buttons';
 
@@ -18,7 +19,7 @@ export function InviteScreen(): ReactElement {
       {pool ? (
         <Empty icon="pencil" title={t('invite.noCodeTitle')} text={t('invite.noCodeText')} />
       ) : (
-        <Loading />
+        <AwaitingPools />
       )}
     </Screen>
   );

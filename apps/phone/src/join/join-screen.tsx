@@ -95,7 +95,7 @@ function Offer({ code, invitation, onBack }: OfferProps): ReactElement {
       title={crop}
       subtitle={t('join.members', { count: memberCount })}
       onBack={onBack}
-      tools={<ReadAloud text={spoken} onCover />}
+      tools={<ReadAloud text={spoken} />}
       banner={<LinkBanner />}
       action={
         <>

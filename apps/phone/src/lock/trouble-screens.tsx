@@ -15,12 +15,7 @@ function Trouble({ kind, icon, children }: TroubleProps): ReactElement {
   const t = useT();
   const text = t(`lock.${kind}.text`);
   return (
-    <Screen
-      title={t('common.appName')}
-      onBack={null}
-      tools={<ReadAloud text={text} onCover />}
-      action={children}
-    >
+    <Screen title={t('common.appName')} onBack={null} tools={<ReadAloud text={text} />} action={children}>
       <Empty icon={icon} title={t(`lock.${kind}.title`)} text={text} />
     </Screen>
   );

@@ -30,7 +30,7 @@ export function ConfirmStep({ phrase, positions, onNext, ...screen }: ConfirmSte
     <Screen
       {...screen}
       title={t('onboarding.confirm.title')}
-      tools={<ReadAloud text={t('onboarding.confirm.intro')} onCover />}
+      tools={<ReadAloud text={t('onboarding.confirm.intro')} />}
       action={<Button label={t('common.continue')} onPress={submit} />}
     >
       <Text>{t('onboarding.confirm.intro')}</Text>

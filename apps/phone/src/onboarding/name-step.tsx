@@ -19,7 +19,7 @@ export function NameStep({ alias, onChange, onNext, ...screen }: NameStepProps):
     <Screen
       {...screen}
       title={t('onboarding.name.title')}
-      tools={<ReadAloud text={t('onboarding.name.label')} onCover />}
+      tools={<ReadAloud text={t('onboarding.name.label')} />}
       action={<Button label={t('common.continue')} onPress={submit} />}
     >
       <Field

@@ -60,7 +60,7 @@ export function Restore({ intro, onBack, children }: RestoreProps): ReactElement
     <Screen
       title={t('onboarding.restore.title')}
       onBack={typed.trim() ? () => setLeaving(true) : onBack}
-      tools={<ReadAloud text={intro} onCover />}
+      tools={<ReadAloud text={intro} />}
       action={
         <>
           {typing.suggestions.length > 0 && (

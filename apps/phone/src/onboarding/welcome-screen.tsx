@@ -14,17 +14,16 @@ export function WelcomeScreen({
       title={t('onboarding.welcome.title')}
       subtitle={t('common.appName')}
       onBack={null}
-      tools={
-        <>
-          <ReadAloud text={t('onboarding.welcome.spoken')} onCover />
-          <IconButton
-            icon="globe"
-            label={t('onboarding.language')}
-            onPress={() => onChoose('language')}
-            onCover
-          />
-        </>
-      }
+      tools={[
+        <IconButton
+          key="language"
+          icon="globe"
+          label={t('onboarding.language')}
+          onPress={() => onChoose('language')}
+          onCover
+        />,
+        <ReadAloud key="speak" text={t('onboarding.welcome.spoken')} />,
+      ]}
       action={
         <>
           <Button label={t('onboarding.welcome.start')} onPress={() => onChoose('name')} />

@@ -23,7 +23,7 @@ export function WordsScreen({ phrase, nextLabel, onNext, ...screen }: WordsScree
       {...screen}
       title={t('onboarding.words.title')}
       // The words themselves are never spoken: someone may be listening.
-      tools={<ReadAloud text={t('onboarding.words.intro')} onCover />}
+      tools={<ReadAloud text={t('onboarding.words.intro')} />}
       action={<Button label={nextLabel} onPress={onNext} />}
     >
       <Text>{t('onboarding.words.intro')}</Text>

@@ -33,6 +33,7 @@ const STYLE = html`<style>
   th, td { padding: 3pt 4pt; border-bottom: 0.75pt solid ${rule}; text-align: start }
   .sheet td, .sheet th { padding: 9pt 6pt }
   .end, .figure, .number { text-align: end }
+  .sheet .end, .sheet .figure, .sheet .number { text-align: right }
   .figure, .number { white-space: nowrap }
   th { vertical-align: top }
   .lead { font-size: 20pt }

@@ -1,11 +1,11 @@
 import { resplit } from '@crop-pool/core';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { useAction, useDraft, useFarmer, useFormat, useLanguage, useT } from '../hooks';
-import { LeadFigure } from '../pool/lead-figure';
 import { PoolPage } from '../pool/pool-page';
 import { saleRoute, type SaleProps } from '../pool/pool-route';
 import { useFetched } from '../pool/use-fetched';
-import { Button, Column, Failed, List, Loading, Notice, Row, Section, space, Text } from '../ui';
+import { KeptFigure } from '../share/kept-figure';
+import { Button, Column, Failed, List, Loading, Notice, Row, Section, space } from '../ui';
 import { PaidDialog } from './paid-dialog';
 import { PayoutRow, PayoutTotal } from './payout-rows';
 import { differentAmountLabel, inSeatOrder, type Sheet } from './sheet';
@@ -39,17 +39,14 @@ function Payday(sale: SaleProps): ReactElement {
 
   const header = (
     <Column gap="lg" style={{ paddingTop: space.lg }}>
-      <Notice
-        tone="caution"
-        icon="clock"
-        text={stale ? t('payday.sheet.stale') : share.provisional ? t('share.provisionalNote') : null}
+      <KeptFigure
+        amount={format.money((different && mine ? mine : share).keptMinor, terms)}
+        provisional={share.provisional}
+        whatIf={Boolean(different)}
       />
-      {different && mine && (
+      <Notice tone="caution" icon="clock" text={stale ? t('payday.sheet.stale') : null} />
+      {different && (
         <Column gap="xs">
-          <Text variant="heading" level={2} color="inkSoft" center>
-            {t('bids.preview.kept')}
-          </Text>
-          <LeadFigure figure={format.money(mine.keptMinor, terms)} />
           <Notice tone="caution" icon="coins" text={different} />
           <Button variant="text" label={t('payday.paid.reset')} onPress={() => setPaidMinor(null)} />
         </Column>

@@ -1,27 +1,30 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, Medallion, space, Text, type IconName } from '../ui';
+import { Column, Medallion, space, Text, useIsLargeText, type IconName } from '../ui';
 
-/** One idea in a picture and a sentence, short enough to leave room for what follows. */
-export function Headline({
-  icon,
-  title,
-  text,
-}: {
+interface HeadlineProps {
   icon: IconName;
   title: string;
   text: string;
-}): ReactElement {
+}
+
+/** One idea in a picture and a sentence, short enough to leave room for what follows. */
+export function Headline({ icon, title, text }: HeadlineProps): ReactElement {
+  const large = useIsLargeText();
+  const sentence = <Text>{text}</Text>;
   return (
-    <View aria-live="polite" style={styles.headline}>
-      <Medallion icon={icon} size={84} />
-      <Column gap="xs" style={styles.words}>
-        <Text variant="heading" level={2} maxFontSizeMultiplier={1.5}>
-          {title}
-        </Text>
-        <Text>{text}</Text>
-      </Column>
-    </View>
+    <Column gap="xs" aria-live="polite">
+      <View style={styles.headline}>
+        <Medallion icon={icon} size={large ? 56 : 84} />
+        <Column gap="xs" style={styles.words}>
+          <Text variant="heading" level={2} maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+          {!large && sentence}
+        </Column>
+      </View>
+      {large && sentence}
+    </Column>
   );
 }
 

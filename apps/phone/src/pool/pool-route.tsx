@@ -4,7 +4,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType, ReactElement } from 'react';
 import { useFarmerState, useT } from '../hooks';
-import { Button, Empty, LinkBanner, Loading, Screen } from '../ui';
+import { AwaitingPools } from '../pools/awaiting-pools';
+import { Button, Empty, LinkBanner, Screen } from '../ui';
 import { BackToPool, PoolPage } from './pool-page';
 
 export interface PoolProps {
@@ -40,7 +41,7 @@ export function poolRoute(Page: ComponentType<PoolProps>): () => ReactElement {
         {known ? (
           <Empty icon="search" title={t('pool.missing.title')} text={t('pool.missing.text')} />
         ) : (
-          <Loading />
+          <AwaitingPools />
         )}
       </Screen>
     );

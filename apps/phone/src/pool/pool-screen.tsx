@@ -13,7 +13,7 @@ import { poolRoute } from './pool-route';
 import { Unreceived } from './queued';
 import { Roster } from './roster';
 import { SalePages } from './sale-pages';
-import { GraceNotice, GroupProgress, StepNow } from './step-now';
+import { GraceNotice, GroupProgress, SpeakStep, StepNow } from './step-now';
 import { Stepper } from './stepper';
 import { STEP_LOOKS } from './steps';
 
@@ -36,7 +36,10 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       pool={pool}
       title={terms.crop}
       subtitle={stage === 'cancelled' ? t('stages.cancelled') : undefined}
-      tools={forSale && <IconButton onCover icon="share" label={t('pool.share')} onPress={invite} />}
+      tools={[
+        forSale && <IconButton key="share" onCover icon="share" label={t('pool.share')} onPress={invite} />,
+        <SpeakStep key="speak" step={step} view={view} />,
+      ]}
       cover={stage !== 'cancelled' && <Stepper pool={pool} />}
       action={page && <Button icon={icon} label={t(`pool.go.${page}`)} onPress={() => openPage(id, page)} />}
     >

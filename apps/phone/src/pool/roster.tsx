@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormat, useT } from '../hooks';
 import { Column, List, Notice, Row, Section, space, Stamp, Text, type RowProps } from '../ui';
 import { nameOf } from './names';
-import { Footnote } from './notes';
+import { Footnote, WideNote } from './notes';
 import { openPage, PoolPage } from './pool-page';
 import { poolRoute } from './pool-route';
 
@@ -27,7 +27,11 @@ function MemberRow({ member, view }: { member: MemberView; view: PoolView }): Re
   }
 
   const joined = t('pool.roster.joined', { time: format.dateTime(member.joinedAtMs) });
-  return <Row label={nameOf(t, member, view.mySeat)} note={joined} {...standing()} />;
+  return (
+    <Row label={nameOf(t, member, view.mySeat)} {...standing()}>
+      <WideNote text={joined} />
+    </Row>
+  );
 }
 
 export function Roster({ view }: { view: PoolView }): ReactElement {

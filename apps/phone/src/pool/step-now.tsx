@@ -2,27 +2,32 @@ import { isWaiting, type Step } from '@crop-pool/client';
 import type { MemberView, PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useFormat, useT } from '../hooks';
-import { Column, Inline, Notice, Progress, ReadAloud, Stamp } from '../ui';
+import { Column, Notice, Progress, ReadAloud, Stamp } from '../ui';
 import { Headline } from './headline';
 import type { PoolProps } from './pool-route';
 import { STEP_LOOKS, stepText } from './steps';
 
+function useStepWords(step: Step, view: PoolView | null): { title: string; text: string } {
+  const t = useT();
+  return { title: t(`pool.steps.${step}.title`), text: stepText(t, useFormat(), step, view) };
+}
+
 /** What to do now, in a picture and one sentence. */
 export function StepNow({ pool: { view }, outbox, step }: PoolProps & { step: Step }): ReactElement {
   const t = useT();
-  const format = useFormat();
   const { icon, stamp } = STEP_LOOKS[step];
-  const title = t(`pool.steps.${step}.title`);
-  const text = stepText(t, format, step, view);
   return (
-    <Column>
-      <Headline icon={icon} title={title} text={text} />
-      <Inline style={{ justifyContent: 'space-between' }}>
-        <ReadAloud text={t('pool.spokenStep', { title, text })} />
-        {stamp && !outbox.some(isWaiting) && <Stamp large label={t(`pool.stamps.${stamp}`)} />}
-      </Inline>
+    <Column gap="sm">
+      <Headline icon={icon} {...useStepWords(step, view)} />
+      {stamp && !outbox.some(isWaiting) && <Stamp large label={t(`pool.stamps.${stamp}`)} />}
     </Column>
   );
+}
+
+/** For the cover, where every screen keeps its speaker. */
+export function SpeakStep({ step, view }: { step: Step; view: PoolView | null }): ReactElement {
+  const t = useT();
+  return <ReadAloud text={t('pool.spokenStep', useStepWords(step, view))} />;
 }
 
 /** How far the whole group has come in this stage. */

@@ -6,8 +6,6 @@ import { useServerNow, useT } from '../hooks';
 import { Column, Countdown, Icon, Inline, makeStyles, STAGE_ICONS, Text } from '../ui';
 
 const STOPS = [...OPEN_STAGES, 'settled'] as const;
-/** The cover does not scroll, so its text must leave room for the page. */
-const MAX_TEXT_SCALE = 1.4;
 
 /** For the cover: where the sale stands, and how long the stage has left by the server's clock. */
 export function Stepper({ pool }: { pool: PoolState }): ReactElement {
@@ -43,16 +41,16 @@ export function Stepper({ pool }: { pool: PoolState }): ReactElement {
         })}
       </View>
       <Inline style={styles.words}>
-        <Text variant="strong" color="onCover" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <Text variant="strong" color="onCover">
           {name}
         </Text>
         {deadlineMs !== null && (
           <Inline gap="xs" style={styles.time}>
             <Icon name={deadlineMs - nowMs < NEAR_DEADLINE_MS ? 'warning' : 'clock'} size={18} color="gilt" />
             <Countdown
+              maxFontSizeMultiplier={1.25}
               untilMs={deadlineMs}
               color="onCover"
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
               style={styles.time}
             />
           </Inline>
@@ -77,6 +75,6 @@ const useStyles = makeStyles((colors) => ({
   here: { width: 40, height: 40, backgroundColor: colors.gilt },
   path: { flex: 1, height: 2, backgroundColor: colors.gilt },
   pathAhead: { height: 1, backgroundColor: colors.onCoverSoft, opacity: 0.5 },
-  words: { justifyContent: 'space-between' },
+  words: { justifyContent: 'space-between', rowGap: 0 },
   time: { flexShrink: 1, flexWrap: 'nowrap' },
 }));

@@ -120,7 +120,7 @@ const useStyles = makeStyles((colors) => ({
   tinted: { backgroundColor: colors.tint },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
-  spread: { justifyContent: 'space-between', rowGap: 0, paddingVertical: 2 },
+  spread: { justifyContent: 'space-between', rowGap: space.xs, paddingVertical: 2 },
   track: { flexDirection: 'row', gap: space.xs, marginTop: space.xs },
   tick: { flex: 1, height: space.xs, backgroundColor: colors.rule },
   reached: { backgroundColor: colors.action },

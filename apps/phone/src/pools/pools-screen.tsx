@@ -6,25 +6,21 @@ import { useAction, useFarmer, useFarmerState, useT } from '../hooks';
 import { RemindersOffer } from '../notifications/reminders-switch';
 import { OutboxBar } from '../outbox/outbox-bar';
 import { useOpenPool } from '../shell/navigation';
-import {
-  Button,
-  Empty,
-  Failed,
-  IconButton,
-  Inline,
-  LinkBanner,
-  List,
-  Loading,
-  Screen,
-  space,
-  useIsTablet,
-} from '../ui';
+import { Button, Empty, IconButton, Inline, LinkBanner, List, Screen, size, space, useIsTablet } from '../ui';
+import { AwaitingPools } from './awaiting-pools';
 import { PoolRow } from './pool-row';
 
 /** On a tablet the list stays beside every screen, once it has something in it. */
 export function useListIsAside(): boolean {
   const any = useFarmerState(({ pools }) => Object.keys(pools).length > 0);
   return useIsTablet() && any;
+}
+
+export function PoolsLinkBanner(): ReactElement {
+  const checkedAtMs = useFarmerState(
+    ({ pools }) => poolsInOrder(pools).find(({ view }) => view)?.checkedAtMs,
+  );
+  return <LinkBanner checkedAtMs={checkedAtMs} />;
 }
 
 export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
@@ -51,7 +47,7 @@ export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
       }
       banner={
         <>
-          <LinkBanner checkedAtMs={pools.find(({ view }) => view)?.checkedAtMs} />
+          {!aside && <PoolsLinkBanner />}
           <OutboxBar />
         </>
       }
@@ -112,15 +108,11 @@ function PoolList({ pools, openId, onOpen }: PoolListProps): ReactElement {
 
 function NoPools(): ReactElement {
   const t = useT();
-  const farmer = useFarmer();
-  const retry = useAction(() => farmer.sync());
-  const [known, offline] = useFarmerState(({ poolsKnown, link }) => [poolsKnown, link === 'offline']);
-  if (known) return <Empty icon="sack" title={t('pools.emptyTitle')} text={t('pools.emptyText')} />;
-  if (offline && !retry.busy) return <Failed text={t('pools.unknown')} onRetry={retry.run} />;
-  return <Loading text={t('pools.loading')} />;
+  if (!useFarmerState(({ poolsKnown }) => poolsKnown)) return <AwaitingPools />;
+  return <Empty icon="sack" title={t('pools.emptyTitle')} text={t('pools.emptyText')} />;
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, paddingHorizontal: space.sm },
+  half: { flexGrow: 1, minHeight: size.row, paddingHorizontal: space.sm },
   edgeToEdge: { paddingHorizontal: 0 },
 });

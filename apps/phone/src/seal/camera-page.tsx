@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { AppState, Image, StyleSheet, View } from 'react-native';
 import { useAction, useLoad, usePorts, useT } from '../hooks';
 import type { Shutter } from '../ports';
-import { Button, Empty, Failed, Loading, makeStyles, Notice, Screen } from '../ui';
+import { Button, Empty, Failed, Loading, makeStyles, Notice, Pinned, Screen } from '../ui';
 
 interface CameraPageProps {
   onPhoto(photoUri: string): void;
@@ -87,10 +87,12 @@ function Shooting({ onPhoto, onBack, onError }: CameraPageProps & { onError(): v
   );
   return (
     <Screen title={t('seal.photo.title')} onBack={onBack} scroll={false} action={action}>
-      <Notice
-        icon={photoUri ? 'eye' : 'sack'}
-        text={t(photoUri ? 'seal.camera.review' : 'seal.camera.guide')}
-      />
+      <Pinned>
+        <Notice
+          icon={photoUri ? 'eye' : 'sack'}
+          text={t(photoUri ? 'seal.camera.review' : 'seal.camera.guide')}
+        />
+      </Pinned>
       <View style={styles.picture}>
         {photoUri ? (
           <Image

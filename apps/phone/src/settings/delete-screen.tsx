@@ -31,7 +31,7 @@ export function DeleteScreen(): ReactElement {
     <Screen
       title={t('settings.delete.title')}
       subtitle={t('settings.delete.final')}
-      tools={<ReadAloud text={t('settings.delete.spoken')} onCover />}
+      tools={<ReadAloud text={t('settings.delete.spoken')} />}
     >
       {running > 0 && (
         <Notice

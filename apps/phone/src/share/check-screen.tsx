@@ -1,4 +1,5 @@
 import type { AuditOutcome, AuditReport } from '@crop-pool/core';
+import type { TFunction } from 'i18next';
 import { useCallback, type ReactElement } from 'react';
 import { useFarmer, useT } from '../hooks';
 import { PoolPage } from '../pool/pool-page';
@@ -14,6 +15,15 @@ const MARKS: Record<AuditOutcome, Pick<RowProps, 'icon' | 'tone'>> = {
   passed: { icon: 'check' },
 };
 
+function outcomesIn(checks: AuditReport['checks']): AuditOutcome[] {
+  return OUTCOMES.filter((outcome) => checks.some((check) => check.outcome === outcome));
+}
+
+function verdictOf(t: TFunction, checks: AuditReport['checks']): { title: string; text: string } {
+  const [worst = 'not_seen'] = outcomesIn(checks);
+  return { title: t(`check.verdict.${worst}.title`), text: t(`check.verdict.${worst}.text`) };
+}
+
 function CheckPool({ pool }: SaleProps): ReactElement {
   const t = useT();
   const farmer = useFarmer();
@@ -22,6 +32,7 @@ function CheckPool({ pool }: SaleProps): ReactElement {
     <PoolPage
       pool={pool}
       title={t('check.title')}
+      tools={report.value && <ReadAloud text={t('pool.spokenStep', verdictOf(t, report.value.checks))} />}
       action={
         report.value && (
           <Button variant="outline" icon="refresh" label={t('check.again')} onPress={report.reload} />
@@ -41,16 +52,14 @@ function CheckPool({ pool }: SaleProps): ReactElement {
 
 function Findings({ ok, checks }: AuditReport): ReactElement {
   const t = useT();
-  const found = OUTCOMES.filter((outcome) => checks.some((check) => check.outcome === outcome));
-  const [verdict = 'not_seen'] = found;
-  const title = t(`check.verdict.${verdict}.title`);
-  const text = t(`check.verdict.${verdict}.text`);
   return (
     <>
-      <Empty icon={ok ? 'shieldCheck' : 'warning'} tone={ok ? 'action' : 'danger'} title={title} text={text}>
-        <ReadAloud text={t('pool.spokenStep', { title, text })} />
-      </Empty>
-      {found.map((outcome) => (
+      <Empty
+        icon={ok ? 'shieldCheck' : 'warning'}
+        tone={ok ? 'action' : 'danger'}
+        {...verdictOf(t, checks)}
+      />
+      {outcomesIn(checks).map((outcome) => (
         <Section key={outcome} title={t(`check.outcomes.${outcome}`)}>
           {checks
             .filter((check) => check.outcome === outcome)

@@ -3,15 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLanguage, useT } from '../hooks';
 import { Bar } from '../pool/bar';
-import { LeadFigure } from '../pool/lead-figure';
 import { Footnote, WideNote } from '../pool/notes';
 import { openPage, PoolPage } from '../pool/pool-page';
 import { saleRoute, type SaleProps } from '../pool/pool-route';
 import {
   Button,
-  Column,
   Icon,
-  Inline,
   makeStyles,
   Notice,
   ReadAloud,
@@ -19,13 +16,12 @@ import {
   Section,
   size,
   space,
-  Stamp,
-  Text,
   Total,
   useColors,
   type ColorName,
   type IconName,
 } from '../ui';
+import { KeptFigure } from './kept-figure';
 import { PARTS, shareAmounts, shareLedgers, type Ledger, type Part } from './share-lines';
 
 const KEYS: Record<Part, { icon: IconName; color: ColorName; ink: ColorName }> = {
@@ -47,30 +43,12 @@ function MyShare(sale: SaleProps): ReactElement {
     <PoolPage
       pool={pool}
       title={t('share.title')}
-      tools={
-        <ReadAloud onCover text={provisional ? t('share.spokenProvisional', { share: spoken }) : spoken} />
-      }
+      tools={<ReadAloud text={provisional ? t('share.spokenProvisional', { share: spoken }) : spoken} />}
       action={
         <Button icon="shieldCheck" label={t('check.title')} onPress={() => openPage(pool.id, 'check')} />
       }
     >
-      <Column gap="xs">
-        <Text variant="heading" level={2} color="inkSoft" center>
-          {t('share.kept')}
-        </Text>
-        <LeadFigure figure={amounts.kept} />
-        <Inline style={styles.centred}>
-          <Stamp
-            icon={provisional ? 'clock' : 'check'}
-            label={t(provisional ? 'share.provisional' : 'share.final')}
-          />
-        </Inline>
-        {provisional && (
-          <Text variant="note" center>
-            {t('share.provisionalNote')}
-          </Text>
-        )}
-      </Column>
+      <KeptFigure amount={amounts.kept} provisional={provisional} />
       {provisional && myMember(pool)?.confirmedKg === null && (
         <Notice tone="caution" icon="scale" text={t('share.unconfirmedMine')} />
       )}
@@ -131,6 +109,5 @@ function LedgerSection({ title, lines, footnote }: Ledger): ReactElement {
 export const ShareScreen = saleRoute(MyShare, { title: 'share.title', notYet: 'share.notOpen' });
 
 const useStyles = makeStyles(() => ({
-  centred: { justifyContent: 'center' },
   key: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: size.corner },
 }));

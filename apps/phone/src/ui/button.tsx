@@ -101,7 +101,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.sm,
     borderRadius: size.corner,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   square: {
     width: size.target,
     height: size.target,

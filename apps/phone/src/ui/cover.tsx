@@ -1,12 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { useT } from '../hooks/use-language';
 import { IconButton } from './button';
+import { widthEm } from './fit';
+import { useLineWidth } from './frame';
 import { rosette } from './shapes';
 import { Text } from './text';
-import { makeStyles, space, useColors } from './theme';
+import { makeStyles, size, space, type, useColors } from './theme';
 
 const WATERMARK = rosette(100, 16, 16, 5) + rosette(62, 16, 10, 5);
 
@@ -14,7 +16,7 @@ export interface CoverProps {
   title: string;
   subtitle?: string;
   onBack?: (() => void) | null;
-  /** `IconButton`s with `onCover`. */
+  /** An `IconButton` with `onCover`, or an array of them. */
   tools?: ReactNode;
   /** Sits in the band, under the title. */
   children?: ReactNode;
@@ -26,6 +28,9 @@ export function Cover({ title, subtitle, onBack, tools, children, level = 1 }: C
   const styles = useStyles();
   const colors = useColors();
   const { top } = useSafeAreaInsets();
+  const buttons = Children.toArray(tools).length + (onBack ? 1 : 0);
+  const oneLineSize = (useLineWidth() - buttons * (size.target - space.xs)) / widthEm(title);
+  const variant = oneLineSize >= type.title.fontSize ? 'title' : 'heading';
   return (
     <View style={[styles.band, { paddingTop: top }]}>
       <View aria-hidden style={styles.watermark}>
@@ -37,16 +42,17 @@ export function Cover({ title, subtitle, onBack, tools, children, level = 1 }: C
         {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} onCover />}
         <View style={[styles.titles, !onBack && styles.indented]}>
           <Text
-            variant={title.length > 16 ? 'heading' : 'title'}
+            variant={variant}
             color="onCover"
             level={level}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            // It grows only for as long as it stays on one line.
+            maxFontSizeMultiplier={oneLineSize / type[variant].fontSize}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="note" color="onCoverSoft" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <Text variant="note" color="onCoverSoft" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}

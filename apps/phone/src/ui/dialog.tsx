@@ -5,6 +5,7 @@ import { useT } from '../hooks/use-language';
 import { Button, type ButtonProps } from './button';
 import { Directed } from './direction';
 import { useIsTablet } from './frame';
+import { Pinned } from './pinned';
 import { Text } from './text';
 import { makeStyles, size, space } from './theme';
 
@@ -63,12 +64,14 @@ export function Dialog({
             {children}
           </ScrollView>
           <View style={styles.actions}>
-            {confirm && <Button {...confirm} />}
-            <Button
-              variant={confirm ? 'text' : 'outline'}
-              label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
-              onPress={onClose}
-            />
+            <Pinned>
+              {confirm && <Button {...confirm} />}
+              <Button
+                variant={confirm ? 'text' : 'outline'}
+                label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
+                onPress={onClose}
+              />
+            </Pinned>
           </View>
         </Directed>
       </KeyboardAvoidingView>
@@ -89,5 +92,11 @@ const useStyles = makeStyles((colors) => ({
   },
   scroll: { flexGrow: 0, outlineStyle: 'solid', outlineWidth: 0 },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xl },
-  actions: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  actions: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
 }));

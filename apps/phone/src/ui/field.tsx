@@ -5,6 +5,9 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { makeStyles, size, space, type, useColors } from './theme';
 
+/** Any larger, and the first digits of a long amount would slide out of the box. */
+const MAX_FIGURE_SCALE = 1.5;
+
 export interface FieldProps extends TextInputProps {
   label: string;
   hint?: string;
@@ -47,6 +50,7 @@ export function Field({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.inkSoft}
           cursorColor={colors.action}
+          maxFontSizeMultiplier={figure ? MAX_FIGURE_SCALE : undefined}
           {...input}
           onFocus={(event) => {
             setFocused(true);
@@ -65,7 +69,7 @@ export function Field({
           ]}
         />
         {unit ? (
-          <Text variant="strong" color="inkSoft" style={styles.unit}>
+          <Text variant="strong" color="inkSoft" maxFontSizeMultiplier={MAX_FIGURE_SCALE} style={styles.unit}>
             {unit}
           </Text>
         ) : null}

@@ -2,10 +2,18 @@ import { createContext, use, useState, useSyncExternalStore, type ReactElement, 
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Directed } from './direction';
-import { size, useColors } from './theme';
+import { size, space, useColors } from './theme';
 
 const TabletContext = createContext(false);
 const ShortContext = createContext(false);
+/** The least that a page has on a tablet, beside the list. */
+const WIDE_PAGE = size.tablet - size.sidebar;
+const PageWidthContext = createContext(WIDE_PAGE);
+
+/** A width that a line from margin to margin is sure to have. */
+export function useLineWidth(): number {
+  return use(PageWidthContext) - 2 * space.lg;
+}
 
 export function useIsTablet(): boolean {
   return use(TabletContext);
@@ -40,6 +48,7 @@ export function useIsKeyboardOpen(): boolean {
 /** The app's outermost view. It keeps clear of a notch at the side, and measures the room that it was given. */
 export function Frame({ children }: { children: ReactNode }): ReactElement {
   const [room, setRoom] = useState({ width: 0, height: Infinity });
+  const window = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   return (
     <Directed
@@ -47,7 +56,11 @@ export function Frame({ children }: { children: ReactNode }): ReactElement {
       style={{ flex: 1, paddingHorizontal: Math.max(left, right), backgroundColor: useColors().cover }}
     >
       <TabletContext value={room.width >= size.tablet}>
-        <ShortContext value={room.height < size.short}>{children}</ShortContext>
+        <ShortContext value={room.height < size.short}>
+          <PageWidthContext value={Math.min(room.width || window.width, WIDE_PAGE)}>
+            {children}
+          </PageWidthContext>
+        </ShortContext>
       </TabletContext>
     </Directed>
   );

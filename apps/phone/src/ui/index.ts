@@ -12,6 +12,7 @@ export * from './layout';
 export * from './link-banner';
 export * from './medallion';
 export * from './notice';
+export * from './pinned';
 export * from './progress';
 export * from './read-aloud';
 export * from './row';

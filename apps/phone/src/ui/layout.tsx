@@ -13,7 +13,9 @@ export function Column({ gap = 'md', style, ...props }: GroupProps): ReactElemen
 
 /** Side by side, wrapping onto further lines when the text is long or large. */
 export function Inline({ gap = 'sm', style, ...props }: GroupProps): ReactElement {
-  return <View {...props} style={[useStyles().inline, { gap: space[gap] }, style]} />;
+  return (
+    <View {...props} style={[useStyles().inline, { rowGap: space[gap], columnGap: space[gap] }, style]} />
+  );
 }
 
 interface SectionProps {

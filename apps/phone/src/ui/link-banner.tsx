@@ -26,7 +26,7 @@ function Offline({ checkedAtMs }: LinkBannerProps): ReactElement {
   return (
     <View role="status" style={styles.banner}>
       <Icon name="offline" size={20} color="caution" />
-      <Text variant="label" color="caution" maxFontSizeMultiplier={1.4} style={styles.words}>
+      <Text variant="label" color="caution" style={styles.words}>
         {checkedAtMs
           ? t('common.offlineSince', { ago: format.ago(nowMs - checkedAtMs) })
           : t('common.offline')}

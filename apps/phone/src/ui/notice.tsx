@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from './frame';
 import { Icon, type IconName } from './icon';
+import { useIsPinned } from './pinned';
 import { Text } from './text';
 import { makeStyles, size, space, useColors } from './theme';
 
@@ -23,28 +25,33 @@ export interface NoticeProps {
 export function Notice({ text, title, tone = 'info', icon, children }: NoticeProps): ReactElement | null {
   const styles = useStyles();
   const colors = useColors();
+  const pinned = useIsPinned();
+  const stacked = useIsLargeText() && !pinned;
   if (!text) return null;
   const { ground, mark, ink, icon: usualIcon } = TONES[tone];
   return (
     <View
       {...(tone === 'danger' && { role: 'alert', 'aria-live': 'assertive' })}
-      style={[styles.notice, { backgroundColor: colors[ground] }]}
+      style={[styles.notice, !stacked && styles.beside, { backgroundColor: colors[ground] }]}
     >
       <Icon name={icon ?? usualIcon} color={mark} />
-      <View style={styles.words}>
+      <View style={[styles.words, !stacked && styles.rest]}>
         {title ? (
           <Text variant="strong" color={ink}>
             {title}
           </Text>
         ) : null}
         <Text color={ink}>{text}</Text>
-        {children}
+        {children ? <View style={styles.buttons}>{children}</View> : null}
       </View>
     </View>
   );
 }
 
 const useStyles = makeStyles(() => ({
-  notice: { flexDirection: 'row', gap: space.md, padding: space.md, borderRadius: size.corner },
-  words: { flex: 1, gap: space.xs },
+  notice: { gap: space.xs, padding: space.md, borderRadius: size.corner },
+  beside: { flexDirection: 'row', gap: space.md },
+  words: { gap: space.xs },
+  rest: { flex: 1 },
+  buttons: { paddingTop: space.sm },
 }));

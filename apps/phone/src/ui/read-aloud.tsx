@@ -3,10 +3,10 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useLanguage, useT } from '../hooks/use-language';
 import { useLoad } from '../hooks/use-load';
 import { usePorts } from '../hooks/use-ports';
-import { Button, IconButton } from './button';
+import { IconButton } from './button';
 
-/** Draws nothing on a phone with no voice for the language. With `onCover` it is one of a screen's tools. */
-export function ReadAloud({ text, onCover }: { text: string; onCover?: boolean }): ReactElement | null {
+/** One of a screen's tools. It draws nothing on a phone with no voice for the language. */
+export function ReadAloud({ text }: { text: string }): ReactElement | null {
   const t = useT();
   const language = useLanguage();
   const { speech } = usePorts();
@@ -24,5 +24,5 @@ export function ReadAloud({ text, onCover }: { text: string; onCover?: boolean }
   const button = speaking
     ? ({ icon: 'stop', label: t('common.stopReading'), onPress: finish } as const)
     : ({ icon: 'speaker', label: t('common.readAloud'), onPress: speak } as const);
-  return onCover ? <IconButton {...button} onCover /> : <Button {...button} variant="outline" />;
+  return <IconButton {...button} onCover />;
 }

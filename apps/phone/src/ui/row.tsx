@@ -47,7 +47,7 @@ export function Row({
           </View>
         ))}
       <View style={styles.body}>
-        <View style={styles.line}>
+        <View style={[styles.line, Boolean(value) && styles.fromStart]}>
           <View style={words}>
             <Text color={tone}>{label}</Text>
             {note ? <Text variant="note">{note}</Text> : null}
@@ -129,8 +129,10 @@ const useStyles = makeStyles((colors) => ({
     columnGap: space.md,
     rowGap: space.xs,
   },
+  // A figure that drops below keeps to its column. Words follow on from the label.
+  fromStart: { justifyContent: 'flex-start', rowGap: 0 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '38%' },
-  largeWords: { flexGrow: 1, flexShrink: 1, flexBasis: '70%' },
+  largeWords: { flexGrow: 1, flexShrink: 1, flexBasis: '80%' },
   figure: { flexShrink: 1 },
   total: { paddingVertical: space.lg, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.ink },
   secondRule: { marginTop: -1, paddingBottom: 2, borderBottomWidth: 1, borderColor: colors.ink },

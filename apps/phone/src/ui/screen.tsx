@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackKey } from '../hooks/use-back-key';
 import { Cover, type CoverProps } from './cover';
 import { useIsKeyboardOpen, useIsShort } from './frame';
+import { Pinned } from './pinned';
 import { makeStyles, size, space } from './theme';
 
 export function goBack(): void {
@@ -59,12 +60,12 @@ export function Screen(props: ScreenProps): ReactElement {
       {cramped ? (
         <View style={[styles.statusBar, { height: top }]} />
       ) : (
-        <>
+        <Pinned>
           <Cover title={title} subtitle={subtitle} tools={tools} onBack={onBack} level={aside ? 2 : 1}>
             {props.cover}
           </Cover>
           {props.banner}
-        </>
+        </Pinned>
       )}
       {scroll ? (
         <ScrollView
@@ -79,7 +80,11 @@ export function Screen(props: ScreenProps): ReactElement {
         <View style={[styles.column, styles.fill]}>{children}</View>
       )}
       <View style={[Boolean(action) && styles.bar, { paddingBottom: bottom }]}>
-        {action ? <View style={[styles.column, styles.actions]}>{action}</View> : null}
+        {action ? (
+          <View style={[styles.column, styles.actions]}>
+            <Pinned>{action}</Pinned>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -109,5 +114,11 @@ const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },
   list: { paddingHorizontal: space.lg, paddingBottom: space.xl },
   bar: { backgroundColor: colors.slip, borderTopWidth: 1, borderColor: colors.rule },
-  actions: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  actions: {
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: size.row + 2 * space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useT } from '../hooks/use-language';
 import { Button } from './button';
+import { useIsLargeText } from './frame';
 import type { IconName } from './icon';
 import { Medallion } from './medallion';
 import { Text } from './text';
@@ -19,7 +20,7 @@ interface EmptyProps {
 export function Empty({ icon, title, text, tone, children }: EmptyProps): ReactElement {
   return (
     <View style={styles.state}>
-      <Medallion icon={icon} tone={tone} />
+      <Medallion icon={icon} tone={tone} size={useIsLargeText() ? 72 : undefined} />
       <Text variant="heading" level={2} center style={styles.words}>
         {title}
       </Text>

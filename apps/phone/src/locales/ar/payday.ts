@@ -29,7 +29,7 @@ export const payday = {
     signature: 'التوقيع',
     unconfirmedKg: 'مسجَّل ولم يُؤكَّد (كغ)',
     unconfirmed: 'سُجّل {{kg}} ولم يُؤكَّد.',
-    rowNote: 'عن {{kg}}. ومع {{transport}} للنقل يكون الإجمالي {{total}}.',
+    rowNote: 'عن {{kg}}. ومع {{transport}} للنقل يكون الإجمالي {{total}}',
     stale: 'هذا الجدول قديم. اتصل بالشبكة قبل أن توزع المال على أساسه.',
     allKept: 'يبقى للمزارعين كلهم',
   },

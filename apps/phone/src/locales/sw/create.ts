@@ -3,7 +3,7 @@ export const create = {
   submit: 'Unda kikundi',
   mend: 'Sahihisha sehemu zenye onyo.',
   crop: 'Zao',
-  cropHint: 'Zao moja kwa kikundi chote, hupimwa kwa kilo.',
+  cropHint: 'Zao moja kwa wote, hupimwa kwa kilo.',
   currency: 'Sarafu',
   currencyMissing: 'Chagua sarafu',
   currencyChosen: '{{name}} ({{code}})',

@@ -8,7 +8,7 @@ export const invite = {
   buyerNote: 'Msimbo ni wa wakulima tu. Mnunuzi hupata kiungo cha kutoa bei pekee.',
   buyerMessage:
     'Tunauza {{crop}} kama mzigo mmoja. Mwisho wa kutoa bei ni {{when}}. Ona mzigo na utoe bei hapa:\n{{link}}',
-  copy: 'Nakili msimbo na kiungo cha mnunuzi',
+  copy: 'Nakili msimbo na kiungo',
   copied: 'Msimbo na kiungo vimenakiliwa',
   copyMessage: '{{crop}}\nMsimbo wa wakulima: {{code}}\nKiungo cha wanunuzi: {{link}}',
   findBuyers: 'Ni wakati wa kutafuta wanunuzi',

@@ -8,7 +8,7 @@ export const payday = {
     lead: '{{alias}} anapata {{kept}}',
     pdf: 'Tuma taarifa yangu (PDF)',
     text: 'Taarifa yangu kama ujumbe',
-    textNote: 'Maandishi mafupi ya SMS au gumzo',
+    textNote: 'Fupi, kwa SMS au gumzo',
     file: 'Taarifa - {{crop}}',
     message:
       '{{alias}}, {{crop}}, {{kg}} ({{status}}). Unapata {{kept}}: msingi {{core}} + nyongeza {{premium}}. Usafiri {{transport}}. Jumla {{total}} kati ya bei ya {{bid}}.',
@@ -18,7 +18,7 @@ export const payday = {
     pdf: 'Orodha ya kuchapisha (PDF)',
     pdfNote: 'Malipo ya kila mkulima, na nafasi ya sahihi',
     csv: 'Orodha kama jedwali (CSV)',
-    csvNote: 'Hufunguka kwenye programu ya majedwali',
+    csvNote: 'Kwa programu ya majedwali',
     file: 'Malipo - {{crop}}',
     alias: 'Mkulima',
     deliveredKg: 'Uzito (kilo)',
@@ -35,7 +35,7 @@ export const payday = {
   },
   rows: {
     share: 'Namba bila majina',
-    note: 'Kwa yeyote anayetaka kurudia hesabu',
+    note: 'Kwa anayetaka kurudia hesabu',
   },
   paid: {
     open: 'Mnunuzi amelipa kiasi tofauti',

@@ -89,7 +89,7 @@ export const pool = {
     reveal: 'Nenda kwa ingizo langu',
     grade: 'Anza kukagua',
     bids: 'Ona bei',
-    delivery: 'Nenda kwa kufikisha',
+    delivery: 'Fikisha mazao',
     share: 'Ona mgao wangu',
   },
   progress: {

@@ -3,8 +3,8 @@ export const reminders = {
   switchNote: 'Hatua ikianza, na kabla muda wako haujaisha.',
   channel: 'Hatua na vikumbusho',
   denied: 'Simu hii hairuhusu arifa za programu. Ziruhusu kwenye mipangilio yake, kisha urudi.',
-  openSettings: 'Fungua mipangilio ya simu',
-  title: '{{crop}}: bado {{duration}}',
+  openSettings: 'Fungua mipangilio',
+  title: '{{crop}}: imebaki {{duration}}',
   owed: {
     seal: 'Funga ingizo lako ili uwe kwenye mauzo.',
     reveal: 'Fungua programu ili ingizo lako lifunguliwe kwa wakati.',

@@ -7,9 +7,10 @@ export const time = {
   minutes_other: 'dakika {{count}}',
   seconds_one: 'sekunde {{count}}',
   seconds_other: 'sekunde {{count}}',
-  pair: '{{large}} na {{small}}',
-  left: 'Bado {{duration}}',
+  pair: '{{large}}, {{small}}',
+  // "Bado saa 3" could be read as a time of day.
+  left: 'Imebaki {{duration}}',
   up: 'Muda umeisha',
   ago: '{{duration}} nyuma',
-  justNow: 'sasa hivi',
+  justNow: 'punde tu',
 } as const;
