@@ -1,10 +1,18 @@
+import { Dimensions } from 'react-native';
 import { device } from './stand-ins/device';
 import { reminders, tapNotification } from './stand-ins/notifications';
 import { ports } from './stand-ins/ports';
 import { shared } from './stand-ins/sharing';
 
 /** The phone from the outside, as `devPhone` in the browser's console and in tests. */
-export const handle = { farmer: ports.farmer, device, reminders, tapNotification, shared };
+export const handle = {
+  farmer: ports.farmer,
+  device,
+  reminders,
+  tapNotification,
+  shared,
+  dimensions: Dimensions,
+};
 
 declare global {
   var devPhone: typeof handle;
