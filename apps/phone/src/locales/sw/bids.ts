@@ -44,7 +44,7 @@ export const bids = {
   preview: {
     title: 'Mazao yakifika pungufu je?',
     onlyMine: 'Yangu tu ndiyo pungufu',
-    weights: 'Mfano tu: zinafika {{total}}, na {{mine}} ni zako. Hakuna kinachohifadhiwa.',
+    weights: 'Mfano tu: zinafika {{total}}, na {{mine}} ni zako. Hauhifadhiwi.',
     fixedBid: 'Mnunuzi akilipa bei yote',
     paidByKg: 'Je, mnunuzi akilipia kilichofika tu',
     paid: 'Mnunuzi analipa',

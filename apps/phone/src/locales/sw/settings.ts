@@ -33,7 +33,7 @@ export const settings = {
     goesWords: 'Njia yako ya kuingia kwenye vikundi vyako, kwa kila simu. Maneno 12 hayatavirudisha.',
     stays: 'Vinavyobaki',
     staysFigures: 'Namba ambazo migao ya wengine inazitegemea, bila jina lako.',
-    staysPhoto: 'Picha yenye ripoti ya hatari kwa mtoto ambayo haijashughulikiwa.',
+    staysPhoto: 'Picha yenye ripoti ya hatari kwa mtoto ambayo bado iko wazi.',
     spoken:
       'Hii inafuta jina na picha zako kabisa, na kukutoa kwenye vikundi vyako. Namba zinabaki bila jina lako. Picha yenye ripoti ya hatari kwa mtoto inabaki pia.',
     offline: 'Kufuta kunahitaji mtandao.',

@@ -4,6 +4,6 @@ export const terms = {
   premiumNote: 'Sehemu ya bei inayotengwa kwa magunia bora.',
   transport: 'Gharama ya usafiri',
   transportNote: 'Hugawanywa kwa uzito.',
-  expected: 'Wakulima wanaotarajiwa',
+  expected: 'Wakulima tarajiwa',
   schedule: 'Mwisho wa kila hatua',
 } as const;
