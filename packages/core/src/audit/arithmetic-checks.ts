@@ -43,21 +43,25 @@ export const ARITHMETIC_CHECKS = {
     );
   },
 
-  weights({ witness: { sale }, audit }: AuditInput): Finding {
+  weights({ witness: { weightsPerKg, acceptedBidId }, audit }: AuditInput): Finding {
     const entries = entriesOf(audit);
-    const length = Math.max(entries.length, audit.rows.length, sale?.weightsPerKg.length ?? 0);
+    const missedWithdrawal = !acceptedBidId && entries.length < (weightsPerKg?.length ?? 0);
+    const seen = missedWithdrawal ? null : weightsPerKg;
+    const length = Math.max(entries.length, audit.rows.length, seen?.length ?? 0);
     const matches = Array.from({ length }, (_, at) => {
-      const [entry, row, weightPerKg] = [entries[at], audit.rows[at], sale?.weightsPerKg[at]];
+      const [entry, row, weightPerKg] = [entries[at], audit.rows[at], seen?.[at]];
       if (!entry || row?.deliveredKg !== countedKg(entry, !audit.share.provisional)) return false;
-      if (weightPerKg === undefined) return !sale;
+      if (weightPerKg === undefined) return !seen;
       return row.premiumWeight === splitRow({ ...entry, weightPerKg }, row.deliveredKg).premiumWeight;
     });
     return findingOfAll(matches);
   },
 
-  my_premium({ farmerId, audit }: AuditInput): Finding {
+  my_premium({ farmerId, witness, audit }: AuditInput): Finding {
     const [entry, row] = [entriesOf(audit)[audit.myRow], audit.rows[audit.myRow]];
     if (entry?.id !== farmerId || !row) return finding(false);
+    const { medianHalves } = audit.marks;
+    if (witness.myMedianHalves?.some((seen, at) => seen !== medianHalves[at])) return finding(false);
     // Cross-multiplied, since altered marks need not give a whole weight.
     const { numerator, denominator } = premiumFactor(audit.marks);
     const perfect = splitRow({ ...entry, weightPerKg: WEIGHT_SCALE }, row.deliveredKg).premiumWeight;

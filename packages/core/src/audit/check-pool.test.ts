@@ -112,6 +112,31 @@ describe('altered books, with every share worked out afresh to match', () => {
     expect([report.ok, named(report, 'failed')]).toEqual([false, failed]);
   });
 
+  test.each<[string, (books: Books) => unknown, string[]]>([
+    [
+      'an entry that nobody sealed',
+      (books) => books.entries.push({ ...books.seat(2), seat: 6 }),
+      ['seals', 'weights'],
+    ],
+    ['an entry counted twice', (books) => books.entries.push(books.seat(2)), ['seals', 'weights']],
+    ["a neighbour's changed scores", (books) => (books.grades[0]!.scores = [5, 5, 5]), ['weights']],
+    [
+      'my changed scores, under cover of a withdrawal',
+      (books) => [(books.grades[4]!.scores = [1, 1, 1]), (books.seat(3).status = 'withdrawn')],
+      ['my_premium'],
+    ],
+  ])('%s: caught though it happens before the sale is made', (_, bidding, failed) => {
+    expect(named(runSale({ events: { bidding } }).check(), 'failed')).toEqual(failed);
+  });
+
+  test('a rejected entry that is let back in is caught', () => {
+    const events: Story['events'] = {
+      seal: (books) => (books.seat(2).status = 'rejected'),
+      grading: (books) => (books.seat(2).status = 'revealed'),
+    };
+    expect(named(runSale({ events }).check(), 'failed')).toEqual(['seals']);
+  });
+
   test('a restored phone still catches what changes after its first sight', () => {
     const { books, check } = runSale({ seen: ['settled'] });
     books.bids[0] = 999_999n;

@@ -28,16 +28,25 @@ export const MEMORY_CHECKS = {
     );
   },
 
-  seals({ witness: { commitmentBySeat }, audit }: AuditInput): Finding {
-    const seen = audit.openings.filter(({ seat }) => seat in commitmentBySeat);
-    return findingOfAll(seen.map(({ seat, commitment }) => commitment === commitmentBySeat[seat]));
+  seals({ witness: { commitmentBySeat, entrySeats }, audit: { openings } }: AuditInput): Finding {
+    // Openings come in the order of their seats, so one that is counted twice breaks that order.
+    const matches = openings.map(
+      ({ seat, commitment }, at) =>
+        seat > (openings[at - 1]?.seat ?? 0) &&
+        (entrySeats?.includes(seat) ?? true) &&
+        commitment === (commitmentBySeat[seat] ?? commitment),
+    );
+    return findingOfAll(
+      matches,
+      openings.every(({ seat }) => seat in commitmentBySeat),
+    );
   },
 
   quantities({ witness, audit }: AuditInput): Finding {
     const kgBySeat = new Map(audit.openings.map(({ seat, qtyKg }) => [String(seat), qtyKg]));
     // Until it has seen the sale, a phone cannot know who withdrew before it.
     const seen = Object.entries(witness.revealedKgBySeat).filter(
-      ([seat]) => witness.sale || kgBySeat.has(seat),
+      ([seat]) => witness.acceptedBidId || kgBySeat.has(seat),
     );
     return findingOfAll(
       seen.map(([seat, qtyKg]) => kgBySeat.get(seat) === qtyKg),
@@ -46,7 +55,7 @@ export const MEMORY_CHECKS = {
   },
 
   bid({ witness, audit }: AuditInput): Finding {
-    const bidId = witness.sale?.bidId ?? audit.bidId;
+    const bidId = witness.acceptedBidId ?? audit.bidId;
     const seenMinor = witness.amountMinorByBid[bidId];
     return finding(
       audit.bidId === bidId && audit.bidMinor === (seenMinor ?? audit.bidMinor),

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { STAGES } from '../pool/stages';
 import { fields } from '../wire/fields';
 import type { PoolTerms, PoolView } from '../wire/pool-view';
+import { marksView } from '../wire/share-view';
 
 /** Store it with `witness.encode`, and read it back with `witness.parse`. */
 export const witness = z.object({
@@ -12,10 +13,14 @@ export const witness = z.object({
   transportMinor: fields.amountMinor,
   myCommitment: fields.hash.nullable(),
   commitmentBySeat: z.record(z.string(), fields.hash),
+  /** Once sealing has ended, entries can drop out but none can come in. */
+  entrySeats: z.array(fields.serial).nullable(),
   revealedKgBySeat: z.record(z.string(), fields.qtyKg),
   amountMinorByBid: z.record(z.string(), fields.amountMinor),
-  /** From acceptance on, the lot cannot change. Its weights are in tie order. */
-  sale: z.object({ bidId: fields.serial, weightsPerKg: z.array(fields.weight) }).nullable(),
+  /** In tie order. They change only when a farmer withdraws, which nobody can after acceptance. */
+  weightsPerKg: z.array(fields.weight).nullable(),
+  myMedianHalves: marksView.shape.medianHalves.nullable(),
+  acceptedBidId: fields.serial.nullable(),
   /** A weight can be corrected, but only with a new version of the shares. */
   myWeight: z
     .object({ shareVersion: fields.count, countedKg: fields.deliveredKg, final: z.boolean() })
@@ -37,9 +42,12 @@ export function witnessTerms({
     transportMinor,
     myCommitment: null,
     commitmentBySeat: {},
+    entrySeats: null,
     revealedKgBySeat: {},
     amountMinorByBid: {},
-    sale: null,
+    weightsPerKg: null,
+    myMedianHalves: null,
+    acceptedBidId: null,
     myWeight: null,
   };
 }
@@ -49,8 +57,26 @@ function withNew<Value>(held: Record<string, Value>, seen: [number, Value | null
   return fresh.length > 0 ? { ...held, ...Object.fromEntries(fresh) } : held;
 }
 
+function entrySeats({ entrySeats: held }: Witness, { stage, members }: PoolView): Witness['entrySeats'] {
+  if (stage === 'seal') return held;
+  const inRunning = members.filter(
+    ({ entryStatus }) => entryStatus === 'sealed' || entryStatus === 'revealed',
+  );
+  const seats = new Set(inRunning.map(({ seat }) => seat));
+  const left = held?.filter((seat) => seats.has(seat)) ?? [...seats];
+  return left.length === held?.length ? held : left;
+}
+
+function weightsPerKg(
+  { weightsPerKg: held, acceptedBidId }: Witness,
+  { lot }: PoolView,
+): Witness['weightsPerKg'] {
+  const isNewLot = lot && (!held || (!acceptedBidId && lot.rows.length < held.length));
+  return isNewLot ? lot.rows.map((row) => row.weightPerKg) : held;
+}
+
 function revealedKgBySeat(held: Witness, { members }: PoolView): Witness['revealedKgBySeat'] {
-  if (held.sale) return held.revealedKgBySeat;
+  if (held.acceptedBidId) return held.revealedKgBySeat;
   const gone = new Set(members.filter((row) => row.entryStatus === 'withdrawn').map((row) => row.seat));
   const seen = withNew(
     held.revealedKgBySeat,
@@ -77,14 +103,15 @@ export function witnessView(previous: Witness | undefined, view: PoolView): Witn
       held.commitmentBySeat,
       members.map((row) => [row.seat, row.commitment]),
     ),
+    entrySeats: entrySeats(held, view),
     revealedKgBySeat: revealedKgBySeat(held, view),
     amountMinorByBid: withNew(
       held.amountMinorByBid,
       bids.map((bid) => [bid.id, bid.amountMinor]),
     ),
-    sale:
-      held.sale ??
-      (sale && lot && { bidId: sale.bidId, weightsPerKg: lot.rows.map((row) => row.weightPerKg) }),
+    weightsPerKg: weightsPerKg(held, view),
+    myMedianHalves: held.myMedianHalves ?? lot?.myMarks.medianHalves ?? null,
+    acceptedBidId: held.acceptedBidId ?? sale?.bidId ?? null,
     myWeight: myWeight(held, view),
   };
   return (Object.keys(next) as (keyof Witness)[]).every((key) => next[key] === held[key]) ? held : next;
