@@ -46,7 +46,6 @@ test('replacing, withdrawing and expiry each release the votes', async ({ server
   const { receiptToken } = await sale.buyer.do('bid', offer);
   await vote(sale, 0, 1);
   expect(await sale.buyer.do('bid', { ...offer, amountMinor: 2000n, receiptToken })).toEqual({
-    bidId: 2,
     receiptToken,
   });
   expect((await sale.view()).myVoteBidId).toBeNull();
@@ -94,7 +93,26 @@ test("a receipt from another pool, another lot's weight and too large an amount 
     /invalid_request.*amountMinor.*1000000000000000/,
   );
 
-  await sale.accept((await sale.buyer.do('bid', { ...offer, lotKg: 300 })).bidId);
+  await sale.buyer.do('bid', { ...offer, lotKg: 300 });
+  await sale.accept(1);
   const views = await Promise.all(sale.farmers.map((farmer) => farmer.view(sale.poolId)));
   expect(views.reduce((sum, view) => sum + view.myShare!.totalMinor, 0n)).toBe(LIMITS.amountMinor);
+});
+
+test('neither a watcher nor a buyer can count the bids', async ({ server }) => {
+  const sale = await saleAt(server, 'reveal');
+  const { poolId, farmers, terms } = sale;
+  const watcher = farmers[2]!;
+  for (const farmer of farmers.slice(0, 2)) await farmer.reveal(poolId);
+  server.clock.jumpTo(terms.deadlinesMs.grading);
+  // The list applies the deadlines that have passed, as any read does.
+  const { version } = (await watcher.read('pools', {})).pools[0]!;
+  expect(await watcher.view(poolId)).toMatchObject({ stage: 'bidding', version });
+
+  const probe = () =>
+    Promise.all([0, 1, 2].map((step) => watcher.read('pool', { poolId, since: version + step })));
+  const before = await probe();
+  const placed = await sale.buyer.send('bid', { amountMinor: 100_001n, label: 'Buyer 1', validHours: 24 });
+  expect(Object.keys(placed.body.result)).toEqual(['receiptToken']);
+  expect(await probe()).toEqual(before);
 });

@@ -1,4 +1,4 @@
-import { rm } from 'node:fs/promises';
+import { rm, symlink } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PHOTO_SIZES, photoPath, type PhotoSize } from '@crop-pool/core';
 import sharp from 'sharp';
@@ -49,6 +49,13 @@ test('a job makes three upright copies without metadata, and a lost one is made 
   await rm(join(server.photoDir, 'copies'), { recursive: true });
   expect(await Promise.all([copy('list'), copy('list')])).toEqual([before, before]);
   expect(await filesOf(server, 'copies')).toHaveLength(1);
+});
+
+test('a copy that cannot be stored is still served', async ({ server }) => {
+  await symlink('nowhere', join(server.photoDir, 'copies'));
+  const { owner, entry } = await sealed(server, await smallPhoto());
+  expect(await entry.statusFor(owner)).toEqual([200]);
+  expect(server.logLines.join()).toContain('could not be kept');
 });
 
 test('copies of the busiest picture stay within their budgets', async ({ server }) => {

@@ -82,6 +82,11 @@ test('the kinds of JPEG that cameras write are accepted and can be shown', async
     'second picture': Buffer.concat([photo, await smallPhoto()]),
     'fill bytes': Buffer.concat([photo.subarray(0, -2), Buffer.alloc(60_000, 0xff), photo.subarray(-2)]),
     'flaw in the picture data': Buffer.from(photo).fill(0, 9000, 12_000),
+    'restart markers announced but missing': Buffer.concat([
+      photo.subarray(0, 2),
+      Buffer.of(0xff, 0xdd, 0, 4, 0, 1),
+      photo.subarray(2),
+    ]),
     progressive: await sharp(photo).jpeg({ progressive: true }).toBuffer(),
     grey: await sharp(photo).toColourspace('b-w').jpeg().toBuffer(),
     CMYK: await sharp(photo).toColourspace('cmyk').jpeg().toBuffer(),

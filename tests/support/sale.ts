@@ -63,8 +63,16 @@ export async function saleAt(
     sealAll: () => Promise.all(farmers.map((farmer, at) => farmer.seal(poolId, kgs[at]!))),
     revealAll: () => Promise.all(farmers.map((farmer) => farmer.reveal(poolId))),
     gradeAll: () => Promise.all(farmers.map((farmer) => farmer.gradeAll(poolId))),
-    bid: (amountMinor = bidMinor, label = 'Buyer 1') =>
-      buyer.do('bid', { amountMinor, label, validHours: 24 * 30 }),
+    /** Also gives the bid's number, which only farmers see. */
+    async bid(amountMinor = bidMinor, label = 'Buyer 1') {
+      const { receiptToken } = await buyer.do('bid', { amountMinor, label, validHours: 24 * 30 });
+      for (const farmer of farmers) {
+        const view = await farmer.view(poolId).catch(() => null);
+        const placed = view?.bids.findLast((bid) => bid.amountMinor === amountMinor);
+        if (placed) return { receiptToken, bidId: placed.id };
+      }
+      throw new Error('No farmer sees the bid');
+    },
     async accept(bidId: number) {
       for (const farmer of farmers) if ((await farmer.do('vote', { poolId, bidId })).accepted) return;
     },

@@ -81,7 +81,7 @@ test('one address cannot fill the bid board, and a full board says so but takes 
     await times(20, () => from(placed / 20).do('bid', offer));
   await expect(from(0).do('bid', offer)).rejects.toThrow(/too_many_bids.*1000/);
   const { receiptToken } = first.find(({ status }) => status === 200)!.body.result;
-  expect(await from(0).do('bid', { ...offer, receiptToken })).toMatchObject({ bidId: LIMITS.openBids + 1 });
+  expect(await from(0).do('bid', { ...offer, receiptToken })).toEqual({ receiptToken });
 });
 
 test('a full pool behind one address meets no limit, and the next farmer is told that it is full', async ({

@@ -28,7 +28,7 @@ export async function createServices({
     push,
     publicUrl,
     log,
-    photos: await openPhotoStore({ db, clock, log, photoDir }),
+    photos: await openPhotoStore({ db, log, photoDir }),
     tokens: createTokens(jwtSecret, clock),
     limiter: createLimiter(db.sql, clock),
     announcer: createAnnouncer(db.sql, log),

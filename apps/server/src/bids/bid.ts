@@ -71,7 +71,7 @@ export const bid: Handler<'bid'> = {
       .execute();
     pool.set({ last_bid_id: bidId, next_expiry_ms: Math.min(validUntilMs, next_expiry_ms ?? Infinity) });
     pool.announce('bid-created');
-    return { bidId, receiptToken };
+    return { receiptToken };
   },
 };
 

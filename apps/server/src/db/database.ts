@@ -1,6 +1,6 @@
 import { Socket } from 'node:net';
 import pg from 'pg';
-import { kyselyOver, prepared } from './statements';
+import { forgetIfOutdated, kyselyOver, prepared } from './statements';
 import type { Sql } from './tables';
 import { inTransaction, type Transaction } from './transaction';
 
@@ -59,7 +59,14 @@ export function openDatabase(url: string): Database {
   return {
     sql: kyselyOver(async () => {
       const client = await pool.connect();
-      return { query: (text, values) => client.query(prepared(text, values)), release: client.release };
+      return {
+        release: client.release,
+        query(text, values) {
+          const result = client.query(prepared(text, values));
+          result.catch(forgetIfOutdated);
+          return result;
+        },
+      };
     }),
     pool,
     transaction: (work) => inTransaction(pool, work),

@@ -4,14 +4,21 @@ import type { Sql, Tables } from './tables';
 
 // Statements whose text varies with their input must not fill each connection's memory.
 const MAX_PREPARED = 500;
+const RESULT_TYPE_CHANGED = '0A000';
 const names = new Map<string, string>();
+let nameCount = 0;
 
 /** Kysely sends bare text, which PostgreSQL plans anew each time. A named statement is planned once a connection. */
 export function prepared(text: string, values: readonly unknown[]): pg.QueryConfig | string {
   if (values.length === 0) return text;
   let name = names.get(text);
-  if (!name && names.size < MAX_PREPARED) names.set(text, (name = `s${names.size}`));
+  if (!name && names.size < MAX_PREPARED) names.set(text, (name = `s${nameCount++}`));
   return { name, text, values: values as unknown[] };
+}
+
+/** A newer process may add a column while this one runs. Statements that read it all must then be prepared anew. */
+export function forgetIfOutdated(error: Error | null): void {
+  if ((error as pg.DatabaseError | null)?.code === RESULT_TYPE_CHANGED) names.clear();
 }
 
 /** A Kysely query or a `sql` template. */

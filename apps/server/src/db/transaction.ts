@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { kyselyOver, prepared, type Statement } from './statements';
+import { forgetIfOutdated, kyselyOver, prepared, type Statement } from './statements';
 import type { Sql } from './tables';
 
 /**
@@ -51,6 +51,7 @@ export class Transaction {
 
   #submit(text: string, values: readonly unknown[], done?: (result: pg.QueryResult) => void): void {
     this.#client.query(prepared(text, values), (error, result) => {
+      forgetIfOutdated(error);
       this.#failure ??= error;
       done?.(result);
     });

@@ -33,9 +33,8 @@ export async function createApp(
   app.setErrorHandler((error, _request, reply) => refuse(reply, error));
   app.setNotFoundHandler((_request, reply) => refuse(reply, new Refusal('not_found')));
 
-  // Set on the raw response, so that answers written by the upload library carry them too.
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.raw.setHeader(SERVER_TIME_HEADER, clock.nowMs()).setHeader('cache-control', 'no-store');
+    reply.header(SERVER_TIME_HEADER, clock.nowMs()).header('cache-control', 'no-store');
     done();
   });
   app.addHook('onResponse', (request, reply, done) => {

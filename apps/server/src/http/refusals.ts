@@ -2,8 +2,10 @@ import { PROBLEMS, Refusal } from '@crop-pool/core';
 import type { FastifyBaseLogger, FastifyReply } from 'fastify';
 import { RateLimited } from '../guards/limiter';
 
-// PostgreSQL's classes for a lost connection, a deadlock, a lack of resources and a shutdown; then the system's.
-const PASSING_CODE = /^(08|25P03|40|53|57|E(CONN|PIPE|TIMEDOUT|HOST|NET|NOSPC|DQUOT|FBIG|MFILE|ROFS|IO))/;
+// PostgreSQL's classes for a lost connection, a deadlock, a lack of resources and a shutdown, and its code for a
+// statement that a migration has outdated; then the system's.
+const PASSING_CODE =
+  /^(08|25P03|40|53|57|0A000|E(CONN|PIPE|TIMEDOUT|HOST|NET|NOSPC|DQUOT|FBIG|MFILE|ROFS|IO))/;
 // pg gives these no code.
 const PASSING_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
@@ -15,7 +17,10 @@ export function asRefusal(error: unknown, log: FastifyBaseLogger): Refusal {
     statusCode = 500,
     code = '',
     message = '',
-  } = error as { statusCode?: number; code?: string; message?: string };
+    constraint = '',
+  } = error as { statusCode?: number; code?: string; message?: string; constraint?: string };
+  // The farmer deleted their data while this request was under way.
+  if (constraint.endsWith('account_id_fkey')) return new Refusal('unauthenticated');
   if (statusCode === 413) return new Refusal('body_too_large');
   if (statusCode < 500) return new Refusal('invalid_request', message);
   log.error({ err: error }, 'a request failed');

@@ -22,7 +22,7 @@ export interface PhotoStore extends Shelf {
   close(): Promise<void>;
 }
 
-export interface PhotoStoreOptions extends Pick<Services, 'db' | 'clock' | 'log'> {
+export interface PhotoStoreOptions extends Pick<Services, 'db' | 'log'> {
   photoDir: string;
 }
 
@@ -68,7 +68,7 @@ export async function openPhotoStore({ db, log, photoDir }: PhotoStoreOptions): 
     },
     async copy(key, size) {
       const path = shelf.paths.copy(key, size);
-      return (await ifPresent(readFile(path))) ?? copying(path, () => makeCopy(shelf, key, size));
+      return (await ifPresent(readFile(path))) ?? copying(path, () => makeCopy(shelf, key, size, log));
     },
     close: async () => void (await tidied),
   };

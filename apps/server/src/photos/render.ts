@@ -21,8 +21,9 @@ sharp.cache(false);
 
 /** sharp leaves all metadata behind unless it is asked to keep some. */
 function upright(original: Buffer, edgePx: number): Sharp {
-  // A sealed photo cannot be retaken, so whatever can be made out of a flawed one is shown.
-  return sharp(original, { failOn: 'none', limitInputPixels: LIMITS.photoPixels })
+  // A sealed photo cannot be retaken, so whatever can be made out of a flawed one is shown. `unlimited` lifts the
+  // decoder's limit of 100 warnings; the seal has already bounded the number of scans.
+  return sharp(original, { failOn: 'none', unlimited: true, limitInputPixels: LIMITS.photoPixels })
     .timeout({ seconds: 60 })
     .autoOrient()
     .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true });

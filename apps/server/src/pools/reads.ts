@@ -5,9 +5,10 @@ import type { Session } from '../accounts/tokens';
 import type { Row, Sql, Tables } from '../db/tables';
 import type { Reader } from '../http/reader';
 import type { Services } from '../services';
+import { isDue } from './advance';
 import { loadSnapshot } from './snapshot';
 import { visibleUpdate, visibleVersion } from './visibility';
-import { readCurrent } from './work';
+import { catchUp, readCurrent } from './work';
 
 interface Standing {
   seat: number;
@@ -54,12 +55,16 @@ export async function admit(
   return viewer;
 }
 
-export const pools: Reader<'pools'> = async ({ db }, caller) => {
-  const rows = await membershipsOf(db.sql, caller)
-    .select(['pools.id', 'stage', 'pools.version', 'base_version'])
-    .orderBy('joined_at_ms', 'desc')
-    .execute();
-  if (rows.length === 0) await requireAccount(db.sql, caller);
+export const pools: Reader<'pools'> = async (services, caller) => {
+  const { db, clock } = services;
+  const list = membershipsOf(db.sql, caller)
+    .select(['pools.id', 'stage', 'pools.version', 'base_version', 'due_at_ms'])
+    .orderBy('joined_at_ms', 'desc');
+  const listed = await list.execute();
+  if (listed.length === 0) await requireAccount(db.sql, caller);
+  const due = listed.filter((row) => isDue(row, clock.nowMs()));
+  for (const { id } of due) await catchUp(services, id);
+  const rows = due.length > 0 ? await list.execute() : listed;
   return { pools: rows.map((row) => ({ id: row.id, version: visibleVersion(row, row.entryStatus) })) };
 };
 

@@ -66,7 +66,9 @@ export async function loadSnapshot(
     left join entries mine on mine.pool_id = me.pool_id and mine.seat = me.seat
     -- Sealing and revealing change what their farmer may see, so each calls for a whole view.
     cross join lateral (
-      select case when ${since} between p.base_version and p.version
+      select case when ${since} between p.base_version and
+          -- Or a watcher could find the version that is kept from them, by trying one after another.
+          case when mine.status = 'revealed' or p.stage in ('seal', 'reveal') then p.version else p.base_version end
         and not (p.stage in ('seal', 'reveal') and coalesce(mine.version, 0) > ${since})
       then ${since}::bigint else 0 end as version) held
     where me.pool_id = ${poolId} and me.account_id = ${viewer.accountId} and me.farmer_id = ${viewer.farmerId}`.execute(

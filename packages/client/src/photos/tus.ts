@@ -19,11 +19,10 @@ export type Offset = number | null;
 export class OffsetInDoubt extends FarmerError {}
 
 const TUS = { 'tus-resumable': '1.0.0' };
-/** A wrong offset, or an earlier writer that still holds the lock. */
-const CONFLICT = [409, 423];
-const EXPIRED = [404, 410];
+const WRONG_OFFSET = 409;
+const EXPIRED = 404;
 /** An answer to HEAD has no body. After one of these, creating the upload either works or gives the reason. */
-const NOTHING_TO_RESUME = [...EXPIRED, 403, 413, 415, 422];
+const NOTHING_TO_RESUME = [EXPIRED, 403, 413, 415, 422];
 
 function offsetOf(answer: Answer): number {
   const offset = Number(answer.headers['upload-offset']);
@@ -57,7 +56,7 @@ export function sliceRequest(
 
 /** Reads the answer to a slice that was sent from `before`. */
 export function offsetAfter(before: Offset, answer: Answer): number {
-  const isInDoubt = CONFLICT.includes(answer.status) || (before !== null && EXPIRED.includes(answer.status));
+  const isInDoubt = answer.status === WRONG_OFFSET || (before !== null && answer.status === EXPIRED);
   if (isInDoubt || offsetOf(answer) <= (before ?? 0)) throw new OffsetInDoubt('unavailable');
   return offsetOf(answer);
 }

@@ -35,16 +35,6 @@ function leastGraded<Sack>(sacks: readonly Sack[], graderCount: (sack: Sack) => 
   return best;
 }
 
-/** The allowed sack with the fewest graders; among equals, the next one round the ring. */
-export function nextSack<Id>(
-  ring: readonly Id[],
-  grader: Id,
-  isAllowed: (sack: Id) => boolean,
-  graderCount: (sack: Id) => number,
-): Id | undefined {
-  return leastGraded(after(ring, ring.indexOf(grader)).filter(isAllowed), graderCount);
-}
-
 /** Each farmer grades the next three round the ring, so each sack gets three. Blocks are then made up for. */
 export function assignSacks<Id>(
   ring: readonly Id[],

@@ -73,7 +73,8 @@ export const COMMANDS = {
       /** The weight that the buyer was shown. */
       lotKg: fields.count.optional(),
     }),
-    result: z.object({ bidId: serial, receiptToken: token }),
+    // The bid's number would tell a buyer how many rivals came first.
+    result: z.object({ receiptToken: token }),
   },
   withdraw: {
     summary: 'Withdraw an open bid',
