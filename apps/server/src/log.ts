@@ -7,7 +7,9 @@ export interface LogOptions {
   stream?: DestinationStream;
 }
 
-export function createLog({ level, stream = destination({ sync: false }) }: LogOptions): FastifyBaseLogger {
+const IN_BATCHES = { sync: false, minLength: 8192, periodicFlush: 100 };
+
+export function createLog({ level, stream = destination(IN_BATCHES) }: LogOptions): FastifyBaseLogger {
   // An error's other fields can quote a whole row or request, with its salts and tokens.
   const err = ({ name, message, code, stack }: NodeJS.ErrnoException): object => ({
     name,

@@ -33,7 +33,15 @@ export function bearerToken(request: FastifyRequest): string {
 export function farmerCaller({ tokens, limiter }: Services, request: FastifyRequest): FarmerCaller {
   const { farmerId, accountId } = tokens.read(bearerToken(request));
   limiter.take('requestsByFarmer', accountId);
-  return { kind: 'farmer', farmerId, accountId, address: addressOf(request) };
+  return {
+    kind: 'farmer',
+    farmerId,
+    accountId,
+    // Few requests need it, and finding it means parsing each proxy's address.
+    get address() {
+      return addressOf(request);
+    },
+  };
 }
 
 export async function buyerCaller(

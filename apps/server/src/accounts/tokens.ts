@@ -3,6 +3,7 @@ import { createSigner, createVerifier } from 'fast-jwt';
 import type { Clock } from '../services';
 
 export const TOKEN_LIFE_MS = 12 * HOUR_MS;
+const REMEMBERED_TOKENS = 10_000;
 
 export interface Session {
   farmerId: string;
@@ -24,6 +25,7 @@ export function createTokens(secret: string, clock: Clock): Tokens {
     algorithms: ['HS256'],
     ignoreExpiration: true,
     requiredClaims: ['exp'],
+    cache: REMEMBERED_TOKENS,
   });
   const claimsOf = (token: string): Session & { exp: number } => {
     try {

@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import { Refusal, type CommandName } from '@crop-pool/core';
-import { sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Caller } from '../accounts/callers';
+import { statement, type Statement } from '../db/statements';
 import type { Row } from '../db/tables';
 import type { OwnEntry } from './handler';
 
@@ -35,27 +35,31 @@ export type Standing = (Outcome | { fingerprint: null }) & {
 };
 
 /** One row: who is asking, and whether they have asked this before. */
-export function standingOf(key: RequestKey, caller: Caller, poolId: string | null): RawBuilder<Standing> {
+export function standingOf(key: RequestKey, caller: Caller, poolId: string | null): Statement<Standing> {
   const farmer = caller.kind === 'farmer' ? caller : { accountId: null, farmerId: null };
-  return sql`
-    select a.alias, m.seat, r.fingerprint, r.result, r.refusal,
+  return statement(
+    `select a.alias, m.seat, r.fingerprint, r.result, r.refusal,
       (select to_json(e) from (
         select id, status, commitment, photo_hash, qty_kg, vote_bid_id, confirmed_kg
         from entries where pool_id = m.pool_id and seat = m.seat) e) as entry
     from (select) asking
-    left join requests r on r.actor = ${key.actor} and r.request_id = ${key.requestId}
-    left join accounts a on a.id = ${farmer.accountId} and a.farmer_id = ${farmer.farmerId}
-    left join members m on m.account_id = a.id and m.pool_id = ${poolId}`;
+    left join requests r on r.actor = $1 and r.request_id = $2
+    left join accounts a on a.id = $3 and a.farmer_id = $4
+    left join members m on m.account_id = a.id and m.pool_id = $5`,
+    [key.actor, key.requestId, farmer.accountId, farmer.farmerId, poolId],
+  );
 }
 
 export function storingOutcome(
   key: RequestKey,
   { result, refusal }: Omit<Outcome, 'fingerprint'>,
   nowMs: number,
-): RawBuilder<unknown> {
-  return sql`
-    insert into requests (actor, request_id, fingerprint, result, refusal, received_at_ms)
-    values (${key.actor}, ${key.requestId}, ${key.fingerprint}, ${result}, ${refusal}, ${nowMs})`;
+): Statement {
+  return statement(
+    `insert into requests (actor, request_id, fingerprint, result, refusal, received_at_ms)
+    values ($1, $2, $3, $4, $5, $6)`,
+    [key.actor, key.requestId, key.fingerprint, result, refusal, nowMs],
+  );
 }
 
 /** A twin of the request, on another connection, stored its outcome first. */

@@ -1,6 +1,5 @@
 import { accessProblem, COMMANDS, PROBLEMS, Refusal } from '@crop-pool/core';
 import type { CommandName, CommandResult, CommandRule } from '@crop-pool/core';
-import { sql } from 'kysely';
 import type { Caller } from '../accounts/callers';
 import type { Sql } from '../db/tables';
 import { applyOverdue, withPools } from '../pools/work';
@@ -73,9 +72,10 @@ async function outcomeOfFailure(
   if (!isOvertaken(error)) {
     if (!(error instanceof Refusal) || PROBLEMS[error.code].retry) throw error;
     const storing = storingOutcome(key, { result: null, refusal: error.code }, clock.nowMs());
-    if ((await sql`${storing} on conflict do nothing`.execute(db.sql)).numAffectedRows) throw error;
+    const clash = await db.transaction(async (tx) => tx.send(storing)).catch((failure: unknown) => failure);
+    if (!isOvertaken(clash)) throw clash ?? error;
   }
-  const [stored] = (await standingOf(key, caller, null).execute(db.sql)).rows;
+  const [stored] = await db.transaction((tx) => tx.rows(standingOf(key, caller, null)));
   if (!stored?.fingerprint) throw new Refusal('unavailable');
   return stored;
 }

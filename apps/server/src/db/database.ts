@@ -62,7 +62,7 @@ export function openDatabase(url: string): Database {
       return {
         release: client.release,
         query(text, values) {
-          const result = client.query(prepared(text, values));
+          const result = client.query(prepared(text, values), values as unknown[]);
           result.catch(forgetIfOutdated);
           return result;
         },

@@ -1,24 +1,32 @@
-import { CompiledQuery, Kysely, PostgresDialect, type PostgresPoolClient, type Updateable } from 'kysely';
+import {
+  Kysely,
+  PostgresDialect,
+  type CompiledQuery,
+  type PostgresPoolClient,
+  type Updateable,
+} from 'kysely';
 import type pg from 'pg';
 import type { Sql, Tables } from './tables';
 
 // Statements whose text varies with their input must not fill each connection's memory.
 const MAX_PREPARED = 500;
 const RESULT_TYPE_CHANGED = '0A000';
-const names = new Map<string, string>();
+const named = new Map<string, pg.QueryConfig>();
 let nameCount = 0;
 
 /** Kysely sends bare text, which PostgreSQL plans anew each time. A named statement is planned once a connection. */
 export function prepared(text: string, values: readonly unknown[]): pg.QueryConfig | string {
-  if (values.length === 0) return text;
-  let name = names.get(text);
-  if (!name && names.size < MAX_PREPARED) names.set(text, (name = `s${nameCount++}`));
-  return { name, text, values: values as unknown[] };
+  const known = named.get(text);
+  if (known || values.length === 0 || named.size >= MAX_PREPARED) return known ?? text;
+  // pg copies a config's own fields for every query, slowly, and shares the inherited ones.
+  const config = Object.create({ name: `s${nameCount++}`, text }) as pg.QueryConfig;
+  named.set(text, config);
+  return config;
 }
 
 /** A newer process may add a column while this one runs. Statements that read it all must then be prepared anew. */
 export function forgetIfOutdated(error: Error | null): void {
-  if ((error as pg.DatabaseError | null)?.code === RESULT_TYPE_CHANGED) names.clear();
+  if ((error as pg.DatabaseError | null)?.code === RESULT_TYPE_CHANGED) named.clear();
 }
 
 /** A Kysely query or a `sql` template. */
@@ -26,7 +34,11 @@ export interface Statement<Row = unknown> {
   compile(sql: Sql): CompiledQuery<Row>;
 }
 
-/** Every command makes one or two of these, and Kysely's builder takes longer over one than PostgreSQL does. */
+/** For what every command sends. Kysely takes longer to put such a statement together than PostgreSQL to run it. */
+export function statement<Row = unknown>(text: string, values: unknown[]): Statement<Row> {
+  return { compile: () => ({ sql: text, parameters: values }) as unknown as CompiledQuery<Row> };
+}
+
 export function updateRow<Table extends keyof Tables>(
   table: Table,
   key: Updateable<Tables[Table]>,
@@ -35,8 +47,7 @@ export function updateRow<Table extends keyof Tables>(
   const values: unknown[] = [];
   const bind = (fields: object): string[] =>
     Object.entries(fields).map(([name, value]) => `${name} = $${values.push(value)}`);
-  const text = `update ${table} set ${bind(columns).join()} where ${bind(key).join(' and ')}`;
-  return { compile: () => CompiledQuery.raw(text, values) };
+  return statement(`update ${table} set ${bind(columns).join()} where ${bind(key).join(' and ')}`, values);
 }
 
 interface Connection {

@@ -50,7 +50,7 @@ export class Transaction {
   }
 
   #submit(text: string, values: readonly unknown[], done?: (result: pg.QueryResult) => void): void {
-    this.#client.query(prepared(text, values), (error, result) => {
+    this.#client.query(prepared(text, values) as string, values as unknown[], (error, result) => {
       forgetIfOutdated(error);
       this.#failure ??= error;
       done?.(result);

@@ -7,6 +7,7 @@ import type { Reader } from '../http/reader';
 import type { Services } from '../services';
 import type { LockedPool } from './locked-pool';
 import { extendIfAgreed } from './more-time';
+import { poolRowByCode } from './pool-row';
 import { termsOf } from './terms';
 import { readCurrent } from './work';
 
@@ -51,8 +52,9 @@ function findByCode(
   caller: FarmerCaller,
   code: string,
 ): Promise<Row<'pools'> | undefined> {
-  const query = services.db.sql.selectFrom('pools').selectAll().where('code', '=', code);
-  return services.limiter.guess(caller, () => readCurrent(services, () => query.executeTakeFirst()));
+  return services.limiter.guess(caller, () =>
+    readCurrent(services, () => poolRowByCode(services.db.sql, code)),
+  );
 }
 
 interface Room {

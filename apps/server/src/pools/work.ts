@@ -1,10 +1,10 @@
-import { sql } from 'kysely';
 import type { Statement } from '../db/statements';
 import type { Row, Sql } from '../db/tables';
 import type { Transaction } from '../db/transaction';
 import type { Services } from '../services';
 import { advance, isDue } from './advance';
 import { LockedPool } from './locked-pool';
+import { lockPoolRow } from './pool-row';
 
 /** One transaction, and the pools that it has locked. */
 export interface Work extends Pick<Transaction, 'send'> {
@@ -37,14 +37,10 @@ export async function withPools<Result, Found = never>(
   const effects: (() => void)[] = [];
   const result = await services.db.transaction(async (transaction) => {
     // Always in the same order, so that two transactions cannot wait for each other.
-    const locks = [...new Set(await locking.poolIds(transaction.sql))]
-      .sort()
-      .map((id) =>
-        transaction.rows(sql<Row<'pools'>>`select * from pools where id = ${id} for no key update`),
-      );
-    const [found, ...rows] = await Promise.all([
+    const poolIds = [...new Set(await locking.poolIds(transaction.sql))].sort();
+    const [rows, found] = await Promise.all([
+      Promise.all(poolIds.map((id) => lockPoolRow(transaction, id))),
       locking.andRead ? transaction.rows(locking.andRead) : [],
-      ...locks,
     ]);
     const work: Work = {
       services,
@@ -54,7 +50,7 @@ export async function withPools<Result, Found = never>(
       pools: [],
       afterCommit: (effect) => effects.push(effect),
     };
-    work.pools.push(...rows.flat().map((row) => new LockedPool(work, row)));
+    work.pools.push(...rows.flatMap((row) => (row ? new LockedPool(work, row) : [])));
 
     const result = await run(work, found);
     for (const pool of work.pools) {
