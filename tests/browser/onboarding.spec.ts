@@ -6,6 +6,7 @@ import {
   choosePin,
   confirmWords,
   enterPin,
+  screenshotBlock,
   startAsNewFarmer,
   typePhrase,
 } from '../support/screens/identity';
@@ -27,6 +28,7 @@ test('an invitation on a fresh install leads through onboarding to its terms', a
 
   await confirmWords(page, 'maize '.repeat(12));
   await expect(page.getByRole('alert')).toHaveCount(3);
+  await expect(screenshotBlock(page)).toBeAttached();
   await expectAccessible(page);
   await confirmWords(page, phrase.toUpperCase());
 
@@ -34,6 +36,7 @@ test('an invitation on a fresh install leads through onboarding to its terms', a
   await enterPin(page, '1358');
   await expect(page.getByRole('alert')).toContainText('not the same');
   await choosePin(page, '135790');
+  await expect(screenshotBlock(page)).not.toBeAttached();
 
   await button(page, 'Join this pool').click();
   await expect.poll(async () => (await sale.view()).members.at(-1)?.alias).toBe('Amina');
@@ -50,6 +53,7 @@ test('restoring suggests words, names a wrong one and refuses an unknown farmer'
 
   const words = field(page, 'Your 12 words');
   await words.fill('legal winer saus');
+  await expect(screenshotBlock(page)).toBeAttached();
   await expect(page.getByRole('alert')).toContainText('“winer” is not in the word list');
   await expectAccessible(page);
   await button(page, 'sausage').click();

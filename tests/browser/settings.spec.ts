@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser';
 import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
-import { choosePin, enterPin, readPhrase, unlock } from '../support/screens/identity';
+import { choosePin, enterPin, readPhrase, screenshotBlock, unlock } from '../support/screens/identity';
 import { button, row, title } from '../support/screens/words';
 
 test('the twelve words and a change of PIN are behind the PIN', async ({ openPhone }) => {
@@ -11,8 +11,10 @@ test('the twelve words and a change of PIN are behind the PIN', async ({ openPho
   await expect(page.getByRole('alert')).toContainText('Wrong PIN');
   await enterPin(page, pin);
   expect(await readPhrase(page)).toBe(phrase);
+  await expect(screenshotBlock(page)).toBeAttached();
   await expectAccessible(page);
   await button(page, 'Done').click();
+  await expect(screenshotBlock(page)).not.toBeAttached();
 
   await row(page, 'Change PIN').click();
   await enterPin(page, pin);

@@ -7,6 +7,7 @@ import { camera } from './camera';
 import { createFiles } from './files';
 import { online, withAirplaneMode } from './network';
 import { notifications } from './notifications';
+import { blockScreenshots } from './screenshots';
 import { sharing } from './sharing';
 import { speech } from './speech';
 import { createStorage } from './storage';
@@ -25,8 +26,7 @@ export const ports: PhonePorts = {
   notifications,
   speech,
   sharing,
-  // A page has no say over screenshots.
-  blockScreenshots: () => () => undefined,
+  blockScreenshots,
   deviceLanguages: () => [...navigator.languages],
   announceLanguage(language) {
     document.documentElement.lang = language;

@@ -82,3 +82,6 @@ export async function unlock(page: Page, pin = '2468') {
   await enterPin(page, pin, t('lock.unlock'));
   await expect(button(page, t('lock.forgot'))).toBeHidden();
 }
+
+/** Present while a phone would refuse screenshots. */
+export const screenshotBlock = (page: Page) => page.locator('html[data-secret]');
