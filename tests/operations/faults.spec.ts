@@ -149,6 +149,39 @@ test('with PostgreSQL cut off, callers are told to retry, and live updates resum
   expect(load.problems.map(({ code }) => code)).not.toContain('internal');
 });
 
+test('jobs that lose PostgreSQL in mid-run are done when it is back, by the same process', async ({
+  launch,
+  databaseUrl,
+  db,
+}) => {
+  const link = await relayDatabase(databaseUrl);
+  const server = await (await launch({ DATABASE_URL: link.urlFor('server') })).ready();
+  const { poolId } = await saleAt(server, 'seal');
+  const jobs = () => db.rows(`select locked_by from graphile_worker.jobs where key like 'held %'`);
+  async function cutInMidJob() {
+    const holder = await db.pool.connect();
+    await holder.query('begin; select from pools for update');
+    await db.rows(
+      `select graphile_worker.add_job('pool_due', $1, job_key => 'held ' || n) from generate_series(1, 3) n`,
+      { poolId },
+    );
+    await expect.poll(jobs).toEqual(Array(3).fill({ locked_by: expect.any(String) }));
+    server.stdout = '';
+    link.cut();
+    await expect.poll(() => server.stdout + server.stderr).toContain('waiting for the database');
+    await holder.query('commit').finally(() => holder.release());
+  }
+
+  for (let outages = 0; outages < 2; outages++) {
+    await cutInMidJob();
+    link.mend();
+    await expect.poll(jobs).toEqual([]);
+  }
+  await cutInMidJob();
+  expect(await server.kill('SIGTERM')).toBe(0);
+  link.close();
+});
+
 test('when photo writes fail, seals wait and nothing is acknowledged that is not stored', async ({
   cluster,
 }) => {

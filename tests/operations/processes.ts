@@ -45,7 +45,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  async launch({ databaseUrl, photoDir }, use) {
+  async launch({ databaseUrl, photoDir }, use, testInfo) {
     const launched: ServerProcess[] = [];
     await use(async (settings, maxFileBytes) => {
       const PORT = String(await freePort());
@@ -61,6 +61,7 @@ export const test = base.extend<Fixtures>({
       return launched.at(-1)!;
     });
     await Promise.all(launched.map((each) => each.kill('SIGKILL')));
+    if (testInfo.errors.length > 0) for (const { stderr } of launched) console.error(stderr);
   },
   async db({ databaseUrl }, use) {
     const db = openDatabase(databaseUrl);
