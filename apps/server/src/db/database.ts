@@ -1,4 +1,3 @@
-import { Socket } from 'node:net';
 import pg from 'pg';
 import { forgetIfOutdated, kyselyOver, prepared } from './statements';
 import type { Sql } from './tables';
@@ -19,23 +18,6 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, BigInt);
 
-/** Sends all that is written in one turn of the event loop with one system call. */
-class BatchingSocket extends Socket {
-  #isHeld = false;
-
-  override write(...args: unknown[]): boolean {
-    if (!this.#isHeld) {
-      this.#isHeld = true;
-      this.cork();
-      process.nextTick(() => {
-        this.#isHeld = false;
-        this.uncork();
-      });
-    }
-    return super.write(...(args as Parameters<Socket['write']>));
-  }
-}
-
 export function openDatabase(url: string): Database {
   const config: pg.ClientConfig = {
     connectionString: url,
@@ -51,7 +33,6 @@ export function openDatabase(url: string): Database {
     max: POOL_SIZE,
     idleTimeoutMillis: 300_000,
     pipeline: true,
-    stream: () => new BatchingSocket(),
   });
   // Without listeners a lost connection ends the process. pg replaces it, and the query that needed it fails.
   const ignore = (): void => {};

@@ -50,6 +50,11 @@ export class Transaction {
   }
 
   #submit(text: string, values: readonly unknown[], done?: (result: pg.QueryResult) => void): void {
+    const { stream } = this.#client.connection;
+    if (!stream.writableCorked) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
     this.#client.query(prepared(text, values) as string, values as unknown[], (error, result) => {
       forgetIfOutdated(error);
       this.#failure ??= error;
