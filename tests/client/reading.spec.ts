@@ -162,6 +162,9 @@ test('a pool that was left goes, but not while an action for it still waits', as
   await farmers[0]!.do('leave', { poolId });
   await phone.farmer.sync();
   expect(phone.pool(poolId)).toBeDefined();
+  // Asking again and again for a pool that is gone would eat the farmer's data.
+  for (let turn = 0; turn < 30; turn++) await farmers[1]!.view(poolId);
+  expect(phone.requests(/extend/).length).toBeLessThan(8);
   phone.link.mend();
   await phone.farmer.sync();
   expect([phone.state().pools, phone.state().outbox[0]!.lastError]).toEqual([{}, 'unknown_pool']);

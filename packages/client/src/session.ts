@@ -78,7 +78,9 @@ export class Session {
     const channel = (this.channel = new SignedChannel(this.transport, records, vault, (isKnown) =>
       this.afterSignIn(isKnown),
     ));
-    this.reader = new PoolReader(scope, channel, cache, outbox, (poolId) => this.afterRead(poolId));
+    this.reader = new PoolReader(scope, channel, cache, outbox, (poolId, isMember) =>
+      this.afterRead(poolId, isMember),
+    );
     this.lister = new PoolLister(scope, channel, records, cache, this.reader, () => this.afterList());
     this.sender = new Sender(scope, channel, outbox, cache, (poolId) => this.reader.job(poolId).nudge());
     this.openings = new Openings(scope, vault, outbox, cache, {
@@ -160,11 +162,12 @@ export class Session {
     this.link.setKnown(isKnown);
   }
 
-  private afterRead(poolId: string): void {
+  private afterRead(poolId: string, isMember: boolean): void {
     this.openings.review(poolId);
     this.sender.nudge(poolId);
     this.lister.review();
-    if (this.isRunning(poolId)) this.live.subscribe(poolId);
+    // A subscription that is refused leads to another read.
+    if (isMember && this.isRunning(poolId)) this.live.subscribe(poolId);
     this.publish();
   }
 

@@ -34,7 +34,7 @@ export class PoolReader {
     private readonly channel: Channel,
     private readonly cache: PoolCache,
     private readonly outbox: Outbox,
-    private readonly onRead: (poolId: string) => void,
+    private readonly onRead: (poolId: string, isMember: boolean) => void,
   ) {
     this.jobs = new Jobs(scope, async (poolId) => {
       this.news.get(poolId)?.cancelWait?.();
@@ -117,7 +117,7 @@ export class PoolReader {
     if (typeof view === 'string') throw new FarmerError('unavailable');
     if (shown.length) this.cache.flush();
     this.outbox.catchUp(view, shown);
-    this.onRead(poolId);
+    this.onRead(poolId, true);
   }
 
   private drop(poolId: string, shown: QueuedAction[]): void {
@@ -132,6 +132,6 @@ export class PoolReader {
       this.cache.forget(poolId);
       this.outbox.note(this.outbox.withoutPool(poolId));
     }
-    this.onRead(poolId);
+    this.onRead(poolId, false);
   }
 }
