@@ -10,7 +10,7 @@ test('sellers hear of bids, votes and stages; a watcher hears of stages alone', 
   const [first, second, watcher] = sale.farmers as [ApiFarmer, ApiFarmer, ApiFarmer];
   await watcher.do('reveal', { ...watcher.openings.get(poolId)!, qtyKg: 1 });
   // Announcements go in batches, so the last of the set-up's could reach these sockets.
-  await server.services.announcer.drained();
+  await server.built.services.announcer.drained();
   const [seller, watching] = [await subscribe(first, poolId), await subscribe(watcher, poolId)];
   const step = async (action: Promise<unknown>) => {
     await action;
@@ -49,7 +49,7 @@ test('sellers hear of bids, votes and stages; a watcher hears of stages alone', 
 
 test('a socket ends with its membership, its token or its account', async ({ server }) => {
   const { farmers, poolId, code } = await saleAt(server, 'seal');
-  await server.services.announcer.drained();
+  await server.built.services.announcer.drained();
   const [stays, leaves, erases] = await Promise.all(farmers.map((farmer) => subscribe(farmer, poolId)));
   const outsider = await newFarmer(server, 'Farmer 4');
   expect((await subscribe(outsider, poolId)).messages).toEqual([{ type: 'unsubscribed', poolId }]);
