@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { CLOSE_CODES, HOUR_MS, identityFromSeed, LIMITS } from '@crop-pool/core';
+import { request } from 'node:http';
+import { CLOSE_CODES, commandPath, HOUR_MS, identityFromSeed, LIMITS } from '@crop-pool/core';
 import { GUESS_LIMITS, LOAD_LIMITS } from '../../apps/server/src/guards/rate-limits';
 import { Actor, ApiFarmer, newFarmer, smallPhoto, type Answer } from '../support/actors';
 import { saleAt, termsFrom } from '../support/sale';
@@ -43,6 +44,39 @@ test('fresh identities do not buy an address more guesses', async ({ server }) =
   fresh.headers = { 'x-forwarded-for': '127.0.0.2' };
   await expect(fresh.read('invitation', { code: 'AAAAAA' })).rejects.toThrow('unknown_code');
 });
+
+for (const name of ['create', 'bid'] as const) {
+  test(`a ${name} counts against its own address, though its sender hangs up`, async ({ server }) => {
+    const { farmers, buyer, terms } = await saleAt(server, 'bidding');
+    const [{ token }, input] =
+      name === 'create'
+        ? [farmers[0]!, { poolId: randomUUID(), ...terms, transportMinor: '0' }]
+        : [buyer, { amountMinor: '5000', label: 'Buyer 1', validHours: 24 }];
+    const { app, services } = server.built;
+    const countedKeys: unknown[] = [];
+    services.limiter.take = (_limit, key) => void countedKeys.push(key);
+
+    const holder = await server.db.pool.connect();
+    await holder.query('begin; lock table pools');
+    const hungUp = new Promise((resolve) =>
+      app.server.once('request', (arrived) => {
+        arrived.on('end', () => sent.destroy());
+        arrived.socket.on('close', resolve);
+      }),
+    );
+    const headers = {
+      authorization: `Bearer ${token}`,
+      'content-type': 'application/json',
+      'x-forwarded-for': '127.0.0.2',
+    };
+    const sent = request(server.url + commandPath(name), { method: 'POST', headers, agent: false });
+    sent.on('error', () => {}).end(JSON.stringify({ requestId: randomUUID(), ...input }));
+    await hungUp;
+    await holder.query('commit').finally(() => holder.release());
+
+    await expect.poll(() => countedKeys.join()).toContain('127.0.0.2');
+  });
+}
 
 test('sign-ins, new pools and sockets are limited, and the limits lift', async ({ server }) => {
   const farmer = await newFarmer(server, 'Farmer 1');

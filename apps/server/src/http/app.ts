@@ -30,6 +30,8 @@ export async function createApp(
     connectionTimeout: 2 * MINUTE_MS,
     frameworkErrors: (_error, _request, reply) => refuse(reply, new Refusal('not_found')),
   });
+  // A socket that has closed knows its peer only if it was asked before, and rate limits may ask late.
+  app.server.on('connection', (socket) => void socket.remoteAddress);
   app.setErrorHandler((error, _request, reply) => refuse(reply, error));
   app.setNotFoundHandler((_request, reply) => refuse(reply, new Refusal('not_found')));
 
