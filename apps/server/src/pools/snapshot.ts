@@ -1,8 +1,11 @@
-import type { BidView, PoolUpdate } from '@crop-pool/core';
+import { STAGES, type BidView, type PoolUpdate } from '@crop-pool/core';
 import { sql } from 'kysely';
 import type { Session } from '../accounts/tokens';
 import type { Row, Sql } from '../db/tables';
 import type { StoredShare } from '../delivery/share-view';
+import { watchersFollow } from './visibility';
+
+const WATCHED_STAGES = STAGES.filter(watchersFollow);
 
 /** A whole view has every open bid, but of the closed ones only those among the last so many placed. */
 const RECENT_BIDS = 50;
@@ -68,7 +71,7 @@ export async function loadSnapshot(
     cross join lateral (
       select case when ${since} between p.base_version and
           -- Or a watcher could find the version that is kept from them, by trying one after another.
-          case when mine.status = 'revealed' or p.stage in ('seal', 'reveal') then p.version else p.base_version end
+          case when mine.status = 'revealed' or p.stage = any(${WATCHED_STAGES}) then p.version else p.base_version end
         and not (p.stage in ('seal', 'reveal') and coalesce(mine.version, 0) > ${since})
       then ${since}::bigint else 0 end as version) held
     where me.pool_id = ${poolId} and me.account_id = ${viewer.accountId} and me.farmer_id = ${viewer.farmerId}`.execute(
