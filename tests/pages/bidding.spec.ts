@@ -1,6 +1,6 @@
 import { DAY_MS, LIMITS, MINUTE_MS } from '@crop-pool/core';
 import type { Page } from '@playwright/test';
-import { LOAD_LIMITS } from '../../apps/server/src/guards/rate-limits';
+import { LOAD_LIMITS } from '../../apps/server/src/foundation/services/rate-limits';
 import { board, expect, test } from './fixtures';
 
 /** Sends the review on show as a browser would from a copy that it kept, as often as a test likes. */

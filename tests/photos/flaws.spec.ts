@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { jpegProblem } from '../../apps/server/src/photos/jpeg';
-import { render } from '../../apps/server/src/photos/render';
+import { jpegProblem } from '../../apps/server/src/foundation/photos/jpeg';
+import { render } from '../../apps/server/src/foundation/photos/render';
 import { produceJpeg } from '../../dev/produce-jpeg';
 
 test('a photo with flawed bytes is either refused at the seal or can be shown', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS, SERVER_TIME_HEADER } from '@crop-pool/core';
-import { LOAD_LIMITS } from '../../apps/server/src/guards/rate-limits';
+import { LOAD_LIMITS } from '../../apps/server/src/foundation/services/rate-limits';
 import { Actor, newFarmer, smallPhoto } from '../support/actors';
 import { saleAt } from '../support/sale';
 import { expect, filesOf, hashOnDisk, junk, refusalOf, test, uploadOf } from './helpers';

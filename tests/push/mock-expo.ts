@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import type { ExpoPushMessage } from 'expo-server-sdk';
 import { Pool } from 'undici';
-import { createExpoPush } from '../../apps/server/src/push/push-sender';
+import { createExpoPush } from '../../apps/server/src/foundation/push/push-sender';
 import { test as base } from '../support/server';
 
 type Message = ExpoPushMessage & { to: string };

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { runQueueCommand } from '../../apps/server/src/safety/queue-command';
+import { runQueueCommand } from '../../apps/server/src/entry-points/cli/safety-command';
 import { entryOf, filesOf, jobsDone } from '../photos/helpers';
 import { saleAt } from '../support/sale';
 import { expect, test, type TestServer } from '../support/server';

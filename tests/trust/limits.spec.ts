@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { CLOSE_CODES, commandPath, HOUR_MS, identityFromSeed, LIMITS } from '@crop-pool/core';
-import { GUESS_LIMITS, LOAD_LIMITS } from '../../apps/server/src/guards/rate-limits';
+import { GUESS_LIMITS, LOAD_LIMITS } from '../../apps/server/src/foundation/services/rate-limits';
 import { Actor, ApiFarmer, newFarmer, smallPhoto, type Answer } from '../support/actors';
 import { saleAt, termsFrom } from '../support/sale';
 import { expect, startServer, test } from '../support/server';

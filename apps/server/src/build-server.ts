@@ -1,16 +1,16 @@
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
-import { closeServices, createServices, type ServiceOptions } from './create-services';
-import { addApiRoutes } from './http/api-routes';
-import { createApp, type HttpOptions } from './http/app';
-import { openApiDocument } from './http/openapi';
-import { collectRoutes, type Route } from './http/route-rules';
-import { startWorker } from './jobs/worker';
-import { addLiveRoute } from './live/routes';
-import { addPages } from './pages/routes';
-import { addPhotoRoutes } from './photos/routes';
-import { advanceDuePools } from './pools/deadlines';
-import type { Services } from './services';
+import { closeServices, createServices, type ServiceOptions } from './foundation/services/create-services';
+import { addApiRoutes } from './entry-points/api/routes';
+import { createApp, type HttpOptions } from './entry-points/http/app';
+import { openApiDocument } from './entry-points/api/openapi';
+import { collectRoutes, type Route } from './entry-points/http/route-rules';
+import { startWorker } from './entry-points/jobs/worker';
+import { addLiveRoute } from './entry-points/socket/routes';
+import { addPages } from './entry-points/pages/routes';
+import { addPhotoRoutes } from './entry-points/photos/routes';
+import { advanceDuePools } from './sale/stages/deadlines';
+import type { Services } from './foundation/services/services';
 
 export type ServerOptions = ServiceOptions & HttpOptions;
 

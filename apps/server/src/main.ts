@@ -4,10 +4,10 @@ import { SECOND_MS } from '@crop-pool/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, type Registry } from 'prom-client';
 import { buildServer } from './build-server';
-import { openDatabase } from './db/database';
-import { migrate } from './db/migrate';
-import { createExpoPush } from './push/push-sender';
-import { readSettings, serverSettings, SettingError, using } from './settings';
+import { openDatabase } from './foundation/db/database';
+import { migrate } from './foundation/db/migrate';
+import { createExpoPush } from './foundation/push/push-sender';
+import { readSettings, serverSettings, SettingError, using } from './foundation/settings';
 
 /** Long enough for any command. An upload that is cut after it resumes on another process. */
 const DRAIN_MS = 10 * SECOND_MS;

@@ -1,0 +1,63 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import { LIMITS, MINUTE_MS, Refusal, SECOND_MS, SERVER_TIME_HEADER } from '@crop-pool/core';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import type { Services } from '../../foundation/services/services';
+import { refuse } from './refusals';
+
+export interface HttpOptions {
+  /** Origins whose pages may call the API. Phones need none. */
+  corsOrigins?: (string | RegExp)[];
+  /** Addresses or ranges, parted by commas, whose X-Forwarded-For is believed. */
+  trustProxy?: string;
+}
+
+const EXPOSED_HEADERS = [SERVER_TIME_HEADER, 'retry-after', 'location', 'upload-offset', 'upload-length'];
+
+/** Fastify with what every route shares, and no routes yet. */
+export async function createApp(
+  { clock, metrics, log }: Services,
+  options: HttpOptions,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: log,
+    // Fastify's own lines carry the address, and buyers' addresses carry tokens.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: options.trustProxy ?? 'loopback',
+    bodyLimit: LIMITS.bodyBytes,
+    exposeHeadRoutes: false,
+    // Silence, not duration: an upload over 2G can rightly take many minutes.
+    connectionTimeout: 2 * MINUTE_MS,
+    frameworkErrors: (_error, _request, reply) => refuse(reply, new Refusal('not_found')),
+  });
+  // A socket that has closed knows its peer only if it was asked before, and rate limits may ask late.
+  app.server.on('connection', (socket) => void socket.remoteAddress);
+  app.setErrorHandler((error, _request, reply) => refuse(reply, error));
+  app.setNotFoundHandler((_request, reply) => refuse(reply, new Refusal('not_found')));
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.nowMs()).header('cache-control', 'no-store');
+    done();
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    const line = {
+      route: `${request.method} ${request.routeOptions.url ?? '(none)'}`,
+      status: reply.statusCode,
+    };
+    metrics.requestSeconds.observe(line, reply.elapsedTime / SECOND_MS);
+    request.log.info({ ...line, elapsedMs: Math.round(reply.elapsedTime) }, 'answered');
+    done();
+  });
+
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  if (options.corsOrigins?.length) {
+    const methods = ['GET', 'HEAD', 'POST', 'PATCH'];
+    await app.register(cors, {
+      origin: options.corsOrigins,
+      methods,
+      exposedHeaders: EXPOSED_HEADERS,
+      maxAge: 7200,
+    });
+  }
+  return app;
+}

@@ -1,0 +1,43 @@
+import { hash, randomUUID } from 'node:crypto';
+import { COMMANDS } from '@crop-pool/core';
+import type { BuyerCaller } from '../../http/callers';
+import { actorKey } from '../../../sale/commands/outcomes';
+import type { Sql } from '../../../foundation/db/tables';
+
+/** Past this many from one form, a bid still replaces the one before. Only its requestId is random. */
+const NUMBERED_ATTEMPTS = 16;
+
+function requestIdOf(draftSecret: string, attempt: number): string {
+  return hash('sha256', `${draftSecret} ${attempt}`).replace(
+    /^(.{8})(.{4})(.{4})(.{4})(.{12}).*/,
+    '$1-$2-$3-$4-$5',
+  );
+}
+
+export interface Attempts {
+  nextRequestId: string;
+  /** Set once a bid has been placed from the draft. */
+  receiptToken?: string;
+}
+
+/**
+ * A draft's requestIds follow from its secret, so the stored outcomes tell what has been placed from it. That is
+ * how a buyer who goes Back and changes the amount replaces their bid and makes no second one.
+ */
+export async function loadAttempts(db: Sql, caller: BuyerCaller, draftSecret: string): Promise<Attempts> {
+  const requestIds = Array.from({ length: NUMBERED_ATTEMPTS }, (_, attempt) =>
+    requestIdOf(draftSecret, attempt),
+  );
+  const outcomes = await db
+    .selectFrom('requests')
+    .select(['request_id', 'result'])
+    .where('actor', '=', actorKey(caller))
+    .where('request_id', 'in', requestIds)
+    .execute();
+  const used = new Set(outcomes.map((outcome) => outcome.request_id));
+  const applied = outcomes.find(({ result }) => result);
+  return {
+    nextRequestId: requestIds.find((id) => !used.has(id)) ?? randomUUID(),
+    receiptToken: applied && COMMANDS.bid.result.parse(applied.result).receiptToken,
+  };
+}

@@ -1,0 +1,102 @@
+import { charCount, fields, HOUR_MS, LIMITS, type InputCause } from '@crop-pool/core';
+import type { VNode } from 'preact';
+import type { Translate } from '../../../locales';
+import type { Catalogue } from '../../../locales/catalogue';
+import type { Lot } from '../../../sale/views/buyer-view';
+import { useFormat } from '../shared/format';
+import { paths } from '../shared/paths';
+import { Carried, Field } from '../ui/field';
+import { LotLayout, type LotProps } from '../ui/lot-parts';
+import { Notice } from '../ui/parts';
+import { useVisit, withQuery } from '../shared/visit';
+import { bidOf, queryOf, VALIDITY_HOURS, type Draft } from './draft';
+
+/** The causes that reading a number can give. */
+type AmountCause = InputCause & keyof Catalogue['pages']['faults'];
+
+function amountFault(t: Translate, { amountMinor }: Draft, { currency }: Lot): string | undefined {
+  if (amountMinor.ok) return undefined;
+  return t(`pages.faults.${amountMinor.cause as AmountCause}`, {
+    detail: amountMinor.detail ?? '',
+    currency,
+  });
+}
+
+function labelFault(t: Translate, { label }: Draft): string | undefined {
+  if (fields.buyerLabel.safeParse(label).success) return undefined;
+  if (label === '') return t('pages.faults.noLabel');
+  return t('pages.faults.longLabel', { most: LIMITS.buyerLabelChars, typed: charCount(label) });
+}
+
+interface FormProps extends LotProps {
+  draft: Draft;
+  /** Faults show only once the buyer has sent the form. */
+  sent?: boolean;
+}
+
+export function BidForm({ lot, draft, sent }: FormProps): VNode {
+  const { t } = useVisit();
+  const format = useFormat();
+  return (
+    <form class="stack" action={paths.review(lot.token)} noValidate>
+      <Field
+        name="amount"
+        label={t('pages.form.amount', { weight: format.kg(lot.totalKg) })}
+        hint={t('pages.form.amountHint', { currency: lot.currency })}
+        currency={lot.currency}
+        value={draft.typedAmount}
+        fault={sent ? amountFault(t, draft, lot) : undefined}
+      />
+      <Field
+        name="label"
+        label={t('pages.form.label')}
+        hint={t('pages.form.labelHint')}
+        value={draft.label}
+        fault={sent ? labelFault(t, draft) : undefined}
+      />
+      <fieldset>
+        <legend>{t('pages.form.validity')}</legend>
+        <div class="choices">
+          {[...new Set([...VALIDITY_HOURS, draft.validHours])].map((hours) => (
+            <label>
+              <input type="radio" name="hours" value={hours} checked={hours === draft.validHours} />
+              <span>{format.duration(hours * HOUR_MS)}</span>
+            </label>
+          ))}
+        </div>
+      </fieldset>
+      <div class="tight">
+        <button class="button solid" type="submit">
+          {t('pages.form.submit')}
+        </button>
+        <p class="note centred">{t('pages.form.submitNote')}</p>
+      </div>
+      <Carried query={{ kg: lot.totalKg, draft: draft.id, receipt: draft.receiptToken }} />
+    </form>
+  );
+}
+
+/** The form by itself: to mend, change or replace a bid without loading the photos again. */
+export function FormPage({ lot, draft, sent }: FormProps): VNode {
+  const { t, link } = useVisit();
+  const format = useFormat();
+  const { receiptToken, lotKg } = draft;
+  const title = sent && !bidOf(draft) ? 'faulty' : receiptToken ? 'replaceTitle' : 'title';
+  return (
+    <LotLayout
+      lot={lot}
+      title={t(`pages.form.${title}`)}
+      url={withQuery(paths.form(lot.token), queryOf(draft))}
+      {...(receiptToken && {
+        back: { href: link(paths.receipt(lot.token, receiptToken)), label: t('pages.receipt.title') },
+      })}
+    >
+      {lotKg !== lot.totalKg && (
+        <Notice tone="danger">
+          {t('pages.form.lotChanged', { before: format.kg(lotKg), now: format.kg(lot.totalKg) })}
+        </Notice>
+      )}
+      <BidForm lot={lot} draft={draft} sent={sent} />
+    </LotLayout>
+  );
+}

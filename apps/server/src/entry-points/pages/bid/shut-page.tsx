@@ -1,0 +1,81 @@
+import { isBefore, type CancelReason } from '@crop-pool/core';
+import type { ParseKeys } from 'i18next';
+import type { VNode } from 'preact';
+import { paths } from '../shared/paths';
+import { Icon } from '../ui/icon';
+import { Layout } from '../ui/layout';
+import { FindLink, TimeRow, type LotProps } from '../ui/lot-parts';
+import { Message, Notice } from '../ui/parts';
+import { useVisit } from '../shared/visit';
+
+const CANCEL_TEXTS = {
+  no_entries: 'pages.cancelled.tooFew',
+  too_few_revealed: 'pages.cancelled.tooFew',
+  too_few_left: 'pages.cancelled.tooFew',
+  no_bid_accepted: 'pages.receipt.story.unsold',
+  nothing_delivered: 'pages.cancelled.nothingDelivered',
+} as const satisfies Record<CancelReason, ParseKeys>;
+
+function Waiting({ lot }: LotProps): VNode {
+  const { t, link } = useVisit();
+  return (
+    <>
+      <Message icon="clock" title={t('pages.waiting.title')}>
+        {t('pages.waiting.text')}
+      </Message>
+      <dl>
+        <TimeRow lot={lot} label={t('pages.waiting.opens')} atMs={lot.deadlinesMs.grading} />
+      </dl>
+      <a class="button" href={link(paths.lot(lot.token))}>
+        <Icon name="refresh" />
+        {t('pages.checkAgain')}
+      </a>
+    </>
+  );
+}
+
+interface ShutProps extends LotProps {
+  /** The buyer came with a bid, and must hear that it does not count. */
+  refusedBid?: boolean;
+  receiptToken?: string;
+}
+
+function Ended({ lot, receiptToken }: ShutProps): VNode {
+  const { t, link } = useVisit();
+  const hadBidding = lot.totalKg > 0;
+  return (
+    <>
+      {lot.cancelReason ? (
+        <Message icon="block" title={t('pages.cancelled.title')}>
+          {t(CANCEL_TEXTS[lot.cancelReason])}
+        </Message>
+      ) : (
+        <Message icon="lock" title={t('pages.closed.title')}>
+          {t('pages.closed.sold')}
+        </Message>
+      )}
+      {receiptToken ? (
+        <a class="button solid" href={link(paths.receipt(lot.token, receiptToken))}>
+          {t('pages.toReceipt')}
+        </a>
+      ) : (
+        hadBidding && <FindLink lot={lot} look="solid" />
+      )}
+    </>
+  );
+}
+
+/** What the link shows at any stage but bidding: the crop, and nothing of the lot. */
+export function ShutPage({ lot, refusedBid, receiptToken }: ShutProps): VNode {
+  const { t } = useVisit();
+  return (
+    <Layout title={lot.crop} context={t('pages.lot.context')}>
+      {refusedBid && <Notice tone="danger">{t('pages.closed.notPlaced')}</Notice>}
+      {isBefore(lot.stage, 'bidding') ? (
+        <Waiting lot={lot} />
+      ) : (
+        <Ended lot={lot} receiptToken={receiptToken} />
+      )}
+    </Layout>
+  );
+}

@@ -1,0 +1,39 @@
+import cookie from '@fastify/cookie';
+import formbody from '@fastify/formbody';
+import { Refusal } from '@crop-pool/core';
+import type { FastifyInstance } from 'fastify';
+import { buyerPagePath, joinPagePath } from '../../foundation/pool/terms';
+import type { Services } from '../../foundation/services/services';
+import { addBidRoutes } from './bid/routes';
+import { addPageHeaders } from './headers';
+import { addJoinRoute } from './join-page';
+import { addLotRoutes } from './lot/routes';
+import { addReceiptRoutes } from './receipt/routes';
+import { sendOn } from './shared/send-page';
+import { sendTrouble } from './trouble-page';
+
+async function answerStrayLinks(scope: FastifyInstance): Promise<void> {
+  scope.setNotFoundHandler(({ url }, reply) => {
+    const withoutEndSlash = url.replace(/^([^?]*\w)\/(?=\?|$)/, '$1');
+    return withoutEndSlash === url
+      ? sendTrouble(reply, new Refusal('not_found'))
+      : sendOn(reply, withoutEndSlash);
+  });
+}
+
+/** The web pages, in a scope of their own: their headers, form parser and error pages stay off the API. */
+export async function addPages(app: FastifyInstance, services: Services): Promise<void> {
+  await app.register(async (scope) => {
+    await addPageHeaders(scope);
+    await scope.register(cookie);
+    await scope.register(formbody);
+    scope.setErrorHandler((error, _request, reply) => sendTrouble(reply, error));
+    for (const path of [buyerPagePath, joinPagePath]) {
+      await scope.register(answerStrayLinks, { prefix: path('').slice(0, -1) });
+    }
+    addLotRoutes(scope, services);
+    addBidRoutes(scope, services);
+    addReceiptRoutes(scope, services);
+    addJoinRoute(scope);
+  });
+}

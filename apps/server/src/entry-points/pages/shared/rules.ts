@@ -1,0 +1,13 @@
+import type { RouteRule } from '../../http/route-rules';
+
+interface Ruled {
+  config: { rule: RouteRule };
+}
+
+export function forBuyer(summary: string): Ruled {
+  return { config: { rule: { who: 'buyer', summary } } };
+}
+
+export function duringBidding(summary: string): Ruled {
+  return { config: { rule: { who: 'buyer', stages: ['bidding'], summary } } };
+}

@@ -1,0 +1,98 @@
+import { fields, LIMITS, Refusal, uploadPath } from '@crop-pool/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import { parseInput } from '../http/parse-input';
+import { byteCount } from '../../foundation/photos/disk';
+import type { Intake } from './body-reader';
+import type { PhotoKey, Shelf, UploadKey } from '../../foundation/photos/layout';
+import {
+  append,
+  createUpload,
+  findUpload,
+  withProgress,
+  type Progress,
+  type Upload,
+} from '../../foundation/photos/uploads';
+
+// tus 1.0 with creation-with-upload: https://tus.io/protocols/resumable-upload
+
+export const TUS_VERSION = '1.0.0';
+
+const bytes = z
+  .string()
+  .regex(/^\d{1,15}$/)
+  .transform(Number);
+const slice = z.literal('application/offset+octet-stream');
+const unsupported = z.never('is not supported').optional();
+const anyRequest = z.object({ 'tus-resumable': z.literal(TUS_VERSION) });
+const continuation = anyRequest.extend({ 'content-type': slice, 'upload-offset': bytes });
+const creation = anyRequest.extend({
+  'content-type': slice.optional(),
+  'upload-length': bytes,
+  'upload-defer-length': unsupported,
+  'upload-concat': unsupported,
+});
+const photoKey = z.object({ poolId: fields.uuid, entryId: fields.uuid });
+
+/** A creation names its photo in its metadata, and later requests in their address. */
+export function namedPhoto({ method, headers, params }: FastifyRequest): PhotoKey {
+  if (method !== 'POST') return parseInput(photoKey, params);
+  const pairs = [...String(headers['upload-metadata']).matchAll(/([^\s,]+) ([^,]*)/g)];
+  const metadata = pairs.map(([, name, base64 = '']) => [name, String(Buffer.from(base64, 'base64'))]);
+  return parseInput(photoKey, Object.fromEntries(metadata));
+}
+
+/** A request that has been authorised. */
+interface TusCall extends Pick<Intake, 'pieces'> {
+  shelf: Shelf;
+  key: UploadKey;
+  reply: FastifyReply;
+}
+
+/** By this status tus says "ask for the offset again". */
+const CONFLICT = 409;
+
+async function receive({ shelf, pieces, reply }: TusCall, upload: Upload, offset: number): Promise<void> {
+  for await (const piece of pieces) {
+    const end = offset + byteCount(piece);
+    if (end > upload.lengthBytes) throw new Refusal('invalid_request', 'more bytes than upload-length');
+    if (!(await append(shelf, upload, offset, piece))) return void reply.code(CONFLICT);
+    offset = end;
+  }
+  reply.header('upload-offset', offset);
+}
+
+async function begun({ shelf, key }: TusCall): Promise<Upload & Progress> {
+  const named = await findUpload(shelf, key);
+  const upload = named && (await withProgress(named));
+  if (!upload) throw new Refusal('not_found');
+  return upload;
+}
+
+/** Each sets the status and headers of its answer. */
+export const TUS_METHODS = {
+  async POST(call: TusCall): Promise<void> {
+    const { shelf, key, reply } = call;
+    const lengthBytes = parseInput(creation, reply.request.headers)['upload-length'];
+    if (lengthBytes > LIMITS.photoBytes) throw new Refusal('photo_too_large');
+    const upload = await createUpload(shelf, key, lengthBytes);
+    if (!upload) return void reply.code(CONFLICT);
+    reply.code(201).header('location', uploadPath(key.poolId, key.entryId));
+    await receive(call, upload, 0);
+  },
+
+  async HEAD(call: TusCall): Promise<void> {
+    const { reply } = call;
+    parseInput(anyRequest, reply.request.headers);
+    const upload = await begun(call);
+    reply.headers({ 'upload-offset': upload.receivedBytes, 'upload-length': upload.lengthBytes });
+  },
+
+  async PATCH(call: TusCall): Promise<void> {
+    const offset = parseInput(continuation, call.reply.request.headers)['upload-offset'];
+    const upload = await begun(call);
+    if (offset !== upload.receivedBytes) return void call.reply.code(CONFLICT);
+    call.reply.code(204);
+    await receive(call, upload, offset);
+  },
+};

@@ -1,0 +1,60 @@
+import { COMMANDS, Refusal, uploadPath, UPLOADS_PATH } from '@crop-pool/core';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { farmerCaller } from '../http/callers';
+import type { Services } from '../../foundation/services/services';
+import { uploadProblem } from '../../sale/photos/access';
+import { takeIn, type Intake } from './body-reader';
+import { namedPhoto, TUS_METHODS, TUS_VERSION } from './tus';
+
+const ROUTES = [
+  { method: 'POST', url: UPLOADS_PATH, summary: "Start a photo's upload (tus 1.0)" },
+  { method: 'HEAD', url: uploadPath(':poolId', ':entryId'), summary: 'How much of an upload has arrived' },
+  { method: 'PATCH', url: uploadPath(':poolId', ':entryId'), summary: 'Carry on with an upload' },
+] as const;
+
+/** Call in a scope of its own: it turns the parsing of bodies off. */
+export function addUploadRoutes(scope: FastifyInstance, services: Services): void {
+  const { db, clock, limiter, photos: shelf } = services;
+  const newest = new Map<string, { intake: Intake; done: Promise<void> }>();
+
+  /** The newest request for an upload goes on as soon as the one before, which may have stalled, has saved what it holds. */
+  async function takeOver(name: string, intake: Intake, serve: () => Promise<void>): Promise<void> {
+    const before = newest.get(name);
+    before?.intake.stop();
+    const done = before ? before.done.then(serve, serve) : serve();
+    newest.set(name, { intake, done });
+    await done.finally(() => {
+      intake.stop();
+      if (newest.get(name)?.done === done) newest.delete(name);
+    });
+  }
+
+  async function handler(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+    reply.header('tus-resumable', TUS_VERSION);
+    const { accountId, address } = farmerCaller(services, request);
+    const key = { ...namedPhoto(request), accountId };
+    const intake = takeIn(request.raw);
+    await takeOver(JSON.stringify(key), intake, async () => {
+      const problem = await uploadProblem(db.sql, key, clock.nowMs());
+      if (problem) throw new Refusal(problem);
+      if (request.method === 'POST') {
+        limiter.take('uploadsByFarmer', accountId);
+        limiter.take('uploadsByAddress', address);
+      }
+      await TUS_METHODS[request.method as keyof typeof TUS_METHODS]({
+        shelf,
+        key,
+        reply,
+        pieces: intake.pieces,
+      });
+    });
+    return reply.send();
+  }
+
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', (_request, _body, done) => done(null));
+  const { who, stages } = COMMANDS.seal;
+  for (const { method, url, summary } of ROUTES) {
+    scope.route({ method, url, handler, config: { rule: { who, stages, summary } } });
+  }
+}

@@ -1,0 +1,28 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Tokens } from './tokens';
+import type { Database } from '../db/database';
+import type { Limiter } from './limiter';
+import type { Announcer } from './announcer';
+import type { Metrics } from './metrics';
+import type { PhotoStore } from '../photos/photo-store';
+import type { PushSender } from '../push/push-sender';
+
+export interface Clock {
+  nowMs(): number;
+}
+
+/** What every route, command and job works with. */
+export interface Services {
+  db: Database;
+  clock: Clock;
+  photos: PhotoStore;
+  /** Null on a server that sends no notifications. */
+  push: PushSender | null;
+  /** The origin that links are made from, with no slash at the end. */
+  publicUrl: string;
+  tokens: Tokens;
+  limiter: Limiter;
+  announcer: Announcer;
+  metrics: Metrics;
+  log: FastifyBaseLogger;
+}

@@ -1,0 +1,47 @@
+import { verify } from 'node:crypto';
+import { MINUTE_MS, Refusal, signInMessage } from '@crop-pool/core';
+import type { Reader } from '../../foundation/handlers/reader';
+import { randomHex } from '../../foundation/random';
+
+const NONCE_LIFE_MS = 5 * MINUTE_MS;
+
+export const nonce: Reader<'nonce'> = async ({ db, clock, limiter }, { address }) => {
+  limiter.take('signInsByAddress', address);
+  const nonce = randomHex(16);
+  await db.sql
+    .insertInto('nonces')
+    .values({ nonce, expires_at_ms: clock.nowMs() + NONCE_LIFE_MS })
+    .execute();
+  return { nonce };
+};
+
+function isSignedBy(farmerId: string, nonce: string, signature: string): boolean {
+  const key = { kty: 'OKP', crv: 'Ed25519', x: Buffer.from(farmerId, 'hex').toString('base64url') };
+  return verify(null, signInMessage(nonce), { key, format: 'jwk' }, Buffer.from(signature, 'hex'));
+}
+
+export const session: Reader<'session'> = async ({ db, clock, limiter, tokens }, { address }, input) => {
+  const { farmerId, alias } = input;
+  limiter.take('signInsByAddress', address);
+  const issued = await db.sql
+    .deleteFrom('nonces')
+    .where('nonce', '=', input.nonce)
+    .returning('expires_at_ms')
+    .executeTakeFirst();
+  if (!issued || issued.expires_at_ms <= clock.nowMs()) throw new Refusal('bad_nonce');
+  if (!isSignedBy(farmerId, input.nonce, input.signature)) throw new Refusal('bad_signature');
+
+  if (alias !== undefined) {
+    await db.sql
+      .insertInto('accounts')
+      .values({ farmer_id: farmerId, alias, created_at_ms: clock.nowMs() })
+      .onConflict((conflict) => conflict.column('farmer_id').doNothing())
+      .execute();
+  }
+  const account = await db.sql
+    .selectFrom('accounts')
+    .select(['id', 'alias'])
+    .where('farmer_id', '=', farmerId)
+    .executeTakeFirstOrThrow(() => new Refusal('unknown_farmer'));
+  return { token: tokens.issue({ farmerId, accountId: account.id }), alias: account.alias };
+};
