@@ -1,1 +1,1 @@
-export { CreateScreen as default } from '../create/create-screen';
+export { CreateScreen as default } from '../screens/create/create-screen';

@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '../pools/home-screen';
+export { HomeScreen as default } from '../screens/pools/home-screen';

@@ -1,1 +1,1 @@
-export { JoinScreen as default } from '../join/join-screen';
+export { JoinScreen as default } from '../screens/join/join-screen';

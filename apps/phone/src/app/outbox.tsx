@@ -1,1 +1,1 @@
-export { OutboxScreen as default } from '../outbox/outbox-screen';
+export { OutboxScreen as default } from '../screens/outbox/outbox-screen';

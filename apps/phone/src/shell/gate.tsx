@@ -2,9 +2,9 @@ import type { FarmerState } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFarmerState, useT } from '../hooks';
-import { LockScreen } from '../lock/lock-screen';
-import { ErasedScreen, KeyLostScreen, UnreadableScreen } from '../lock/trouble-screens';
-import { Onboarding } from '../onboarding/onboarding';
+import { LockScreen } from '../screens/lock/lock-screen';
+import { ErasedScreen, KeyLostScreen, UnreadableScreen } from '../screens/lock/trouble-screens';
+import { Onboarding } from '../screens/onboarding/onboarding';
 import { makeStyles, Text } from '../ui';
 
 export function isAdmitted({ phase, link }: FarmerState): boolean {

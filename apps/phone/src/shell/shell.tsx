@@ -2,12 +2,11 @@ import { LocaleProvider, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFarmerState } from '../hooks';
+import { useFarmerState, useHomeAfterWipe } from '../hooks';
 import { useNotifications } from '../notifications/use-notifications';
-import { PoolsScreen, useListIsAside } from '../pools/pools-screen';
+import { PoolsScreen, useListIsAside } from '../screens/pools/pools-screen';
 import { Frame, makeStyles, size, useDirection } from '../ui';
 import { Gate, isAdmitted } from './gate';
-import { useHomeAfterWipe } from './navigation';
 
 function WhenAdmitted({ children }: { children: ReactNode }): ReactNode {
   return useFarmerState(isAdmitted) ? children : null;

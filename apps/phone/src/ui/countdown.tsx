@@ -1,8 +1,7 @@
 import { NEAR_DEADLINE_MS } from '@crop-pool/client';
 import { SECOND_MS } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useFormat } from '../hooks/use-format';
-import { useServerNow } from '../hooks/use-server-now';
+import { useFormat, useServerNow } from '../hooks';
 import { Text, type TextProps } from './text';
 
 /** The time left by the server's clock. It ticks by itself, so the screen around it is not drawn again. */

@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
-import { useT } from '../hooks/use-language';
+import { useT } from '../hooks';
 import { IconButton } from './button';
 import { widthEm } from './fit';
 import { useLineWidth } from './frame';

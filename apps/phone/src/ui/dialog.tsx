@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useT } from '../hooks/use-language';
+import { useT } from '../hooks';
 import { Button, type ButtonProps } from './button';
 import { Directed } from './direction';
 import { useIsTablet } from './frame';

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormat } from '../hooks/use-format';
-import { useT } from '../hooks/use-language';
-import { useFarmerState } from '../hooks/use-ports';
-import { useServerNow } from '../hooks/use-server-now';
+import { useFarmerState, useFormat, useServerNow, useT } from '../hooks';
 import { Icon } from './icon';
 import { Text } from './text';
 import { makeStyles, space } from './theme';

@@ -1,8 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useLanguage, useT } from '../hooks/use-language';
-import { useLoad } from '../hooks/use-load';
-import { usePorts } from '../hooks/use-ports';
+import { useLanguage, useLoad, usePorts, useT } from '../hooks';
 import { IconButton } from './button';
 
 /** One of a screen's tools. It draws nothing on a phone with no voice for the language. */

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackKey } from '../hooks/use-back-key';
+import { useBackKey } from '../hooks';
 import { Cover, type CoverProps } from './cover';
 import { useIsKeyboardOpen, useIsShort } from './frame';
 import { Pinned } from './pinned';

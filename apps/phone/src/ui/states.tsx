@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useT } from '../hooks/use-language';
+import { useT } from '../hooks';
 import { Button } from './button';
 import { useIsLargeText } from './frame';
 import type { IconName } from './icon';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useT } from '../hooks/use-language';
+import { useT } from '../hooks';
 import { Dialog } from './dialog';
 
 interface UnsavedDialogProps {

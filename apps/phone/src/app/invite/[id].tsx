@@ -1,1 +1,1 @@
-export { InviteScreen as default } from '../../invite/invite-screen';
+export { InviteScreen as default } from '../../screens/invite/invite-screen';

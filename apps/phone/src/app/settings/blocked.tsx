@@ -1,1 +1,1 @@
-export { BlockedScreen as default } from '../../settings/blocked-screen';
+export { BlockedScreen as default } from '../../screens/settings/blocked-screen';

@@ -1,1 +1,1 @@
-export { DeleteScreen as default } from '../../settings/delete-screen';
+export { DeleteScreen as default } from '../../screens/settings/delete-screen';

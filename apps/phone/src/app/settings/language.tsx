@@ -1,1 +1,1 @@
-export { ChangeLanguageScreen as default } from '../../settings/change-language-screen';
+export { ChangeLanguageScreen as default } from '../../screens/settings/change-language-screen';

@@ -1,1 +1,1 @@
-export { ChangePinScreen as default } from '../../settings/change-pin-screen';
+export { ChangePinScreen as default } from '../../screens/settings/change-pin-screen';

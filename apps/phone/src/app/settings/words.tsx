@@ -1,1 +1,1 @@
-export { ShowWordsScreen as default } from '../../settings/show-words-screen';
+export { ShowWordsScreen as default } from '../../screens/settings/show-words-screen';

@@ -1,1 +1,1 @@
-export { BidsScreen as default } from '../../../bids/bids-screen';
+export { BidsScreen as default } from '../../../screens/bids/bids-screen';

@@ -1,1 +1,1 @@
-export { CheckScreen as default } from '../../../share/check-screen';
+export { CheckScreen as default } from '../../../screens/share/check-screen';

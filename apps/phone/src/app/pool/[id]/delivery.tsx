@@ -1,1 +1,1 @@
-export { DeliveryScreen as default } from '../../../delivery/delivery-screen';
+export { DeliveryScreen as default } from '../../../screens/delivery/delivery-screen';

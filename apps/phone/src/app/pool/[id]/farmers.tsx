@@ -1,1 +1,1 @@
-export { RosterScreen as default } from '../../../pool/roster';
+export { RosterScreen as default } from '../../../screens/pool/roster';

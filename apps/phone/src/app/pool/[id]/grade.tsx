@@ -1,1 +1,1 @@
-export { GradingScreen as default } from '../../../grading/grading-screen';
+export { GradingScreen as default } from '../../../screens/grading/grading-screen';

@@ -1,1 +1,1 @@
-export { PoolScreen as default } from '../../../pool/pool-screen';
+export { PoolScreen as default } from '../../../screens/pool/pool-screen';

@@ -1,1 +1,1 @@
-export { PaydayScreen as default } from '../../../payday/payday-screen';
+export { PaydayScreen as default } from '../../../screens/payday/payday-screen';

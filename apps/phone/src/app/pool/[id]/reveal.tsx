@@ -1,1 +1,1 @@
-export { RevealScreen as default } from '../../../reveal/reveal-screen';
+export { RevealScreen as default } from '../../../screens/reveal/reveal-screen';

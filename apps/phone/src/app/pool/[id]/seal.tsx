@@ -1,1 +1,1 @@
-export { SealScreen as default } from '../../../seal/seal-screen';
+export { SealScreen as default } from '../../../screens/seal/seal-screen';

@@ -1,1 +1,1 @@
-export { ShareScreen as default } from '../../../share/share-screen';
+export { ShareScreen as default } from '../../../screens/share/share-screen';

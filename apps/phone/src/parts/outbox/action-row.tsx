@@ -1,0 +1,117 @@
+import { isDeadlineNear, isWaiting, type QueuedAction } from '@crop-pool/client';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useAction, useFarmer, useFarmerState, useFormat, useServerNow, useT } from '../../hooks';
+import { problemText, type Format } from '../../i18n';
+import {
+  Button,
+  FieldError,
+  Notice,
+  Progress,
+  Row,
+  Stamp,
+  Text,
+  type IconName,
+  type StampProps,
+} from '../../ui';
+
+const ICONS: Record<QueuedAction['kind'], IconName> = {
+  create: 'sack',
+  join: 'people',
+  leave: 'leave',
+  seal: 'lock',
+  reveal: 'unlock',
+  grade: 'star',
+  vote: 'vote',
+  delivery: 'scale',
+  confirm: 'scale',
+  allocate: 'coins',
+  extend: 'clock',
+  report: 'flag',
+  block: 'block',
+  unblock: 'person',
+  notify: 'bell',
+  erase: 'trash',
+};
+
+function describe(t: TFunction, format: Format, { kind, input }: QueuedAction): string {
+  if (kind === 'delivery' || kind === 'confirm') {
+    return t(`outbox.actions.${kind}`, { kg: format.kg(input.deliveredKg) });
+  }
+  if (kind === 'vote' && input.bidId === null) return t('outbox.actions.unvote');
+  if (kind === 'extend' && !input.wanted) return t('outbox.actions.unextend');
+  return t(`outbox.actions.${kind}`);
+}
+
+function stampOf(t: TFunction, { status }: QueuedAction): StampProps {
+  if (status === 'refused') return { kind: 'refused', label: t('outbox.refused') };
+  if (status === 'received') return { label: t('common.receivedByPool') };
+  if (status === 'sending') return { kind: 'pencil', icon: 'send', label: t('outbox.sending') };
+  return { kind: 'pencil', label: t('common.savedOnPhone') };
+}
+
+interface ActionRowProps {
+  action: QueuedAction;
+  /** Names the pool, for a list that mixes several. */
+  showPool?: boolean;
+}
+
+export function ActionRow({ action, showPool }: ActionRowProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const heldCrop = useFarmerState(({ pools }) => pools[action.poolId ?? '']?.terms.crop);
+  const crop = action.kind === 'create' ? action.input.crop : heldCrop;
+  return (
+    <Row icon={ICONS[action.kind]} label={describe(t, format, action)} note={showPool ? crop : undefined}>
+      <Stamp {...stampOf(t, action)} />
+      {isWaiting(action) && <Waiting action={action} />}
+      {action.status === 'refused' && <Refused key={action.requestId} action={action} />}
+    </Row>
+  );
+}
+
+function Waiting({ action }: { action: QueuedAction }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const nowMs = useServerNow();
+  const { upload, lastError, deadlineMs } = action;
+  const sent = upload?.totalBytes ? upload.sentBytes / upload.totalBytes : 0;
+  const leftMs = (deadlineMs ?? 0) - nowMs;
+  return (
+    <>
+      {upload && (
+        <Progress
+          value={sent}
+          label={t('outbox.upload', { percent: format.percentBp(Math.floor(sent * 100) * 100) })}
+        />
+      )}
+      {lastError && lastError !== 'offline' ? <Text variant="note">{problemText(t, lastError)}</Text> : null}
+      {isDeadlineNear(action, nowMs) && (
+        <Notice
+          tone="caution"
+          icon="clock"
+          text={
+            leftMs > 0
+              ? t('outbox.deadlineNear', { duration: format.duration(leftMs) })
+              : t('outbox.deadlinePassed')
+          }
+        />
+      )}
+    </>
+  );
+}
+
+function Refused({ action }: { action: QueuedAction }): ReactElement {
+  const t = useT();
+  const farmer = useFarmer();
+  const dismiss = useAction(() => farmer.dismiss(action.requestId));
+  return (
+    <>
+      <Text role="alert" color="danger">
+        {problemText(t, action.lastError ?? 'unexpected')}
+      </Text>
+      <Button variant="outline" label={t('outbox.dismiss')} busy={dismiss.busy} onPress={dismiss.run} />
+      <FieldError error={dismiss.error} />
+    </>
+  );
+}

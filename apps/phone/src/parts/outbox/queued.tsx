@@ -1,0 +1,36 @@
+import type { Outbox } from '@crop-pool/client';
+import type { FarmerCommandName } from '@crop-pool/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useT } from '../../hooks';
+import { Stamp, type StampProps } from '../../ui';
+import { ActionRow } from './action-row';
+
+/** The actions that the pool does not have: those on their way, and those that it refused. */
+export function Unreceived({ outbox }: { outbox: Outbox }): ReactElement | null {
+  const actions = outbox.filter(({ status }) => status !== 'received');
+  if (actions.length === 0) return null;
+  return (
+    <View>
+      {actions.map((action) => (
+        <ActionRow key={action.requestId} action={action} />
+      ))}
+    </View>
+  );
+}
+
+export function Refusals({ outbox, kinds }: { outbox: Outbox; kinds: FarmerCommandName[] }): ReactElement {
+  return (
+    <Unreceived outbox={outbox.filter(({ status, kind }) => status === 'refused' && kinds.includes(kind))} />
+  );
+}
+
+/** In pencil while only this phone has it, and stamped once the pool does. */
+export function Receipt({ waiting, ...stamp }: StampProps & { waiting: boolean }): ReactElement {
+  const t = useT();
+  return waiting ? (
+    <Stamp kind="pencil" label={t('common.savedOnPhone')} large={stamp.large} />
+  ) : (
+    <Stamp {...stamp} />
+  );
+}

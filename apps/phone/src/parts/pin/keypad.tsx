@@ -1,0 +1,103 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { useT } from '../../hooks';
+import { Directed, Icon, makeStyles, size, space, Text, useColors } from '../../ui';
+
+interface KeypadProps {
+  onDigit(digit: string): void;
+  onErase(): void;
+  onSubmit(): void;
+  tone: 'action' | 'danger';
+  submitLabel: string;
+  canSubmit: boolean;
+  busy: boolean;
+  disabled: boolean;
+}
+
+/** Laid out as a telephone's, in every language. */
+export function Keypad({
+  onDigit,
+  onErase,
+  onSubmit,
+  tone,
+  submitLabel,
+  canSubmit,
+  busy,
+  disabled,
+}: KeypadProps): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const colors = useColors();
+  const digitKey = (digit: string): ReactElement => (
+    <Key key={digit} label={digit} face="digit" disabled={disabled} onPress={() => onDigit(digit)}>
+      <Text variant="title" color={disabled ? 'rule' : 'ink'}>
+        {digit}
+      </Text>
+    </Key>
+  );
+  return (
+    <Directed dir="ltr" style={styles.keypad}>
+      {['123', '456', '789'].map((digits) => (
+        <View key={digits} style={styles.keys}>
+          {[...digits].map(digitKey)}
+        </View>
+      ))}
+      <View style={styles.keys}>
+        <Key label={t('lock.eraseDigit')} face="bare" disabled={disabled} onPress={onErase}>
+          <Icon name="backspace" size={28} color="inkSoft" />
+        </Key>
+        {digitKey('0')}
+        <Key
+          label={submitLabel}
+          face={canSubmit || busy ? tone : 'bare'}
+          disabled={!canSubmit}
+          onPress={onSubmit}
+        >
+          {busy ? (
+            <ActivityIndicator aria-hidden color={colors.onAction} />
+          ) : (
+            <Icon name="check" size={28} color={canSubmit ? 'onAction' : 'inkSoft'} />
+          )}
+        </Key>
+      </View>
+    </Directed>
+  );
+}
+
+interface KeyProps {
+  label: string;
+  face: 'digit' | 'bare' | KeypadProps['tone'];
+  disabled: boolean;
+  onPress(): void;
+  children: ReactNode;
+}
+
+function Key({ label, face, ...props }: KeyProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [styles.key, styles[face], pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  keypad: { width: '100%', maxWidth: 400, alignSelf: 'center', gap: space.sm },
+  keys: { flexDirection: 'row', gap: space.sm },
+  key: {
+    flex: 1,
+    minHeight: size.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: size.corner,
+  },
+  digit: { backgroundColor: colors.slip, borderColor: colors.rule },
+  bare: { backgroundColor: colors.tint, borderColor: colors.tint },
+  danger: { backgroundColor: colors.danger, borderColor: colors.danger },
+  action: { backgroundColor: colors.action, borderColor: colors.action },
+  pressed: { backgroundColor: colors.rule },
+}));

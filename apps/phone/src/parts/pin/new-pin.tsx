@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { useAction, useT } from '../../hooks';
+import { PinEntry } from './pin-entry';
+
+/** Asks for a PIN twice. */
+export function NewPin({ save }: { save(pin: string): Promise<void> }): ReactElement {
+  const t = useT();
+  const saving = useAction(save);
+  const [first, setFirst] = useState<string | null>(null);
+  const [differed, setDiffered] = useState(false);
+
+  const submit = (pin: string): void => {
+    saving.reset();
+    setDiffered(first !== null && pin !== first);
+    if (pin === first) saving.run(pin);
+    else setFirst(first === null ? pin : null);
+  };
+
+  return (
+    <PinEntry
+      icon="lock"
+      prompt={t(first === null ? 'lock.choose' : 'lock.repeat')}
+      hint={t(saving.busy ? 'common.loading' : 'lock.chooseHint')}
+      error={differed ? t('lock.differed') : saving.error}
+      submitLabel={t('common.continue')}
+      busy={saving.busy}
+      onSubmit={submit}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { MINUTE_MS, SECOND_MS } from '@crop-pool/core';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { useAction, useFarmer, useFormat, useT } from '../../hooks';
+import { PinEntry, type PinEntryProps } from './pin-entry';
+
+function everyHalfSecond(onTick: () => void): () => void {
+  const timer = setInterval(onTick, SECOND_MS / 2);
+  return () => clearInterval(timer);
+}
+
+/** Upward, so that the keypad is never still shut when the time shown has passed. */
+function roundWait(waitMs: number): number {
+  const stepMs = waitMs > MINUTE_MS ? MINUTE_MS : SECOND_MS;
+  return Math.ceil(waitMs / stepMs) * stepMs;
+}
+
+interface PinCheckProps extends Pick<PinEntryProps, 'icon' | 'tone' | 'hint' | 'submitLabel'> {
+  /** Any of the farmer's calls that takes the PIN. */
+  check(pin: string): Promise<unknown>;
+}
+
+/** Asks for the present PIN, with the tries left and the wait after too many. */
+export function PinCheck({ check, ...entry }: PinCheckProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const farmer = useFarmer();
+  const attempt = useAction(check);
+  const waitMs = useSyncExternalStore(everyHalfSecond, () => roundWait(farmer.lockout().waitMs));
+  const triesLeft = useSyncExternalStore(everyHalfSecond, () => farmer.lockout().triesLeft);
+
+  function fault(): string | null {
+    if (waitMs > 0) return t('lock.wait', { duration: format.duration(waitMs) });
+    if (attempt.code === 'wrong_pin') return t('lock.wrong', { count: Math.max(triesLeft, 1) });
+    return attempt.code === 'locked_out' ? null : attempt.error;
+  }
+
+  return (
+    <PinEntry
+      {...entry}
+      prompt={t('lock.enter')}
+      error={fault()}
+      busy={attempt.busy}
+      disabled={waitMs > 0}
+      onSubmit={attempt.run}
+    />
+  );
+}

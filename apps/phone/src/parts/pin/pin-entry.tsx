@@ -1,0 +1,123 @@
+import { parsePin, plainText } from '@crop-pool/core';
+import { useState, type ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { useT } from '../../hooks';
+import { Directed, makeStyles, Medallion, size, space, Text, useIsShort, type IconName } from '../../ui';
+import { Keypad } from './keypad';
+
+/** One for each digit of the longest PIN. True where the digit may be left out. */
+const SLOTS = [false, false, false, false, true, true];
+
+export interface PinEntryProps {
+  icon: IconName;
+  tone?: 'action' | 'danger';
+  prompt: string;
+  hint?: string;
+  /** Takes the hint's place. */
+  error?: string | null;
+  submitLabel: string;
+  onSubmit(pin: string): void;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function PinEntry(props: PinEntryProps): ReactElement {
+  const {
+    icon,
+    tone = 'action',
+    prompt,
+    hint,
+    error,
+    submitLabel,
+    onSubmit,
+    busy = false,
+    disabled = false,
+  } = props;
+  const t = useT();
+  const styles = useStyles();
+  const short = useIsShort();
+  const [pin, setPin] = useState('');
+  const canSubmit = parsePin(pin).ok && !disabled && !busy;
+
+  const type = (text: string): void => {
+    if (!disabled && !busy) setPin(plainText(text).replace(/\D/g, '').slice(0, SLOTS.length));
+  };
+  const submit = (): void => {
+    if (!canSubmit) return;
+    setPin('');
+    onSubmit(pin);
+  };
+
+  return (
+    <View style={styles.entry}>
+      <View style={styles.display}>
+        {!short && (
+          <View style={styles.picture}>
+            <Medallion icon={icon} tone={tone} size={112} />
+          </View>
+        )}
+        <Text variant="heading" level={2} center>
+          {prompt}
+        </Text>
+        <Directed dir="ltr" style={styles.slots}>
+          {SLOTS.map((optional, index) => (
+            <View
+              key={index}
+              style={[styles.slot, optional && styles.optional, index < pin.length && styles.filled]}
+            />
+          ))}
+          {/* Unseen, for hardware keys and screen readers. */}
+          <TextInput
+            aria-label={t('lock.pin')}
+            autoFocus
+            secureTextEntry
+            caretHidden
+            contextMenuHidden
+            showSoftInputOnFocus={false}
+            autoComplete="off"
+            keyboardType="number-pad"
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            value={pin}
+            onChangeText={type}
+            onSubmitEditing={submit}
+            style={styles.input}
+          />
+        </Directed>
+        <View
+          role={error && !disabled ? 'alert' : undefined}
+          aria-live={disabled ? 'off' : 'polite'}
+          style={styles.remark}
+        >
+          <Text variant={error ? 'label' : 'note'} color={error ? 'danger' : undefined} center>
+            {error ?? hint}
+          </Text>
+        </View>
+      </View>
+      <Keypad
+        onDigit={(digit) => type(pin + digit)}
+        onErase={() => type(pin.slice(0, -1))}
+        onSubmit={submit}
+        {...{ tone, submitLabel, canSubmit, busy, disabled }}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  entry: { flexGrow: 1, justifyContent: 'center' },
+  display: { flexGrow: 1, justifyContent: 'center', gap: space.xs },
+  slots: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    height: size.target,
+  },
+  slot: { width: 20, height: 20, borderRadius: 10, borderWidth: 2, borderColor: colors.action },
+  optional: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inkSoft },
+  filled: { borderStyle: 'solid', borderColor: colors.action, backgroundColor: colors.action },
+  input: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  picture: { marginBottom: space.sm },
+  remark: { minHeight: size.target, paddingBottom: space.sm },
+}));

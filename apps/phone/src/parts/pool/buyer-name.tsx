@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useT } from '../../hooks';
+import { RIGHT_TO_LEFT } from '../../i18n';
+import { Icon, Inline, Text, useDirection } from '../../ui';
+
+const PHONE_NUMBER = /[+(]*\p{Nd}[\p{Nd} ().-]{5,}\p{Nd}/gu;
+
+/** Among right-to-left words, the groups of a phone number would be drawn last first. */
+function keepNumbersInOrder(label: string): string {
+  // An isolate alone is not enough: a space between two Arabic digits still runs right to left.
+  return label.replace(PHONE_NUMBER, '\u2066\u202d$&\u202c\u2069');
+}
+
+/** A buyer types their own label, so it never stands without its warning. */
+export function BuyerName({ label, center }: { label: string; center?: boolean }): ReactElement {
+  const t = useT();
+  return (
+    <Inline style={[styles.line, center && styles.centred]}>
+      <Text center={center} style={styles.part}>
+        {useDirection() === 'rtl' || RIGHT_TO_LEFT.test(label) ? keepNumbersInOrder(label) : label}
+      </Text>
+      <Inline gap="xs" style={styles.part}>
+        <Icon name="info" size={16} color="caution" />
+        <Text variant="note" color="caution" style={styles.part}>
+          {t('bids.unverified')}
+        </Text>
+      </Inline>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { rowGap: 0 },
+  centred: { justifyContent: 'center' },
+  part: { flexShrink: 1, maxWidth: '100%' },
+});

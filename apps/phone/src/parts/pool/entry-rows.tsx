@@ -1,0 +1,30 @@
+import type { PoolState } from '@crop-pool/client';
+import type { Grade } from '@crop-pool/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormat, useT } from '../../hooks';
+import { Row } from '../../ui';
+
+interface Entry {
+  qtyKg: number;
+  grade: Grade;
+}
+
+/** The farmer's own entry: as the pool verified it or, until then, as this phone holds it. */
+export function entryOf({ view, opening }: PoolState): Entry | null {
+  const { qtyKg, grade } = view?.myEntry ?? {};
+  if (qtyKg && grade) return { qtyKg, grade };
+  return opening?.status === 'stored' ? opening : null;
+}
+
+export function EntryRows({ entry }: { entry: Entry | null }): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  if (!entry) return null;
+  return (
+    <View>
+      <Row icon="scale" label={t('seal.weight')} figure={format.kg(entry.qtyKg)} />
+      <Row icon="star" label={t('seal.ownGrade')} figure={entry.grade} />
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Outbox, PoolState } from '@crop-pool/client';
+import { isTakingPart, type PoolView, type ShareView } from '@crop-pool/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ParseKeys } from 'i18next';
+import type { ComponentType, ReactElement } from 'react';
+import { useFarmerState, useT } from '../../hooks';
+import { Button, Empty, LinkBanner, Screen } from '../../ui';
+import { AwaitingPools } from './awaiting-pools';
+import { BackToPool, PoolPage } from './pool-page';
+
+export interface PoolProps {
+  pool: PoolState;
+  /** This pool's actions alone. */
+  outbox: Outbox;
+}
+
+/** From the end of grading, for a farmer whose crop is in the sale. */
+export interface LotProps extends PoolProps {
+  view: PoolView;
+  lot: NonNullable<PoolView['lot']>;
+}
+
+/** From the acceptance of a bid. */
+export interface SaleProps extends LotProps {
+  share: ShareView;
+}
+
+/** Makes a route that hands its screen the pool named in the address. */
+export function poolRoute(Page: ComponentType<PoolProps>): () => ReactElement {
+  return function PoolRoute() {
+    const t = useT();
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const pool = useFarmerState(({ pools }) => (Object.hasOwn(pools, id) ? pools[id] : undefined));
+    const outbox = useFarmerState((state) => state.outbox.filter(({ poolId }) => poolId === id));
+    const known = useFarmerState((state) => state.poolsKnown);
+    if (pool) return <Page key={id} pool={pool} outbox={outbox} />;
+
+    const home = <Button label={t('common.notFound.home')} onPress={() => router.dismissTo('/')} />;
+    return (
+      <Screen title={t('pool.title')} banner={<LinkBanner />} action={known && home}>
+        {known ? (
+          <Empty icon="search" title={t('pool.missing.title')} text={t('pool.missing.text')} />
+        ) : (
+          <AwaitingPools />
+        )}
+      </Screen>
+    );
+  };
+}
+
+interface Wording {
+  title: ParseKeys;
+  /** Says when the screen will have something to show. */
+  notYet: ParseKeys;
+}
+
+export function lotRoute(Page: ComponentType<LotProps>, wording: Wording): () => ReactElement {
+  return poolRoute(function LotRoute(props) {
+    const { view } = props.pool;
+    return view?.lot ? (
+      <Page {...props} view={view} lot={view.lot} />
+    ) : (
+      <Unavailable pool={props.pool} {...wording} />
+    );
+  });
+}
+
+export function saleRoute(Page: ComponentType<SaleProps>, wording: Wording): () => ReactElement {
+  return lotRoute(function SaleRoute(props) {
+    const { myShare, stage } = props.view;
+    if (!myShare || stage === 'cancelled') return <Unavailable pool={props.pool} {...wording} />;
+    return <Page {...props} share={myShare} />;
+  }, wording);
+}
+
+/** Why a page of the pool has nothing for this farmer. */
+export function Unavailable({ pool, title, notYet }: Wording & { pool: PoolState }): ReactElement {
+  const t = useT();
+  const { view } = pool;
+  return (
+    <PoolPage pool={pool} title={t(title)} action={<BackToPool poolId={pool.id} />}>
+      {view?.stage === 'cancelled' ? (
+        <Empty icon="block" title={t('pool.steps.cancelled.title')} text={t('pool.steps.cancelled.text')} />
+      ) : view && !isTakingPart(view.stage, view.myEntry?.status ?? null) ? (
+        <Empty icon="eye" title={t('pool.steps.watching.title')} text={t('pool.sellersOnly')} />
+      ) : (
+        <Empty icon="clock" title={t('pool.notYet')} text={t(notYet)} />
+      )}
+    </PoolPage>
+  );
+}

@@ -1,0 +1,81 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, scheduleFault, type DeadlinesMs, type OpenStage } from '@crop-pool/core';
+import { useState, type ReactElement } from 'react';
+import { useFormat, useT } from '../../hooks';
+import { problemText } from '../../i18n';
+import { Column, Dialog, FieldError, IconButton, Inline, Text } from '../../ui';
+import { addDays, moveDeadline } from './schedule';
+
+const STEPS_MS = [7 * DAY_MS, DAY_MS, HOUR_MS, 10 * MINUTE_MS];
+
+interface DeadlineDialogProps {
+  stage: OpenStage;
+  deadlinesMs: DeadlinesMs;
+  nowMs: number;
+  onSave(deadlinesMs: DeadlinesMs): void;
+  onClose(): void;
+}
+
+export function DeadlineDialog({
+  stage,
+  deadlinesMs,
+  nowMs,
+  onSave,
+  onClose,
+}: DeadlineDialogProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const [atMs, setAtMs] = useState(deadlinesMs[stage]);
+  const moved = moveDeadline(deadlinesMs, stage, atMs);
+  const fault = scheduleFault(moved, nowMs);
+  const step = (byMs: number): void => setAtMs(byMs % DAY_MS ? atMs + byMs : addDays(atMs, byMs / DAY_MS));
+  const save = (): void => {
+    onSave(moved);
+    onClose();
+  };
+  return (
+    <Dialog
+      open
+      title={t(`stages.${stage}`)}
+      text={t(`create.stages.${stage}`)}
+      confirm={{ label: t('create.setTime'), disabled: fault !== null, onPress: save }}
+      onClose={onClose}
+    >
+      <Column gap="xs" style={{ alignItems: 'center' }}>
+        <Text variant="title" center aria-live="polite">
+          {format.dateTime(atMs)}
+        </Text>
+        {fault ? (
+          <FieldError error={problemText(t, fault.code)} />
+        ) : (
+          <Text variant="note" center>
+            {t('create.closesIn', { duration: format.duration(atMs - nowMs) })}
+          </Text>
+        )}
+      </Column>
+      <Column gap="sm">
+        {STEPS_MS.map((stepMs) => {
+          const duration = format.duration(stepMs);
+          return (
+            <Inline key={stepMs}>
+              <IconButton
+                outlined
+                icon="minus"
+                label={t('create.earlier', { duration })}
+                onPress={() => step(-stepMs)}
+              />
+              <Text variant="strong" center style={{ flex: 1 }}>
+                {duration}
+              </Text>
+              <IconButton
+                outlined
+                icon="plus"
+                label={t('create.later', { duration })}
+                onPress={() => step(stepMs)}
+              />
+            </Inline>
+          );
+        })}
+      </Column>
+    </Dialog>
+  );
+}

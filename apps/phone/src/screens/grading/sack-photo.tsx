@@ -1,0 +1,108 @@
+import type { PhotoSize } from '@crop-pool/core';
+import { useCallback, useState, type ReactElement } from 'react';
+import { Animated, Image, ScrollView, View } from 'react-native';
+import { useFarmer, useFetched, useT, type Loaded } from '../../hooks';
+import { Button, IconButton, Loading, makeStyles, size, space, Text } from '../../ui';
+import { useZoom } from './use-zoom';
+
+export interface Sack {
+  poolId: string;
+  sackId: string;
+}
+
+/** With no size, nothing is fetched. */
+export function useSackPhoto({ poolId, sackId }: Sack, size: PhotoSize | null): Loaded<string | undefined> {
+  const farmer = useFarmer();
+  return useFetched(
+    useCallback(
+      async () => (size ? farmer.photo(poolId, sackId, size) : undefined),
+      [farmer, poolId, sackId, size],
+    ),
+  );
+}
+
+/** Fills its parent. */
+export function SackPhoto({ sack, photo }: { sack: Sack; photo: Loaded<string | undefined> }): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  if (photo.value) return <Zoomable sack={sack} uri={photo.value} />;
+  if (!photo.error) return <Loading />;
+  return (
+    <ScrollView contentContainerStyle={styles.failed}>
+      <Text role="alert" center>
+        {photo.code === 'offline' ? t('grading.photoOffline') : photo.error}
+      </Text>
+      <Button variant="outline" icon="refresh" label={t('common.tryAgain')} onPress={photo.reload} />
+    </ScrollView>
+  );
+}
+
+function Zoomable({ sack, uri }: { sack: Sack; uri: string }): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  // The full photo costs many times the data, so it waits until the farmer looks closer.
+  const [closer, setCloser] = useState(false);
+  const full = useSackPhoto(sack, closer ? 'full' : null);
+  const zoom = useZoom(uri, () => (full.error ? full.reload() : setCloser(true)));
+  return (
+    <>
+      <View {...zoom.frameProps} accessible role="img" aria-label={t('grading.photo')} style={styles.frame}>
+        <Animated.View aria-hidden style={[styles.photo, zoom.photoStyle]}>
+          <Image source={{ uri }} resizeMode="contain" style={styles.plate} />
+          {full.value ? (
+            <Image source={{ uri: full.value }} resizeMode="contain" style={styles.plate} />
+          ) : null}
+        </Animated.View>
+      </View>
+      {zoom.isZoomed && !full.value && (
+        <Text role="status" variant="note" style={[styles.chip, styles.status]}>
+          {t(full.error ? 'grading.notSharper' : 'grading.sharpening')}
+        </Text>
+      )}
+      <View style={[styles.chip, styles.buttons]}>
+        <IconButton
+          icon="zoomOut"
+          label={t('grading.zoomOut')}
+          disabled={!zoom.isZoomed}
+          onPress={() => zoom.zoomBy(1 / 2)}
+        />
+        <IconButton
+          icon="zoomIn"
+          label={t('grading.zoomIn')}
+          disabled={zoom.isLargest}
+          onPress={() => zoom.zoomBy(2)}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  failed: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg },
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+
+    touchAction: 'none',
+    userSelect: 'none',
+  },
+  photo: { flex: 1, pointerEvents: 'none' },
+  // Phones decode a photo at its view's size, so the view is four times the frame and drawn at a quarter.
+  plate: {
+    position: 'absolute',
+    top: '-150%',
+    start: '-150%',
+    width: '400%',
+    height: '400%',
+    transform: [{ scale: 0.25 }],
+  },
+  chip: { position: 'absolute', backgroundColor: colors.slip, borderRadius: size.corner },
+  status: {
+    top: space.sm,
+    start: space.sm,
+    maxWidth: '90%',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
+  buttons: { bottom: space.sm, end: space.sm, flexDirection: 'column-reverse' },
+}));

@@ -1,0 +1,67 @@
+import { isBefore, type PoolView } from '@crop-pool/core';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFarmerState, useT } from '../../hooks';
+import { NotFoundScreen } from '../../parts/not-found-screen';
+import { AwaitingPools } from '../../parts/pool/awaiting-pools';
+import { CopyCodeAndLink, InviteFarmers, SendToBuyer } from '../../parts/pool/share-buttons';
+import { Code, Column, Empty, LinkBanner, Screen, Text } from '../../ui';
+import { QrCode } from './qr-code';
+
+export function InviteScreen(): ReactElement {
+  const t = useT();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { pool, known } = useFarmerState(({ pools, poolsKnown }) => ({ pool: pools[id], known: poolsKnown }));
+  if (pool?.view) return <Invite view={pool.view} />;
+  if (!pool && known) return <NotFoundScreen />;
+  return (
+    <Screen title={t('invite.title')} subtitle={pool?.terms.crop} banner={<LinkBanner />}>
+      {pool ? (
+        <Empty icon="pencil" title={t('invite.noCodeTitle')} text={t('invite.noCodeText')} />
+      ) : (
+        <AwaitingPools />
+      )}
+    </Screen>
+  );
+}
+
+function Invite({ view }: { view: PoolView }): ReactElement {
+  const t = useT();
+  const joinable = view.stage === 'seal';
+  const forSale = view.buyerUrl !== null && isBefore(view.stage, 'delivery');
+  return (
+    <Screen
+      title={t('invite.title')}
+      subtitle={view.crop}
+      action={
+        joinable ? (
+          <InviteFarmers view={view} variant="solid" />
+        ) : (
+          forSale && <SendToBuyer view={view} variant="solid" />
+        )
+      }
+    >
+      {joinable ? (
+        <>
+          <Code code={view.code} label={t('invite.code')} />
+          <QrCode text={view.joinUrl} label={t('invite.qr')} />
+        </>
+      ) : (
+        <Empty
+          icon={forSale ? 'tag' : 'lock'}
+          title={t(forSale ? 'invite.findBuyers' : 'invite.over')}
+          text={t('invite.closed')}
+        />
+      )}
+      {forSale && (
+        <Column gap="sm">
+          <CopyCodeAndLink view={view} />
+          {joinable && <SendToBuyer view={view} />}
+          <Text variant="note" center>
+            {t('invite.buyerNote')}
+          </Text>
+        </Column>
+      )}
+    </Screen>
+  );
+}

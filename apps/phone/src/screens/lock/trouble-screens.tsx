@@ -1,0 +1,59 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useAction, useFarmer, useT } from '../../hooks';
+import { Restore } from '../../parts/words/restore';
+import { Button, Empty, Notice, ReadAloud, Screen, type IconName } from '../../ui';
+import { StartOver } from './start-over';
+
+interface TroubleProps {
+  kind: 'keyLost' | 'unreadable' | 'erased';
+  icon: IconName;
+  /** The ways on. */
+  children: ReactNode;
+}
+
+function Trouble({ kind, icon, children }: TroubleProps): ReactElement {
+  const t = useT();
+  const text = t(`lock.${kind}.text`);
+  return (
+    <Screen title={t('common.appName')} onBack={null} tools={<ReadAloud text={text} />} action={children}>
+      <Empty icon={icon} title={t(`lock.${kind}.title`)} text={text} />
+    </Screen>
+  );
+}
+
+export function KeyLostScreen(): ReactElement {
+  const t = useT();
+  const [restoring, setRestoring] = useState(false);
+  if (restoring) return <Restore intro={t('onboarding.restore.intro')} onBack={() => setRestoring(false)} />;
+  return (
+    <Trouble kind="keyLost" icon="key">
+      <Button icon="key" label={t('onboarding.welcome.restore')} onPress={() => setRestoring(true)} />
+      <StartOver label={t('lock.lostWords')} />
+    </Trouble>
+  );
+}
+
+export function UnreadableScreen(): ReactElement {
+  const t = useT();
+  const farmer = useFarmer();
+  const retry = useAction(() => farmer.start());
+  return (
+    <Trouble kind="unreadable" icon="phone">
+      <Notice tone="danger" text={retry.error} />
+      <Button icon="refresh" label={t('common.tryAgain')} busy={retry.busy} onPress={retry.run} />
+      <StartOver label={t('lock.unreadable.giveUp')} />
+    </Trouble>
+  );
+}
+
+export function ErasedScreen(): ReactElement {
+  const t = useT();
+  const farmer = useFarmer();
+  const wipe = useAction(() => farmer.startOver());
+  return (
+    <Trouble kind="erased" icon="trash">
+      <Notice tone="danger" text={wipe.error} />
+      <Button label={t('lock.erased.clear')} busy={wipe.busy} onPress={wipe.run} />
+    </Trouble>
+  );
+}

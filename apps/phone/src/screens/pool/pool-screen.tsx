@@ -1,0 +1,83 @@
+import { moreTime, nextStep, stageOf } from '@crop-pool/client';
+import { isBefore } from '@crop-pool/core';
+import { router } from 'expo-router';
+import { useServerNow, useT } from '../../hooks';
+import { Unreceived } from '../../parts/outbox/queued';
+import { GraceNotice } from '../../parts/pool/grace-notice';
+import { openPage, PoolPage } from '../../parts/pool/pool-page';
+import { poolRoute } from '../../parts/pool/pool-route';
+import { CopyCodeAndLink, SendToBuyer } from '../../parts/pool/share-buttons';
+import { Terms } from '../../parts/pool/terms';
+import { Button, Code, Column, IconButton, Notice } from '../../ui';
+import { GradeMix } from './grade-mix';
+import { LeavePool } from './leave-pool';
+import { MoreTime } from './more-time';
+import { Roster } from './roster';
+import { SalePages } from './sale-pages';
+import { GroupProgress, SpeakStep, StepNow } from './step-now';
+import { Stepper } from './stepper';
+import { STEP_LOOKS } from './steps';
+
+export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
+  const t = useT();
+  const { id, view, terms } = pool;
+  const next = nextStep(pool, outbox, useServerNow());
+  const step = next === 'settled' && !view?.myShare ? 'watching' : next;
+  const stage = stageOf(pool);
+  const { icon, page } = STEP_LOOKS[step];
+  const forSale = Boolean(view?.buyerUrl) && isBefore(stage, 'delivery');
+  const asks = moreTime(pool, outbox);
+  // A neighbour's plea for time is no use at the foot of the page.
+  const othersAsk = asks !== null && asks.askedCount > Number(asks.iAsked);
+  const more = view && <MoreTime pool={pool} outbox={outbox} view={view} />;
+  const invite = (): void => router.navigate(`/invite/${id}`);
+
+  return (
+    <PoolPage
+      pool={pool}
+      title={terms.crop}
+      subtitle={stage === 'cancelled' ? t('stages.cancelled') : undefined}
+      tools={[
+        forSale && <IconButton key="share" onCover icon="share" label={t('pool.share')} onPress={invite} />,
+        <SpeakStep key="speak" step={step} view={view} />,
+      ]}
+      cover={stage !== 'cancelled' && <Stepper pool={pool} />}
+      action={page && <Button icon={icon} label={t(`pool.go.${page}`)} onPress={() => openPage(id, page)} />}
+    >
+      <StepNow pool={pool} outbox={outbox} step={step} />
+      <Unreceived outbox={outbox} />
+      {view ? (
+        <>
+          {step !== 'watching' && (
+            <>
+              <GraceNotice view={view} />
+              <GroupProgress view={view} />
+            </>
+          )}
+          {stage === 'seal' && (
+            <Column gap="sm">
+              <Code code={view.code} label={t('invite.code')} />
+              <Button variant="outline" icon="qr" label={t('pool.invite')} onPress={invite} />
+              <CopyCodeAndLink view={view} variant="text" />
+            </Column>
+          )}
+          {(stage === 'grading' || stage === 'bidding') && <SendToBuyer view={view} />}
+          {othersAsk && more}
+          <SalePages pool={pool} view={view} />
+          {view.lot && <GradeMix lot={view.lot} />}
+          <Roster view={view} />
+          <Terms terms={terms} />
+          {!othersAsk && more}
+          <LeavePool pool={pool} outbox={outbox} />
+        </>
+      ) : (
+        step !== 'not_joined' && (
+          <>
+            <Notice text={t('pool.unread')} />
+            <Terms terms={terms} />
+          </>
+        )
+      )}
+    </PoolPage>
+  );
+});

@@ -1,0 +1,49 @@
+import type { PoolState } from '@crop-pool/client';
+import type { PoolView } from '@crop-pool/core';
+import { useMemo, type ReactElement } from 'react';
+import { useFormat, useServerNow, useT } from '../../hooks';
+import { boardLines } from '../../parts/pool/board';
+import { entryOf } from '../../parts/pool/entry-rows';
+import { openPage } from '../../parts/pool/pool-page';
+import { Row, Section } from '../../ui';
+
+/** The pages that this farmer's sale has filled so far. */
+export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  const nowMs = useServerNow();
+  const [top] = useMemo(() => boardLines(pool, nowMs), [pool, nowMs]);
+  const { id, stage, myEntry, lot, myShare } = view;
+  if (!myEntry) return null;
+  const entry = entryOf(pool);
+  return (
+    <Section title={t('pool.pages')}>
+      <Row
+        icon="sack"
+        label={t('pool.myEntry')}
+        value={entry ? t('pool.entrySummary', { kg: format.kg(entry.qtyKg), grade: entry.grade }) : undefined}
+        onPress={() => openPage(id, stage === 'seal' ? 'seal' : 'reveal')}
+      />
+      {stage === 'grading' && view.mySacks.length > 0 && (
+        <Row icon="star" label={t('stages.grading')} onPress={() => openPage(id, 'grade')} />
+      )}
+      {lot && (
+        <Row
+          icon="tag"
+          label={t('bids.title')}
+          {...((top?.standing === 'open' || top?.standing === 'accepted') && {
+            note: t(top.standing === 'open' ? 'bids.highest' : 'bids.status.accepted'),
+            figure: format.money(top.bid.amountMinor, view),
+          })}
+          onPress={() => openPage(id, 'bids')}
+        />
+      )}
+      {myShare && stage !== 'cancelled' && (
+        <>
+          <Row icon="truck" label={t('stages.delivery')} onPress={() => openPage(id, 'delivery')} />
+          <Row icon="coins" label={t('share.title')} onPress={() => openPage(id, 'share')} />
+        </>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Step } from '@crop-pool/client';
+import { CANCEL_REASONS, type PoolView } from '@crop-pool/core';
+import type { TFunction } from 'i18next';
+import type { Format } from '../../i18n';
+import type { pool } from '../../locales/en/pool';
+import type { IconName } from '../../ui';
+
+interface StepLook {
+  icon: IconName;
+  /** What the pool has recorded by this step. */
+  stamp?: keyof typeof pool.stamps;
+  /** Where the main button leads. */
+  page?: keyof typeof pool.go;
+}
+
+export const STEP_LOOKS: Record<Step, StepLook> = {
+  seal: { icon: 'sack', page: 'seal' },
+  seal_saved: { icon: 'send' },
+  sealed: { icon: 'lock', stamp: 'sealed' },
+  reveal: { icon: 'unlock', page: 'reveal' },
+  restoring: { icon: 'search', page: 'reveal' },
+  opening_not_found: { icon: 'search', page: 'reveal' },
+  reveal_saved: { icon: 'send' },
+  revealed: { icon: 'unlock', stamp: 'revealed' },
+  grade: { icon: 'star', page: 'grade' },
+  graded: { icon: 'star', stamp: 'graded' },
+  await_bids: { icon: 'tag', page: 'bids' },
+  vote: { icon: 'vote', page: 'bids' },
+  voted: { icon: 'vote', stamp: 'voted', page: 'bids' },
+  record: { icon: 'truck', page: 'delivery' },
+  confirm: { icon: 'scale', page: 'delivery' },
+  await_confirmation: { icon: 'people', stamp: 'recorded', page: 'delivery' },
+  delivered: { icon: 'scale', stamp: 'confirmed', page: 'share' },
+  closing: { icon: 'clock' },
+  watching: { icon: 'eye' },
+  settled: { icon: 'coins', stamp: 'settled', page: 'share' },
+  cancelled: { icon: 'block' },
+  not_joined: { icon: 'cross' },
+  leaving: { icon: 'leave' },
+};
+
+export function stepText(t: TFunction, format: Format, step: Step, view: PoolView | null): string {
+  const reason = CANCEL_REASONS.find((known) => known === view?.cancelReason);
+  if (step === 'cancelled' && reason) return t(`pool.cancelled.${reason}`);
+  const status = view?.myEntry?.status;
+  if (step === 'watching' && status && status !== 'sealed') return t(`reveal.status.${status}`);
+  return t(`pool.steps.${step}.text`, {
+    amount: view?.myShare ? format.money(view.myShare.keptMinor, view) : '',
+  });
+}

@@ -1,0 +1,128 @@
+import { poolsInOrder, type PoolState } from '@crop-pool/client';
+import { router, usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAction, useFarmer, useFarmerState, useOpenPool, useT } from '../../hooks';
+import { AwaitingPools } from '../../parts/pool/awaiting-pools';
+import { RemindersOffer } from '../../parts/reminders-switch';
+import {
+  Button,
+  Empty,
+  IconButton,
+  Inline,
+  LinkBanner,
+  List,
+  Screen,
+  size,
+  space,
+  useIsTablet,
+} from '../../ui';
+import { OutboxBar } from './outbox-bar';
+import { PoolRow } from './pool-row';
+
+/** On a tablet the list stays beside every screen, once it has something in it. */
+export function useListIsAside(): boolean {
+  const any = useFarmerState(({ pools }) => Object.keys(pools).length > 0);
+  return useIsTablet() && any;
+}
+
+export function PoolsLinkBanner(): ReactElement {
+  const checkedAtMs = useFarmerState(
+    ({ pools }) => poolsInOrder(pools).find(({ view }) => view)?.checkedAtMs,
+  );
+  return <LinkBanner checkedAtMs={checkedAtMs} />;
+}
+
+export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
+  const t = useT();
+  const alias = useFarmerState(({ profile }) => profile?.alias);
+  const pools = useFarmerState((state) => poolsInOrder(state.pools));
+  const empty = pools.length === 0;
+  const join = { label: t('pools.join'), onPress: () => router.navigate('/join') };
+  const create = { label: t('pools.create'), onPress: () => router.navigate('/create') };
+
+  return (
+    <Screen
+      aside={aside}
+      title={t('pools.title')}
+      subtitle={alias}
+      onBack={null}
+      tools={
+        <IconButton
+          icon="settings"
+          label={t('settings.title')}
+          onPress={() => router.navigate('/settings')}
+          onCover
+        />
+      }
+      banner={
+        <>
+          {!aside && <PoolsLinkBanner />}
+          <OutboxBar />
+        </>
+      }
+      scroll={empty}
+      action={
+        empty ? (
+          <>
+            <Button {...join} icon="qr" />
+            <Button {...create} icon="plus" variant="outline" />
+          </>
+        ) : (
+          <Inline>
+            <Button {...create} variant="outline" style={styles.half} />
+            <Button {...join} variant="outline" style={styles.half} />
+          </Inline>
+        )
+      }
+    >
+      {empty ? (
+        <NoPools />
+      ) : aside ? (
+        <AsideList pools={pools} />
+      ) : (
+        <PoolList pools={pools} onOpen={pushPool} />
+      )}
+    </Screen>
+  );
+}
+
+const pushPool = (id: string): void => router.navigate(`/pool/${id}`);
+
+function AsideList({ pools }: { pools: PoolState[] }): ReactElement {
+  const [, , id] = usePathname().split('/');
+  return <PoolList pools={pools} openId={id} onOpen={useOpenPool()} />;
+}
+
+interface PoolListProps {
+  pools: PoolState[];
+  openId?: string;
+  onOpen(poolId: string): void;
+}
+
+function PoolList({ pools, openId, onOpen }: PoolListProps): ReactElement {
+  const farmer = useFarmer();
+  const refresh = useAction(() => farmer.sync());
+  return (
+    <List
+      data={pools}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <PoolRow pool={item} current={item.id === openId} onOpen={onOpen} />}
+      refreshing={refresh.busy}
+      onRefresh={refresh.run}
+      ListFooterComponent={RemindersOffer}
+      contentContainerStyle={styles.edgeToEdge}
+    />
+  );
+}
+
+function NoPools(): ReactElement {
+  const t = useT();
+  if (!useFarmerState(({ poolsKnown }) => poolsKnown)) return <AwaitingPools />;
+  return <Empty icon="sack" title={t('pools.emptyTitle')} text={t('pools.emptyText')} />;
+}
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, minHeight: size.row, paddingHorizontal: space.sm },
+  edgeToEdge: { paddingHorizontal: 0 },
+});

@@ -1,0 +1,74 @@
+import { pendingActions } from '@crop-pool/client';
+import type { EntryStatus } from '@crop-pool/core';
+import type { ReactElement } from 'react';
+import { useAction, useFarmer, useT } from '../../hooks';
+import { Unreceived } from '../../parts/outbox/queued';
+import { entryOf, EntryRows } from '../../parts/pool/entry-rows';
+import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
+import { poolRoute, Unavailable } from '../../parts/pool/pool-route';
+import { Button, Empty, Notice, Stamp } from '../../ui';
+import { Restoring } from './restoring';
+
+export const RevealScreen = poolRoute(function RevealPage({ pool, outbox }) {
+  const t = useT();
+  const farmer = useFarmer();
+  const reveal = useAction(() => farmer.reveal(pool.id));
+  const { view, opening } = pool;
+  const status = view?.myEntry?.status;
+  if (!status || (status === 'sealed' && view?.stage !== 'reveal')) {
+    return <Unavailable pool={pool} title="pool.myEntry" notYet="reveal.notOpen" />;
+  }
+
+  const sent = pendingActions(outbox, pool.id, 'reveal').length > 0;
+  const owed = status === 'sealed' && !sent;
+  if (owed && (!opening || opening.status === 'searching')) {
+    return <Restoring pool={pool} searchedKg={opening?.searchedKg ?? 0} />;
+  }
+  const ready = owed && opening?.status === 'stored';
+  const action = ready ? (
+    <Button icon="unlock" label={t('reveal.action')} busy={reveal.busy} onPress={reveal.run} />
+  ) : (
+    <BackToPool poolId={pool.id} />
+  );
+  return (
+    <PoolPage pool={pool} title={t('pool.myEntry')} action={action}>
+      {status !== 'sealed' ? (
+        <Verdict status={status} />
+      ) : sent ? (
+        <Empty
+          icon="send"
+          title={t('pool.steps.reveal_saved.title')}
+          text={t('pool.steps.reveal_saved.text')}
+        />
+      ) : ready ? (
+        <Empty icon="unlock" title={t('pool.steps.reveal.title')} text={t('reveal.ready')} />
+      ) : (
+        <Empty
+          icon="search"
+          tone="danger"
+          title={t('pool.steps.opening_not_found.title')}
+          text={t('pool.steps.opening_not_found.text')}
+        />
+      )}
+      <Notice tone="danger" text={reveal.error} />
+      <Unreceived outbox={outbox.filter(({ kind }) => kind === 'reveal')} />
+      <EntryRows entry={entryOf(pool)} />
+    </PoolPage>
+  );
+});
+
+function Verdict({ status }: { status: Exclude<EntryStatus, 'sealed'> }): ReactElement {
+  const t = useT();
+  const verified = status === 'revealed';
+  return (
+    <Empty
+      icon={verified ? 'unlock' : 'eye'}
+      title={t(`pool.steps.${verified ? 'revealed' : 'watching'}.title`)}
+      text={t(`reveal.status.${status}`)}
+    >
+      {(verified || status === 'rejected') && (
+        <Stamp large kind={verified ? 'recorded' : 'refused'} label={t(`pool.stamps.${status}`)} />
+      )}
+    </Empty>
+  );
+}

@@ -1,0 +1,116 @@
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { AppState, Image, StyleSheet, View } from 'react-native';
+import { useAction, useLoad, usePorts, useT } from '../../hooks';
+import type { Shutter } from '../../ports';
+import { Button, Empty, Failed, Loading, makeStyles, Notice, Pinned, Screen } from '../../ui';
+
+interface CameraPageProps {
+  onPhoto(photoUri: string): void;
+  onBack(): void;
+}
+
+export function CameraPage({ onPhoto, onBack }: CameraPageProps): ReactElement {
+  const t = useT();
+  const { camera } = usePorts();
+  const permission = useLoad(useCallback(() => camera.requestPermission(), [camera]));
+  const [broken, setBroken] = useState(false);
+
+  if (permission.value === false) return <Denied onRetry={permission.reload} onBack={onBack} />;
+  if (permission.value && !broken)
+    return <Shooting onPhoto={onPhoto} onBack={onBack} onError={() => setBroken(true)} />;
+  const retry = (): void => {
+    setBroken(false);
+    permission.reload();
+  };
+  return (
+    <Screen title={t('seal.photo.title')} onBack={onBack}>
+      {broken || permission.error ? <Failed text={t('seal.camera.failed')} onRetry={retry} /> : <Loading />}
+    </Screen>
+  );
+}
+
+function Denied({ onRetry, onBack }: { onRetry(): void; onBack(): void }): ReactElement {
+  const t = useT();
+  const { camera } = usePorts();
+  const [inSettings, setInSettings] = useState(false);
+  const settings = useAction(() => {
+    setInSettings(true);
+    return camera.openSettings();
+  });
+  // Only after Settings: the system's own question also leaves the foreground, and would be asked without end.
+  useEffect(() => {
+    if (!inSettings) return undefined;
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && onRetry());
+    return () => subscription.remove();
+  }, [inSettings, onRetry]);
+
+  const action = (
+    <>
+      <Button variant="outline" icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
+      <Button icon="settings" label={t('seal.camera.settings')} onPress={settings.run} />
+    </>
+  );
+  return (
+    <Screen title={t('seal.photo.title')} onBack={onBack} action={action}>
+      <Empty icon="camera" title={t('seal.camera.deniedTitle')} text={t('seal.camera.deniedText')} />
+      <Notice tone="danger" text={settings.error} />
+    </Screen>
+  );
+}
+
+function Shooting({ onPhoto, onBack, onError }: CameraPageProps & { onError(): void }): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const { Viewfinder } = usePorts().camera;
+  const shutter = useRef<Shutter>(null);
+  const [ready, setReady] = useState(false);
+  const [photoUri, setPhotoUri] = useState<string>();
+  const capture = useAction(async () => shutter.current?.capture().then(setPhotoUri, onError));
+  const retake = (): void => {
+    setReady(false);
+    setPhotoUri(undefined);
+  };
+
+  const action = photoUri ? (
+    <>
+      <Button variant="outline" icon="camera" label={t('seal.photo.retake')} onPress={retake} />
+      <Button icon="check" label={t('seal.camera.use')} onPress={() => onPhoto(photoUri)} />
+    </>
+  ) : (
+    <Button
+      icon="camera"
+      label={t('seal.camera.shutter')}
+      disabled={!ready}
+      busy={capture.busy}
+      onPress={capture.run}
+    />
+  );
+  return (
+    <Screen title={t('seal.photo.title')} onBack={onBack} scroll={false} action={action}>
+      <Pinned>
+        <Notice
+          icon={photoUri ? 'eye' : 'sack'}
+          text={t(photoUri ? 'seal.camera.review' : 'seal.camera.guide')}
+        />
+      </Pinned>
+      <View style={styles.picture}>
+        {photoUri ? (
+          <Image
+            accessible
+            aria-label={t('seal.photo.title')}
+            source={{ uri: photoUri }}
+            resizeMode="contain"
+            resizeMethod="resize"
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Viewfinder ref={shutter} onReady={() => setReady(true)} onError={onError} />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  picture: { flex: 1, overflow: 'hidden', backgroundColor: colors.cover },
+}));

@@ -1,0 +1,35 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useRef, useState, type ReactElement } from 'react';
+import { UnsavedDialog } from './unsaved-dialog';
+
+export interface LeaveGuard {
+  /** Render this anywhere in the screen. */
+  dialog: ReactElement;
+  /** Call it once the work is saved, before navigating away. */
+  release(): void;
+}
+
+/** Asks before the arrow, a swipe or the back key throws away what was typed. */
+export function useLeaveGuard(unsaved: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const released = useRef(false);
+  const [held, setHeld] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(unsaved, ({ data: { action } }) => {
+    if (released.current) navigation.dispatch(action);
+    else setHeld(action);
+  });
+
+  const leave = (): void => {
+    setHeld(null);
+    if (held) navigation.dispatch(held);
+  };
+
+  return {
+    release: () => {
+      released.current = true;
+    },
+    dialog: <UnsavedDialog open={held !== null} onLeave={leave} onStay={() => setHeld(null)} />,
+  };
+}

@@ -1,0 +1,64 @@
+import { parseKg, type Language, type Reading } from '@crop-pool/core';
+import { useState } from 'react';
+import { useDraft, useFormat, useLanguage, useT } from '../hooks';
+import { inputText } from '../i18n';
+import type { FieldProps } from './field';
+
+export interface Typed<Value> {
+  /** Null until what is typed can be read. */
+  value: Value | null;
+  field: Omit<FieldProps, 'label'>;
+  setText(text: string): void;
+  /** Gives the value or, when there is none, shows why beside the field. */
+  submit(): Value | null;
+}
+
+interface Reader<Value> {
+  read(text: string, language: Language): Reading<Value>;
+  echo?(value: Value): string;
+  unit?: string;
+  initial?: string;
+}
+
+/** A number as a farmer types it. It is echoed at once, and faulted only once it has been submitted. */
+export function useTyped<Value>(
+  name: string,
+  { read, echo, unit, initial = '' }: Reader<Value>,
+): Typed<Value> {
+  const t = useT();
+  const [text, setText] = useDraft(name, initial);
+  const [submitted, setSubmitted] = useState(false);
+  const reading = read(text, useLanguage());
+  const value = reading.ok ? reading.value : null;
+  return {
+    value,
+    setText,
+    submit() {
+      setSubmitted(true);
+      return value;
+    },
+    field: {
+      value: text,
+      onChangeText: setText,
+      echo: reading.ok ? echo?.(reading.value) : null,
+      error: submitted && !reading.ok ? inputText(t, reading) : null,
+      unit,
+      figure: true,
+      inputMode: 'numeric',
+      autoComplete: 'off',
+    },
+  };
+}
+
+export function useTypedKg(
+  name: string,
+  { minKg = 1, initialKg }: { minKg?: number; initialKg?: number } = {},
+): Typed<number> {
+  const t = useT();
+  return useTyped(name, {
+    read: (text, language) => parseKg(text, language, minKg),
+    echo: useFormat().kg,
+    unit: t('common.kgUnit'),
+    initial: initialKg?.toString(),
+  });
+}
