@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { namelessRowsLine } from '@crop-pool/core';
-import { Books } from '../../../packages/core/src/testing/books';
+import { SamplePool } from '../../../packages/core/src/testing/sample-pool';
 import { allocationVectors } from '../../../packages/core/src/testing/vectors';
 import { splitLine } from './split-line';
 import { MAX_LINE_CHARS, splitStream } from './split-stream';
@@ -88,10 +88,10 @@ test('an endless line is refused, and the next is still split', async () => {
 });
 
 test("the app's nameless rows give the totals on its payout sheet", () => {
-  const books = Object.assign(new Books(), { stage: 'delivery' });
-  for (const entry of books.entries) entry.status = 'revealed';
-  books.confirm(2, 0);
-  const payout = books.payout();
+  const pool = Object.assign(new SamplePool(), { stage: 'delivery' });
+  for (const entry of pool.entries) entry.status = 'revealed';
+  pool.confirm(2, 0);
+  const payout = pool.payout();
   expect(JSON.parse(splitLine(namelessRowsLine(payout))).shares).toMatchObject(
     payout.rows.map((row, at) => ({
       id: `${at + 1}`,

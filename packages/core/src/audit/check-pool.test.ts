@@ -1,6 +1,6 @@
 import { commit } from '../identity/commitment';
 import type { Stage } from '../pool/stages';
-import { Books, POOL_ID } from '../testing/books';
+import { SamplePool, POOL_ID } from '../testing/sample-pool';
 import type { AuditView } from '../wire/share-view';
 import { AUDIT_CHECKS, checkPool, type AuditReport } from './check-pool';
 import { witness as witnessSchema, witnessTerms, witnessView, type Witness } from './witness';
@@ -12,26 +12,26 @@ interface Story {
   seen?: Stage[];
   until?: Stage;
   /** What happens in a stage after the phone has looked. */
-  events?: Partial<Record<Stage, (books: Books) => void>>;
+  events?: Partial<Record<Stage, (pool: SamplePool) => void>>;
 }
 
 function runSale({ seen = COURSE, until = 'settled', events = {} }: Story = {}) {
-  const books = new Books();
+  const pool = new SamplePool();
   let witness: Witness | undefined;
   for (const stage of COURSE.slice(0, COURSE.indexOf(until) + 1)) {
-    books.stage = stage;
+    pool.stage = stage;
     if (stage === 'reveal')
-      for (const entry of books.entries) if (entry.status === 'sealed') entry.status = 'revealed';
-    if (stage === 'settled') books.shareVersion++;
-    if (seen.includes(stage)) witness = witnessView(witness, books.view());
-    if (stage === 'delivery') for (const seat of [1, 2, 3, 4]) books.confirm(seat, books.seat(seat).qtyKg);
-    events[stage]?.(books);
+      for (const entry of pool.entries) if (entry.status === 'sealed') entry.status = 'revealed';
+    if (stage === 'settled') pool.shareVersion++;
+    if (seen.includes(stage)) witness = witnessView(witness, pool.view());
+    if (stage === 'delivery') for (const seat of [1, 2, 3, 4]) pool.confirm(seat, pool.seat(seat).qtyKg);
+    events[stage]?.(pool);
   }
-  const memory = witness ?? witnessTerms(books);
+  const memory = witness ?? witnessTerms(pool);
   const opening = seen.includes('seal') ? ({ qtyKg: 120, grade: 'A' } as const) : null;
-  const me = { poolId: POOL_ID, farmerId: books.seat(1).farmerId, mySeat: 1, opening };
-  const check = (audit = books.audit(), held = memory) => checkPool({ ...me, witness: held, audit });
-  return { books, witness: memory, check };
+  const me = { poolId: POOL_ID, farmerId: pool.seat(1).farmerId, mySeat: 1, opening };
+  const check = (audit = pool.audit(), held = memory) => checkPool({ ...me, witness: held, audit });
+  return { pool, witness: memory, check };
 }
 
 const named = ({ checks }: AuditReport, outcome: string) =>
@@ -47,21 +47,21 @@ describe('an honest pool', () => {
 
   test.each<[string, Story['events']]>([
     ['nothing unusual happens', {}],
-    ['an entry is rejected', { seal: (books) => (books.seat(2).status = 'rejected') }],
-    ['an entry is never opened', { seal: (books) => (books.seat(3).status = 'unrevealed') }],
-    ['a farmer withdraws after revealing', { grading: (books) => (books.seat(2).status = 'withdrawn') }],
+    ['an entry is rejected', { seal: (pool) => (pool.seat(2).status = 'rejected') }],
+    ['an entry is never opened', { seal: (pool) => (pool.seat(3).status = 'unrevealed') }],
+    ['a farmer withdraws after revealing', { grading: (pool) => (pool.seat(2).status = 'withdrawn') }],
     [
       'a farmer withdraws during bidding, and grades go too',
       {
-        bidding(books) {
-          books.seat(2).status = 'withdrawn';
-          books.grades = books.grades.filter(({ grader, sack }) => grader !== 2 && sack !== 2);
+        bidding(pool) {
+          pool.seat(2).status = 'withdrawn';
+          pool.grades = pool.grades.filter(({ grader, sack }) => grader !== 2 && sack !== 2);
         },
       },
     ],
-    ['my weight is corrected', { delivery: (books) => books.confirm(1, 60) }],
-    ['I deliver nothing', { delivery: (books) => books.confirm(1, 0) }],
-    ['a neighbour delivers more than promised', { delivery: (books) => books.confirm(3, 95) }],
+    ['my weight is corrected', { delivery: (pool) => pool.confirm(1, 60) }],
+    ['I deliver nothing', { delivery: (pool) => pool.confirm(1, 0) }],
+    ['a neighbour delivers more than promised', { delivery: (pool) => pool.confirm(3, 95) }],
   ])('raises no alarm when %s, whichever stages the phone saw', (_, events) => {
     for (let mask = 0; mask < 2 ** COURSE.length; mask++) {
       const seen = COURSE.filter((_stage, at) => mask & (1 << at));
@@ -72,12 +72,12 @@ describe('an honest pool', () => {
     }
   });
 
-  test('raises no alarm when it settles while the books are on their way', () => {
-    const { books, witness, check } = runSale({ until: 'delivery' });
-    const audit = books.audit();
-    books.confirm(1, 100);
-    books.stage = 'settled';
-    expect(check(audit, witnessView(witness, books.view())).ok).toBe(true);
+  test('raises no alarm when it settles while the pool are on their way', () => {
+    const { pool, witness, check } = runSale({ until: 'delivery' });
+    const audit = pool.audit();
+    pool.confirm(1, 100);
+    pool.stage = 'settled';
+    expect(check(audit, witnessView(witness, pool.view())).ok).toBe(true);
   });
 
   test('is not vouched for by a phone restored after the sale, beyond its arithmetic', () => {
@@ -87,42 +87,42 @@ describe('an honest pool', () => {
   });
 });
 
-function reseal(books: Books, seat: number, change: object) {
-  const entry = Object.assign(books.seat(seat), change);
+function reseal(pool: SamplePool, seat: number, change: object) {
+  const entry = Object.assign(pool.seat(seat), change);
   entry.commitment = commit({ ...entry, poolId: POOL_ID }, entry);
 }
 
-describe('altered books, with every share worked out afresh to match', () => {
-  test.each<[string, (books: Books) => unknown, string[]]>([
-    ['a quantity', (books) => (books.seat(2).qtyKg = 500), ['openings', 'quantities']],
-    ['a commitment', (books) => (books.seat(2).commitment = '0'.repeat(64)), ['seals', 'openings']],
-    ['a quantity and its commitment', (books) => reseal(books, 2, { qtyKg: 500 }), ['seals', 'quantities']],
-    ['my grade and its commitment', (books) => reseal(books, 1, { grade: 'B' }), ['my_entry', 'seals']],
-    ['the amount of the bid', (books) => (books.bids[0] = 1_000_000n), ['bid']],
-    ['which bid was accepted', (books) => (books.acceptedBidId = 2), ['bid']],
-    ['the premium rate', (books) => (books.premiumRateBp = 1001), ['premium_rate']],
-    ['the transport cost', (books) => (books.transportMinor = 5001n), ['transport']],
-    ['my confirmed weight', (books) => books.confirm(1, 119), ['my_weight']],
-    ['a grade', (books) => (books.grades[0]!.scores = [5, 5, 5]), ['weights']],
-    ['who is in the sale', (books) => (books.seat(3).status = 'withdrawn'), ['quantities', 'weights']],
+describe('altered pool, with every share worked out afresh to match', () => {
+  test.each<[string, (pool: SamplePool) => unknown, string[]]>([
+    ['a quantity', (pool) => (pool.seat(2).qtyKg = 500), ['openings', 'quantities']],
+    ['a commitment', (pool) => (pool.seat(2).commitment = '0'.repeat(64)), ['seals', 'openings']],
+    ['a quantity and its commitment', (pool) => reseal(pool, 2, { qtyKg: 500 }), ['seals', 'quantities']],
+    ['my grade and its commitment', (pool) => reseal(pool, 1, { grade: 'B' }), ['my_entry', 'seals']],
+    ['the amount of the bid', (pool) => (pool.bids[0] = 1_000_000n), ['bid']],
+    ['which bid was accepted', (pool) => (pool.acceptedBidId = 2), ['bid']],
+    ['the premium rate', (pool) => (pool.premiumRateBp = 1001), ['premium_rate']],
+    ['the transport cost', (pool) => (pool.transportMinor = 5001n), ['transport']],
+    ['my confirmed weight', (pool) => pool.confirm(1, 119), ['my_weight']],
+    ['a grade', (pool) => (pool.grades[0]!.scores = [5, 5, 5]), ['weights']],
+    ['who is in the sale', (pool) => (pool.seat(3).status = 'withdrawn'), ['quantities', 'weights']],
   ])('a change to %s is caught, even after the phone has been shown it', (_, alter, failed) => {
-    const { books, witness, check } = runSale();
-    alter(books);
-    const report = check(books.audit(), witnessView(witness, books.view()));
+    const { pool, witness, check } = runSale();
+    alter(pool);
+    const report = check(pool.audit(), witnessView(witness, pool.view()));
     expect([report.ok, named(report, 'failed')]).toEqual([false, failed]);
   });
 
-  test.each<[string, (books: Books) => unknown, string[]]>([
+  test.each<[string, (pool: SamplePool) => unknown, string[]]>([
     [
       'an entry that nobody sealed',
-      (books) => books.entries.push({ ...books.seat(2), seat: 6 }),
+      (pool) => pool.entries.push({ ...pool.seat(2), seat: 6 }),
       ['seals', 'weights'],
     ],
-    ['an entry counted twice', (books) => books.entries.push(books.seat(2)), ['seals', 'weights']],
-    ["a neighbour's changed scores", (books) => (books.grades[0]!.scores = [5, 5, 5]), ['weights']],
+    ['an entry counted twice', (pool) => pool.entries.push(pool.seat(2)), ['seals', 'weights']],
+    ["a neighbour's changed scores", (pool) => (pool.grades[0]!.scores = [5, 5, 5]), ['weights']],
     [
       'my changed scores, under cover of a withdrawal',
-      (books) => [(books.grades[4]!.scores = [1, 1, 1]), (books.seat(3).status = 'withdrawn')],
+      (pool) => [(pool.grades[4]!.scores = [1, 1, 1]), (pool.seat(3).status = 'withdrawn')],
       ['my_premium'],
     ],
   ])('%s: caught though it happens before the sale is made', (_, bidding, failed) => {
@@ -131,22 +131,22 @@ describe('altered books, with every share worked out afresh to match', () => {
 
   test('a rejected entry that is let back in is caught', () => {
     const events: Story['events'] = {
-      seal: (books) => (books.seat(2).status = 'rejected'),
-      grading: (books) => (books.seat(2).status = 'revealed'),
+      seal: (pool) => (pool.seat(2).status = 'rejected'),
+      grading: (pool) => (pool.seat(2).status = 'revealed'),
     };
     expect(named(runSale({ events }).check(), 'failed')).toEqual(['seals']);
   });
 
   test('a restored phone still catches what changes after its first sight', () => {
-    const { books, check } = runSale({ seen: ['settled'] });
-    books.bids[0] = 999_999n;
+    const { pool, check } = runSale({ seen: ['settled'] });
+    pool.bids[0] = 999_999n;
     expect(named(check(), 'failed')).toEqual(['bid']);
   });
 
   test('terms that differ from those read before joining are caught', () => {
-    const { books, check } = runSale();
-    const witness = witnessView(witnessTerms({ premiumRateBp: 1000, transportMinor: 0n }), books.view());
-    expect(named(check(books.audit(), witness), 'failed')).toEqual(['transport']);
+    const { pool, check } = runSale();
+    const witness = witnessView(witnessTerms({ premiumRateBp: 1000, transportMinor: 0n }), pool.view());
+    expect(named(check(pool.audit(), witness), 'failed')).toEqual(['transport']);
   });
 });
 
@@ -178,8 +178,8 @@ describe('altered shares', () => {
     ],
     ['no rows at all', (audit) => (audit.rows = []), ['weights', 'my_premium', 'shares']],
   ])('%s is caught', (_, alter, failed) => {
-    const { books, check } = runSale();
-    const audit = books.audit();
+    const { pool, check } = runSale();
+    const audit = pool.audit();
     alter(audit);
     expect(named(check(audit), 'failed')).toEqual(failed);
   });
@@ -187,12 +187,12 @@ describe('altered shares', () => {
 
 describe('the witness', () => {
   test.each(COURSE)('stays the same object when a view of %s holds nothing new', (until) => {
-    const { books, witness } = runSale({
+    const { pool, witness } = runSale({
       until,
       events: { grading: (pool) => (pool.seat(2).status = 'withdrawn') },
     });
-    const current = witnessView(witness, books.view());
-    expect(witnessView(current, books.view())).toBe(current);
+    const current = witnessView(witness, pool.view());
+    expect(witnessView(current, pool.view())).toBe(current);
   });
 
   test('comes back whole from storage as JSON', () => {

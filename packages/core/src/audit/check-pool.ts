@@ -30,7 +30,7 @@ export interface AuditReport {
 
 const CHECKS = { ...MEMORY_CHECKS, ...ARITHMETIC_CHECKS };
 
-/** Holds the server's books against the phone's own memory and arithmetic. */
+/** Compares the server's figures with what this phone saw earlier, and with its own arithmetic. */
 export function checkPool(input: AuditInput): AuditReport {
   const checks = AUDIT_CHECKS.map((name): AuditCheck => ({ name, ...CHECKS[name](input) }));
   return { ok: checks.every(({ outcome }) => outcome !== 'failed'), checks };

@@ -1,5 +1,5 @@
 import { data } from 'currency-codes';
-import { foldLetters } from '../input/plain-text';
+import { foldLetters } from '../text/plain-text';
 
 export interface Currency {
   code: string;

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../constants/time';
 import { durationParts, formatDate, formatDateTime } from './dates';
 
 const atMs = Date.UTC(2027, 1, 1, 22, 30);

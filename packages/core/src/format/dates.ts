@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../constants/time';
 import { dateFormat } from './intl';
 
 // The month is always a word, because 01/02 is read both ways.

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { parseKg, parseMoney, parsePercentBp } from '../input/numbers';
-import { LANGUAGES } from '../languages';
-import { LIMITS } from '../limits';
+import { LANGUAGES } from '../text/languages';
+import { LIMITS } from '../constants/limits';
 import { forAll } from '../testing/properties';
 import { CURRENCIES } from './currencies';
 import {

@@ -1,5 +1,3 @@
-import { MedianTally } from './median-tally';
-
 export const CRITERIA = ['size', 'damage', 'moisture'] as const;
 export type Criterion = (typeof CRITERIA)[number];
 
@@ -29,6 +27,7 @@ export interface Ratio {
   denominator: number;
 }
 
+const UNGRADED_SCORE = 3;
 const BEST_SACK_HALVES = 10 * CRITERIA.length;
 const WORST_DEVIATION_HALVES = 8 * CRITERIA.length;
 
@@ -41,41 +40,42 @@ function deviationHalves(scores: Scores | null, medianHalves: Scores): number {
   );
 }
 
-/** Works through a pool's grades once, and answers with any farmer's marks. */
-export function markFarmers<Id>(records: readonly GradeRecord<Id>[]): (farmer: Id) => Marks {
-  // Number 0 stands for every farmer whom no record names.
-  const numbers = new Map<Id, number>();
-  const numberOf = (farmer: Id): number => numbers.get(farmer) ?? numbers.set(farmer, numbers.size + 1).size;
-  const sacks = records.map(({ sack }) => numberOf(sack));
-  const graders = records.map(({ grader }) => numberOf(grader));
-  const length = numbers.size + 1;
+/** Twice the median, which is the sum of the middle two scores. */
+function medianHalvesOf(grades: readonly Scores[], criterion: 0 | 1 | 2): number {
+  const sorted = grades.map((scores) => scores[criterion]).sort((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)] ?? UNGRADED_SCORE) + (sorted[Math.ceil(middle)] ?? UNGRADED_SCORE);
+}
 
-  const [size, damage, moisture] = [
-    new MedianTally(length),
-    new MedianTally(length),
-    new MedianTally(length),
-  ];
-  sacks.forEach((sack, at) => {
-    const scores = records[at]?.scores;
-    if (!scores) return;
-    size.add(sack, scores[0]);
-    damage.add(sack, scores[1]);
-    moisture.add(sack, scores[2]);
-  });
-  const all = Array.from({ length }, (_, sack): Marks => ({
-    medianHalves: [size.medianHalves(sack), damage.medianHalves(sack), moisture.medianHalves(sack)],
-    graded: size.count(sack) > 0,
+function marksOfSack(grades: readonly Scores[]): Marks {
+  return {
+    medianHalves: [medianHalvesOf(grades, 0), medianHalvesOf(grades, 1), medianHalvesOf(grades, 2)],
+    graded: grades.length > 0,
     deviationHalves: 0,
     assignmentCount: 0,
-  }));
-  const marksAt = (farmer = 0): Marks => all[farmer] as Marks;
+  };
+}
 
-  records.forEach(({ scores }, at) => {
-    const grader = marksAt(graders[at]);
-    grader.deviationHalves += deviationHalves(scores, marksAt(sacks[at]).medianHalves);
-    grader.assignmentCount++;
-  });
-  return (farmer) => marksAt(numbers.get(farmer));
+/** Works through a pool's grades once, and returns a function that gives any farmer's marks. */
+export function markFarmers<Id>(records: readonly GradeRecord<Id>[]): (farmer: Id) => Marks {
+  const gradesBySack = new Map<Id, Scores[]>();
+  for (const { sack, scores } of records) {
+    if (!gradesBySack.has(sack)) gradesBySack.set(sack, []);
+    if (scores) gradesBySack.get(sack)?.push(scores);
+  }
+
+  const marksByFarmer = new Map<Id, Marks>();
+  const marksOf = (farmer: Id): Marks => {
+    const marks = marksByFarmer.get(farmer) ?? marksOfSack(gradesBySack.get(farmer) ?? []);
+    marksByFarmer.set(farmer, marks);
+    return marks;
+  };
+  for (const { grader, sack, scores } of records) {
+    const marks = marksOf(grader);
+    marks.deviationHalves += deviationHalves(scores, marksOf(sack).medianHalves);
+    marks.assignmentCount++;
+  }
+  return marksOf;
 }
 
 /** The mean of the three medians ÷ 5. */

@@ -1,5 +1,5 @@
 import { JOIN_CODE_PATTERN } from '../pool/join-code';
-import { plainText } from './plain-text';
+import { plainText } from '../text/plain-text';
 import { readAs, unreadable, type Reading } from './reading';
 
 const SPACERS = /[ .,_*'"“”«»-]/g;

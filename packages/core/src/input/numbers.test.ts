@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { LANGUAGES } from '../languages';
+import { LANGUAGES } from '../text/languages';
 import { forAll } from '../testing/properties';
 import { typedVectors } from '../testing/vectors';
 import { bagsToKg, parseKg, parseMoney, parsePercentBp, parseWhole } from './numbers';

@@ -1,8 +1,8 @@
 import { formatDecimal } from '../format/numbers';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../constants/limits';
 import { readDigits } from './digits';
 import { isMoneyUnit } from './money-units';
-import { plainText } from './plain-text';
+import { plainText } from '../text/plain-text';
 import { readAs, unreadable, type Reading, type Unreadable } from './reading';
 import { isKg, isMultiplier, isPercent, type Side, type UnitTest } from './units';
 

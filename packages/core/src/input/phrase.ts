@@ -1,6 +1,6 @@
 import { validateMnemonic } from '@scure/bip39';
 import { wordlist } from '@scure/bip39/wordlists/english.js';
-import { foldLetters, plainText } from './plain-text';
+import { foldLetters, plainText } from '../text/plain-text';
 import { readAs, unreadable, type Reading } from './reading';
 
 export const PHRASE_WORDS = 12;

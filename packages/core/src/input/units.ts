@@ -1,4 +1,4 @@
-import { foldLetters } from './plain-text';
+import { foldLetters } from '../text/plain-text';
 
 export type Side = 'before' | 'after';
 

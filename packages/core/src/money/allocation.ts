@@ -24,7 +24,6 @@ export function allocateMarked<Farmer extends DeliveredEntry & { marks: Marks }>
   const scale = [...denominators]
     .map(BigInt)
     .reduce((lcm, next) => (lcm * next) / gcd(lcm, next), WEIGHT_SCALE);
-  // Rows are built before they are sorted, while neighbours in the list are still neighbours in memory.
   const rows = farmers.map((farmer) => {
     const entry = { revealedKg: farmer.revealedKg, weightPerKg: weightPerKg(farmer.marks, scale) };
     const { deliveredKg, premiumWeight } = splitRow(entry, farmer.deliveredKg);

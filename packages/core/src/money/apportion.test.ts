@@ -1,7 +1,4 @@
-import fc from 'fast-check';
-import { forAll } from '../testing/properties';
 import { apportion } from './apportion';
-import { sortedPlaces } from './sorted-places';
 import { weightPerKg } from './split';
 
 test('leftover units go to the largest remainders, and among equals to the earlier row', () => {
@@ -17,15 +14,6 @@ test('remainders too close for a float to tell apart are still ranked exactly', 
   const weight = 10n ** 30n;
   const portions = apportion(1n, [weight, weight + 2n, weight + 1n]);
   expect(portions.map(({ remainderRank }) => remainderRank)).toEqual([3, 1, 2]);
-});
-
-test('no guess, however wrong, changes the order of a sort', () => {
-  forAll(fc.array(fc.record({ value: fc.nat(5), guess: fc.double() }), { maxLength: 40 }), (items) => {
-    const compare = (a: number, b: number) => items[a]!.value - items[b]!.value;
-    expect(sortedPlaces(items.length, (at) => items[at]!.guess, compare)).toEqual(
-      [...items.keys()].sort(compare),
-    );
-  });
 });
 
 test('a premium weight is whole for up to three assignments, and is never rounded beyond', () => {

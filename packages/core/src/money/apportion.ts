@@ -1,5 +1,3 @@
-import { sortedPlaces } from './sorted-places';
-
 export interface Portion {
   amountMinor: bigint;
   /** Place in the queue for leftover units; 1 is first. */
@@ -18,30 +16,16 @@ export function sumOf(values: readonly bigint[]): bigint {
  */
 export function apportion(amountMinor: bigint, weights: readonly bigint[]): Portion[] {
   const totalWeight = sumOf(weights);
-  const roughTotal = Number(totalWeight);
-  const roughRemainders = new Float64Array(weights.length);
-  const floors = weights.map((weight, at) => {
+  const parts = weights.map((weight, at) => {
     const exact = amountMinor * weight;
-    roughRemainders[at] = Number(exact % totalWeight);
-    return exact / totalWeight;
+    return { at, floor: exact / totalWeight, remainder: exact % totalWeight, remainderRank: 0 };
   });
-  const leftoverCount = Number(amountMinor - sumOf(floors));
+  const leftoverCount = Number(amountMinor - sumOf(parts.map(({ floor }) => floor)));
+  [...parts]
+    .sort((a, b) => (a.remainder === b.remainder ? a.at - b.at : a.remainder > b.remainder ? -1 : 1))
+    .forEach((part, place) => (part.remainderRank = place + 1));
 
-  // Past 2^53, close remainders can become the same Number, though they never change places.
-  const isRoughExact = Number.isSafeInteger(roughTotal);
-  const remainder = (at: number): bigint => (amountMinor * (weights[at] as bigint)) % totalWeight;
-  const ranks = new Uint32Array(weights.length);
-  sortedPlaces(
-    weights.length,
-    (at) => 1 - (roughRemainders[at] as number) / roughTotal,
-    (a, b) => {
-      const gap = (roughRemainders[b] as number) - (roughRemainders[a] as number);
-      return gap !== 0 || isRoughExact ? Math.sign(gap) : Number(remainder(b) - remainder(a));
-    },
-  ).forEach((at, place) => (ranks[at] = place + 1));
-
-  return floors.map((floor, at) => {
-    const remainderRank = ranks[at] as number;
+  return parts.map(({ floor, remainderRank }) => {
     const roundedUp = remainderRank <= leftoverCount;
     return { amountMinor: roundedUp ? floor + 1n : floor, remainderRank, roundedUp };
   });

@@ -1,6 +1,5 @@
 import { premiumFactor, type Marks } from '../grading/scores';
 import { apportion, sumOf, type Portion } from './apportion';
-import { sortedPlaces } from './sorted-places';
 
 export interface SaleTerms {
   bidMinor: bigint;
@@ -41,7 +40,7 @@ export interface SplitRefusal {
   refused: 'bid_too_low' | 'nothing_delivered';
 }
 
-/** The premium weight of one perfect kg. It makes every weight whole for up to three assignments. */
+/** The premium weight of one kg with the best marks. With up to three assignments, every weight is then whole. */
 export const WEIGHT_SCALE = 8640n;
 
 export function weightPerKg(marks: Marks, scale = WEIGHT_SCALE): bigint {
@@ -85,23 +84,14 @@ export function splitBid<Row extends SplitRow>(
   const cores = apportion(pots.coreMinor, kgs);
   const premiums = apportion(pots.premiumMinor, weights);
   const transports = apportion(pots.transportMinor, kgs);
-  const shares = rows.map((row, at) => {
-    const { core, premium, transport, keptMinor, totalMinor } = shareOf(
-      cores[at] as Portion,
-      premiums[at] as Portion,
-      transports[at] as Portion,
-    );
-    return { row, core, premium, transport, keptMinor, totalMinor };
-  });
+  const shares = rows.map((row, at) => ({
+    row,
+    ...shareOf(cores[at] as Portion, premiums[at] as Portion, transports[at] as Portion),
+  }));
   return { pots, totalKg, totalWeight, shares };
 }
 
 /** Plain code-unit order: a locale's collation could differ from one device to the next. */
 export function inTieOrder<Farmer extends { id: string }>(farmers: readonly Farmer[]): Farmer[] {
-  const farmer = (at: number): Farmer => farmers[at] as Farmer;
-  return sortedPlaces(
-    farmers.length,
-    (at) => parseInt(farmer(at).id.slice(0, 7), 16) / 16 ** 7,
-    (a, b) => (farmer(a).id < farmer(b).id ? -1 : 1),
-  ).map(farmer);
+  return [...farmers].sort((a, b) => (a.id < b.id ? -1 : 1));
 }

@@ -1,5 +1,5 @@
 import { separatorsOf, type MoneyTerms } from '../format/numbers';
-import { foldLetters, plainText } from '../input/plain-text';
+import { foldLetters, plainText } from '../text/plain-text';
 import { sumOf } from '../money/apportion';
 import type { PayoutView } from '../wire/share-view';
 

@@ -1,11 +1,11 @@
-import { Books } from '../testing/books';
+import { SamplePool } from '../testing/sample-pool';
 import { namelessRowsLine, resplit } from './rows';
 
 function payoutFor(bidMinor: bigint) {
-  const books = Object.assign(new Books(), { stage: 'delivery', bids: [bidMinor] });
-  for (const seat of [1, 2]) books.seat(seat).status = 'revealed';
-  books.confirm(1, 60);
-  return books.payout();
+  const pool = Object.assign(new SamplePool(), { stage: 'delivery', bids: [bidMinor] });
+  for (const seat of [1, 2]) pool.seat(seat).status = 'revealed';
+  pool.confirm(1, 60);
+  return pool.payout();
 }
 
 test('the nameless line holds the terms, kg and weights in tie order, and nothing else', () => {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../constants/time';
 import { asksNeeded, extendDeadlines, isTakingPart } from './more-time';
 import { ENTRY_STATUSES } from './stages';
 

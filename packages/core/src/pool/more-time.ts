@@ -1,4 +1,4 @@
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../constants/time';
 import {
   isBefore,
   OPEN_STAGES,

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../constants/time';
 import { CONFIRMATION_GRACE_MS as GRACE_MS, isOpenStage, nextStage, scheduleFault, STAGES } from './stages';
 import type { OpenStage, StageFacts } from './stages';
 

@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits';
-import { DAY_MS, HOUR_MS } from '../time';
+import { LIMITS } from '../constants/limits';
+import { DAY_MS, HOUR_MS } from '../constants/time';
 
 export const OPEN_STAGES = ['seal', 'reveal', 'grading', 'bidding', 'delivery'] as const;
 export const STAGES = [...OPEN_STAGES, 'settled', 'cancelled'] as const;

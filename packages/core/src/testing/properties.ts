@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type { Scores } from '../grading/scores';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../constants/limits';
 import type { AllocationInput } from '../money/allocation';
 import type { SplitRefusal } from '../money/split';
 

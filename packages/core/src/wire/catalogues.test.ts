@@ -1,4 +1,4 @@
-import { POOL_ID } from '../testing/books';
+import { POOL_ID } from '../testing/sample-pool';
 import { fields } from './fields';
 import { isProblemCode, PROBLEMS, Refusal } from './problems';
 import { queryRequest } from './queries';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { SECOND_MS } from '../time';
+import { SECOND_MS } from '../constants/time';
 import { fields } from './fields';
 
 /** One WebSocket carries all of a phone's `pool-{id}` channels. */

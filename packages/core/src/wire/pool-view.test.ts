@@ -1,9 +1,9 @@
-import { Books } from '../testing/books';
+import { SamplePool } from '../testing/sample-pool';
 import { applyPoolUpdate, poolUpdate, poolView } from './pool-view';
 
-const books = Object.assign(new Books(), { stage: 'delivery' });
-for (const entry of books.entries) entry.status = 'revealed';
-const onWire = JSON.parse(JSON.stringify(poolView.encode(books.view())));
+const pool = Object.assign(new SamplePool(), { stage: 'delivery' });
+for (const entry of pool.entries) entry.status = 'revealed';
+const onWire = JSON.parse(JSON.stringify(poolView.encode(pool.view())));
 const held = poolView.parse(onWire);
 const noChanges = poolUpdate.parse({ ...onWire, version: 2, base: null, members: [], bids: [] });
 

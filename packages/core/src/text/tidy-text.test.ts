@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { forAll } from '../testing/properties';
-import { charCount, lookalikeKey, tidyText } from './text';
+import { charCount, lookalikeKey, tidyText } from './tidy-text';
 
 test.each([
   ['  Mama\t\n Amina\u00a0', 'Mama Amina'],

@@ -31,7 +31,7 @@ function sealedEntry(seat: number, idDigit: string, qtyKg: number) {
 }
 
 /** A pool of five as a server would keep it, and the views that the farmer in seat 1 would be sent. */
-export class Books {
+export class SamplePool {
   stage: Stage = 'seal';
   premiumRateBp = 1000;
   transportMinor = 5000n;
