@@ -2,7 +2,7 @@ import { premiumFactor } from '../grading/scores';
 import { commit } from '../identity/commitment';
 import { inTieOrder, splitBid, splitRow, WEIGHT_SCALE, type Split } from '../money/split';
 import { countedKg } from '../pool/delivery';
-import type { AuditView } from '../wire/share-view';
+import type { AuditView } from '../wire/subjects/shares';
 import { finding, findingOfAll, type AuditInput, type Finding } from './finding';
 
 /** The entry behind each nameless row. */

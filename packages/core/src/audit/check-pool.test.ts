@@ -1,7 +1,7 @@
 import { commit } from '../identity/commitment';
 import type { Stage } from '../pool/stages';
 import { SamplePool, POOL_ID } from '../testing/sample-pool';
-import type { AuditView } from '../wire/share-view';
+import type { AuditView } from '../wire/subjects/shares';
 import { AUDIT_CHECKS, checkPool, type AuditReport } from './check-pool';
 import { witness as witnessSchema, witnessTerms, witnessView, type Witness } from './witness';
 

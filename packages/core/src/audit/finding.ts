@@ -1,5 +1,5 @@
 import type { Opening } from '../identity/commitment';
-import type { AuditView } from '../wire/share-view';
+import type { AuditView } from '../wire/subjects/shares';
 import type { Witness } from './witness';
 
 export interface AuditInput {

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { STAGES } from '../pool/stages';
-import { fields } from '../wire/fields';
-import type { PoolTerms, PoolView } from '../wire/pool-view';
-import { marksView } from '../wire/share-view';
+import { fields } from '../wire/basics/fields';
+import type { PoolView } from '../wire/pool-view';
+import { marksView } from '../wire/subjects/grading';
+import type { PoolTerms } from '../wire/subjects/terms';
 
 /** Store it with `witness.encode`, and read it back with `witness.parse`. */
 export const witness = z.object({

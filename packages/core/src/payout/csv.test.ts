@@ -1,4 +1,4 @@
-import type { PayoutView } from '../wire/share-view';
+import type { PayoutView } from '../wire/subjects/shares';
 import { payoutCsv } from './csv';
 
 const labels = {

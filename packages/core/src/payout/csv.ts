@@ -1,7 +1,7 @@
 import { separatorsOf, type MoneyTerms } from '../format/numbers';
 import { foldLetters, plainText } from '../text/plain-text';
 import { sumOf } from '../money/apportion';
-import type { PayoutView } from '../wire/share-view';
+import type { PayoutView } from '../wire/subjects/shares';
 
 export interface PayoutLabels {
   alias: string;

@@ -1,5 +1,5 @@
 import { splitBid, type SplitRefusal } from '../money/split';
-import type { PayoutView } from '../wire/share-view';
+import type { PayoutView } from '../wire/subjects/shares';
 
 /** One line of JSON for `npm run split`. It holds no name, revealed kg or grade. */
 export function namelessRowsLine({ bidMinor, premiumRateBp, transportMinor, rows }: PayoutView): string {

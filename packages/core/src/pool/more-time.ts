@@ -1,4 +1,5 @@
 import { DAY_MS } from '../constants/time';
+import type { Unknown } from '../constants/unknown';
 import {
   isBefore,
   OPEN_STAGES,
@@ -9,7 +10,7 @@ import {
 } from './stages';
 
 /** Whether a member is still in the sale. `entryStatus` is null for one who has not sealed. */
-export function isTakingPart(stage: Stage, entryStatus: EntryStatus | null): boolean {
+export function isTakingPart(stage: Stage | Unknown, entryStatus: EntryStatus | Unknown | null): boolean {
   return stage === 'seal' || entryStatus === 'sealed' || entryStatus === 'revealed';
 }
 

@@ -1,5 +1,6 @@
 import { LIMITS } from '../constants/limits';
 import { DAY_MS, HOUR_MS } from '../constants/time';
+import { UNKNOWN, type Unknown } from '../constants/unknown';
 
 export const OPEN_STAGES = ['seal', 'reveal', 'grading', 'bidding', 'delivery'] as const;
 export const STAGES = [...OPEN_STAGES, 'settled', 'cancelled'] as const;
@@ -23,12 +24,12 @@ export type EntryStatus = (typeof ENTRY_STATUSES)[number];
 export const CONFIRMATION_GRACE_MS = 48 * HOUR_MS;
 export const MIN_ENTRIES = 2;
 
-export function isOpenStage(stage: Stage): stage is OpenStage {
-  return stage !== 'settled' && stage !== 'cancelled';
+export function isOpenStage(stage: Stage | Unknown): stage is OpenStage {
+  return OPEN_STAGES.some((open) => open === stage);
 }
 
-export function isBefore(stage: Stage, other: Stage): boolean {
-  return STAGES.indexOf(stage) < STAGES.indexOf(other);
+export function isBefore(stage: Stage | Unknown, other: Stage): boolean {
+  return stage !== UNKNOWN && STAGES.indexOf(stage) < STAGES.indexOf(other);
 }
 
 /** The counts that decide each stage. */

@@ -6,7 +6,7 @@ import { inTieOrder, weightPerKg } from '../money/split';
 import { countedKg } from '../pool/delivery';
 import { isBefore, type EntryStatus, type Stage } from '../pool/stages';
 import type { PoolView } from '../wire/pool-view';
-import type { AuditView, PayoutView, ShareView } from '../wire/share-view';
+import type { AuditView, PayoutView, ShareView } from '../wire/subjects/shares';
 import { unrefused } from './properties';
 
 export const POOL_ID = 'ed3c3b11-2785-4cad-9158-dd2e2f340bf9';

@@ -1,20 +1,7 @@
 import { isTakingPart } from '../pool/more-time';
 import { isBefore, type EntryStatus, type Stage } from '../pool/stages';
+import type { AccessRule } from './basics/rules';
 import type { ProblemCode } from './problems';
-
-/**
- * - `anyone`: no credentials.
- * - `buyer`: holds the pool's buyer token.
- * - `farmer`: signed in.
- * - `member`: has joined the pool. `participant`: and is still in the sale. `seller`: and has a revealed entry.
- */
-export type Who = 'anyone' | 'buyer' | 'farmer' | 'member' | 'participant' | 'seller';
-
-export interface AccessRule {
-  who: Who;
-  /** Left out when any stage will do. */
-  stages?: readonly Stage[];
-}
 
 /** Why a viewer may not do this in a pool, or null when they may. `member` is null for an outsider. */
 export function accessProblem(

@@ -1,5 +1,5 @@
 import { POOL_ID } from '../testing/sample-pool';
-import { fields } from './fields';
+import { fields } from './basics/fields';
 import { isProblemCode, PROBLEMS, Refusal } from './problems';
 import { queryRequest } from './queries';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { SECOND_MS } from '../constants/time';
-import { fields } from './fields';
+import { fields } from './basics/fields';
 
 /** One WebSocket carries all of a phone's `pool-{id}` channels. */
 export const LIVE_PATH = '/v1/live';

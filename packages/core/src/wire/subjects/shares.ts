@@ -1,14 +1,9 @@
 import * as z from 'zod';
-import { fields } from './fields';
+import { fields } from '../basics/fields';
+import { inPool, type WireSubject } from '../basics/rules';
+import { marksView } from './grading';
 
 const { amountMinor, count, deliveredKg, qtyKg, weight } = fields;
-
-export const marksView = z.object({
-  medianHalves: z.tuple([count, count, count]),
-  graded: z.boolean(),
-  deviationHalves: count,
-  assignmentCount: count,
-});
 
 const portion = z.object({ amountMinor, remainderRank: count, roundedUp: z.boolean() });
 
@@ -31,7 +26,7 @@ export const shareView = z.object({
 });
 export type ShareView = z.output<typeof shareView>;
 
-/** The pool's books as they stand now, for a phone to hold against what it saw earlier. */
+/** The pool's figures as they stand now, for a phone to compare with what it saw earlier. */
 export const auditView = z.object({
   bidId: fields.serial,
   bidMinor: amountMinor,
@@ -80,3 +75,36 @@ export const payoutView = z.object({
   ),
 });
 export type PayoutView = z.output<typeof payoutView>;
+
+export const SHARES = {
+  commands: {
+    allocate: {
+      summary: "Bring the pool up to date and return the farmer's stored share. It takes no figures",
+      who: 'seller',
+      stages: ['delivery', 'settled'],
+      input: inPool,
+      result: z.object({ share: shareView }),
+    },
+  },
+  queries: {
+    audit: {
+      summary: 'Read the openings and nameless rows that a phone needs to check the pool',
+      who: 'seller',
+      stages: ['delivery', 'settled'],
+      method: 'GET',
+      path: '/v1/pools/:poolId/audit',
+      input: inPool,
+      result: auditView,
+    },
+    payout: {
+      summary: 'Read the payout sheet',
+      who: 'seller',
+      stages: ['delivery', 'settled'],
+      method: 'GET',
+      path: '/v1/pools/:poolId/payout',
+      input: inPool,
+      result: payoutView,
+    },
+  },
+  updateFields: { myShare: shareView.nullable() },
+} as const satisfies WireSubject;

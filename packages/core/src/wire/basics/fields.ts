@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { GRADES } from '../grading/grade-mix';
-import { LANGUAGES } from '../text/languages';
-import { LIMITS } from '../constants/limits';
-import { JOIN_CODE_PATTERN } from '../pool/join-code';
-import { charCount, tidyText } from '../text/tidy-text';
+import { GRADES } from '../../grading/grade-mix';
+import { LANGUAGES } from '../../text/languages';
+import { LIMITS } from '../../constants/limits';
+import { JOIN_CODE_PATTERN } from '../../pool/join-code';
+import { charCount, tidyText } from '../../text/tidy-text';
 
 const hex = (bytes: number): z.ZodString => z.string().regex(new RegExp(`^[0-9a-f]{${2 * bytes}}$`));
 

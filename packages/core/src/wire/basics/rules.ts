@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import type { Stage } from '../../pool/stages';
+import { fields } from './fields';
+
+/**
+ * - `anyone`: no credentials.
+ * - `buyer`: holds the pool's buyer token.
+ * - `farmer`: signed in.
+ * - `member`: has joined the pool. `participant`: and is still in the sale. `seller`: and has a revealed entry.
+ */
+export type Who = 'anyone' | 'buyer' | 'farmer' | 'member' | 'participant' | 'seller';
+
+export interface AccessRule {
+  who: Who;
+  /** Left out when any stage will do. */
+  stages?: readonly Stage[];
+}
+
+export interface CommandRule extends AccessRule {
+  summary: string;
+  /** The body, less its `requestId`. */
+  input: z.ZodObject;
+  result: z.ZodObject;
+}
+
+export interface QueryRule extends AccessRule {
+  summary: string;
+  method: 'GET' | 'POST';
+  /** Each `:name` is filled from the input. The rest of it is the query of a GET or the body of a POST. */
+  path: string;
+  input: z.ZodObject;
+  result: z.ZodObject;
+}
+
+/**
+ * One subject's part of the protocol. Give every new field of an answer a `.default()`: phones hold
+ * views that were saved before the field existed, and may meet a server that does not send it.
+ */
+export interface WireSubject {
+  commands?: Record<string, CommandRule>;
+  queries?: Record<string, QueryRule>;
+  /** Fields of the pool's view that change a few times in a sale. Only a whole view has them. */
+  baseFields?: z.ZodRawShape;
+  /** Fields of the pool's view that every update has. */
+  updateFields?: z.ZodRawShape;
+  /** Fields of each member's row. */
+  memberFields?: z.ZodRawShape;
+}
+
+export const inPool = z.object({ poolId: fields.uuid });
+export const nothing = z.object({});

@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { fields } from '../basics/fields';
+import { nothing, type WireSubject } from '../basics/rules';
+
+export const ACCOUNTS = {
+  commands: {
+    notify: {
+      summary: 'Turn notifications of stage changes on or off for one phone',
+      who: 'farmer',
+      input: z.object({
+        pushToken: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/),
+        language: fields.language,
+        enabled: z.boolean(),
+      }),
+      result: nothing,
+    },
+    erase: {
+      summary: "Delete the farmer's data. Afterwards sign-in answers unknown_farmer",
+      who: 'farmer',
+      input: nothing,
+      result: nothing,
+    },
+  },
+  queries: {
+    nonce: {
+      summary: 'Get a nonce to sign. It works once, for five minutes',
+      who: 'anyone',
+      method: 'POST',
+      path: '/v1/nonce',
+      input: z.object({}),
+      result: z.object({ nonce: fields.token }),
+    },
+    session: {
+      summary: 'Trade a signed nonce for a token. With an alias, an unknown identity is registered',
+      who: 'anyone',
+      method: 'POST',
+      path: '/v1/session',
+      input: z.object({
+        farmerId: fields.farmerId,
+        nonce: fields.token,
+        signature: fields.signature,
+        alias: fields.alias.optional(),
+      }),
+      result: z.object({ token: z.string(), alias: z.string() }),
+    },
+  },
+} as const satisfies WireSubject;

@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import { fields } from '../basics/fields';
+import { inPool, type WireSubject } from '../basics/rules';
+
+const { deliveredKg, serial, timeMs } = fields;
+
+const weighed = z.object({ confirmed: z.boolean() });
+
+export const DELIVERY = {
+  commands: {
+    delivery: {
+      summary: "Record or correct the farmer's own delivered weight",
+      who: 'seller',
+      stages: ['delivery'],
+      input: inPool.extend({ deliveredKg }),
+      result: weighed,
+    },
+    confirm: {
+      summary: "Confirm a neighbour's weight, before or after it is recorded",
+      who: 'seller',
+      stages: ['delivery'],
+      input: inPool.extend({ seat: serial, deliveredKg, typed: z.boolean() }),
+      result: weighed,
+    },
+  },
+  baseFields: {
+    /** Set while records are closed and the pool waits for confirmations. */
+    graceEndsAtMs: timeMs.nullable(),
+  },
+  updateFields: {
+    /** Confirmations that the viewer gave and that no record matches yet. */
+    myConfirmations: z.array(z.object({ seat: serial, deliveredKg })),
+  },
+  memberFields: {
+    /** Both are null unless the viewer's own entry is revealed. */
+    recordedKg: deliveredKg.nullable(),
+    confirmedKg: deliveredKg.nullable(),
+  },
+} as const satisfies WireSubject;
