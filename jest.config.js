@@ -2,8 +2,11 @@
 const TRANSFORMED =
   '@noble|@scure|uqr|(jest-)?react-native|@react-native|expo|@expo|@shopify|standard-navigation';
 
+// The plugin gives Jest Metro's `require.context`, by which the phone finds its texts.
+const babel = { presets: ['babel-preset-expo'], plugins: ['require-context-hook'] };
+
 const shared = {
-  transform: { '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transform: { '\\.m?[jt]sx?$': ['babel-jest', babel] },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED})`],
   modulePathIgnorePatterns: ['<rootDir>/.data'],
 };
@@ -17,6 +20,7 @@ export default {
       ...shared,
       displayName: 'phone',
       preset: 'jest-expo',
+      setupFiles: ['<rootDir>/tests/support/require-context.js'],
       testMatch: ['<rootDir>/{apps,dev}/phone/**/*.test.{ts,tsx}'],
     },
   ],

@@ -1,4 +1,4 @@
-import { rm } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import server from '../apps/server/package.json' with { type: 'json' };
 import core from '../packages/core/package.json' with { type: 'json' };
@@ -20,3 +20,4 @@ await build({
   ),
   logLevel: 'warning',
 });
+await cp('apps/server/src/foundation/texts/locales', `${outdir}/locales`, { recursive: true });

@@ -1,23 +1,21 @@
 // Lets this file import TypeScript from the workspace.
 import 'tsx/cjs';
-import { APP_SCHEME, type Language } from '@crop-pool/core';
+import { APP_SCHEME, LANGUAGES, PALETTES, type Language } from '@crop-pool/core';
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 import { serverUrlSetting } from './server-url';
+import type { Catalogue } from './src/locales';
 
-const COVER = '#0B3D2E';
+const COVER = PALETTES.light.cover;
 
 const { APP_ID = 'org.croppool.app', EAS_PROJECT_ID, GOOGLE_SERVICES_JSON } = process.env;
 
 /** iOS shows this in its own prompt, in the phone's language, before any of the app's code can word it. */
-const CAMERA_PURPOSE: Record<Language, string> = {
-  en: 'The camera takes the photo of your crop that neighbours grade and buyers see.',
-  sw: 'Kamera hupiga picha ya mazao yako ambayo majirani hukadiria na wanunuzi huona.',
-  hi: 'कैमरा आपकी फ़सल की वह फ़ोटो लेता है जिसे पड़ोसी परखते हैं और खरीदार देखते हैं।',
-  es: 'La cámara toma la foto de su cosecha que califican los vecinos y ven los compradores.',
-  fr: 'L’appareil prend la photo de votre récolte, que les voisins notent et que les acheteurs voient.',
-  ar: 'تلتقط الكاميرا صورة محصولك التي يقيّمها الجيران ويراها المشترون.',
-};
+function cameraPurpose(language: Language): string {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Expo runs this file as CommonJS.
+  const seal: Catalogue['seal'] = require(`./src/locales/${language}/seal.json`);
+  return seal.camera.purpose;
+}
 
 /** Asked for by Expo's template or a library, for features that this app does not use. */
 const UNUSED_PERMISSIONS = [
@@ -50,10 +48,7 @@ const config: ExpoConfig = {
   backgroundColor: COVER,
   icon: './assets/icon.png',
   locales: Object.fromEntries(
-    Object.entries(CAMERA_PURPOSE).map(([language, purpose]) => [
-      language,
-      { ios: { NSCameraUsageDescription: purpose } },
-    ]),
+    LANGUAGES.map((language) => [language, { ios: { NSCameraUsageDescription: cameraPurpose(language) } }]),
   ),
   android: {
     package: APP_ID,
@@ -71,7 +66,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
-      NSCameraUsageDescription: CAMERA_PURPOSE.en,
+      NSCameraUsageDescription: cameraPurpose('en'),
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       CFBundleAllowMixedLocalizations: true,
     },

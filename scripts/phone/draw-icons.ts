@@ -1,9 +1,9 @@
 // Draws the app's icons: a tied sack with a sprout, in gilt on the passbook's green.
 import { fileURLToPath } from 'node:url';
+import { PALETTES } from '@crop-pool/core';
 import sharp from 'sharp';
 
-const COVER = '#0B3D2E';
-const GILT = '#D9B44A';
+const { cover: COVER, gilt: GILT } = PALETTES.light;
 
 const SACK = `
   <path d="M39 27 31 11q6-4 12 0 7-7 14 0 6-4 12 0l-8 16Z"/>

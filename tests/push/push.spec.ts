@@ -1,12 +1,12 @@
 import { DAY_MS, LANGUAGES, SECOND_MS, type Language } from '@crop-pool/core';
-import { CATALOGUES } from '../../apps/server/src/locales';
+import { loadCatalogue } from '../../apps/server/src/foundation/texts/translator';
 import { jobsDone } from '../photos/helpers';
 import { newFarmer, type ApiFarmer } from '../support/actors';
 import { saleAt } from '../support/sale';
 import { expect, test as withoutPush, type TestServer } from '../support/server';
 import { test } from './mock-expo';
 
-const words = CATALOGUES.en.push;
+const words = loadCatalogue('en').push;
 const token = (name: string | number) => `ExponentPushToken[${name}]`;
 
 function notify(farmer: ApiFarmer, name: string | number, language: Language = 'en', enabled = true) {
@@ -42,7 +42,7 @@ test("a stage change reaches each phone in its language, with nothing but the cr
     expect(expo.delivered).toContainEqual({
       to: token(language),
       title: 'Beans',
-      body: CATALOGUES[language].push.reveal,
+      body: loadCatalogue(language).push.reveal,
       data: { poolId: sale.poolId },
       channelId: 'default',
       sound: 'default',
@@ -50,7 +50,7 @@ test("a stage change reaches each phone in its language, with nothing but the cr
       tag: sale.poolId,
       ttl: expect.closeTo((2 * DAY_MS) / SECOND_MS, -3),
     });
-    expect(Object.values(CATALOGUES[language].push).join()).not.toMatch(/\p{N}|\{\{/u);
+    expect(Object.values(loadCatalogue(language).push).join()).not.toMatch(/\p{N}|\{\{/u);
   }
 });
 

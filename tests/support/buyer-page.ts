@@ -1,6 +1,7 @@
 import type { Language } from '@crop-pool/core';
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
-import { CATALOGUES } from '../../apps/server/src/locales';
+import type { Catalogue } from '../../apps/server/src/foundation/texts/catalogue';
+import { loadCatalogue } from '../../apps/server/src/foundation/texts/translator';
 
 export interface TypedBid {
   /** As a person would type it, in ordinary units. */
@@ -9,7 +10,7 @@ export interface TypedBid {
   validDays?: 1 | 3 | 7 | 30;
 }
 
-type Words = (typeof CATALOGUES)[Language]['pages'];
+type Words = Catalogue['pages'];
 
 /** A buyer at the web pages, in whichever language they are showing. */
 export class BuyerPage {
@@ -45,7 +46,7 @@ export class BuyerPage {
   }
 
   async words(): Promise<Words> {
-    return CATALOGUES[(await this.page.locator('html').getAttribute('lang')) as Language].pages;
+    return loadCatalogue((await this.page.locator('html').getAttribute('lang')) as Language).pages;
   }
 
   /** Presses the link or button that has these words, and waits for the page that it leads to. */

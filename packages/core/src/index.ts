@@ -1,6 +1,7 @@
 export * from './audit/check-pool';
 export type { AuditInput, AuditOutcome } from './audit/finding';
 export * from './audit/witness';
+export * from './constants/colors';
 export * from './constants/limits';
 export * from './constants/time';
 export * from './constants/unknown';
@@ -27,6 +28,7 @@ export * from './pool/join-code';
 export * from './pool/more-time';
 export * from './pool/stages';
 export * from './pool/votes';
+export * from './text/bidi';
 export * from './text/languages';
 export * from './text/plain-text';
 export * from './text/tidy-text';

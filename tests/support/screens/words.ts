@@ -1,14 +1,13 @@
 import type { Language } from '@crop-pool/core';
 import type { Page } from '@playwright/test';
-import { formatFor } from '../../../apps/phone/src/i18n/format';
-import { translator } from '../../../apps/phone/src/i18n/translator';
+import { phoneWords } from '../texts';
 
 /** The catalogue and formats of the language that is on screen. */
 export async function wordsOf(page: Page) {
   // The page names its language only once the app has drawn its first screen.
   await page.getByRole('heading', { level: 1 }).waitFor();
   const language = (await page.locator('html').getAttribute('lang')) as Language;
-  return { t: translator(language).t, format: formatFor(language) };
+  return phoneWords(language);
 }
 
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });

@@ -10,6 +10,7 @@ import {
   type Language,
   type MoneyTerms,
 } from '@crop-pool/core';
+import type { TFunction } from 'i18next';
 import { translator } from './translator';
 
 export interface Format {
@@ -27,8 +28,10 @@ export interface Format {
 }
 
 export function formatFor(language: Language): Format {
-  const { t } = translator(language);
+  return createFormat(language, translator(language).t);
+}
 
+export function createFormat(language: Language, t: TFunction): Format {
   function duration(ms: number): string {
     const parts = durationParts(ms);
     const unit = (name: keyof typeof parts): string => t(`time.${name}`, { count: parts[name] });

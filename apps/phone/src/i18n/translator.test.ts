@@ -12,6 +12,15 @@ test.each(['<b>&', '{{code}}', '{{link}}', '$t(common.back)', "$& $' $$"])(
   },
 );
 
+test('a language is loaded only once it is asked for', () => {
+  const load = jest.fn(() => ({ back: 'Rudi' }));
+  jest.doMock('../locales/sw/common.json', load);
+  translator('fr');
+  expect(load).not.toHaveBeenCalled();
+  expect(translator('sw').t('common.back')).toBe('Rudi');
+  expect(load).toHaveBeenCalledTimes(1);
+});
+
 test('a name that runs the other way is isolated, and a link never is', () => {
   expect(t('onboarding.restore.found', { alias: 'أمينة' })).toBe('Welcome back, \u2068أمينة\u2069');
   const message = translator('ar').t('invite.buyerMessage', {

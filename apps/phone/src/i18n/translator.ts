@@ -1,14 +1,7 @@
 import 'intl-pluralrules';
-import { directionOf, LANGUAGES, type Language } from '@crop-pool/core';
+import { isolate, LANGUAGES, type Language } from '@crop-pool/core';
 import { createInstance, type i18n } from 'i18next';
-import { CATALOGUES } from '../locales';
-import type { en } from '../locales/en';
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: typeof en };
-  }
-}
+import { loadCatalogue, type Catalogue } from '../locales';
 
 /** The first of the phone's languages that the app speaks. */
 export function closestLanguage(tags: string[]): Language {
@@ -16,28 +9,23 @@ export function closestLanguage(tags: string[]): Language {
   return spoken.find(Boolean) ?? 'en';
 }
 
-export const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-
-/** Keeps a name or figure from reordering the sentence around it, where the two may run opposite ways. */
-function isolate(text: string, language: Language): string {
-  // A messaging app would take the closing mark for part of the address.
-  if (/^https?:\/\/[!-~]+$/.test(text)) return text;
-  return directionOf(language) === 'rtl' || RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text;
+export function createTranslator(language: Language, catalogue: Catalogue): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    resources: { [language]: { translation: catalogue } },
+    initAsync: false,
+    // Screens draw text, never markup. Whoever puts a sentence into HTML escapes it there.
+    interpolation: { escape: (value) => isolate(value, language) },
+  });
+  return instance;
 }
 
 const translators = new Map<Language, i18n>();
 
+/** Loads a language's files when it is first asked for. */
 export function translator(language: Language): i18n {
-  let instance = translators.get(language);
-  if (!instance) {
-    translators.set(language, (instance = createInstance()));
-    void instance.init({
-      lng: language,
-      resources: { [language]: { translation: CATALOGUES[language] } },
-      initAsync: false,
-      // Screens draw text, never markup. Whoever puts a sentence into HTML escapes it there.
-      interpolation: { escape: (value) => isolate(value, language) },
-    });
-  }
+  const instance = translators.get(language) ?? createTranslator(language, loadCatalogue(language));
+  translators.set(language, instance);
   return instance;
 }

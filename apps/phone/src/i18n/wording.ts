@@ -1,7 +1,7 @@
 import { FarmerError } from '@crop-pool/client';
 import type { Unreadable } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
-import { problems } from '../locales/en/problems';
+import problems from '../locales/en/problems.json';
 
 export function problemCodeOf(error: unknown): string {
   if (error instanceof FarmerError) return error.code;

@@ -1,14 +1,14 @@
 import type { Language } from '@crop-pool/core';
-import { ar } from './ar';
-import { en } from './en';
-import { es } from './es';
-import { fr } from './fr';
-import { hi } from './hi';
-import { sw } from './sw';
+import type { Catalogue } from './catalogue';
 
-type Mirror<Part> = { readonly [Key in keyof Part]: Part[Key] extends string ? string : Mirror<Part[Key]> };
+export type { Catalogue };
 
-/** English's keys with any wording. A language may add the plural forms that English lacks. */
-export type Catalogue = Mirror<typeof en>;
-
-export const CATALOGUES: Record<Language, Catalogue> = { en, sw, hi, es, fr, ar };
+/** Every language is in the bundle, but Metro runs a file only when it is asked for. */
+export function loadCatalogue(language: Language): Catalogue {
+  const files = require.context('.', true, /\.json$/);
+  const subjects = files.keys().flatMap((path) => {
+    const [, folder, subject] = /(\w+)\/(\w+)\.json$/.exec(path) ?? [];
+    return folder === language ? [[subject, files(path)]] : [];
+  });
+  return Object.fromEntries(subjects) as Catalogue;
+}

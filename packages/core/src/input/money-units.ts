@@ -1,13 +1,14 @@
 import { CURRENCIES } from '../format/currencies';
+import { UNIT_WORDS } from '../text/languages';
 import { isKg, isMultiplier, keyOf, oneOf, type Side } from './units';
 
-/** What people write for a currency, under a pattern for the ISO codes or names that it can mean. */
-const NICKNAMES = Object.entries({
-  Shilling: 'sh shs bob shilling shillings shilingi شلن',
+/** Signs and names that belong to no one language, under a pattern for the ISO codes or names that they can mean. */
+const SHARED_NICKNAMES = {
+  Shilling: 'sh shs',
   KES: 'ksh kshs',
   TZS: 'tsh tshs',
   UGX: 'ush ushs',
-  Rupee: '₹ rs re rupee rupees रु रू रुपए रुपये रुपया रूपये',
+  Rupee: '₹ rs re',
   BDT: '৳ tk taka',
   IDR: 'rp rupiah',
   MYR: 'rm',
@@ -21,7 +22,7 @@ const NICKNAMES = Object.entries({
   ERN: 'nfk',
   SLE: 'le',
   ZAR: 'rand',
-  Franc: 'f fr frs franc francs cfa fcfa francscfa cfpf fcfp fc fg cf frw rf fbu fdj',
+  Franc: 'f fr frs cfa fcfa cfpf fcfp fc fg cf frw rf fbu fdj',
   Peso: 'peso pesos',
   PEN: 'sol soles',
   'BOB|VES': 'bs',
@@ -29,15 +30,18 @@ const NICKNAMES = Object.entries({
   GTQ: 'quetzal quetzales',
   HNL: 'lps lempira lempiras',
   'Dollar|Peso|BRL|NIO|CVE|MOP|TOP|WST': '$',
-  Dollar: 'dollar dollars dólar dólares dola دولار',
   USD: 'us$ $us',
   EUR: '€ euro euros',
-  Pound: '£ جنيه جنيها ليرة',
-  Dirham: 'dh dhs dirham dirhams درهم دراهم',
-  Dinar: 'da dt dinar dinars دج دينار دنانير',
-  'Rial|Riyal': 'rial riyal ريال',
-  MRU: 'ouguiya أوقية',
-}).map(([pattern, list]) => ({ means: new RegExp(pattern), has: oneOf(list) }));
+  Pound: '£',
+  Dirham: 'dh dhs dirham dirhams',
+  Dinar: 'da dt dinar dinars',
+  'Rial|Riyal': 'rial riyal',
+  MRU: 'ouguiya',
+};
+
+const NICKNAMES = [SHARED_NICKNAMES, ...UNIT_WORDS.map(({ currencies }) => currencies)]
+  .flatMap((nicknames) => Object.entries(nicknames))
+  .map(([pattern, list]) => ({ means: new RegExp(pattern), has: oneOf(list) }));
 
 // After a number these would be a multiplier, a weight or cents, and a small l is a mistyped 1.
 const PREFIX = /^([DEGKLMNPQRkn]|[SsB]\/|(GH)?¢)\.?$/;

@@ -1,3 +1,4 @@
+import { UNIT_WORDS } from '../text/languages';
 import { foldLetters } from '../text/plain-text';
 
 export type Side = 'before' | 'after';
@@ -12,16 +13,10 @@ export function oneOf(list: string): (words: string) => boolean {
   return (words) => keys.has(keyOf(words));
 }
 
-/** Only for naming the cause: a word that no list here holds is refused too. */
-export const isMultiplier =
-  oneOf(`k m md mds mio mn mm b bn l lk lak lakh lakhs lac lacs cr crore crores hundred thousand
-  million millions billion mia elfu laki milioni सौ हजार हज़ार लाख करोड़ mil millón millones mille milliard
-  مئة ألف آلاف مليون ملايين`);
+const wordsFor = (unit: 'kg' | 'percent' | 'multipliers'): string =>
+  UNIT_WORDS.map((words) => words[unit]).join(' ');
 
-export const isKg =
-  oneOf(`kg kgs kgr kilo kilos kilogram kilograms kilogramme kilogrammes kilogramo kilogramos
-  kilogramu किलो किलोग्राम किग्रा केजी كغ كغم كجم كلغ كيلو كيلوغرام كيلوجرام كيلوغرامات كيلوجرامات`);
-
-export const isPercent = oneOf(
-  '% ٪ percent pct asilimia प्रतिशत फीसदी फ़ीसदी porciento pourcent بالمئة بالمائة',
-);
+/** Only for naming the cause: a word that no list holds is refused too. */
+export const isMultiplier = oneOf(wordsFor('multipliers'));
+export const isKg = oneOf(`kg ${wordsFor('kg')}`);
+export const isPercent = oneOf(`% ٪ ${wordsFor('percent')}`);

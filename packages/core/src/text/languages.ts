@@ -1,16 +1,108 @@
-export const LANGUAGES = ['en', 'sw', 'hi', 'es', 'fr', 'ar'] as const;
-export type Language = (typeof LANGUAGES)[number];
+/** What people type beside a number, parted by spaces. Every language's words are understood in all of them. */
+export interface UnitWords {
+  kg: string;
+  percent: string;
+  /** Words such as "thousand". A number typed with one is refused, and the message names it. */
+  multipliers: string;
+  /** Under a pattern for the ISO codes, or the English names, of the currencies that they can mean. */
+  currencies: Record<string, string>;
+}
 
-/** Each in its own script, since it is read by someone who may know no other. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
-  en: 'English',
-  sw: 'Kiswahili',
-  hi: 'हिन्दी',
-  es: 'Español',
-  fr: 'Français',
-  ar: 'العربية',
-};
+interface LanguageEntry {
+  /** In its own script, since it is read by someone who may know no other. */
+  name: string;
+  direction: 'ltr' | 'rtl';
+  units: UnitWords;
+}
 
-export function directionOf(language: Language): 'ltr' | 'rtl' {
-  return language === 'ar' ? 'rtl' : 'ltr';
+/** A language is one entry here and its folders of texts. See docs/translating.md. */
+const ENTRIES = {
+  en: {
+    name: 'English',
+    direction: 'ltr',
+    units: {
+      kg: 'kgs kgr kilo kilos kilogram kilograms',
+      percent: 'percent pct',
+      multipliers: 'k m mio mn mm b bn hundred thousand million millions billion',
+      currencies: {
+        Shilling: 'bob shilling shillings',
+        Rupee: 'rupee rupees',
+        Dollar: 'dollar dollars',
+      },
+    },
+  },
+  sw: {
+    name: 'Kiswahili',
+    direction: 'ltr',
+    units: {
+      kg: 'kilogramu',
+      percent: 'asilimia',
+      multipliers: 'mia elfu laki milioni',
+      currencies: { Shilling: 'shilingi', Dollar: 'dola' },
+    },
+  },
+  hi: {
+    name: 'हिन्दी',
+    direction: 'ltr',
+    units: {
+      kg: 'किलो किलोग्राम किग्रा केजी',
+      percent: 'प्रतिशत फीसदी फ़ीसदी',
+      multipliers: 'सौ हजार हज़ार लाख करोड़ l lk lak lakh lakhs lac lacs cr crore crores',
+      currencies: { Rupee: 'रु रू रुपए रुपये रुपया रूपये' },
+    },
+  },
+  es: {
+    name: 'Español',
+    direction: 'ltr',
+    units: {
+      kg: 'kilogramo kilogramos',
+      percent: 'porciento',
+      multipliers: 'mil millón millones',
+      currencies: { Dollar: 'dólar dólares' },
+    },
+  },
+  fr: {
+    name: 'Français',
+    direction: 'ltr',
+    units: {
+      kg: 'kilogramme kilogrammes',
+      percent: 'pourcent',
+      multipliers: 'mille milliard md mds',
+      currencies: { Franc: 'franc francs francscfa' },
+    },
+  },
+  ar: {
+    name: 'العربية',
+    direction: 'rtl',
+    units: {
+      kg: 'كغ كغم كجم كلغ كيلو كيلوغرام كيلوجرام كيلوغرامات كيلوجرامات',
+      percent: 'بالمئة بالمائة',
+      multipliers: 'مئة ألف آلاف مليون ملايين',
+      currencies: {
+        Shilling: 'شلن',
+        Dollar: 'دولار',
+        Pound: 'جنيه جنيها ليرة',
+        Dirham: 'درهم دراهم',
+        Dinar: 'دج دينار دنانير',
+        'Rial|Riyal': 'ريال',
+        MRU: 'أوقية',
+      },
+    },
+  },
+} satisfies Record<string, LanguageEntry>;
+
+export type Language = keyof typeof ENTRIES;
+
+export const LANGUAGES = Object.keys(ENTRIES) as readonly Language[];
+
+export const LANGUAGE_NAMES = Object.fromEntries(
+  LANGUAGES.map((language) => [language, ENTRIES[language].name]),
+) as Record<Language, string>;
+
+export const UNIT_WORDS: readonly UnitWords[] = Object.values<LanguageEntry>(ENTRIES).map(
+  ({ units }) => units,
+);
+
+export function directionOf(language: Language): LanguageEntry['direction'] {
+  return ENTRIES[language].direction;
 }

@@ -1,11 +1,10 @@
 import type { Language, MoneyTerms } from '@crop-pool/core';
 import type { Browser, Page } from '@playwright/test';
-import { formatFor } from '../../../../apps/phone/src/i18n/format';
-import { translator } from '../../../../apps/phone/src/i18n/translator';
 import { newFarmer, type ApiFarmer } from '../../actors';
 import type { Phone, PhoneOptions } from '../../browser';
 import { openBuyerPage } from '../../buyer-page';
 import type { TestServer } from '../../server';
+import { phoneWords } from '../../texts';
 import { setTextScale } from '../large-text';
 
 /** Where a tour takes place, and on what. */
@@ -32,11 +31,10 @@ interface Fixtures {
 /** A tour walks the screens, and leaves it to `visit` to check or to photograph each. */
 export function tourOf({ server, openPhone, browser }: Fixtures, place: Place, visit: Visit) {
   const { language, terms, pricePerKg, textScale, ...device } = place;
-  const { t } = translator(language);
+  const { t, format } = phoneWords(language);
   const aliasOf = (number: number) => `${t('payday.sheet.alias')} ${number}`;
   return {
-    ...{ server, language, terms, pricePerKg, t, aliasOf, visit },
-    format: formatFor(language),
+    ...{ server, language, terms, pricePerKg, t, format, aliasOf, visit },
     farmers: (...numbers: number[]) =>
       Promise.all(numbers.map((number) => newFarmer(server, aliasOf(number)))),
     priceMinor: (kg: number) => BigInt(kg * pricePerKg * 10 ** terms.minorDigits),

@@ -1,8 +1,8 @@
+import { mayMixDirections } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useT } from '../../hooks';
-import { RIGHT_TO_LEFT } from '../../i18n';
-import { Icon, Inline, Text, useDirection } from '../../ui';
+import { useLanguage, useT } from '../../hooks';
+import { Icon, Inline, Text } from '../../ui';
 
 const PHONE_NUMBER = /[+(]*\p{Nd}[\p{Nd} ().-]{5,}\p{Nd}/gu;
 
@@ -18,7 +18,7 @@ export function BuyerName({ label, center }: { label: string; center?: boolean }
   return (
     <Inline style={[styles.line, center && styles.centred]}>
       <Text center={center} style={styles.part}>
-        {useDirection() === 'rtl' || RIGHT_TO_LEFT.test(label) ? keepNumbersInOrder(label) : label}
+        {mayMixDirections(label, useLanguage()) ? keepNumbersInOrder(label) : label}
       </Text>
       <Inline gap="xs" style={styles.part}>
         <Icon name="info" size={16} color="caution" />

@@ -2,15 +2,15 @@ import type { Step } from '@crop-pool/client';
 import { CANCEL_REASONS, type PoolView } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
 import type { Format } from '../../i18n';
-import type { pool } from '../../locales/en/pool';
+import type { Catalogue } from '../../locales';
 import type { IconName } from '../../ui';
 
 interface StepLook {
   icon: IconName;
   /** What the pool has recorded by this step. */
-  stamp?: keyof typeof pool.stamps;
+  stamp?: keyof Catalogue['pool']['stamps'];
   /** Where the main button leads. */
-  page?: keyof typeof pool.go;
+  page?: keyof Catalogue['pool']['go'];
 }
 
 export const STEP_LOOKS: Record<Step, StepLook> = {

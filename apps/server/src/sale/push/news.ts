@@ -1,6 +1,6 @@
 import { DAY_MS, isOpenStage, SECOND_MS, type EntryStatus, type Stage } from '@crop-pool/core';
 import type { Row } from '../../foundation/db/tables';
-import { translator } from '../../locales';
+import { translator } from '../../foundation/texts/translator';
 import { deadlinesOf } from '../../foundation/pool/terms';
 import type { Services } from '../../foundation/services/services';
 import type { PushMessage } from '../../foundation/push/push-sender';

@@ -1,7 +1,7 @@
 import { charCount, fields, HOUR_MS, LIMITS, type InputCause } from '@crop-pool/core';
 import type { VNode } from 'preact';
-import type { Translate } from '../../../locales';
-import type { Catalogue } from '../../../locales/catalogue';
+import type { Translate } from '../../../foundation/texts/translator';
+import type { Catalogue } from '../../../foundation/texts/catalogue';
 import type { Lot } from '../../../sale/views/buyer-view';
 import { useFormat } from '../shared/format';
 import { paths } from '../shared/paths';

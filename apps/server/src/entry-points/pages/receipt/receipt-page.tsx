@@ -1,6 +1,6 @@
 import { HOUR_MS, type BidStatus } from '@crop-pool/core';
 import type { VNode } from 'preact';
-import type { Catalogue } from '../../../locales/catalogue';
+import type { Catalogue } from '../../../foundation/texts/catalogue';
 import { isTooLow, OfferLedger } from '../bid/offer';
 import type { Handover, Lot, OwnBid } from '../../../sale/views/buyer-view';
 import { useFormat } from '../shared/format';

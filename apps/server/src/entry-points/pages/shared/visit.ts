@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 import { createContext } from 'preact';
 import { useContext } from 'preact/hooks';
-import { translator, type Translate } from '../../../locales';
+import { translator, type Translate } from '../../../foundation/texts/translator';
 
 export type Query = Record<string, string | number | bigint | undefined>;
 

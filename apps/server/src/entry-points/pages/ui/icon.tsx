@@ -1,3 +1,4 @@
+import { PALETTES } from '@crop-pool/core';
 import type { VNode } from 'preact';
 
 const DISC = 'M3 12a9 9 0 1 0 18 0 9 9 0 1 0-18 0';
@@ -24,7 +25,7 @@ export type IconName = keyof typeof PATHS;
 
 /** Inline, so that a browser asks for no favicon. */
 export const TAB_ICON = `data:image/svg+xml,${encodeURIComponent(
-  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path d="${PATHS.sack}" fill="#D9B44A" stroke="#0B3D2E" stroke-width="1.6"/></svg>`,
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path d="${PATHS.sack}" fill="${PALETTES.light.gilt}" stroke="${PALETTES.light.cover}" stroke-width="1.6"/></svg>`,
 )}`;
 
 /** Hidden from screen readers: whatever holds an icon also says it in words. */

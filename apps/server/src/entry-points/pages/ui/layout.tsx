@@ -1,4 +1,4 @@
-import { directionOf, LANGUAGE_NAMES, LANGUAGES } from '@crop-pool/core';
+import { directionOf, LANGUAGE_NAMES, LANGUAGES, PALETTES } from '@crop-pool/core';
 import type { ComponentChildren, VNode } from 'preact';
 import { useVisit, withQuery } from '../shared/visit';
 import { Icon, TAB_ICON } from './icon';
@@ -47,7 +47,7 @@ export function Layout({ title, context, back, url, wide, bare, children }: Layo
         <meta name="viewport" content="width=device-width,initial-scale=1" />
         <meta name="robots" content="noindex,nofollow" />
         <meta name="format-detection" content="telephone=no" />
-        <meta name="theme-color" content="#0B3D2E" />
+        <meta name="theme-color" content={PALETTES.light.cover} />
         <title>{`${title} · ${t('pages.product')}`}</title>
         <link rel="icon" href={TAB_ICON} />
         <style dangerouslySetInnerHTML={{ __html: STYLES }} />

@@ -1,0 +1,3 @@
+import register from 'babel-plugin-require-context-hook/register';
+
+register();
