@@ -1,11 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { photoPath } from '@crop-pool/core';
-import { migrate, openDatabase } from '@crop-pool/server';
 import { createScratchDatabase } from '../../dev/database';
 import { ApiFarmer, newFarmer } from '../support/actors';
 import { saleAt } from '../support/sale';
 import { startServer } from '../support/server';
+import { loadDump } from '../upgrades/stored-data';
 import { test as base, expect } from './processes';
 
 const FIXTURES = 'tests/operations/fixtures';
@@ -76,17 +76,8 @@ for (const format of readdirSync(FIXTURES)) {
     const { savedAtMs, phrases, pools } = JSON.parse(
       readFileSync(`${FIXTURES}/${format}/expected.json`, 'utf8'),
     );
-    execFileSync('psql', [
-      '-q',
-      '-v',
-      'ON_ERROR_STOP=1',
-      '-f',
-      `${FIXTURES}/${format}/database.sql`,
-      emptyUrl,
-    ]);
+    await loadDump(emptyUrl, `${FIXTURES}/${format}/database.sql`);
     cpSync(`${FIXTURES}/${format}/photos`, photoDir, { recursive: true });
-    const db = openDatabase(emptyUrl);
-    await migrate(db).finally(db.close);
     const server = await startServer(emptyUrl, photoDir, { clock: { nowMs: () => savedAtMs } });
     try {
       const farmers: ApiFarmer[] = await Promise.all(
