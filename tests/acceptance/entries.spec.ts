@@ -125,7 +125,7 @@ test('check 10: with the phone two days ahead, a submission after the deadline g
   await late.setOffline(false);
 
   await backToPool(late.page);
-  await expect(shown(late.page, 'Not accepted')).toBeVisible();
+  await expect(shown(late.page, 'Refused')).toBeVisible();
   await expect(shown(late.page, /Stage closed/)).toBeVisible();
   expect(await server.rows('select seat from entries')).toEqual([{ seat: 1 }]);
 });

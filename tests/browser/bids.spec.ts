@@ -19,9 +19,9 @@ test('a vote is cast, moved and taken back, and the deciding one is asked about 
   const mill = await sale.bid(81_000n, 'Mill');
   const depot = await sale.bid(101_000n, 'Depot');
   await expect(bidRow(page, 'Depot')).toContainText(
-    /2\.53 per kg.*Unverified.*keep aboutKES\s250\.00.*Wins at 201/,
+    /2\.53 per kg.*Name not checked.*keep aboutKES\s250\.00.*Wins at 201/,
   );
-  await expect(page.getByRole('main')).toContainText('too low to cover the premium and transport');
+  await expect(page.getByRole('main')).toContainText('too low to cover the bonus and transport');
   await expect(bidRow(page, 'Cheap')).toBeHidden();
 
   await preview(page, 50);

@@ -31,10 +31,10 @@ test('a pool is created from figures as people type them, on the server’s cale
   await button(page, 'Create pool').click();
   await expect(page.getByRole('alert')).toContainText(['The most is 30', 'The least is 2']);
   await expectAccessible(page);
-  await field(page, 'Quality premium').fill('12,5 %');
+  await field(page, 'Quality bonus').fill('12,5 %');
   await field(page, 'Farmers expected').fill('٥');
 
-  await row(page, 'Reveal').click();
+  await row(page, 'Opening').click();
   await button(page, '1 day earlier').click({ clickCount: 2 });
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('after the one before');
   await expect(button(page, 'Set this time')).toBeDisabled();

@@ -7,7 +7,7 @@ import { gradeAll, raiseConcern } from '../support/screens/entry';
 import { dialog, openPage } from '../support/screens/in-pool';
 import { button, title } from '../support/screens/words';
 
-const photoOn = (page: Page) => page.getByRole('img', { name: 'Photo of the sack' });
+const photoOn = (page: Page) => page.getByRole('img', { name: 'Photo of the crop' });
 
 async function pinch(page: Page, fromPx: number, toPx: number) {
   const { x, y, width, height } = (await photoOn(page).boundingBox())!;
@@ -31,7 +31,7 @@ test('a sack is graded unnamed, and its full photo is fetched only on zoom', asy
     );
   const photoWidth = async () => (await photoOn(page).locator('img').first().boundingBox())!.width;
   await openPage(page, 'grade');
-  await button(page, 'Save the grade').click();
+  await button(page, 'Save the scores').click();
   await expect(page.getByRole('alert')).toHaveCount(3);
   await expect(page.getByRole('main')).toContainText('guess your scores');
   await expect(page.getByRole('main')).not.toContainText(/Farmer \d|777/);
@@ -69,7 +69,7 @@ test('reports and a block take their sacks away at once, even with no connection
   await expect(dialog(page)).toContainText(/Saved on this phone.*police or a child helpline/);
   await expectAccessible(page);
   await button(page, 'Close').click();
-  await expect(title(page, 'Sack 1 of 2')).toBeVisible();
+  await expect(title(page, 'Photo 1 of 2')).toBeVisible();
 
   await setOffline(false);
   for (const concern of ['unsafe', 'block'] as const) {

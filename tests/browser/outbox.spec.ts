@@ -26,7 +26,7 @@ test('unsent work is shown and warned of, and a refusal stays until dismissed', 
   await row(page, 'A closing time is near').click();
   await expect(screen).toContainText(/Join the pool.*Beans.*This must arrive within.*Create the pool.*Maize/);
   await button(page, 'Try now').click();
-  await expect(screen).toContainText('Still no connection');
+  await expect(screen).toContainText('Still no signal');
   await expectAccessible(page);
 
   await server.jumpTo(terms.deadlinesMs.seal);

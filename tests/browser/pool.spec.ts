@@ -13,7 +13,7 @@ test('a farmer hears the step, wins another day with a neighbour, and leaves', a
   const sale = await saleAt(server, 'seal');
   const { page, spoken } = await openPhone({ ...atPool(sale, 1), voices: ['en'] });
   await button(page, 'Read aloud').click();
-  await expect.poll(spoken).toContain('Seal your entry. Say how much');
+  await expect.poll(spoken).toContain('Seal your entry. Give your crop’s weight');
 
   await askForMoreTime(page);
   await expect(shown(page, 'Received by the pool')).toBeVisible();

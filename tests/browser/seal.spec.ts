@@ -27,7 +27,7 @@ test('a denied camera and a refused photo cost nothing that was typed', async ({
   await expect(title(page, 'The camera is not allowed')).toBeVisible();
   await button(page, 'Open Settings').click();
   await button(page, 'Try again').click();
-  await expect(shown(page, /No people and no name tags/)).toBeVisible();
+  await expect(shown(page, /No people or names/)).toBeVisible();
   await button(page, 'Back').click();
 
   const buffer = (await smallPhoto(320, 240)).subarray(0, 9000);

@@ -29,7 +29,7 @@ test('reminders follow the switch and what the farmer still owes', async ({ open
   const { farmers, poolId } = await saleAt(server, 'seal');
   const { alias, phrase } = farmers[0]!;
   const phone = await openPhone({ farmer: { alias, phrase }, path: '/settings', notifications: 'denied' });
-  const toggle = phone.page.getByRole('switch', { name: 'Notifications' });
+  const toggle = phone.page.getByRole('switch', { name: 'Reminders' });
   const reminders = async () => (await phone.reminders()).map(({ title, body }) => `${title}. ${body}`);
   const toSeal = 'Beans: 3 hours left. Seal your entry to be in the sale.';
 
@@ -73,7 +73,7 @@ test('deletion warns first, needs a connection, and then clears server and phone
 
   await setOffline(true);
   await enterPin(page, pin, 'Delete for good');
-  await expect(page.getByRole('alert')).toContainText('No connection');
+  await expect(page.getByRole('alert')).toContainText('No signal');
   await setOffline(false);
   await enterPin(page, pin, 'Delete for good');
 

@@ -75,7 +75,7 @@ test('payday papers hold the amounts, keep names as text, and label a different 
   await openPage(page, 'payday');
   await row(page, 'My statement as a message').click();
   await expect.poll(async () => (await shared()).text).toContain('You keep KES 250.00');
-  await button(page, 'Share my statement (PDF)').click();
+  await button(page, 'Send my statement (PDF)').click();
   await expect.poll(printed).toMatch(/<i>Beans.*<b>Amina<\/b> keeps KES\s250\.00/s);
   expect(await sharedFile(page, '(CSV)')).toContain("'=1+1,300,750.00,7.50,757.50");
   expect(JSON.parse(await sharedFile(page, 'Figures without names'))).toMatchObject({ bidMinor: '101000' });

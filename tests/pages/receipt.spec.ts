@@ -73,7 +73,7 @@ test('a receipt says why its bid ended', async ({ buyer, page, sale, server }) =
 
   await bidAgain();
   await sale.farmers[2]!.do('erase', {});
-  await ended('Lapsed', 'A sack was taken out of the lot');
+  await ended('Lapsed', 'A farmer’s crop left the lot');
   await buyer.press((words) => words.receipt.again);
   await expect(page.getByRole('alert')).toContainText('from 1,000 kg to 786 kg');
 
