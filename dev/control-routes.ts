@@ -2,11 +2,10 @@ import { FarmerError } from '@crop-pool/client';
 import { fields, isProblemCode, Refusal } from '@crop-pool/core';
 import type { Server } from '@crop-pool/server';
 import * as z from 'zod';
-import { APP_ORIGINS } from './addresses';
-import { controlPath, type Controls } from './controls';
+import { controlPath, type Controls } from './shared/controls';
 
-/** They need no sign-in, so the app that carries them must listen on loopback alone. */
-export function addControlRoutes(app: Server['app'], controls: Controls): void {
+/** These routes need no sign-in, so a server that has them must listen on loopback only. */
+export function addControlRoutes(app: Server['app'], appOrigins: string[], controls: Controls): void {
   function add<Input>(
     name: keyof Controls,
     schema: z.ZodType<Input>,
@@ -15,7 +14,7 @@ export function addControlRoutes(app: Server['app'], controls: Controls): void {
     const rule = { who: 'anyone', summary: 'Development only' } as const;
     app.post(controlPath(name), { config: { rule } }, async ({ headers: { origin }, body }) => {
       // Any site open in the developer's browser can post to loopback.
-      if (origin && !APP_ORIGINS.includes(origin)) throw new Refusal('not_found');
+      if (origin && !appOrigins.includes(origin)) throw new Refusal('not_found');
       const input = schema.safeParse(body);
       if (!input.success) throw new Refusal('invalid_request');
       return run(input.data).catch((error: unknown) => {

@@ -1,4 +1,4 @@
-import { APP_PORT, APP_URL, SERVER_PORT, SERVER_URL } from './addresses';
+import { readInstance } from './instance';
 import { startMetro, type Metro } from './metro';
 import { requireDatabase, requireFreePort, SetupError } from './preflight';
 import { startDevServer } from './server';
@@ -21,31 +21,32 @@ async function end(exitCode: number, error?: unknown): Promise<void> {
 }
 
 async function main(): Promise<void> {
-  const databaseUrl = await requireDatabase();
-  await requireFreePort(SERVER_PORT);
-  await requireFreePort(APP_PORT);
+  const instance = readInstance(process.env);
+  const databaseUrl = await requireDatabase(instance.databaseName);
+  await requireFreePort(instance.serverPort);
+  await requireFreePort(instance.appPort);
 
   console.log('Starting the server, the practice neighbours and the app. A first run takes about a minute.');
-  metro = startMetro();
+  metro = startMetro(instance);
   void metro.exited.then(() => end(1, new SetupError('The bundler has stopped, so the server stops too.')));
   const bundled = metro.warm().catch((error: unknown) => end(1, error));
-  const server = await startDevServer(databaseUrl);
+  const server = await startDevServer(instance, databaseUrl);
   stopServer = server.stop;
   const { code, buyerUrl } = await server.status({});
   await bundled;
 
   console.log(`
-Open the app: ${APP_URL}
+Open the app: ${instance.appUrl}
 Practice pool code: ${code}
 Buyer page: ${buyerUrl}
-API: ${SERVER_URL}/openapi.json
+API: ${instance.serverUrl}/openapi.json
 
 In the app, start as a new farmer and join with the code. Ctrl-C stops everything.`);
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => end(0));
 
-// npm hands a signal to the shell that it runs scripts in, and Debian's dies without passing it on.
+// npm signals only the shell that runs this script, and Debian's shell exits without passing the signal on.
 const shellPid = process.ppid;
 setInterval(() => process.ppid === shellPid || end(0), ORPHAN_CHECK_MS);
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
-import { APP_PORT, APP_URL } from './addresses';
 import { spawnExpo } from './expo';
+import type { Instance } from './instance';
 
 const RETRY_MS = 200;
 
@@ -12,8 +12,9 @@ export interface Metro {
   stop(): Promise<unknown>;
 }
 
-export function startMetro(): Metro {
-  const expo = spawnExpo(['start', '--localhost', '--port', String(APP_PORT)], ['ignore', 'pipe', 'inherit']);
+export function startMetro({ appPort, appUrl, serverUrl }: Instance): Metro {
+  const args = ['start', '--localhost', '--port', String(appPort)];
+  const expo = spawnExpo(args, ['ignore', 'pipe', 'inherit'], { EXPO_PUBLIC_SERVER_URL: serverUrl });
   const exited = once(expo, 'exit');
   process.on('exit', () => expo.kill());
 
@@ -23,7 +24,7 @@ export function startMetro(): Metro {
   expo.stdout?.on('data', holdBack);
 
   async function readPage(): Promise<string> {
-    const response = await fetch(APP_URL).catch(() => null);
+    const response = await fetch(appUrl).catch(() => null);
     return response?.ok ? response.text() : delay(RETRY_MS).then(readPage);
   }
 
@@ -31,7 +32,7 @@ export function startMetro(): Metro {
     exited,
     async warm() {
       const [, scriptPath = ''] = /<script src="([^"]+)"/.exec(await readPage()) ?? [];
-      const bundle = await fetch(new URL(scriptPath, APP_URL));
+      const bundle = await fetch(new URL(scriptPath, appUrl));
       await bundle.arrayBuffer();
       expo.stdout?.off('data', holdBack).pipe(process.stdout);
       if (!bundle.ok)

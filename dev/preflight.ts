@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import pg from 'pg';
-import { devDatabaseUrl, ensureDatabase } from './database';
+import { devDatabaseUrl, ensureDatabase } from './kit/database';
 
 /** Something for the person to put right. Its one sentence is shown without a stack. */
 export class SetupError extends Error {}
@@ -9,9 +9,9 @@ export class SetupError extends Error {}
 const EXAMPLE = 'postgres://user:password@localhost/crop_pool';
 
 /** The address of the development database, which is created if it is missing. */
-export async function requireDatabase(): Promise<string> {
+export async function requireDatabase(name: string): Promise<string> {
   try {
-    const url = devDatabaseUrl();
+    const url = devDatabaseUrl(name);
     await ensureDatabase(url);
     return url;
   } catch (cause) {
@@ -29,7 +29,7 @@ export async function requireFreePort(port: number): Promise<void> {
   const probe = createServer().listen(port, '127.0.0.1');
   await once(probe, 'listening').catch((cause: unknown) => {
     throw new SetupError(
-      `Port ${port} is taken, so stop the program that uses it (another \`npm run dev\`?) and try again.`,
+      `Port ${port} is taken, so stop the program that uses it, or set PORT and APP_PORT to free ports.`,
       { cause },
     );
   });

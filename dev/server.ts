@@ -1,57 +1,61 @@
 import { APP_SCHEME } from '@crop-pool/core';
-import { buildServer, migrate, openDatabase } from '@crop-pool/server';
-import { APP_ORIGINS, APP_URL, SERVER_PORT, SERVER_URL } from './addresses';
+import { migrate, openDatabase, type Server } from '@crop-pool/server';
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { addControlRoutes } from './control-routes';
-import { createMovableClock } from './movable-clock';
+import type { Instance } from './instance';
+import { createMovableClock, serve } from './kit';
 import { startPractice, type Practice } from './practice/practice';
-import { loadState, PHOTO_DIR, saveState } from './saved-state';
+import { loadState, saveState } from './saved-state';
 
 /** The real server with a movable clock, the panel's routes and practice neighbours. */
-export async function startDevServer(databaseUrl: string): Promise<Pick<Practice, 'status' | 'stop'>> {
-  const { secret, clockOffsetMs } = loadState();
+export async function startDevServer(
+  { serverPort, serverUrl, appUrl, appOrigins, dataDir }: Instance,
+  databaseUrl: string,
+): Promise<Pick<Practice, 'status' | 'stop'>> {
+  const [photoDir, stateFile] = [join(dataDir, 'photos'), join(dataDir, 'dev.json')];
+  mkdirSync(photoDir, { recursive: true });
+  const { secret, clockOffsetMs } = loadState(stateFile);
   const clock = createMovableClock(clockOffsetMs);
   const db = openDatabase(databaseUrl);
   await migrate(db);
-  const { app, advanceDuePools } = await buildServer({
+
+  function addDevTools({ app, advanceDuePools }: Server): void {
+    addControlRoutes(app, appOrigins, {
+      status: async (input) => (await practice).status(input),
+      addNeighbours: async (input) => (await practice).addNeighbours(input),
+      acceptBestBid: async (input) => (await practice).acceptBestBid(input),
+      async jumpClock({ toMs }) {
+        clock.jumpTo(toMs);
+        saveState(stateFile, { secret, clockOffsetMs: clock.offsetMs() });
+        await advanceDuePools();
+        return {};
+      },
+    });
+    // A browser has no installed app to open, so an invitation's link leads to the app's web address.
+    app.addHook('onSend', async (_request, _reply, payload) =>
+      typeof payload === 'string' ? payload.replace(`href="${APP_SCHEME}://`, `href="${appUrl}/`) : payload,
+    );
+  }
+
+  const server = serve({
     db,
     clock,
-    photoDir: PHOTO_DIR,
-    push: null,
+    photoDir,
+    port: serverPort,
     jwtSecret: secret,
-    publicUrl: SERVER_URL,
-    corsOrigins: APP_ORIGINS,
-    logger: { level: 'warn' },
+    publicUrl: serverUrl,
+    corsOrigins: appOrigins,
+    beforeListen: addDevTools,
   });
-
-  addControlRoutes(app, {
-    status: async (input) => (await practice).status(input),
-    addNeighbours: async (input) => (await practice).addNeighbours(input),
-    acceptBestBid: async (input) => (await practice).acceptBestBid(input),
-    async jumpClock({ toMs }) {
-      clock.jumpTo(toMs);
-      saveState({ secret, clockOffsetMs: clock.offsetMs() });
-      await advanceDuePools();
-      return {};
-    },
-  });
-
-  // A browser has no app to hand an invitation's link to, so the link leads to the app's web address.
-  app.addHook('onSend', async (_request, _reply, payload) =>
-    typeof payload === 'string' ? payload.replace(`href="${APP_SCHEME}://`, `href="${APP_URL}/`) : payload,
-  );
-
-  const practice = app
-    .listen({ port: SERVER_PORT, host: '127.0.0.1' })
-    .then(() => startPractice({ serverUrl: SERVER_URL, secret }));
+  const practice = server.then(() => startPractice({ serverUrl, secret }));
   const { status, stop } = await practice;
 
   return {
     status,
     async stop() {
       await stop();
-      const closed = app.close();
-      app.server.closeAllConnections();
-      await closed;
+      await (await server).stop();
       await db.close();
     },
   };

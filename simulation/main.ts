@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@crop-pool/core';
 import { readOptions, USAGE, type Options } from './options';
-import type { SaleOrder, SaleResult } from './sale';
+import type { SaleTask, SaleResult } from './sale';
 import { summary } from './summary';
 import { work } from './workers';
 
@@ -21,10 +21,10 @@ async function simulate({
   const interruption = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => interruption.abort());
 
-  let orderedCount = 0;
-  function nextOrder(): SaleOrder | undefined {
-    if (orderedCount === poolCount || (breaches.length && !keepsGoing)) return undefined;
-    return { seed, pool: firstPool + orderedCount++, isTraced };
+  let startedCount = 0;
+  function nextTask(): SaleTask | undefined {
+    if (startedCount === poolCount || (breaches.length && !keepsGoing)) return undefined;
+    return { seed, pool: firstPool + startedCount++, isTraced };
   }
 
   let shownAtMs = -Infinity;
@@ -43,7 +43,7 @@ async function simulate({
 
   console.log(`Seed ${seed}`);
   const jobs = await Promise.allSettled(
-    Array.from({ length: jobCount }, () => work(nextOrder, onResult, interruption.signal)),
+    Array.from({ length: jobCount }, () => work(nextTask, onResult, interruption.signal)),
   );
   if (results.length) console.log(['', summary(results, elapsedSeconds()), ...breaches].join('\n'));
   const failed = jobs.find((job) => job.status === 'rejected');

@@ -1,17 +1,17 @@
 import { DAY_MS } from '@crop-pool/core';
 import { inspect } from 'node:util';
 import { Breach } from './checks/breach';
-import { checkEnding } from './checks/ending';
-import { Referee } from './checks/referee';
-import { Dice } from './dice';
-import { Journal, type Counts } from './journal';
-import { drawPlan } from './people/plan';
-import { Village } from './people/village';
-import { Timeline } from './timeline';
-import type { Host } from './world/host';
+import { checkEnding } from './check-ending';
+import { Checker } from './checks/checker';
+import { SeededRandom } from '../dev/kit';
+import { EventLog, type Counts } from './base/event-log';
+import { drawPlan } from './base/plan';
+import { Scheduler } from './people/scheduler';
+import { Timeline } from './base/timeline';
+import type { SimulatedServer } from './base/server';
 import type { World } from './world/world';
 
-export interface SaleOrder {
+export interface SaleTask {
   seed: number;
   pool: number;
   isTraced: boolean;
@@ -25,43 +25,46 @@ export interface SaleResult {
   breach: string | null;
 }
 
-function countOutcomes({ referee: { ledger }, journal }: World): void {
-  if (!ledger) return;
-  journal.count(ledger.facts.cancelReason ?? 'settled', 'pool');
-  for (const { status } of ledger.facts.members) if (status === 'rejected') journal.count('entry rejected');
-  if (ledger.extensionCount) journal.count('deadline moved');
-  if (ledger.hasWaitedForConfirmations) journal.count('waited for confirmations');
+function countOutcomes({ checker: { model }, log }: World): void {
+  if (!model) return;
+  log.count(model.facts.cancelReason ?? 'settled', 'pool');
+  for (const { status } of model.facts.members) if (status === 'rejected') log.count('entry rejected');
+  if (model.extensionCount) log.count('deadline moved');
+  if (model.hasWaitedForConfirmations) log.count('waited for confirmations');
 }
 
-/** One pool from its creation to the last look at its phones. It owes nothing to the pools that ran before it. */
-export async function simulateSale(host: Host, { seed, pool, isTraced }: SaleOrder): Promise<SaleResult> {
+/** One pool from its creation to the last look at its phones. It does not depend on earlier pools. */
+export async function simulateSale(
+  server: SimulatedServer,
+  { seed, pool, isTraced }: SaleTask,
+): Promise<SaleResult> {
   // A fresh day, so that no rate limit's window reaches over from the last sale.
-  const timeline = new Timeline((Math.ceil(host.time.nowMs / DAY_MS) + 1) * DAY_MS);
-  host.time = timeline;
-  await host.start();
+  const timeline = new Timeline((Math.ceil(server.time.nowMs / DAY_MS) + 1) * DAY_MS);
+  server.time = timeline;
+  await server.start();
 
-  const dice = new Dice(`${seed}/${pool}`);
-  const plan = drawPlan(dice.fork('plan'));
-  const journal = new Journal(timeline, isTraced);
-  const referee = new Referee({ dice, timeline, journal, host });
-  const world: World = { dice, plan, timeline, journal, host, referee, faultRate: plan.faultRate };
-  const village = new Village(world);
+  const random = new SeededRandom(`${seed}/${pool}`);
+  const plan = drawPlan(random.fork('plan'));
+  const log = new EventLog(timeline, isTraced);
+  const checker = new Checker({ random, timeline, log, server });
+  const world: World = { random, plan, timeline, log, server, checker, faultRate: plan.faultRate };
+  const scheduler = new Scheduler(world);
 
   let breach: string | null = null;
   try {
-    await timeline.run(village.holdSale());
+    await timeline.run(scheduler.runSale());
     world.faultRate = 0;
-    await timeline.run(checkEnding(world, village.people));
+    await timeline.run(checkEnding(world, scheduler.people));
     countOutcomes(world);
   } catch (error) {
     breach = error instanceof Breach ? error.message : inspect(error);
   }
-  for (const { phones } of village.people) for (const phone of phones) phone.close();
+  for (const { phones } of scheduler.people) for (const phone of phones) phone.close();
   return {
     pool,
     farmerCount: plan.farmerCount,
-    counts: journal.counts,
-    fingerprint: journal.fingerprint(),
+    counts: log.counts,
+    fingerprint: log.fingerprint(),
     breach,
   };
 }

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { EVENTS } from './journal';
+import { EVENTS } from './base/event-log';
 import type { SaleResult } from './sale';
 
 /** The counts of all pools under their headings, and then what the run came to. */

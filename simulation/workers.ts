@@ -4,8 +4,8 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createScratchDatabase } from '../dev/database';
-import type { SaleOrder, SaleResult } from './sale';
+import { createScratchDatabase } from '../dev/kit/database';
+import type { SaleTask, SaleResult } from './sale';
 
 /** In real time. The largest pool takes seconds. */
 const STUCK_AFTER_MS = 5 * MINUTE_MS;
@@ -18,9 +18,9 @@ async function answerOf<Answer>(worker: ChildProcess, exited: Promise<unknown>):
   return answer;
 }
 
-/** Runs orders on a new process and database, and removes both. Several workers can share one source of orders. */
+/** Runs tasks on a new process and database, and removes both. Several workers can share one source of tasks. */
 export async function work(
-  nextOrder: () => SaleOrder | undefined,
+  nextTask: () => SaleTask | undefined,
   onResult: (result: SaleResult) => void,
   interrupted: AbortSignal,
 ): Promise<void> {
@@ -33,12 +33,12 @@ export async function work(
   interrupted.addEventListener('abort', () => worker.kill());
   try {
     if (!(await answerOf(worker, exited))) return;
-    for (let order; worker.connected && (order = nextOrder());) {
-      worker.send(order);
+    for (let task; worker.connected && (task = nextTask());) {
+      worker.send(task);
       const result = await answerOf<SaleResult>(worker, exited);
       if (interrupted.aborted) return;
       const breach = 'The process that ran it crashed or hung.';
-      onResult(result ?? { pool: order.pool, farmerCount: 0, counts: {}, fingerprint: 'none', breach });
+      onResult(result ?? { pool: task.pool, farmerCount: 0, counts: {}, fingerprint: 'none', breach });
     }
   } finally {
     worker.kill();

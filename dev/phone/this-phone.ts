@@ -1,5 +1,4 @@
-import { SERVER_URL } from '../addresses';
-import { BROWSER_KEYS } from '../browser-keys';
+import { BROWSER_KEYS } from '../shared/browser-keys';
 
 const NUMBER_KEY = 'dev/phone-number';
 const COUNT_KEY = 'dev/phone-count';
@@ -14,7 +13,8 @@ function readPhoneNumber(): number {
 export const phoneNumber = readPhoneNumber();
 /** Keeps this phone's data apart from that of the others in the same browser. */
 export const phoneName = `phone-${phoneNumber}`;
-export const serverUrl = localStorage.getItem(BROWSER_KEYS.serverUrl) ?? SERVER_URL;
+export const serverUrl =
+  localStorage.getItem(BROWSER_KEYS.serverUrl) ?? process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 export const showsTools = localStorage.getItem(BROWSER_KEYS.appOnly) === null;
 
 export function openAnotherPhone(): void {

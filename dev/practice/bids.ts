@@ -1,10 +1,9 @@
-import { commandPath, LIMITS, type PoolView } from '@crop-pool/core';
+import { LIMITS, type PoolView } from '@crop-pool/core';
+import { Buyer } from '../kit/buyer';
 
 const LABEL = 'Practice buyer';
 const FIRST_PRICE_PER_KG = 92;
 const PRICE_STEP_PER_KG = 4;
-/** Long enough to outlast a jump of the clock. */
-const VALID_HOURS = 30 * 24;
 
 export function practiceBidCount({ bids }: PoolView): number {
   return bids.filter(({ label }) => label.startsWith(LABEL)).length;
@@ -22,15 +21,9 @@ export async function placePracticeBid(
   const cropMinor = BigInt(lot.totalKg * pricePerKg) * 10n ** BigInt(minorDigits);
   // Twice the transport cost covers it at any premium rate.
   const amountMinor = cropMinor > 2n * transportMinor ? cropMinor : cropMinor + 2n * transportMinor;
-  const response = await fetch(serverUrl + commandPath('bid'), {
-    method: 'POST',
-    headers: { 'content-type': 'application/json', authorization: `Bearer ${buyerUrl.split('/').at(-1)}` },
-    body: JSON.stringify({
-      requestId: crypto.randomUUID(),
-      amountMinor: String(amountMinor < LIMITS.amountMinor ? amountMinor : LIMITS.amountMinor),
+  await new Buyer(serverUrl)
+    .useLink(buyerUrl)
+    .bid(amountMinor < LIMITS.amountMinor ? amountMinor : LIMITS.amountMinor, {
       label: `${LABEL} ${buyerNumber}`,
-      validHours: VALID_HOURS,
-    }),
-  });
-  if (!response.ok) throw new Error(`The practice bid was refused: ${await response.text()}`);
+    });
 }

@@ -1,5 +1,5 @@
 import type { Grade } from '@crop-pool/core';
-import { produceJpeg } from '../produce-jpeg';
+import { produceJpeg } from '../kit/photos';
 
 /** What a practice neighbour brings to every pool. */
 export interface Harvest {

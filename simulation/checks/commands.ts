@@ -1,10 +1,10 @@
 import type { HttpRequest } from '@crop-pool/client';
 import { COMMAND_NAMES, commandPath, COMMANDS, type CommandName } from '@crop-pool/core';
-import type { Reply } from '../world/host';
-import type { Books } from './books';
+import type { RawReply } from '../base/server';
+import type { StoredPool } from './stored-pool';
 import { Breach, requireSame } from './breach';
-import { blankMember, EFFECTS, type Case, type PoolCommand } from './effects';
-import type { Ledger } from './ledger';
+import { blankMember, EFFECTS, type CommandContext, type PoolCommand } from './effects';
+import type { PoolModel } from './model';
 import { IS_ALLOWED, IS_IN_TIME } from './permissions';
 
 const BY_PATH = new Map(COMMAND_NAMES.map((name) => [commandPath(name), name]));
@@ -24,8 +24,8 @@ export function senderOf({ headers }: HttpRequest): Sender | undefined {
   return claims && JSON.parse(Buffer.from(claims, 'base64url').toString());
 }
 
-/** The server's final word on a command, as it went over the wire. */
-export interface Verdict {
+/** A command and the server's final answer to it, as they went over the wire. */
+export interface AnsweredCommand {
   name: CommandName;
   requestId: string;
   /** Names the command in a finding. */
@@ -37,13 +37,13 @@ export interface Verdict {
 }
 
 /** Null when the answer asks for another try. */
-export function verdictOf(
+export function answeredCommand(
   who: string,
   name: CommandName,
   request: HttpRequest,
   sent: string,
-  { status, bytes }: Reply,
-): Verdict | null {
+  { status, bytes }: RawReply,
+): AnsweredCommand | null {
   const { requestId, ...given } = JSON.parse(sent);
   const { result, code, retry } = JSON.parse(bytes.toString());
   if (retry) return null;
@@ -58,7 +58,7 @@ export function verdictOf(
   };
 }
 
-export function checkRepeat(first: Verdict, { label, status, outcome }: Verdict): void {
+export function checkRepeat(first: AnsweredCommand, { label, status, outcome }: AnsweredCommand): void {
   const before = 'result' in first.outcome ? 'applied' : 'refused';
   if (status === 200) throw new Breach('once', `${label} had been ${before}, and its repeat was applied`);
   if ('result' in first.outcome && 'refusal' in outcome) {
@@ -67,21 +67,21 @@ export function checkRepeat(first: Verdict, { label, status, outcome }: Verdict)
   requireSame('once', outcome, first.outcome, `for the repeat of ${label}, answer`);
 }
 
-/** Holds a command's first verdict against the rules, and enters it in the ledger if it was applied. */
-export function enter<Name extends PoolCommand>(
-  ledger: Ledger,
-  books: Books,
+/** Checks the first answer to a command against the rules. If the server applied the command, so does the model. */
+export function checkAndApply<Name extends PoolCommand>(
+  model: PoolModel,
+  stored: StoredPool,
   name: Name,
-  verdict: Verdict,
+  answered: AnsweredCommand,
 ): void {
-  const { label, farmerId, input, outcome } = verdict;
-  const me = ledger.member(farmerId) ?? blankMember(0);
-  const given = { ledger, books, input, farmerId, me, result: {}, ...outcome } as Case<Name>;
-  const isInTime = IS_IN_TIME[name]?.(given) ?? true;
-  const isAllowed = IS_ALLOWED[name]?.(given) ?? true;
+  const { label, farmerId, input, outcome } = answered;
+  const me = model.member(farmerId) ?? blankMember(0);
+  const context = { model, stored, input, farmerId, me, result: {}, ...outcome } as CommandContext<Name>;
+  const isInTime = IS_IN_TIME[name]?.(context) ?? true;
+  const isAllowed = IS_ALLOWED[name]?.(context) ?? true;
 
   if ('refusal' in outcome) {
-    // The ledger does not follow the bytes of uploads.
+    // The model does not follow the bytes of uploads.
     if (!isInTime || !isAllowed || outcome.refusal === 'photo_mismatch') return;
     throw new Breach(
       'once',
@@ -89,14 +89,11 @@ export function enter<Name extends PoolCommand>(
     );
   }
   if (!isInTime) {
-    const passed = Object.entries(ledger.facts.deadlinesMs).findLast(([, atMs]) => atMs <= ledger.nowMs);
-    const lateness = passed ? `${ledger.nowMs - passed[1]} ms after the ${passed[0]} deadline, ` : '';
-    throw new Breach(
-      'time',
-      `${label} was applied ${lateness}when the stage had to be ${ledger.facts.stage}`,
-    );
+    const passed = Object.entries(model.facts.deadlinesMs).findLast(([, atMs]) => atMs <= model.nowMs);
+    const lateness = passed ? `${model.nowMs - passed[1]} ms after the ${passed[0]} deadline, ` : '';
+    throw new Breach('time', `${label} was applied ${lateness}when the stage had to be ${model.facts.stage}`);
   }
   if (!isAllowed) throw new Breach('once', `${label} is against the rules, and was applied`);
-  EFFECTS[name](given);
-  ledger.extendIfAgreed();
+  EFFECTS[name](context);
+  model.extendIfAgreed();
 }

@@ -1,18 +1,18 @@
 import { naiveAllocate } from '../../packages/core/src/testing/naive-allocation';
-import type { Books } from './books';
+import type { StoredPool } from './stored-pool';
 import { Breach, requireSame } from './breach';
-import type { Ledger } from './ledger';
+import type { PoolModel } from './model';
 
-/** The shares that follow from the ledger's weights and grades, by the naive second implementation. */
-function naiveShares(ledger: Ledger, { assignments }: Books, bidMinor: bigint): Books['shares'] {
-  const { stage, members, grades } = ledger.facts;
+/** The shares that follow from the model's weights and grades, by the naive second implementation. */
+function naiveShares(model: PoolModel, { assignments }: StoredPool, bidMinor: bigint): StoredPool['shares'] {
+  const { stage, members, grades } = model.facts;
   // The grades of a farmer who has since withdrawn still count towards other sacks' consensus.
   const idAt = (seat: number): string =>
     members.find((member) => member.seat === seat)?.farmerId ?? `seat ${seat}`;
   const naive = naiveAllocate({
-    ...ledger.terms,
+    ...model.terms,
     bidMinor,
-    farmers: ledger.sellers().map(({ seat, revealedKg, confirmedKg }) => ({
+    farmers: model.sellers().map(({ seat, revealedKg, confirmedKg }) => ({
       id: idAt(seat),
       revealedKg: revealedKg ?? 0,
       deliveredKg: confirmedKg ?? (stage === 'settled' ? 0 : (revealedKg ?? 0)),
@@ -36,25 +36,25 @@ function naiveShares(ledger: Ledger, { assignments }: Books, bidMinor: bigint): 
 }
 
 /** Returns a check of one pool's stored shares. It calls `onWorkedOut` for each new set of weights. */
-export function shareChecker(onWorkedOut: () => void): (ledger: Ledger, books: Books) => void {
-  let known: { weights: string; shares: Books['shares'] } | undefined;
-  return (ledger, books) => {
-    const { stage, bids } = books.facts;
+export function shareChecker(onWorkedOut: () => void): (model: PoolModel, stored: StoredPool) => void {
+  let known: { weights: string; shares: StoredPool['shares'] } | undefined;
+  return (model, stored) => {
+    const { stage, bids } = stored.facts;
     const [accepted, second] = bids.filter(({ status }) => status === 'accepted');
     if (second) throw new Breach('money', `bids ${accepted?.id} and ${second.id} are both accepted`);
     if (!accepted || stage === 'cancelled')
-      return requireSame('money', books.shares, [], `with no sale, shares`);
+      return requireSame('money', stored.shares, [], `with no sale, shares`);
 
     const bidMinor = BigInt(accepted.amountMinor);
-    const sumMinor = books.shares.reduce((sum, { total }) => sum + BigInt(total), 0n);
+    const sumMinor = stored.shares.reduce((sum, { total }) => sum + BigInt(total), 0n);
     if (sumMinor !== bidMinor)
       throw new Breach('money', `the shares sum to ${sumMinor}, and the bid is ${bidMinor}`);
 
-    const weights = [stage, ...ledger.sellers().map(({ confirmedKg }) => confirmedKg)].join();
+    const weights = [stage, ...model.sellers().map(({ confirmedKg }) => confirmedKg)].join();
     if (weights !== known?.weights) {
-      known = { weights, shares: naiveShares(ledger, books, bidMinor) };
+      known = { weights, shares: naiveShares(model, stored, bidMinor) };
       onWorkedOut();
     }
-    requireSame('money', books.shares, known.shares, 'in the database, shares');
+    requireSame('money', stored.shares, known.shares, 'in the database, shares');
   };
 }

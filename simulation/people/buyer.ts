@@ -1,16 +1,14 @@
-import { commandPath, LIMITS, SECOND_MS, type BuyerCommandName } from '@crop-pool/core';
-import { httpOver } from '../../dev/node/http';
-import { newUuid } from '../../packages/client/src/runtime/uuid';
-import type { Dice } from '../dice';
+import { LIMITS, SECOND_MS, type BuyerCommandName, type CommandInput } from '@crop-pool/core';
+import { Actor, type SeededRandom } from '../../dev/kit';
 import { Link } from '../world/link';
 import type { World } from '../world/world';
 
 const TRIES = 4;
-const PATIENCE_MS = 30 * SECOND_MS;
+const TIMEOUT_MS = 30 * SECOND_MS;
 
 /** Bids through the buyer's API, over a link as bad as the farmers'. */
-export class Buyer {
-  private readonly dice: Dice;
+export class RandomBuyer {
+  private readonly random: SeededRandom;
   private readonly link: Link;
   private receiptToken: string | undefined;
 
@@ -18,54 +16,51 @@ export class Buyer {
     private readonly world: World,
     private readonly name: string,
   ) {
-    this.dice = world.dice.fork(name);
+    this.random = world.random.fork(name);
     this.link = new Link(world, name);
   }
 
   /** Sees the lot as it is now, and bids, replaces or withdraws after a while. */
   async act(afterMs: number): Promise<void> {
-    const { dice, receiptToken } = this;
-    const { timeline, journal, referee } = this.world;
-    const lotKg = referee.ledger?.lotKg() ?? 0;
+    const { random, receiptToken } = this;
+    const { timeline, log, checker } = this.world;
+    const lotKg = checker.model?.lotKg() ?? 0;
     await timeline.sleep(afterMs);
-    if (receiptToken && dice.chance(0.3)) return void (await this.send('withdraw', { receiptToken }));
+    if (receiptToken && random.chance(0.3)) return void (await this.send('withdraw', { receiptToken }));
     const result = await this.send('bid', {
-      amountMinor: String(this.offerMinor(lotKg)),
+      amountMinor: this.offerMinor(lotKg),
       label: this.name,
-      validHours: dice.pick([1, 24, 240, 240]),
+      validHours: random.pick([1, 24, 240, 240]),
       receiptToken,
       lotKg,
     });
-    if (result && receiptToken) journal.count('bid replaced', this.name);
+    if (result && receiptToken) log.count('bid replaced', this.name);
     this.receiptToken ??= result?.receiptToken;
   }
 
   private offerMinor(lotKg: number): bigint {
-    const { dice } = this;
-    const { pricePerKgMinor, isRound } = this.world.plan;
-    if (dice.chance(0.05)) return BigInt(dice.int(1, 20));
+    const { random } = this;
+    const { pricePerKgMinor, hasRoundFigures } = this.world.plan;
+    if (random.chance(0.05)) return BigInt(random.int(1, 20));
     const fairMinor = BigInt(lotKg) * BigInt(pricePerKgMinor);
-    const offerMinor = (fairMinor * BigInt(dice.int(8, 12))) / 10n + BigInt(isRound ? 100 : dice.int(1, 999));
-    return offerMinor < LIMITS.amountMinor ? offerMinor : LIMITS.amountMinor - BigInt(dice.int(0, 9));
+    const offerMinor =
+      (fairMinor * BigInt(random.int(8, 12))) / 10n + BigInt(hasRoundFigures ? 100 : random.int(1, 999));
+    return offerMinor < LIMITS.amountMinor ? offerMinor : LIMITS.amountMinor - BigInt(random.int(0, 9));
   }
 
   /** Resolves with the result, if the buyer ever hears one. */
-  private async send(name: BuyerCommandName, input: object): Promise<{ receiptToken?: string } | undefined> {
-    const { timeline, referee } = this.world;
-    const request = {
-      method: 'POST' as const,
-      url: commandPath(name),
-      headers: { 'content-type': 'application/json', authorization: `Bearer ${referee.books?.buyerToken}` },
-      body: JSON.stringify({
-        requestId: newUuid({ randomBytes: (length) => this.dice.bytes(length) }),
-        ...input,
-      }),
-    };
+  private async send<Name extends BuyerCommandName>(
+    name: Name,
+    input: CommandInput<Name>,
+  ): Promise<{ receiptToken?: string } | undefined> {
+    const { timeline, checker } = this.world;
+    const buyer = new Actor({ url: '', transport: this.link.transport }, checker.stored?.buyerToken);
+    const requestId = this.random.uuid();
     for (let tries = 0; tries < TRIES; tries++) {
-      const { response } = httpOver(this.link.exchange).send(request);
-      const answer = await Promise.race([response.catch(() => {}), timeline.sleep(PATIENCE_MS)]);
-      if (answer?.body.startsWith('{')) return JSON.parse(answer.body).result;
-      await timeline.sleep(this.dice.int(0, PATIENCE_MS));
+      const answered = buyer.send(name, input, requestId).catch(() => {});
+      const answer = await Promise.race([answered, timeline.sleep(TIMEOUT_MS)]);
+      if (answer) return answer.body.result ?? undefined;
+      await timeline.sleep(this.random.int(0, TIMEOUT_MS));
     }
   }
 }

@@ -1,5 +1,4 @@
 import {
-  identityFromSeed,
   isBefore,
   LIMITS,
   OPEN_STAGES,
@@ -7,20 +6,17 @@ import {
   phraseFromEntropy,
   type Stage,
 } from '@crop-pool/core';
-import { pbkdf2Sync } from 'node:crypto';
 import { Vault } from '../../packages/client/src/identity/vault';
 import { Records } from '../../packages/client/src/storage/records';
-import type { Dice, Range, Weighted } from '../dice';
+import { identityOf, PIN, type Range, type SeededRandom, type Weighted } from '../../dev/kit';
 import { Phone } from '../world/phone';
 import type { World } from '../world/world';
-
-export const PIN = '2468';
 
 /** Few, so that pools have clashes for the server to number. */
 const ALIASES = ['Hill farm', 'River farm', 'Shamba', 'खेत', 'مزرعة'];
 
 const ANY_STAGE = ['seal', ...OPEN_STAGES, 'settled'] as const;
-/** How likely each is, and the stages from which it may strike. One farmer can have several. */
+/** Things that few farmers do: each with its chance, and the stages that it can begin in. */
 const QUIRKS = [
   ['change phone', 0.15, ANY_STAGE],
   ['vanish', 0.04, ANY_STAGE],
@@ -36,17 +32,15 @@ const HARVESTS_KG: Weighted<Range> = [
   [1, [900, LIMITS.qtyKg]],
 ];
 
-/** Spares most farmers the client's key derivation in JavaScript, which would take a tenth of a run. */
-function setUpEarlier({ storage }: Phone, phrase: string, alias: string): void {
-  // BIP-39, "From mnemonic to seed".
-  const identity = identityFromSeed(pbkdf2Sync(phrase, 'mnemonic', 2048, 64, 'sha512'));
-  Vault.create(new Records(storage.store), { ...identity, phrase, alias, registered: false }, PIN);
+/** Writes the identity straight to storage, because the client's key derivation would take a tenth of a run. */
+function storeIdentity({ storage }: Phone, phrase: string, alias: string): void {
+  Vault.create(new Records(storage.store), { ...identityOf(phrase), phrase, alias, registered: false }, PIN);
 }
 
 /** A farmer, with the phones that they still have. */
 export class Person {
   readonly name: string;
-  readonly dice: Dice;
+  readonly random: SeededRandom;
   readonly phrase: string;
   readonly alias: string;
   phones: Phone[] = [];
@@ -63,19 +57,19 @@ export class Person {
     readonly number: number,
   ) {
     this.name = `farmer ${number}`;
-    const dice = (this.dice = world.dice.fork(this.name));
-    this.phrase = phraseFromEntropy(dice.bytes(PHRASE_ENTROPY_BYTES));
-    this.alias = dice.pick(ALIASES);
+    const random = (this.random = world.random.fork(this.name));
+    this.phrase = phraseFromEntropy(random.bytes(PHRASE_ENTROPY_BYTES));
+    this.alias = random.pick(ALIASES);
     for (const [quirk, chance, stages] of QUIRKS) {
-      if (dice.chance(chance * world.plan.restlessness)) this.quirks.set(quirk, dice.pick(stages));
+      if (random.chance(chance * world.plan.quirkFactor)) this.quirks.set(quirk, random.pick(stages));
     }
     const phone = this.addPhone();
-    if (dice.chance(0.75)) setUpEarlier(phone, this.phrase, this.alias);
+    if (random.chance(0.75)) storeIdentity(phone, this.phrase, this.alias);
   }
 
   /** Undefined until one of their phones has shown it. */
   get farmerId(): string | undefined {
-    return (this.knownId ??= this.phones.find(({ watch }) => watch.farmerId)?.watch.farmerId);
+    return (this.knownId ??= this.phones.find(({ checker }) => checker.farmerId)?.checker.farmerId);
   }
 
   addPhone(): Phone {
@@ -85,19 +79,21 @@ export class Person {
   }
 
   /** Whether they have this quirk, and its time has come. */
-  isAboutTo(quirk: Quirk): boolean {
-    const { books } = this.world.referee;
+  isDue(quirk: Quirk): boolean {
+    const { stored } = this.world.checker;
     const fromStage = this.quirks.get(quirk);
-    return !!fromStage && !!books && !isBefore(books.facts.stage, fromStage);
+    return !!fromStage && !!stored && !isBefore(stored.facts.stage, fromStage);
   }
 
-  /** The same, but true only once. */
-  goesOnTo(quirk: Quirk): boolean {
-    return this.isAboutTo(quirk) && this.quirks.delete(quirk);
+  /** As `isDue`, but removes the quirk, so that it happens only once. */
+  takeIfDue(quirk: Quirk): boolean {
+    return this.isDue(quirk) && this.quirks.delete(quirk);
   }
 
   typeQuantityKg(): number {
-    const qtyKg = this.world.plan.isRound ? 50 * this.dice.int(1, 6) : this.dice.within(HARVESTS_KG);
+    const qtyKg = this.world.plan.hasRoundFigures
+      ? 50 * this.random.int(1, 6)
+      : this.random.within(HARVESTS_KG);
     this.typedKg.push(qtyKg);
     return qtyKg;
   }

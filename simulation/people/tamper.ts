@@ -4,19 +4,19 @@ import type { Person } from './person';
 import { BETTER_PHOTO, SACK_PHOTO } from './photos';
 
 /** Edits the files of a closed app: the photo that waits to be sent, or else the quantity in the opening. */
-export function tamper({ journal }: World, person: Person, phone: Phone): void {
+export function tamper({ log }: World, person: Person, phone: Phone): void {
   const { storage, files } = phone;
   const outbox = JSON.parse(storage.values.get('outbox') ?? '{}');
   const [opening] = Object.values<{ qtyKg: number }>(outbox.openings ?? {});
-  if (!opening || !person.goesOnTo('tamper')) return;
+  if (!opening || !person.takeIfDue('tamper')) return;
   phone.close();
   const [unsentName] = [...files.values].find(([, bytes]) => bytes === SACK_PHOTO) ?? [];
   if (unsentName) {
     files.values.set(unsentName, BETTER_PHOTO);
-    return journal.count('swapped a photo', phone.name);
+    return log.count('swapped a photo', phone.name);
   }
   opening.qtyKg += opening.qtyKg > 1000 ? -30 : 30;
   storage.values.set('outbox', JSON.stringify(outbox));
   person.hasTampered = true;
-  journal.count('tampered with an opening', phone.name);
+  log.count('tampered with an opening', phone.name);
 }

@@ -1,24 +1,24 @@
-import { createFarmer, type Farmer, type FarmerPorts } from '@crop-pool/client';
+import { HeadlessPhone, type HeadlessPorts, type SeededRandom } from '../../dev/kit';
 import { createMemoryFiles, type MemoryFiles } from '../../dev/node/files';
 import { httpOver } from '../../dev/node/http';
 import { createSignal } from '../../dev/node/signal';
 import { createMemoryStorage } from '../../dev/node/storage';
-import { ScreenWatch } from '../checks/screen-watch';
-import type { Dice } from '../dice';
+import { PhoneChecker } from '../checks/phone-checker';
 import { Link } from './link';
 import { socketsOver } from './sockets';
 import type { World } from './world';
 
 /** A handset that runs the real client. Its store and files outlive each launch of the app. */
 export class Phone {
-  app: Farmer | null = null;
+  /** The running client. Each launch makes a new one. */
+  app: HeadlessPhone | null = null;
   dateAheadMs = 0;
-  /** The app is killed in place of the write after so many more, be it to the store or to a file. */
+  /** How many more writes, to the store or to a file, succeed before the app is killed. */
   writesUntilKill = Infinity;
-  readonly dice: Dice;
+  readonly random: SeededRandom;
   readonly link: Link;
   readonly files: MemoryFiles;
-  readonly watch: ScreenWatch;
+  readonly checker: PhoneChecker;
   readonly storage = createMemoryStorage();
   readonly online = createSignal(true);
   readonly foreground = createSignal(false);
@@ -27,19 +27,19 @@ export class Phone {
     private readonly world: World,
     readonly name: string,
   ) {
-    this.dice = world.dice.fork(name);
+    this.random = world.random.fork(name);
     this.link = new Link(world, name);
     this.files = createMemoryFiles(this.link);
-    this.watch = new ScreenWatch(world, name);
+    this.checker = new PhoneChecker(world, name);
   }
 
   /** Launches the app unless it is running. It may have been killed again by the time that this resolves. */
   async open(where: 'in front' | 'in the background'): Promise<void> {
-    this.world.journal.note(this.name, `opens the app ${where}`);
+    this.world.log.note(this.name, `opens the app ${where}`);
     this.foreground.set(where === 'in front');
     if (this.app) return;
-    const app: Farmer = (this.app = createFarmer(this.ports(() => this.app === app)));
-    app.store.subscribe((state, before) => this.app === app && this.watch.see(state, before));
+    const app: HeadlessPhone = (this.app = new HeadlessPhone(this.ports(() => this.app === app)));
+    app.farmer.store.subscribe((state, before) => this.app === app && this.checker.check(state, before));
     await app.start();
   }
 
@@ -49,18 +49,18 @@ export class Phone {
     app?.stop();
   }
 
-  private ports(isAlive: () => boolean): FarmerPorts {
-    const { timeline, journal } = this.world;
+  private ports(isAlive: () => boolean): HeadlessPorts {
+    const { timeline, log } = this.world;
     const { store, destroy } = this.storage;
     const { files, link, online, foreground } = this;
     const launchedAtMs = timeline.nowMs;
 
-    // A killed app's code runs on to the end of its turn, so it is the ports that keep it from writing.
-    const mortal =
+    // JavaScript cannot be stopped in mid-function, so the ports refuse a killed app's writes.
+    const killable =
       <Inputs extends unknown[], Result>(write: (...inputs: Inputs) => Result) =>
       (...inputs: Inputs): Result => {
         if (isAlive() && this.writesUntilKill-- === 0) {
-          journal.count('phone killed at a write', this.name);
+          log.count('phone killed at a write', this.name);
           this.close();
         }
         if (!isAlive()) throw new Error('The app has been killed');
@@ -73,16 +73,16 @@ export class Phone {
       http: httpOver(link.exchange),
       sockets: socketsOver(link),
       storage: {
-        open: async () => ({ ...store, set: mortal(store.set), remove: mortal(store.remove) }),
-        destroy: mortal(destroy),
+        open: async () => ({ ...store, set: killable(store.set), remove: killable(store.remove) }),
+        destroy: killable(destroy),
       },
-      files: { ...files, keep: mortal(files.keep), remove: mortal(files.remove) },
+      files: { ...files, keep: killable(files.keep), remove: killable(files.remove) },
       clock: {
         wallMs: () => timeline.nowMs + this.dateAheadMs,
         monotonicMs: () => timeline.nowMs - launchedAtMs,
         after: (delayMs, run) => timeline.after(delayMs, () => void run()),
       },
-      randomBytes: (length) => this.dice.bytes(length),
+      randomBytes: (length) => this.random.bytes(length),
       online,
       foreground,
     };

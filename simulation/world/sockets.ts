@@ -6,7 +6,7 @@ import type { Link } from './link';
 const ABNORMAL_CLOSURE = 1006;
 
 /** One direction of a socket: it takes time, and keeps the order. */
-function lane(link: Link): (run: () => unknown, extraMs?: number) => void {
+function orderedDelay(link: Link): (run: () => unknown, extraMs?: number) => void {
   const { timeline } = link.world;
   let lastAtMs = 0;
   return (run, extraMs = 0) => {
@@ -17,21 +17,21 @@ function lane(link: Link): (run: () => unknown, extraMs?: number) => void {
 
 /** Real WebSockets, whose frames cross a bad link in virtual time. */
 export function socketsOver(link: Link): SocketPort {
-  const { timeline, host, journal } = link.world;
+  const { timeline, server, log } = link.world;
   return {
     open(path, on) {
-      const [up, down] = [lane(link), lane(link)];
+      const [up, down] = [orderedDelay(link), orderedDelay(link)];
       let real: Socket | undefined;
       let state: 'carrying' | 'silent' | 'closed' = 'carrying';
       const isCarrying = (): boolean => state === 'carrying' && link.hasSignal;
-      // A frame and the reply to the request that caused it race in real time, so frames wait here for a fixed turn.
+      // In real time a frame races the reply to its request. Holding frames until the server is quiet fixes the order.
       const arrived: (() => void)[] = [];
       const takeArrived = (): void => arrived.splice(0).forEach((take) => take());
 
       function close(): void {
         state = 'closed';
         real?.close();
-        host.onQuiet.delete(takeArrived);
+        server.onQuiet.delete(takeArrived);
       }
 
       function cut(code = ABNORMAL_CLOSURE): void {
@@ -44,17 +44,17 @@ export function socketsOver(link: Link): SocketPort {
         const fault = link.drawFault(['event dropped', 'event delayed', 'event duplicated']);
         const hear = (): void => {
           if (!isCarrying()) return;
-          journal.note(link.name, `hears ${text}`);
+          log.note(link.name, `hears ${text}`);
           on.message(text);
         };
         if (fault === 'event duplicated') down(hear);
-        if (fault !== 'event dropped') down(hear, fault ? link.dice.int(0, 20 * SECOND_MS) : 0);
+        if (fault !== 'event dropped') down(hear, fault ? link.random.int(0, 20 * SECOND_MS) : 0);
       }
 
       up(async () => {
-        if (!host.running || !isCarrying()) return cut();
-        const url = host.running.origin.replace(/^http/, 'ws') + path;
-        host.onQuiet.add(takeArrived);
+        if (!server.running || !isCarrying()) return cut();
+        const url = server.running.url.replace(/^http/, 'ws') + path;
+        server.onQuiet.add(takeArrived);
         await new Promise((resolve) => {
           real = nodeSockets.open(url, {
             message: (text) => arrived.push(() => message(text)),
@@ -62,7 +62,7 @@ export function socketsOver(link: Link): SocketPort {
             close: (code) => resolve(arrived.push(() => down(() => cut(code)))),
           });
         });
-        timeline.after(link.dice.int(0, 20 * SECOND_MS), () => {
+        timeline.after(link.random.int(0, 20 * SECOND_MS), () => {
           const fault = isCarrying() && link.drawFault(['socket cut', 'socket gone silent']);
           if (fault === 'socket cut') cut();
           else if (fault) state = 'silent';
@@ -75,7 +75,7 @@ export function socketsOver(link: Link): SocketPort {
           up(async () => {
             if (!isCarrying()) return;
             real?.send(text);
-            await host.quiet();
+            await server.quiet();
           }),
       };
     },

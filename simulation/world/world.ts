@@ -1,18 +1,11 @@
-import type { Referee } from '../checks/referee';
-import type { Dice } from '../dice';
-import type { Journal } from '../journal';
-import type { Plan } from '../people/plan';
-import type { Timeline } from '../timeline';
-import type { Host } from './host';
+import type { SaleContext } from '../base/context';
+import type { Plan } from '../base/plan';
+import type { Checker } from '../checks/checker';
 
-/** What everyone in one sale shares. */
-export interface World {
-  dice: Dice;
+/** What the links, phones and people of one sale share. */
+export interface World extends SaleContext {
   plan: Plan;
-  timeline: Timeline;
-  journal: Journal;
-  host: Host;
-  referee: Referee;
+  checker: Checker;
   /** The share of messages that meet a fault. It drops to 0 once the sale is over. */
   faultRate: number;
 }

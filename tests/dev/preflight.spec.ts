@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
+import { readInstance } from '../../dev/instance';
+import { freePort } from '../../dev/kit';
 import { requireFreePort } from '../../dev/preflight';
-import { freePort } from '../../dev/free-port';
 import { expect, test } from '../support/server';
 
 test('with no database, npm run dev says in one sentence what to do', async () => {
@@ -19,4 +20,17 @@ test('with no database, npm run dev says in one sentence what to do', async () =
 
 test('a port that is taken is named', async ({ server }) => {
   await expect(requireFreePort(server.port)).rejects.toThrow(`Port ${server.port} is taken`);
+});
+
+test('an instance on another PORT shares no address and no data with the usual one', () => {
+  const [usual, other] = [readInstance({}), readInstance({ PORT: '3001' })];
+  expect(usual).toMatchObject({ serverPort: 3000, appPort: 8081, databaseName: 'crop_pool' });
+  for (const [key, value] of Object.entries(usual)) expect(other, key).not.toHaveProperty(key, value);
+  expect(readInstance({ APP_PORT: '9000' })).toMatchObject({ appPort: 9000, dataDir: usual.dataDir });
+});
+
+test('a bad port is named', () => {
+  expect(() => readInstance({ PORT: '80a' })).toThrow('Set PORT to a whole number');
+  expect(() => readInstance({ PORT: '65000' })).toThrow('Set APP_PORT to a whole number');
+  expect(() => readInstance({ APP_PORT: '3000' })).toThrow('different ports');
 });

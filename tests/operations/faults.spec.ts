@@ -3,11 +3,10 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { uploadPath, UPLOADS_PATH } from '@crop-pool/core';
-import { smallPhoto } from '../support/actors';
-import { saleAt } from '../support/sale';
+import { creationHeaders, saleAt, smallPhoto, TUS_HEADERS, type ServerProcess } from '../../dev/kit';
 import { subscribe } from '../support/socket';
 import { KGS, startLoad, type Load } from './load';
-import { test as base, expect, holdCommands, type ServerProcess } from './processes';
+import { test as base, expect, holdCommands } from './processes';
 import { relayDatabase, startRelay } from './relay';
 
 interface Cluster {
@@ -65,14 +64,8 @@ test('SIGKILL in mid-command and mid-upload loses nothing', async ({ cluster, db
   const { poolId, farmers } = await saleAt(cluster.first, 'seal');
   const sealing = { input: await farmers[0]!.prepareSeal(poolId, 120), requestId: randomUUID() };
   const [photo, entryId, sentBytes] = [await smallPhoto(800, 600), randomUUID(), 100_000];
-  const tus = { 'tus-resumable': '1.0.0', 'content-type': 'application/offset+octet-stream' };
-  const creation = {
-    'upload-length': photo.length,
-    'upload-metadata': `poolId ${btoa(poolId)},entryId ${btoa(entryId)}`,
-  };
   const headers = {
-    ...tus,
-    ...creation,
+    ...creationHeaders(poolId, entryId, photo.length),
     'content-length': photo.length,
     authorization: `Bearer ${farmers[1]!.token}`,
   };
@@ -105,15 +98,9 @@ test('SIGKILL in mid-command and mid-upload loses nothing', async ({ cluster, db
 
   const [sealer, uploader] = farmers.map((farmer) => farmer.via(cluster.second.url));
   expect((await sealer!.send('seal', sealing.input, sealing.requestId)).status).toBe(200);
-  const path = uploadPath(poolId, entryId);
-  expect((await uploader!.fetch(path, { method: 'HEAD', headers: tus })).headers.get('upload-offset')).toBe(
-    String(sentBytes),
-  );
-  await uploader!.fetch(path, {
-    method: 'PATCH',
-    headers: { ...tus, 'upload-offset': String(sentBytes) },
-    body: new Uint8Array(photo.subarray(sentBytes)),
-  });
+  const head = await uploader!.fetch(uploadPath(poolId, entryId), { method: 'HEAD', headers: TUS_HEADERS });
+  expect(head.headers.get('upload-offset')).toBe(String(sentBytes));
+  await uploader!.uploadRest(poolId, entryId, photo, sentBytes);
   await uploader!.do('seal', {
     poolId,
     entryId,

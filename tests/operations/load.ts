@@ -1,14 +1,11 @@
 import { hash } from 'node:crypto';
-import { createFarmer, nextStep, type Step } from '@crop-pool/client';
 import { expect } from '@playwright/test';
+import { actUntil, Buyer, HeadlessPhone, smallPhoto, termsFrom } from '../../dev/kit';
 import { nodeClock } from '../../dev/node/clock';
 import { createNodePorts } from '../../dev/node/ports';
-import { Actor, smallPhoto } from '../support/actors';
-import { termsFrom } from '../support/sale';
 
-export const BID_MINOR = 100_001n;
+const BID_MINOR = 100_001n;
 export const KGS = [120, 250, 75];
-const PATIENTLY = { intervals: [10], timeout: 60_000 };
 // The first retries come sooner. Timeouts, heartbeats and polling keep their real length.
 const clock = {
   ...nodeClock,
@@ -45,64 +42,40 @@ export function startLoad(serverUrl: string, groupCount = 3) {
       );
       return transfer;
     };
-    const farmer = createFarmer(ports);
-    await farmer.start();
-    await farmer.createIdentity({ phrase: farmer.newPhrase(), alias, pin: '2468' });
-    return { farmer, ports };
+    return (await new HeadlessPhone(ports).start()).createIdentity(alias);
   }
 
-  async function sell(phones: Awaited<ReturnType<typeof newPhone>>[]) {
-    const terms = termsFrom(Date.now(), { expectedFarmers: phones.length });
-    const initiator = phones[0]!.farmer;
-    const poolId = await initiator.createPool(terms);
-    await expect.poll(() => initiator.store.getState().pools[poolId]?.view, PATIENTLY).toBeTruthy();
-    const { code, buyerUrl } = initiator.store.getState().pools[poolId]!.view!;
-    const buyer = new Actor(serverUrl, buyerUrl!.split('/').at(-1)!);
+  /** Repeats one request until a server takes it. */
+  async function bid(buyerUrl: string, requestId: string) {
+    const buyer = new Buyer(serverUrl).useLink(buyerUrl);
+    const offer = { amountMinor: BID_MINOR, label: 'Buyer 1', validHours: 1 };
+    const send = async () => (await buyer.send('bid', offer, requestId).catch(() => null))?.body.result;
+    await expect.poll(send, { intervals: [10], timeout: 60_000 }).toBeTruthy();
+  }
 
-    const totals = phones.map(async ({ farmer, ports }, at) => {
-      const pool = () => farmer.store.getState().pools[poolId]!;
-      const reach = (step: Step) =>
-        expect
-          .poll(() => nextStep(pool(), farmer.store.getState().outbox, farmer.serverNowMs()), PATIENTLY)
-          .toBe(step);
-      if (at > 0) await farmer.join(code, { ...terms, poolId, memberCount: 1, joined: false });
-      const photo = await smallPhoto(640, 480);
+  async function sell(phones: HeadlessPhone[]) {
+    const terms = termsFrom(Date.now(), { expectedFarmers: phones.length });
+    const initiator = phones[0]!;
+    const poolId = await initiator.farmer.createPool(terms);
+    const viewOn = (phone: HeadlessPhone) => phone.pool(poolId)!.view!;
+    await initiator.until(() => viewOn(initiator));
+    const { code, buyerUrl } = viewOn(initiator);
+
+    const bidding = initiator.until(() => viewOn(initiator).stage === 'bidding');
+    const selling = phones.map(async (phone, at) => {
+      if (at > 0) await phone.farmer.join(code, { ...terms, poolId, memberCount: 1, joined: false });
+      const [qtyKg, photo] = [KGS[at], await smallPhoto(640, 480)];
       load.photoHashes.push(hash('sha256', photo));
-      await farmer.seal({
-        poolId,
-        qtyKg: KGS[at]!,
-        grade: 'A',
-        autoReveal: true,
-        photoUri: ports.files.capture(photo),
+      // A spare vote or confirmation could come after the stage has ended, and the tests allow no refusal.
+      await actUntil(phone, poolId, 'settled', {
+        entry: () => ({ qtyKg, photo }),
+        bidId: ([only]) => (qtyKg === Math.max(...KGS) ? only!.id : undefined),
+        neighbour: (awaiting) =>
+          awaiting.find(({ seat }) => seat === (viewOn(phone).mySeat % phones.length) + 1),
       });
-      await reach('grade');
-      for (const { sackId } of pool().view!.mySacks)
-        await farmer.queue('grade', { poolId, sackId, scores: [4, 5, 3] });
-      if (KGS[at] === Math.max(...KGS)) {
-        await expect.poll(() => pool().view!.stage, PATIENTLY).toBe('bidding');
-        const bid = () =>
-          buyer.send('bid', { amountMinor: BID_MINOR, label: 'Buyer 1', validHours: 1 }, poolId);
-        await expect
-          .poll(
-            () =>
-              bid().then(
-                ({ body }) => body.result,
-                () => null,
-              ),
-            PATIENTLY,
-          )
-          .toBeTruthy();
-        await farmer.queue('vote', { poolId, bidId: 1 });
-      }
-      await reach('record');
-      const { members, mySeat } = pool().view!;
-      const next = members[mySeat % members.length]!;
-      await farmer.queue('delivery', { poolId, deliveredKg: KGS[at]! });
-      await farmer.queue('confirm', { poolId, seat: next.seat, deliveredKg: next.revealedKg!, typed: true });
-      await reach('settled');
-      return pool().view!.myShare!.totalMinor;
     });
-    expect((await Promise.all(totals)).reduce((sum, total) => sum + total)).toBe(BID_MINOR);
+    await Promise.all([...selling, bidding.then(() => bid(buyerUrl!, poolId))]);
+    expect(phones.reduce((sum, phone) => sum + viewOn(phone).myShare!.totalMinor, 0n)).toBe(BID_MINOR);
     load.settledPoolIds.push(poolId);
   }
 
@@ -112,7 +85,7 @@ export function startLoad(serverUrl: string, groupCount = 3) {
       // Each starts a pool in turn, since one farmer may start only so many in an hour.
       for (; !finishing; phones.push(phones.shift()!)) await sell(phones);
     } finally {
-      for (const { farmer } of phones) farmer.stop();
+      for (const phone of phones) phone.stop();
     }
   });
   return load;

@@ -1,46 +1,12 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { openDatabase, type Database } from '@crop-pool/server';
-import { freePort } from '../../dev/free-port';
-import { test as base, expect, JWT_SECRET } from '../support/server';
+import { launchServer, type ServerProcess } from '../../dev/kit';
+import { test as base, expect } from '../support/server';
 
 export { expect };
 
-type Settings = Record<string, string | undefined>;
-
-/** `maxFileBytes` makes the system refuse longer files, as a full disk does. */
-function launch(settings: Settings, maxFileBytes?: number) {
-  const limit = maxFileBytes ? `ulimit -f ${Math.floor(maxFileBytes / 1024)}; ` : '';
-  const child = spawn('sh', ['-c', `${limit}exec node apps/server/dist/main.js`], {
-    env: { ...process.env, ...settings },
-  });
-  const running = {
-    port: Number(settings.PORT),
-    url: `http://127.0.0.1:${settings.PORT}`,
-    stdout: '',
-    stderr: '',
-    exitCode: once(child, 'close').then(([code]) => code as number | null),
-    async ready() {
-      await expect
-        .poll(() => running.stdout + running.stderr, { intervals: [20], timeout: 60_000 })
-        .toContain('Server listening');
-      return running;
-    },
-    kill(signal: NodeJS.Signals) {
-      child.kill(signal);
-      return running.exitCode;
-    },
-  };
-  child.stdout.on('data', (data) => (running.stdout += data));
-  child.stderr.on('data', (data) => (running.stderr += data));
-  return running;
-}
-
-export type ServerProcess = ReturnType<typeof launch>;
-
 interface Fixtures {
   /** The compiled server in a process of its own. All of a test's processes share a database and photos. */
-  launch(settings?: Settings, maxFileBytes?: number): Promise<ServerProcess>;
+  launch(settings?: NodeJS.ProcessEnv, maxFileBytes?: number): Promise<ServerProcess>;
   db: Database & { rows(text: string, ...values: unknown[]): Promise<any[]> };
 }
 
@@ -48,17 +14,12 @@ export const test = base.extend<Fixtures>({
   async launch({ databaseUrl, photoDir }, use, testInfo) {
     const launched: ServerProcess[] = [];
     await use(async (settings, maxFileBytes) => {
-      const PORT = String(await freePort());
-      const usual = {
-        DATABASE_URL: databaseUrl,
-        PHOTO_DIR: photoDir,
-        JWT_SECRET,
-        PUBLIC_URL: `http://127.0.0.1:${PORT}`,
-      };
-      launched.push(
-        launch({ ...usual, PORT, HOST: '127.0.0.1', EXPO_ACCESS_TOKEN: '', ...settings }, maxFileBytes),
-      );
-      return launched.at(-1)!;
+      const server = await launchServer({
+        settings: { DATABASE_URL: databaseUrl, PHOTO_DIR: photoDir, ...settings },
+        maxFileBytes,
+      });
+      launched.push(server);
+      return server;
     });
     await Promise.all(launched.map((each) => each.kill('SIGKILL')));
     if (testInfo.errors.length > 0) for (const { stderr } of launched) console.error(stderr);

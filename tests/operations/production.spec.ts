@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { createScratchDatabase } from '../../dev/database';
+import { createScratchDatabase } from '../../dev/kit';
 import { saleAt, termsFrom } from '../support/sale';
-import { freePort } from '../../dev/free-port';
+import { freePort } from '../../dev/kit';
 import { subscribe } from '../support/socket';
 import { expect, holdCommands, test } from './processes';
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { jpegProblem } from '../../apps/server/src/foundation/photos/jpeg';
 import { render } from '../../apps/server/src/foundation/photos/render';
-import { produceJpeg } from '../../dev/produce-jpeg';
+import { produceJpeg } from '../../dev/kit';
 
 test('a photo with flawed bytes is either refused at the seal or can be shown', async () => {
   const picture = sharp(await produceJpeg({ crop: 'beans', quality: 0.5, seed: 1 })).resize(96);

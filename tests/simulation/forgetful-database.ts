@@ -1,9 +1,9 @@
-import { Host } from '../../simulation/world/host';
+import { SimulatedServer } from '../../simulation/base/server';
 
 // Preloaded into a simulation, this files every outcome under a wrong requestId, so that no repeat is recognised.
 
-const { install } = Host.prototype;
-Host.prototype.install = async function () {
+const { install } = SimulatedServer.prototype;
+SimulatedServer.prototype.install = async function () {
   await install.call(this);
   await this.db.pool.query(`
     create function misfile() returns trigger language plpgsql as

@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
-import { EVENTS } from '../../simulation/journal';
+import { EVENTS } from '../../simulation/base/event-log';
 
 function run(command: string, env = {}) {
   const { status, stdout, stderr } = spawnSync(command, {

@@ -1,7 +1,7 @@
 import { PHRASE_ENTROPY_BYTES, phraseFromEntropy, type Language } from '@crop-pool/core';
 import type { BrowserContext, BrowserContextOptions, Locator, Page } from '@playwright/test';
 import { randomBytes } from 'node:crypto';
-import { BROWSER_KEYS } from '../../dev/browser-keys';
+import { BROWSER_KEYS } from '../../dev/shared/browser-keys';
 import type {} from '../../dev/phone/handle';
 import type { DeviceSettings } from '../../dev/phone/stand-ins/device';
 import { test as base, expect } from './server';

@@ -1,15 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buildServer, migrate, openDatabase, type ServerOptions } from '@crop-pool/server';
+import { migrate, openDatabase, type ServerOptions } from '@crop-pool/server';
 import { test as base } from '@playwright/test';
-import { createScratchDatabase } from '../../dev/database';
-import { freePort } from '../../dev/free-port';
-import { createMovableClock } from '../../dev/movable-clock';
+import { createMovableClock, createScratchDatabase, freePort, serve } from '../../dev/kit';
 
 export { expect } from '@playwright/test';
-
-export const JWT_SECRET = '7c1f0b9a5e3d48c2a6f4e8d0b7193c5e2a4d6f8091b3c5d7';
+export { JWT_SECRET } from '../../dev/kit';
 
 /** The real server in this process, on a migrated database, with a clock that the test can move. */
 export async function startServer(
@@ -23,21 +20,16 @@ export async function startServer(
   const url = `http://127.0.0.1:${port}`;
   const logLines: string[] = [];
 
-  const start = async () => {
-    const built = await buildServer({
+  const start = () =>
+    serve({
       db,
       clock,
       photoDir,
-      push: null,
-      jwtSecret: JWT_SECRET,
-      publicUrl: url,
+      port,
       corsOrigins: [/^http:\/\/(localhost|127\.0\.0\.1):\d+$/],
       logger: { level: 'debug', stream: { write: (line) => void logLines.push(line) } },
       ...options,
     });
-    await built.app.listen({ port, host: '127.0.0.1' });
-    return built;
-  };
 
   const server = {
     url,
@@ -55,12 +47,7 @@ export async function startServer(
       clock.jumpTo(atMs);
       await server.built.advanceDuePools();
     },
-    async stop() {
-      const closed = server.built.app.close();
-      for (const socket of server.built.app.websocketServer.clients) socket.terminate();
-      const cutting = setInterval(() => server.built.app.server.closeAllConnections(), 20);
-      await closed.finally(() => clearInterval(cutting));
-    },
+    stop: (): Promise<void> => server.built.stop(),
     /** After `stop`: the same address, database and photos. */
     async start() {
       server.built = await start();

@@ -1,6 +1,6 @@
 import { cpSync } from 'node:fs';
-import { createScratchDatabase } from '../../dev/database';
-import { createMovableClock, type MovableClock } from '../../dev/movable-clock';
+import { createScratchDatabase } from '../../dev/kit';
+import { createMovableClock, type MovableClock } from '../../dev/kit';
 import { test as base, type Phone } from '../client/phones';
 import { ApiFarmer } from '../support/actors';
 import { FIXTURE_DIR, loadDump, readFixture, stored } from './stored-data';

@@ -1,4 +1,4 @@
-import { controlPath, type Controls } from '../../controls';
+import { controlPath, type Controls } from '../../shared/controls';
 import { serverUrl } from '../this-phone';
 
 export async function control<Name extends keyof Controls>(

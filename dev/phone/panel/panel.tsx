@@ -1,7 +1,7 @@
 import type { Farmer } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import type { PracticeStatus } from '../../controls';
+import type { PracticeStatus } from '../../shared/controls';
 import { device } from '../stand-ins/device';
 import { BuyerTools } from './buyer-tools';
 import { control } from './control';

@@ -1,4 +1,4 @@
-import { PICTURE_SIZE, producePicture, type Produce } from '../../produce-picture';
+import { PICTURE_SIZE, producePicture, type Produce } from '../../shared/produce-picture';
 
 /** What the stand-in camera is pointed at. */
 export type Scene = { kind: 'drawn' | 'file'; uri: string } | { kind: 'webcam'; stream: MediaStream };

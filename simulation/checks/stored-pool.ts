@@ -24,14 +24,14 @@ export interface Bid {
   votedKg: number;
 }
 
-/** All that commands and time do to a pool. The ledger works it out, and the database must hold the same. */
+/** All that commands and time do to a pool. The model works it out, and the database must hold the same. */
 export interface Facts {
   stage: Stage;
   cancelReason: CancelReason | null;
   deadlinesMs: DeadlinesMs;
   members: Member[];
   bids: Bid[];
-  // These four go by "who>whom", in seats. A report adds its kind, and a block names a farmerId.
+  // The keys of these four are "<actor's seat>><other's seat>". A report adds its kind; a block ends in a farmerId.
   grades: Map<string, Scores>;
   confirmations: Map<string, number>;
   reports: Set<string>;
@@ -39,7 +39,7 @@ export interface Facts {
 }
 
 /** A pool as the database holds it. */
-export interface Books {
+export interface StoredPool {
   facts: Facts;
   code: string;
   buyerToken: string;
@@ -49,7 +49,7 @@ export interface Books {
   shares: { id: string; core: string; premium: string; transport: string; total: string }[];
 }
 
-const BOOKS = `
+const STORED_POOL = `
   select stage, cancel_reason as "cancelReason", code, buyer_token as "buyerToken", due_at_ms as "dueAtMs",
     json_build_object('seal', seal_deadline_ms, 'reveal', reveal_deadline_ms, 'grading', grading_deadline_ms,
       'bidding', bidding_deadline_ms, 'delivery', delivery_deadline_ms) as "deadlinesMs",
@@ -80,8 +80,8 @@ const BOOKS = `
       from blocks join members using (account_id) where pool_id = $1) as blocks
   from pools where id = $1`;
 
-export async function readBooks(db: Database, poolId: string): Promise<Books | null> {
-  const [row] = (await db.pool.query({ name: 'books', text: BOOKS, values: [poolId] })).rows;
+export async function readStoredPool(db: Database, poolId: string): Promise<StoredPool | null> {
+  const [row] = (await db.pool.query({ name: 'stored pool', text: STORED_POOL, values: [poolId] })).rows;
   if (!row) return null;
   const { code, buyerToken, dueAtMs, assignments, shares, ...plain } = row;
   const blocksById = new Map<string, string>(row.blocks);

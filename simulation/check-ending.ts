@@ -1,12 +1,13 @@
-import { nextStep, type Farmer, type FarmerState } from '@crop-pool/client';
+import type { FarmerState } from '@crop-pool/client';
 import { isOpenStage, queryRequest, SECOND_MS } from '@crop-pool/core';
-import type { Person } from '../people/person';
-import type { Phone } from '../world/phone';
-import type { World } from '../world/world';
-import type { Books } from './books';
-import { Breach, requireSame, show } from './breach';
-import type { Ledger } from './ledger';
-import { viewIn } from './screen-watch';
+import type { HeadlessPhone } from '../dev/kit';
+import type { Person } from './people/person';
+import type { Phone } from './world/phone';
+import type { World } from './world/world';
+import type { StoredPool } from './checks/stored-pool';
+import { Breach, requireSame, show } from './checks/breach';
+import type { PoolModel } from './checks/model';
+import { viewIn } from './checks/phone-checker';
 
 /** Enough, on a sound link, to sign in and read the pool. Each queued action is given as long again. */
 const CATCH_UP_MS = 15 * SECOND_MS;
@@ -15,47 +16,47 @@ const unfinished = ({ outbox }: FarmerState): string[] =>
   outbox.flatMap(({ kind, status }) => (status === 'refused' ? [] : `${kind} (${status})`));
 
 /** Opens the app, and presses nothing. */
-async function catchUp({ timeline }: World, phone: Phone): Promise<Farmer> {
+async function catchUp({ timeline }: World, phone: Phone): Promise<HeadlessPhone> {
   phone.writesUntilKill = Infinity;
   await phone.open('in front');
-  const app = phone.app as Farmer;
-  await timeline.sleep(CATCH_UP_MS * (1 + unfinished(app.store.getState()).length));
+  const app = phone.app as HeadlessPhone;
+  await timeline.sleep(CATCH_UP_MS * (1 + unfinished(app.state()).length));
   return app;
 }
 
 async function checkPhone(
   world: World,
-  ledger: Ledger,
-  books: Books,
+  model: PoolModel,
+  stored: StoredPool,
   person: Person,
   phone: Phone,
 ): Promise<void> {
-  const { referee, timeline } = world;
-  const { poolId } = ledger.terms;
+  const { checker, timeline } = world;
+  const { poolId } = model.terms;
   const app = await catchUp(world, phone);
-  const state = app.store.getState();
+  const state = app.state();
   if (!state.profile) return;
   const { farmerId } = state.profile;
-  if (referee.erasures.get(farmerId) === phone.name) {
+  if (checker.erasures.get(farmerId) === phone.name) {
     throw new Breach('ending', `${phone.name} had its farmer's data deleted, and has not been wiped`);
   }
-  if (state.link === 'erased' && referee.erasures.has(farmerId)) return;
+  if (state.link === 'erased' && checker.erasures.has(farmerId)) return;
 
   requireSame('ending', state.link, 'live', `on a sound network, ${phone.name}'s link`);
   if (unfinished(state).length)
     throw new Breach('ending', `${phone.name} is stuck with ${unfinished(state).join(', ')}`);
-  const step = state.pools[poolId] && nextStep(state.pools[poolId], state.outbox, app.serverNowMs());
+  const step = app.step(poolId);
   if (step && step !== 'not_joined')
-    requireSame('ending', step, ledger.facts.stage, `${phone.name}'s last step`);
+    requireSame('ending', step, model.facts.stage, `${phone.name}'s last step`);
   const view = viewIn(state);
-  const whole = await timeline.still(() =>
-    referee.views.read(farmerId, queryRequest('pool', { poolId }).path),
+  const whole = await timeline.withTimeStopped(() =>
+    checker.views.read(farmerId, queryRequest('pool', { poolId }).path),
   );
   requireSame('ending', view, whole, `at the end on ${phone.name}, view`);
 
-  const me = ledger.member(farmerId);
-  const { stage, cancelReason } = ledger.facts;
-  const totalMinor = books.shares.find(({ id }) => id === farmerId)?.total;
+  const me = model.member(farmerId);
+  const { stage, cancelReason } = model.facts;
+  const totalMinor = stored.shares.find(({ id }) => id === farmerId)?.total;
   const shown = view && {
     stage: view.stage,
     cancelReason: view.cancelReason,
@@ -69,14 +70,14 @@ async function checkPhone(
   );
 
   if (me && totalMinor && !person.hasTampered) {
-    const failed = (await app.checkPool(poolId)).checks.filter(({ outcome }) => outcome === 'failed');
+    const failed = (await app.farmer.checkPool(poolId)).checks.filter(({ outcome }) => outcome === 'failed');
     if (failed.length) throw new Breach('ending', `"Check this pool" on ${phone.name} finds ${show(failed)}`);
   }
-  world.journal.count('phones checked at the end');
+  world.log.count('phones checked at the end');
 }
 
-function checkEntry(ledger: Ledger, person: Person): void {
-  const { status, revealedKg } = ledger.member(person.farmerId) ?? {};
+function checkEntry(model: PoolModel, person: Person): void {
+  const { status, revealedKg } = model.member(person.farmerId) ?? {};
   if (status === 'rejected' && !person.hasTampered)
     throw new Breach('once', `${person.name}'s honest entry was rejected`);
   if (revealedKg && !person.typedKg.includes(revealedKg)) {
@@ -84,21 +85,21 @@ function checkEntry(ledger: Ledger, person: Person): void {
   }
 }
 
-/** Call when the sale is over and the last stray request has landed. Even a farmer who vanished comes back to look. */
+/** Call once the sale is over and every delayed request has arrived. It opens vanished farmers' phones too. */
 export async function checkEnding(world: World, people: Person[]): Promise<void> {
   // What is still queued can change an ended pool, as a late report does, so it goes first.
-  for (const phone of people.flatMap(({ phones }) => phones).filter(({ watch }) => watch.hasUnsent())) {
+  for (const phone of people.flatMap(({ phones }) => phones).filter(({ checker }) => checker.hasUnsent())) {
     await catchUp(world, phone);
     phone.close();
   }
-  const { ledger, books } = world.referee;
-  if (!ledger || !books || isOpenStage(books.facts.stage)) {
-    throw new Breach('ending', `nothing is left to happen, and the pool is at ${books?.facts.stage}`);
+  const { model, stored } = world.checker;
+  if (!model || !stored || isOpenStage(stored.facts.stage)) {
+    throw new Breach('ending', `nothing is left to happen, and the pool is at ${stored?.facts.stage}`);
   }
   for (const person of people) {
-    checkEntry(ledger, person);
+    checkEntry(model, person);
     for (const phone of person.phones) {
-      await checkPhone(world, ledger, books, person, phone);
+      await checkPhone(world, model, stored, person, phone);
       phone.close();
     }
   }

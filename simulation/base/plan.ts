@@ -6,7 +6,7 @@ import {
   type OpenStage,
   type PoolTerms,
 } from '@crop-pool/core';
-import type { Dice, Range, Weighted } from '../dice';
+import type { SeededRandom, Range, Weighted } from '../../dev/kit';
 
 /** Most real pools are a handful of neighbours. */
 const FARMER_COUNTS: Weighted<Range> = [
@@ -22,42 +22,42 @@ const STAGE_LENGTHS_MS: Weighted<Range> = [
   [1, [12 * HOUR_MS, 2 * DAY_MS]],
 ];
 
-/** The character of one sale. */
+/** What is drawn once for a whole sale. */
 export interface Plan {
   farmerCount: number;
   faultRate: number;
   /** Multiplies the chance of each quirk, so that in some pools they pile up. */
-  restlessness: number;
-  /** A step that the whole village fails to take. */
-  flop: 'nobody seals' | 'nobody bids' | 'nobody delivers' | null;
+  quirkFactor: number;
+  /** A step that nobody takes. */
+  missedStep: 'nobody seals' | 'nobody bids' | 'nobody delivers' | null;
   /** The stage in which most farmers ask for another day. */
   slowStage: OpenStage | null;
   /** Whole bags and round prices make equal remainders, which only the tie rule can settle. */
-  isRound: boolean;
+  hasRoundFigures: boolean;
   pricePerKgMinor: number;
   termsAt(nowMs: number): PoolTerms;
 }
 
-export function drawPlan(dice: Dice): Plan {
-  const farmerCount = dice.within(FARMER_COUNTS);
-  const pricePerKgMinor = dice.pick([1, 40, 4500, 9200, 250_000, 10 ** 12]);
-  const lengthsMs = OPEN_STAGES.map((stage) => [stage, dice.within(STAGE_LENGTHS_MS)] as const);
+export function drawPlan(random: SeededRandom): Plan {
+  const farmerCount = random.within(FARMER_COUNTS);
+  const pricePerKgMinor = random.pick([1, 40, 4500, 9200, 250_000, 10 ** 12]);
+  const lengthsMs = OPEN_STAGES.map((stage) => [stage, random.within(STAGE_LENGTHS_MS)] as const);
   const terms = {
     crop: 'Maize',
     currency: 'KES',
     minorDigits: 2,
-    premiumRateBp: dice.pick([0, 1000, 1000, 3000, dice.int(1, 2999)]),
-    transportMinor: BigInt(dice.pick([0, pricePerKgMinor * 10, dice.int(1, pricePerKgMinor * 20)])),
-    expectedFarmers: Math.max(2, farmerCount + dice.pick([-1, 0, 0, 0, 0, 1])),
+    premiumRateBp: random.pick([0, 1000, 1000, 3000, random.int(1, 2999)]),
+    transportMinor: BigInt(random.pick([0, pricePerKgMinor * 10, random.int(1, pricePerKgMinor * 20)])),
+    expectedFarmers: Math.max(2, farmerCount + random.pick([-1, 0, 0, 0, 0, 1])),
   };
   return {
     farmerCount,
     pricePerKgMinor,
-    faultRate: dice.pick([0.02, 0.1, 0.1, 0.2, 0.35]),
-    restlessness: dice.chance(0.15) ? 5 : 1,
-    flop: dice.chance(0.06) ? dice.pick(['nobody seals', 'nobody bids', 'nobody delivers']) : null,
-    slowStage: dice.chance(0.2) ? dice.pick(OPEN_STAGES) : null,
-    isRound: dice.chance(0.5),
+    faultRate: random.pick([0.02, 0.1, 0.1, 0.2, 0.35]),
+    quirkFactor: random.chance(0.15) ? 5 : 1,
+    missedStep: random.chance(0.06) ? random.pick(['nobody seals', 'nobody bids', 'nobody delivers']) : null,
+    slowStage: random.chance(0.2) ? random.pick(OPEN_STAGES) : null,
+    hasRoundFigures: random.chance(0.5),
     termsAt(nowMs) {
       const deadlines = lengthsMs.map(([stage, lengthMs]) => [stage, (nowMs += lengthMs)]);
       return { ...terms, deadlinesMs: Object.fromEntries(deadlines) as DeadlinesMs };

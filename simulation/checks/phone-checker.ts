@@ -1,15 +1,16 @@
 import { isWaiting, type FarmerState, type QueuedAction } from '@crop-pool/client';
 import type { PoolView, Stage } from '@crop-pool/core';
-import type { World } from '../world/world';
+import type { SaleContext } from '../base/context';
 import { Breach, requireSame } from './breach';
+import type { Checker } from './checker';
 import { requireForward } from './views';
 
 export function viewIn({ pools }: FarmerState): PoolView | null {
   return Object.values(pools).find(({ view }) => view)?.view ?? null;
 }
 
-/** Follows all that one phone shows its farmer, across kills and restarts. */
-export class ScreenWatch {
+/** Checks every state that one phone shows its farmer, across kills and restarts. */
+export class PhoneChecker {
   farmerId: string | undefined;
   /** The refusals that the farmer has tapped away. */
   readonly dismissed = new Set<string>();
@@ -17,7 +18,7 @@ export class ScreenWatch {
   private stage: Stage | undefined;
 
   constructor(
-    private readonly world: World,
+    private readonly context: SaleContext & { checker: Checker },
     private readonly name: string,
   ) {}
 
@@ -25,7 +26,7 @@ export class ScreenWatch {
     return this.actions.some(isWaiting);
   }
 
-  see(state: FarmerState, before: FarmerState): void {
+  check(state: FarmerState, before: FarmerState): void {
     try {
       this.checkIdentity(state);
       if (!state.profile) return;
@@ -33,12 +34,12 @@ export class ScreenWatch {
       this.checkView(state.profile.farmerId, viewIn(state), viewIn(before));
     } catch (error) {
       // Thrown from here, it would land in the client, which would take it for a failed request.
-      this.world.timeline.fail(error);
+      this.context.timeline.fail(error);
     }
   }
 
   private checkIdentity({ phase, profile }: FarmerState): void {
-    const isWiped = phase === 'new' && this.farmerId && !this.world.referee.erasures.has(this.farmerId);
+    const isWiped = phase === 'new' && this.farmerId && !this.context.checker.erasures.has(this.farmerId);
     if (isWiped || phase === 'key_lost' || phase === 'unreadable') {
       throw new Breach('once', `${this.name} has lost what it had stored, and is in phase ${phase}`);
     }
@@ -46,31 +47,31 @@ export class ScreenWatch {
   }
 
   private checkOutbox(actions: QueuedAction[]): void {
-    const { referee, journal } = this.world;
+    const { checker, log } = this.context;
     const gone = new Map(this.actions.map((action) => [action.requestId, action]));
     this.actions = actions;
     for (const action of actions) {
       const { requestId, status } = action;
-      if (!gone.delete(requestId)) journal.count('actions followed on phones');
-      if (status === 'refused') referee.shownRefused.add(requestId);
+      if (!gone.delete(requestId)) log.count('actions followed on phones');
+      if (status === 'refused') checker.shownRefused.add(requestId);
       if (status === 'refused' && this.isApplied(action))
         this.fail(action, 'is shown as refused, and was applied');
       if (status === 'received' && !this.isApplied(action))
         this.fail(action, 'is shown as received, and was not applied');
     }
     for (const action of gone.values()) {
-      if (this.isApplied(action) || this.dismissed.has(action.requestId) || this.isMoot(action)) continue;
+      if (this.isApplied(action) || this.dismissed.has(action.requestId) || this.isNeedless(action)) continue;
       this.fail(action, 'left the outbox, neither applied nor dismissed');
     }
   }
 
   private isApplied({ requestId }: QueuedAction): boolean {
-    return this.world.referee.verdicts.get(requestId)?.status === 200;
+    return this.context.checker.answers.get(requestId)?.status === 200;
   }
 
   /** A reveal has nothing left to do if the farmer's other phone has opened the entry, or sealed the one that stands. */
-  private isMoot({ kind, input }: QueuedAction): boolean {
-    const me = this.world.referee.ledger?.member(this.farmerId);
+  private isNeedless({ kind, input }: QueuedAction): boolean {
+    const me = this.context.checker.model?.member(this.farmerId);
     if (kind !== 'reveal') return false;
     return me?.sealed?.entryId !== input.entryId || me.status === 'revealed' || me.status === 'rejected';
   }
@@ -86,9 +87,9 @@ export class ScreenWatch {
     if (before && view.version < before.version) {
       throw new Breach('time', `${this.name} went from version ${before.version} back to ${view.version}`);
     }
-    const sample = this.world.referee.views.sample(farmerId, view.version);
+    const sample = this.context.checker.views.sample(farmerId, view.version);
     if (!sample) return;
     requireSame('ending', view, sample, `at version ${view.version} on ${this.name}, view`);
-    this.world.journal.count('views held against the server');
+    this.context.log.count('views compared with the server');
   }
 }

@@ -44,9 +44,9 @@ export const EVENTS = {
   Checks: [
     'requests answered',
     'repeats answered alike',
-    'books held against the ledger',
+    'database compared with the model',
     'allocations worked out again',
-    'views held against the server',
+    'views compared with the server',
     'actions followed on phones',
     'phones checked at the end',
   ],
@@ -57,7 +57,7 @@ export type CountedEvent =
 export type Counts = Partial<Record<CountedEvent, number>>;
 
 /** What happened in one pool. */
-export class Journal {
+export class EventLog {
   readonly counts: Counts = {};
   private readonly digest = createHash('sha256');
   private readonly startMs: number;

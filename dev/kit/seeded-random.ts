@@ -7,8 +7,8 @@ import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 export type Range = readonly [min: number, max: number];
 export type Weighted<Value> = readonly (readonly [weight: number, value: Value])[];
 
-/** Random draws that follow from a name. Each actor has its own, so one's extra draw shifts nobody else's. */
-export class Dice {
+/** Random draws that follow from a name. Give each actor a `fork`, so that its draws do not shift the others'. */
+export class SeededRandom {
   private readonly generator: RandomGenerator;
 
   constructor(private readonly name: string) {
@@ -16,8 +16,8 @@ export class Dice {
     this.generator = xoroshiro128plusFromState([0, 4, 8, 12].map((at) => digest.readInt32BE(at)));
   }
 
-  fork(name: string): Dice {
-    return new Dice(`${this.name}/${name}`);
+  fork(name: string): SeededRandom {
+    return new SeededRandom(`${this.name}/${name}`);
   }
 
   /** Both ends included. */
@@ -49,5 +49,9 @@ export class Dice {
 
   bytes(length: number): Uint8Array {
     return Uint8Array.from({ length }, () => this.int(0, 255));
+  }
+
+  uuid(): string {
+    return [4, 2, 2, 2, 6].map((length) => Buffer.from(this.bytes(length)).toString('hex')).join('-');
   }
 }

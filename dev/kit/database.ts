@@ -6,15 +6,13 @@ import pg from 'pg';
 const SOCKET_DIRS = ['/var/run/postgresql', '/tmp'];
 const NO_SUCH_DATABASE = '3D000';
 
-/** `DATABASE_URL`, or else the local server as the current user. Its socket usually asks for no password. */
-export function devDatabaseUrl(): string {
+/** `DATABASE_URL`, or else this database on the local server, as the current user. A socket usually asks for no password. */
+export function devDatabaseUrl(name = 'crop_pool'): string {
   const { DATABASE_URL, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
   const socketDir = SOCKET_DIRS.find((dir) => existsSync(`${dir}/.s.PGSQL.${PGPORT}`));
-  const url = new URL(
-    DATABASE_URL || `postgres://localhost/crop_pool${socketDir ? `?host=${socketDir}` : ''}`,
-  );
+  const url = new URL(DATABASE_URL || `postgres://localhost/${name}${socketDir ? `?host=${socketDir}` : ''}`);
   if (!url.username && !url.searchParams.has('user')) url.searchParams.set('user', PGUSER);
-  if (url.pathname.length <= 1) url.pathname = '/crop_pool';
+  if (url.pathname.length <= 1) url.pathname = `/${name}`;
   return url.href;
 }
 

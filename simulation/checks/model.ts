@@ -7,12 +7,12 @@ import {
   type OpenStage,
   type Stage,
 } from '@crop-pool/core';
-import type { Bid, Facts, Member } from './books';
+import type { Bid, Facts, Member } from './stored-pool';
 
 const GRACE_MS = 2 * DAY_MS;
 
 /** A pool worked out a second time, from the acknowledged commands and the clock. It calls none of core's rules. */
-export class Ledger {
+export class PoolModel {
   readonly facts: Facts;
   lastSeat = 0;
   extensionCount = 0;
@@ -62,7 +62,7 @@ export class Ledger {
   }
 
   /** Those who may ask for more time. */
-  voices(): Member[] {
+  heads(): Member[] {
     const { members, stage } = this.facts;
     return members.filter(
       ({ isErased, status }) =>
@@ -79,21 +79,21 @@ export class Ledger {
 
   extendIfAgreed(): void {
     const stage = this.openStage();
-    const askCount = this.voices().filter(({ wantsMoreTime }) => wantsMoreTime).length;
-    if (!stage || askCount < 2 || 2 * askCount <= this.voices().length) return;
+    const askCount = this.heads().filter(({ wantsMoreTime }) => wantsMoreTime).length;
+    if (!stage || askCount < 2 || 2 * askCount <= this.heads().length) return;
     for (const moved of OPEN_STAGES.slice(OPEN_STAGES.indexOf(stage)))
       this.facts.deadlinesMs[moved] += DAY_MS;
     this.extensionCount++;
     this.forgetAsks();
   }
 
-  /** Only the server knows who was given which sack, so `isAllGraded` is its word. */
+  /** Only the server knows who was given which sack, so `isAllGraded` comes from the database. */
   advance(nowMs: number, isAllGraded = false): void {
     const { deadlinesMs } = this.facts;
     this.nowMs = nowMs;
     this.closeBids('expired', ({ validUntilMs }) => validUntilMs <= Math.min(nowMs, deadlinesMs.bidding));
     for (let stage; (stage = this.openStage());) {
-      const { isComplete, failure } = this.standing(stage, isAllGraded);
+      const { isComplete, failure } = this.progressOf(stage, isAllGraded);
       const graceMs = stage === 'delivery' && this.awaitingConfirmation().length ? GRACE_MS : 0;
       if (!isComplete && nowMs < deadlinesMs[stage] + graceMs) break;
       this.endStage(failure || null);
@@ -116,7 +116,7 @@ export class Ledger {
   }
 
   /** `failure` is why the pool would be cancelled if the stage ended now. */
-  private standing(
+  private progressOf(
     stage: OpenStage,
     isAllGraded: boolean,
   ): { isComplete: boolean; failure: CancelReason | false } {

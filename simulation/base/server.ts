@@ -1,12 +1,12 @@
 import type { HttpRequest } from '@crop-pool/client';
-import { buildServer, migrate, openDatabase, type Database, type Server } from '@crop-pool/server';
-import { randomBytes } from 'node:crypto';
+import { migrate, openDatabase, type Database } from '@crop-pool/server';
 import { once } from 'node:events';
 import { setImmediate as turn } from 'node:timers/promises';
 import type pg from 'pg';
+import { serve, type RunningServer } from '../../dev/kit';
 import { createNodeHttp, type Exchange } from '../../dev/node/http';
 
-export type Reply = Awaited<Exchange['response']>;
+export type RawReply = Awaited<Exchange['response']>;
 
 // The server draws these two for itself. They decide who grades what and in which order, so a replay needs them fixed.
 const PIN_DRAWS = `
@@ -18,18 +18,17 @@ const PIN_DRAWS = `
   create trigger pinned before insert on entries for each row execute function pin_sack_id()`;
 
 /** The real server on loopback, in this process and on virtual time. */
-export class Host {
+export class SimulatedServer {
   /** Each sale puts its own timeline here. */
   time: { readonly nowMs: number } = { nowMs: Date.UTC(2030, 0) };
-  running: (Server & { origin: string }) | null = null;
+  running: RunningServer | null = null;
   readonly errorLines: string[] = [];
   /** Called in order after each `quiet`. */
   readonly onQuiet = new Set<() => void>();
   readonly db: Database;
-  /** Apart, because the job queue always holds a connection, and `quiet` waits until none of `db`'s is in use. */
+  /** The job queue always holds a connection. It gets its own, so that `quiet` can wait for `db` to be idle. */
   private readonly jobsDb: Database;
   private readonly http = createNodeHttp();
-  private readonly jwtSecret = randomBytes(32).toString('hex');
   private listener: pg.Client | undefined;
 
   constructor(
@@ -50,45 +49,42 @@ export class Host {
 
   async start(): Promise<void> {
     if (this.running) return;
-    const server = await buildServer({
+    this.running = await serve({
       db: { ...this.db, pool: this.jobsDb.pool, newClient: () => (this.listener = this.db.newClient()) },
       clock: { nowMs: () => this.time.nowMs },
       photoDir: this.photoDir,
-      push: null,
-      jwtSecret: this.jwtSecret,
+      port: 0,
       publicUrl: 'http://localhost',
       logger: { level: 'error', stream: { write: (line) => void this.errorLines.push(line) } },
     });
-    this.running = { ...server, origin: await server.app.listen({ port: 0, host: '127.0.0.1' }) };
     await this.announced();
   }
 
   /** Only the database and the photo directory outlast this. */
   async stop(): Promise<void> {
-    const { app } = this.running ?? {};
-    if (!app) return;
+    const { running } = this;
+    if (!running) return;
     this.running = null;
     this.http.close();
-    for (const socket of app.websocketServer.clients) socket.terminate();
-    await app.close();
+    await running.stop();
     await this.quiet();
   }
 
   /** The request's `url` is a path. */
-  send(request: HttpRequest, body?: Uint8Array): Promise<Reply> {
+  send(request: HttpRequest, body?: Uint8Array): Promise<RawReply> {
     if (!this.running) throw new Error('The server is down');
-    return this.http.exchange({ ...request, url: this.running.origin + request.url }, { body }).response;
+    return this.http.exchange({ ...request, url: this.running.url + request.url }, { body }).response;
   }
 
   /** Resolves when the server has dealt with what its sockets were sent, and its answers have been read. */
   async quiet(): Promise<void> {
     const { pool } = this.db;
     // Over loopback a frame is there at the next turn of the event loop: one turn out, one back, and one begun.
-    for (let calmTurns = 0; calmTurns < 3; calmTurns++) {
+    for (let idleTurns = 0; idleTurns < 3; idleTurns++) {
       await turn();
       if (pool.idleCount === pool.totalCount) continue;
       await once(pool, 'release');
-      calmTurns = 0;
+      idleTurns = 0;
     }
     for (const listener of this.onQuiet) listener();
   }
