@@ -1,7 +1,14 @@
 import { expect, test } from '../support/browser';
 import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
-import { choosePin, enterPin, readPhrase, screenshotBlock, unlock } from '../support/screens/identity';
+import {
+  choosePin,
+  enterPin,
+  readPhrase,
+  screenshotBlock,
+  tapOneTwoThree,
+  unlock,
+} from '../support/screens/identity';
 import { button, row, title } from '../support/screens/words';
 
 test('the twelve words and a change of PIN are behind the PIN', async ({ openPhone }) => {
@@ -69,6 +76,8 @@ test('deletion warns first, needs a connection, and then clears server and phone
   const { page, pin, setOffline } = await openPhone({ farmer: { alias, phrase }, path: '/settings/delete' });
   await expect(page.getByText('You are in 1 pool that has not ended')).toBeVisible();
   await expectAccessible(page);
+  await expect(button(page, 'Delete for good')).toBeDisabled();
+  await tapOneTwoThree(page);
   await button(page, 'Delete for good').click();
 
   await setOffline(true);

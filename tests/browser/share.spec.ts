@@ -34,7 +34,7 @@ test('the share is shown, spoken and checked, and an altered bid is caught', asy
   });
   await expect(page.getByRole('main')).toContainText(/899\.00 × your 100\skg ÷ everyone’s 400\skg/);
   await button(page, 'Read aloud').click();
-  await expect.poll(spoken).toMatch(/^You keep KES\s250\.00/);
+  await expect.poll(spoken).toMatch(/^My share\. Beans\. You keep\. KES\s250\.00/);
   await expectAccessible(page);
 
   await setOffline(true);

@@ -11,6 +11,8 @@ export const speech: SpeechPort = {
       const utterance = new SpeechSynthesisUtterance(text);
       utterance.lang = language;
       utterance.onend = utterance.onerror = () => resolve();
+      // The browser would queue this behind whatever it is saying.
+      speechSynthesis.cancel();
       speechSynthesis.speak(utterance);
     }),
   stop: () => speechSynthesis.cancel(),

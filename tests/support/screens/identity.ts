@@ -85,3 +85,8 @@ export async function unlock(page: Page, pin = '2468') {
 
 /** Present while a phone would refuse screenshots. */
 export const screenshotBlock = (page: Page) => page.locator('html[data-secret]');
+
+/** Enables a button that destroys data. */
+export async function tapOneTwoThree(page: Page) {
+  for (const name of '123') await page.getByRole('checkbox', { name }).check();
+}

@@ -4,6 +4,7 @@ export * from './use-back-key';
 export * from './use-draft';
 export * from './use-fetched';
 export * from './use-format';
+export * from './use-has-voice';
 export * from './use-language';
 export * from './use-load';
 export * from './use-ports';

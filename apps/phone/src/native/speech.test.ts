@@ -26,3 +26,19 @@ test('cuts off what it was saying, and names the language without a region', asy
   await first;
   expect(mockEngine.queue).toMatchObject([{ text: 'Funga ingizo lako.', language: 'sw' }]);
 });
+
+test('says a text that is too long for Android in pieces, and ends with the last', async () => {
+  const text = 'Amina keeps KES\u00a01,250.00. '.repeat(400);
+  const ended = jest.fn();
+  const speaking = speech.speak(text, 'en').then(ended);
+  const pieces = mockEngine.queue.map((piece) => piece.text);
+  expect(pieces.join('')).toBe(text);
+  expect(Math.max(...pieces.map(({ length }) => length))).toBeLessThan(4000);
+
+  for (const { onDone } of mockEngine.queue) {
+    await Promise.resolve();
+    expect(ended).not.toHaveBeenCalled();
+    (onDone as (() => void) | undefined)?.();
+  }
+  await speaking;
+});

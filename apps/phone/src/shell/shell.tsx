@@ -31,7 +31,8 @@ export function Shell(): ReactElement {
       <StatusBar style="light" />
       <View style={styles.panes}>
         {admitted && <Sidebar />}
-        <View aria-hidden={!admitted} style={styles.detail}>
+        {/* Without `collapsable`, Android drops this view on unlocking and moves the whole stack to its parent. */}
+        <View collapsable={false} aria-hidden={!admitted} style={styles.detail}>
           <LocaleProvider direction={direction}>
             <Stack screenLayout={guarded} screenOptions={{ headerShown: false, contentStyle: styles.page }} />
           </LocaleProvider>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 import { makeStyles, size, space, useColors } from './theme';
 
@@ -28,10 +29,10 @@ export function Button(props: ButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={props.spokenLabel ?? label}
+      label={props.spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         solid && { minHeight: size.row, backgroundColor: paint },
@@ -59,6 +60,8 @@ interface IconButtonProps {
   onPress(): void;
   onCover?: boolean;
   outlined?: boolean;
+  /** Every tap counts, however quick: for steppers. */
+  repeatable?: boolean;
   disabled?: boolean;
 }
 
@@ -68,15 +71,17 @@ export function IconButton({
   onPress,
   onCover,
   outlined,
+  repeatable,
   disabled,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      label={label}
+      repeatable={repeatable}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.square,
         outlined && styles.outlined,

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { FieldError } from './field';
 import { Icon, type IconName } from './icon';
+import { Pressable, TEXT_INSIDE } from './pressable';
 import { Text } from './text';
 import { makeStyles, size, space } from './theme';
 
@@ -10,7 +11,7 @@ export interface ChoiceOption<Value> {
   label: string;
   note?: string;
   icon?: IconName;
-  /** For screen readers, where the label alone says too little. */
+  /** Said by screen readers and read aloud in place of the label and note, where those say too little. */
   spokenLabel?: string;
 }
 
@@ -47,7 +48,7 @@ export function Choice<Value extends string | number>(props: ChoiceProps<Value>)
               key={option.value}
               role="radio"
               aria-checked={checked}
-              aria-label={option.spokenLabel}
+              label={option.spokenLabel ?? TEXT_INSIDE}
               onPress={() => onChange(option.value)}
               style={({ pressed }) => [
                 segmented ? styles.segment : styles.line,
@@ -70,16 +71,16 @@ interface FaceProps {
   checked: boolean;
 }
 
-function SegmentFace({ option: { label, note, icon }, checked }: FaceProps): ReactElement {
+function SegmentFace({ option: { label, note, icon, spokenLabel }, checked }: FaceProps): ReactElement {
   const color = checked ? 'onAction' : undefined;
   return (
     <>
       {icon && <Icon name={icon} color={color} />}
-      <Text variant={label.length <= 2 ? 'heading' : 'strong'} color={color} center>
+      <Text variant={label.length <= 2 ? 'heading' : 'strong'} color={color} center spoken={spokenLabel}>
         {label}
       </Text>
       {note ? (
-        <Text variant="note" color={color} center>
+        <Text variant="note" color={color} center spoken={spokenLabel ? null : note}>
           {note}
         </Text>
       ) : null}
@@ -87,14 +88,20 @@ function SegmentFace({ option: { label, note, icon }, checked }: FaceProps): Rea
   );
 }
 
-function LineFace({ option: { label, note, icon }, checked }: FaceProps): ReactElement {
+function LineFace({ option: { label, note, icon, spokenLabel }, checked }: FaceProps): ReactElement {
   const styles = useStyles();
   return (
     <>
       {icon && <Icon name={icon} />}
       <View style={styles.words}>
-        <Text variant={checked ? 'strong' : 'body'}>{label}</Text>
-        {note ? <Text variant="note">{note}</Text> : null}
+        <Text variant={checked ? 'strong' : 'body'} spoken={spokenLabel}>
+          {label}
+        </Text>
+        {note ? (
+          <Text variant="note" spoken={spokenLabel ? null : note}>
+            {note}
+          </Text>
+        ) : null}
       </View>
       <View style={[styles.dot, checked && styles.filled]}>
         {checked && <Icon name="check" size={16} color="onAction" />}

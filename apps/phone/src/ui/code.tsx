@@ -3,14 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { space } from './theme';
 
-/** A code to be read out across a yard. */
-export function Code({ code, label }: { code: string; label: string }): ReactElement {
+interface CodeProps {
+  code: string;
+  label: string;
+  /** Keeps the code from being read aloud. */
+  secret?: boolean;
+}
+
+/** A code in large, spaced type. It is read aloud one character at a time. */
+export function Code({ code, label, secret }: CodeProps): ReactElement {
   return (
     <View>
       <Text color="inkSoft" center>
         {label}
       </Text>
-      <Text variant="lead" center selectable style={styles.code}>
+      <Text
+        variant="lead"
+        center
+        selectable
+        spoken={secret ? null : [...code].join(', ')}
+        style={styles.code}
+      >
         {code}
       </Text>
     </View>

@@ -2,10 +2,11 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
-import { useT } from '../hooks';
+import { useHasVoice, useT } from '../hooks';
 import { IconButton } from './button';
 import { widthEm } from './fit';
 import { useLineWidth } from './frame';
+import { ReadAloud } from './read-aloud';
 import { rosette } from './shapes';
 import { Text } from './text';
 import { makeStyles, size, space, type, useColors } from './theme';
@@ -28,7 +29,7 @@ export function Cover({ title, subtitle, onBack, tools, children, level = 1 }: C
   const styles = useStyles();
   const colors = useColors();
   const { top } = useSafeAreaInsets();
-  const buttons = Children.toArray(tools).length + (onBack ? 1 : 0);
+  const buttons = Children.toArray(tools).length + (onBack ? 1 : 0) + (useHasVoice() ? 1 : 0);
   const oneLineSize = (useLineWidth() - buttons * (size.target - space.xs)) / widthEm(title);
   const variant = oneLineSize >= type.title.fontSize ? 'title' : 'heading';
   return (
@@ -58,6 +59,7 @@ export function Cover({ title, subtitle, onBack, tools, children, level = 1 }: C
           ) : null}
         </View>
         {tools}
+        <ReadAloud key={title} onCover />
       </View>
       {children ? <View style={styles.more}>{children}</View> : null}
     </View>

@@ -3,9 +3,13 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../hooks';
 import { Button, type ButtonProps } from './button';
+import { DeliberateButton } from './deliberate-button';
 import { Directed } from './direction';
 import { useIsTablet } from './frame';
 import { Pinned } from './pinned';
+import { ReadAloud } from './read-aloud';
+import { SpokenGroup } from './spoken';
+import { TapGuard } from './tap-guard';
 import { Text } from './text';
 import { makeStyles, size, space } from './theme';
 
@@ -15,18 +19,21 @@ export interface DialogProps {
   text?: string;
   /** The main button. The dialog stays open until its owner closes it. */
   confirm?: ButtonProps;
+  /** Makes the main button a `DeliberateButton`. */
+  deliberate?: boolean;
   /** "Cancel" beside a main button, and "Close" without one, unless given. */
   closeLabel?: string;
   onClose(): void;
   children?: ReactNode;
 }
 
-/** A slip laid over the page: at the foot of a phone, in the middle of a tablet. */
+/** Opens over the page: at the bottom on a phone, in the middle on a tablet. */
 export function Dialog({
   open,
   title,
   text,
   confirm,
+  deliberate,
   closeLabel,
   onClose,
   children,
@@ -51,30 +58,38 @@ export function Dialog({
         style={[styles.scrim, tablet && styles.centred, { paddingTop: top + space.xl }]}
       >
         <Directed style={[styles.slip, !tablet && { paddingBottom: bottom }]} onAccessibilityEscape={onClose}>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroll}
-            contentContainerStyle={styles.content}
-          >
-            <Text variant="heading" level={2}>
-              {title}
-            </Text>
-            {text ? <Text>{text}</Text> : null}
-            {children}
-          </ScrollView>
-          <View style={styles.actions}>
-            <Pinned>
-              {confirm && <Button {...confirm} />}
-              <Button
-                variant={confirm ? 'text' : 'outline'}
-                label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
-                onPress={onClose}
-              />
-            </Pinned>
-          </View>
+          <SpokenGroup>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+            >
+              <View style={styles.head}>
+                <Text variant="heading" level={2} style={styles.title}>
+                  {title}
+                </Text>
+                <View style={styles.speaker}>
+                  <ReadAloud key={title} />
+                </View>
+              </View>
+              {text ? <Text>{text}</Text> : null}
+              {children}
+            </ScrollView>
+            <View style={styles.actions}>
+              <Pinned>
+                {confirm && (deliberate ? <DeliberateButton {...confirm} /> : <Button {...confirm} />)}
+                <Button
+                  variant={confirm ? 'text' : 'outline'}
+                  label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
+                  onPress={onClose}
+                />
+              </Pinned>
+            </View>
+          </SpokenGroup>
         </Directed>
       </KeyboardAvoidingView>
+      <TapGuard />
     </Modal>
   );
 }
@@ -92,6 +107,9 @@ const useStyles = makeStyles((colors) => ({
   },
   scroll: { flexGrow: 0, outlineStyle: 'solid', outlineWidth: 0 },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xl },
+  head: { flexDirection: 'row', gap: space.sm },
+  title: { flex: 1 },
+  speaker: { marginVertical: -10, marginEnd: -space.md },
   actions: {
     gap: space.sm,
     paddingHorizontal: space.lg,

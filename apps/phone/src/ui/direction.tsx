@@ -1,5 +1,5 @@
-import { createContext, use, type ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { createContext, use, type ComponentPropsWithRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 export const DirectionContext = createContext<'ltr' | 'rtl'>('ltr');
 
@@ -11,7 +11,11 @@ export function useDirection(): 'ltr' | 'rtl' {
  * Lays its children out in the language's direction, or in `dir` for what never mirrors (keypads, codes).
  * It is set on a view and not with `I18nManager`, which would need a restart.
  */
-export function Directed({ dir, style, ...props }: ViewProps & { dir?: 'ltr' | 'rtl' }): ReactElement {
+export function Directed({
+  dir,
+  style,
+  ...props
+}: ComponentPropsWithRef<typeof View> & { dir?: 'ltr' | 'rtl' }): ReactElement {
   const inherited = useDirection();
   const direction = dir ?? inherited;
   return (

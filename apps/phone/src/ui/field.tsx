@@ -1,7 +1,9 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { useDirection } from './direction';
 import { Icon } from './icon';
+import { Pressable, TEXT_INSIDE } from './pressable';
+import { Unspoken, useSpoken } from './spoken';
 import { Text } from './text';
 import { makeStyles, size, space, type, useColors } from './theme';
 
@@ -18,6 +20,8 @@ export interface FieldProps extends TextInputProps {
   unit?: string;
   /** Sets the text as a serif figure. */
   figure?: boolean;
+  /** What is typed is never read aloud. Nor are the error and the echo, which may quote it. */
+  secret?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -28,6 +32,7 @@ export function Field({
   error,
   unit,
   figure,
+  secret,
   style,
   onFocus,
   onBlur,
@@ -37,13 +42,19 @@ export function Field({
   const colors = useColors();
   const writingDirection = useDirection();
   const [focused, setFocused] = useState(false);
+  const hidden = secret || input.secureTextEntry;
+  // An echo says the same as the box, and more clearly.
+  const box = useSpoken<View>(
+    hidden || (echo && !error) ? null : input.value && `${input.value} ${unit ?? ''}`,
+  );
+  const remark = error ? <FieldError error={error} /> : <Echo text={echo} />;
   return (
     <View style={styles.field}>
       <View>
         <Text variant="strong">{label}</Text>
         {hint ? <Text variant="note">{hint}</Text> : null}
       </View>
-      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View ref={box} style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -69,20 +80,31 @@ export function Field({
           ]}
         />
         {unit ? (
-          <Text variant="strong" color="inkSoft" maxFontSizeMultiplier={MAX_FIGURE_SCALE} style={styles.unit}>
+          <Text
+            variant="strong"
+            color="inkSoft"
+            maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+            spoken={null}
+            style={styles.unit}
+          >
             {unit}
           </Text>
         ) : null}
       </View>
-      <FieldError error={error} />
-      {echo && !error ? (
-        <View aria-live="polite" style={styles.remark}>
-          <Icon name="check" size={18} />
-          <Text variant="strong" color="action" style={styles.words}>
-            {echo}
-          </Text>
-        </View>
-      ) : null}
+      {hidden ? <Unspoken>{remark}</Unspoken> : remark}
+    </View>
+  );
+}
+
+function Echo({ text }: { text: FieldProps['echo'] }): ReactElement | null {
+  const styles = useStyles();
+  if (!text) return null;
+  return (
+    <View aria-live="polite" style={styles.remark}>
+      <Icon name="check" size={18} />
+      <Text variant="strong" color="action" style={styles.words}>
+        {text}
+      </Text>
     </View>
   );
 }
@@ -97,7 +119,7 @@ export function SelectField({ label, value, placeholder, error, onPress }: Selec
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <Pressable role="button" onPress={() => onPress()} style={styles.field}>
+      <Pressable role="button" label={TEXT_INSIDE} onPress={onPress} style={styles.field}>
         {({ pressed }) => (
           <>
             <Text variant="strong">{label}</Text>

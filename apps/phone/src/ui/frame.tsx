@@ -1,7 +1,9 @@
 import { createContext, use, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HasVoiceProvider } from '../hooks';
 import { Directed } from './direction';
+import { TapGuard } from './tap-guard';
 import { size, space, useColors } from './theme';
 
 const TabletContext = createContext(false);
@@ -58,10 +60,11 @@ export function Frame({ children }: { children: ReactNode }): ReactElement {
       <TabletContext value={room.width >= size.tablet}>
         <ShortContext value={room.height < size.short}>
           <PageWidthContext value={Math.min(room.width || window.width, WIDE_PAGE)}>
-            {children}
+            <HasVoiceProvider>{children}</HasVoiceProvider>
           </PageWidthContext>
         </ShortContext>
       </TabletContext>
+      <TapGuard />
     </Directed>
   );
 }

@@ -1,26 +1,43 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
-import { useLanguage, useLoad, usePorts, useT } from '../hooks';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useHasVoice, useLanguage, usePorts, useT } from '../hooks';
 import { IconButton } from './button';
+import { useGroupText } from './spoken';
 
-/** One of a screen's tools. It draws nothing on a phone with no voice for the language. */
-export function ReadAloud({ text }: { text: string }): ReactElement | null {
+/** Reads out the screen or dialog that it is in. It draws nothing on a phone with no voice for the language. */
+export function ReadAloud({ onCover }: { onCover?: boolean }): ReactElement | null {
   const t = useT();
   const language = useLanguage();
   const { speech } = usePorts();
-  const voice = useLoad(useCallback(() => speech.hasVoice(language), [speech, language]));
+  const groupText = useGroupText();
   const [speaking, setSpeaking] = useState(false);
-  // Leaving the screen, or its locking, ends the speech.
-  useFocusEffect(useCallback(() => (speaking ? () => speech.stop() : undefined), [speech, speaking]));
-  if (!voice.value) return null;
+  // Set only while the voice is this button's, so that closing a dialog does not silence the screen under it.
+  const current = useRef<Promise<void>>(null);
 
-  const finish = (): void => setSpeaking(false);
-  const speak = (): void => {
+  const stop = useCallback(() => {
+    if (current.current) speech.stop();
+    current.current = null;
+    setSpeaking(false);
+  }, [speech]);
+  // Leaving the screen or locking the app ends the speech.
+  useFocusEffect(useCallback(() => stop, [stop]));
+
+  function speak(): void {
+    const reading = speech.speak(groupText(), language);
+    const finish = (): void => {
+      if (current.current !== reading) return;
+      current.current = null;
+      setSpeaking(false);
+    };
+    current.current = reading;
     setSpeaking(true);
-    speech.speak(text, language).then(finish, finish);
-  };
-  const button = speaking
-    ? ({ icon: 'stop', label: t('common.stopReading'), onPress: finish } as const)
-    : ({ icon: 'speaker', label: t('common.readAloud'), onPress: speak } as const);
-  return <IconButton {...button} onCover />;
+    reading.then(finish, finish);
+  }
+
+  if (!useHasVoice()) return null;
+  return speaking ? (
+    <IconButton icon="stop" label={t('common.stopReading')} onPress={stop} onCover={onCover} />
+  ) : (
+    <IconButton icon="speaker" label={t('common.readAloud')} onPress={speak} onCover={onCover} />
+  );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsLargeText } from './frame';
 import { Icon, type IconName } from './icon';
+import { Pressable, TEXT_INSIDE } from './pressable';
 import { Text } from './text';
 import { makeStyles, size, space } from './theme';
 
@@ -19,6 +20,8 @@ export interface RowProps {
   end?: ReactNode;
   tone?: 'danger';
   onPress?(): void;
+  /** Set by `Fold`, whose row opens in place. */
+  expanded?: boolean;
   /** Sits under the label. */
   children?: ReactNode;
 }
@@ -34,6 +37,7 @@ export function Row({
   end,
   tone,
   onPress,
+  expanded,
   children,
 }: RowProps): ReactElement {
   const styles = useStyles();
@@ -49,7 +53,9 @@ export function Row({
       <View style={styles.body}>
         <View style={[styles.line, Boolean(value) && styles.fromStart]}>
           <View style={words}>
-            <Text color={tone}>{label}</Text>
+            <Text variant={expanded ? 'strong' : 'body'} color={tone}>
+              {label}
+            </Text>
             {note ? <Text variant="note">{note}</Text> : null}
           </View>
           {value ? (
@@ -72,11 +78,13 @@ export function Row({
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      label={TEXT_INSIDE}
+      aria-expanded={expanded}
+      onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {content}
-      <Icon name="next" size={18} color="inkSoft" />
+      <Icon name={expanded === undefined ? 'next' : expanded ? 'up' : 'down'} size={18} color="inkSoft" />
     </Pressable>
   );
 }

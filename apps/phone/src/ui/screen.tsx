@@ -1,4 +1,3 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
@@ -7,6 +6,7 @@ import { useBackKey } from '../hooks';
 import { Cover, type CoverProps } from './cover';
 import { useIsKeyboardOpen, useIsShort } from './frame';
 import { Pinned } from './pinned';
+import { SpokenGroup } from './spoken';
 import { makeStyles, size, space } from './theme';
 
 export function goBack(): void {
@@ -50,59 +50,45 @@ export function Screen(props: ScreenProps): ReactElement {
   const cramped = useIsShort() && typing;
   useBackKey(props.onBack);
   return (
-    <KeyboardAvoidingView
-      role={aside ? 'navigation' : 'main'}
-      behavior="padding"
-      // The keyboard covers the home bar, so the room left for that is given back.
-      keyboardVerticalOffset={-bottom}
-      style={styles.screen}
-    >
-      {cramped ? (
-        <View style={[styles.statusBar, { height: top }]} />
-      ) : (
-        <Pinned>
-          <Cover title={title} subtitle={subtitle} tools={tools} onBack={onBack} level={aside ? 2 : 1}>
-            {props.cover}
-          </Cover>
-          {props.banner}
-        </Pinned>
-      )}
-      {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.page]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.column, styles.fill]}>{children}</View>
-      )}
-      <View style={[Boolean(action) && styles.bar, { paddingBottom: bottom }]}>
-        {action ? (
-          <View style={[styles.column, styles.actions]}>
-            <Pinned>{action}</Pinned>
-          </View>
-        ) : null}
-      </View>
-    </KeyboardAvoidingView>
-  );
-}
-
-// Keeping the position would hide a row that arrives at the top.
-const FOLLOW_TOP = { disabled: true };
-
-/** A FlashList with the page's margins, for a `Screen` that does not scroll itself. */
-export function List<Item>(props: FlashListProps<Item>): ReactElement {
-  return (
-    <FlashList
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FOLLOW_TOP}
-      contentContainerStyle={useStyles().list}
-      {...props}
-    />
+    <SpokenGroup>
+      <KeyboardAvoidingView
+        role={aside ? 'navigation' : 'main'}
+        behavior="padding"
+        // The keyboard covers the home bar, so the room left for that is given back.
+        keyboardVerticalOffset={-bottom}
+        style={styles.screen}
+      >
+        {cramped ? (
+          <View style={[styles.statusBar, { height: top }]} />
+        ) : (
+          <Pinned>
+            <Cover title={title} subtitle={subtitle} tools={tools} onBack={onBack} level={aside ? 2 : 1}>
+              {props.cover}
+            </Cover>
+            {props.banner}
+          </Pinned>
+        )}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.page]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+        <View style={[Boolean(action) && styles.bar, { paddingBottom: bottom }]}>
+          {action ? (
+            <View style={[styles.column, styles.actions]}>
+              <Pinned>{action}</Pinned>
+            </View>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </SpokenGroup>
   );
 }
 
@@ -112,7 +98,6 @@ const useStyles = makeStyles((colors) => ({
   column: { width: '100%', maxWidth: size.page, alignSelf: 'center' },
   page: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
   fill: { flex: 1 },
-  list: { paddingHorizontal: space.lg, paddingBottom: space.xl },
   bar: { backgroundColor: colors.slip, borderTopWidth: 1, borderColor: colors.rule },
   actions: {
     justifyContent: 'center',

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useDirection } from './direction';
-import { PINNED_TEXT_SCALE, useIsPinned } from './pinned';
 import { sizeForFigures } from './fit';
 import { useLineWidth } from './frame';
+import { PINNED_TEXT_SCALE, useIsPinned } from './pinned';
+import { useSpoken } from './spoken';
 import { size, space, type, useColors, type ColorName } from './theme';
 
 export interface TextProps extends NativeTextProps {
@@ -12,6 +13,8 @@ export interface TextProps extends NativeTextProps {
   center?: boolean;
   /** Makes it a heading for screen readers. */
   level?: 1 | 2 | 3;
+  /** Read aloud in place of the text, where a voice would get that wrong. Null reads nothing. */
+  spoken?: string | null;
 }
 
 // Type that starts large grows less, as Android's own scaling does.
@@ -20,7 +23,19 @@ const MAX_SCALE: Partial<Record<keyof typeof type, number>> = { lead: 1.2, title
 const ICON_WIDTH = size.target - space.sm;
 
 /** A figure that breaks over two lines is misread, so text that holds one is never set too large for it. */
-export function Text({ variant = 'body', color, center, level, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color,
+  center,
+  level,
+  spoken,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const text = Children.toArray(props.children)
+    .filter((child) => typeof child !== 'object')
+    .join('');
+  const ref = useSpoken<NativeText>(spoken === undefined ? text : spoken);
   const colors = useColors();
   const writingDirection = useDirection();
   const width = useLineWidth() - (variant === 'lead' ? 0 : ICON_WIDTH);
@@ -35,6 +50,7 @@ export function Text({ variant = 'body', color, center, level, style, ...props }
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
+      ref={ref}
       maxFontSizeMultiplier={maxScale < Infinity ? Math.max(1, maxScale) : undefined}
       style={[
         type[variant],

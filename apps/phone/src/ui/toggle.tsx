@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './icon';
+import { Pressable } from './pressable';
 import { Row, type RowProps } from './row';
 import { makeStyles } from './theme';
 
@@ -22,7 +23,7 @@ export function Toggle({ value, onChange, disabled, ...row }: ToggleProps): Reac
     <Pressable
       role="switch"
       aria-checked={value}
-      aria-label={row.label}
+      label={row.label}
       accessibilityHint={row.note}
       disabled={disabled}
       onPress={() => onChange(!value)}

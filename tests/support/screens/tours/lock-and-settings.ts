@@ -1,5 +1,5 @@
 import { saleAt } from '../../sale';
-import { choosePin, enterPin, typePhrase } from '../identity';
+import { choosePin, enterPin, tapOneTwoThree, typePhrase } from '../identity';
 import { field } from '../words';
 import type { Tour } from './tour';
 
@@ -31,6 +31,7 @@ export async function settings({ server, t, terms, farmers, open }: Tour) {
 
   await tap(t('settings.delete.title'));
   await see('delete', t('settings.delete.runningText'));
+  await tapOneTwoThree(page);
   await tap(t('settings.delete.confirm'));
   await see('delete-pin', t('settings.delete.pinHint'));
   await me.do('erase', {});

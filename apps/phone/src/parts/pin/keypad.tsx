@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useT } from '../../hooks';
-import { Directed, Icon, makeStyles, size, space, Text, useColors } from '../../ui';
+import { Directed, Icon, makeStyles, Pressable, size, space, Text, useColors } from '../../ui';
 
 interface KeypadProps {
   onDigit(digit: string): void;
@@ -29,8 +29,8 @@ export function Keypad({
   const styles = useStyles();
   const colors = useColors();
   const digitKey = (digit: string): ReactElement => (
-    <Key key={digit} label={digit} face="digit" disabled={disabled} onPress={() => onDigit(digit)}>
-      <Text variant="title" color={disabled ? 'rule' : 'ink'}>
+    <Key key={digit} label={digit} face="digit" repeatable disabled={disabled} onPress={() => onDigit(digit)}>
+      <Text variant="title" color={disabled ? 'rule' : 'ink'} spoken={null}>
         {digit}
       </Text>
     </Key>
@@ -43,7 +43,7 @@ export function Keypad({
         </View>
       ))}
       <View style={styles.keys}>
-        <Key label={t('lock.eraseDigit')} face="bare" disabled={disabled} onPress={onErase}>
+        <Key label={t('lock.eraseDigit')} face="bare" repeatable disabled={disabled} onPress={onErase}>
           <Icon name="backspace" size={28} color="inkSoft" />
         </Key>
         {digitKey('0')}
@@ -68,16 +68,16 @@ interface KeyProps {
   label: string;
   face: 'digit' | 'bare' | KeypadProps['tone'];
   disabled: boolean;
+  repeatable?: boolean;
   onPress(): void;
   children: ReactNode;
 }
 
-function Key({ label, face, ...props }: KeyProps): ReactElement {
+function Key({ face, ...props }: KeyProps): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
       role="button"
-      aria-label={label}
       style={({ pressed }) => [styles.key, styles[face], pressed && styles.pressed]}
       {...props}
     />

@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, type TextInput } from 'react-native';
 import { useAction, useFarmer, useSecretScreen, useT } from '../../hooks';
 import { inputText } from '../../i18n';
-import { Button, Field, ReadAloud, Screen, space, Text, UnsavedDialog } from '../../ui';
+import { Button, Field, FieldError, Screen, space, Text, UnsavedDialog, Unspoken } from '../../ui';
 import { NewPin } from '../pin/new-pin';
 import { afterPaint } from './after-paint';
 import { followPhrase } from './phrase-typing';
@@ -60,7 +60,6 @@ export function Restore({ intro, onBack, children }: RestoreProps): ReactElement
     <Screen
       title={t('onboarding.restore.title')}
       onBack={typed.trim() ? () => setLeaving(true) : onBack}
-      tools={<ReadAloud text={intro} />}
       action={
         <>
           {typing.suggestions.length > 0 && (
@@ -69,9 +68,11 @@ export function Restore({ intro, onBack, children }: RestoreProps): ReactElement
               keyboardShouldPersistTaps="always"
               contentContainerStyle={{ gap: space.sm }}
             >
-              {typing.suggestions.map(({ word, text }) => (
-                <Button key={word} variant="outline" label={word} onPress={() => complete(text)} />
-              ))}
+              <Unspoken>
+                {typing.suggestions.map(({ word, text }) => (
+                  <Button key={word} variant="outline" label={word} onPress={() => complete(text)} />
+                ))}
+              </Unspoken>
             </ScrollView>
           )}
           <Button label={t('onboarding.restore.submit')} busy={check.busy} onPress={submit} />
@@ -84,12 +85,13 @@ export function Restore({ intro, onBack, children }: RestoreProps): ReactElement
         ref={input}
         label={t('onboarding.words.title')}
         hint={t('onboarding.restore.count', { typed: typing.wordCount })}
-        error={fault ? inputText(t, fault) : check.error}
+        error={fault ? inputText(t, fault) : null}
         multiline
         autoFocus
         value={typed}
         onChangeText={change}
       />
+      <FieldError error={check.error} />
       {children}
       <UnsavedDialog open={leaving} onLeave={onBack} onStay={() => setLeaving(false)} />
     </Screen>

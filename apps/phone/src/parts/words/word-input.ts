@@ -1,7 +1,9 @@
-import { Platform, type TextInputProps } from 'react-native';
+import { Platform } from 'react-native';
+import type { FieldProps } from '../../ui';
 
 /** Latin letters whatever the language, from a keyboard that neither corrects nor remembers them. */
 export const WORD_INPUT = {
+  secret: true,
   autoCapitalize: 'none',
   autoComplete: 'off',
   autoCorrect: false,
@@ -9,4 +11,4 @@ export const WORD_INPUT = {
   importantForAutofill: 'no',
   keyboardType: Platform.select({ android: 'visible-password', ios: 'ascii-capable' } as const),
   style: { writingDirection: 'ltr' },
-} as const satisfies TextInputProps;
+} as const satisfies Partial<FieldProps>;

@@ -2,7 +2,7 @@ import { PHRASE_WORDS } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSecretScreen, useT } from '../../hooks';
-import { Button, Directed, makeStyles, Notice, ReadAloud, Screen, space, Text, useIsShort } from '../../ui';
+import { Button, Directed, makeStyles, Notice, Screen, space, Text, Unspoken, useIsShort } from '../../ui';
 import type { StepProps } from './step';
 
 const PER_COLUMN = PHRASE_WORDS / 2;
@@ -22,25 +22,25 @@ export function WordsScreen({ phrase, nextLabel, onNext, ...screen }: WordsScree
     <Screen
       {...screen}
       title={t('onboarding.words.title')}
-      // The words themselves are never spoken: someone may be listening.
-      tools={<ReadAloud text={t('onboarding.words.intro')} />}
       action={<Button label={nextLabel} onPress={onNext} />}
     >
       <Text>{t('onboarding.words.intro')}</Text>
-      <Directed dir="ltr" style={styles.sheet}>
-        {[0, PER_COLUMN].map((first) => (
-          <View key={first} role="list" style={styles.column}>
-            {words.slice(first, first + PER_COLUMN).map((word, index) => (
-              <View key={index} accessible role="listitem" style={[styles.line, !short && styles.airy]}>
-                <Text variant="note" style={styles.number}>
-                  {first + index + 1}
-                </Text>
-                <Text variant="heading">{word}</Text>
-              </View>
-            ))}
-          </View>
-        ))}
-      </Directed>
+      <Unspoken>
+        <Directed dir="ltr" style={styles.sheet}>
+          {[0, PER_COLUMN].map((first) => (
+            <View key={first} role="list" style={styles.column}>
+              {words.slice(first, first + PER_COLUMN).map((word, index) => (
+                <View key={index} accessible role="listitem" style={[styles.line, !short && styles.airy]}>
+                  <Text variant="note" style={styles.number}>
+                    {first + index + 1}
+                  </Text>
+                  <Text variant="heading">{word}</Text>
+                </View>
+              ))}
+            </View>
+          ))}
+        </Directed>
+      </Unspoken>
       <Notice tone="caution" icon="eye" text={t('onboarding.words.secret')} />
     </Screen>
   );

@@ -7,12 +7,12 @@ import {
   type Scenario,
 } from '@crop-pool/core';
 import { memo, useMemo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormat, useT } from '../../hooks';
 import type { BoardLine } from '../../parts/pool/board';
 import { BuyerName } from '../../parts/pool/buyer-name';
 import type { LotProps } from '../../parts/pool/pool-route';
-import { Bar, Column, Icon, Inline, makeStyles, space, Stamp, Text } from '../../ui';
+import { Bar, Column, Icon, Inline, makeStyles, Pressable, space, Stamp, Text, TEXT_INSIDE } from '../../ui';
 import { BidPreview } from './bid-preview';
 
 interface BidRowProps extends BoardLine, Pick<LotProps, 'lot'> {
@@ -81,6 +81,7 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
   return (
     <Pressable
       role="radio"
+      label={TEXT_INSIDE}
       aria-checked={chosen}
       onPress={() => onChoose(bid.id)}
       style={({ pressed }) => [styles.row, (chosen || pressed) && styles.chosen]}

@@ -59,6 +59,7 @@ export function DeadlineDialog({
             <Inline key={stepMs}>
               <IconButton
                 outlined
+                repeatable
                 icon="minus"
                 label={t('create.earlier', { duration })}
                 onPress={() => step(-stepMs)}
@@ -68,6 +69,7 @@ export function DeadlineDialog({
               </Text>
               <IconButton
                 outlined
+                repeatable
                 icon="plus"
                 label={t('create.later', { duration })}
                 onPress={() => step(stepMs)}

@@ -15,7 +15,8 @@ export function Handover({ view, lot }: SaleProps): ReactElement | null {
   return (
     <>
       <Column gap="xs">
-        <Code code={sale.handoverCode} label={t('delivery.handover.title')} />
+        {/* Read aloud at the scale, it would reach whoever claims to be the buyer. */}
+        <Code secret code={sale.handoverCode} label={t('delivery.handover.title')} />
         {label ? <BuyerName center label={label} /> : null}
         <Text variant="note" center>
           {t('delivery.handover.hint')}

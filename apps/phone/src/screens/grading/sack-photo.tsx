@@ -61,12 +61,14 @@ function Zoomable({ sack, uri }: { sack: Sack; uri: string }): ReactElement {
       )}
       <View style={[styles.chip, styles.buttons]}>
         <IconButton
+          repeatable
           icon="zoomOut"
           label={t('grading.zoomOut')}
           disabled={!zoom.isZoomed}
           onPress={() => zoom.zoomBy(1 / 2)}
         />
         <IconButton
+          repeatable
           icon="zoomIn"
           label={t('grading.zoomIn')}
           disabled={zoom.isLargest}

@@ -38,10 +38,10 @@ export function ScoreScale({ criterion, score, missing, onChange }: ScoreScalePr
         </View>
         <Choice segmented hideLabel label={name} options={options} value={score} onChange={onChange} />
         <View aria-hidden style={styles.ends}>
-          <Text variant="note" style={styles.words}>
+          <Text variant="note" spoken={null} style={styles.words}>
             {t(`grading.criteria.${criterion}.worst`)}
           </Text>
-          <Text variant="note" style={styles.words}>
+          <Text variant="note" spoken={null} style={styles.words}>
             {t(`grading.criteria.${criterion}.best`)}
           </Text>
         </View>

@@ -1,10 +1,10 @@
 import { parseJoinCode, type Invitation } from '@crop-pool/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useAction, useDraft, useFarmer, useFormat, useLoad, useT } from '../../hooks';
+import { useAction, useDraft, useFarmer, useLoad, useT } from '../../hooks';
 import { inputText } from '../../i18n';
 import { Terms } from '../../parts/pool/terms';
-import { Button, Field, LinkBanner, Notice, ReadAloud, Screen, Text, type } from '../../ui';
+import { Button, Field, LinkBanner, Notice, Screen, Text, type } from '../../ui';
 
 export function JoinScreen(): ReactElement {
   const linked = String(useLocalSearchParams<{ code?: string }>().code ?? '');
@@ -77,25 +77,17 @@ interface OfferProps {
 
 function Offer({ code, invitation, onBack }: OfferProps): ReactElement {
   const t = useT();
-  const format = useFormat();
   const farmer = useFarmer();
   const { crop, joined, memberCount, poolId } = invitation;
   const enter = useAction(async () => {
     if (!joined) await farmer.join(code, invitation);
     router.replace(`/pool/${poolId}`);
   });
-  const spoken = t('join.spoken', {
-    crop,
-    premium: format.percentBp(invitation.premiumRateBp),
-    transport: format.money(invitation.transportMinor, invitation),
-    when: format.dateTime(invitation.deadlinesMs.seal),
-  });
   return (
     <Screen
       title={crop}
       subtitle={t('join.members', { count: memberCount })}
       onBack={onBack}
-      tools={<ReadAloud text={spoken} />}
       banner={<LinkBanner />}
       action={
         <>

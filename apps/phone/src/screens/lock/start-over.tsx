@@ -15,9 +15,9 @@ export function StartOver({ label }: { label: string }): ReactElement {
         open={asking}
         title={t('lock.startOver.title')}
         text={t('lock.startOver.text')}
+        deliberate
         confirm={{
           label: t('lock.startOver.confirm'),
-          tone: 'danger',
           icon: 'trash',
           busy: wipe.busy,
           onPress: wipe.run,

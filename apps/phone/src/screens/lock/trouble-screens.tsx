@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAction, useFarmer, useT } from '../../hooks';
 import { Restore } from '../../parts/words/restore';
-import { Button, Empty, Notice, ReadAloud, Screen, type IconName } from '../../ui';
+import { Button, DeliberateButton, Empty, Notice, Screen, type IconName } from '../../ui';
 import { StartOver } from './start-over';
 
 interface TroubleProps {
@@ -15,7 +15,7 @@ function Trouble({ kind, icon, children }: TroubleProps): ReactElement {
   const t = useT();
   const text = t(`lock.${kind}.text`);
   return (
-    <Screen title={t('common.appName')} onBack={null} tools={<ReadAloud text={text} />} action={children}>
+    <Screen title={t('common.appName')} onBack={null} action={children}>
       <Empty icon={icon} title={t(`lock.${kind}.title`)} text={text} />
     </Screen>
   );
@@ -53,7 +53,7 @@ export function ErasedScreen(): ReactElement {
   return (
     <Trouble kind="erased" icon="trash">
       <Notice tone="danger" text={wipe.error} />
-      <Button label={t('lock.erased.clear')} busy={wipe.busy} onPress={wipe.run} />
+      <DeliberateButton label={t('lock.erased.clear')} busy={wipe.busy} onPress={wipe.run} />
     </Trouble>
   );
 }

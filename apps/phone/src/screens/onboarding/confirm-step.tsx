@@ -4,7 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useSecretScreen, useT } from '../../hooks';
 import type { StepProps } from '../../parts/words/step';
 import { WORD_INPUT } from '../../parts/words/word-input';
-import { Button, Field, ReadAloud, Screen, Text } from '../../ui';
+import { Button, Field, Screen, Text } from '../../ui';
 
 const THIRD = PHRASE_WORDS / 3;
 
@@ -30,7 +30,6 @@ export function ConfirmStep({ phrase, positions, onNext, ...screen }: ConfirmSte
     <Screen
       {...screen}
       title={t('onboarding.confirm.title')}
-      tools={<ReadAloud text={t('onboarding.confirm.intro')} />}
       action={<Button label={t('common.continue')} onPress={submit} />}
     >
       <Text>{t('onboarding.confirm.intro')}</Text>

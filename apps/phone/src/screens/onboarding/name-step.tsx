@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useT } from '../../hooks';
 import { textFault } from '../../i18n';
 import type { StepProps } from '../../parts/words/step';
-import { Button, Field, Notice, ReadAloud, Screen } from '../../ui';
+import { Button, Field, Notice, Screen } from '../../ui';
 
 interface NameStepProps extends StepProps {
   alias: string;
@@ -19,7 +19,6 @@ export function NameStep({ alias, onChange, onNext, ...screen }: NameStepProps):
     <Screen
       {...screen}
       title={t('onboarding.name.title')}
-      tools={<ReadAloud text={t('onboarding.name.label')} />}
       action={<Button label={t('common.continue')} onPress={submit} />}
     >
       <Field

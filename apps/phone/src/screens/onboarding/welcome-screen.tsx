@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useT } from '../../hooks';
-import { Button, Column, HarvestPicture, IconButton, ReadAloud, Row, Screen, Text } from '../../ui';
+import { Button, Column, HarvestPicture, IconButton, Row, Screen, Text } from '../../ui';
 
 export function WelcomeScreen({
   onChoose,
@@ -14,16 +14,14 @@ export function WelcomeScreen({
       title={t('onboarding.welcome.title')}
       subtitle={t('common.appName')}
       onBack={null}
-      tools={[
+      tools={
         <IconButton
-          key="language"
           icon="globe"
           label={t('onboarding.language')}
           onPress={() => onChoose('language')}
           onCover
-        />,
-        <ReadAloud key="speak" text={t('onboarding.welcome.spoken')} />,
-      ]}
+        />
+      }
       action={
         <>
           <Button label={t('onboarding.welcome.start')} onPress={() => onChoose('name')} />

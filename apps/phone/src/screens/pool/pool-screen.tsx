@@ -14,7 +14,7 @@ import { LeavePool } from './leave-pool';
 import { MoreTime } from './more-time';
 import { Roster } from './roster';
 import { SalePages } from './sale-pages';
-import { GroupProgress, SpeakStep, StepNow } from './step-now';
+import { GroupProgress, StepNow } from './step-now';
 import { Stepper } from './stepper';
 import { STEP_LOOKS } from './steps';
 
@@ -37,10 +37,7 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       pool={pool}
       title={terms.crop}
       subtitle={stage === 'cancelled' ? t('stages.cancelled') : undefined}
-      tools={[
-        forSale && <IconButton key="share" onCover icon="share" label={t('pool.share')} onPress={invite} />,
-        <SpeakStep key="speak" step={step} view={view} />,
-      ]}
+      tools={forSale && <IconButton onCover icon="share" label={t('pool.share')} onPress={invite} />}
       cover={stage !== 'cancelled' && <Stepper pool={pool} />}
       action={page && <Button icon={icon} label={t(`pool.go.${page}`)} onPress={() => openPage(id, page)} />}
     >

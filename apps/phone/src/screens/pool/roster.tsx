@@ -7,6 +7,7 @@ import { poolRoute } from '../../parts/pool/pool-route';
 import {
   Column,
   Footnote,
+  Initial,
   List,
   Notice,
   Row,
@@ -39,7 +40,7 @@ function MemberRow({ member, view }: { member: MemberView; view: PoolView }): Re
 
   const joined = t('pool.roster.joined', { time: format.dateTime(member.joinedAtMs) });
   return (
-    <Row label={nameOf(t, member, view.mySeat)} {...standing()}>
+    <Row start={<Initial name={member.alias} />} label={nameOf(t, member, view.mySeat)} {...standing()}>
       <WideNote text={joined} />
     </Row>
   );

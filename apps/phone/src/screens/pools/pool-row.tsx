@@ -9,7 +9,7 @@ import {
 } from '@crop-pool/client';
 import { isBefore, isOpenStage, OPEN_STAGES, type OpenStage } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useFarmerState, useFormat, useServerNow, useT } from '../../hooks';
 import {
   Countdown,
@@ -17,10 +17,12 @@ import {
   Inline,
   makeStyles,
   Medallion,
+  Pressable,
   space,
   STAGE_ICONS,
   Stamp,
   Text,
+  TEXT_INSIDE,
   useIsLargeText,
 } from '../../ui';
 
@@ -46,6 +48,7 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
   return (
     <Pressable
       role="button"
+      label={TEXT_INSIDE}
       aria-current={current}
       onPress={() => onOpen(pool.id)}
       style={({ pressed }) => [styles.row, (pressed || current) && styles.tinted]}

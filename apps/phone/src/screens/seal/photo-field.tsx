@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { useT } from '../../hooks';
 import {
   Column,
   FieldError,
   makeStyles,
   Medallion,
+  Pressable,
   size,
   space,
   Text,
@@ -28,7 +28,7 @@ export function PhotoField({ photoUri, error, onPress }: PhotoFieldProps): React
       <Text variant="strong">{t('seal.photo.title')}</Text>
       <Pressable
         role="button"
-        aria-label={label}
+        label={label}
         onPress={onPress}
         style={({ pressed }) => [styles.slot, error !== null && styles.invalid, pressed && styles.pressed]}
       >

@@ -2,7 +2,7 @@ import { currentDeadlineMs, waitingActions } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { useFarmer, useFarmerState, useT } from '../../hooks';
 import { PinCheck } from '../../parts/pin/pin-check';
-import { Button, Notice, ReadAloud, Row, Screen, Section } from '../../ui';
+import { DeliberateButton, Notice, Row, Screen, Section } from '../../ui';
 
 export function DeleteScreen(): ReactElement {
   const t = useT();
@@ -28,11 +28,7 @@ export function DeleteScreen(): ReactElement {
     );
   }
   return (
-    <Screen
-      title={t('settings.delete.title')}
-      subtitle={t('settings.delete.final')}
-      tools={<ReadAloud text={t('settings.delete.spoken')} />}
-    >
+    <Screen title={t('settings.delete.title')} subtitle={t('settings.delete.final')}>
       {running > 0 && (
         <Notice
           tone="caution"
@@ -54,12 +50,7 @@ export function DeleteScreen(): ReactElement {
       </Section>
       <Notice icon="offline" text={offline ? t('settings.delete.offline') : null} />
       {/* Not pinned: the farmer reaches it only past everything above. */}
-      <Button
-        tone="danger"
-        icon="trash"
-        label={t('settings.delete.confirm')}
-        onPress={() => setDecided(true)}
-      />
+      <DeliberateButton icon="trash" label={t('settings.delete.confirm')} onPress={() => setDecided(true)} />
     </Screen>
   );
 }

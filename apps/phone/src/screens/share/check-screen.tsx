@@ -1,10 +1,9 @@
 import type { AuditOutcome, AuditReport } from '@crop-pool/core';
-import type { TFunction } from 'i18next';
 import { useCallback, type ReactElement } from 'react';
 import { useFarmer, useFetched, useT } from '../../hooks';
 import { PoolPage } from '../../parts/pool/pool-page';
 import { saleRoute, type SaleProps } from '../../parts/pool/pool-route';
-import { Button, Empty, Failed, Loading, ReadAloud, Row, Section, type RowProps } from '../../ui';
+import { Button, Empty, Failed, Loading, Row, Section, type RowProps } from '../../ui';
 
 /** Worst first. */
 const OUTCOMES = ['failed', 'not_seen', 'passed'] as const;
@@ -18,11 +17,6 @@ function outcomesIn(checks: AuditReport['checks']): AuditOutcome[] {
   return OUTCOMES.filter((outcome) => checks.some((check) => check.outcome === outcome));
 }
 
-function verdictOf(t: TFunction, checks: AuditReport['checks']): { title: string; text: string } {
-  const [worst = 'not_seen'] = outcomesIn(checks);
-  return { title: t(`check.verdict.${worst}.title`), text: t(`check.verdict.${worst}.text`) };
-}
-
 function CheckPool({ pool }: SaleProps): ReactElement {
   const t = useT();
   const farmer = useFarmer();
@@ -31,7 +25,6 @@ function CheckPool({ pool }: SaleProps): ReactElement {
     <PoolPage
       pool={pool}
       title={t('check.title')}
-      tools={report.value && <ReadAloud text={t('pool.spokenStep', verdictOf(t, report.value.checks))} />}
       action={
         report.value && (
           <Button variant="outline" icon="refresh" label={t('check.again')} onPress={report.reload} />
@@ -51,12 +44,14 @@ function CheckPool({ pool }: SaleProps): ReactElement {
 
 function Findings({ ok, checks }: AuditReport): ReactElement {
   const t = useT();
+  const [worst = 'not_seen'] = outcomesIn(checks);
   return (
     <>
       <Empty
         icon={ok ? 'shieldCheck' : 'warning'}
         tone={ok ? 'action' : 'danger'}
-        {...verdictOf(t, checks)}
+        title={t(`check.verdict.${worst}.title`)}
+        text={t(`check.verdict.${worst}.text`)}
       />
       {outcomesIn(checks).map((outcome) => (
         <Section key={outcome} title={t(`check.outcomes.${outcome}`)}>

@@ -13,7 +13,6 @@ import {
   Icon,
   makeStyles,
   Notice,
-  ReadAloud,
   Row,
   Section,
   size,
@@ -38,13 +37,11 @@ function MyShare(sale: SaleProps): ReactElement {
   const colors = useColors();
   const language = useLanguage();
   const amounts = shareAmounts(sale, language);
-  const spoken = t('share.spoken', amounts);
   const { provisional } = share;
   return (
     <PoolPage
       pool={pool}
       title={t('share.title')}
-      tools={<ReadAloud text={provisional ? t('share.spokenProvisional', { share: spoken }) : spoken} />}
       action={
         <Button icon="shieldCheck" label={t('check.title')} onPress={() => openPage(pool.id, 'check')} />
       }

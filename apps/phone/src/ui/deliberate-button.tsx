@@ -1,0 +1,88 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import { useT } from '../hooks';
+import { Button, type ButtonProps } from './button';
+import { Directed } from './direction';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Pressable } from './pressable';
+import { Text } from './text';
+import { makeStyles, size, space } from './theme';
+
+const STEPS = [1, 2, 3];
+
+/**
+ * A red button for what destroys data. It works only after 1, 2 and 3 are tapped in order, which a slip of the
+ * thumb cannot do. That takes no reading, dragging or timing, so it suits screen readers and keyboards too.
+ */
+export function DeliberateButton(button: Omit<ButtonProps, 'tone'>): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const [stepsDone, setStepsDone] = useState(0);
+  return (
+    <Column gap="sm">
+      <Text variant="strong" center>
+        {t('common.tapInOrder')}
+      </Text>
+      <Directed dir="ltr" style={styles.steps}>
+        {STEPS.map((step) => {
+          const done = step <= stepsDone;
+          const next = step === stepsDone + 1;
+          return (
+            <Fragment key={step}>
+              {step > 1 && <Icon name="next" size={18} color="inkSoft" />}
+              <Pressable
+                role="checkbox"
+                label={String(step)}
+                aria-checked={done}
+                onPress={() => setStepsDone(next ? step : 0)}
+                style={({ pressed }) => [
+                  styles.step,
+                  next && styles.next,
+                  done && styles.done,
+                  pressed && styles.pressed,
+                ]}
+              >
+                {done ? (
+                  <Icon name="check" color="onAction" />
+                ) : (
+                  <Text
+                    variant="heading"
+                    color={next ? 'danger' : 'inkSoft'}
+                    maxFontSizeMultiplier={1.4}
+                    spoken={null}
+                  >
+                    {step}
+                  </Text>
+                )}
+              </Pressable>
+            </Fragment>
+          );
+        })}
+      </Directed>
+      <Button {...button} tone="danger" disabled={button.disabled || stepsDone < STEPS.length} />
+    </Column>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  steps: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    marginBottom: space.xs,
+  },
+  step: {
+    width: size.row,
+    height: size.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.slip,
+    borderWidth: 1,
+    borderColor: colors.inkSoft,
+    borderRadius: size.row / 2,
+  },
+  next: { borderWidth: 3, borderColor: colors.danger, backgroundColor: colors.dangerGround },
+  done: { borderColor: colors.danger, backgroundColor: colors.danger },
+  pressed: { opacity: 0.7 },
+}));

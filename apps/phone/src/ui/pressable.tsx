@@ -1,0 +1,65 @@
+import { useLayoutEffect, type ReactElement } from 'react';
+import {
+  Pressable as NativePressable,
+  type GestureResponderEvent,
+  type PressableProps as NativePressableProps,
+  type View,
+} from 'react-native';
+import { useT } from '../hooks';
+import { useSpoken } from './spoken';
+import { guardIfUnderLastTap, guardSpot, isGuarded } from './tap-guard';
+
+/** The `label` of a control that screen readers should name by all the text inside it. */
+export const TEXT_INSIDE = Symbol('the text inside');
+
+type PassedOn =
+  'children' | 'style' | 'disabled' | 'accessibilityHint' | 'aria-busy' | 'aria-checked' | 'aria-expanded';
+
+interface PressableProps extends Pick<NativePressableProps, PassedOn> {
+  role: 'button' | 'checkbox' | 'radio' | 'switch';
+  /** For screen readers. */
+  label: string | typeof TEXT_INSIDE;
+  onPress(): void;
+  /** Every tap counts, however quick: for keys and steppers. */
+  repeatable?: boolean;
+}
+
+/** Every control is built on this, so each has a label and is safe from double taps. */
+export function Pressable({ label, onPress, repeatable, ...props }: PressableProps): ReactElement {
+  const t = useT();
+  const state = spokenState(props);
+  const ref = useSpoken<View>(state && t(`common.spokenState.${state}`));
+
+  useLayoutEffect(() => {
+    const control = ref.current;
+    guardIfUnderLastTap(control);
+    return () => guardIfUnderLastTap(control);
+  }, [ref, label]);
+
+  function press({ nativeEvent: touch }: Partial<GestureResponderEvent>): void {
+    // A press by keyboard or screen reader has no position.
+    const tap = touch?.pageX ? { x: touch.pageX, y: touch.pageY } : null;
+    // A busy phone can take the second touch before it has drawn `TapGuard`.
+    if (tap && isGuarded(tap)) return;
+    guardSpot(repeatable ? null : tap);
+    onPress();
+  }
+
+  return (
+    <NativePressable
+      {...props}
+      ref={ref}
+      aria-label={label === TEXT_INSIDE ? undefined : label}
+      onPress={press}
+    />
+  );
+}
+
+/** What a tick or a fill shows. It is read aloud before the control's text. */
+function spokenState({
+  role,
+  'aria-checked': checked,
+}: Pick<PressableProps, 'role' | 'aria-checked'>): 'on' | 'off' | 'chosen' | null {
+  if (role === 'switch') return checked ? 'on' : 'off';
+  return role === 'radio' && checked ? 'chosen' : null;
+}
