@@ -112,3 +112,22 @@ test('applying changes gives the same view as reading it whole, after every step
   expect(held.get(a)!.stage).toBe('settled');
   expect(partCount).toBeGreaterThan(steps.length);
 });
+
+test('a vote or a hidden photo sends no member again, which would show whose it was', async ({ server }) => {
+  const sale = await saleAt(server, 'grading', { kgs: [10, 20, 30] });
+  const { poolId } = sale;
+  const [voter, neighbour] = sale.farmers as [ApiFarmer, ApiFarmer];
+  const { sackId } = (await voter.view(poolId)).mySacks[0]!;
+  await sale.gradeAll();
+  const { bidId } = await sale.bid();
+  await sale.bid();
+  const { version } = await neighbour.view(poolId);
+
+  await voter.do('vote', { poolId, bidId });
+  await voter.do('report', { poolId, sackId, kind: 'child_safety', note: '' });
+  expect(await neighbour.read('pool', { poolId, since: version })).toMatchObject({
+    base: null,
+    members: [],
+    bids: [{ id: bidId, votedKg: 10, votedHeads: 1 }],
+  });
+});

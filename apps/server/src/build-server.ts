@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
+import { addMonitoring } from './entry-points/api/monitoring';
 import { closeServices, createServices, type ServiceOptions } from './foundation/services/create-services';
 import { addApiRoutes } from './entry-points/api/routes';
 import { createApp, type HttpOptions } from './entry-points/http/app';
@@ -32,15 +32,8 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   addApiRoutes(app, services);
   await addPhotoRoutes(app, services);
   await addPages(app, services);
+  addMonitoring(app, services);
 
-  app.get(
-    '/healthz',
-    { config: { rule: { who: 'anyone', summary: 'Whether the database answers' } } },
-    async () => {
-      await sql`select`.execute(services.db.sql);
-      return { status: 'ok' };
-    },
-  );
   const document = openApiDocument(routes, services.publicUrl);
   app.get(
     '/openapi.json',

@@ -68,7 +68,7 @@ export function readSettings<Schema extends z.ZodObject>(
   );
 }
 
-/** Blames a setting for the failure of the first step that uses it. */
+/** Runs the first step that uses a setting. If it fails, the error names that setting. */
 export async function using<Result>(settingName: string, step: () => Promise<Result>): Promise<Result> {
   try {
     return await step();

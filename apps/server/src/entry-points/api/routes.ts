@@ -10,28 +10,11 @@ import {
 import type { CommandName, CommandRule, QueryName, QueryRule } from '@crop-pool/core';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
-import { addressOf, bearerToken, buyerCaller, farmerCaller } from '../http/callers';
-import { nonce, session } from '../../subjects/accounts/sign-in';
-import type { Command } from '../../foundation/handlers/handler';
-import { runCommand } from '../../sale/commands/run-command';
-import { audit, payout } from '../../sale/views/allocation-reads';
-import { invitation } from '../../subjects/membership/members';
-import { pool, pools } from '../../sale/views/reads';
-import { blocks } from '../../subjects/safety/blocks';
 import type { Services } from '../../foundation/services/services';
+import { runCommand, type CommandCall } from '../../sale/commands/run-command';
+import { READERS } from '../../sale/views/readers';
+import { addressOf, bearerToken, buyerCaller, farmerCaller } from '../http/callers';
 import { parseInput } from '../http/parse-input';
-import type { Reader } from '../../foundation/handlers/reader';
-
-const READERS: { [Name in QueryName]: Reader<Name> } = {
-  nonce,
-  session,
-  invitation,
-  pools,
-  pool,
-  audit,
-  payout,
-  blocks,
-};
 
 function addCommand(app: FastifyInstance, services: Services, name: CommandName): void {
   const rule: CommandRule = COMMANDS[name];
@@ -48,7 +31,7 @@ function addCommand(app: FastifyInstance, services: Services, name: CommandName)
           ? await buyerCaller(services, request, bearerToken(request))
           : farmerCaller(services, request);
       const { requestId, ...input } = parseInput(body, request.body);
-      const command = { caller, requestId, input } as Command<CommandName> & { requestId: string };
+      const command = { caller, requestId, input, sent: request.body } as CommandCall<CommandName>;
       const answer = await runCommand(services, name, command);
       const result = rule.result.encode(answer.result);
       reply.code(answer.repeated ? 409 : 200);

@@ -2,13 +2,14 @@ import { existsSync } from 'node:fs';
 import { access } from 'node:fs/promises';
 import { closeServices, createServices } from '../../foundation/services/create-services';
 import { openDatabase } from '../../foundation/db/database';
-import type { PhotoState } from '../../foundation/db/tables';
+import type { PhotoState } from '../../subjects/entries/tables';
 import { layoutOf } from '../../foundation/photos/layout';
 import { createExpoPush } from '../../foundation/push/push-sender';
 import { randomHex } from '../../foundation/random';
 import type { Services } from '../../foundation/services/services';
 import { readSettings, storageSettings, using } from '../../foundation/settings';
-import { decide, safetyQueue, type QueueItem } from '../../subjects/safety/queue';
+import { decideReport } from '../../sale/actions/decide-report';
+import { safetyQueue, type QueueItem } from '../../subjects/safety/queue';
 
 const USAGE = `The queue of child safety reports. Needs DATABASE_URL and PHOTO_DIR.
 
@@ -26,7 +27,7 @@ const PHOTO_IS: Record<PhotoState, string> = {
 
 export class UsageError extends Error {}
 
-/** Users' text, in quotes, with whatever could steer a terminal or reorder a line spelled out. */
+/** Quotes a user's text, escaping any character that could control a terminal or reorder the line. */
 function quoted(text: string): string {
   return JSON.stringify(text).replace(
     /[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]/gu,
@@ -43,7 +44,7 @@ function summary({ id, reportedAtMs, poolId, crop, note }: QueueItem): string {
 }
 
 async function close(services: Services, item: QueueItem, status: 'upheld' | 'cleared'): Promise<string> {
-  const state = await decide(services, item, status);
+  const state = await decideReport(services, item, status);
   if (!state) throw new UsageError(`Report ${item.id} has just been closed by someone else.`);
   const reason = status === 'cleared' && state === 'removed' ? ' Its owner had deleted their data.' : '';
   return `Report ${item.id} is ${status}. ${PHOTO_IS[state]}${reason}`;

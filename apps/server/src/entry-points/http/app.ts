@@ -21,16 +21,16 @@ export async function createApp(
 ): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: log,
-    // Fastify's own lines carry the address, and buyers' addresses carry tokens.
+    // Fastify's own log lines include the URL, and buyers' URLs include tokens.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustProxy ?? 'loopback',
     bodyLimit: LIMITS.bodyBytes,
     exposeHeadRoutes: false,
-    // Silence, not duration: an upload over 2G can rightly take many minutes.
+    // This limits idle time and not total time, since an upload over 2G can take many minutes.
     connectionTimeout: 2 * MINUTE_MS,
     frameworkErrors: (_error, _request, reply) => refuse(reply, new Refusal('not_found')),
   });
-  // A socket that has closed knows its peer only if it was asked before, and rate limits may ask late.
+  // Reading the address makes Node cache it. Otherwise rate limits could not get it once the sender has hung up.
   app.server.on('connection', (socket) => void socket.remoteAddress);
   app.setErrorHandler((error, _request, reply) => refuse(reply, error));
   app.setNotFoundHandler((_request, reply) => refuse(reply, new Refusal('not_found')));

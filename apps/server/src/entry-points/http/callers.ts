@@ -1,25 +1,10 @@
 import { fields, Refusal } from '@crop-pool/core';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
-import type { Sql } from '../../foundation/db/tables';
+import type { BuyerCaller, FarmerCaller } from '../../foundation/services/callers';
 import type { Services } from '../../foundation/services/services';
-import type { Session } from '../../foundation/services/tokens';
 
-/** The token is good. Whether its account still exists is checked by the query that uses it. */
-export interface FarmerCaller extends Session {
-  kind: 'farmer';
-  address: string;
-}
-
-export interface BuyerCaller {
-  kind: 'buyer';
-  poolId: string;
-  address: string;
-}
-
-export type Caller = FarmerCaller | BuyerCaller;
-
-/** What rate limits count by. One IPv6 subscriber holds a whole /64. */
+/** The address that rate limits count by. For IPv6 it is the /64 prefix, since one subscriber holds all of it. */
 export function addressOf({ ip = '' }: FastifyRequest): string {
   if (!ip.includes(':') || !ipaddr.isValid(ip)) return ip.slice(0, 64);
   const address = ipaddr.process(ip);
@@ -33,15 +18,7 @@ export function bearerToken(request: FastifyRequest): string {
 export function farmerCaller({ tokens, limiter }: Services, request: FastifyRequest): FarmerCaller {
   const { farmerId, accountId } = tokens.read(bearerToken(request));
   limiter.take('requestsByFarmer', accountId);
-  return {
-    kind: 'farmer',
-    farmerId,
-    accountId,
-    // Few requests need it, and finding it means parsing each proxy's address.
-    get address() {
-      return addressOf(request);
-    },
-  };
+  return { kind: 'farmer', farmerId, accountId, address: addressOf(request) };
 }
 
 export async function buyerCaller(
@@ -54,13 +31,4 @@ export async function buyerCaller(
     (await db.sql.selectFrom('pools').select('id').where('buyer_token', '=', buyerToken).executeTakeFirst());
   if (!pool) throw new Refusal('not_found', 'no pool has this buyer token');
   return { kind: 'buyer', poolId: pool.id, address: addressOf(request) };
-}
-
-export async function requireAccount(sql: Sql, { accountId, farmerId }: Session): Promise<void> {
-  await sql
-    .selectFrom('accounts')
-    .select('id')
-    .where('id', '=', accountId)
-    .where('farmer_id', '=', farmerId)
-    .executeTakeFirstOrThrow(() => new Refusal('unauthenticated'));
 }

@@ -2,15 +2,14 @@ import { PROBLEMS, Refusal } from '@crop-pool/core';
 import type { FastifyBaseLogger, FastifyReply } from 'fastify';
 import { RateLimited } from '../../foundation/services/limiter';
 
-// PostgreSQL's classes for a lost connection, a deadlock, a lack of resources and a shutdown, and its code for a
-// statement that a migration has outdated; then the system's.
-const PASSING_CODE =
-  /^(08|25P03|40|53|57|0A000|E(CONN|PIPE|TIMEDOUT|HOST|NET|NOSPC|DQUOT|FBIG|MFILE|ROFS|IO))/;
-// pg gives these no code.
-const PASSING_MESSAGE =
+// PostgreSQL's codes for a lost connection, a deadlock, a lack of resources and a shutdown, then the operating
+// system's codes for network and disk faults.
+const TEMPORARY_CODE = /^(08|25P03|40|53|57|E(CONN|PIPE|TIMEDOUT|HOST|NET|NOSPC|DQUOT|FBIG|MFILE|ROFS|IO))/;
+// pg raises these errors without a code.
+const TEMPORARY_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
 
-/** What to tell the caller about any failure. One that is the server's own is logged. */
+/** Turns any error into the refusal that the caller gets, and logs it if the fault is the server's. */
 export function asRefusal(error: unknown, log: FastifyBaseLogger): Refusal {
   if (error instanceof Refusal) return error;
   const {
@@ -24,7 +23,9 @@ export function asRefusal(error: unknown, log: FastifyBaseLogger): Refusal {
   if (statusCode === 413) return new Refusal('body_too_large');
   if (statusCode < 500) return new Refusal('invalid_request', message);
   log.error({ err: error }, 'a request failed');
-  return new Refusal(PASSING_CODE.test(code) || PASSING_MESSAGE.test(message) ? 'unavailable' : 'internal');
+  return new Refusal(
+    TEMPORARY_CODE.test(code) || TEMPORARY_MESSAGE.test(message) ? 'unavailable' : 'internal',
+  );
 }
 
 export function setRefusalStatus(reply: FastifyReply, refusal: Refusal): FastifyReply {

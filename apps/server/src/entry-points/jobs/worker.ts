@@ -1,15 +1,13 @@
-import { COPY_TASKS } from '../../subjects/entries/photo-copies';
+import { runJobs } from '../../foundation/jobs/runner';
 import type { Services } from '../../foundation/services/services';
-import { startCrew, type Crew } from '../../foundation/jobs/runner';
-import { CRONTAB, QUICK_TASKS } from './tasks';
-
-/** Copies have one worker of their own, so that a backlog of photos leaves deadlines and the other cores free. */
-const CREWS: Crew[] = [
-  { tasks: QUICK_TASKS, concurrency: 4, crontab: CRONTAB },
-  { tasks: COPY_TASKS, concurrency: 1, crontab: '# none' },
-];
+import { CRONTAB, JOB_HANDLERS } from './handlers';
 
 export async function startWorker(services: Services): Promise<{ stop(): Promise<unknown> }> {
-  const stops = await Promise.all(CREWS.map((crew) => startCrew(services, crew)));
+  const { copy_photos, ...quickHandlers } = JOB_HANDLERS;
+  const stops = await Promise.all([
+    runJobs(services, { handlers: quickHandlers, concurrency: 4, crontab: CRONTAB }),
+    // Photos are copied one at a time by a runner of their own, so that a backlog delays no deadline.
+    runJobs(services, { handlers: { copy_photos }, concurrency: 1, crontab: '# none' }),
+  ]);
   return { stop: () => Promise.all(stops.map((stop) => stop())) };
 }

@@ -5,17 +5,17 @@ import { SECOND_MS } from '@crop-pool/core';
 const PIECE_BYTES = 4 * 1024 * 1024;
 const PIECE_MS = SECOND_MS;
 
-export interface Intake {
+export interface BodyReader {
   pieces: AsyncIterable<Buffer[]>;
   /** Ends the pieces with what has arrived so far. */
   stop(): void;
 }
 
 /**
- * Takes a request's body from this moment on, in pieces worth a write each. When a connection is cut, Node throws
- * away what nobody has read yet. Here a cut is an early end, and every byte that the farmer paid for is kept.
+ * Starts reading a request's body at once, and groups it into pieces large enough for one disk write each. When a
+ * connection is cut, Node discards unread bytes. Reading early keeps every byte that the farmer has paid to send.
  */
-export function takeIn(request: IncomingMessage): Intake {
+export function readBody(request: IncomingMessage): BodyReader {
   const pieces = new Readable({ objectMode: true, highWaterMark: 1, read: () => request.resume() });
   let chunks: Buffer[] = [];
   let heldBytes = 0;

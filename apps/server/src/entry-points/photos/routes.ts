@@ -1,7 +1,8 @@
 import { fields, PHOTO_SIZES, photoPath, Refusal } from '@crop-pool/core';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
-import { farmerCaller, requireAccount } from '../http/callers';
+import { requireAccount } from '../../subjects/accounts/accounts';
+import { farmerCaller } from '../http/callers';
 import type { RouteRule } from '../http/route-rules';
 import type { Services } from '../../foundation/services/services';
 import { visiblePhoto } from '../../sale/photos/access';

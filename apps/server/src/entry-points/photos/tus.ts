@@ -3,16 +3,10 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { parseInput } from '../http/parse-input';
 import { byteCount } from '../../foundation/photos/disk';
-import type { Intake } from './body-reader';
-import type { PhotoKey, Shelf, UploadKey } from '../../foundation/photos/layout';
-import {
-  append,
-  createUpload,
-  findUpload,
-  withProgress,
-  type Progress,
-  type Upload,
-} from '../../foundation/photos/uploads';
+import type { BodyReader } from './body-reader';
+import type { PhotoKey, PhotoStorage, UploadKey } from '../../foundation/photos/layout';
+import { findUpload, withProgress, type Progress, type Upload } from '../../foundation/photos/uploads';
+import { appendToUpload, createUpload } from '../../sale/photos/receive';
 
 // tus 1.0 with creation-with-upload: https://tus.io/protocols/resumable-upload
 
@@ -43,27 +37,27 @@ export function namedPhoto({ method, headers, params }: FastifyRequest): PhotoKe
 }
 
 /** A request that has been authorised. */
-interface TusCall extends Pick<Intake, 'pieces'> {
-  shelf: Shelf;
+interface TusCall extends Pick<BodyReader, 'pieces'> {
+  storage: PhotoStorage;
   key: UploadKey;
   reply: FastifyReply;
 }
 
-/** By this status tus says "ask for the offset again". */
+/** In tus this status means "ask for the offset again". */
 const CONFLICT = 409;
 
-async function receive({ shelf, pieces, reply }: TusCall, upload: Upload, offset: number): Promise<void> {
+async function receive({ storage, pieces, reply }: TusCall, upload: Upload, offset: number): Promise<void> {
   for await (const piece of pieces) {
     const end = offset + byteCount(piece);
     if (end > upload.lengthBytes) throw new Refusal('invalid_request', 'more bytes than upload-length');
-    if (!(await append(shelf, upload, offset, piece))) return void reply.code(CONFLICT);
+    if (!(await appendToUpload(storage, upload, offset, piece))) return void reply.code(CONFLICT);
     offset = end;
   }
   reply.header('upload-offset', offset);
 }
 
-async function begun({ shelf, key }: TusCall): Promise<Upload & Progress> {
-  const named = await findUpload(shelf, key);
+async function existingUpload({ storage, key }: TusCall): Promise<Upload & Progress> {
+  const named = await findUpload(storage.paths, key);
   const upload = named && (await withProgress(named));
   if (!upload) throw new Refusal('not_found');
   return upload;
@@ -72,10 +66,10 @@ async function begun({ shelf, key }: TusCall): Promise<Upload & Progress> {
 /** Each sets the status and headers of its answer. */
 export const TUS_METHODS = {
   async POST(call: TusCall): Promise<void> {
-    const { shelf, key, reply } = call;
+    const { storage, key, reply } = call;
     const lengthBytes = parseInput(creation, reply.request.headers)['upload-length'];
     if (lengthBytes > LIMITS.photoBytes) throw new Refusal('photo_too_large');
-    const upload = await createUpload(shelf, key, lengthBytes);
+    const upload = await createUpload(storage, key, lengthBytes);
     if (!upload) return void reply.code(CONFLICT);
     reply.code(201).header('location', uploadPath(key.poolId, key.entryId));
     await receive(call, upload, 0);
@@ -84,13 +78,13 @@ export const TUS_METHODS = {
   async HEAD(call: TusCall): Promise<void> {
     const { reply } = call;
     parseInput(anyRequest, reply.request.headers);
-    const upload = await begun(call);
+    const upload = await existingUpload(call);
     reply.headers({ 'upload-offset': upload.receivedBytes, 'upload-length': upload.lengthBytes });
   },
 
   async PATCH(call: TusCall): Promise<void> {
     const offset = parseInput(continuation, call.reply.request.headers)['upload-offset'];
-    const upload = await begun(call);
+    const upload = await existingUpload(call);
     if (offset !== upload.receivedBytes) return void call.reply.code(CONFLICT);
     call.reply.code(204);
     await receive(call, upload, offset);

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { farmerCaller } from '../http/callers';
 import type { Services } from '../../foundation/services/services';
 import { uploadProblem } from '../../sale/photos/access';
-import { takeIn, type Intake } from './body-reader';
+import { readBody, type BodyReader } from './body-reader';
 import { namedPhoto, TUS_METHODS, TUS_VERSION } from './tus';
 
 const ROUTES = [
@@ -14,17 +14,21 @@ const ROUTES = [
 
 /** Call in a scope of its own: it turns the parsing of bodies off. */
 export function addUploadRoutes(scope: FastifyInstance, services: Services): void {
-  const { db, clock, limiter, photos: shelf } = services;
-  const newest = new Map<string, { intake: Intake; done: Promise<void> }>();
+  const { db, clock, limiter, photos: storage } = services;
+  const newest = new Map<string, { body: BodyReader; done: Promise<void> }>();
 
-  /** The newest request for an upload goes on as soon as the one before, which may have stalled, has saved what it holds. */
-  async function takeOver(name: string, intake: Intake, serve: () => Promise<void>): Promise<void> {
+  /** Stops any earlier request for the same upload, which may have stalled, lets it save its bytes, then serves this one. */
+  async function replaceEarlierRequest(
+    name: string,
+    body: BodyReader,
+    serve: () => Promise<void>,
+  ): Promise<void> {
     const before = newest.get(name);
-    before?.intake.stop();
+    before?.body.stop();
     const done = before ? before.done.then(serve, serve) : serve();
-    newest.set(name, { intake, done });
+    newest.set(name, { body, done });
     await done.finally(() => {
-      intake.stop();
+      body.stop();
       if (newest.get(name)?.done === done) newest.delete(name);
     });
   }
@@ -33,8 +37,8 @@ export function addUploadRoutes(scope: FastifyInstance, services: Services): voi
     reply.header('tus-resumable', TUS_VERSION);
     const { accountId, address } = farmerCaller(services, request);
     const key = { ...namedPhoto(request), accountId };
-    const intake = takeIn(request.raw);
-    await takeOver(JSON.stringify(key), intake, async () => {
+    const body = readBody(request.raw);
+    await replaceEarlierRequest(JSON.stringify(key), body, async () => {
       const problem = await uploadProblem(db.sql, key, clock.nowMs());
       if (problem) throw new Refusal(problem);
       if (request.method === 'POST') {
@@ -42,10 +46,10 @@ export function addUploadRoutes(scope: FastifyInstance, services: Services): voi
         limiter.take('uploadsByAddress', address);
       }
       await TUS_METHODS[request.method as keyof typeof TUS_METHODS]({
-        shelf,
+        storage,
         key,
         reply,
-        pieces: intake.pieces,
+        pieces: body.pieces,
       });
     });
     return reply.send();

@@ -1,7 +1,7 @@
 import { CHANNEL_PREFIX, CLOSE_CODES, HEARTBEAT_MS, phoneMessage, Refusal } from '@crop-pool/core';
 import type { PhoneMessage, ProblemCode, ServerMessage } from '@crop-pool/core';
 import type { WebSocket } from '@fastify/websocket';
-import { requireAccount } from '../http/callers';
+import { requireAccount } from '../../subjects/accounts/accounts';
 import { asRefusal } from '../http/refusals';
 import type { Services } from '../../foundation/services/services';
 import type { Hub, Subscriber } from './hub';
@@ -46,7 +46,7 @@ export function serveSocket(services: Services, hub: Hub, socket: WebSocket): ()
     socket.send(JSON.stringify(message));
     if (message.type !== 'unsubscribed' || !subscriber) return;
     poolIds.delete(message.poolId);
-    // Deletion is one way to stop being a member, and it ends the token too.
+    // The membership may have ended because the account was deleted. If so, close the socket.
     requireAccount(db.sql, subscriber).catch(fail);
   }
 

@@ -1,8 +1,8 @@
 import type { PoolEventType, ServerMessage } from '@crop-pool/core';
 import { sql } from 'kysely';
 import type { Session } from '../../foundation/services/tokens';
-import { memberships, membershipsOf } from '../../sale/views/reads';
-import { visibleVersion } from '../../sale/views/visibility';
+import { memberships, membershipsOf } from '../../sale/views/memberships';
+import { visibilityOf, type Visibility } from '../../sale/views/visibility';
 import type { Services } from '../../foundation/services/services';
 import type { Announcement } from '../../foundation/services/announcer';
 
@@ -13,9 +13,10 @@ export interface Subscriber extends Session {
 interface Channel {
   /** The newest version heard of, or null before the first subscriber is admitted. */
   version: number | null;
-  subscribers: Map<Subscriber, 'asking' | 'watcher' | 'seller'>;
-  /** Look-ups and sends run in turn, so that no event is judged by a roster older than itself. */
-  turn: Promise<void>;
+  /** What each subscriber may see. Null while their membership is being looked up. */
+  subscribers: Map<Subscriber, Visibility | null>;
+  /** Look-ups and sends run one after another, so that no event is sent on the strength of an outdated look-up. */
+  queue: Promise<void>;
 }
 
 /** This process's subscribers, by pool, and which of them each announcement is for. */
@@ -32,20 +33,20 @@ export class Hub {
     const channel: Channel = this.#channels.get(poolId) ?? {
       version: null,
       subscribers: new Map(),
-      turn: Promise.resolve(),
+      queue: Promise.resolve(),
     };
     this.#channels.set(poolId, channel);
-    channel.subscribers.set(subscriber, 'asking');
-    return this.#inTurn(channel, async () => {
+    channel.subscribers.set(subscriber, null);
+    return this.#enqueue(channel, async () => {
       const member = await membershipsOf(this.#services.db.sql, subscriber)
-        .select(['stage', 'pools.version', 'base_version'])
         .where('pool_id', '=', poolId)
         .executeTakeFirst();
       if (!channel.subscribers.has(subscriber)) return;
-      if (!member) return this.#expel(poolId, subscriber);
+      if (!member) return this.#dropNonMember(poolId, subscriber);
       channel.version ??= member.version;
-      channel.subscribers.set(subscriber, member.entryStatus === 'revealed' ? 'seller' : 'watcher');
-      subscriber.send({ type: 'subscribed', poolId, version: visibleVersion(member, member.entryStatus) });
+      const visible = visibilityOf(member, member.entryStatus);
+      channel.subscribers.set(subscriber, visible);
+      subscriber.send({ type: 'subscribed', poolId, version: visible.version });
     });
   }
 
@@ -58,24 +59,22 @@ export class Hub {
   deliver({ type, poolId, version, audience }: Announcement): void {
     const channel = this.#channels.get(poolId);
     if (!channel) return;
-    this.#inTurn(channel, async () => {
+    this.#enqueue(channel, async () => {
       // A gap means that an announcement is late or lost, and it could have been for anyone.
       if (audience === 'recheck' || version > (channel.version ?? 0) + 1)
         return this.#recheck(channel, poolId, type);
       channel.version = Math.max(version, channel.version ?? 0);
-      for (const [subscriber, role] of channel.subscribers) {
-        const isFor =
-          audience === 'members' ||
-          (audience === 'sellers' ? role === 'seller' : audience === subscriber.accountId);
-        if (isFor && role !== 'asking') subscriber.send({ type, poolId, version });
+      for (const [subscriber, visible] of channel.subscribers) {
+        const isAddressed = audience === 'followers' || audience === subscriber.accountId;
+        if (isAddressed && visible?.followsChanges) subscriber.send({ type, poolId, version });
       }
     }).catch((err: unknown) =>
       this.#services.log.warn({ err }, 'a live update is put off until the next check'),
     );
   }
 
-  /** Finds the pools that changed without this process hearing of it. */
-  async catchUp(): Promise<void> {
+  /** Tells subscribers of changes whose announcements never reached this process. */
+  async deliverMissed(): Promise<void> {
     if (this.#channels.size === 0) return;
     const { rows } = await sql<{ id: string; version: number }>`
       select id, version from pools where id = any(${[...this.#channels.keys()]})`.execute(
@@ -89,10 +88,9 @@ export class Hub {
 
   async #recheck(channel: Channel, poolId: string, type: PoolEventType): Promise<void> {
     const admitted = [...channel.subscribers]
-      .filter(([, role]) => role !== 'asking')
+      .filter(([, visible]) => visible !== null)
       .map(([subscriber]) => subscriber);
     const rows = await memberships(this.#services.db.sql)
-      .select(['account_id', 'stage', 'pools.version', 'base_version'])
       .where('pool_id', '=', poolId)
       .where(sql<boolean>`account_id = any(${admitted.map(({ accountId }) => accountId)})`)
       .execute();
@@ -101,26 +99,27 @@ export class Hub {
     for (const subscriber of admitted.filter((each) => channel.subscribers.has(each))) {
       const member = members.get(subscriber.accountId);
       if (!member) {
-        this.#expel(poolId, subscriber);
+        this.#dropNonMember(poolId, subscriber);
         continue;
       }
       channel.version = member.version;
-      channel.subscribers.set(subscriber, member.entryStatus === 'revealed' ? 'seller' : 'watcher');
-      const version = visibleVersion(member, member.entryStatus);
-      if (member.entryStatus === 'revealed' || type === 'stage-changed')
-        subscriber.send({ type, poolId, version });
+      const visible = visibilityOf(member, member.entryStatus);
+      channel.subscribers.set(subscriber, visible);
+      const { version } = visible;
+      // A watcher is not told that the change was a bid or a vote.
+      if (visible.figures || type === 'stage-changed') subscriber.send({ type, poolId, version });
       else if (version > heard) subscriber.send({ type: 'pool-changed', poolId, version });
     }
   }
 
-  #expel(poolId: string, subscriber: Subscriber): void {
+  #dropNonMember(poolId: string, subscriber: Subscriber): void {
     this.unsubscribe(poolId, subscriber);
     subscriber.send({ type: 'unsubscribed', poolId });
   }
 
-  #inTurn(channel: Channel, step: () => Promise<void>): Promise<void> {
-    const done = channel.turn.then(step);
-    channel.turn = done.catch(() => {});
+  #enqueue(channel: Channel, step: () => Promise<void>): Promise<void> {
+    const done = channel.queue.then(step);
+    channel.queue = done.catch(() => {});
     return done;
   }
 }

@@ -14,13 +14,16 @@ export async function addLiveRoute(app: FastifyInstance, services: Services): Pr
   const { limiter, log, metrics } = services;
   const hub = new Hub(services);
   const socketChecks = new Set<() => void>();
-  const catchUp = (): void =>
-    void hub.catchUp().catch((err: unknown) => log.warn({ err }, 'cannot check for missed updates'));
+  const deliverMissed = (): void =>
+    void hub.deliverMissed().catch((err: unknown) => log.warn({ err }, 'cannot check for missed updates'));
 
-  const stopListening = listen(services, { announcement: (each) => hub.deliver(each), listening: catchUp });
+  const stopListening = listen(services, {
+    announcement: (each) => hub.deliver(each),
+    listening: deliverMissed,
+  });
   const timer = setInterval(() => {
     for (const check of socketChecks) check();
-    catchUp();
+    deliverMissed();
   }, CHECK_INTERVAL_MS);
   app.addHook('onClose', async () => {
     clearInterval(timer);

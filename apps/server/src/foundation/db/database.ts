@@ -1,12 +1,10 @@
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { forgetIfOutdated, kyselyOver, prepared } from './statements';
-import type { Sql } from './tables';
-import { inTransaction, type Transaction } from './transaction';
+import type { Sql, Tables } from './tables';
 
 export interface Database {
   sql: Sql;
   pool: pg.Pool;
-  transaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** A connection outside the pool, for LISTEN or session locks. The caller connects and ends it. */
   newClient(): pg.Client;
   close(): Promise<void>;
@@ -28,29 +26,13 @@ export function openDatabase(url: string): Database {
     // A process that hangs with a pool locked must not stop that sale.
     idle_in_transaction_session_timeout: 30_000,
   };
-  const pool = new pg.Pool({
-    ...config,
-    max: POOL_SIZE,
-    idleTimeoutMillis: 300_000,
-    pipeline: true,
-  });
+  const pool = new pg.Pool({ ...config, max: POOL_SIZE, idleTimeoutMillis: 300_000 });
   // Without listeners a lost connection ends the process. pg replaces it, and the query that needed it fails.
   const ignore = (): void => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   return {
-    sql: kyselyOver(async () => {
-      const client = await pool.connect();
-      return {
-        release: client.release,
-        query(text, values) {
-          const result = client.query(prepared(text, values), values as unknown[]);
-          result.catch(forgetIfOutdated);
-          return result;
-        },
-      };
-    }),
+    sql: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
     pool,
-    transaction: (work) => inTransaction(pool, work),
     newClient: () => new pg.Client(config).on('error', ignore),
     close: () => pool.end(),
   };

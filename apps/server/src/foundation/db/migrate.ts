@@ -3,24 +3,28 @@ import { Migrator } from 'kysely';
 import type { Database } from './database';
 import { renumberIfRestored } from './restore';
 import * as firstSchema from './migrations/001-first-schema';
+import * as factsStoredOnce from './migrations/002-facts-stored-once';
 
 /** Append only: a released migration never changes. */
-const MIGRATIONS = { '001-first-schema': firstSchema };
+const MIGRATIONS = {
+  '001-first-schema': firstSchema,
+  '002-facts-stored-once': factsStoredOnce,
+};
 
 const MIGRATION_LOCK = 7_274_001;
 
 /** Brings the schema and the job queue up to date. Processes that start together take turns. */
 export async function migrate(db: Database): Promise<void> {
-  const turn = db.newClient();
-  await turn.connect();
+  const lockHolder = db.newClient();
+  await lockHolder.connect();
   try {
-    await turn.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await lockHolder.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await runMigrations({ pgPool: db.pool, logger: new Logger(() => () => {}) });
     const migrator = new Migrator({ db: db.sql, provider: { getMigrations: async () => MIGRATIONS } });
     const { error } = await migrator.migrateToLatest();
     if (error) throw error;
     await renumberIfRestored(db.sql);
   } finally {
-    await turn.end();
+    await lockHolder.end();
   }
 }

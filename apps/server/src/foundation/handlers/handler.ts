@@ -1,27 +1,21 @@
 import type { CommandInput, CommandName, CommandResult, COMMANDS } from '@crop-pool/core';
-import type { BuyerCaller, FarmerCaller } from '../../entry-points/http/callers';
 import type { Row, Sql } from '../db/tables';
-import type { LockedPool } from '../pool/locked-pool';
-import type { Work } from '../../sale/stages/change-pools';
+import type { LockedPool, TransactionContext } from '../pool/locked-pool';
+import type { BuyerCaller, FarmerCaller } from '../services/callers';
 import type { Services } from '../services/services';
 
-export type OwnEntry = Pick<
-  Row<'entries'>,
-  'id' | 'status' | 'commitment' | 'photo_hash' | 'qty_kg' | 'vote_bid_id' | 'confirmed_kg'
->;
-
-interface AsMember<Entry> {
+interface MemberContext<Entry = Row<'entries'> | null> {
   pool: LockedPool;
   me: { seat: number; entry: Entry };
 }
 
-/** What the wrapper has established by the time a handler runs, for each `who` of the catalogue. */
-interface Established {
+/** What `runCommand` has looked up and checked before a handler runs, for each `who` of the catalogue. */
+interface CallerContext {
   buyer: { pool: LockedPool };
   farmer: { alias: string };
-  member: AsMember<OwnEntry | null>;
-  participant: AsMember<OwnEntry | null>;
-  seller: AsMember<OwnEntry & { qty_kg: number }>;
+  member: MemberContext;
+  participant: MemberContext;
+  seller: MemberContext<Row<'entries'> & { qty_kg: number }>;
 }
 
 type WhoMay<Name extends CommandName> = (typeof COMMANDS)[Name]['who'];
@@ -31,15 +25,16 @@ export interface Command<Name extends CommandName> {
   input: CommandInput<Name>;
 }
 
+/** Carries out one of `COMMANDS`. */
 export interface Handler<Name extends CommandName, Prepared = undefined> {
-  /** Unless the handler announces more, only the actor's own phones hear of the change. */
+  /** Unless the handler announces more, only the caller's own phones are told of the change. */
   seenByActorAlone?: true;
-  /** Runs before the transaction, for repeats too, so it must change nothing that a farmer can see. */
+  /** For slow checks. Runs before the transaction, and for repeats too, so it must change nothing that a farmer sees. */
   prepare?(context: Command<Name> & { services: Services }): Promise<Prepared>;
   /** Pools to lock besides the one that the command names. */
   otherPoolIds?(context: Command<Name> & { tx: Sql; prepared: Prepared }): Promise<string[]>;
-  /** A thrown `Refusal` undoes whatever it had written. */
+  /** Throwing a `Refusal` rolls back whatever it has written. */
   run(
-    context: Command<Name> & Established[WhoMay<Name>] & { work: Work; prepared: Prepared },
+    context: Command<Name> & CallerContext[WhoMay<Name>] & TransactionContext & { prepared: Prepared },
   ): Promise<CommandResult<Name>>;
 }

@@ -1,5 +1,6 @@
 import type { QUERIES, QueryInput, QueryName, QueryResult } from '@crop-pool/core';
-import type { FarmerCaller } from '../../entry-points/http/callers';
+import type { Row, Sql } from '../db/tables';
+import type { FarmerCaller } from '../services/callers';
 import type { Services } from '../services/services';
 
 /** Answers one of `QUERIES`. */
@@ -8,3 +9,12 @@ export type Reader<Name extends QueryName> = (
   caller: (typeof QUERIES)[Name]['who'] extends 'anyone' ? { address: string } : FarmerCaller,
   input: QueryInput<Name>,
 ) => Promise<QueryResult<Name>>;
+
+/** A member who is reading a pool. */
+export interface Viewer {
+  /** A read-only transaction. Every query on it sees the same moment as `pool` and `entry`. */
+  db: Sql;
+  pool: Row<'pools'>;
+  seat: number;
+  entry: Row<'entries'> | null;
+}

@@ -3,32 +3,40 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run, type Runner, type Task, type WorkerEvents } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Services } from '../services/services';
-import type { JobPayloads, Tasks } from '../../entry-points/jobs/tasks';
+import type { JobName, JobPayloads } from './job-types';
 
 const POLL_INTERVAL_MS = 1000;
 
-// Unbatched, graphile-worker ends the process if a job finishes while the database is out of reach.
-// Batched, it only gives up its runner.
+// Without batching, graphile-worker ends the process if a job finishes while the database is out of reach.
+// With it, only the runner fails, and `runJobs` starts another.
 const BATCHED = { worker: { completeJobBatchDelay: 20, failJobBatchDelay: 20 } };
 
-export interface Crew {
-  tasks: Partial<Tasks<JobPayloads>>;
+/** A handler must be safe to run twice, or on two processes at once. */
+export type JobHandlers = {
+  [Name in JobName]: (services: Services, payload: JobPayloads[Name]) => Promise<void>;
+};
+
+export interface RunnerOptions {
+  handlers: Partial<JobHandlers>;
   concurrency: number;
   crontab: string;
 }
 
-interface Shift {
+interface StartedRunner {
   runner: Runner;
-  /** Resolves if the runner gives up, with the name under which its jobs stay locked. */
-  givenUp: Promise<string>;
+  /** Resolves if the runner fails, with the worker id that still holds its jobs' locks. */
+  failed: Promise<string>;
 }
 
-async function startShift(services: Services, { tasks, ...options }: Crew): Promise<Shift> {
-  const taskList = Object.entries(tasks).map(([name, task]): [string, Task] => [
+async function startRunner(
+  services: Services,
+  { handlers, ...options }: RunnerOptions,
+): Promise<StartedRunner> {
+  const taskList = Object.entries(handlers).map(([name, handler]): [string, Task] => [
     name,
-    (payload) => task(services, payload as never),
+    (payload) => handler(services, payload as never),
   ]);
-  // The message alone: the details hold jobs' payloads.
+  // Only the message is logged, because the details include job payloads.
   const logger = new Logger(() => (level, message) => {
     services.log[level === 'error' ? 'error' : level === 'warning' ? 'warn' : 'debug'](
       { source: 'jobs' },
@@ -37,7 +45,7 @@ async function startShift(services: Services, { tasks, ...options }: Crew): Prom
   });
   const events: WorkerEvents = new EventEmitter();
   return {
-    givenUp: new Promise((resolve) =>
+    failed: new Promise((resolve) =>
       events.once('pool:fatalError', ({ workerPool }) => resolve(workerPool.id)),
     ),
     runner: await run({
@@ -53,16 +61,18 @@ async function startShift(services: Services, { tasks, ...options }: Crew): Prom
   };
 }
 
-/** Runs a crew's jobs, through any loss of the database. Resolves with the function that stops it. */
-export async function startCrew(services: Services, crew: Crew): Promise<() => Promise<void>> {
+/** Runs jobs, and starts again after any loss of the database. Resolves with the function that stops it. */
+export async function runJobs(services: Services, options: RunnerOptions): Promise<() => Promise<void>> {
   const stopping = new AbortController();
   const stopped = once(stopping.signal, 'abort').then(() => null);
 
-  async function takeOverFrom(lockedBy: string): Promise<Shift | null> {
+  async function restart(failedWorkerId: string): Promise<StartedRunner | null> {
     while (!stopping.signal.aborted) {
       try {
-        await sql`select graphile_worker.force_unlock_workers(array[${lockedBy}])`.execute(services.db.sql);
-        return await startShift(services, crew);
+        await sql`select graphile_worker.force_unlock_workers(array[${failedWorkerId}])`.execute(
+          services.db.sql,
+        );
+        return await startRunner(services, options);
       } catch (err) {
         services.log.warn({ source: 'jobs', err }, 'waiting for the database');
         await sleep(POLL_INTERVAL_MS);
@@ -71,16 +81,16 @@ export async function startCrew(services: Services, crew: Crew): Promise<() => P
     return null;
   }
 
-  async function oversee(shift: Shift | null): Promise<void> {
-    while (shift) {
-      const lockedBy = await Promise.race([shift.givenUp, stopped]);
-      // A runner that has given up may never finish stopping.
-      await Promise.race([shift.givenUp, shift.runner.stop()]);
-      shift = lockedBy ? await takeOverFrom(lockedBy) : null;
+  async function runUntilStopped(current: StartedRunner | null): Promise<void> {
+    while (current) {
+      const failedWorkerId = await Promise.race([current.failed, stopped]);
+      // A runner that has failed may never finish stopping.
+      await Promise.race([current.failed, current.runner.stop()]);
+      current = failedWorkerId ? await restart(failedWorkerId) : null;
     }
   }
 
-  const ended = oversee(await startShift(services, crew));
+  const ended = runUntilStopped(await startRunner(services, options));
   return () => {
     stopping.abort();
     return ended;

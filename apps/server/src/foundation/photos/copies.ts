@@ -2,11 +2,11 @@ import { mkdir, readFile, stat } from 'node:fs/promises';
 import { Refusal, type PhotoSize } from '@crop-pool/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { ifPresent, removeTree, writeWhole } from './disk';
-import type { PhotoKey, Shelf } from './layout';
+import type { Layout, PhotoKey } from './layout';
 import { render } from './render';
 
 export async function makeCopy(
-  { paths }: Shelf,
+  paths: Layout,
   key: PhotoKey,
   size: PhotoSize,
   log: FastifyBaseLogger,

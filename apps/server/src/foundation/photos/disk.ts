@@ -1,10 +1,10 @@
 import { open, readdir, rename, rm, type FileHandle } from 'node:fs/promises';
 import { randomHex } from '../random';
 
-/** Another process may remove any file at any moment, so a missing one is an answer and not a fault. */
-export async function ifPresent<Result>(work: Promise<Result>): Promise<Result | null> {
+/** Gives null if the file is missing, which is normal: another process may delete any file at any moment. */
+export async function ifPresent<Result>(operation: Promise<Result>): Promise<Result | null> {
   try {
-    return await work;
+    return await operation;
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
     throw error;
@@ -15,11 +15,11 @@ export async function namesIn(dir: string): Promise<string[]> {
   return (await ifPresent(readdir(dir))) ?? [];
 }
 
-/** One call to the disk as a rule, where `writeFile` makes one for every 512 KB. */
+/** Writes all of the chunks, usually in one system call. `writeFile` makes one for every 512 KB. */
 export async function writeAt(file: FileHandle, offset: number, chunks: Buffer[]): Promise<void> {
   const { bytesWritten } = await file.writev(chunks, offset);
   if (bytesWritten === byteCount(chunks)) return;
-  // A disk that fills up takes what fits, and gives the reason at the next write.
+  // On a full disk a write is cut short without an error. Writing the rest raises it.
   await writeAt(file, offset + bytesWritten, [Buffer.concat(chunks).subarray(bytesWritten)]);
 }
 

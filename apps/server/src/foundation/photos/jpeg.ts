@@ -16,7 +16,7 @@ const FRAME = { heightAt: 5, widthAt: 7, minBytes: 9, maxEdgePx: 65_500 };
 /** A progressive photo has about 25. Each of its scans costs the decoder a pass over the whole picture. */
 const MAX_SEGMENTS = 128;
 /** A photo has a mark in every few hundred bytes. A file of nothing else must not hold up other requests. */
-const MARKS_A_TURN = 50_000;
+const MARKS_BETWEEN_YIELDS = 50_000;
 
 /** An escaped 0xFF or a restart marker: the picture data carries on. */
 const isWithinScan = (code: number): boolean => code === 0 || (code >= 0xd0 && code <= 0xd7);
@@ -30,7 +30,7 @@ async function segmentsOf(jpeg: Buffer): Promise<Buffer[] | null> {
   const segments: Buffer[] = [];
   let marks = 0;
   for (let at = jpeg.indexOf(MARK, 2); at !== -1; at = jpeg.indexOf(MARK, at)) {
-    if (++marks % MARKS_A_TURN === 0) await setImmediate();
+    if (++marks % MARKS_BETWEEN_YIELDS === 0) await setImmediate();
     const code = jpeg[++at] ?? 0;
     if (code === MARK || isWithinScan(code)) continue;
     if (code === END_OF_IMAGE) return segments;
@@ -43,19 +43,19 @@ async function segmentsOf(jpeg: Buffer): Promise<Buffer[] | null> {
   return null;
 }
 
-/** By hash. Most cameras write the same tables into every photo. */
-const soundTables = new Set<string>();
-const MAX_SOUND_TABLES = 10_000;
+/** Hashes of the tables that have decoded before. Most cameras write the same tables into every photo. */
+const validTables = new Set<string>();
+const MAX_VALID_TABLES = 10_000;
 
 async function decodes(onePixel: Buffer): Promise<boolean> {
   const name = hash('sha256', onePixel);
-  if (soundTables.has(name)) return true;
+  if (validTables.has(name)) return true;
   const decoded = await sharp(onePixel, { failOn: 'none' })
     .raw()
     .toBuffer()
     .catch(() => null);
-  if (soundTables.size >= MAX_SOUND_TABLES) soundTables.clear();
-  if (decoded) soundTables.add(name);
+  if (validTables.size >= MAX_VALID_TABLES) validTables.clear();
+  if (decoded) validTables.add(name);
   return decoded !== null;
 }
 
@@ -73,7 +73,7 @@ export async function jpegProblem(bytes: Buffer): Promise<ProblemCode | null> {
   if (pixels === 0) return 'photo_damaged';
   if (pixels > LIMITS.photoPixels || Math.max(heightPx, widthPx) > FRAME.maxEdgePx) return 'photo_too_large';
 
-  // The decoder gets past flawed picture data but not a flawed table, so it tries the tables on a picture of one pixel.
+  // The decoder survives flawed picture data but not a flawed table. So test the tables alone, on a one-pixel picture.
   frame.writeUInt16BE(1, FRAME.heightAt);
   frame.writeUInt16BE(1, FRAME.widthAt);
   const onePixel = Buffer.concat([bytes.subarray(0, 2), ...segments, Buffer.of(MARK, END_OF_IMAGE)]);

@@ -24,8 +24,8 @@ export interface Layout {
   upload(key: UploadKey, ending: string): string;
 }
 
-/** The disk and the database that all server processes share. */
-export interface Shelf {
+/** The photo directory, and the database whose locks keep server processes from clashing in it. */
+export interface PhotoStorage {
   paths: Layout;
   db: Database;
 }

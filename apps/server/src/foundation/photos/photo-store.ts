@@ -1,34 +1,40 @@
 import { mkdir, readFile, unlink } from 'node:fs/promises';
 import { Refusal, type PhotoSize } from '@crop-pool/core';
+import type { FastifyBaseLogger } from 'fastify';
 import pLimit from 'p-limit';
-import type { Work } from '../../sale/stages/change-pools';
-import type { Services } from '../services/services';
+import type { Database } from '../db/database';
 import { makeCopy } from './copies';
 import { ifPresent, syncDir } from './disk';
-import { layoutOf, type PhotoKey, type Shelf } from './layout';
+import { layoutOf, type PhotoKey, type PhotoStorage } from './layout';
 import { placeOriginal } from './originals';
 import { checkUpload, type CheckedUpload, type PhotoClaim } from './verify';
 
 export interface VerifiedPhoto {
   /** Call in the seal's transaction, after the entry is inserted. The photo is on the disk when it resolves. */
-  keep(work: Work): Promise<void>;
+  storeOriginal(): Promise<void>;
+  /** Call once the seal has committed. */
+  deleteUpload(): void;
 }
 
-export interface PhotoStore extends Shelf {
-  /** Returns its refusal, since a repeat of an applied seal must get past it. */
+export interface PhotoStore extends PhotoStorage {
+  /** Returns a refusal and does not throw it: a repeat of an applied seal has no upload left, and must still succeed. */
   verify(claim: PhotoClaim): Promise<VerifiedPhoto | Refusal>;
   /** A WebP copy, made now if need be. The caller decides who may see it. */
   copy(key: PhotoKey, size: PhotoSize): Promise<Buffer>;
   close(): Promise<void>;
 }
 
-export interface PhotoStoreOptions extends Pick<Services, 'db' | 'log'> {
+export interface PhotoStoreOptions {
+  db: Database;
+  log: FastifyBaseLogger;
   photoDir: string;
 }
 
-/** Runs so many tasks at a time. A caller whose task is already under way shares its result. */
-function workbench<Result>(atOnce: number): (name: string, task: () => Promise<Result>) => Promise<Result> {
-  const limit = pLimit(atOnce);
+/** Runs at most `concurrency` tasks at a time. Callers that name a task already under way share its result. */
+function sharedTaskQueue<Result>(
+  concurrency: number,
+): (name: string, task: () => Promise<Result>) => Promise<Result> {
+  const limit = pLimit(concurrency);
   const underWay = new Map<string, Promise<Result>>();
   return (name, task) => {
     const result = underWay.get(name) ?? limit(task).finally(() => underWay.delete(name));
@@ -38,38 +44,39 @@ function workbench<Result>(atOnce: number): (name: string, task: () => Promise<R
 }
 
 export async function openPhotoStore({ db, log, photoDir }: PhotoStoreOptions): Promise<PhotoStore> {
-  const shelf: Shelf = { db, paths: layoutOf(photoDir) };
-  await mkdir(shelf.paths.pools, { recursive: true });
+  const paths = layoutOf(photoDir);
+  await mkdir(paths.pools, { recursive: true });
   await syncDir(photoDir);
-  const checking = workbench<CheckedUpload | Refusal | null>(8);
-  const copying = workbench<Buffer>(2);
-  let tidied: Promise<unknown> = Promise.resolve();
+  const checking = sharedTaskQueue<CheckedUpload | Refusal | null>(8);
+  const copying = sharedTaskQueue<Buffer>(2);
+  let deletions: Promise<unknown> = Promise.resolve();
 
-  function tidy({ uploadPath, checkedPath }: CheckedUpload): void {
+  function deleteUpload({ uploadPath, checkedPath }: CheckedUpload): void {
     const removal = Promise.all([ifPresent(unlink(uploadPath)), ifPresent(unlink(checkedPath))]).catch(
       (err: unknown) => log.warn({ err }, 'a sealed upload is left for the hourly clean-up'),
     );
-    tidied = tidied.then(() => removal);
+    deletions = deletions.then(() => removal);
   }
 
   return {
-    ...shelf,
+    db,
+    paths,
     async verify({ accountId, poolId, entryId, photoHash }) {
       const claim = { accountId, poolId, entryId, photoHash };
-      const checked = await checking(JSON.stringify(claim), () => ifPresent(checkUpload(shelf, claim)));
+      const checked = await checking(JSON.stringify(claim), () => ifPresent(checkUpload(paths, claim)));
       if (!checked || checked instanceof Refusal) return checked ?? new Refusal('photo_missing');
       return {
-        async keep(work) {
-          const placed = await ifPresent(placeOriginal(shelf, claim, checked.checkedPath));
+        async storeOriginal() {
+          const placed = await ifPresent(placeOriginal(paths, claim, checked.checkedPath));
           if (placed === null) throw new Refusal('photo_missing');
-          work.afterCommit(() => tidy(checked));
         },
+        deleteUpload: () => deleteUpload(checked),
       };
     },
     async copy(key, size) {
-      const path = shelf.paths.copy(key, size);
-      return (await ifPresent(readFile(path))) ?? copying(path, () => makeCopy(shelf, key, size, log));
+      const path = paths.copy(key, size);
+      return (await ifPresent(readFile(path))) ?? copying(path, () => makeCopy(paths, key, size, log));
     },
-    close: async () => void (await tidied),
+    close: async () => void (await deletions),
   };
 }

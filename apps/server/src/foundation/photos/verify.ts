@@ -3,7 +3,7 @@ import { open } from 'node:fs/promises';
 import { LIMITS, Refusal } from '@crop-pool/core';
 import { writeWhole } from './disk';
 import { jpegProblem } from './jpeg';
-import type { Shelf, UploadKey } from './layout';
+import type { Layout, UploadKey } from './layout';
 import { findUpload } from './uploads';
 
 export interface PhotoClaim extends UploadKey {
@@ -17,44 +17,44 @@ export interface CheckedUpload {
 
 const READ_BYTES = 4 * 1024 * 1024;
 
-/** One for each check that may run at once. A fresh buffer for every photo costs more than hashing it. */
-const spareRooms: Buffer[] = [];
+/** Buffers are reused, because allocating one for each photo takes longer than hashing the photo. */
+const freeBuffers: Buffer[] = [];
 
-async function readHashing(path: string, room: Buffer): Promise<{ bytes: Buffer; hash: string }> {
+async function readHashing(path: string, buffer: Buffer): Promise<{ bytes: Buffer; hash: string }> {
   const hash = createHash('sha256');
   const file = await open(path);
   let filled = 0;
   try {
-    while (filled < room.length) {
-      const { bytesRead } = await file.read(room, filled, Math.min(READ_BYTES, room.length - filled));
+    while (filled < buffer.length) {
+      const { bytesRead } = await file.read(buffer, filled, Math.min(READ_BYTES, buffer.length - filled));
       if (bytesRead === 0) break;
-      hash.update(room.subarray(filled, filled + bytesRead));
+      hash.update(buffer.subarray(filled, filled + bytesRead));
       filled += bytesRead;
     }
   } finally {
     await file.close();
   }
-  return { bytes: room.subarray(0, filled), hash: hash.digest('hex') };
+  return { bytes: buffer.subarray(0, filled), hash: hash.digest('hex') };
 }
 
-/** Checks an upload, and writes the very bytes that passed to a new file, which no uploader has ever had open. */
-export async function checkUpload(shelf: Shelf, claim: PhotoClaim): Promise<CheckedUpload | Refusal> {
-  const upload = await findUpload(shelf, claim);
+/** Checks an upload, and writes the checked bytes to a new file, so that an upload request still open cannot alter them. */
+export async function checkUpload(paths: Layout, claim: PhotoClaim): Promise<CheckedUpload | Refusal> {
+  const upload = await findUpload(paths, claim);
   if (!upload) return new Refusal('photo_missing');
   const checked = {
     uploadPath: upload.path,
-    checkedPath: shelf.paths.upload(claim, `${claim.photoHash}.jpg`),
+    checkedPath: paths.upload(claim, `${claim.photoHash}.jpg`),
   };
 
-  const room = spareRooms.pop() ?? Buffer.allocUnsafe(LIMITS.photoBytes);
+  const buffer = freeBuffers.pop() ?? Buffer.allocUnsafe(LIMITS.photoBytes);
   try {
-    const { bytes, hash } = await readHashing(upload.path, room.subarray(0, upload.lengthBytes));
+    const { bytes, hash } = await readHashing(upload.path, buffer.subarray(0, upload.lengthBytes));
     if (bytes.length < upload.lengthBytes) return new Refusal('photo_missing');
     const problem = hash === claim.photoHash ? await jpegProblem(bytes) : 'photo_mismatch';
     if (problem) return new Refusal(problem);
     await writeWhole(checked.checkedPath, bytes);
     return checked;
   } finally {
-    spareRooms.push(room);
+    freeBuffers.push(buffer);
   }
 }

@@ -1,40 +1,42 @@
-import { isOpenStage, POOL_EVENTS, type PoolEventType } from '@crop-pool/core';
-import type { Updateable } from 'kysely';
-import { updateRow } from '../db/statements';
-import type { Row, Sql, Tables } from '../db/tables';
-import { enqueue } from '../jobs/enqueue';
+import { POOL_EVENTS, type PoolEventType } from '@crop-pool/core';
+import type { Row, Sql } from '../db/tables';
 import type { Announcement } from '../services/announcer';
-import { deadlinesOf } from './terms';
-import { watchersFollow } from '../../sale/views/visibility';
-import type { Work } from '../../sale/stages/change-pools';
+import type { Services } from '../services/services';
 
-function dueAtMs(pool: Row<'pools'>): number | null {
-  if (!isOpenStage(pool.stage)) return null;
-  return pool.grace_ends_at_ms ?? Math.min(deadlinesOf(pool)[pool.stage], pool.next_expiry_ms ?? Infinity);
+/** One transaction that changes pools. */
+export interface TransactionContext {
+  readonly services: Services;
+  readonly tx: Sql;
+  /** Read after the locks are held, so that a pool never sees time run backwards. */
+  readonly nowMs: number;
+  readonly lockedPools: LockedPool[];
+  /** Runs the effect only if the transaction commits. A crash can skip it, so use a job for what must happen. */
+  afterCommit(effect: () => void): void;
 }
 
-/** A pool whose row this transaction holds. Changes to the row are gathered, and written once by `save`. */
+/** A pool whose row this transaction has locked. Changes to the row are collected, and `save` writes them. */
 export class LockedPool {
-  readonly work: Work;
+  readonly services: Services;
   readonly tx: Sql;
+  readonly nowMs: number;
   readonly id: string;
   readonly row: Readonly<Row<'pools'>>;
-  /** The version that this transaction's changes carry. */
-  readonly version: number;
-  #changes: Partial<Row<'pools'>> = {};
-  #events = new Set<PoolEventType>();
+  readonly #nextVersion: number;
+  readonly #changes: Partial<Row<'pools'>> = {};
+  readonly #events = new Set<PoolEventType>();
   #onlyForAccountId: number | null = null;
 
-  constructor(work: Work, row: Row<'pools'>) {
-    this.work = work;
-    this.tx = work.tx;
+  constructor({ services, tx, nowMs }: TransactionContext, row: Row<'pools'>) {
+    this.services = services;
+    this.tx = tx;
+    this.nowMs = nowMs;
     this.id = row.id;
     this.row = row;
-    this.version = row.version + 1;
+    this.#nextVersion = row.version + 1;
   }
 
   get changed(): boolean {
-    return this.#events.size > 0 || this.#onlyForAccountId !== null;
+    return this.#events.size > 0 || this.#onlyForAccountId !== null || Object.keys(this.#changes).length > 0;
   }
 
   set(columns: Partial<Row<'pools'>>): void {
@@ -42,6 +44,7 @@ export class LockedPool {
     Object.assign(this.#changes, columns);
   }
 
+  /** After commit, tells members' phones to fetch the rows that changed. */
   announce(event: PoolEventType = 'pool-changed'): void {
     this.#events.add(event);
   }
@@ -51,49 +54,26 @@ export class LockedPool {
     this.#onlyForAccountId = accountId;
   }
 
-  /** For a change that is more than some rows: every phone fetches the whole view. */
-  rebase(event?: PoolEventType): void {
-    this.set({ base_version: this.version, steps_left: 0 });
+  /** Makes every phone fetch the whole view. Call it after deleting a row, or changing anything in the view's `base`. */
+  resendWholeView(event?: PoolEventType): void {
+    this.set({ base_version: this.#nextVersion });
     this.announce(event);
   }
 
-  /** For each seal, reveal, grade or confirmed weight that the stage no longer waits for. */
-  stepsDone(count = 1): void {
-    this.set({ steps_left: Math.max(0, this.row.steps_left - count) });
-  }
-
-  updateMember(seat: number, columns: Updateable<Tables['members']>): void {
-    this.work.send(updateRow('members', { pool_id: this.id, seat }, columns));
-  }
-
-  updateEntry(seat: number, columns: Updateable<Tables['entries']>): void {
-    this.work.send(updateRow('entries', { pool_id: this.id, seat }, columns));
-  }
-
-  /** Has a job look at the pool when it is next due, in place of any job set before. */
-  async setTimer(): Promise<void> {
-    const atMs = dueAtMs(this.row);
-    if (atMs === null) return;
-    await enqueue(
-      this.tx,
-      'pool_due',
-      { poolId: this.id },
-      { delayMs: atMs - this.work.nowMs, key: `due:${this.id}` },
-    );
-  }
-
-  /** Raises the version, sets the timer for the next deadline, and returns what to announce after commit. */
+  /**
+   * Writes the row with its next version, and returns what to announce after commit. It must be the last write to
+   * this pool in the transaction, because other rows are stamped with the stored version plus one.
+   */
   async save(): Promise<Announcement> {
-    const { id: poolId, row, version } = this;
-    const due_at_ms = dueAtMs(row);
-    if (due_at_ms !== row.due_at_ms) await this.setTimer();
-    this.set({ due_at_ms, version });
-    this.work.send(updateRow('pools', { id: poolId }, this.#changes));
+    const version = this.#nextVersion;
+    this.set({ version });
+    await this.tx.updateTable('pools').set(this.#changes).where('id', '=', this.id).execute();
+    const type = POOL_EVENTS.find((event) => this.#events.has(event)) ?? 'pool-changed';
+    return { type, poolId: this.id, version, audience: this.#audience() };
+  }
 
-    const type = POOL_EVENTS.find((event) => this.#events.has(event));
-    if (!type)
-      return { type: 'pool-changed', poolId, version, audience: this.#onlyForAccountId ?? 'sellers' };
-    if (row.base_version === version) return { type, poolId, version, audience: 'recheck' };
-    return { type, poolId, version, audience: watchersFollow(row.stage) ? 'members' : 'sellers' };
+  #audience(): Announcement['audience'] {
+    if (this.row.base_version === this.#nextVersion) return 'recheck';
+    return this.#events.size > 0 ? 'followers' : (this.#onlyForAccountId ?? 'followers');
   }
 }

@@ -7,15 +7,18 @@ import type { Sql } from '../db/tables';
 export const NOTIFY_CHANNEL = 'pool_events';
 /** A payload holds 8,000 bytes, and an announcement takes under 130. */
 const BATCH_SIZE = 60;
-/** Only a busy server waits: the first announcement after a lull goes at once. */
+/** The pause between batches. On an idle server an announcement is sent at once. */
 const GATHER_MS = 10;
 
 export interface Announcement {
   type: PoolEventType;
   poolId: string;
   version: number;
-  /** A number is one account. `recheck` is all members, once the hub has looked up who they now are. */
-  audience: 'members' | 'sellers' | 'recheck' | number;
+  /**
+   * Who is told. A number: that account alone. `followers`: the members who follow the pool's changes. `recheck`:
+   * membership or visibility may have changed, so each subscriber is looked up again first.
+   */
+  audience: 'followers' | 'recheck' | number;
 }
 
 export interface Announcer {

@@ -32,7 +32,7 @@ export async function createServices({
     tokens: createTokens(jwtSecret, clock),
     limiter: createLimiter(db.sql, clock),
     announcer: createAnnouncer(db.sql, log),
-    metrics: createMetrics(db.sql, clock),
+    metrics: createMetrics(),
   };
 }
 

@@ -1,8 +1,8 @@
 import { Refusal, SECOND_MS } from '@crop-pool/core';
 import { sql, type RawBuilder } from 'kysely';
-import type { FarmerCaller } from '../../entry-points/http/callers';
+import type { FarmerCaller } from './callers';
 import type { Sql } from '../db/tables';
-import type { Clock } from './services';
+import type { Clock } from '../clock';
 import { GUESS_LIMITS, LOAD_LIMITS } from './rate-limits';
 
 export class RateLimited extends Refusal {
@@ -19,9 +19,11 @@ export interface Limiter {
   take(limit: keyof typeof LOAD_LIMITS, key: string | number): void;
   /** Runs a look-up by a guessable code. Finding nothing counts against the farmer and their address. */
   guess<Found>(caller: FarmerCaller, find: () => Promise<Found | undefined>): Promise<Found | undefined>;
+  deleteExpiredCounts(): Promise<void>;
 }
 
-function adding(nowMs: number): RawBuilder<unknown> {
+/** Ends an insert into `rate_counts`: adds to the key's count, or starts again if its window has passed. */
+function orAddToCount(nowMs: number): RawBuilder<unknown> {
   return sql`on conflict (key) do update set
     count = excluded.count + case when held.resets_at_ms > ${nowMs} then held.count else 0 end,
     resets_at_ms = case when held.resets_at_ms > ${nowMs} then held.resets_at_ms else excluded.resets_at_ms end
@@ -45,7 +47,7 @@ export function createLimiter(db: Sql, clock: Clock): Limiter {
       window.counts.set(key, count);
     },
 
-    // A hit queues for the counts as a miss does, so guesses sent all at once learn no more than one by one.
+    // A right code waits for the same row locks as a wrong one, so sending many guesses at once gains nothing.
     async guess({ accountId, address }, find) {
       const found = await find();
       const nowMs = clock.nowMs();
@@ -55,14 +57,18 @@ export function createLimiter(db: Sql, clock: Clock): Limiter {
       const { rows } = await sql<{ resets_at_ms: number }>`
         with farmer as (
           insert into rate_counts as held values (${`farmer:${accountId}`}, ${misses}, ${nowMs + byFarmer.windowMs})
-          ${adding(nowMs)}),
+          ${orAddToCount(nowMs)}),
         address as (
           insert into rate_counts as held select ${`address:${address}`}, ${misses}, ${nowMs + byAddress.windowMs}
-          from farmer where count < ${byFarmer.max + misses} ${adding(nowMs)})
+          from farmer where count < ${byFarmer.max + misses} ${orAddToCount(nowMs)})
         select resets_at_ms from farmer where count >= ${byFarmer.max + misses} union all
         select resets_at_ms from address where count >= ${byAddress.max + misses}`.execute(db);
       if (rows[0]) throw new RateLimited('wrong codes', rows[0].resets_at_ms - nowMs);
       return found;
+    },
+
+    async deleteExpiredCounts() {
+      await db.deleteFrom('rate_counts').where('resets_at_ms', '<=', clock.nowMs()).execute();
     },
   };
 }

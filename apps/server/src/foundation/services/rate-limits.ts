@@ -8,7 +8,7 @@ export interface RateLimit {
 /** A carrier can put a whole pool behind one address, so limits by address are multiples of a full pool. */
 const fullPools = (times: number): number => times * LIMITS.members;
 
-/** Counted by each process. They bound load, so a few processes' worth is close enough. */
+/** Each process counts these in its own memory. They only bound load, so they need not be exact. */
 export const LOAD_LIMITS = {
   signInsByAddress: { max: fullPools(8), windowMs: MINUTE_MS },
   socketsByAddress: { max: fullPools(4), windowMs: MINUTE_MS },
@@ -21,7 +21,7 @@ export const LOAD_LIMITS = {
   bidsByAddressAndPool: { max: 60, windowMs: 10 * MINUTE_MS },
 } satisfies Record<string, RateLimit>;
 
-/** Counted in PostgreSQL, since a guesser could otherwise spread over the processes. Only misses count. */
+/** Counted in PostgreSQL, since a guesser could otherwise spread over the processes. Only wrong codes count. */
 export const GUESS_LIMITS = {
   byFarmer: { max: 10, windowMs: 10 * MINUTE_MS },
   byAddress: { max: fullPools(2), windowMs: HOUR_MS },

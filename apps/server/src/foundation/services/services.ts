@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { Clock } from '../clock';
 import type { Tokens } from './tokens';
 import type { Database } from '../db/database';
 import type { Limiter } from './limiter';
@@ -6,10 +7,6 @@ import type { Announcer } from './announcer';
 import type { Metrics } from './metrics';
 import type { PhotoStore } from '../photos/photo-store';
 import type { PushSender } from '../push/push-sender';
-
-export interface Clock {
-  nowMs(): number;
-}
 
 /** What every route, command and job works with. */
 export interface Services {

@@ -1,13 +1,13 @@
 import { HOUR_MS, Refusal, SECOND_MS } from '@crop-pool/core';
 import { createSigner, createVerifier } from 'fast-jwt';
-import type { Clock } from './services';
+import type { Clock } from '../clock';
 
 export const TOKEN_LIFE_MS = 12 * HOUR_MS;
-const REMEMBERED_TOKENS = 10_000;
+const CACHED_TOKENS = 10_000;
 
 export interface Session {
   farmerId: string;
-  /** Deletion ends the account, so its tokens stay dead even if the same phrase comes back. */
+  /** A phrase that registers again after deletion gets a new account id, so its old tokens stay invalid. */
   accountId: number;
 }
 
@@ -25,7 +25,7 @@ export function createTokens(secret: string, clock: Clock): Tokens {
     algorithms: ['HS256'],
     ignoreExpiration: true,
     requiredClaims: ['exp'],
-    cache: REMEMBERED_TOKENS,
+    cache: CACHED_TOKENS,
   });
   const claimsOf = (token: string): Session & { exp: number } => {
     try {

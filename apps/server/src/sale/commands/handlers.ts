@@ -1,19 +1,21 @@
 import type { CommandName } from '@crop-pool/core';
-import { erase } from '../actions/erase';
+import type { Handler } from '../../foundation/handlers/handler';
+import { notify } from '../../subjects/accounts/notify';
 import { bid, withdraw } from '../../subjects/bids/bid';
 import { vote } from '../../subjects/bids/vote';
-import { allocate } from '../../subjects/delivery/allocation';
-import { confirm, delivery } from '../../subjects/delivery/weights';
-import { reveal } from '../../subjects/entries/reveal';
-import { seal } from '../../subjects/entries/seal';
-import { grade } from '../../subjects/grading/assignments';
-import { create } from '../../subjects/membership/create';
-import { join, leave } from '../../subjects/membership/members';
 import { extend } from '../../subjects/decisions/more-time';
-import { notify } from '../../subjects/accounts/notify';
-import { block, unblock } from '../../subjects/safety/blocks';
-import { report } from '../../subjects/safety/report';
-import type { Handler } from '../../foundation/handlers/handler';
+import { allocate } from '../../subjects/delivery/allocate';
+import { confirm, delivery } from '../../subjects/delivery/weights';
+import { seal } from '../../subjects/entries/seal';
+import { grade } from '../../subjects/grading/grade';
+import { create } from '../../subjects/membership/create';
+import { join } from '../../subjects/membership/join';
+import { unblock } from '../../subjects/safety/blocks';
+import { block } from '../actions/block';
+import { erase } from '../actions/erase';
+import { leave } from '../actions/leave';
+import { report } from '../actions/report';
+import { reveal } from '../actions/reveal';
 
 export const HANDLERS: { [Name in CommandName]: Handler<Name, unknown> } = {
   create,

@@ -1,83 +1,96 @@
+/**
+ * Every command, from the API or a buyer page, runs through `runCommand`, in one transaction. It locks the pool's
+ * row, so that the commands of one pool run one at a time. If the requestId has been seen before, it answers from the
+ * stored outcome and changes nothing. Otherwise it applies any deadline that has passed, checks the caller and the
+ * stage against the command's rule in `COMMANDS`, runs the handler and stores the result. `changePools` then moves
+ * the pool on if its stage is complete, commits, and tells the phones.
+ *
+ * A handler refuses by throwing a `Refusal`, which rolls the transaction back. A final refusal is then stored by
+ * itself, so that a delayed copy of a request that was shown as refused cannot take effect later.
+ */
 import { accessProblem, COMMANDS, PROBLEMS, Refusal } from '@crop-pool/core';
 import type { CommandName, CommandResult, CommandRule } from '@crop-pool/core';
-import type { Caller } from '../../entry-points/http/callers';
 import type { Sql } from '../../foundation/db/tables';
-import { applyOverdue, withPools } from '../stages/change-pools';
-import type { Services } from '../../foundation/services/services';
 import type { Command } from '../../foundation/handlers/handler';
+import { matchesFingerprint } from '../../foundation/requests/fingerprint';
+import { findOutcomes, storeOutcome, type CommandRequest } from '../../foundation/requests/outcomes';
+import type { Services } from '../../foundation/services/services';
+import { applyOverdue } from '../stages/advance';
+import { changePools } from '../stages/change-pools';
 import { HANDLERS } from './handlers';
-import { isOvertaken, replay, requestKey, standingOf, storingOutcome } from './outcomes';
-import type { Outcome, RequestKey, Standing } from './outcomes';
+import { loadFarmer } from './load-farmer';
 
-type Fields = Record<string, unknown>;
-
-/** A `Handler` seen from the wrapper, which builds each one's context from its rule in the catalogue. */
+/** `Handler` without its command's types. The context that each one gets follows from its rule in the catalogue. */
 interface AnyHandler {
   seenByActorAlone?: true;
   prepare?(context: object): Promise<unknown>;
   otherPoolIds?(context: object): Promise<string[]>;
-  run(context: object): Promise<Fields>;
+  run(context: object): Promise<Record<string, unknown>>;
 }
 
-interface AnyCommand {
-  caller: Caller;
-  input: Fields & { poolId?: string };
+/** Thrown to roll back a request whose requestId already has a stored outcome. */
+class AlreadyAnswered extends Error {}
+
+function namedPoolId({ name, caller, input }: CommandRequest): string | null {
+  if (caller.kind === 'buyer') return caller.poolId;
+  return COMMANDS[name].who === 'farmer' ? null : (input.poolId as string);
 }
 
-async function attempt(
-  services: Services,
-  name: CommandName,
-  key: RequestKey,
-  { caller, input }: AnyCommand,
-): Promise<{ fresh: Fields } | Outcome> {
+async function apply(services: Services, request: CommandRequest): Promise<unknown> {
+  const { name, caller, requestId, input } = request;
   const rule: CommandRule = COMMANDS[name];
   const handler: AnyHandler = HANDLERS[name];
-  const poolId =
-    caller.kind === 'buyer' ? caller.poolId : rule.who === 'farmer' ? null : (input.poolId ?? null);
+  const poolId = namedPoolId(request);
   const prepared = await handler.prepare?.({ services, caller, input });
-  const poolIds = async (tx: Sql): Promise<string[]> => [
+  const poolIdsToLock = async (tx: Sql): Promise<string[]> => [
     ...(poolId ? [poolId] : []),
     ...((await handler.otherPoolIds?.({ tx, caller, input, prepared })) ?? []),
   ];
 
-  return withPools(services, { poolIds, andRead: standingOf(key, caller, poolId) }, async (work, found) => {
-    const standing = found[0] as Standing;
-    const { alias, seat, entry } = standing;
-    if (caller.kind === 'farmer' && alias === null) throw new Refusal('unauthenticated');
-    // Before the stage is looked at: a late repeat of what was applied in time is not late.
-    if (standing.fingerprint) return standing;
+  return changePools(services, poolIdsToLock, async (context) => {
+    const { tx, nowMs, lockedPools } = context;
+    const farmer = caller.kind === 'farmer' ? await loadFarmer(tx, caller, poolId) : null;
+    // Checked before the stage, so that a late repeat of a request that arrived in time is not "stage closed".
+    if ((await findOutcomes(tx, caller, [requestId])).length > 0) throw new AlreadyAnswered();
 
-    await applyOverdue(work);
-    const pool = work.pools.find(({ id }) => id === poolId);
-    const member = seat === null ? null : { entryStatus: entry?.status ?? null };
+    for (const locked of lockedPools) await applyOverdue(locked);
+    const pool = lockedPools.find(({ id }) => id === poolId);
+    const member = farmer?.seat ? { entryStatus: farmer.entry?.status ?? null } : null;
     const problem = pool ? accessProblem(rule, pool.row.stage, member) : poolId && 'unknown_pool';
     if (problem) throw new Refusal(problem);
 
-    const fresh = await handler.run({ work, pool, caller, alias, me: { seat, entry }, input, prepared });
+    const result = await handler.run({
+      ...context,
+      pool,
+      caller,
+      alias: farmer?.alias,
+      me: farmer,
+      input,
+      prepared,
+    });
     if (handler.seenByActorAlone && caller.kind === 'farmer') pool?.announceTo(caller.accountId);
     else pool?.announce();
-    const result = rule.result.encode(fresh);
-    work.send(storingOutcome(key, { result, refusal: null }, work.nowMs));
-    return { fresh };
+    // A command that locks no pool can run at the same time as a copy of itself. The first to store its outcome wins.
+    if (!(await storeOutcome(tx, request, { result: rule.result.encode(result) }, nowMs)))
+      throw new AlreadyAnswered();
+    return result;
   });
 }
 
-/** A final refusal is stored too, or a delayed copy of a request shown as refused could still take effect. */
-async function outcomeOfFailure(
-  { db, clock }: Services,
-  key: RequestKey,
-  caller: Caller,
-  error: unknown,
-): Promise<Outcome> {
-  if (!isOvertaken(error)) {
-    if (!(error instanceof Refusal) || PROBLEMS[error.code].retry) throw error;
-    const storing = storingOutcome(key, { result: null, refusal: error.code }, clock.nowMs());
-    const clash = await db.transaction(async (tx) => tx.send(storing)).catch((failure: unknown) => failure);
-    if (!isOvertaken(clash)) throw clash ?? error;
-  }
-  const [stored] = await db.transaction((tx) => tx.rows(standingOf(key, caller, null)));
-  if (!stored?.fingerprint) throw new Refusal('unavailable');
-  return stored;
+/** Returns the stored result of a request, or throws its stored refusal. */
+async function firstAnswer(db: Sql, request: CommandRequest): Promise<unknown> {
+  const [outcome] = await findOutcomes(db, request.caller, [request.requestId]);
+  // The farmer has just deleted their data, and their outcomes with it.
+  if (!outcome) throw new Refusal('unavailable');
+  if (!matchesFingerprint(request, outcome.fingerprint)) throw new Refusal('request_id_reused');
+  if (outcome.refusal) throw new Refusal(outcome.refusal);
+  return COMMANDS[request.name].result.parse(outcome.result);
+}
+
+export interface CommandCall<Name extends CommandName> extends Command<Name> {
+  requestId: string;
+  /** The fields that `input` was parsed from. Left out by a caller that builds `input` itself. */
+  sent?: object;
 }
 
 export interface CommandAnswer<Name extends CommandName> {
@@ -86,17 +99,21 @@ export interface CommandAnswer<Name extends CommandName> {
   repeated: boolean;
 }
 
-/** Runs a command exactly once for its requestId, or throws a `Refusal`. `input` comes from the command's schema. */
+/** Runs a command exactly once for its requestId, or throws a `Refusal`. */
 export async function runCommand<Name extends CommandName>(
   services: Services,
   name: Name,
-  command: Command<Name> & { requestId: string },
+  { caller, requestId, input, sent = input as object }: CommandCall<Name>,
 ): Promise<CommandAnswer<Name>> {
-  const { caller, requestId, input } = command;
-  const key = requestKey(name, caller, requestId, input);
-  const outcome = await attempt(services, name, key, { caller, input: input as Fields }).catch(
-    (error: unknown) => outcomeOfFailure(services, key, caller, error),
-  );
-  const result = 'fresh' in outcome ? outcome.fresh : COMMANDS[name].result.parse(replay(key, outcome));
-  return { result: result as CommandResult<Name>, repeated: !('fresh' in outcome) };
+  const { db, clock } = services;
+  const request = { name, caller, requestId, input, sent } as CommandRequest;
+  try {
+    return { result: (await apply(services, request)) as CommandResult<Name>, repeated: false };
+  } catch (error) {
+    const isFinalRefusal = error instanceof Refusal && !PROBLEMS[error.code].retry;
+    if (isFinalRefusal) await storeOutcome(db.sql, request, { refusal: error.code }, clock.nowMs());
+    else if (!(error instanceof AlreadyAnswered)) throw error;
+    // Read back after a refusal too, because a copy of this request may have been applied in the meantime.
+    return { result: (await firstAnswer(db.sql, request)) as CommandResult<Name>, repeated: true };
+  }
 }

@@ -1,24 +1,20 @@
-import { DAY_MS, isOpenStage, SECOND_MS, type EntryStatus, type Stage } from '@crop-pool/core';
+import { DAY_MS, isOpenStage, SECOND_MS, type EntryStatus } from '@crop-pool/core';
 import type { Row } from '../../foundation/db/tables';
 import { translator } from '../../foundation/texts/translator';
+import type { News } from '../../foundation/jobs/job-types';
 import { deadlinesOf } from '../../foundation/pool/terms';
 import type { Services } from '../../foundation/services/services';
 import type { PushMessage } from '../../foundation/push/push-sender';
 
-/** A stage that has begun, or `confirm` for the wait for confirmations after the delivery deadline. */
-type Topic = Exclude<Stage, 'seal'> | 'confirm';
+type Topic = News['topic'];
 
-export interface News {
-  poolId: string;
-  topic: Topic;
-}
-
-/** Jobs name a token by its row, so that a deleted token lingers in no job's payload. */
+/** Jobs hold a token's row id and not the token, so that deleting the row leaves no copy of it. */
 export interface AddressedMessage extends PushMessage {
   tokenId: number;
 }
 
-const ENDING_IS_NEWS_MS = 7 * DAY_MS;
+/** How long a notification that the pool has ended is worth delivering. */
+const ENDED_POOL_TTL_MS = 7 * DAY_MS;
 
 export function topicOf({ stage, grace_ends_at_ms }: Row<'pools'>): Topic | null {
   if (stage === 'seal') return null;
@@ -26,11 +22,11 @@ export function topicOf({ stage, grace_ends_at_ms }: Row<'pools'>): Topic | null
 }
 
 function staleAtMs(pool: Row<'pools'>, nowMs: number): number {
-  if (!isOpenStage(pool.stage)) return nowMs + ENDING_IS_NEWS_MS;
+  if (!isOpenStage(pool.stage)) return nowMs + ENDED_POOL_TTL_MS;
   return pool.grace_ends_at_ms ?? deadlinesOf(pool)[pool.stage];
 }
 
-/** Nobody is asked to do what they cannot, or have done already. */
+/** Whether to notify a member. Nobody is asked to do what they cannot do, or have done already. */
 function concerns(topic: Topic, entryStatus: EntryStatus | null): boolean {
   return topic === 'cancelled' || entryStatus === (topic === 'reveal' ? 'sealed' : 'revealed');
 }

@@ -1,45 +1,47 @@
 import { MINUTE_MS } from '@crop-pool/core';
 import { enqueue } from '../../foundation/jobs/enqueue';
-import type { Tasks } from '../../entry-points/jobs/tasks';
+import type { PushAttempt } from '../../foundation/jobs/job-types';
+import type { JobHandlers } from '../../foundation/jobs/runner';
+import type { LockedPool } from '../../foundation/pool/locked-pool';
 import type { Services } from '../../foundation/services/services';
-import { messagesFor, type News } from './news';
+import { messagesFor, topicOf } from './news';
 
-interface Sending extends News {
-  /** How often these phones were tried before. */
-  retries: number;
-}
-
-interface Sent extends Sending {
-  sentAtMs: number;
-}
-
-interface Failure {
-  tokenId: number;
-  error: string;
-}
-
-export interface PushJobs {
-  push_news: News;
-  push_batch: Sending & { tokenIds: number[] };
-  push_receipts: Sent & { tickets: { tokenId: number; receiptId: string }[]; looks: number };
-}
-
-/** After deadlines and removals, before photo copies. */
-export const PUSH_PRIORITY = 2;
-/** The most that the service takes in one request. */
+/** The most messages that the service takes in one request. */
 const BATCH_SIZE = 100;
 const MAX_RETRIES = 5;
-const MAX_LOOKS = 4;
-const AFTER_RECEIPTS_ARE_READY = { delayMs: 15 * MINUTE_MS, priority: PUSH_PRIORITY };
+const MAX_RECEIPT_CHECKS = 4;
+const AFTER_RECEIPTS_ARE_READY = { delayMs: 15 * MINUTE_MS };
 
-/** The same codes come in tickets and in receipts. */
-async function dealWith({ db, log }: Services, sent: Sent, failures: Failure[]): Promise<void> {
-  const { poolId, topic, retries, sentAtMs } = sent;
+/** Queues a notification of the stage that the pool has just begun. */
+export async function queueNews({ id: poolId, row, tx, services }: LockedPool): Promise<void> {
+  const topic = topicOf(row);
+  if (!services.push || !topic) return;
+  // With one key for the pool, passing through several stages at once leaves only the last one's job.
+  await enqueue(tx, 'push_news', { poolId, topic }, { key: `push:${poolId}` });
+}
+
+/** Queues a job for each batch, so that retrying a failed batch does not repeat those that went through. */
+export const queueBatches: JobHandlers['push_news'] = async (services, news) => {
+  const ids = (await messagesFor(services, news)).map(({ tokenId }) => tokenId);
+  if (ids.length === 0) return;
+  await services.db.sql.transaction().execute(async (tx) => {
+    while (ids.length > 0) {
+      await enqueue(tx, 'push_batch', { ...news, tokenIds: ids.splice(0, BATCH_SIZE), retries: 0 });
+    }
+  });
+};
+
+/** Drops dead tokens, retries what was sent too fast, and logs the rest. Tickets and receipts use the same codes. */
+async function handleFailures(
+  { db, log }: Services,
+  { poolId, topic, retries, sentAtMs }: PushAttempt & { sentAtMs: number },
+  failures: { tokenId: number; error: string }[],
+): Promise<void> {
   const tokenIds: number[] = [];
   const errors = new Set<string>();
   for (const { tokenId, error } of failures) {
     if (error === 'DeviceNotRegistered') {
-      // A phone that has registered again since then is alive.
+      // A token that was registered again after the message was sent is kept.
       await db.sql
         .deleteFrom('push_tokens')
         .where('id', '=', tokenId)
@@ -51,58 +53,39 @@ async function dealWith({ db, log }: Services, sent: Sent, failures: Failure[]):
   if (errors.size > 0)
     log.error({ event: 'push_failed', errors: [...errors] }, 'notifications were not delivered');
   if (tokenIds.length === 0) return;
-  const backoff = { delayMs: MINUTE_MS * 2 ** retries, priority: PUSH_PRIORITY };
+  const backoff = { delayMs: MINUTE_MS * 2 ** retries };
   await enqueue(db.sql, 'push_batch', { poolId, topic, tokenIds, retries: retries + 1 }, backoff);
 }
 
-export const PUSH_TASKS: Tasks<PushJobs> = {
-  // A job for each request, so that retrying one that failed does not repeat those that went through.
-  async push_news(services, news) {
-    const ids = (await messagesFor(services, news)).map(({ tokenId }) => tokenId);
-    if (ids.length === 0) return;
-    await services.db.transaction(async ({ sql: tx }) => {
-      while (ids.length > 0) {
-        const batch = { ...news, tokenIds: ids.splice(0, BATCH_SIZE), retries: 0 };
-        await enqueue(tx, 'push_batch', batch, { priority: PUSH_PRIORITY });
-      }
-    });
-  },
+export const sendBatch: JobHandlers['push_batch'] = async (services, { tokenIds, ...attempt }) => {
+  const { db, clock, push } = services;
+  const messages = (await messagesFor(services, attempt)).filter(({ tokenId }) => tokenIds.includes(tokenId));
+  if (!push || messages.length === 0) return;
+  const sent = { ...attempt, sentAtMs: clock.nowMs() };
+  const answers = await push.send(messages);
+  const results = messages.map(({ tokenId }, at) => ({ tokenId, ...(answers[at] ?? { error: 'NoTicket' }) }));
 
-  async push_batch(services, { tokenIds, ...sending }) {
-    const { db, clock, push } = services;
-    const messages = (await messagesFor(services, sending)).filter(({ tokenId }) =>
-      tokenIds.includes(tokenId),
-    );
-    if (!push || messages.length === 0) return;
-    const sent = { ...sending, sentAtMs: clock.nowMs() };
-    const answers = await push.send(messages);
-    const results = messages.map(({ tokenId }, at) => ({
-      tokenId,
-      ...(answers[at] ?? { error: 'NoTicket' }),
-    }));
+  const tickets = results.filter((result) => 'receiptId' in result);
+  const failures = results.filter((result) => 'error' in result);
+  if (tickets.length > 0) {
+    await enqueue(db.sql, 'push_receipts', { ...sent, tickets, looks: 1 }, AFTER_RECEIPTS_ARE_READY);
+  }
+  await handleFailures(services, sent, failures);
+};
 
-    const tickets = results.filter((result) => 'receiptId' in result);
-    const failures = results.filter((result) => 'error' in result);
-    if (tickets.length > 0) {
-      await enqueue(db.sql, 'push_receipts', { ...sent, tickets, looks: 1 }, AFTER_RECEIPTS_ARE_READY);
-    }
-    await dealWith(services, sent, failures);
-  },
+export const checkReceipts: JobHandlers['push_receipts'] = async (services, { tickets, looks, ...sent }) => {
+  const { db, push } = services;
+  if (!push) return;
+  const receipts = await push.receipts(tickets.map(({ receiptId }) => receiptId));
+  const failures = tickets.flatMap(({ tokenId, receiptId }) => {
+    const error = receipts[receiptId];
+    return error ? [{ tokenId, error }] : [];
+  });
+  await handleFailures(services, sent, failures);
 
-  async push_receipts(services, { tickets, looks, ...sent }) {
-    const { db, push } = services;
-    if (!push) return;
-    const receipts = await push.receipts(tickets.map(({ receiptId }) => receiptId));
-    const failures = tickets.flatMap(({ tokenId, receiptId }) => {
-      const error = receipts[receiptId];
-      return error ? [{ tokenId, error }] : [];
-    });
-    await dealWith(services, sent, failures);
-
-    const unanswered = tickets.filter(({ receiptId }) => !(receiptId in receipts));
-    if (unanswered.length > 0 && looks < MAX_LOOKS) {
-      const again = { ...sent, tickets: unanswered, looks: looks + 1 };
-      await enqueue(db.sql, 'push_receipts', again, AFTER_RECEIPTS_ARE_READY);
-    }
-  },
+  const unanswered = tickets.filter(({ receiptId }) => !(receiptId in receipts));
+  if (unanswered.length > 0 && looks < MAX_RECEIPT_CHECKS) {
+    const again = { ...sent, tickets: unanswered, looks: looks + 1 };
+    await enqueue(db.sql, 'push_receipts', again, AFTER_RECEIPTS_ARE_READY);
+  }
 };

@@ -1,77 +1,44 @@
-import { isOpenStage, nextStage, stepsLeft } from '@crop-pool/core';
+import { isOpenStage, nextStage } from '@crop-pool/core';
 import type { OpenStage, StageFacts, Transition } from '@crop-pool/core';
-import { sql, type RawBuilder } from 'kysely';
-import { expireBids } from '../../subjects/bids/close-bids';
-import type { Row } from '../../foundation/db/tables';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
-import { enterGrace, enterStage } from './begin-stage';
 import { deadlinesOf } from '../../foundation/pool/terms';
+import { expireBids } from '../../subjects/bids/close-bids';
+import { biddingFacts } from '../../subjects/bids/facts';
+import { deliveryFacts } from '../../subjects/delivery/facts';
+import { revealFacts, sealFacts } from '../../subjects/entries/facts';
+import { gradingFacts } from '../../subjects/grading/facts';
+import { beginConfirmationWait, beginStage } from './begin-stage';
+import { isDue, updateDueTime } from './due-time';
 
-async function counted<Facts>(pool: LockedPool, query: RawBuilder<Facts>): Promise<Facts> {
-  return (await query.execute(pool.tx)).rows[0] as Facts;
-}
-
+/** How to count what decides whether each stage is complete. */
 const FACTS: { [S in OpenStage]: (pool: LockedPool) => Promise<StageFacts[S]> } = {
-  seal: (pool) =>
-    counted(
-      pool,
-      sql`
-      select ${pool.row.expected_farmers}::int as "expectedCount",
-        (select count(*) from members where pool_id = ${pool.id}) as "memberCount",
-        (select count(*) from entries where pool_id = ${pool.id}) as "entryCount"`,
-    ),
-  reveal: (pool) =>
-    counted(
-      pool,
-      sql`
-      select count(*) filter (where status = 'sealed') as "sealedCount",
-        count(*) filter (where status = 'revealed') as "revealedCount"
-      from entries where pool_id = ${pool.id}`,
-    ),
-  grading: (pool) =>
-    counted(
-      pool,
-      sql`select count(*) as "gradesOwed" from assignments where pool_id = ${pool.id} and status = 'open'`,
-    ),
-  bidding: async (pool) => ({ accepted: pool.row.accepted_bid_id !== null }),
-  delivery: (pool) =>
-    counted(
-      pool,
-      sql`
-      select count(*) filter (where confirmed_kg is null) as "unconfirmedCount",
-        count(*) filter (where recorded_kg > 0 and recorded_kg is distinct from confirmed_kg) as "awaitingCount",
-        coalesce(sum(confirmed_kg), 0) as "confirmedKg"
-      from entries where pool_id = ${pool.id} and status = 'revealed'`,
-    ),
+  seal: sealFacts,
+  reveal: revealFacts,
+  grading: gradingFacts,
+  bidding: biddingFacts,
+  delivery: (pool) => deliveryFacts(pool.tx, pool.id),
 };
 
 async function transitionFrom<S extends OpenStage>(stage: S, pool: LockedPool): Promise<Transition | null> {
-  const { row, work } = pool;
-  const deadlinesMs = deadlinesOf(row);
-  if (row.steps_left > 0 && work.nowMs < deadlinesMs[stage]) return null;
-  const facts = await FACTS[stage](pool);
-  pool.set({ steps_left: stepsLeft<S>(stage, facts) });
-  return nextStage<S>(stage, facts, deadlinesMs, work.nowMs);
+  return nextStage<S>(stage, await FACTS[stage](pool), deadlinesOf(pool.row), pool.nowMs);
 }
 
-export function isDue({ due_at_ms }: Pick<Row<'pools'>, 'due_at_ms'>, nowMs: number): boolean {
-  return due_at_ms !== null && due_at_ms <= nowMs;
-}
-
-/** Moves the pool on for as long as its stage is complete or overdue. */
+/** Moves the pool on for as long as its stage is complete or overdue, and sets the timer for its next deadline. */
 export async function advance(pool: LockedPool): Promise<void> {
-  const { row } = pool;
-  await expireBids(pool);
+  const { row, nowMs } = pool;
   while (isOpenStage(row.stage)) {
     const transition = await transitionFrom(row.stage, pool);
     if (!transition) break;
-    await enterStage(pool, transition);
+    await beginStage(pool, transition);
   }
-  if (
-    row.stage === 'delivery' &&
-    row.delivery_deadline_ms <= pool.work.nowMs &&
-    row.grace_ends_at_ms === null
-  ) {
-    await enterGrace(pool);
-  }
+  const isPastDelivery = row.stage === 'delivery' && row.delivery_deadline_ms <= nowMs;
+  if (isPastDelivery && row.grace_ends_at_ms === null) await beginConfirmationWait(pool);
+  await updateDueTime(pool);
+}
+
+/** Applies every deadline and bid expiry that has passed. */
+export async function applyOverdue(pool: LockedPool): Promise<void> {
+  if (!isDue(pool.row, pool.nowMs)) return;
+  if (pool.row.stage === 'bidding') await expireBids(pool);
+  await advance(pool);
 }

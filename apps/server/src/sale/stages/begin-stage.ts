@@ -1,49 +1,57 @@
-import { CONFIRMATION_GRACE_MS, type Transition } from '@crop-pool/core';
-import { closeBids } from '../../subjects/bids/close-bids';
-import { storeAllocation } from '../../subjects/delivery/allocation';
-import { assignGraders } from '../../subjects/grading/assignments';
-import { markLot } from '../../subjects/grading/marks';
-import { queueCopies } from '../../subjects/entries/photo-copies';
-import { queueStagePush } from '../push/stage-push';
+import { CONFIRMATION_GRACE_MS, type Stage, type Transition } from '@crop-pool/core';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
+import { closeBids } from '../../subjects/bids/close-bids';
+import { acceptedBid } from '../../subjects/bids/facts';
 import { clearAsks } from '../../subjects/decisions/more-time';
+import { deleteAllocation, storeAllocation, updateAllocation } from '../../subjects/delivery/allocation';
+import { closeUnrevealed, storeMarks, storeShuffle } from '../../subjects/entries/entries';
+import { loadLot } from '../../subjects/entries/lot';
+import { assignGraders } from '../../subjects/grading/assign';
+import { computeMarks } from '../../subjects/grading/marks';
+import { loadBlocksInPool } from '../../subjects/safety/blocks';
+import { queueCopies } from '../photos/copies';
+import { queueNews } from '../push/send';
 
-async function leaveStage(pool: LockedPool): Promise<void> {
-  await clearAsks(pool);
-  if (pool.row.stage === 'reveal') {
-    const stillSealed = pool.tx
-      .updateTable('entries')
-      .where('pool_id', '=', pool.id)
-      .where('status', '=', 'sealed');
-    await stillSealed.set({ status: 'unrevealed' }).execute();
-  } else if (pool.row.stage === 'bidding') {
-    await closeBids(pool, 'passed_over');
-    pool.set({ next_expiry_ms: null });
-  }
-}
+type Step = (pool: LockedPool) => Promise<void>;
 
-const ON_ENTRY: Partial<Record<Transition['to'], (pool: LockedPool) => Promise<unknown>>> = {
-  reveal: (pool) => queueCopies(pool.tx, pool.id),
-  grading: assignGraders,
-  bidding: markLot,
-  delivery: storeAllocation,
-  settled: storeAllocation,
-  cancelled: (pool) => pool.tx.deleteFrom('allocations').where('pool_id', '=', pool.id).execute(),
+const ON_END: Partial<Record<Stage, Step>> = {
+  reveal: closeUnrevealed,
+  bidding: (pool) => closeBids(pool, 'passed_over'),
 };
 
-export async function enterStage(pool: LockedPool, transition: Transition): Promise<void> {
-  await leaveStage(pool);
-  const cancel_reason = transition.to === 'cancelled' ? transition.reason : null;
-  pool.set({ stage: transition.to, cancel_reason, grace_ends_at_ms: null });
-  await ON_ENTRY[transition.to]?.(pool);
-  pool.rebase('stage-changed');
-  await queueStagePush(pool);
+const ON_BEGIN: Record<Transition['to'], Step> = {
+  // Nobody sees another's photo before grading, so the copies can be made during reveal.
+  reveal: (pool) => queueCopies(pool.tx, pool.id),
+  async grading(pool) {
+    const lot = await loadLot(pool.tx, pool.id);
+    await storeShuffle(pool, await assignGraders(pool, lot, await loadBlocksInPool(pool)));
+  },
+  async bidding(pool) {
+    const seats = (await loadLot(pool.tx, pool.id)).map(({ seat }) => seat);
+    await storeMarks(pool, await computeMarks(pool, seats));
+  },
+  delivery: async (pool) => storeAllocation(pool, (await acceptedBid(pool.tx, pool.row)).amount_minor),
+  settled: updateAllocation,
+  cancelled: deleteAllocation,
+};
+
+async function announceStage(pool: LockedPool): Promise<void> {
+  pool.resendWholeView('stage-changed');
+  await queueNews(pool);
 }
 
-/** Closes records, and asks everyone for the confirmations that are still missing. */
-export async function enterGrace(pool: LockedPool): Promise<void> {
+export async function beginStage(pool: LockedPool, transition: Transition): Promise<void> {
+  await clearAsks(pool);
+  await ON_END[pool.row.stage]?.(pool);
+  const cancel_reason = transition.to === 'cancelled' ? transition.reason : null;
+  pool.set({ stage: transition.to, cancel_reason, grace_ends_at_ms: null });
+  await ON_BEGIN[transition.to](pool);
+  await announceStage(pool);
+}
+
+/** After the delivery deadline: takes no more records, and asks everyone for the missing confirmations. */
+export async function beginConfirmationWait(pool: LockedPool): Promise<void> {
   await clearAsks(pool);
   pool.set({ grace_ends_at_ms: pool.row.delivery_deadline_ms + CONFIRMATION_GRACE_MS });
-  pool.rebase('stage-changed');
-  await queueStagePush(pool);
+  await announceStage(pool);
 }

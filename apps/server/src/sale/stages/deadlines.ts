@@ -1,16 +1,37 @@
+import type { Row } from '../../foundation/db/tables';
 import type { Services } from '../../foundation/services/services';
-import { applyOverdue, catchUp, withPool } from './change-pools';
+import { changePool } from './change-pools';
+import { isDue, setTimer } from './due-time';
 
-/** The job that fires at a pool's deadline, with nobody connected. */
-export function poolDue(services: Services, { poolId }: { poolId: string }): Promise<void> {
-  return withPool(services, poolId, async (work) => {
-    await applyOverdue(work);
-    // Nothing changed if it fired early: the database's clock, which times jobs, can run ahead of the server's.
-    for (const pool of work.pools) if (!pool.changed) await pool.setTimer();
+/** Applies a pool's overdue deadlines in a transaction of their own. */
+export async function bringUpToDate(services: Services, poolId: string): Promise<void> {
+  await changePool(services, poolId, async () => {});
+}
+
+/** Reads a pool's row, first applying any deadline that has passed, since timed jobs run a little late. */
+export async function readCurrentPool(
+  services: Services,
+  match: { id: string } | { buyer_token: string },
+): Promise<Row<'pools'> | undefined> {
+  const query = services.db.sql
+    .selectFrom('pools')
+    .selectAll()
+    .where((where) => where.and(match));
+  const pool = await query.executeTakeFirst();
+  if (!pool || !isDue(pool, services.clock.nowMs())) return pool;
+  await bringUpToDate(services, pool.id);
+  return query.executeTakeFirst();
+}
+
+/** The job that runs at a pool's deadline, so that it advances with nobody connected. */
+export async function onPoolDue(services: Services, { poolId }: { poolId: string }): Promise<void> {
+  await changePool(services, poolId, async (pool) => {
+    // The job ran early: jobs are timed by the database's clock, which can be ahead of the server's.
+    if (!pool.changed) await setTimer(pool);
   });
 }
 
-/** Covers for timers that were lost: a killed process leaves the job that it was running locked for hours. */
+/** Makes up for lost timers: a killed process leaves the job that it was running locked for hours. */
 export async function advanceDuePools(services: Services): Promise<void> {
   const { db, clock, log } = services;
   const due = await db.sql
@@ -20,8 +41,17 @@ export async function advanceDuePools(services: Services): Promise<void> {
     .orderBy('due_at_ms')
     .execute();
   for (const { id } of due) {
-    await catchUp(services, id).catch((err: unknown) =>
+    await bringUpToDate(services, id).catch((err: unknown) =>
       log.error({ err, poolId: id }, 'an overdue pool did not advance'),
     );
   }
+}
+
+/** How long the most overdue pool has waited. */
+export async function deadlineLagMs({ db, clock }: Services): Promise<number> {
+  const { atMs } = await db.sql
+    .selectFrom('pools')
+    .select(({ fn }) => fn.min('due_at_ms').as('atMs'))
+    .executeTakeFirstOrThrow();
+  return Math.max(0, clock.nowMs() - (atMs ?? Infinity));
 }

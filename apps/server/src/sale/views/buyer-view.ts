@@ -2,9 +2,11 @@ import { fields, gradeMixKg, Refusal } from '@crop-pool/core';
 import type { BidStatus, CancelReason, GradeMixKg, PoolTerms, Stage } from '@crop-pool/core';
 import { latestBid } from '../../subjects/bids/bid';
 import type { Sql } from '../../foundation/db/tables';
-import { loadLot } from '../../subjects/entries/lot';
+import { offeredKg } from '../../subjects/bids/totals';
+import { deliveryFacts } from '../../subjects/delivery/facts';
+import { loadMarkedLot } from '../../subjects/entries/lot';
 import { termsOf } from '../../foundation/pool/terms';
-import { readCurrent } from '../stages/change-pools';
+import { readCurrentPool } from '../stages/deadlines';
 import type { Services } from '../../foundation/services/services';
 
 // This file decides what a buyer sees. Pages are drawn from these shapes, never from rows.
@@ -22,9 +24,7 @@ export interface Lot extends PoolTerms {
 export async function openLot(services: Services, linkEnd: string): Promise<Lot> {
   // A link cut from a message often brings the sentence's punctuation along.
   const token = fields.token.safeParse(linkEnd.toLowerCase().replace(/\W/g, '')).data;
-  const pools = services.db.sql.selectFrom('pools').selectAll();
-  const pool =
-    token && (await readCurrent(services, () => pools.where('buyer_token', '=', token).executeTakeFirst()));
+  const pool = token && (await readCurrentPool(services, { buyer_token: token }));
   if (!pool) throw new Refusal('not_found');
   return {
     ...termsOf(pool),
@@ -32,7 +32,7 @@ export async function openLot(services: Services, linkEnd: string): Promise<Lot>
     token,
     stage: pool.stage,
     cancelReason: pool.cancel_reason,
-    totalKg: pool.lot_kg,
+    totalKg: await offeredKg(services.db.sql, pool.id),
     nowMs: services.clock.nowMs(),
   };
 }
@@ -43,7 +43,7 @@ export interface Grades {
 }
 
 export async function loadGrades(db: Sql, { poolId }: Lot): Promise<Grades> {
-  const sacks = await loadLot(db, poolId);
+  const sacks = await loadMarkedLot(db, poolId);
   return { sackCount: sacks.length, mixKg: gradeMixKg(sacks) };
 }
 
@@ -102,12 +102,10 @@ export interface Handover {
 /** For the winner alone, and only while the sale stands. */
 export async function loadHandover(db: Sql, lot: Lot, bid: OwnBid): Promise<Handover | null> {
   if (bid.status !== 'accepted' || lot.stage === 'cancelled') return null;
-  const { code, confirmedKg } = await db
+  const { handover_code: code } = await db
     .selectFrom('pools')
-    .innerJoin('entries', 'entries.pool_id', 'pools.id')
-    .select(({ fn }) => ['handover_code as code', fn.sum<number | null>('confirmed_kg').as('confirmedKg')])
-    .where('pools.id', '=', lot.poolId)
-    .groupBy('pools.id')
+    .select('handover_code')
+    .where('id', '=', lot.poolId)
     .executeTakeFirstOrThrow();
-  return code ? { code, confirmedKg: confirmedKg ?? 0 } : null;
+  return code ? { code, confirmedKg: (await deliveryFacts(db, lot.poolId)).confirmedKg } : null;
 }

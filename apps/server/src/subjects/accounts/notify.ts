@@ -1,15 +1,15 @@
 import type { Handler } from '../../foundation/handlers/handler';
 
-const PHONES_A_FARMER = 5;
+const MAX_PHONES_PER_FARMER = 5;
 
 export const notify: Handler<'notify'> = {
-  async run({ work: { tx, nowMs }, caller: { accountId }, input: { pushToken, language, enabled } }) {
+  async run({ tx, nowMs, caller: { accountId }, input: { pushToken, language, enabled } }) {
     const dropOwn = tx.deleteFrom('push_tokens').where('account_id', '=', accountId);
     if (!enabled) {
       await dropOwn.where('token', '=', pushToken).execute();
       return {};
     }
-    // Phones that register at once take turns, so that each counts the others.
+    // Lock the account, so that phones that register at the same moment cannot pass the limit together.
     await tx.selectFrom('accounts').select('id').where('id', '=', accountId).forNoKeyUpdate().execute();
     // A token names a phone, and a phone can pass to another farmer.
     const holder = { account_id: accountId, language, registered_at_ms: nowMs };
@@ -24,7 +24,7 @@ export const notify: Handler<'notify'> = {
       .where('account_id', '=', accountId)
       .where('token', '<>', pushToken)
       .orderBy('registered_at_ms', 'desc')
-      .offset(PHONES_A_FARMER - 1);
+      .offset(MAX_PHONES_PER_FARMER - 1);
     await dropOwn.where('token', 'in', oldest).execute();
     return {};
   },

@@ -2,6 +2,7 @@ import { verify } from 'node:crypto';
 import { MINUTE_MS, Refusal, signInMessage } from '@crop-pool/core';
 import type { Reader } from '../../foundation/handlers/reader';
 import { randomHex } from '../../foundation/random';
+import type { Services } from '../../foundation/services/services';
 
 const NONCE_LIFE_MS = 5 * MINUTE_MS;
 
@@ -14,6 +15,10 @@ export const nonce: Reader<'nonce'> = async ({ db, clock, limiter }, { address }
     .execute();
   return { nonce };
 };
+
+export async function deleteExpiredNonces({ db, clock }: Services): Promise<void> {
+  await db.sql.deleteFrom('nonces').where('expires_at_ms', '<=', clock.nowMs()).execute();
+}
 
 function isSignedBy(farmerId: string, nonce: string, signature: string): boolean {
   const key = { kty: 'OKP', crv: 'Ed25519', x: Buffer.from(farmerId, 'hex').toString('base64url') };

@@ -1,14 +1,14 @@
 import { HOUR_MS, LIMITS, Refusal } from '@crop-pool/core';
-import { sql } from 'kysely';
-import type { BuyerCaller } from '../../entry-points/http/callers';
-import type { Handler } from '../../foundation/handlers/handler';
 import type { Row, Sql } from '../../foundation/db/tables';
-import type { LockedPool } from '../../foundation/pool/locked-pool';
+import type { Handler } from '../../foundation/handlers/handler';
 import { randomHex } from '../../foundation/random';
+import type { BuyerCaller } from '../../foundation/services/callers';
 import type { Services } from '../../foundation/services/services';
 import { closeBids } from './close-bids';
+import { openBidFacts } from './facts';
+import { offeredKg } from './totals';
 
-/** A receipt token stays with its buyer through replacements. This is the newest bid under it. */
+/** The newest bid under a receipt token. A buyer keeps the same token when they replace a bid. */
 export function latestBid(db: Sql, poolId: string, receiptToken: string): Promise<Row<'bids'>> {
   return db
     .selectFrom('bids')
@@ -20,41 +20,24 @@ export function latestBid(db: Sql, poolId: string, receiptToken: string): Promis
     .executeTakeFirstOrThrow(() => new Refusal('unknown_receipt'));
 }
 
-async function checkRoom(pool: LockedPool): Promise<void> {
-  if (pool.row.last_bid_id < LIMITS.openBids) return;
-  const { count } = await pool.tx
-    .selectFrom('bids')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('pool_id', '=', pool.id)
-    .where('status', '=', 'open')
-    .executeTakeFirstOrThrow();
-  if (count >= LIMITS.openBids) throw new Refusal('too_many_bids');
-}
-
-async function limitRate({
-  services,
-  caller,
-}: {
-  services: Services;
-  caller: BuyerCaller;
-}): Promise<undefined> {
-  services.limiter.take('bidsByAddressAndPool', `${caller.address} ${caller.poolId}`);
+async function limitRate(context: { services: Services; caller: BuyerCaller }): Promise<undefined> {
+  const { address, poolId } = context.caller;
+  context.services.limiter.take('bidsByAddressAndPool', `${address} ${poolId}`);
 }
 
 export const bid: Handler<'bid'> = {
   prepare: limitRate,
   async run({ pool, input }) {
-    const { lot_kg, last_bid_id, next_expiry_ms } = pool.row;
-    if (input.lotKg !== undefined && input.lotKg !== lot_kg) throw new Refusal('lot_changed');
+    const lotKg = await offeredKg(pool.tx, pool.id);
+    if (input.lotKg !== undefined && input.lotKg !== lotKg) throw new Refusal('lot_changed');
     if (input.receiptToken) {
-      const earlier = await latestBid(pool.tx, pool.id, input.receiptToken);
-      await closeBids(pool, 'withdrawn', sql`id = ${earlier.id}`);
+      const { id } = await latestBid(pool.tx, pool.id, input.receiptToken);
+      await closeBids(pool, 'withdrawn', (where) => where('id', '=', id));
     }
-    await checkRoom(pool);
+    if ((await openBidFacts(pool)).count >= LIMITS.openBids) throw new Refusal('too_many_bids');
 
-    const bidId = last_bid_id + 1;
+    const bidId = pool.row.last_bid_id + 1;
     const receiptToken = input.receiptToken ?? randomHex(16);
-    const validUntilMs = pool.work.nowMs + input.validHours * HOUR_MS;
     await pool.tx
       .insertInto('bids')
       .values({
@@ -63,13 +46,12 @@ export const bid: Handler<'bid'> = {
         amount_minor: input.amountMinor,
         label: input.label,
         receipt_token: receiptToken,
-        lot_kg,
-        created_at_ms: pool.work.nowMs,
-        valid_until_ms: validUntilMs,
-        version: pool.version,
+        lot_kg: lotKg,
+        created_at_ms: pool.nowMs,
+        valid_until_ms: pool.nowMs + input.validHours * HOUR_MS,
       })
       .execute();
-    pool.set({ last_bid_id: bidId, next_expiry_ms: Math.min(validUntilMs, next_expiry_ms ?? Infinity) });
+    pool.set({ last_bid_id: bidId });
     pool.announce('bid-created');
     return { receiptToken };
   },
@@ -80,7 +62,7 @@ export const withdraw: Handler<'withdraw'> = {
   async run({ pool, input }) {
     const { id, status } = await latestBid(pool.tx, pool.id, input.receiptToken);
     if (status !== 'open') throw new Refusal('bid_closed');
-    await closeBids(pool, 'withdrawn', sql`id = ${id}`);
+    await closeBids(pool, 'withdrawn', (where) => where('id', '=', id));
     return {};
   },
 };

@@ -1,33 +1,30 @@
 import type { BidStatus } from '@crop-pool/core';
-import { sql, type RawBuilder } from 'kysely';
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import type { Tables } from '../../foundation/db/tables';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 
-/** Closes the open bids that match, and releases their votes. */
+/** Closes the open bids that match, or all of them, and deletes the votes for them. */
 export async function closeBids(
   pool: LockedPool,
   status: Exclude<BidStatus, 'open' | 'accepted'>,
-  match: RawBuilder<boolean> = sql`true`,
+  match: ExpressionOrFactory<Tables, 'bids', SqlBool> = (where) => where.lit(true),
 ): Promise<void> {
-  await sql`
-    with closed as (
-      update bids set status = ${status}, voted_kg = 0, voted_heads = 0, version = ${pool.version}
-      where pool_id = ${pool.id} and status = 'open' and ${match} returning id)
-    update entries set vote_bid_id = null
-    where pool_id = ${pool.id} and vote_bid_id = any(array(select id from closed))`.execute(pool.tx);
+  const closed = await pool.tx
+    .updateTable('bids')
+    .set({ status })
+    .where('pool_id', '=', pool.id)
+    .where('status', '=', 'open')
+    .where(match)
+    .returning('id')
+    .execute();
+  if (closed.length === 0) return;
+  const bidIds = closed.map(({ id }) => id);
+  await pool.tx.deleteFrom('votes').where('pool_id', '=', pool.id).where('bid_id', 'in', bidIds).execute();
   pool.announce();
 }
 
 export async function expireBids(pool: LockedPool): Promise<void> {
-  // A bid that outlived the bidding was passed over, however late the server comes to look.
-  const byMs = Math.min(pool.work.nowMs, pool.row.bidding_deadline_ms);
-  if ((pool.row.next_expiry_ms ?? Infinity) > byMs) return;
-  await closeBids(pool, 'expired', sql`valid_until_ms <= ${byMs}`);
-  pool.set(
-    await pool.tx
-      .selectFrom('bids')
-      .select(({ fn }) => fn.min<number | null>('valid_until_ms').as('next_expiry_ms'))
-      .where('pool_id', '=', pool.id)
-      .where('status', '=', 'open')
-      .executeTakeFirstOrThrow(),
-  );
+  // A bid that was still valid when bidding closed is passed over, not expired, however late this runs.
+  const byMs = Math.min(pool.nowMs, pool.row.bidding_deadline_ms);
+  await closeBids(pool, 'expired', (where) => where('valid_until_ms', '<=', byMs));
 }

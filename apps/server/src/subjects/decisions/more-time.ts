@@ -6,39 +6,42 @@ import {
   isTakingPart,
   LIMITS,
   Refusal,
-  type EntryStatus,
 } from '@crop-pool/core';
-import { sql } from 'kysely';
+import { onSeat } from '../../foundation/db/joins';
 import type { Handler } from '../../foundation/handlers/handler';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { deadlineColumns, deadlinesOf } from '../../foundation/pool/terms';
 
-/** The caller rebases the pool, which is how phones learn of this. */
 export async function clearAsks(pool: LockedPool): Promise<void> {
-  await sql`update members set wants_more_time = false where pool_id = ${pool.id} and wants_more_time`.execute(
-    pool.tx,
-  );
+  await pool.tx
+    .updateTable('members')
+    .set({ wants_more_time: false })
+    .where('pool_id', '=', pool.id)
+    .where('wants_more_time', '=', true)
+    .execute();
 }
 
-/** Run after each ask, and whenever someone drops out, since the same asks may then be a majority. */
+/** Call after each ask, and whenever someone drops out, since the same asks may then be a majority. */
 export async function extendIfAgreed(pool: LockedPool): Promise<void> {
   const { stage, extension_count } = pool.row;
   if (!isOpenStage(stage)) return;
-  const { rows } = await sql<{ status: EntryStatus | null; heads: number; asks: number }>`
-    select status, count(*) as heads, count(*) filter (where wants_more_time) as asks
-    from members left join entries using (pool_id, seat)
-    where pool_id = ${pool.id} and account_id is not null
-    group by status`.execute(pool.tx);
-  const takingPart = rows.filter(({ status }) => isTakingPart(stage, status));
-  const total = (column: 'heads' | 'asks'): number => takingPart.reduce((sum, row) => sum + row[column], 0);
-  if (total('asks') < asksNeeded(total('heads'))) return;
+  const members = await pool.tx
+    .selectFrom('members')
+    .leftJoin('entries', onSeat('entries', 'members'))
+    .select(['status', 'wants_more_time'])
+    .where('members.pool_id', '=', pool.id)
+    .where('account_id', 'is not', null)
+    .execute();
+  const takingPart = members.filter(({ status }) => isTakingPart(stage, status));
+  const asks = takingPart.filter((member) => member.wants_more_time);
+  if (asks.length < asksNeeded(takingPart.length)) return;
 
   pool.set({
     ...deadlineColumns(extendDeadlines(deadlinesOf(pool.row), stage)),
     extension_count: extension_count + 1,
   });
   await clearAsks(pool);
-  pool.rebase();
+  pool.resendWholeView();
 }
 
 export const extend: Handler<'extend'> = {
@@ -48,7 +51,12 @@ export const extend: Handler<'extend'> = {
     if (stage !== input.stage || grace_ends_at_ms !== null) throw new Refusal('stage_closed');
     if (input.extensionCount !== extension_count) throw new Refusal('already_extended');
     if (extension_count >= LIMITS.extensions) throw new Refusal('no_more_extensions');
-    pool.updateMember(me.seat, { wants_more_time: input.wanted, version: pool.version });
+    await pool.tx
+      .updateTable('members')
+      .set({ wants_more_time: input.wanted })
+      .where('pool_id', '=', pool.id)
+      .where('seat', '=', me.seat)
+      .execute();
     if (input.wanted) await extendIfAgreed(pool);
     return {};
   },

@@ -1,31 +1,33 @@
 import { shareOf, type Portion, type ShareView } from '@crop-pool/core';
-import type { Remainders, Row } from '../../foundation/db/tables';
+import type { Sql } from '../../foundation/db/tables';
+import type { Remainders } from './tables';
 
-type AmountsMayBeNumbers<Fields> = {
-  [Key in keyof Fields]: Fields[Key] extends bigint ? bigint | number : Fields[Key];
-};
-
-/** A share joined to its allocation, read as columns or through JSON. */
-export type StoredShare = AmountsMayBeNumbers<Row<'allocations'> & Row<'shares'>>;
-
-export function shareView(stored: StoredShare): ShareView {
+/** A seller's stored share. There is one during delivery and after settlement. */
+export async function readShare(db: Sql, poolId: string, seat: number): Promise<ShareView> {
+  const stored = await db
+    .selectFrom('shares')
+    .innerJoin('allocations', 'allocations.pool_id', 'shares.pool_id')
+    .selectAll()
+    .where('shares.pool_id', '=', poolId)
+    .where('seat', '=', seat)
+    .executeTakeFirstOrThrow();
   const portion = (part: keyof Remainders): Portion => ({
-    amountMinor: BigInt(stored[`${part}_minor`]),
+    amountMinor: stored[`${part}_minor`],
     ...stored.remainders[part],
   });
   return {
     version: stored.version,
     provisional: stored.provisional,
-    bidMinor: BigInt(stored.bid_minor),
+    bidMinor: stored.bid_minor,
     pots: {
-      coreMinor: BigInt(stored.core_pot_minor),
-      premiumMinor: BigInt(stored.premium_pot_minor),
-      transportMinor: BigInt(stored.transport_pot_minor),
+      coreMinor: stored.core_pot_minor,
+      premiumMinor: stored.premium_pot_minor,
+      transportMinor: stored.transport_pot_minor,
     },
     totalKg: stored.total_kg,
-    totalWeight: BigInt(stored.total_weight),
+    totalWeight: stored.total_weight,
     deliveredKg: stored.delivered_kg,
-    premiumWeight: BigInt(stored.premium_weight),
+    premiumWeight: stored.premium_weight,
     ...shareOf(portion('core'), portion('premium'), portion('transport')),
   };
 }

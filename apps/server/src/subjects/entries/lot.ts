@@ -1,5 +1,6 @@
 import type { Marks } from '@crop-pool/core';
-import { sql } from 'kysely';
+import type { NotNull } from 'kysely';
+import { onSeat } from '../../foundation/db/joins';
 import type { Sql } from '../../foundation/db/tables';
 
 export interface LotEntry {
@@ -7,17 +8,22 @@ export interface LotEntry {
   /** The farmerId. */
   id: string;
   revealedKg: number;
-  confirmedKg: number | null;
-  /** Set from the end of grading. */
-  marks: Marks;
+  marks: Marks | null;
 }
 
 /** The revealed entries. */
-export async function loadLot(db: Sql, poolId: string): Promise<LotEntry[]> {
-  const { rows } = await sql<{ lot: LotEntry[] | null }>`
-    select json_agg(entry) as lot from (
-      select seat, farmer_id as id, qty_kg as "revealedKg", confirmed_kg as "confirmedKg", marks
-      from entries join members using (pool_id, seat)
-      where pool_id = ${poolId} and status = 'revealed') entry`.execute(db);
-  return rows[0]?.lot ?? [];
+export function loadLot(db: Sql, poolId: string): Promise<LotEntry[]> {
+  return db
+    .selectFrom('entries')
+    .innerJoin('members', onSeat('members', 'entries'))
+    .select(['entries.seat', 'farmer_id as id', 'qty_kg as revealedKg', 'marks'])
+    .where('entries.pool_id', '=', poolId)
+    .where('status', '=', 'revealed')
+    .$narrowType<{ id: NotNull; revealedKg: NotNull }>()
+    .execute();
+}
+
+/** The revealed entries with their marks. Empty until grading ends. */
+export async function loadMarkedLot(db: Sql, poolId: string): Promise<(LotEntry & { marks: Marks })[]> {
+  return (await loadLot(db, poolId)).flatMap(({ marks, ...entry }) => (marks ? { ...entry, marks } : []));
 }

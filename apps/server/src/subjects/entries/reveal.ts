@@ -1,28 +1,22 @@
-import { commit, Refusal } from '@crop-pool/core';
-import type { Handler } from '../../foundation/handlers/handler';
-import { extendIfAgreed } from '../decisions/more-time';
+import { commit, type CommandInput } from '@crop-pool/core';
+import type { Row } from '../../foundation/db/tables';
+import type { LockedPool } from '../../foundation/pool/locked-pool';
+import { updateEntry } from './entries';
 
-export const reveal: Handler<'reveal'> = {
-  async run({ pool, caller, me: { seat, entry }, input }) {
-    // A second phone whose own seal lost must not get the standing entry rejected.
-    if (entry?.id !== input.entryId) throw new Refusal('no_entry');
-    if (entry.status !== 'sealed') return { status: entry.status === 'revealed' ? 'revealed' : 'rejected' };
+type Opening = Pick<CommandInput<'reveal'>, 'qtyKg' | 'grade' | 'salt'>;
 
-    pool.stepsDone();
-    const { version } = pool;
-    const context = { poolId: pool.id, farmerId: caller.farmerId, photoHash: entry.photo_hash };
-    if (commit(context, input) !== entry.commitment) {
-      pool.updateEntry(seat, { status: 'rejected', version });
-      await extendIfAgreed(pool);
-      return { status: 'rejected' };
-    }
-    pool.updateEntry(seat, {
-      status: 'revealed',
-      qty_kg: input.qtyKg,
-      grade: input.grade,
-      salt: input.salt,
-      version,
-    });
-    return { status: 'revealed' };
-  },
-};
+/** Reveals a sealed entry, or rejects it if the opening does not match its commitment. */
+export async function revealEntry(
+  pool: LockedPool,
+  entry: Row<'entries'>,
+  farmerId: string,
+  opening: Opening,
+): Promise<'revealed' | 'rejected'> {
+  if (commit({ poolId: pool.id, farmerId, photoHash: entry.photo_hash }, opening) !== entry.commitment) {
+    await updateEntry(pool, entry.seat, { status: 'rejected' });
+    return 'rejected';
+  }
+  const { qtyKg, grade, salt } = opening;
+  await updateEntry(pool, entry.seat, { status: 'revealed', qty_kg: qtyKg, grade, salt });
+  return 'revealed';
+}

@@ -1,21 +1,15 @@
 import { randomBytes } from 'node:crypto';
-import {
-  JOIN_CODE_ALPHABET,
-  JOIN_CODE_LENGTH,
-  Refusal,
-  scheduleFault,
-  type CommandInput,
-} from '@crop-pool/core';
+import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH, Refusal, scheduleFault } from '@crop-pool/core';
+import type { CommandInput } from '@crop-pool/core';
+import type { Row, Sql } from '../../foundation/db/tables';
 import type { Handler } from '../../foundation/handlers/handler';
-import type { Row } from '../../foundation/db/tables';
-import { randomCode, randomHex } from '../../foundation/random';
 import { LockedPool } from '../../foundation/pool/locked-pool';
-import { addMember } from './members';
 import { deadlineColumns } from '../../foundation/pool/terms';
-import type { Work } from '../../sale/stages/change-pools';
+import { randomCode, randomHex } from '../../foundation/random';
+import { addMember } from './members';
 
-async function insertPool(work: Work, input: CommandInput<'create'>): Promise<Row<'pools'>> {
-  const row = await work.tx
+async function insertPool(tx: Sql, input: CommandInput<'create'>, nowMs: number): Promise<Row<'pools'>> {
+  const row = await tx
     .insertInto('pools')
     .values({
       id: input.poolId,
@@ -28,33 +22,30 @@ async function insertPool(work: Work, input: CommandInput<'create'>): Promise<Ro
       premium_rate_bp: input.premiumRateBp,
       transport_minor: input.transportMinor,
       expected_farmers: input.expectedFarmers,
-      created_at_ms: work.nowMs,
+      created_at_ms: nowMs,
       ...deadlineColumns(input.deadlinesMs),
     })
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
   if (row) return row;
-  const sameId = await work.tx
-    .selectFrom('pools')
-    .select('id')
-    .where('id', '=', input.poolId)
-    .executeTakeFirst();
+  const sameId = await tx.selectFrom('pools').select('id').where('id', '=', input.poolId).executeTakeFirst();
   if (sameId) throw new Refusal('pool_id_taken');
-  // It was the code that another pool had.
-  return insertPool(work, input);
+  // Another pool has the same join code, so draw a new one.
+  return insertPool(tx, input, nowMs);
 }
 
 export const create: Handler<'create'> = {
-  async run({ work, caller, alias, input }) {
-    const fault = scheduleFault(input.deadlinesMs, work.nowMs);
+  async run(context) {
+    const { tx, nowMs, services, lockedPools, caller, alias, input } = context;
+    const fault = scheduleFault(input.deadlinesMs, nowMs);
     if (fault) throw new Refusal(fault.code);
 
-    const pool = new LockedPool(work, await insertPool(work, input));
-    // Counted only now, so that copies of one request count once.
-    work.services.limiter.take('poolsByFarmer', caller.accountId);
-    work.services.limiter.take('poolsByAddress', caller.address);
-    work.pools.push(pool);
+    const pool = new LockedPool(context, await insertPool(tx, input, nowMs));
+    // Counted after the insert, so that copies of one request that arrive together count once.
+    services.limiter.take('poolsByFarmer', caller.accountId);
+    services.limiter.take('poolsByAddress', caller.address);
+    lockedPools.push(pool);
     await addMember(pool, caller, alias);
     return { poolId: pool.id, code: pool.row.code };
   },

@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import { COMMANDS } from '@crop-pool/core';
-import type { BuyerCaller } from '../../http/callers';
-import { actorKey } from '../../../sale/commands/outcomes';
+import type { BuyerCaller } from '../../../foundation/services/callers';
+import { findOutcomes } from '../../../foundation/requests/outcomes';
 import type { Sql } from '../../../foundation/db/tables';
 
 /** Past this many from one form, a bid still replaces the one before. Only its requestId is random. */
@@ -28,12 +28,7 @@ export async function loadAttempts(db: Sql, caller: BuyerCaller, draftSecret: st
   const requestIds = Array.from({ length: NUMBERED_ATTEMPTS }, (_, attempt) =>
     requestIdOf(draftSecret, attempt),
   );
-  const outcomes = await db
-    .selectFrom('requests')
-    .select(['request_id', 'result'])
-    .where('actor', '=', actorKey(caller))
-    .where('request_id', 'in', requestIds)
-    .execute();
+  const outcomes = await findOutcomes(db, caller, requestIds);
   const used = new Set(outcomes.map((outcome) => outcome.request_id));
   const applied = outcomes.find(({ result }) => result);
   return {

@@ -1,7 +1,8 @@
 import { fields, Refusal, type ProblemCode } from '@crop-pool/core';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { addressOf, type BuyerCaller } from '../../http/callers';
+import type { BuyerCaller } from '../../../foundation/services/callers';
+import { addressOf } from '../../http/callers';
 import type { Lot } from '../../../sale/views/buyer-view';
 
 const form = z.object({ requestId: fields.uuid });

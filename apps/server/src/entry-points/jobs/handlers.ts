@@ -1,0 +1,27 @@
+import type { JobHandlers } from '../../foundation/jobs/runner';
+import { advanceDuePools, onPoolDue } from '../../sale/stages/deadlines';
+import { cleanUploads, deletePhotoFiles, dropUploads } from '../../sale/photos/clean-up';
+import { copyPhotos } from '../../sale/photos/copies';
+import { checkReceipts, queueBatches, sendBatch } from '../../sale/push/send';
+import { deleteExpiredNonces } from '../../subjects/accounts/sign-in';
+
+export const JOB_HANDLERS: JobHandlers = {
+  pool_due: onPoolDue,
+  async sweep(services) {
+    await deleteExpiredNonces(services);
+    await services.limiter.deleteExpiredCounts();
+    await advanceDuePools(services);
+  },
+  clean_photos: cleanUploads,
+  remove_photo: ({ photos }, key) => deletePhotoFiles(photos, key),
+  drop_uploads: dropUploads,
+  push_news: queueBatches,
+  push_batch: sendBatch,
+  push_receipts: checkReceipts,
+  copy_photos: copyPhotos,
+};
+
+export const CRONTAB = `
+* * * * * sweep ?max=1
+17 * * * * clean_photos ?max=1
+`;

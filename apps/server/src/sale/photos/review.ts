@@ -1,0 +1,28 @@
+import { enqueue } from '../../foundation/jobs/enqueue';
+import type { LockedPool } from '../../foundation/pool/locked-pool';
+import { findEntry, updateEntry } from '../../subjects/entries/entries';
+import type { PhotoState } from '../../subjects/entries/tables';
+import { excuse } from '../../subjects/grading/assignments';
+import { findMember } from '../../subjects/membership/members';
+import { photoVerdict } from '../../subjects/safety/reports';
+
+/**
+ * Hides, shows or removes a photo after its reports change or its owner deletes their data. Returns its state, or
+ * null if the member has no entry.
+ */
+export async function reviewPhoto(pool: LockedPool, seat: number): Promise<PhotoState | null> {
+  const entry = await findEntry(pool, seat);
+  if (!entry) return null;
+  if (entry.photo_state === 'removed') return 'removed';
+  const owner = await findMember(pool, { seat });
+  const state = await photoVerdict(pool, seat, { ownerErased: !owner?.account_id });
+  if (state === entry.photo_state) return state;
+
+  await updateEntry(pool, seat, { photo_state: state });
+  if (state === 'removed') await enqueue(pool.tx, 'remove_photo', { poolId: pool.id, entryId: entry.id });
+  if ((state === 'hidden' || state === 'removed') && pool.row.stage === 'grading') {
+    await excuse(pool, { sack_seat: seat, status: 'open' });
+    pool.announce();
+  }
+  return state;
+}

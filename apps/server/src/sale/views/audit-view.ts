@@ -1,0 +1,49 @@
+import type { QueryResult } from '@crop-pool/core';
+import type { NotNull } from 'kysely';
+import { onSeat } from '../../foundation/db/joins';
+import type { Viewer } from '../../foundation/handlers/reader';
+import { saleTerms } from '../../foundation/pool/terms';
+import { acceptedBid } from '../../subjects/bids/facts';
+import { readShare } from '../../subjects/delivery/share-view';
+
+type AuditView = QueryResult<'audit'>;
+
+/** What a phone needs for "Check this pool". The amount comes from the bid, so that the shares can be checked against it. */
+export async function auditView({ db, pool, seat, entry }: Viewer): Promise<AuditView> {
+  const bid = await acceptedBid(db, pool);
+  const rows = await db
+    .selectFrom('shares')
+    .innerJoin('members', onSeat('members', 'shares'))
+    .innerJoin('entries', onSeat('entries', 'shares'))
+    .leftJoin('weights', onSeat('weights', 'shares'))
+    .select(['shares.seat', 'delivered_kg', 'premium_weight', 'total_minor', 'confirmed_kg'])
+    .select(['farmer_id', 'qty_kg', 'grade', 'salt', 'photo_hash', 'commitment'])
+    .where('shares.pool_id', '=', pool.id)
+    .orderBy('tie_order')
+    .$narrowType<{ farmer_id: NotNull; qty_kg: NotNull; grade: NotNull; salt: NotNull }>()
+    .execute();
+  return {
+    ...saleTerms(pool, bid.amount_minor),
+    bidId: bid.id,
+    openings: rows
+      .toSorted((a, b) => a.seat - b.seat)
+      .map((row) => ({
+        seat: row.seat,
+        farmerId: row.farmer_id,
+        qtyKg: row.qty_kg,
+        grade: row.grade,
+        photoHash: row.photo_hash,
+        salt: row.salt,
+        commitment: row.commitment,
+        confirmedKg: row.confirmed_kg,
+      })),
+    rows: rows.map((row) => ({
+      deliveredKg: row.delivered_kg,
+      premiumWeight: row.premium_weight,
+      totalMinor: row.total_minor,
+    })),
+    myRow: rows.findIndex((row) => row.seat === seat),
+    marks: entry?.marks as AuditView['marks'],
+    share: await readShare(db, pool.id, seat),
+  };
+}

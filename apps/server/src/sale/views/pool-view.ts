@@ -1,0 +1,64 @@
+/**
+ * Puts together a pool as one member sees it. Each subject reads its own part, in its `view.ts`, and all of them
+ * read the same snapshot, so the parts agree. `visibilityOf` says which parts the member may see, and the others
+ * are sent empty.
+ *
+ * To save data, a phone says which version it holds. If it can be brought up to date from there, it gets no `base`,
+ * and only the members and bids that changed since. Otherwise it gets the whole view. The small `my…` fields
+ * outside `base` are sent either way.
+ */
+import { QUERIES, type PoolUpdate } from '@crop-pool/core';
+import type { Reader, Viewer } from '../../foundation/handlers/reader';
+import { buyerPagePath, joinPagePath, termsOf } from '../../foundation/pool/terms';
+import { acceptedBidView, bidsView, EMPTY_BIDS_VIEW } from '../../subjects/bids/view';
+import { deliveryView, EMPTY_DELIVERY_VIEW } from '../../subjects/delivery/view';
+import { lotView, ownEntryView } from '../../subjects/entries/view';
+import { EMPTY_GRADING_VIEW, gradingView } from '../../subjects/grading/view';
+import { rosterView } from './roster';
+import { readAsMember } from './viewer';
+import { visibilityOf, type Visibility } from './visibility';
+
+function needsWholeView({ pool, entry }: Viewer, visible: Visibility, heldVersion: number): boolean {
+  // Compared with the visible version, or a watcher could find the real one by trying each number in turn.
+  if (heldVersion < pool.base_version || heldVersion > visible.version) return true;
+  // The member's own entry is part of `base`, and its status decides what else they see.
+  return entry !== null && entry.version > heldVersion;
+}
+
+async function baseView(viewer: Viewer, visible: Visibility, publicUrl: string): Promise<PoolUpdate['base']> {
+  const { pool } = viewer;
+  return {
+    ...termsOf(pool),
+    code: pool.code,
+    joinUrl: publicUrl + joinPagePath(pool.code),
+    buyerUrl: visible.buyerLink ? publicUrl + buyerPagePath(pool.buyer_token) : null,
+    createdAtMs: pool.created_at_ms,
+    stage: pool.stage,
+    cancelReason: pool.cancel_reason,
+    graceEndsAtMs: pool.grace_ends_at_ms,
+    extensionCount: pool.extension_count,
+    mySeat: viewer.seat,
+    myEntry: ownEntryView(viewer),
+    lot: visible.figures ? await lotView(viewer) : null,
+    sale: visible.figures ? acceptedBidView(viewer) : null,
+  };
+}
+
+async function poolUpdate(viewer: Viewer, heldVersion: number, publicUrl: string): Promise<PoolUpdate> {
+  const visible = visibilityOf(viewer.pool, viewer.entry?.status ?? null);
+  const since = needsWholeView(viewer, visible, heldVersion) ? null : heldVersion;
+  return {
+    id: viewer.pool.id,
+    version: visible.version,
+    base: since === null ? await baseView(viewer, visible, publicUrl) : null,
+    members: await rosterView(viewer, visible, since),
+    ...(visible.figures ? await gradingView(viewer) : EMPTY_GRADING_VIEW),
+    ...(visible.figures ? await bidsView(viewer, since) : EMPTY_BIDS_VIEW),
+    ...(visible.figures ? await deliveryView(viewer) : EMPTY_DELIVERY_VIEW),
+  };
+}
+
+export const pool: Reader<'pool'> = (services, caller, { poolId, since = 0 }) =>
+  readAsMember(services, { caller, poolId, rule: QUERIES.pool }, (viewer) =>
+    poolUpdate(viewer, since, services.publicUrl),
+  );

@@ -1,0 +1,53 @@
+import { accessProblem, Refusal, type AccessRule } from '@crop-pool/core';
+import { onSeat } from '../../foundation/db/joins';
+import type { Sql } from '../../foundation/db/tables';
+import type { Viewer } from '../../foundation/handlers/reader';
+import type { Services } from '../../foundation/services/services';
+import type { Session } from '../../foundation/services/tokens';
+import { requireAccount } from '../../subjects/accounts/accounts';
+import { bringUpToDate } from '../stages/deadlines';
+import { isDue } from '../stages/due-time';
+
+async function loadViewer(db: Sql, session: Session, poolId: string): Promise<Viewer> {
+  const found = await db
+    .selectFrom('members')
+    .innerJoin('pools', 'pools.id', 'members.pool_id')
+    .leftJoin('entries', onSeat('entries', 'members'))
+    .selectAll('pools')
+    .select(({ fn }) => ['members.seat', fn.toJson('entries').$castTo<Viewer['entry']>().as('entry')])
+    .where('members.pool_id', '=', poolId)
+    .where('account_id', '=', session.accountId)
+    .where('farmer_id', '=', session.farmerId)
+    .executeTakeFirst();
+  if (!found) {
+    await requireAccount(db, session);
+    throw new Refusal('unknown_pool');
+  }
+  const { seat, entry, ...pool } = found;
+  return { db, pool, seat, entry };
+}
+
+/** Runs `read` on one snapshot of the pool, with its overdue deadlines applied. Refuses anyone whom the rule shuts out. */
+export async function readAsMember<Result extends object>(
+  services: Services,
+  { caller, poolId, rule }: { caller: Session; poolId: string; rule: AccessRule },
+  read: (viewer: Viewer) => Promise<Result>,
+): Promise<Result> {
+  const snapshot = services.db.sql
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only');
+  const readIfAllowed = (viewer: Viewer): Promise<Result> => {
+    const problem = accessProblem(rule, viewer.pool.stage, { entryStatus: viewer.entry?.status ?? null });
+    if (problem) throw new Refusal(problem);
+    return read(viewer);
+  };
+
+  const result = await snapshot.execute(async (db) => {
+    const viewer = await loadViewer(db, caller, poolId);
+    return isDue(viewer.pool, services.clock.nowMs()) ? null : readIfAllowed(viewer);
+  });
+  if (result) return result;
+  await bringUpToDate(services, poolId);
+  return snapshot.execute(async (db) => readIfAllowed(await loadViewer(db, caller, poolId)));
+}

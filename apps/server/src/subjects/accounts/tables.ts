@@ -1,0 +1,16 @@
+import type { Language } from '@crop-pool/core';
+import type { Generated } from 'kysely';
+
+declare module '../../foundation/db/tables' {
+  interface Tables {
+    accounts: { id: Generated<number>; farmer_id: string; alias: string; created_at_ms: number };
+    nonces: { nonce: string; expires_at_ms: number };
+    push_tokens: {
+      id: Generated<number>;
+      token: string;
+      account_id: number;
+      language: Language;
+      registered_at_ms: number;
+    };
+  }
+}

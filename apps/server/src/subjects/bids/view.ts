@@ -1,0 +1,47 @@
+import { isBefore, type PoolUpdate, type PoolView } from '@crop-pool/core';
+import type { Viewer } from '../../foundation/handlers/reader';
+import { voteTotals } from './totals';
+
+/** A whole view has every open bid, but a closed one only if it is among this many most recent bids. */
+const RECENT_BIDS = 50;
+
+export const EMPTY_BIDS_VIEW: Pick<PoolUpdate, 'bids' | 'myVoteBidId'> = { bids: [], myVoteBidId: null };
+
+/** `since` is the version that the phone holds, or null for a whole view. */
+export async function bidsView(
+  { db, pool, seat }: Viewer,
+  since: number | null,
+): Promise<typeof EMPTY_BIDS_VIEW> {
+  if (isBefore(pool.stage, 'bidding')) return EMPTY_BIDS_VIEW;
+  const bids = await db
+    .selectFrom('bids')
+    .select(['id', 'amount_minor', 'label', 'status', 'created_at_ms', 'valid_until_ms'])
+    .where('pool_id', '=', pool.id)
+    .where((where) =>
+      since === null
+        ? where('status', 'in', ['open', 'accepted']).or('id', '>', pool.last_bid_id - RECENT_BIDS)
+        : where('version', '>', since),
+    )
+    .orderBy('id')
+    .execute();
+  const totals = await voteTotals(db, pool.id, seat);
+  const totalsByBid = new Map(totals.map((total) => [total.bidId, total]));
+  return {
+    bids: bids.map((bid) => ({
+      id: bid.id,
+      amountMinor: bid.amount_minor,
+      label: bid.label,
+      status: bid.status,
+      createdAtMs: bid.created_at_ms,
+      validUntilMs: bid.valid_until_ms,
+      votedKg: totalsByBid.get(bid.id)?.votedKg ?? 0,
+      votedHeads: totalsByBid.get(bid.id)?.votedHeads ?? 0,
+    })),
+    myVoteBidId: totals.find(({ hasMyVote }) => hasMyVote)?.bidId ?? null,
+  };
+}
+
+export function acceptedBidView({ pool }: Viewer): PoolView['sale'] {
+  const { accepted_bid_id: bidId, handover_code: handoverCode } = pool;
+  return bidId && handoverCode ? { bidId, handoverCode } : null;
+}

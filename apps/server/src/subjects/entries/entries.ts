@@ -1,0 +1,60 @@
+import type { Marks } from '@crop-pool/core';
+import { sql, type Updateable } from 'kysely';
+import type { Row, Tables } from '../../foundation/db/tables';
+import type { LockedPool } from '../../foundation/pool/locked-pool';
+
+export function findEntry(pool: LockedPool, seat: number): Promise<Row<'entries'> | undefined> {
+  return pool.tx
+    .selectFrom('entries')
+    .selectAll()
+    .where('pool_id', '=', pool.id)
+    .where('seat', '=', seat)
+    .executeTakeFirst();
+}
+
+export async function updateEntry(
+  pool: LockedPool,
+  seat: number,
+  columns: Updateable<Tables['entries']>,
+): Promise<void> {
+  await pool.tx
+    .updateTable('entries')
+    .set(columns)
+    .where('pool_id', '=', pool.id)
+    .where('seat', '=', seat)
+    .execute();
+}
+
+/** Only during seal, when no other row refers to the entry. */
+export async function deleteEntry(pool: LockedPool, seat: number): Promise<void> {
+  await pool.tx.deleteFrom('entries').where('pool_id', '=', pool.id).where('seat', '=', seat).execute();
+  pool.resendWholeView();
+}
+
+/** Takes the entries that are still sealed out of the sale. */
+export async function closeUnrevealed(pool: LockedPool): Promise<void> {
+  await pool.tx
+    .updateTable('entries')
+    .set({ status: 'unrevealed' })
+    .where('pool_id', '=', pool.id)
+    .where('status', '=', 'sealed')
+    .execute();
+}
+
+export async function storeShuffle(pool: LockedPool, shuffledSeats: number[]): Promise<void> {
+  await pool.tx
+    .updateTable('entries')
+    .set({ shuffle_place: sql`array_position(${shuffledSeats}::int[], seat)` })
+    .where('pool_id', '=', pool.id)
+    .execute();
+}
+
+export async function storeMarks(pool: LockedPool, marksBySeat: Record<number, Marks>): Promise<void> {
+  await pool.tx
+    .updateTable('entries')
+    .set({ marks: sql`${marksBySeat}::jsonb -> seat::text` })
+    .where('pool_id', '=', pool.id)
+    .where('status', '=', 'revealed')
+    .where(sql<boolean>`seat = any(${Object.keys(marksBySeat)})`)
+    .execute();
+}

@@ -1,0 +1,24 @@
+import type { StageFacts } from '@crop-pool/core';
+import type { LockedPool } from '../../foundation/pool/locked-pool';
+
+export async function sealFacts({ tx, id, row }: LockedPool): Promise<StageFacts['seal']> {
+  const count = tx.fn.countAll<number>();
+  const members = tx.selectFrom('members').select(count.as('count')).where('pool_id', '=', id);
+  const counts = await tx
+    .selectFrom('entries')
+    .select([count.as('entryCount'), members.$asScalar().$notNull().as('memberCount')])
+    .where('pool_id', '=', id)
+    .executeTakeFirstOrThrow();
+  return { ...counts, expectedCount: row.expected_farmers };
+}
+
+export function revealFacts({ tx, id }: LockedPool): Promise<StageFacts['reveal']> {
+  return tx
+    .selectFrom('entries')
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere('status', '=', 'sealed').as('sealedCount'),
+      fn.countAll<number>().filterWhere('status', '=', 'revealed').as('revealedCount'),
+    ])
+    .where('pool_id', '=', id)
+    .executeTakeFirstOrThrow();
+}

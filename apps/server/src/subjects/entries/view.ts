@@ -1,0 +1,30 @@
+import { gradeMixKg, inTieOrder, weightPerKg, type PoolView } from '@crop-pool/core';
+import type { Viewer } from '../../foundation/handlers/reader';
+import { loadMarkedLot } from './lot';
+
+export function ownEntryView({ entry }: Viewer): PoolView['myEntry'] {
+  if (!entry) return null;
+  return {
+    id: entry.id,
+    sackId: entry.sack_id,
+    status: entry.status,
+    commitment: entry.commitment,
+    photoHash: entry.photo_hash,
+    sealedAtMs: entry.sealed_at_ms,
+    qtyKg: entry.qty_kg,
+    grade: entry.grade,
+  };
+}
+
+/** Null until grading ends and the entries have their marks. */
+export async function lotView({ db, pool, seat, entry }: Viewer): Promise<PoolView['lot']> {
+  if (!entry?.marks || pool.stage === 'cancelled') return null;
+  const lot = inTieOrder(await loadMarkedLot(db, pool.id));
+  return {
+    totalKg: lot.reduce((sum, { revealedKg }) => sum + revealedKg, 0),
+    gradeMixKg: gradeMixKg(lot),
+    rows: lot.map(({ revealedKg, marks }) => ({ revealedKg, weightPerKg: weightPerKg(marks) })),
+    myRow: lot.findIndex((row) => row.seat === seat),
+    myMarks: entry.marks,
+  };
+}
