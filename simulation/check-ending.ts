@@ -20,7 +20,8 @@ async function catchUp({ timeline }: World, phone: Phone): Promise<HeadlessPhone
   phone.writesUntilKill = Infinity;
   await phone.open('in front');
   const app = phone.app as HeadlessPhone;
-  await timeline.sleep(CATCH_UP_MS * (1 + unfinished(app.state()).length));
+  const { farmers } = app.device.store.getState();
+  await timeline.sleep(CATCH_UP_MS * (1 + farmers.flatMap(unfinished).length));
   return app;
 }
 
@@ -34,8 +35,8 @@ async function checkPhone(
   const { checker, timeline } = world;
   const { poolId } = model.terms;
   const app = await catchUp(world, phone);
+  if (!app.device.currentFarmer()) return;
   const state = app.state();
-  if (!state.profile) return;
   const { farmerId } = state.profile;
   if (checker.erasures.get(farmerId) === phone.name) {
     throw new Breach('ending', `${phone.name} had its farmer's data deleted, and has not been wiped`);

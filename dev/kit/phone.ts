@@ -1,7 +1,8 @@
-import { createFarmer, nextStep } from '@crop-pool/client';
+import { createDevice, FarmerError, nextStep } from '@crop-pool/client';
 import type {
+  Device,
+  DevicePorts,
   Farmer,
-  FarmerPorts,
   FarmerState,
   PlainCommand,
   PoolState,
@@ -15,7 +16,7 @@ import { smallPhoto } from './photos';
 
 const WAIT_LIMIT_MS = MINUTE_MS;
 
-export type HeadlessPorts = FarmerPorts & { files: MemoryFiles };
+export type HeadlessPorts = DevicePorts & { files: MemoryFiles };
 
 /** What a farmer enters on the seal screen. Whatever is left out gets a usual value. */
 export interface Entry extends Partial<SealInput> {
@@ -31,36 +32,43 @@ export type Action =
 /** The app's real client, without screens. */
 export class HeadlessPhone {
   readonly ports: HeadlessPorts;
-  farmer: Farmer;
+  device: Device;
 
   constructor(ports: HeadlessPorts) {
     this.ports = ports;
-    this.farmer = createFarmer(ports);
+    this.device = createDevice(ports);
+  }
+
+  /** The current farmer, for whom the methods here act. */
+  get farmer(): Farmer {
+    const farmer = this.device.currentFarmer();
+    if (!farmer) throw new FarmerError('unauthenticated');
+    return farmer;
   }
 
   async start(): Promise<this> {
-    await this.farmer.start();
+    await this.device.start();
     return this;
   }
 
   stop(): void {
-    this.farmer.stop();
+    this.device.stop();
   }
 
   /** Closes the app and opens it again. Storage and files stay. */
   restart(): Promise<this> {
     this.stop();
-    this.farmer = createFarmer(this.ports);
+    this.device = createDevice(this.ports);
     return this.start();
   }
 
   async createIdentity(alias: string, phrase = newPhrase()): Promise<this> {
-    await this.farmer.createIdentity({ phrase, alias, pin: PIN });
+    await this.device.createIdentity({ phrase, alias, pin: PIN });
     return this;
   }
 
   async restore(phrase: string): Promise<this> {
-    await this.farmer.restore({ phrase, pin: PIN });
+    await this.device.restore({ phrase, pin: PIN });
     return this;
   }
 
@@ -93,9 +101,9 @@ export class HeadlessPhone {
 
   /** Resolves once the socket is up and nothing is under way. */
   async settle(): Promise<this> {
-    await this.farmer.sync();
+    await this.device.sync();
     await this.until(({ link }) => link === 'live');
-    await this.farmer.sync();
+    await this.device.sync();
     return this;
   }
 

@@ -2,7 +2,7 @@ import { FarmerError, type FilePort } from '@crop-pool/client';
 import { createHash } from 'node:crypto';
 import { asText, type NodeHttp } from './http';
 
-/** A phone's lasting files in memory. They outlive the farmers that use them. */
+/** A phone's lasting files in memory. They outlive each launch of the app. */
 export interface MemoryFiles extends FilePort {
   values: Map<string, Uint8Array>;
   /** While true, no file can be added. */

@@ -1,4 +1,4 @@
-import type { ClockPort, FarmerPorts } from '@crop-pool/client';
+import type { ClockPort, DevicePorts } from '@crop-pool/client';
 import { getRandomValues } from 'node:crypto';
 import { nodeClock } from './clock';
 import { createMemoryFiles, type MemoryFiles } from './files';
@@ -7,7 +7,7 @@ import { createSignal, type SettableSignal } from './signal';
 import { nodeSockets } from './sockets';
 import { createMemoryStorage, type MemoryStorage } from './storage';
 
-export interface NodePorts extends FarmerPorts {
+export interface NodePorts extends DevicePorts {
   storage: MemoryStorage;
   http: NodeHttp;
   files: MemoryFiles;
@@ -16,7 +16,7 @@ export interface NodePorts extends FarmerPorts {
 }
 
 /**
- * One phone for a script. To restart its app, stop the farmer and make a new one on the same ports.
+ * One phone for a script. To restart its app, stop the device and make a new one on the same ports.
  * `online` is only the phone's belief: setting it cuts no connection.
  */
 export function createNodePorts({
@@ -29,6 +29,8 @@ export function createNodePorts({
   const http = createNodeHttp();
   return {
     serverUrl,
+    appVersion: 'dev',
+    diagnostics: { report: console.error },
     clock,
     http,
     storage: createMemoryStorage(),

@@ -1,6 +1,6 @@
 import type { KeyValueStore, StoragePort } from '@crop-pool/client';
 
-/** A phone's store in memory. It outlives the farmers that open it. */
+/** A phone's store in memory. It outlives each launch of the app. */
 export interface MemoryStorage extends StoragePort {
   values: Map<string, string>;
   /** What `open` gives when nothing is at fault. */

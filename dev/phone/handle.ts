@@ -1,3 +1,4 @@
+import type { Farmer } from '@crop-pool/client';
 import { Dimensions } from 'react-native';
 import { device } from './stand-ins/device';
 import { reminders, tapNotification } from './stand-ins/notifications';
@@ -6,8 +7,13 @@ import { shared } from './stand-ins/sharing';
 
 /** The phone from the outside, as `devPhone` in the browser's console and in tests. */
 export const handle = {
-  farmer: ports.farmer,
-  device,
+  device: ports.device,
+  get farmer(): Farmer {
+    const farmer = ports.device.currentFarmer();
+    if (!farmer) throw new Error('This phone has no farmer yet.');
+    return farmer;
+  },
+  settings: device,
   reminders,
   tapNotification,
   shared,

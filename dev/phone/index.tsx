@@ -11,7 +11,7 @@ globalThis.devPhone = handle;
 if (phoneNumber > 1) document.title += ` (phone ${phoneNumber})`;
 
 claimPhone(() => {
-  ports.farmer.stop();
+  ports.device.stop();
   const notice = `Phone ${phoneNumber} is now open in another tab. Reload to bring it back here.`;
   document.body.replaceChildren(Object.assign(document.createElement('p'), { textContent: notice }));
 });
@@ -21,5 +21,5 @@ registerRootComponent(() => <Root ports={ports} />);
 // A root of its own keeps the panel working when a screen crashes.
 if (showsTools)
   createRoot(document.body.appendChild(document.createElement('div'))).render(
-    <Panel farmer={ports.farmer} />,
+    <Panel client={ports.device} />,
   );

@@ -1,4 +1,10 @@
-import { isWaiting, type FarmerState, type QueuedAction } from '@crop-pool/client';
+import {
+  currentFarmerState,
+  isWaiting,
+  type DeviceState,
+  type FarmerState,
+  type QueuedAction,
+} from '@crop-pool/client';
 import type { PoolView, Stage } from '@crop-pool/core';
 import type { SaleContext } from '../base/context';
 import { Breach, requireSame } from './breach';
@@ -26,24 +32,25 @@ export class PhoneChecker {
     return this.actions.some(isWaiting);
   }
 
-  check(state: FarmerState, before: FarmerState): void {
+  check(device: DeviceState, deviceBefore: DeviceState): void {
     try {
-      this.checkIdentity(state);
-      if (!state.profile) return;
+      this.checkIdentity(device);
+      const [state, before] = [device, deviceBefore].map(currentFarmerState);
+      if (!state) return;
       if (state.outbox !== this.actions) this.checkOutbox(state.outbox);
-      this.checkView(state.profile.farmerId, viewIn(state), viewIn(before));
+      this.checkView(state.profile.farmerId, viewIn(state), before ? viewIn(before) : null);
     } catch (error) {
       // Thrown from here, it would land in the client, which would take it for a failed request.
       this.context.timeline.fail(error);
     }
   }
 
-  private checkIdentity({ phase, profile }: FarmerState): void {
+  private checkIdentity({ phase, currentFarmerId }: DeviceState): void {
     const isWiped = phase === 'new' && this.farmerId && !this.context.checker.erasures.has(this.farmerId);
     if (isWiped || phase === 'key_lost' || phase === 'unreadable') {
       throw new Breach('once', `${this.name} has lost what it had stored, and is in phase ${phase}`);
     }
-    this.farmerId ??= profile?.farmerId;
+    this.farmerId ??= currentFarmerId ?? undefined;
   }
 
   private checkOutbox(actions: QueuedAction[]): void {

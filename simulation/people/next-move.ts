@@ -25,11 +25,13 @@ function enterPool(
 
 /** One look at the screen, and the tap that follows, if any. */
 export function nextMove(world: World, person: Person, phone: Phone, app: HeadlessPhone): ReturnType<Move> {
-  const { phase, link, poolsKnown, pools, outbox } = app.state();
-  const { farmer } = app;
+  const { phase } = app.device.store.getState();
   const { random } = person;
   if (phase === 'new')
     return !world.checker.erasures.has(person.farmerId) && enrol(world, person, phone, app);
+  const farmer = app.device.currentFarmer();
+  if (!farmer) return;
+  const { link, poolsKnown, pools, outbox } = app.state();
   if (phase === 'locked') return farmer.unlock(PIN);
   if (link === 'erased' || !poolsKnown) return;
   if (person.isDue('delete data') && random.chance(0.4)) {

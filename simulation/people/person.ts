@@ -6,8 +6,7 @@ import {
   phraseFromEntropy,
   type Stage,
 } from '@crop-pool/core';
-import { Vault } from '../../packages/client/src/identity/vault';
-import { Records } from '../../packages/client/src/storage/records';
+import { storeIdentity } from '../../packages/client/src/testing/store-identity';
 import { identityOf, PIN, type Range, type SeededRandom, type Weighted } from '../../dev/kit';
 import { Phone } from '../world/phone';
 import type { World } from '../world/world';
@@ -31,11 +30,6 @@ const HARVESTS_KG: Weighted<Range> = [
   [94, [20, 900]],
   [1, [900, LIMITS.qtyKg]],
 ];
-
-/** Writes the identity straight to storage, because the client's key derivation would take a tenth of a run. */
-function storeIdentity({ storage }: Phone, phrase: string, alias: string): void {
-  Vault.create(new Records(storage.store), { ...identityOf(phrase), phrase, alias, registered: false }, PIN);
-}
 
 /** A farmer, with the phones that they still have. */
 export class Person {
@@ -64,7 +58,11 @@ export class Person {
       if (random.chance(chance * world.plan.quirkFactor)) this.quirks.set(quirk, random.pick(stages));
     }
     const phone = this.addPhone();
-    if (random.chance(0.75)) storeIdentity(phone, this.phrase, this.alias);
+    // Most skip onboarding, because the client's key derivation would take a tenth of a run.
+    if (random.chance(0.75)) {
+      const { phrase, alias } = this;
+      storeIdentity(phone.storage.store, { ...identityOf(phrase), phrase, alias, registered: false }, PIN);
+    }
   }
 
   /** Undefined until one of their phones has shown it. */

@@ -59,7 +59,7 @@ export async function usePhone(world: World, person: Person, phone: Phone, actAt
   if (phone.checker.farmerId && person.random.chance(0.08)) {
     log.count('background task', phone.name);
     await phone.open('in the background');
-    await Promise.race([phone.app?.farmer.sync(), timeline.sleep(30 * SECOND_MS)]);
+    await Promise.race([phone.app?.device.sync(), timeline.sleep(30 * SECOND_MS)]);
   } else {
     do {
       await useApp(world, person, phone, actAtMs);

@@ -6,7 +6,8 @@ import { BETTER_PHOTO, SACK_PHOTO } from './photos';
 /** Edits the files of a closed app: the photo that waits to be sent, or else the quantity in the opening. */
 export function tamper({ log }: World, person: Person, phone: Phone): void {
   const { storage, files } = phone;
-  const outbox = JSON.parse(storage.values.get('outbox') ?? '{}');
+  const key = `farmer:${person.farmerId}:outbox`;
+  const outbox = JSON.parse(storage.values.get(key) ?? '{}');
   const [opening] = Object.values<{ qtyKg: number }>(outbox.openings ?? {});
   if (!opening || !person.takeIfDue('tamper')) return;
   phone.close();
@@ -16,7 +17,7 @@ export function tamper({ log }: World, person: Person, phone: Phone): void {
     return log.count('swapped a photo', phone.name);
   }
   opening.qtyKg += opening.qtyKg > 1000 ? -30 : 30;
-  storage.values.set('outbox', JSON.stringify(outbox));
+  storage.values.set(key, JSON.stringify(outbox));
   person.hasTampered = true;
   log.count('tampered with an opening', phone.name);
 }

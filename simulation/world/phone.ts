@@ -39,7 +39,7 @@ export class Phone {
     this.foreground.set(where === 'in front');
     if (this.app) return;
     const app: HeadlessPhone = (this.app = new HeadlessPhone(this.ports(() => this.app === app)));
-    app.farmer.store.subscribe((state, before) => this.app === app && this.checker.check(state, before));
+    app.device.store.subscribe((state, before) => this.app === app && this.checker.check(state, before));
     await app.start();
   }
 
@@ -70,6 +70,8 @@ export class Phone {
     return {
       // The link knows where the server is, which changes with each restart.
       serverUrl: '',
+      appVersion: 'dev',
+      diagnostics: { report: (_, error) => timeline.fail(error) },
       http: httpOver(link.exchange),
       sockets: socketsOver(link),
       storage: {

@@ -55,7 +55,7 @@ test('in Arabic, the groups of a buyer’s phone number stay in order', async ({
   for (const label of labels) await sale.bid(100_000n, label);
   const { page } = await openPhone({ ...atPool(sale), viewport: { width: 600, height: 1400 } });
   await openPage(page, 'bids');
-  await page.evaluate(() => devPhone.farmer.setLanguage('ar'));
+  await page.evaluate(() => devPhone.device.setLanguage('ar'));
   await expect(page.locator('html')).toHaveAttribute('lang', 'ar');
 
   for (const label of labels) {

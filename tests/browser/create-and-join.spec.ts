@@ -116,6 +116,6 @@ test('on a tablet the list stays beside the pool, on the side where reading star
 
   const listX = async () => (await page.getByRole('navigation').boundingBox())!.x;
   expect(await listX()).toBe(0);
-  await page.evaluate(() => devPhone.farmer.setLanguage('ar'));
+  await page.evaluate(() => devPhone.device.setLanguage('ar'));
   await expect.poll(listX).toBeGreaterThan(700);
 });

@@ -27,7 +27,7 @@ test('no link or notification gets past the lock, and each is followed after it'
   await page.keyboard.type(`${phone.pin}\n`);
   await expect(page.getByText(code)).toBeVisible();
 
-  await page.evaluate(() => devPhone.farmer.lock());
+  await page.evaluate(() => devPhone.device.lock());
   await phone.tapNotification(poolId);
   await expect(page).toHaveURL(`/pool/${poolId}`);
   await expectLocked();
@@ -60,7 +60,7 @@ test('five wrong PINs shut the keypad, and the twelve words open it with the que
 test('a half-filled form outlasts the lock, and is not left without a question', async ({ openPhone }) => {
   const { page } = await openPhone({ farmer: { alias: 'Amina' }, path: '/create' });
   await field(page, 'Crop').fill('Maize');
-  await page.evaluate(() => devPhone.farmer.lock());
+  await page.evaluate(() => devPhone.device.lock());
   await unlock(page);
 
   await button(page, 'Back').click();

@@ -17,7 +17,7 @@ test('a first launch, a new pool and a seal, all offline, arrive in order after 
 }) => {
   const phone = await openPhone();
   phone.link.sever();
-  await phone.farmer.createIdentity({ phrase: phone.farmer.newPhrase(), alias: 'Farmer 1', pin: PIN });
+  await phone.device.createIdentity({ phrase: phone.device.newPhrase(), alias: 'Farmer 1', pin: PIN });
   const poolId = await phone.farmer.createPool(termsFrom(server.clock.nowMs()));
   await phone.seal(poolId);
   phone.online.set(false);
@@ -143,11 +143,10 @@ test('a phone killed before any one of its writes still ends with one revealed e
     const { poolId, code, sealAll, view } = await saleAt(server, 'seal', { kgs: [100] });
     await sealAll();
     const phone = await openPhone();
-    const phrase = phone.farmer.newPhrase();
+    const phrase = phone.device.newPhrase();
     let wasSaved = false;
     const useTheApp = async () => {
-      const { farmer } = phone;
-      if (phone.state().phase === 'new') await farmer.createIdentity({ phrase, alias: 'Farmer 2', pin: PIN });
+      const farmer = await phone.device.createIdentity({ phrase, alias: 'Farmer 2', pin: PIN });
       if (!wasSaved) {
         if (!phone.pool(poolId)) await farmer.join(code, await farmer.invitation(code));
         await phone.seal(poolId);
@@ -159,7 +158,7 @@ test('a phone killed before any one of its writes still ends with one revealed e
     let writes = 0;
     phone.storage.beforeWrite = () => {
       if (++writes !== fatalWrite) return;
-      phone.farmer.stop();
+      phone.device.stop();
       throw new Error('Killed');
     };
     await useTheApp().catch(() => expect(writes).toBe(fatalWrite));
@@ -170,6 +169,6 @@ test('a phone killed before any one of its writes still ends with one revealed e
     await useTheApp();
     expect((await view()).members, `write ${fatalWrite}`).toMatchObject([{}, { entryStatus: 'revealed' }]);
     expect([phone.state().outbox, phone.files.values.size]).toEqual([[], 0]);
-    phone.farmer.stop();
+    phone.device.stop();
   }
 });

@@ -1,5 +1,5 @@
-import { createFarmer, nextStep } from '@crop-pool/client';
-import type { FarmerState, HttpResponse, SealInput } from '@crop-pool/client';
+import { createDevice, nextStep } from '@crop-pool/client';
+import type { DeviceState, FarmerState, HttpResponse, SealInput } from '@crop-pool/client';
 import type { Stage } from '@crop-pool/core';
 import { createHandClock } from '../../dev/node/clock';
 import { createNodePorts } from '../../dev/node/ports';
@@ -19,6 +19,8 @@ async function newPhone(server: TestServer) {
   const link = await startTcpProxy(server.port);
   const clock = createHandClock();
   const ports = createNodePorts({ serverUrl: link.url, clock });
+  const errors: unknown[] = [];
+  ports.diagnostics = { report: (_, error) => void errors.push(error) };
   const { send } = ports.http;
   const { cutAll } = link;
   // Otherwise a request made in the same tick could pick an idle connection that has just been reset.
@@ -30,12 +32,18 @@ async function newPhone(server: TestServer) {
     ...ports,
     link,
     clock,
-    farmer: createFarmer(ports),
-    state: () => phone.farmer.store.getState(),
+    /** The unexpected errors that the client has reported. A test fails if it leaves any here. */
+    errors,
+    device: createDevice(ports),
+    get farmer() {
+      return phone.device.currentFarmer()!;
+    },
+    /** The device's state together with its current farmer's. */
+    state: () => ({ ...phone.device.store.getState(), ...phone.farmer?.store.getState() }),
     pool: (poolId: string) => phone.state().pools[poolId]!,
     step: (poolId: string) => nextStep(phone.pool(poolId), phone.state().outbox, phone.farmer.serverNowMs()),
     requests: (pattern: RegExp) => link.requests.filter((request) => pattern.test(request)),
-    until: (isSo: (state: FarmerState) => unknown) =>
+    until: (isSo: (state: DeviceState & FarmerState) => unknown) =>
       expect.poll(() => isSo(phone.state()), { ...QUICKLY, message: String(isSo) }).toBeTruthy(),
     /** Resolves once the socket is up and nothing is under way. */
     async settle() {
@@ -43,10 +51,10 @@ async function newPhone(server: TestServer) {
       await phone.until((state) => state.link === 'live');
       await phone.farmer.sync();
     },
-    async restart() {
-      phone.farmer.stop();
-      phone.farmer = createFarmer(ports);
-      await phone.farmer.start();
+    async restart(appVersion = ports.appVersion) {
+      phone.device.stop();
+      phone.device = createDevice({ ...ports, appVersion });
+      await phone.device.start();
     },
     async seal(poolId: string, { photo, ...input }: Partial<SealInput> & { photo?: Uint8Array } = {}) {
       const photoUri = ports.files.capture(photo ?? (await smallPhoto()));
@@ -60,7 +68,7 @@ async function newPhone(server: TestServer) {
       };
     },
   };
-  await phone.farmer.start();
+  await phone.device.start();
   return phone;
 }
 
@@ -80,14 +88,15 @@ export const test = base.extend<Fixtures>({
       const phone = await newPhone(server);
       phones.push(phone);
       if (!owner) return phone;
-      await phone.farmer.restore({ phrase: owner.phrase, pin: PIN });
+      await phone.device.restore({ phrase: owner.phrase, pin: PIN });
       await phone.settle();
       return phone;
     });
-    for (const { farmer, link } of phones) {
-      farmer.stop();
+    for (const { device, link } of phones) {
+      device.stop();
       await link.close();
     }
+    expect(phones.flatMap(({ errors }) => errors)).toEqual([]);
   },
   async phoneAt({ server, openPhone }, use) {
     await use(async (stage, options) => {

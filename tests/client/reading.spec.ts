@@ -15,7 +15,7 @@ test('with no connection the app opens to its pools, share, payout and photos, a
   await phone.farmer.sync();
   const payout = await phone.farmer.payout(sold.poolId);
   phone.link.sever();
-  phone.farmer.stop();
+  phone.device.stop();
   phone.clock.setWall(phone.clock.wallMs() + 3 * HOUR_MS);
   await phone.restart();
   await phone.until(({ link }) => link === 'offline');
@@ -176,4 +176,17 @@ test('a pool that was left goes, but not while an action for it still waits', as
   await phone.farmer.sync();
   expect([...phone.storage.values.keys()].join()).not.toContain(poolId);
   expect(phone.state().pools).toEqual({});
+});
+
+test('after an upgrade a cached pool shows at once, and is read again in full, once', async ({ phoneAt }) => {
+  const { phone, poolId, bid } = await phoneAt('bidding');
+  const { view } = phone.pool(poolId);
+  for (let launches = 0; launches < 2; launches++) {
+    await phone.restart('next');
+    expect(phone.pool(poolId).view).toEqual(view);
+    await phone.settle();
+  }
+  await bid();
+  await phone.until(({ pools }) => pools[poolId]!.view!.bids.length === 1);
+  expect(phone.requests(POOL_READ).map((request) => request.includes('since'))).toEqual([false, false, true]);
 });

@@ -2,8 +2,8 @@ import { DAY_MS } from '@crop-pool/core';
 import { expect, PIN, test, type Phone } from './phones';
 
 function expectWiped(phone: Phone) {
-  expect(phone.state()).toMatchObject({ phase: 'new', profile: null, outbox: [] });
-  expect([phone.state().pools, phone.storage.values.size, phone.files.values.size]).toEqual([{}, 0, 0]);
+  expect(phone.state()).toMatchObject({ phase: 'new', currentFarmerId: null, farmers: [] });
+  expect([phone.storage.values.size, phone.files.values.size]).toEqual([0, 0]);
 }
 
 test('a lost key erases nothing until a phrase that the server knows is given', async ({
@@ -15,17 +15,17 @@ test('a lost key erases nothing until a phrase that the server knows is given', 
   phone.storage.fault = 'key_lost';
   await phone.restart();
   const stored = new Map(phone.storage.values);
-  await expect(phone.farmer.restore({ phrase: phone.farmer.newPhrase(), pin: PIN })).rejects.toThrow(
+  await expect(phone.device.restore({ phrase: phone.device.newPhrase(), pin: PIN })).rejects.toThrow(
     'unknown_farmer',
   );
   phone.link.sever();
-  await expect(phone.farmer.restore({ phrase, pin: PIN })).rejects.toThrow('offline');
+  await expect(phone.device.restore({ phrase, pin: PIN })).rejects.toThrow('offline');
   expect([phone.state().phase, phone.storage.values]).toEqual(['key_lost', stored]);
   expect(await server.rows('select from accounts')).toHaveLength(farmers.length);
 
   phone.link.mend();
-  expect(await phone.farmer.checkPhrase(phrase)).toEqual({ alias: 'Farmer 1' });
-  await phone.farmer.restore({ phrase, pin: PIN });
+  expect(await phone.device.checkPhrase(phrase)).toEqual({ alias: 'Farmer 1' });
+  await phone.device.restore({ phrase, pin: PIN });
   await phone.farmer.sync();
   await phone.farmer.reveal(poolId);
   await phone.farmer.sync();
@@ -79,7 +79,7 @@ for (const then of ['asking again', 'a restart']) {
   test(`a deletion whose answer was lost is finished by ${then}`, async ({ openPhone, server }) => {
     const phone = await openPhone();
     phone.foreground.set(false);
-    await phone.farmer.createIdentity({ phrase: phone.farmer.newPhrase(), alias: 'Farmer 1', pin: PIN });
+    await phone.device.createIdentity({ phrase: phone.device.newPhrase(), alias: 'Farmer 1', pin: PIN });
     await phone.farmer.sync();
     phone.link.fateOf = (request) => (request === 'POST /v1/erase' ? 'lose-reply' : 'pass');
     await expect(phone.farmer.erase(PIN)).rejects.toThrow('offline');

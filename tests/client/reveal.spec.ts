@@ -12,7 +12,7 @@ test('a locked phone in the background reveals by itself, and only if asked to',
   await phone.seal(poolId);
   await phone.farmer.sync();
   expect(phone.requests(/reveal/)).toEqual([]);
-  phone.farmer.stop();
+  phone.device.stop();
   await byHand.seal(poolId, { autoReveal: false });
   await byHand.farmer.sync();
 
@@ -45,7 +45,7 @@ test('an opening is never sent once reveal is known to be over', async ({ phoneA
   await phone.seal(poolId);
   await phone.farmer.reveal(poolId);
   await phone.farmer.sync();
-  phone.farmer.stop();
+  phone.device.stop();
   await server.jumpTo(terms.deadlinesMs.reveal);
   await phone.restart();
   await phone.farmer.sync();
@@ -59,9 +59,10 @@ test('a stored opening is sent as it is, so a changed one is rejected', async ({
   const { phone, poolId, others } = await phoneAt('seal', TWO);
   await phone.seal(poolId);
   await phone.farmer.sync();
-  phone.farmer.stop();
+  phone.device.stop();
   const { values } = phone.storage;
-  values.set('outbox', values.get('outbox')!.replace('"qtyKg":120', '"qtyKg":150'));
+  const key = `farmer:${phone.farmer.farmerId}:outbox`;
+  values.set(key, values.get(key)!.replace('"qtyKg":120', '"qtyKg":150'));
   await others[0]!.seal(poolId, 100);
   await phone.restart();
   await phone.farmer.sync();
@@ -78,7 +79,7 @@ test('when two phones seal, the later one says so and reveals the standing entry
   await phone.seal(poolId, { qtyKg: 300, grade: 'C' });
   await first.seal(poolId, { qtyKg: 120, grade: 'B' });
   await first.farmer.sync();
-  first.farmer.stop();
+  first.device.stop();
 
   phone.link.mend();
   await phone.farmer.sync();
@@ -95,7 +96,7 @@ test('a restored phone searches in slices with progress, and a typed quantity sk
   phoneAt,
 }) => {
   const { phone, poolId, sealAll } = await phoneAt('seal', { kgs: [99_999, 100] });
-  phone.farmer.stop();
+  phone.device.stop();
   await sealAll();
   // Each look at the clock takes 4 ms, and the search goes on only when the test moves it.
   const { after, monotonicMs } = phone.clock;

@@ -124,7 +124,7 @@ test('a seal applied in time is not called late when its answer was lost', async
   phone.foreground.set(false);
   await phone.seal(poolId, { autoReveal: false });
   await phone.until(({ outbox }) => outbox[0]!.lastError);
-  phone.farmer.stop();
+  phone.device.stop();
   await server.jumpTo(terms.deadlinesMs.seal);
   phone.link.mend();
   await phone.restart();

@@ -16,7 +16,7 @@ const test = base.extend<{ begin(): Promise<Practice>; newPerson(alias: string):
   newPerson: ({ openPhone }, use) =>
     use(async (alias) => {
       const phone = await openPhone();
-      await phone.farmer.createIdentity({ phrase: phone.farmer.newPhrase(), alias, pin: PIN });
+      await phone.device.createIdentity({ phrase: phone.device.newPhrase(), alias, pin: PIN });
       await phone.settle();
       return phone;
     }),

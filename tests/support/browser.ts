@@ -26,7 +26,7 @@ export type Phone = ReturnType<typeof phoneOn>;
 
 function phoneOn(page: Page, farmer: PhoneOptions['farmer']) {
   const setDevice = (settings: Partial<DeviceSettings>) =>
-    page.evaluate((changed) => void devPhone.device.setState(changed), settings);
+    page.evaluate((changed) => void devPhone.settings.setState(changed), settings);
   return {
     page,
     context: page.context(),
@@ -67,9 +67,9 @@ async function onboard({
   pin: string;
   language?: Language;
 }) {
-  await devPhone.farmer.start();
-  await devPhone.farmer.setLanguage(language ?? 'en');
-  await devPhone.farmer.createIdentity(identity);
+  await devPhone.device.start();
+  await devPhone.device.setLanguage(language ?? 'en');
+  await devPhone.device.createIdentity(identity);
 }
 
 export const test = base.extend<{ openPhone(options?: PhoneOptions): Promise<Phone> }, { appUrl: string }>({

@@ -12,11 +12,11 @@ import { DirectionContext } from './ui';
 const routes = <ExpoRoot context={require.context('./app')} />;
 
 export function Root({ ports }: { ports: PhonePorts }): ReactElement {
-  const chosen = useStore(ports.farmer.store, (state) => state.preferences.language);
+  const chosen = useStore(ports.device.store, (state) => state.preferences.language);
   const language = chosen ?? closestLanguage(ports.deviceLanguages());
 
   useEffect(() => {
-    void ports.farmer.start();
+    void ports.device.start();
   }, [ports]);
   useEffect(() => ports.announceLanguage(language), [ports, language]);
 

@@ -1,4 +1,4 @@
-import type { Farmer } from '@crop-pool/client';
+import type { Device } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { PracticeStatus } from '../../shared/controls';
@@ -12,7 +12,7 @@ import { usePolled } from './use-polled';
 
 const askStatus = (): Promise<PracticeStatus> => control('status', {});
 
-export function Panel({ farmer }: { farmer: Farmer }): ReactElement {
+export function Panel({ client }: { client: Device }): ReactElement {
   const [unfolded, setUnfolded] = useState(false);
   const { tablet, offline } = useStore(device);
   const status = usePolled(askStatus);
@@ -34,7 +34,7 @@ export function Panel({ farmer }: { farmer: Farmer }): ReactElement {
               : 'Waiting for the development server.'}
           </p>
         </section>
-        <PoolTools farmer={farmer} />
+        <PoolTools client={client} />
         <PhoneTools />
         {status && <BuyerTools buyerUrl={status.buyerUrl} />}
       </div>

@@ -1,4 +1,10 @@
-import { currentDeadlineMs, poolsInOrder, type Farmer, type PoolState } from '@crop-pool/client';
+import {
+  currentDeadlineMs,
+  currentFarmerState,
+  poolsInOrder,
+  type Device,
+  type PoolState,
+} from '@crop-pool/client';
 import type { PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -12,8 +18,8 @@ import { useTask } from './use-task';
 const askPath = async (): Promise<string> => location.pathname;
 
 /** The pool on screen, or else the first in the phone's list. */
-function useMyPool(farmer: Farmer): PoolState | undefined {
-  const pools = poolsInOrder(useStore(farmer.store, (state) => state.pools));
+function useMyPool(client: Device): PoolState | undefined {
+  const pools = poolsInOrder(useStore(client.store, currentFarmerState)?.pools ?? {});
   const path = usePolled(askPath);
   return pools.find(({ id }) => path?.includes(id)) ?? pools[0];
 }
@@ -28,14 +34,14 @@ async function placeBid(view: PoolView): Promise<string> {
   return 'A practice buyer has bid.';
 }
 
-async function jumpClock(farmer: Farmer, toMs: number): Promise<string> {
+async function jumpClock(client: Device, toMs: number): Promise<string> {
   await control('jumpClock', { toMs });
-  await farmer.sync();
+  await client.sync();
   return `The server's clock moved to ${new Date(toMs).toLocaleString('en', { dateStyle: 'medium', timeStyle: 'short' })}.`;
 }
 
-export function PoolTools({ farmer }: { farmer: Farmer }): ReactElement {
-  const pool = useMyPool(farmer);
+export function PoolTools({ client }: { client: Device }): ReactElement {
+  const pool = useMyPool(client);
   const { busy, outcome, run } = useTask();
   const view = pool?.view;
   const deadlineMs = pool && view ? currentDeadlineMs(pool) : null;
@@ -60,7 +66,7 @@ export function PoolTools({ farmer }: { farmer: Farmer }): ReactElement {
       </button>
       <button
         disabled={busy || !deadlineMs}
-        onClick={() => deadlineMs && run(() => jumpClock(farmer, deadlineMs))}
+        onClick={() => deadlineMs && run(() => jumpClock(client, deadlineMs))}
       >
         Jump the clock to the next deadline
       </button>

@@ -1,7 +1,7 @@
-import type { FarmerPorts, Signal, Transfer } from '@crop-pool/client';
+import type { DevicePorts, Signal, Transfer } from '@crop-pool/client';
 import { device } from './device';
 
-type Network = Pick<FarmerPorts, 'http' | 'sockets' | 'files'>;
+type Network = Pick<DevicePorts, 'http' | 'sockets' | 'files'>;
 
 const ABNORMAL_CLOSURE = 1006;
 

@@ -1,5 +1,6 @@
-import { createFarmer } from '@crop-pool/client';
+import { createDevice } from '@crop-pool/client';
 import { directionOf } from '@crop-pool/core';
+import { version } from '@crop-pool/phone/package.json';
 import { clock, foreground, http, sockets } from '@crop-pool/phone/src/platform';
 import type { PhonePorts } from '@crop-pool/phone/src/ports';
 import { phoneName, serverUrl } from '../this-phone';
@@ -13,8 +14,10 @@ import { speech } from './speech';
 import { createStorage } from './storage';
 
 export const ports: PhonePorts = {
-  farmer: createFarmer({
+  device: createDevice({
     serverUrl,
+    appVersion: version,
+    diagnostics: { report: console.error },
     storage: createStorage(localStorage, phoneName),
     ...withAirplaneMode({ http, sockets, files: createFiles(phoneName) }),
     clock,

@@ -1,8 +1,8 @@
-import type { FarmerPorts, Signal } from '@crop-pool/client';
+import type { DevicePorts, Signal } from '@crop-pool/client';
 import { assert } from 'chai';
 import type { Contract } from './contract';
 
-export const clockContract: Contract<Pick<FarmerPorts, 'clock'>> = {
+export const clockContract: Contract<Pick<DevicePorts, 'clock'>> = {
   async 'runs timers in order, but not a cancelled one, while time moves on'({ clock }) {
     const startMs = clock.monotonicMs();
     const ran: string[] = [];
@@ -15,7 +15,7 @@ export const clockContract: Contract<Pick<FarmerPorts, 'clock'>> = {
   },
 };
 
-export const randomContract: Contract<Pick<FarmerPorts, 'randomBytes'>> = {
+export const randomContract: Contract<Pick<DevicePorts, 'randomBytes'>> = {
   async 'gives as many bytes as asked, and new ones each time'({ randomBytes }) {
     assert.lengthOf(randomBytes(16), 16);
     assert.notDeepEqual([...randomBytes(16)], [...randomBytes(16)]);

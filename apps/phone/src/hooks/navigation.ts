@@ -1,6 +1,6 @@
 import { useNavigationContainerRef, usePathname } from 'expo-router';
 import { useCallback, useEffect } from 'react';
-import { useFarmer } from './use-ports';
+import { useDevice } from './use-ports';
 
 const HOME = { name: 'index' };
 
@@ -15,7 +15,7 @@ export function useOpenPool(): (poolId: string) => void {
 
 /** The next farmer on a wiped phone must not start on the last one's screen. An invitation is kept. */
 export function useHomeAfterWipe(): void {
-  const { store } = useFarmer();
+  const { store } = useDevice();
   const invited = usePathname() === '/join';
   const navigation = useNavigationContainerRef();
   useEffect(

@@ -1,13 +1,13 @@
 import { useRoute } from 'expo-router';
 import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
-import { useFarmer } from './use-ports';
+import { useDevice, useFarmer } from './use-ports';
 
 const drafts = new Map<string, unknown>();
 
 /** A `useState` that outlasts the lock, which takes every screen down. It is kept in memory only. */
 export function useDraft<Value>(name: string, initial: Value): [Value, Dispatch<SetStateAction<Value>>] {
-  const { store } = useFarmer();
-  const key = `${useRoute().key}:${name}`;
+  const { store } = useDevice();
+  const key = `${useFarmer().farmerId}:${useRoute().key}:${name}`;
   const [value, setValue] = useState(() => (drafts.has(key) ? (drafts.get(key) as Value) : initial));
   useEffect(() => {
     drafts.delete(key);

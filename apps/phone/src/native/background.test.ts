@@ -1,7 +1,7 @@
-// The real farmer on all the adapters together, as the entry wires them.
+// The real client on all the adapters together, as the entry wires them.
 import { filesOnPhone, newPhone } from './testing/fake-blob-util';
 
-import { waitingActions, type Farmer } from '@crop-pool/client';
+import { waitingActions, type Device } from '@crop-pool/client';
 import { DAY_MS, QUERIES, SERVER_TIME_HEADER } from '@crop-pool/core';
 import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
@@ -43,26 +43,26 @@ const TERMS = {
   },
 };
 
-let farmer: Farmer;
+let device: Device;
 let moveApp: ReturnType<typeof driveAppState>;
 
 async function onboardOffline() {
   globalThis.fetch = () => Promise.reject(new Error('No network'));
   const ports = createNativePorts();
-  farmer = ports.farmer;
-  await farmer.start();
-  await farmer.createIdentity({ phrase: farmer.newPhrase(), alias: 'Farmer 1', pin: '2468' });
+  device = ports.device;
+  await device.start();
+  await device.createIdentity({ phrase: device.newPhrase(), alias: 'Farmer 1', pin: '2468' });
   return ports;
 }
 
 async function launchForTask(phone: typeof keystore.phone) {
-  farmer.stop();
+  device.stop();
   endProcess();
   keystore.phone = phone;
   moveApp('background');
 
   const ports = createNativePorts();
-  farmer = ports.farmer;
+  device = ports.device;
   await syncInBackground(ports);
   const [name, runTask] = jest.mocked(defineTask).mock.lastCall!;
   expect(registerTaskAsync).toHaveBeenLastCalledWith(name, { minimumInterval: 15 });
@@ -76,10 +76,11 @@ beforeEach(() => {
   keystore.phone = 'unlocked';
   moveApp = driveAppState();
 });
-afterEach(() => farmer.stop());
+afterEach(() => device.stop());
 
 test('a launch with no screen, on a locked phone, has sent the queue by the time its task ends', async () => {
   await onboardOffline();
+  const farmer = device.currentFarmer()!;
   await farmer.createPool(TERMS);
   const [{ requestId }] = waitingActions(farmer.store.getState().outbox);
 
@@ -113,7 +114,7 @@ test('starting over leaves no key, value or shared file', async () => {
   const { sharing } = await onboardOffline();
   const [{ value: key }] = keystore.items.values();
   await sharing.shareFile({ name: 'payout.csv', mimeType: 'text/csv', text: 'Farmer 1,1200' });
-  await farmer.startOver();
+  await device.startOver();
 
   expect(filesOnPhone()).toEqual([]);
   expect([...keystore.items.values()].map(({ value }) => value)).not.toContain(key);

@@ -8,14 +8,14 @@ const TASK_NAME = 'sync';
 const SHORTEST_INTERVAL_MINUTES = 15;
 
 /** Call it as the bundle loads: the system may launch the app for the task alone, with no screen. */
-export function syncInBackground({ farmer, notifications }: PhonePorts): Promise<void> {
+export function syncInBackground({ device, notifications }: PhonePorts): Promise<void> {
   defineTask(TASK_NAME, async () => {
-    await farmer.start();
-    // The farmer is not stopped afterwards, since the screens share it.
-    await farmer.sync();
+    await device.start();
+    // The device is not stopped afterwards, since the screens share it.
+    await device.sync();
     // A new stage needs its reminders, and what was just sent no longer does. Unread pools say nothing.
-    const { phase } = farmer.store.getState();
-    if (phase === 'locked' || phase === 'unlocked') await notifications.setReminders(wordedReminders(farmer));
+    const { phase } = device.store.getState();
+    if (phase === 'locked' || phase === 'unlocked') await notifications.setReminders(wordedReminders(device));
     return BackgroundTaskResult.Success;
   });
   return registerTaskAsync(TASK_NAME, { minimumInterval: SHORTEST_INTERVAL_MINUTES });

@@ -1,6 +1,7 @@
-import { createFarmer } from '@crop-pool/client';
+import { createDevice } from '@crop-pool/client';
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
+import { version } from '../../package.json';
 import { clock, foreground, http, sockets } from '../platform';
 import type { PhonePorts } from '../ports';
 import { createCamera } from './camera';
@@ -20,8 +21,10 @@ export function createNativePorts(): PhonePorts {
   const folders = createFolders();
   const storage = createStorage();
   return {
-    farmer: createFarmer({
+    device: createDevice({
       serverUrl: Constants.expoConfig?.extra?.serverUrl,
+      appVersion: version,
+      diagnostics: { report: console.error },
       // A wiped phone keeps no unsent photo or shared statement either.
       storage: { ...storage, destroy: () => storage.destroy().then(folders.emptyScratch) },
       files: createFiles(folders),

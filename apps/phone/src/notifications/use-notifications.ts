@@ -1,22 +1,23 @@
+import { currentFarmerState } from '@crop-pool/client';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { useFarmerState, usePorts, useT } from '../hooks';
+import { useDeviceState, usePorts, useT } from '../hooks';
 import type { PhonePorts } from '../ports';
 import { keepRemindersSet } from './reminders';
 
 /** Says whether the phone allowed it. */
-export async function turnOn({ farmer, notifications }: PhonePorts, channelName: string): Promise<boolean> {
+export async function turnOn({ device, notifications }: PhonePorts, channelName: string): Promise<boolean> {
   const { granted, pushToken } = await notifications.enable(channelName);
-  await farmer.setNotifications(granted, pushToken);
+  await device.setNotifications(granted, pushToken);
   return granted;
 }
 
 export function useNotifications(): void {
   const t = useT();
   const ports = usePorts();
-  const { farmer, notifications } = ports;
+  const { device, notifications } = ports;
 
-  useEffect(() => keepRemindersSet(farmer, notifications), [farmer, notifications]);
+  useEffect(() => keepRemindersSet(device, notifications), [device, notifications]);
 
   useEffect(
     () => notifications.onOpen((id) => router.navigate({ pathname: '/pool/[id]', params: { id } })),
@@ -26,20 +27,22 @@ export function useNotifications(): void {
   // Wiping the phone turns them off too, so this follows the setting and not the switch.
   useEffect(
     () =>
-      farmer.store.subscribe(({ preferences }, before) => {
+      device.store.subscribe(({ preferences }, before) => {
         if (before.preferences.notifications && !preferences.notifications)
           notifications.disable().catch(console.warn);
       }),
-    [farmer, notifications],
+    [device, notifications],
   );
 
   // A push token can change, and there is none if the switch was turned on with no connection.
   const renewed = useRef(false);
-  const connected = useFarmerState(({ phase, link }) => phase === 'unlocked' && link === 'live');
+  const connected = useDeviceState(
+    (state) => state.phase === 'unlocked' && currentFarmerState(state)?.link === 'live',
+  );
   useEffect(() => {
     if (!connected || renewed.current) return;
     renewed.current = true;
-    if (farmer.store.getState().preferences.notifications)
+    if (device.store.getState().preferences.notifications)
       turnOn(ports, t('reminders.channel')).catch(console.warn);
-  }, [connected, farmer, ports, t]);
+  }, [connected, device, ports, t]);
 }

@@ -1,6 +1,6 @@
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useAction, useFarmer, useLanguage, useT } from '../hooks';
+import { useAction, useDevice, useLanguage, useT } from '../hooks';
 import { Button, Choice, Medallion, Notice, Screen, useIsShort } from '../ui';
 
 const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
@@ -14,11 +14,11 @@ interface LanguageScreenProps {
 /** A tap changes the language at once, so the screen itself shows whether the choice was right. */
 export function LanguageScreen({ onBack, doneLabel, onDone }: LanguageScreenProps): ReactElement {
   const t = useT();
-  const farmer = useFarmer();
+  const device = useDevice();
   const language = useLanguage();
   const short = useIsShort();
-  const choose = useAction((chosen: Language) => farmer.setLanguage(chosen));
-  const finish = useAction(() => farmer.setLanguage(language).then(onDone));
+  const choose = useAction((chosen: Language) => device.setLanguage(chosen));
+  const finish = useAction(() => device.setLanguage(language).then(onDone));
   return (
     <Screen
       title={t('onboarding.language')}

@@ -1,11 +1,11 @@
-import type { Farmer, Unsubscribe } from '@crop-pool/client';
+import type { Device, Unsubscribe } from '@crop-pool/client';
 import type { Language } from '@crop-pool/core';
 import type { ComponentType, Ref } from 'react';
 
 /** What an entry point hands to `Root`. */
 export interface PhonePorts {
   /** Made by the entry, which shares it with the background task. `Root` starts it. */
-  farmer: Farmer;
+  device: Device;
   camera: CameraPort;
   notifications: NotificationPort;
   speech: SpeechPort;

@@ -1,19 +1,19 @@
-import type { FarmerState } from '@crop-pool/client';
+import { currentFarmerState, type DeviceState } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFarmerState, useT } from '../hooks';
+import { useDeviceState, useT } from '../hooks';
 import { LockScreen } from '../screens/lock/lock-screen';
 import { ErasedScreen, KeyLostScreen, UnreadableScreen } from '../screens/lock/trouble-screens';
 import { Onboarding } from '../screens/onboarding/onboarding';
 import { makeStyles, Text } from '../ui';
 
-export function isAdmitted({ phase, link }: FarmerState): boolean {
-  return phase === 'unlocked' && link !== 'erased';
+export function isAdmitted(state: DeviceState): boolean {
+  return state.phase === 'unlocked' && currentFarmerState(state)?.link !== 'erased';
 }
 
 /** Whatever stands between the person holding the phone and the pools. */
 export function Gate(): ReactElement {
-  switch (useFarmerState((state) => state.phase)) {
+  switch (useDeviceState((state) => state.phase)) {
     case 'starting':
       return <Starting />;
     case 'new':

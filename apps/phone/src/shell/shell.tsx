@@ -2,14 +2,14 @@ import { LocaleProvider, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFarmerState, useHomeAfterWipe } from '../hooks';
+import { useDeviceState, useHomeAfterWipe } from '../hooks';
 import { useNotifications } from '../notifications/use-notifications';
 import { PoolsScreen, useListIsAside } from '../screens/pools/pools-screen';
 import { Frame, makeStyles, size, useDirection } from '../ui';
 import { Gate, isAdmitted } from './gate';
 
 function WhenAdmitted({ children }: { children: ReactNode }): ReactNode {
-  return useFarmerState(isAdmitted) ? children : null;
+  return useDeviceState(isAdmitted) ? children : null;
 }
 
 const guarded = ({ children }: { children: ReactNode }): ReactElement => (
@@ -23,7 +23,7 @@ const guarded = ({ children }: { children: ReactNode }): ReactElement => (
 export function Shell(): ReactElement {
   const styles = useStyles();
   const direction = useDirection();
-  const admitted = useFarmerState(isAdmitted);
+  const admitted = useDeviceState(isAdmitted);
   useNotifications();
   useHomeAfterWipe();
   return (

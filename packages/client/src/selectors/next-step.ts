@@ -1,7 +1,10 @@
 import { awaitsConfirmation, isOpenStage, isTakingPart, type OpenStage } from '@crop-pool/core';
-import type { PoolState } from '../state';
+import type { PoolState } from '../api/state';
 import { isWaiting, pendingActions, refusedActions, type Outbox } from './actions';
-import { awaitingMyConfirmation, myVote, myWeight, sacksToGrade, stageOf, votableBids } from './pool';
+import { myVote, votableBids } from './bids';
+import { awaitingMyConfirmation, myWeight } from './delivery';
+import { sacksToGrade } from './grading';
+import { stageOf } from './pool';
 
 /** The steps that wait for the farmer. */
 export const OWED_STEPS = ['seal', 'reveal', 'grade', 'vote', 'record', 'confirm'] as const;

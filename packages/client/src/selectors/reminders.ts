@@ -8,14 +8,16 @@ import {
   OPEN_STAGES,
   type OpenStage,
 } from '@crop-pool/core';
-import type { FarmerState, PoolState } from '../state';
-import { waitingActions, type Outbox } from './actions';
+import type { DeviceState, FarmerState, PoolState } from '../api/state';
+import { waitingActions } from './actions';
+import { awaitingMyConfirmation } from './delivery';
 import { isOwed, nextStep, type OwedStep, type Step } from './next-step';
-import { awaitingMyConfirmation, stageOf } from './pool';
+import { stageOf } from './pool';
 
 export interface DueReminder {
   /** The same for the same reminder, however often the list is worked out. */
   id: string;
+  farmerId: string;
   poolId: string;
   /** `unsent`: the step is done on this phone, which needs a connection to hand it in. */
   kind: OwedStep | 'unsent';
@@ -40,7 +42,11 @@ const OUT_OF_THE_SALE: readonly Step[] = ['not_joined', 'leaving', 'watching'];
 /** The stage's duty is still to come, though it cannot be done just now. */
 const NOT_YET_POSSIBLE: readonly Step[] = ['restoring', 'opening_not_found', 'await_bids'];
 
-function remindersOf(pool: PoolState, outbox: Outbox, nowMs: number): DueReminder[] {
+function remindersOf(
+  { profile: { farmerId }, outbox }: FarmerState,
+  pool: PoolState,
+  nowMs: number,
+): DueReminder[] {
   const stage = stageOf(pool);
   const step = nextStep(pool, outbox, nowMs);
   if (!isOpenStage(stage) || OUT_OF_THE_SALE.includes(step)) return [];
@@ -49,7 +55,14 @@ function remindersOf(pool: PoolState, outbox: Outbox, nowMs: number): DueReminde
   const remind = (kind: DueReminder['kind'], deadlineMs: number, leadsMs = LEADS_MS): void => {
     for (const leadMs of leadsMs) {
       const atMs = deadlineMs - leadMs;
-      reminders.push({ id: `${pool.id}:${kind}:${atMs}`, poolId: pool.id, kind, atMs, deadlineMs });
+      reminders.push({
+        id: `${farmerId}:${pool.id}:${kind}:${atMs}`,
+        farmerId,
+        poolId: pool.id,
+        kind,
+        atMs,
+        deadlineMs,
+      });
     }
   };
 
@@ -73,14 +86,14 @@ function remindersOf(pool: PoolState, outbox: Outbox, nowMs: number): DueReminde
   return reminders;
 }
 
-/** The local reminders still to come, soonest first. None while notifications are off. */
+/** Every farmer's local reminders still to come, soonest first. None while notifications are off. */
 export function dueReminders(
-  { pools, outbox, preferences }: Pick<FarmerState, 'pools' | 'outbox' | 'preferences'>,
+  { farmers, preferences }: Pick<DeviceState, 'farmers' | 'preferences'>,
   nowMs: number,
 ): DueReminder[] {
   if (!preferences.notifications) return [];
-  return Object.values(pools)
-    .flatMap((pool) => remindersOf(pool, outbox, nowMs))
+  return farmers
+    .flatMap((farmer) => Object.values(farmer.pools).flatMap((pool) => remindersOf(farmer, pool, nowMs)))
     .filter(({ atMs }) => atMs > nowMs)
     .sort((a, b) => a.atMs - b.atMs)
     .slice(0, MAX_REMINDERS);

@@ -1,9 +1,10 @@
 import { HOUR_MS } from '@crop-pool/core';
-import type { PoolState, QueuedAction } from '../state';
+import type { PoolState, QueuedAction } from '../api/state';
 import { action, bid, day, entry, member, pool } from '../testing/samples';
 import { isDeadlineNear } from './actions';
 import { nextStep, type Step } from './next-step';
-import { moreTime, poolsInOrder } from './pool';
+import { moreTime } from './more-time';
+import { poolsInOrder } from './pool';
 import { dueReminders } from './reminders';
 
 const unsealed = pool({ myEntry: null });
@@ -107,7 +108,13 @@ test('only an unsent action has a deadline to warn of', () => {
 
 describe('dueReminders', () => {
   const kinds = (state: PoolState, outbox: QueuedAction[], nowMs: number, notifications = true) =>
-    dueReminders({ pools: { state }, outbox, preferences: { language: null, notifications } }, nowMs)
+    dueReminders(
+      {
+        farmers: [{ profile: { farmerId: 'f' }, pools: { state }, outbox } as never],
+        preferences: { language: null, notifications },
+      },
+      nowMs,
+    )
       .map(({ kind }) => kind)
       .join(' ');
 

@@ -1,5 +1,5 @@
 import { DAY_MS, type BidView, type MemberView, type PoolTerms, type PoolView } from '@crop-pool/core';
-import type { PoolState, QueuedAction } from '../state';
+import type { PoolState, QueuedAction } from '../api/state';
 import { START_MS } from './phone';
 
 export const POOL_ID = '3f2b8c1e-5d47-4a9b-8e60-1c2d3e4f5a6b';

@@ -1,6 +1,7 @@
 /** Every bound in the product. Past one, the answer is a refusal that names it. */
 export const LIMITS = {
   members: 500,
+  farmersPerPhone: 40,
   openBids: 1000,
   qtyKg: 100_000,
   amountMinor: 1_000_000_000_000_000n,

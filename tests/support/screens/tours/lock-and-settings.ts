@@ -44,7 +44,9 @@ export async function lockedOut({ t, farmers, open }: Tour) {
   await see('not-found', t('common.notFound.heading'));
   await tap(t('common.notFound.home'));
   // A name that is no text cannot be drawn.
-  await page.evaluate('devPhone.farmer.store.setState({ profile: { alias: {} } })');
+  await page.evaluate(
+    'devPhone.farmer.store.setState({ profile: { farmerId: devPhone.farmer.farmerId, alias: {} } })',
+  );
   await see('crashed', t('common.crashed'));
   await page.reload();
   await see('lock', t('lock.enter'));

@@ -3,7 +3,7 @@ import { useAction, useT } from '../../hooks';
 import { PinEntry } from './pin-entry';
 
 /** Asks for a PIN twice. */
-export function NewPin({ save }: { save(pin: string): Promise<void> }): ReactElement {
+export function NewPin({ save }: { save(pin: string): Promise<unknown> }): ReactElement {
   const t = useT();
   const saving = useAction(save);
   const [first, setFirst] = useState<string | null>(null);

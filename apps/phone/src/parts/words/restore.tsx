@@ -1,7 +1,8 @@
+import type { Farmer } from '@crop-pool/client';
 import { parsePhrase } from '@crop-pool/core';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, type TextInput } from 'react-native';
-import { useAction, useFarmer, useSecretScreen, useT } from '../../hooks';
+import { useAction, useDevice, useSecretScreen, useT } from '../../hooks';
 import { inputText } from '../../i18n';
 import { Button, Field, FieldError, Screen, space, Text, UnsavedDialog, Unspoken } from '../../ui';
 import { NewPin } from '../pin/new-pin';
@@ -10,6 +11,8 @@ import { followPhrase } from './phrase-typing';
 import { WORD_INPUT } from './word-input';
 
 interface RestoreProps {
+  /** Whose PIN was forgotten. Without it, the words may be any farmer's. */
+  farmer?: Farmer;
   intro: string;
   onBack(): void;
   /** Another way on, under the field. */
@@ -17,16 +20,16 @@ interface RestoreProps {
 }
 
 /** The twelve words, then a new PIN. Nothing on the phone changes until both are in. */
-export function Restore({ intro, onBack, children }: RestoreProps): ReactElement {
+export function Restore({ farmer, intro, onBack, children }: RestoreProps): ReactElement {
   const t = useT();
-  const farmer = useFarmer();
+  const device = useDevice();
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
   const [leaving, setLeaving] = useState(false);
   const [found, setFound] = useState<{ phrase: string; alias: string } | null>(null);
   const check = useAction(async (phrase: string) => {
-    setFound({ phrase, ...(await afterPaint(() => farmer.checkPhrase(phrase))) });
+    setFound({ phrase, ...(await afterPaint(() => (farmer ?? device).checkPhrase(phrase))) });
   });
   useSecretScreen();
 
@@ -37,7 +40,11 @@ export function Restore({ intro, onBack, children }: RestoreProps): ReactElement
         subtitle={t('onboarding.restore.found', { alias: found.alias })}
         onBack={() => setFound(null)}
       >
-        <NewPin save={(pin) => afterPaint(() => farmer.restore({ phrase: found.phrase, pin }))} />
+        <NewPin
+          save={(pin) =>
+            afterPaint<unknown>(() => (farmer?.resetPin ?? device.restore)({ phrase: found.phrase, pin }))
+          }
+        />
       </Screen>
     );
   }

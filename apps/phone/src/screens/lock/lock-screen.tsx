@@ -11,8 +11,8 @@ export function LockScreen(): ReactElement {
   const [forgot, setForgot] = useState(false);
   if (forgot) {
     return (
-      <Restore intro={t('lock.forgotIntro')} onBack={() => setForgot(false)}>
-        <StartOver label={t('lock.lostWords')} />
+      <Restore farmer={farmer} intro={t('lock.forgotIntro')} onBack={() => setForgot(false)}>
+        <StartOver farmer={farmer} label={t('lock.lostWords')} />
       </Restore>
     );
   }

@@ -1,13 +1,14 @@
+import type { Farmer } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
-import { useAction, useFarmer, useT } from '../../hooks';
+import { useAction, useDevice, useT } from '../../hooks';
 import { Button, Dialog, Notice } from '../../ui';
 
-/** The last way on, for a phone that cannot be opened. */
-export function StartOver({ label }: { label: string }): ReactElement {
+/** The last way on, for a phone that cannot be opened. It removes `farmer`, or without one wipes the phone. */
+export function StartOver({ label, farmer }: { label: string; farmer?: Farmer }): ReactElement {
   const t = useT();
-  const farmer = useFarmer();
+  const device = useDevice();
   const [asking, setAsking] = useState(false);
-  const wipe = useAction(() => farmer.startOver());
+  const wipe = useAction(() => (farmer ? farmer.remove() : device.startOver()));
   return (
     <>
       <Button variant="text" label={label} onPress={() => setAsking(true)} />

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useAction, useFarmer, useT } from '../../hooks';
+import { useAction, useDevice, useFarmer, useT } from '../../hooks';
 import { Restore } from '../../parts/words/restore';
 import { Button, DeliberateButton, Empty, Notice, Screen, type IconName } from '../../ui';
 import { StartOver } from './start-over';
@@ -35,8 +35,8 @@ export function KeyLostScreen(): ReactElement {
 
 export function UnreadableScreen(): ReactElement {
   const t = useT();
-  const farmer = useFarmer();
-  const retry = useAction(() => farmer.start());
+  const device = useDevice();
+  const retry = useAction(() => device.start());
   return (
     <Trouble kind="unreadable" icon="phone">
       <Notice tone="danger" text={retry.error} />
@@ -49,7 +49,7 @@ export function UnreadableScreen(): ReactElement {
 export function ErasedScreen(): ReactElement {
   const t = useT();
   const farmer = useFarmer();
-  const wipe = useAction(() => farmer.startOver());
+  const wipe = useAction(() => farmer.remove());
   return (
     <Trouble kind="erased" icon="trash">
       <Notice tone="danger" text={wipe.error} />

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useFarmer, useFarmerState, useT } from '../../hooks';
+import { useDevice, useDeviceState, useT } from '../../hooks';
 import { LanguageScreen } from '../../parts/language-screen';
 import { NewPin } from '../../parts/pin/new-pin';
 import { afterPaint } from '../../parts/words/after-paint';
@@ -16,12 +16,12 @@ type Page = 'language' | 'welcome' | 'restore' | (typeof STEPS)[number];
 
 export function Onboarding(): ReactElement {
   const t = useT();
-  const farmer = useFarmer();
-  const chosen = useFarmerState((state) => state.preferences.language);
+  const device = useDevice();
+  const chosen = useDeviceState((state) => state.preferences.language);
   const [page, setPage] = useState<Page>(chosen ? 'welcome' : 'language');
   const [alias, setAlias] = useState('');
   // Made once, so that going back never changes words that are already on paper.
-  const [phrase] = useState(() => farmer.newPhrase());
+  const [phrase] = useState(() => device.newPhrase());
   const [positions] = useState(pickPositions);
 
   const toWelcome = (): void => setPage('welcome');
@@ -47,7 +47,7 @@ export function Onboarding(): ReactElement {
     case 'pin':
       return (
         <Screen {...step(3)} title={t('lock.newTitle')}>
-          <NewPin save={(pin) => afterPaint(() => farmer.createIdentity({ phrase, alias, pin }))} />
+          <NewPin save={(pin) => afterPaint(() => device.createIdentity({ phrase, alias, pin }))} />
         </Screen>
       );
   }

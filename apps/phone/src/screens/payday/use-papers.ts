@@ -17,9 +17,9 @@ export interface Papers {
 export function usePapers(sale: Sale): Papers {
   const t = useT();
   const language = useLanguage();
-  const { farmer, sharing } = usePorts();
+  const { device, sharing } = usePorts();
   const { crop } = sale.view;
-  const printing = (): Printing => ({ language, nowMs: farmer.serverNowMs() });
+  const printing = (): Printing => ({ language, nowMs: device.serverNowMs() });
   const fileName = ({ payout, acceptedMinor }: Sheet, extension: string): string =>
     `${t(payout.bidMinor === acceptedMinor ? 'payday.sheet.file' : 'payday.paid.file', { crop })}.${extension}`;
   return {

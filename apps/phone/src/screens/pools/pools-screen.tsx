@@ -35,7 +35,7 @@ export function PoolsLinkBanner(): ReactElement {
 
 export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
   const t = useT();
-  const alias = useFarmerState(({ profile }) => profile?.alias);
+  const alias = useFarmerState(({ profile }) => profile.alias);
   const pools = useFarmerState((state) => poolsInOrder(state.pools));
   const empty = pools.length === 0;
   const join = { label: t('pools.join'), onPress: () => router.navigate('/join') };

@@ -1,7 +1,7 @@
 import { LANGUAGE_NAMES } from '@crop-pool/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFarmer, useFarmerState, useLanguage, useT } from '../../hooks';
+import { useDevice, useFarmerState, useLanguage, useT } from '../../hooks';
 import { RemindersSwitch } from '../../parts/reminders-switch';
 import { Button, Row, Screen, Section } from '../../ui';
 
@@ -9,9 +9,9 @@ const open = (path: string) => (): void => router.navigate(path);
 
 export function SettingsScreen(): ReactElement {
   const t = useT();
-  const farmer = useFarmer();
+  const device = useDevice();
   const language = useLanguage();
-  const alias = useFarmerState(({ profile }) => profile?.alias);
+  const alias = useFarmerState(({ profile }) => profile.alias);
   return (
     <Screen title={t('settings.title')} subtitle={alias}>
       <Section title={t('settings.thisPhone')}>
@@ -35,7 +35,7 @@ export function SettingsScreen(): ReactElement {
           onPress={open('/settings/delete')}
         />
       </Section>
-      <Button variant="outline" icon="lock" label={t('settings.lockNow')} onPress={() => farmer.lock()} />
+      <Button variant="outline" icon="lock" label={t('settings.lockNow')} onPress={() => device.lock()} />
     </Screen>
   );
 }

@@ -1,0 +1,92 @@
+import type {
+  AuditReport,
+  CommandInput,
+  Grade,
+  Invitation,
+  PayoutView,
+  PhotoSize,
+  PoolTerms,
+  QueryResult,
+} from '@crop-pool/core';
+import type { FarmerState, ReadonlyStore } from './state';
+
+/** The commands that need nothing from the phone but their input. */
+export type PlainCommand =
+  | 'leave'
+  | 'grade'
+  | 'vote'
+  | 'delivery'
+  | 'confirm'
+  | 'allocate'
+  | 'extend'
+  | 'report'
+  | 'block'
+  | 'unblock';
+
+export interface SealInput {
+  poolId: string;
+  qtyKg: number;
+  grade: Grade;
+  /** Where the camera left the photo. */
+  photoUri: string;
+  autoReveal: boolean;
+}
+
+/**
+ * One farmer on a device. A write resolves once it is saved on the phone, not once the server has it.
+ * Every failure is a `FarmerError` whose `code` has a wording.
+ *
+ * The lock guards the screens, not these calls: a screen acts for a farmer only after `unlock` or `checkPin`.
+ */
+export interface Farmer {
+  farmerId: string;
+  store: ReadonlyStore<FarmerState>;
+  /** The best estimate of the server's clock. */
+  serverNowMs(): number;
+  /**
+   * Reads every pool and tries the whole outbox now, uploads and automatic reveals included. It resolves
+   * when each of them is done or has failed once, which can take minutes, and it never rejects.
+   */
+  sync(): Promise<void>;
+
+  /**
+   * Makes this the current farmer, which locks any other.
+   * Every call that takes a PIN fails with `wrong_pin` or `locked_out`, on one counter for each farmer.
+   */
+  unlock(pin: string): Promise<void>;
+  checkPin(pin: string): Promise<void>;
+  showPhrase(pin: string): Promise<string>;
+  changePin(pin: string, newPin: string): Promise<void>;
+  lockout(): { triesLeft: number; waitMs: number };
+  /** Fails with `other_identity` unless the phrase is this farmer's. */
+  checkPhrase(phrase: string): Promise<{ alias: string }>;
+  /** Replaces a forgotten PIN and unlocks, with no network. Fails as `checkPhrase` does. */
+  resetPin(input: { phrase: string; pin: string }): Promise<void>;
+  /** Takes this farmer off this phone, with their unsent work. The server keeps their data. */
+  remove(): Promise<void>;
+  /** Deletes the farmer's data on the server, and only then takes them off the phone. Needs a connection. */
+  erase(pin: string): Promise<void>;
+
+  /** Resolves with the new pool's id. */
+  createPool(terms: PoolTerms): Promise<string>;
+  /** Needs a connection. */
+  invitation(code: string): Promise<Invitation>;
+  join(code: string, invitation: Invitation): Promise<void>;
+  seal(input: SealInput): Promise<void>;
+  /** Queues the stored opening as it is. It is sent only once the server says that the stage is reveal. */
+  reveal(poolId: string): Promise<void>;
+  /** Tries one quantity ahead of the search, and says whether it was the sealed one. */
+  guessQuantity(poolId: string, qtyKg: number): Promise<boolean>;
+  /** Resolves with the requestId. */
+  queue<Name extends PlainCommand>(kind: Name, input: CommandInput<Name>): Promise<string>;
+  /** Drops a refused action by its `requestId`, or an unreadable one by its `id`. */
+  dismiss(id: string): Promise<void>;
+
+  /** A local address for a sack's photo, fetched once and then kept for offline use. */
+  photo(poolId: string, sackId: string, size: PhotoSize): Promise<string>;
+  /** Compares the server's figures with what this phone saw earlier. Needs a connection. */
+  checkPool(poolId: string): Promise<AuditReport>;
+  /** With no connection, resolves with the sheet that was fetched last. */
+  payout(poolId: string): Promise<PayoutView>;
+  blocks(): Promise<QueryResult<'blocks'>['blocks']>;
+}

@@ -1,0 +1,100 @@
+import type { CommandInput, FarmerCommandName, Grade, Language, PoolTerms, PoolView } from '@crop-pool/core';
+import type { StoreApi } from 'zustand/vanilla';
+
+/** The state is immutable, and a part that has not changed keeps its identity. */
+export type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
+
+export type QueuedAction = {
+  [Name in FarmerCommandName]: {
+    requestId: string;
+    kind: Name;
+    /** The request as it was first made. Every try sends exactly this, and no migration changes it. */
+    body: string;
+    /** What the request means in this version of the app, for screens and selectors. */
+    input: CommandInput<Name>;
+    /** Null for what belongs to no pool. */
+    poolId: string | null;
+    /** In server time, as all times in the state are. */
+    queuedAtMs: number;
+    /** When the server stops taking it, if ever. */
+    deadlineMs: number | null;
+    attempts: number;
+    /**
+     * - `received`: the pool has it. It stays in the list until the pool's view shows its effect.
+     * - `refused`: final. It stays on show until dismissed, and holds nothing up.
+     */
+    status: 'waiting' | 'sending' | 'received' | 'refused';
+    /** A `ProblemCode`, a `LocalProblem`, or a newer server's code. */
+    lastError: string | null;
+    upload: { sentBytes: number; totalBytes: number } | null;
+  };
+}[FarmerCommandName];
+
+/** A stored action that this app cannot read, and never sends. A part that cannot be read is null. */
+export interface UnreadableAction {
+  id: string;
+  kind: FarmerCommandName | null;
+  poolId: string | null;
+  queuedAtMs: number | null;
+}
+
+export type OpeningState =
+  | { status: 'stored'; qtyKg: number; grade: Grade; autoReveal: boolean }
+  /** The entry was sealed on another phone, and this one is looking for its quantity and grade. */
+  | { status: 'searching'; searchedKg: number }
+  | { status: 'not_found' };
+
+export interface PoolState {
+  id: string;
+  /** Known from the form or the invitation, even before the server has answered. */
+  terms: PoolTerms;
+  /** As last read from the server. Null while the create or join is still queued, or the first read is under way. */
+  view: PoolView | null;
+  /** When the view was last known to be current. */
+  checkedAtMs: number | null;
+  opening: OpeningState | null;
+}
+
+export interface FarmerState {
+  profile: { farmerId: string; alias: string };
+  /**
+   * The device's link, as it serves this farmer.
+   * - `polling`: the server answers, but the socket is down.
+   * - `erased`: the server no longer knows this identity, as after deletion from another phone.
+   */
+  link: 'connecting' | 'live' | 'polling' | 'offline' | 'erased';
+  /** False until this phone has a list of pools, so that "loading" is not shown as "none". */
+  poolsKnown: boolean;
+  pools: Record<string, PoolState>;
+  /** Oldest first. */
+  outbox: QueuedAction[];
+  /** They stay until dismissed. */
+  unreadableActions: UnreadableAction[];
+}
+
+/**
+ * - `new`: no farmer on this phone.
+ * - `unlocked`: the current farmer has given their PIN.
+ * - `key_lost`: there is stored data, but its key or every vault is gone; only `restore` or `startOver` leads on.
+ * - `unreadable`: the keystore did not answer, or a newer app wrote the data; `start` tries again.
+ */
+export type Phase = 'starting' | 'new' | 'locked' | 'unlocked' | 'key_lost' | 'unreadable';
+
+export interface Preferences {
+  /** Null until chosen. Readable and writable before there is a farmer, and while locked. */
+  language: Language | null;
+  notifications: boolean;
+}
+
+export interface DeviceState {
+  phase: Phase;
+  preferences: Preferences;
+  /** In the order in which they were added. For the lock screen and reminders, which cover everyone. */
+  farmers: FarmerState[];
+  /** The farmer who was unlocked last, and the only one who can be unlocked now. Null with no farmers. */
+  currentFarmerId: string | null;
+  /** Farmers whose vault cannot be read. Their other data is kept, and `restore` brings it back into use. */
+  damagedFarmerCount: number;
+  /** An unexpected error has happened since launch, and is in the log. */
+  hasAppError: boolean;
+}

@@ -1,0 +1,127 @@
+// Decides when each farmer's pools are refreshed. The current farmer has the socket and the polling. The others
+// send their work just as soon, but read only when they must, since every read spends the same prepaid data.
+import { MINUTE_MS, SECOND_MS, type PoolView } from '@crop-pool/core';
+import type { Unsubscribe } from '../api/ports';
+import type { Session, SharedConnection } from '../farmer/session';
+import { Link } from '../foundation/net/link';
+import { LiveSocket } from '../foundation/net/live-socket';
+import { ServerTime } from '../foundation/net/server-time';
+import type { RunMethod } from '../foundation/runtime/job';
+import type { Lifetime } from '../foundation/runtime/lifetime';
+import type { Records } from '../foundation/storage/records';
+import { hasEnded } from '../selectors/pool';
+
+const POLL_MS = 30 * SECOND_MS;
+/** A socket tells nothing of a pool joined on another phone, or of an event lost in a crash. */
+const POLL_BESIDE_SOCKET_MS = 5 * MINUTE_MS;
+/** How old a running pool may get for a farmer who is not the current one. */
+const OTHERS_MAX_AGE_MS = 15 * MINUTE_MS;
+
+interface Sessions {
+  all(): Session[];
+  current(): Session | undefined;
+}
+
+/** The device's way to the server: its link, its socket and the server's clock. */
+export class Connection implements SharedConnection {
+  readonly time: ServerTime;
+  readonly link: Link;
+  private readonly socket: LiveSocket;
+  private cancelPoll: Unsubscribe | undefined;
+
+  constructor(
+    private readonly lifetime: Lifetime,
+    private readonly records: Records,
+    private readonly sessions: Sessions,
+  ) {
+    this.time = new ServerTime(lifetime, records);
+    this.link = new Link({
+      changed: () => sessions.all().forEach((session) => session.publish()),
+      needsProbe: () => sessions.current()?.lister.job.runIfAllowed(),
+      socketChanged: (isBack) => {
+        this.schedulePoll();
+        if (isBack) this.retryAll('runIfAllowed');
+      },
+    });
+    this.socket = new LiveSocket(lifetime, sessions.current, (status) => this.link.setSocket(status));
+    lifetime.watch(lifetime.ports.online, (isOnline) => {
+      if (isOnline) for (const { transport } of sessions.all()) transport.cancelAll();
+      else this.link.setReachable(false);
+      this.reconnect({ catchUp: isOnline });
+    });
+    lifetime.watch(lifetime.ports.foreground, (isInFront) => this.reconnect({ catchUp: isInFront }));
+  }
+
+  /** Call at launch, and when the network, the foreground or the current farmer changes. */
+  reconnect({ catchUp }: { catchUp: boolean }): void {
+    this.socket.reopen();
+    this.schedulePoll();
+    for (const { cache } of this.sessions.all()) cache.flush();
+    if (!catchUp) return;
+    this.listWhereDue('runNow');
+    this.retryAll('runNow');
+  }
+
+  async sync(): Promise<void> {
+    const hasWork = ({ cache, outbox }: Session): boolean =>
+      cache.running().length > 0 || outbox.actions.some(({ status }) => status !== 'refused');
+    const wanted = this.sessions.all().filter((session) => this.isListDue(session) || hasWork(session));
+    this.records.retryUnsaved();
+    await Promise.all(wanted.map((session) => session.sync()));
+    // One farmer's action can open a stage in which another has something to send.
+    await this.lifetime.whenIdle();
+  }
+
+  answered(serverMs: number, roundTripMs: number): void {
+    this.time.adjust(serverMs, roundTripMs);
+    this.link.setReachable(true);
+  }
+
+  unanswered(): void {
+    this.link.setReachable(false);
+  }
+
+  afterRead(session: Session, view: PoolView): void {
+    if (session === this.sessions.current() && !hasEnded(view)) this.socket.subscribe(view.id);
+    // A new stage may call for a reveal or new reminders. The others get only the version, and read their own views.
+    for (const { cache, reader } of this.sessions.all()) {
+      const held = cache.view(view.id);
+      if (held && held.stage !== view.stage) reader.onEvent(view.id, 'stage-changed', view.version);
+    }
+  }
+
+  /** The server answers, so waits that a broken link caused can end. */
+  afterList(session: Session): void {
+    if (session !== this.sessions.current()) return session.retry('runIfAllowed');
+    this.retryAll('runIfAllowed');
+    this.socket.reconnectIfAllowed();
+  }
+
+  private retryAll(run: RunMethod): void {
+    this.records.retryUnsaved();
+    for (const session of this.sessions.all()) session.retry(run);
+  }
+
+  private isListDue(session: Session): boolean {
+    if (session === this.sessions.current() || !session.lister.poolsKnown) return true;
+    return session.cache
+      .running()
+      .some(({ checkedAtMs }) => this.time.nowMs() - checkedAtMs >= OTHERS_MAX_AGE_MS);
+  }
+
+  private listWhereDue(run: RunMethod): void {
+    for (const session of this.sessions.all()) if (this.isListDue(session)) session.lister.job[run]();
+  }
+
+  private schedulePoll(): void {
+    this.cancelPoll?.();
+    if (!this.lifetime.ports.foreground.get()) return;
+    this.cancelPoll = this.lifetime.after(
+      this.link.socket === 'live' ? POLL_BESIDE_SOCKET_MS : POLL_MS,
+      () => {
+        this.listWhereDue('runIfAllowed');
+        this.schedulePoll();
+      },
+    );
+  }
+}

@@ -1,0 +1,41 @@
+import { COMMANDS, PHRASE_ENTROPY_BYTES, phraseFromEntropy } from '@crop-pool/core';
+import type { Device } from '../api/device';
+import { FarmerError } from '../api/farmer-error';
+import type { DevicePorts } from '../api/ports';
+import { publicCalls } from '../foundation/runtime/public-calls';
+import { enrolCalls } from './enrol';
+import { Installation } from './installation';
+
+export function createDevice(ports: DevicePorts): Device {
+  const installation = new Installation(ports);
+  const { store, log } = installation;
+
+  return {
+    store,
+    stop: () => installation.stop(),
+    lock: () => installation.lock(),
+    serverNowMs: () => installation.farmers?.connection.time.nowMs() ?? ports.clock.wallMs(),
+    farmer: (farmerId) => installation.farmer(farmerId),
+    currentFarmer() {
+      const { currentFarmerId } = store.getState();
+      return currentFarmerId === null ? null : installation.farmer(currentFarmerId);
+    },
+    newPhrase: () => phraseFromEntropy(ports.randomBytes(PHRASE_ENTROPY_BYTES)),
+    reportError: (error) => log.report('screen', error),
+    logText: () => log.text(),
+
+    ...publicCalls<Device>(log.report, {
+      ...enrolCalls(installation),
+      start: () => installation.start(),
+      sync: () => installation.farmers?.connection.sync(),
+      startOver: () => installation.wipe(),
+      setLanguage: (language) => installation.setPreferences({ language }),
+      setNotifications(notifications, pushToken) {
+        if (pushToken && !COMMANDS.notify.input.shape.pushToken.safeParse(pushToken).success) {
+          throw new FarmerError('invalid_request');
+        }
+        installation.setPreferences(pushToken ? { notifications, pushToken } : { notifications });
+      },
+    }),
+  };
+}

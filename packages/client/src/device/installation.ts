@@ -1,0 +1,170 @@
+import { createStore } from 'zustand/vanilla';
+import type { Farmer } from '../api/farmer';
+import { FarmerError } from '../api/farmer-error';
+import type { DevicePorts } from '../api/ports';
+import type { DeviceState, Phase } from '../api/state';
+import { Lifetime } from '../foundation/runtime/lifetime';
+import { reuse } from '../foundation/runtime/reuse';
+import { Records } from '../foundation/storage/records';
+import { watchAutoLock } from './auto-lock';
+import { Log } from './diagnostics/log';
+import { Farmers } from './farmers';
+import { migrate, withFormatStamp } from './formats/migrate';
+import { NO_PREFERENCES, PREFERENCES, pushSettingsOf, type PreferencesRecord } from './preferences';
+
+/** The app on one phone, from launch to wipe: it opens the store, and keeps the phase and the device's state. */
+export class Installation {
+  readonly store = createStore<DeviceState>(() => ({
+    phase: 'starting',
+    preferences: { language: null, notifications: false },
+    farmers: [],
+    currentFarmerId: null,
+    damagedFarmerCount: 0,
+    hasAppError: false,
+  }));
+  readonly log: Log;
+  lifetime: Lifetime;
+  /** Undefined while the store is not open. */
+  farmers: Farmers | undefined;
+  /** The farmers in the published state. During a wipe, screens still show them after their sessions have ended. */
+  private published: Farmer[] = [];
+  private records: Records | undefined;
+  private preferences = NO_PREFERENCES;
+  private starting: Promise<void> | undefined;
+  private emptying: Promise<Phase | null> | undefined;
+
+  constructor(readonly ports: DevicePorts) {
+    this.log = new Log(ports, () => this.store.setState({ hasAppError: true }));
+    this.lifetime = new Lifetime(ports, this.log.report);
+  }
+
+  get phase(): Phase {
+    return this.store.getState().phase;
+  }
+
+  farmer(farmerId: string): Farmer {
+    const farmer = this.published.find((each) => each.farmerId === farmerId);
+    if (!farmer) throw new FarmerError('unauthenticated');
+    return farmer;
+  }
+
+  start(): Promise<void> {
+    return (this.starting ??= this.open().then((phase) => this.publish(phase)));
+  }
+
+  stop(): void {
+    this.lifetime.end();
+    this.starting = undefined;
+  }
+
+  lock(): void {
+    if (this.phase === 'unlocked') this.store.setState({ phase: 'locked' });
+  }
+
+  /** With no store to hold it, a choice still lasts until the app is closed. */
+  setPreferences(changes: Partial<PreferencesRecord>): void {
+    const preferences = { ...this.preferences, ...changes };
+    this.records?.saveOrThrow(PREFERENCES, preferences);
+    this.usePreferences(preferences);
+  }
+
+  async remove(farmerId: string): Promise<void> {
+    const { farmers } = this;
+    if (this.emptying) return this.wipe();
+    if (this.lifetime.ended || !farmers?.storedIds.includes(farmerId)) return;
+    // The store's key and the log go with the last farmer.
+    if (farmers.storedIds.length === 1) return this.wipe();
+    const wasCurrent = farmers.current?.farmer.farmerId === farmerId;
+    farmers.remove(farmerId);
+    this.publish(wasCurrent ? lockedPhase(farmers) : this.phase);
+    await farmers.removeOwnerless();
+  }
+
+  async wipe(): Promise<void> {
+    this.publish(await this.emptyStore());
+  }
+
+  /** Destroys all that is stored, and resolves with the phase that follows, without publishing it. */
+  emptyStore(): Promise<Phase | null> {
+    return (this.emptying ??= this.destroy().finally(() => (this.emptying = undefined)));
+  }
+
+  private async destroy(): Promise<Phase | null> {
+    const lifetime = this.closeStore();
+    this.usePreferences({ ...NO_PREFERENCES, language: this.preferences.language });
+    this.log.clear();
+    try {
+      await this.ports.storage.destroy();
+    } catch (cause) {
+      lifetime.report('storage', cause);
+      this.publish('unreadable');
+      throw new FarmerError('unavailable', { cause });
+    }
+    return lifetime.ended ? null : this.open();
+  }
+
+  /** Returns the lifetime of whatever comes next. */
+  private closeStore(): Lifetime {
+    this.lifetime.end();
+    this.records = this.farmers = undefined;
+    return (this.lifetime = new Lifetime(this.ports, this.log.report));
+  }
+
+  /** Null when the app was stopped meanwhile. */
+  private async open(): Promise<Phase | null> {
+    const lifetime = this.closeStore();
+    try {
+      const opened = await this.ports.storage.open();
+      if (lifetime.ended) return null;
+      if (opened === 'key_lost') return opened;
+      if (!migrate(opened)) return 'unreadable';
+      const store = withFormatStamp(opened);
+      const records = (this.records = new Records(lifetime, store));
+      this.log.keepIn(records);
+      this.usePreferences(records.read(PREFERENCES) ?? this.preferences);
+      const farmers = (this.farmers = new Farmers(lifetime, store, records, {
+        push: () => pushSettingsOf(this.preferences),
+        changed: () => this.publish(this.phase),
+        unlocked: () => this.publish('unlocked'),
+        remove: (farmerId) => this.remove(farmerId),
+      }));
+      watchAutoLock(lifetime, () => this.lock());
+      await farmers.removeOwnerless();
+      return lifetime.ended ? null : lockedPhase(farmers);
+    } catch (error) {
+      if (lifetime.ended) return null;
+      this.closeStore().report('start', error);
+      return 'unreadable';
+    }
+  }
+
+  private usePreferences(preferences: PreferencesRecord): void {
+    this.preferences = preferences;
+    const { language, notifications } = preferences;
+    this.store.setState((before) => ({
+      preferences: reuse(before.preferences, { language, notifications }),
+    }));
+    for (const { session } of this.farmers?.running ?? []) session.setPush(pushSettingsOf(preferences));
+  }
+
+  /** The phase and the farmers change in one step, so that nobody is ever shown as unlocked without their PIN. */
+  private publish(phase: Phase | null): void {
+    if (!phase) return;
+    if (phase === 'unreadable' && !this.farmers) this.starting = undefined;
+    const { running = [], storedIds = [], current } = this.farmers ?? {};
+    this.published = running.map(({ farmer }) => farmer);
+    const states = this.published.map(({ store }) => store.getState());
+    this.store.setState((before) => ({
+      phase,
+      farmers: reuse(before.farmers, states),
+      currentFarmerId: current?.farmer.farmerId ?? null,
+      damagedFarmerCount: storedIds.length - running.length,
+    }));
+  }
+}
+
+/** The phase of an open store in which nobody is unlocked. */
+function lockedPhase({ current, storedIds }: Farmers): Phase {
+  if (current) return 'locked';
+  return storedIds.length ? 'key_lost' : 'new';
+}

@@ -1,0 +1,92 @@
+import { parsePin } from '@crop-pool/core';
+import type { Farmer } from '../api/farmer';
+import { FarmerError } from '../api/farmer-error';
+import { publicCalls } from '../foundation/runtime/public-calls';
+import { Lockout } from './identity/lockout';
+import { phraseOrThrow, pinOrThrow } from './identity/typed-secrets';
+import { dismiss } from './outbox/dismiss';
+import type { Session } from './session';
+import { readBlocks } from './subjects/blocks';
+import { auditPool } from './subjects/check-pool';
+import { reveal } from './subjects/entries/reveal';
+import { seal } from './subjects/entries/seal';
+import { createPool, join, readInvitation } from './subjects/membership';
+import { readPayout } from './subjects/payout';
+
+/** What only the device can do for a farmer. */
+export interface FarmerHost {
+  unlock(): void;
+  remove(): Promise<void>;
+}
+
+/** Puts the public API over a session. */
+export function createFarmer(session: Session, host: FarmerHost): Farmer {
+  const { lifetime, vault, outbox } = session;
+  const lockout = new Lockout(lifetime, session.records);
+
+  function checkPin(typed: string): void {
+    const pin = parsePin(typed);
+    lockout.check(() => pin.ok && vault.hasPin(pin.value));
+  }
+
+  function checkPhrase(typed: string): { alias: string } {
+    if (phraseOrThrow(typed) !== vault.record.phrase) throw new FarmerError('other_identity');
+    return { alias: vault.record.alias };
+  }
+
+  return {
+    farmerId: vault.record.farmerId,
+    store: session.store,
+    serverNowMs: () => session.connection.time.nowMs(),
+    lockout: () => lockout.status(),
+
+    ...publicCalls<Farmer>(lifetime.report, {
+      sync: () => session.sync(),
+
+      checkPin,
+      checkPhrase,
+      unlock(pin) {
+        checkPin(pin);
+        host.unlock();
+      },
+      showPhrase(pin) {
+        checkPin(pin);
+        return vault.record.phrase;
+      },
+      changePin(pin, typed) {
+        const newPin = pinOrThrow(typed);
+        checkPin(pin);
+        vault.setPin(newPin);
+      },
+      resetPin({ phrase, pin }) {
+        checkPhrase(phrase);
+        vault.setPin(pinOrThrow(pin));
+        lockout.reset();
+        host.unlock();
+      },
+      remove: host.remove,
+      async erase(pin) {
+        checkPin(pin);
+        await session.deletion.request();
+        await host.remove();
+      },
+
+      createPool: (terms) => createPool(session, terms),
+      invitation: (code) => readInvitation(session, code),
+      join: (code, invitation) => join(session, code, invitation),
+
+      seal: (input) => seal(session, input),
+      reveal: (poolId) => reveal(session, poolId),
+      guessQuantity: (poolId, qtyKg) => session.openings.guess(poolId, qtyKg),
+
+      queue: (kind, input) =>
+        outbox.queueOrThrow(outbox.draft(kind, input, 'poolId' in input ? input.poolId : null)),
+      dismiss: (id) => dismiss(outbox, id),
+
+      photo: (poolId, sackId, size) => session.photos.uri(poolId, sackId, size),
+      checkPool: (poolId) => auditPool(session, poolId),
+      payout: (poolId) => readPayout(session, poolId),
+      blocks: () => readBlocks(session),
+    }),
+  };
+}

@@ -1,0 +1,80 @@
+import { LIMITS } from '@crop-pool/core';
+import type { SealInput } from '../../api/farmer';
+import { onboardedPhone, type Phone } from '../../testing/phone';
+import { TERMS } from '../../testing/samples';
+
+let phone: Phone;
+let poolId: string;
+let seal: SealInput;
+beforeEach(async () => {
+  phone = await onboardedPhone();
+  poolId = await phone.farmer.createPool(TERMS);
+  seal = {
+    poolId,
+    qtyKg: 120,
+    grade: 'A',
+    autoReveal: true,
+    photoUri: phone.files.capture(Uint8Array.of(1)),
+  };
+});
+
+const kinds = () => phone.state().outbox.map(({ kind }) => kind);
+
+test('a double tap queues once', async () => {
+  const { farmer } = phone;
+  expect(await farmer.createPool(TERMS)).toBe(poolId);
+  await Promise.all([farmer.seal(seal), farmer.seal(seal)]);
+  await Promise.all([farmer.reveal(poolId), farmer.reveal(poolId)]);
+  await farmer.sync();
+  expect(kinds()).toEqual(['create', 'seal', 'reveal']);
+  expect(phone.files.values.size).toBe(1);
+});
+
+test('a change of mind, and a change back, are no double taps', async () => {
+  for (const bidId of [1, 1, 2, 1]) await phone.farmer.queue('vote', { poolId, bidId });
+  expect(kinds()).toEqual(['create', 'vote', 'vote', 'vote']);
+});
+
+test('a second, different seal leaves the first opening alone', async () => {
+  await phone.farmer.seal(seal);
+  await expect(phone.farmer.seal({ ...seal, qtyKg: 150 })).rejects.toThrow('already_sealed');
+  expect(phone.state().pools[poolId]!.opening).toMatchObject({ qtyKg: 120 });
+});
+
+test('what the server would refuse is refused before it is queued', async () => {
+  const { farmer, files } = phone;
+  await expect(farmer.seal({ ...seal, qtyKg: 1.5 })).rejects.toThrow('invalid_request');
+  await expect(farmer.queue('delivery', { poolId, deliveredKg: -1 })).rejects.toThrow('invalid_request');
+  const photoUri = files.capture(new Uint8Array(LIMITS.photoBytes + 1));
+  await expect(farmer.seal({ ...seal, photoUri })).rejects.toThrow('photo_too_large');
+  await farmer.sync();
+  expect([kinds(), files.values.size]).toEqual([['create'], 0]);
+});
+
+test('the server hears of each change to notifications once', async () => {
+  const { device } = phone;
+  const pushToken = 'ExponentPushToken[abc]';
+  await device.setNotifications(true, pushToken);
+  await device.setLanguage('sw');
+  await device.setNotifications(true, pushToken);
+  await device.setNotifications(false, null);
+  await phone.restart();
+  expect(
+    phone
+      .state()
+      .outbox.slice(1)
+      .map(({ input }) => input),
+  ).toEqual([
+    { pushToken, language: 'en', enabled: true },
+    { pushToken, language: 'sw', enabled: true },
+    { pushToken, language: 'sw', enabled: false },
+  ]);
+});
+
+test('parts of the state that did not change keep their identity', async () => {
+  await phone.farmer.seal(seal);
+  const { pools, profile } = phone.state();
+  await phone.farmer.queue('vote', { poolId, bidId: 1 });
+  expect(phone.state().pools).toBe(pools);
+  expect(phone.state().profile).toBe(profile);
+});

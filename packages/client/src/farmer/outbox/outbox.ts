@@ -1,0 +1,131 @@
+import { COMMANDS, type CommandInput, type FarmerCommandName, type PoolView } from '@crop-pool/core';
+import { FarmerError } from '../../api/farmer-error';
+import type { QueuedAction } from '../../api/state';
+import { commandBody } from '../../foundation/net/command';
+import { fromJson, toJson } from '../../foundation/runtime/json';
+import type { Lifetime } from '../../foundation/runtime/lifetime';
+import { newUuid } from '../../foundation/runtime/uuid';
+import type { Records } from '../../foundation/storage/records';
+import type { ActionOf } from '../../selectors/actions';
+import { deadlineOf, questionOf, type Schedule } from './action-rules';
+import { loadOutbox, OUTBOX, termsInUse, type OutboxRecord } from './stored-outbox';
+
+type Progress = Partial<Pick<QueuedAction, 'attempts' | 'status' | 'lastError' | 'upload'>>;
+
+export interface OutboxHost {
+  serverNowMs(): number;
+  view(poolId: string): PoolView | undefined;
+  changed(): void;
+  queued(poolId: string | null): void;
+}
+
+export function without<Value>(byPool: Record<string, Value>, poolId: string): Record<string, Value> {
+  const { [poolId]: _, ...rest } = byPool;
+  return rest;
+}
+
+/** One farmer's queued actions, and the openings and terms that are stored with them. */
+export class Outbox {
+  record: OutboxRecord;
+
+  constructor(
+    private readonly lifetime: Lifetime,
+    private readonly records: Records,
+    private readonly host: OutboxHost,
+  ) {
+    this.record = loadOutbox(lifetime, records);
+  }
+
+  get actions(): QueuedAction[] {
+    return this.record.actions;
+  }
+
+  /** Makes an action without queueing it. Input that the server would refuse fails with `invalid_request`. */
+  draft<Kind extends FarmerCommandName>(
+    kind: Kind,
+    given: CommandInput<Kind>,
+    poolId: string | null,
+    schedule: Schedule | undefined = poolId
+      ? (this.host.view(poolId) ?? this.record.terms[poolId])
+      : undefined,
+  ): ActionOf<Kind> {
+    const input = fromJson(COMMANDS[kind].input, toJson(given));
+    if (!input) throw new FarmerError('invalid_request');
+    const requestId = newUuid(this.lifetime.ports);
+    const request = { requestId, kind, body: commandBody(requestId, input), input, poolId };
+    const progress = { attempts: 0, status: 'waiting', lastError: null, upload: null };
+    const action = {
+      ...request,
+      ...progress,
+      queuedAtMs: this.host.serverNowMs(),
+    } as unknown as ActionOf<Kind>;
+    return { ...action, deadlineMs: deadlineOf(action, schedule) };
+  }
+
+  /**
+   * Queues what the farmer did, in one write with `alongside`, and returns its requestId. The same thing done twice
+   * in a row is queued once. Throws `storage_full`, with nothing changed, if it cannot be saved.
+   */
+  queueOrThrow(action: QueuedAction, alongside?: Partial<OutboxRecord>): string {
+    const question = questionOf(action);
+    const last = this.actions.findLast(
+      (other) => other.status !== 'refused' && questionOf(other) === question,
+    );
+    if (last && toJson(last.input) === toJson(action.input)) return last.requestId;
+    const changes = { ...alongside, actions: [...this.actions, action] };
+    this.records.saveOrThrow(OUTBOX, { ...this.record, ...changes });
+    this.setWithoutSaving(changes);
+    this.host.queued(action.poolId);
+    return action.requestId;
+  }
+
+  /** For changes that the phone can work out again, such as an answer's outcome. They apply even with storage full. */
+  saveOrRetryLater(changes: Partial<OutboxRecord>): void {
+    this.records.saveOrRetryLater(OUTBOX, { ...this.record, ...changes });
+    this.setWithoutSaving(changes);
+  }
+
+  /** For what matters only while the app runs, such as an upload's progress. */
+  setWithoutSaving(changes: Partial<OutboxRecord>): void {
+    this.record = { ...this.record, ...changes };
+    this.host.changed();
+  }
+
+  withProgress({ requestId }: QueuedAction, progress: Progress): Pick<OutboxRecord, 'actions'> {
+    return {
+      actions: this.actions.map((action) =>
+        action.requestId === requestId ? { ...action, ...progress } : action,
+      ),
+    };
+  }
+
+  withoutActions(gone: readonly QueuedAction[]): Pick<OutboxRecord, 'actions' | 'terms'> {
+    const actions = this.actions.filter(
+      (action) => !gone.some(({ requestId }) => requestId === action.requestId),
+    );
+    return { actions, terms: termsInUse({ terms: this.record.terms, actions }) };
+  }
+
+  /** Changes that leave nothing of a pool but its refusals. */
+  withoutPool(poolId: string): Partial<OutboxRecord> {
+    const { actions, openings, autoReveal, terms } = this.record;
+    return {
+      actions: actions.filter((action) => action.poolId !== poolId || action.status === 'refused'),
+      openings: without(openings, poolId),
+      autoReveal: without(autoReveal, poolId),
+      terms: without(terms, poolId),
+    };
+  }
+
+  /** Drops the received actions, whose effect this view now shows, and gives the others its deadlines. */
+  catchUp(view: PoolView, received: readonly QueuedAction[]): void {
+    const actions = this.withoutActions(received).actions.map((action) => {
+      const deadlineMs = action.poolId === view.id ? deadlineOf(action, view) : action.deadlineMs;
+      return deadlineMs === action.deadlineMs ? action : { ...action, deadlineMs };
+    });
+    const { terms } = this.record;
+    if (view.id in terms || this.actions.some((action, at) => action !== actions[at])) {
+      this.saveOrRetryLater({ actions, terms: without(terms, view.id) });
+    }
+  }
+}

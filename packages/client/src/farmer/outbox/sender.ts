@@ -1,0 +1,84 @@
+import type { FarmerCommandName } from '@crop-pool/core';
+import type { QueuedAction } from '../../api/state';
+import type { Channel } from '../../foundation/net/answers';
+import { command } from '../../foundation/net/command';
+import { codeOf, FinalFailure } from '../../foundation/runtime/failure';
+import { JobsByKey, type RunMethod } from '../../foundation/runtime/job';
+import type { Lifetime } from '../../foundation/runtime/lifetime';
+import { isWaiting, waitingActions, type ActionOf } from '../../selectors/actions';
+import type { Outbox } from './outbox';
+import type { OutboxRecord } from './stored-outbox';
+
+/** How one kind of action differs from a plain command. */
+export interface SendRule<Action> {
+  /** While true, the action stays on the phone and later ones go ahead of it. */
+  isHeld?(action: Action): boolean;
+  /** Sends it in place of `command`. `resetBackoff` is for a try that fails after making progress. */
+  send?(action: Action, resetBackoff: () => void): Promise<void>;
+  /** Changes to save in one write with the refusal. */
+  changesOnRefusal?(action: Action, code: string): Partial<OutboxRecord>;
+}
+
+export type SendRules = { [Kind in FarmerCommandName]?: SendRule<ActionOf<Kind>> };
+
+/** Empties the outbox: in order within a pool, and each pool without regard to the others. */
+export class Sender {
+  private readonly jobsByPool: JobsByKey<string | null>;
+
+  constructor(
+    private readonly lifetime: Lifetime,
+    private readonly channel: Channel,
+    private readonly outbox: Outbox,
+    private readonly rules: SendRules,
+    private readonly onOutcome: (poolId: string) => void,
+  ) {
+    this.jobsByPool = new JobsByKey(lifetime, 'send', async (poolId) => {
+      for (let action; (action = this.next(poolId));) await this.attempt(action);
+    });
+  }
+
+  sendIfAllowed(poolId: string | null): void {
+    if (this.next(poolId)) this.jobsByPool.of(poolId).runIfAllowed();
+  }
+
+  retry(run: RunMethod): void {
+    for (const { poolId } of waitingActions(this.outbox.actions)) this.jobsByPool.of(poolId)[run]();
+  }
+
+  private ruleOf({ kind }: QueuedAction): SendRule<QueuedAction> {
+    return this.rules[kind] ?? {};
+  }
+
+  private next(poolId: string | null): QueuedAction | undefined {
+    return this.outbox.actions.find(
+      (action) => action.poolId === poolId && isWaiting(action) && !this.ruleOf(action).isHeld?.(action),
+    );
+  }
+
+  private async attempt(action: QueuedAction): Promise<void> {
+    const { outbox } = this;
+    const { poolId } = action;
+    const rule = this.ruleOf(action);
+    outbox.setWithoutSaving(
+      outbox.withProgress(action, { status: 'sending', attempts: action.attempts + 1 }),
+    );
+    try {
+      if (rule.send) await rule.send(action, () => this.jobsByPool.of(poolId).resetBackoff());
+      else await command(this.channel, action);
+      const received = outbox.withProgress(action, { status: 'received', lastError: null });
+      outbox.saveOrRetryLater(poolId ? received : outbox.withoutActions([action]));
+    } catch (error) {
+      const lastError = codeOf(error);
+      if (!(error instanceof FinalFailure)) {
+        outbox.saveOrRetryLater(outbox.withProgress(action, { status: 'waiting', lastError }));
+        throw error;
+      }
+      outbox.saveOrRetryLater({
+        ...outbox.withProgress(action, { status: 'refused', lastError, upload: null }),
+        ...rule.changesOnRefusal?.(action, lastError),
+      });
+      this.lifetime.report('send', error);
+    }
+    if (poolId) this.onOutcome(poolId);
+  }
+}

@@ -1,0 +1,143 @@
+import { LIMITS, PHOTO_SIZES, photoPath, type PhotoSize } from '@crop-pool/core';
+import * as z from 'zod';
+import { FarmerError } from '../../api/farmer-error';
+import { failureOf, LONG_TIMEOUT_MS, type Channel } from '../../foundation/net/answers';
+import { FinalFailure } from '../../foundation/runtime/failure';
+import { InFlight } from '../../foundation/runtime/in-flight';
+import { Job } from '../../foundation/runtime/job';
+import type { Lifetime } from '../../foundation/runtime/lifetime';
+import { isWaiting, pendingActions } from '../../selectors/actions';
+import { sacksToGrade } from '../../selectors/grading';
+import type { FarmerState, PoolState } from '../../api/state';
+import { defineRecord, type Records } from '../../foundation/storage/records';
+import { isPhotoName, ownPhotoName, sackPhotoName } from './names';
+
+/** The downloads that are known to have come from the server. */
+export const VERIFIED_PHOTOS = defineRecord('photos', z.array(z.string()));
+
+/** Keeps the photos that the farmer needs offline, and no others. */
+export class PhotoStore {
+  readonly prefetch: Job;
+  private readonly cleanup: Job;
+  private readonly downloads = new InFlight<string>();
+  /** A captive portal's page is saved just as a photo is, so a file alone proves nothing. */
+  private readonly verified: Set<string>;
+  private readonly refused = new Set<string>();
+  private readonly beingCopied = new Set<string>();
+  private lastNeeded: string | undefined;
+
+  constructor(
+    private readonly lifetime: Lifetime,
+    private readonly channel: Channel,
+    private readonly records: Records,
+    private readonly state: () => Pick<FarmerState, 'pools' | 'outbox'>,
+  ) {
+    this.verified = new Set(records.read(VERIFIED_PHOTOS));
+    this.prefetch = new Job(lifetime, 'photos', () => this.fetchAssigned());
+    this.cleanup = new Job(lifetime, 'photos', () => this.removeUnneeded());
+  }
+
+  /** Call after any change to the pools or the outbox. */
+  followState(): void {
+    const needed = this.needed().join();
+    if (needed === this.lastNeeded) return;
+    this.lastNeeded = needed;
+    this.cleanup.runIfAllowed();
+    this.prefetch.runIfAllowed();
+  }
+
+  /** Moves a new photo to lasting storage. It stays only if `queueSeal`, given its hash, queues a seal. */
+  async keepOwn(entryId: string, photoUri: string, queueSeal: (photoHash: string) => void): Promise<void> {
+    const { files } = this.lifetime.ports;
+    const name = ownPhotoName(entryId);
+    this.beingCopied.add(name);
+    try {
+      await files.keep(photoUri, name).catch((cause: unknown) => {
+        throw cause instanceof FarmerError ? cause : new FarmerError('storage_full', { cause });
+      });
+      const sizeBytes = await files.sizeBytes(name);
+      if (!sizeBytes) throw new FarmerError('photo_file_lost');
+      if (sizeBytes > LIMITS.photoBytes) throw new FarmerError('photo_too_large');
+      queueSeal(await files.sha256(name));
+    } finally {
+      this.beingCopied.delete(name);
+      this.cleanup.runIfAllowed();
+    }
+  }
+
+  uri(poolId: string, sackId: string, size: PhotoSize): Promise<string> {
+    const { files } = this.lifetime.ports;
+    const name = sackPhotoName(poolId, sackId, size);
+    return this.downloads.share(name, async () => {
+      if (this.reportedOrBlocked(poolId).includes(sackId)) throw new FinalFailure('not_assigned');
+      if (!this.verified.has(name) || !(await files.sizeBytes(name))) {
+        await this.download(photoPath(poolId, sackId, size), name);
+      }
+      return files.uri(name);
+    });
+  }
+
+  private async download(path: string, name: string): Promise<void> {
+    this.setVerified(name, false);
+    const neededBefore = this.lastNeeded;
+    const answer = await this.channel.send({
+      method: 'GET',
+      path,
+      idleTimeoutMs: LONG_TIMEOUT_MS,
+      via: (request, alive) => this.lifetime.ports.files.download(request, name, alive),
+    });
+    if (answer.status !== 200) throw failureOf(answer);
+    this.setVerified(name, true);
+    // It may have been reported while it was on its way.
+    if (neededBefore !== this.lastNeeded) this.cleanup.runIfAllowed();
+  }
+
+  private setVerified(name: string, isVerified: boolean): void {
+    if (this.verified.has(name) === isVerified) return;
+    this.verified[isVerified ? 'add' : 'delete'](name);
+    this.records.saveOrRetryLater(VERIFIED_PHOTOS, [...this.verified]);
+  }
+
+  private reportedOrBlocked(poolId: string): string[] {
+    return pendingActions(this.state().outbox, poolId, 'report', 'block').map(({ input }) => input.sackId);
+  }
+
+  private needed(): string[] {
+    const { pools, outbox } = this.state();
+    const ofPool = ({ id, view }: PoolState): string[] => {
+      const unwanted = this.reportedOrBlocked(id);
+      const ungraded = view?.mySacks.filter(({ graded }) => !graded) ?? [];
+      return [...ungraded, ...(view?.myEntry ? [view.myEntry] : [])]
+        .filter(({ sackId }) => !unwanted.includes(sackId))
+        .flatMap(({ sackId }) => PHOTO_SIZES.map((size) => sackPhotoName(id, sackId, size)));
+    };
+    const originals = outbox.flatMap((action) =>
+      action.kind === 'seal' && isWaiting(action) ? ownPhotoName(action.input.entryId) : [],
+    );
+    return [...originals, ...Object.values(pools).flatMap(ofPool)];
+  }
+
+  /** One at a time, so that on a slow link the first sack can be graded sooner. */
+  private async fetchAssigned(): Promise<void> {
+    let failure: unknown;
+    for (const pool of Object.values(this.state().pools)) {
+      for (const sackId of sacksToGrade(pool, this.state().outbox)) {
+        if (this.refused.has(sackId)) continue;
+        await this.uri(pool.id, sackId, 'screen').catch((error: unknown) => {
+          if (error instanceof FinalFailure) this.refused.add(sackId);
+          else failure = error;
+        });
+      }
+    }
+    if (failure) throw failure;
+  }
+
+  private async removeUnneeded(): Promise<void> {
+    const { files } = this.lifetime.ports;
+    for (const name of (await files.list()).filter(isPhotoName)) {
+      if (this.lifetime.ended || this.beingCopied.has(name) || this.needed().includes(name)) continue;
+      this.setVerified(name, false);
+      await files.remove(name);
+    }
+  }
+}

@@ -1,0 +1,136 @@
+import {
+  applyPoolUpdate,
+  MINUTE_MS,
+  poolView,
+  SECOND_MS,
+  witness,
+  witnessTerms,
+  witnessView,
+  type PoolTerms,
+  type PoolUpdate,
+  type PoolView,
+  type Witness,
+} from '@crop-pool/core';
+import * as z from 'zod';
+import type { Unsubscribe } from '../../api/ports';
+import type { Lifetime } from '../../foundation/runtime/lifetime';
+import { defineRecord, type RecordDefinition, type Records } from '../../foundation/storage/records';
+import { hasEnded } from '../../selectors/pool';
+
+const poolRecord = z.object({
+  view: poolView,
+  answeredAtMs: z.number(),
+  checkedAtMs: z.number(),
+  /** The app that last read the view in full. */
+  appVersion: z.string().nullable().default(null),
+});
+type PoolRecord = z.output<typeof poolRecord>;
+
+const POOL_PREFIX = 'pool:';
+export const poolRecordOf = (poolId: string): RecordDefinition<PoolRecord> =>
+  defineRecord(POOL_PREFIX + poolId, poolRecord);
+export const witnessRecordOf = (poolId: string): RecordDefinition<Witness> =>
+  defineRecord(`witness:${poolId}`, witness);
+
+/** A view with more rows is not written out again for every vote. */
+const MANY_ROWS = 100;
+const SAVE_LARGE_AFTER_MS = 10 * SECOND_MS;
+const SAVE_AGE_AFTER_MS = 5 * MINUTE_MS;
+
+/** The last view of each pool, and its witness record: what "Check this pool" remembers of earlier views. */
+export class PoolCache {
+  readonly pools = new Map<string, PoolRecord>();
+  private readonly witnesses = new Map<string, Witness>();
+  private readonly unsaved = new Map<string, { delayMs: number; cancel: Unsubscribe }>();
+
+  constructor(
+    private readonly lifetime: Lifetime,
+    private readonly records: Records,
+  ) {
+    for (const key of records.keys().filter((key) => key.startsWith(POOL_PREFIX))) {
+      const record = records.read(poolRecordOf(key.slice(POOL_PREFIX.length)));
+      if (record) this.pools.set(record.view.id, record);
+    }
+  }
+
+  view(poolId: string): PoolView | undefined {
+    return this.pools.get(poolId)?.view;
+  }
+
+  running(): PoolRecord[] {
+    return [...this.pools.values()].filter(({ view }) => !hasEnded(view));
+  }
+
+  /**
+   * The version to which the server's changes can be applied. Undefined for a view that another version of the
+   * app stored: that app dropped the fields, and stored as `unknown` the values, that it did not know.
+   */
+  usableVersion(poolId: string): number | undefined {
+    const held = this.pools.get(poolId);
+    return held && held.appVersion === this.lifetime.ports.appVersion ? held.view.version : undefined;
+  }
+
+  witness(poolId: string): Witness | undefined {
+    return this.witnesses.get(poolId) ?? this.records.read(witnessRecordOf(poolId));
+  }
+
+  /**
+   * - `stale`: an older answer than the one held.
+   * - `partial`: changes that fit no view held here.
+   * A lower version given later is believed: the server has been restored from a backup.
+   */
+  apply(update: PoolUpdate, serverMs: number, agreed: PoolTerms | undefined): PoolView | 'stale' | 'partial' {
+    const held = this.pools.get(update.id);
+    const gain = update.version - (held?.view.version ?? -1);
+    const laterByMs = serverMs - (held?.answeredAtMs ?? 0);
+    if ((gain === 0 && laterByMs < 0) || (gain < 0 && laterByMs <= 0)) return 'stale';
+    const view = applyPoolUpdate(gain < 0 ? undefined : held?.view, update);
+    if (!view) return 'partial';
+
+    this.addToWitness(view, agreed);
+    const appVersion = held && !update.base ? held.appVersion : this.lifetime.ports.appVersion;
+    this.pools.set(view.id, { view, answeredAtMs: serverMs, checkedAtMs: serverMs, appVersion });
+    if (update.base || view.members.length + view.bids.length <= MANY_ROWS) this.save(view.id);
+    else this.saveWithin(view.id, SAVE_LARGE_AFTER_MS);
+    return view;
+  }
+
+  markCurrent(poolId: string, checkedAtMs: number): void {
+    const held = this.pools.get(poolId);
+    if (!held) return;
+    this.pools.set(poolId, { ...held, checkedAtMs });
+    this.saveWithin(poolId, SAVE_AGE_AFTER_MS);
+  }
+
+  /** Also removes every other record whose key ends in `:poolId`. */
+  forget(poolId: string): void {
+    this.pools.delete(poolId);
+    this.witnesses.delete(poolId);
+    this.records.removeWhere((key) => key.endsWith(`:${poolId}`));
+  }
+
+  /** Makes the writes that were put off. */
+  flush(): void {
+    for (const poolId of this.unsaved.keys()) this.save(poolId);
+  }
+
+  private addToWitness(view: PoolView, agreed: PoolTerms | undefined): void {
+    const before = this.witness(view.id);
+    const after = witnessView(before ?? (agreed && witnessTerms(agreed)), view);
+    this.witnesses.set(view.id, after);
+    if (after !== before) this.records.saveOrRetryLater(witnessRecordOf(view.id), after);
+  }
+
+  private saveWithin(poolId: string, delayMs: number): void {
+    const planned = this.unsaved.get(poolId);
+    if (planned && planned.delayMs <= delayMs) return;
+    planned?.cancel();
+    this.unsaved.set(poolId, { delayMs, cancel: this.lifetime.after(delayMs, () => this.save(poolId)) });
+  }
+
+  private save(poolId: string): void {
+    this.unsaved.get(poolId)?.cancel();
+    this.unsaved.delete(poolId);
+    this.records.saveOrRetryLater(poolRecordOf(poolId), this.pools.get(poolId));
+  }
+}

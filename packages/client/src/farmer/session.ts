@@ -1,0 +1,146 @@
+import type { PoolView } from '@crop-pool/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { FarmerState } from '../api/state';
+import type { Link } from '../foundation/net/link';
+import type { Subscriber } from '../foundation/net/live-socket';
+import type { ServerTime } from '../foundation/net/server-time';
+import { Transport, type TransportListener } from '../foundation/net/transport';
+import type { RunMethod } from '../foundation/runtime/job';
+import type { Lifetime } from '../foundation/runtime/lifetime';
+import type { Records } from '../foundation/storage/records';
+import { SignedChannel } from './identity/sign-in';
+import type { Vault } from './identity/vault';
+import { Outbox } from './outbox/outbox';
+import { Sender } from './outbox/sender';
+import { PhotoStore } from './photos/photo-store';
+import { Uploader } from './photos/uploader';
+import { PoolCache } from './pools/cache';
+import { PoolLister } from './pools/lister';
+import { PoolReader } from './pools/reader';
+import { farmerState } from './state';
+import { Deletion } from './subjects/deletion';
+import { Openings } from './subjects/entries/openings';
+import { revealSendRule } from './subjects/entries/reveal';
+import { sealSendRule } from './subjects/entries/send-seal';
+import type { FarmerParts } from './subjects/parts';
+import { queuePushSettings, type PushSettings } from './subjects/push';
+
+/** What the farmers on a device share. */
+export interface SharedConnection extends TransportListener {
+  time: ServerTime;
+  link: Link;
+  afterRead(session: Session, view: PoolView): void;
+  afterList(session: Session): void;
+}
+
+/** One farmer's running parts, locked or not. It builds them and passes events between them. */
+export class Session implements FarmerParts, Subscriber {
+  readonly store: StoreApi<FarmerState>;
+  readonly transport: Transport;
+  readonly channel: SignedChannel;
+  readonly cache: PoolCache;
+  readonly outbox: Outbox;
+  readonly photos: PhotoStore;
+  readonly uploader: Uploader;
+  readonly reader: PoolReader;
+  readonly lister: PoolLister;
+  readonly openings: Openings;
+  readonly deletion = new Deletion(this);
+  private readonly sender: Sender;
+
+  constructor(
+    readonly lifetime: Lifetime,
+    readonly records: Records,
+    readonly vault: Vault,
+    readonly connection: SharedConnection,
+    onDeletedHere: () => void,
+  ) {
+    this.transport = new Transport(lifetime, connection);
+    const channel = (this.channel = new SignedChannel(this.transport, records, vault, (isKnown) => {
+      this.deletion.afterSignIn(isKnown);
+      if (this.deletion.status === 'deleted_here') onDeletedHere();
+      else this.publish();
+    }));
+    const cache = (this.cache = new PoolCache(lifetime, records));
+    const outbox = (this.outbox = new Outbox(lifetime, records, {
+      serverNowMs: () => connection.time.nowMs(),
+      view: (poolId) => cache.view(poolId),
+      changed: () => this.publish(),
+      queued: (poolId) => this.sender.sendIfAllowed(poolId),
+    }));
+    this.photos = new PhotoStore(lifetime, channel, records, () => this.store.getState());
+    this.uploader = new Uploader(lifetime, channel);
+    this.reader = new PoolReader(lifetime, channel, cache, outbox, (poolId, view) =>
+      this.afterRead(poolId, view),
+    );
+    this.lister = new PoolLister(lifetime, channel, records, cache, this.reader, () => {
+      connection.afterList(this);
+      this.publish();
+    });
+    const sendRules = { seal: sealSendRule(this), reveal: revealSendRule(this) };
+    this.sender = new Sender(lifetime, channel, outbox, sendRules, (poolId) =>
+      this.reader.job(poolId).runIfAllowed(),
+    );
+    this.openings = new Openings(this, {
+      progress: () => this.publish(),
+      found: (poolId) => this.sender.sendIfAllowed(poolId),
+    });
+    this.store = createStore(() => farmerState(this, connection.link));
+  }
+
+  start(): void {
+    for (const poolId of this.cache.pools.keys()) this.openings.followView(poolId);
+    this.publish();
+  }
+
+  async sync(): Promise<void> {
+    this.lister.job.runNow();
+    this.retry('runNow');
+    await this.lifetime.whenIdle();
+    this.cache.flush();
+  }
+
+  /** Takes up all unfinished work. With none, it sends no request. */
+  retry(run: RunMethod): void {
+    this.records.retryUnsaved();
+    this.sender.retry(run);
+    this.reader.retry(run);
+    this.photos.prefetch[run]();
+  }
+
+  setPush(push: PushSettings): void {
+    queuePushSettings(this, push);
+    this.sender.sendIfAllowed(null);
+  }
+
+  runningPoolIds(): string[] {
+    return this.cache.running().map(({ view }) => view.id);
+  }
+
+  onPoolMessage(poolId: string, type: string, version: number | undefined): void {
+    if (type === 'subscribed') this.reader.compareVersion(poolId, version, this.connection.time.nowMs());
+    else this.reader.onEvent(poolId, type, version);
+  }
+
+  onHeartbeat(poolIds: Iterable<string>): void {
+    const nowMs = this.connection.time.nowMs();
+    for (const poolId of poolIds) if (!this.reader.isBehind(poolId)) this.cache.markCurrent(poolId, nowMs);
+    this.publish();
+  }
+
+  /** Brings the store up to date with the parts. */
+  publish(): void {
+    if (this.lifetime.ended) return;
+    this.store.setState((before) => farmerState(this, this.connection.link, before), true);
+    this.photos.followState();
+  }
+
+  /** `view` is null when the farmer turned out not to be a member. */
+  private afterRead(poolId: string, view: PoolView | null): void {
+    this.openings.followView(poolId);
+    this.sender.sendIfAllowed(poolId);
+    this.lister.updatePoolsKnown();
+    if (view) this.connection.afterRead(this, view);
+    this.publish();
+  }
+}

@@ -1,0 +1,113 @@
+import { entrySalt, LIMITS, searchOpening } from '@crop-pool/core';
+import type { OpeningState } from '../../../api/state';
+import { without } from '../../outbox/outbox';
+import type { FarmerParts } from '../parts';
+import { closeNeedlessReveals, revealAutomatically } from './reveal';
+
+/** Short enough that a tap is still answered at once, and long beside the frame that each pause costs. */
+const SLICE_MS = 24;
+const STEP_KG = 20;
+const SHOW_EVERY_MS = 200;
+
+type Search = Exclude<OpeningState, { status: 'stored' }>;
+
+/** Keeps each pool's opening in step with its view: finds a missing one, and reveals it when the time comes. */
+export class Openings {
+  /** By commitment. */
+  private readonly searches = new Map<string, Search>();
+
+  constructor(
+    private readonly parts: FarmerParts,
+    private readonly listener: { progress(): void; found(poolId: string): void },
+  ) {}
+
+  stateOf(poolId: string): OpeningState | null {
+    const { outbox, cache } = this.parts;
+    const stored = outbox.record.openings[poolId];
+    if (!stored) return this.searches.get(cache.view(poolId)?.myEntry?.commitment ?? '') ?? null;
+    const autoReveal = outbox.record.autoReveal[poolId] ?? false;
+    return { status: 'stored', qtyKg: stored.qtyKg, grade: stored.grade, autoReveal };
+  }
+
+  /** Call at launch and after each read. */
+  followView(poolId: string): void {
+    const { outbox, cache } = this.parts;
+    const view = cache.view(poolId);
+    if (!view) return;
+    closeNeedlessReveals(outbox, view);
+    const { myEntry } = view;
+    if (!myEntry) return;
+    const { openings } = outbox.record;
+    const isStored = openings[poolId]?.entryId === myEntry.id;
+    // Another phone's seal arrived first.
+    if (!isStored && poolId in openings) outbox.saveOrRetryLater({ openings: without(openings, poolId) });
+    if (myEntry.status !== 'sealed') return;
+    if (isStored) revealAutomatically(outbox, view);
+    else this.startSearch(poolId, myEntry.commitment);
+  }
+
+  guess(poolId: string, qtyKg: number): boolean {
+    this.tryRange(poolId, qtyKg, qtyKg);
+    return this.parts.outbox.record.openings[poolId]?.qtyKg === qtyKg;
+  }
+
+  private startSearch(poolId: string, commitment: string): void {
+    if (this.searches.has(commitment)) return;
+    const { lifetime } = this.parts;
+    this.searches.set(commitment, { status: 'searching', searchedKg: 0 });
+    const finished = this.search(poolId, commitment)
+      .catch((error: unknown) => lifetime.report('search', error))
+      .then(() => {
+        if (this.isMissing(poolId, commitment)) this.searches.set(commitment, { status: 'not_found' });
+        else this.searches.delete(commitment);
+        this.listener.progress();
+      });
+    lifetime.track(finished);
+  }
+
+  private isMissing(poolId: string, commitment: string): boolean {
+    const { cache, outbox, lifetime } = this.parts;
+    const entry = cache.view(poolId)?.myEntry;
+    const isSealed = entry?.commitment === commitment && entry.status === 'sealed';
+    return isSealed && !(poolId in outbox.record.openings) && !lifetime.ended;
+  }
+
+  private async search(poolId: string, commitment: string): Promise<void> {
+    const { lifetime } = this.parts;
+    const { clock } = lifetime.ports;
+    let pausedAtMs = -Infinity;
+    let shownAtMs = clock.monotonicMs();
+    for (let searchedKg = 0; searchedKg < LIMITS.qtyKg; searchedKg += STEP_KG) {
+      if (clock.monotonicMs() - pausedAtMs >= SLICE_MS) {
+        await lifetime.yieldToScreen();
+        pausedAtMs = clock.monotonicMs();
+      }
+      if (!this.isMissing(poolId, commitment)) return;
+      if (pausedAtMs - shownAtMs >= SHOW_EVERY_MS) {
+        shownAtMs = pausedAtMs;
+        this.searches.set(commitment, { status: 'searching', searchedKg });
+        this.listener.progress();
+      }
+      this.tryRange(poolId, searchedKg + 1, searchedKg + STEP_KG);
+    }
+  }
+
+  private tryRange(poolId: string, fromKg: number, toKg: number): void {
+    const { cache, outbox, vault } = this.parts;
+    const view = cache.view(poolId);
+    const { openings, autoReveal } = outbox.record;
+    if (!view?.myEntry || poolId in openings) return;
+    const { id: entryId, commitment, photoHash } = view.myEntry;
+    const salt = entrySalt(vault.seed, poolId, entryId);
+    const { farmerId } = vault.record;
+    const found = searchOpening({ poolId, farmerId, photoHash, salt, commitment }, fromKg, toKg);
+    if (!found) return;
+    outbox.saveOrRetryLater({
+      openings: { ...openings, [poolId]: { entryId, ...found } },
+      // Restored ahead of reveal, it gets the same default as a new seal. During reveal the farmer is here to ask.
+      autoReveal: { [poolId]: view.stage === 'seal', ...autoReveal },
+    });
+    this.followView(poolId);
+    this.listener.found(poolId);
+  }
+}

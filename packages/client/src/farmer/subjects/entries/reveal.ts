@@ -1,0 +1,46 @@
+import type { PoolView } from '@crop-pool/core';
+import { FarmerError } from '../../../api/farmer-error';
+import { pendingActions, type ActionOf } from '../../../selectors/actions';
+import type { Outbox } from '../../outbox/outbox';
+import type { SendRule } from '../../outbox/sender';
+import type { FarmerParts } from '../parts';
+
+function draftReveal(outbox: Outbox, poolId: string): ActionOf<'reveal'> {
+  const opening = outbox.record.openings[poolId];
+  if (!opening) throw new FarmerError('opening_not_found');
+  return outbox.draft('reveal', { poolId, ...opening }, poolId);
+}
+
+export function reveal({ outbox, cache }: FarmerParts, poolId: string): void {
+  const view = cache.view(poolId);
+  const status = view?.myEntry?.status;
+  if (status !== 'revealed' && status !== 'rejected') outbox.queueOrThrow(draftReveal(outbox, poolId));
+  if (view) closeNeedlessReveals(outbox, view);
+}
+
+/** Queues the reveal once, if the farmer asked for that and the stage has come. */
+export function revealAutomatically(outbox: Outbox, { id, stage, myEntry }: PoolView): void {
+  const { actions, autoReveal } = outbox.record;
+  const wasTried = actions.some((action) => action.kind === 'reveal' && action.input.entryId === myEntry?.id);
+  if (stage === 'reveal' && autoReveal[id] && !wasTried) {
+    outbox.saveOrRetryLater({ actions: [...actions, draftReveal(outbox, id)] });
+  }
+}
+
+/** Drops the queued reveals that the view shows to be done, and refuses those that are too late. Sends nothing. */
+export function closeNeedlessReveals(outbox: Outbox, { id, stage, myEntry }: PoolView): void {
+  for (const action of pendingActions(outbox.actions, id, 'reveal')) {
+    if (action.status !== 'waiting' || (stage === 'seal' && !myEntry)) continue;
+    const status = myEntry?.id === action.input.entryId ? myEntry.status : null;
+    if (status === null || status === 'revealed' || status === 'rejected') {
+      outbox.saveOrRetryLater(outbox.withoutActions([action]));
+    } else if (stage !== 'seal' && stage !== 'reveal') {
+      outbox.saveOrRetryLater(outbox.withProgress(action, { status: 'refused', lastError: 'stage_closed' }));
+    }
+  }
+}
+
+/** An opening sent early would tell the server a quantity that is still meant to be secret. */
+export function revealSendRule(parts: FarmerParts): SendRule<ActionOf<'reveal'>> {
+  return { isHeld: ({ input }) => parts.cache.view(input.poolId)?.stage !== 'reveal' };
+}

@@ -1,0 +1,25 @@
+import { ALREADY_APPLIED, commandPath } from '@crop-pool/core';
+import * as z from 'zod';
+import { fromJson, toJson } from '../runtime/json';
+import type { QueuedAction } from '../../api/state';
+import { failureOf, SHORT_TIMEOUT_MS, type Channel } from './answers';
+
+// What a command did is read from the pool's next view, so any result will do.
+const acknowledgement = z.object({ code: z.string().optional(), result: z.object({}) });
+
+export function commandBody(requestId: string, input: object): string {
+  return toJson({ requestId, ...input });
+}
+
+/** Resolves once the server says that it has applied the request, now or earlier. */
+export async function command(channel: Channel, request: Pick<QueuedAction, 'kind' | 'body'>): Promise<void> {
+  const answer = await channel.send({
+    method: 'POST',
+    path: commandPath(request.kind),
+    body: request.body,
+    idleTimeoutMs: SHORT_TIMEOUT_MS,
+  });
+  const body = fromJson(acknowledgement, answer.body);
+  if (body && (answer.status === 200 || (answer.status === 409 && body.code === ALREADY_APPLIED))) return;
+  throw failureOf(answer);
+}
