@@ -80,10 +80,6 @@ const RULES: { [S in OpenStage]: StageRule<StageFacts[S]> } = {
   },
 };
 
-export function stepsLeft<S extends OpenStage>(stage: S, facts: StageFacts[S]): number {
-  return RULES[stage].stepsLeft(facts);
-}
-
 /** Where a pool goes from its stage, or null while it stays. A deadline of exactly now has passed. */
 export function nextStage<S extends OpenStage>(
   stage: S,
