@@ -4,7 +4,7 @@ import { useDevice } from './use-ports';
 
 const HOME = { name: 'index' };
 
-/** Shows a pool with only the list behind it. It is one action, so a form with unsaved text can hold it up. */
+/** Shows a pool with only the list behind it. It is one navigation action, so a form with unsaved text can ask first. */
 export function useOpenPool(): (poolId: string) => void {
   const navigation = useNavigationContainerRef();
   return useCallback(

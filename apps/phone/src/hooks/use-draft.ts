@@ -4,7 +4,7 @@ import { useDevice, useFarmer } from './use-ports';
 
 const drafts = new Map<string, unknown>();
 
-/** A `useState` that outlasts the lock, which takes every screen down. It is kept in memory only. */
+/** A `useState` that survives locking the app, which unmounts every screen. It is kept in memory only. */
 export function useDraft<Value>(name: string, initial: Value): [Value, Dispatch<SetStateAction<Value>>] {
   const { store } = useDevice();
   const key = `${useFarmer().farmerId}:${useRoute().key}:${name}`;

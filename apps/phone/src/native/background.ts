@@ -13,7 +13,7 @@ export function syncInBackground({ device, notifications }: PhonePorts): Promise
     await device.start();
     // The device is not stopped afterwards, since the screens share it.
     await device.sync();
-    // A new stage needs its reminders, and what was just sent no longer does. Unread pools say nothing.
+    // The sync may have changed which reminders are due. If no pools could be read, the old reminders stay.
     const { phase } = device.store.getState();
     if (phase === 'locked' || phase === 'unlocked') await notifications.setReminders(wordedReminders(device));
     return BackgroundTaskResult.Success;

@@ -10,7 +10,7 @@ const PHOTO = {
   containerFormat: 'jpeg',
   // The nearest size is used, so this is the sensor's largest up to about 50 MP: within the server's limits.
   targetResolution: CommonResolutions['8k_4_3'],
-  // The farmer pays for every byte of it.
+  // Below the best quality, since the farmer pays for every byte uploaded.
   quality: 0.8,
 } as const;
 

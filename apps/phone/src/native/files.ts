@@ -6,7 +6,7 @@ import { headOf, transfer } from './transfer';
 
 const { fs } = BlobUtil;
 
-// The caller watches for stalls. The library's own minute would cut a slice that is still draining over 2G.
+// The caller watches for stalls. The library's one-minute timeout would cut off a slice that is still uploading over 2G.
 const OPTIONS = { timeout: HOUR_MS };
 
 /** On a full iPhone the library writes a short file and reports success. */
@@ -23,7 +23,7 @@ export function createFiles(folders: Folders): FilePort {
     return work(path).finally(() => discard(path));
   }
 
-  /** Files arrive by a rename, so that half of one is never seen under its name. */
+  /** A file gets its final name by a rename, so that a half-written one is never read. */
   async function putInPlace(path: string, name: string): Promise<void> {
     const target = await pathOf(name);
     // iOS refuses to move onto a file.

@@ -34,7 +34,7 @@ export function createFolders(): Folders {
   let scratchCount = 0;
 
   async function prepare(): Promise<void> {
-    // Covers the vault too. Android has its manifest for this, and there the call would never return.
+    // Keeps these files and the vault out of iOS backups. Android's manifest does that, and there the call never returns.
     if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(home);
     for (const folder of [lasting, scratch]) if (!(await fs.exists(folder))) await fs.mkdir(folder);
     await empty(scratch);

@@ -37,7 +37,7 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
 }
 
 export function createNotifications(): NotificationPort {
-  // Without a handler, news of one pool is dropped while the farmer is looking at another.
+  // Without a handler, a notification that arrives while the app is open is never shown.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 
 export function blockScreenshots(): Unsubscribe {
-  // A key for each caller: one screen's leaving must not lift the block of the screen that follows it.
+  // Each caller has its own key, so that closing one screen does not allow screenshots of the next.
   const key = randomUUID();
   void preventScreenCaptureAsync(key);
   return () => void allowScreenCaptureAsync(key);

@@ -8,7 +8,7 @@ import { toPath, toUri, type Folders } from './folders';
 
 const A4_POINTS = { width: 595, height: 842 };
 
-/** A name can hold a crop's, which a farmer typed. File systems take 255 bytes, and the extension is at the end. */
+/** Makes a file name safe, since it includes the crop as typed. It keeps the end, with the extension, within 255 bytes. */
 function fileName(name: string): string {
   return [...name.replace(/[\p{Cc}/\\:*?"<>|%#]/gu, '-')].slice(-60).join('');
 }

@@ -37,7 +37,7 @@ function asStore(vault: MMKV): KeyValueStore {
 }
 
 export function createStorage(): StoragePort {
-  // Names the vault in plain text, which is how a lost key is told from a first launch.
+  // An unencrypted store that holds the vault's id. An id with no key means a lost key, not a first launch.
   const label = (): MMKV => createMMKV({ id: LABEL_ID, recoveryStrategy: 'recover-on-error' });
   let vault: MMKV | undefined;
 

@@ -21,7 +21,7 @@ export function transfer(work: (send: Send) => Promise<HttpResponse>): Transfer 
 }
 
 export function headOf(answer: FetchBlobResponse): Omit<HttpResponse, 'body'> {
-  // Headers come by an event of their own, and on iOS are missing when the answer overtakes it.
+  // Headers come in a separate event. On iOS they are missing if the response arrives before it.
   const { status, headers = {} } = answer.info();
   const named = Object.entries<string>(headers).map(([name, value]) => [name.toLowerCase(), value]);
   return { status, headers: Object.fromEntries(named) };

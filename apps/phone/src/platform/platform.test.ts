@@ -1,7 +1,7 @@
-// What only a phone's globals do. The contracts of these ports run on real ones, in Chromium.
-import { driveAppState } from './testing/app-state';
+// Covers only where React Native's globals differ from a browser's. The ports' contract tests run in Chromium.
 import { testContracts } from '../../../../tests/contracts/suites';
 import { foreground, http, sockets } from '.';
+import { driveAppState } from './testing/app-state';
 
 testContracts(test, {
   foreground() {

@@ -6,7 +6,7 @@ import { useDeviceState, useHomeAfterWipe } from '../hooks';
 import { useNotifications } from '../notifications/use-notifications';
 import { PoolsScreen, useListIsAside } from '../screens/pools/pools-screen';
 import { Frame, makeStyles, size, useDirection } from '../ui';
-import { Gate, isAdmitted } from './gate';
+import { BeforeUnlock, isAdmitted } from './before-unlock';
 
 function WhenAdmitted({ children }: { children: ReactNode }): ReactNode {
   return useDeviceState(isAdmitted) ? children : null;
@@ -39,7 +39,7 @@ export function Shell(): ReactElement {
         </View>
         {!admitted && (
           <View style={StyleSheet.absoluteFill}>
-            <Gate />
+            <BeforeUnlock />
           </View>
         )}
       </View>

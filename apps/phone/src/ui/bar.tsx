@@ -11,7 +11,7 @@ interface BarProps {
   height?: number;
 }
 
-/** Hidden from screen readers: its figures always stand beside it. */
+/** Hidden from screen readers: always show its figures beside it as text. */
 export function Bar({ parts, whole, halfway, height = space.md }: BarProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();

@@ -24,6 +24,7 @@ export interface CoverProps {
   level?: 1 | 2;
 }
 
+/** The green header band of every screen. */
 export function Cover({ title, subtitle, onBack, tools, children, level = 1 }: CoverProps): ReactElement {
   const t = useT();
   const styles = useStyles();
@@ -47,7 +48,7 @@ export function Cover({ title, subtitle, onBack, tools, children, level = 1 }: C
             color="onCover"
             level={level}
             numberOfLines={2}
-            // It grows only for as long as it stays on one line.
+            // Large text enlarges the title only as far as fits on one line.
             maxFontSizeMultiplier={oneLineSize / type[variant].fontSize}
           >
             {title}

@@ -8,11 +8,11 @@ import { size, space, useColors } from './theme';
 
 const TabletContext = createContext(false);
 const ShortContext = createContext(false);
-/** The least that a page has on a tablet, beside the list. */
-const WIDE_PAGE = size.tablet - size.sidebar;
-const PageWidthContext = createContext(WIDE_PAGE);
+/** The narrowest that a page can be on a tablet, beside the pools list. */
+const MIN_TABLET_PAGE_WIDTH = size.tablet - size.sidebar;
+const PageWidthContext = createContext(MIN_TABLET_PAGE_WIDTH);
 
-/** A width that a line from margin to margin is sure to have. */
+/** The width between the page's margins. On a tablet the real width may be greater. */
 export function useLineWidth(): number {
   return use(PageWidthContext) - 2 * space.lg;
 }
@@ -25,7 +25,7 @@ export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= 1.5;
 }
 
-/** So few lines fit that pictures give way to the controls. */
+/** True when so few lines fit that pictures should shrink or go, to leave room for the controls. */
 export function useIsShort(): boolean {
   const large = useIsLargeText();
   return use(ShortContext) || large;
@@ -39,7 +39,7 @@ function watchKeyboard(onChange: () => void): () => void {
   return () => listeners.forEach((listener) => listener.remove());
 }
 
-/** iOS also reports a keyboard for the thin bar of a hardware one, and for a field that asks for none. */
+/** Checks the height too, since iOS reports an open keyboard for a hardware one and for a field that shows none. */
 export function useIsKeyboardOpen(): boolean {
   return useSyncExternalStore(
     watchKeyboard,
@@ -59,7 +59,7 @@ export function Frame({ children }: { children: ReactNode }): ReactElement {
     >
       <TabletContext value={room.width >= size.tablet}>
         <ShortContext value={room.height < size.short}>
-          <PageWidthContext value={Math.min(room.width || window.width, WIDE_PAGE)}>
+          <PageWidthContext value={Math.min(room.width || window.width, MIN_TABLET_PAGE_WIDTH)}>
             <HasVoiceProvider>{children}</HasVoiceProvider>
           </PageWidthContext>
         </ShortContext>

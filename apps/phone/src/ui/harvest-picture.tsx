@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { useIsShort, useIsTablet } from './frame';
-import { ring } from './shapes';
+import { circlePath } from './shapes';
 import { useColors } from './theme';
 
 const HORIZON = 132;
@@ -43,7 +43,7 @@ export function HarvestPicture(): ReactElement {
   const sack = (transform: string): ReactElement => (
     <G transform={transform}>
       <Path d={SACK} fill={slip} strokeWidth={2} />
-      <Path d={FOLDS + ring(0, -37, 25)} strokeWidth={0.9} />
+      <Path d={FOLDS + circlePath(0, -37, 25)} strokeWidth={0.9} />
       <Path d={CORD + EAR} fill={gilt} strokeWidth={1.3} />
     </G>
   );

@@ -35,4 +35,4 @@ export * from './thumbnail';
 export * from './toggle';
 export * from './unsaved-dialog';
 export * from './use-leave-guard';
-export * from './use-typed';
+export * from './use-number-field';

@@ -25,7 +25,7 @@ interface SectionProps {
   children?: ReactNode;
 }
 
-/** A heading over a heavy rule. Its children follow with no gap, as ledger rows do. */
+/** A heading over a thick line. Its children follow with no gap, which suits `Row`s. */
 export function Section({ title, end, children }: SectionProps): ReactElement {
   const styles = useStyles();
   return (

@@ -10,7 +10,7 @@ interface LinkBannerProps {
   checkedAtMs?: number | null;
 }
 
-/** For a `Screen`'s banner. It draws nothing while the server answers. */
+/** Says that the phone has no signal, as a `Screen`'s banner. It draws nothing while the server answers. */
 export function LinkBanner(props: LinkBannerProps): ReactElement | null {
   return useFarmerState((state) => state.link === 'offline') ? <Offline {...props} /> : null;
 }

@@ -5,7 +5,7 @@ import { ListIndexContext } from './spoken';
 import { space } from './theme';
 
 // Keeping the scroll position would hide a row that arrives at the top.
-const FOLLOW_TOP = { disabled: true };
+const SHOW_NEW_ROWS = { disabled: true };
 
 /** A FlashList with the page's margins, for a `Screen` that does not scroll itself. */
 export function List<Item>({ renderItem, ...props }: FlashListProps<Item>): ReactElement {
@@ -13,7 +13,7 @@ export function List<Item>({ renderItem, ...props }: FlashListProps<Item>): Reac
     <FlashList
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FOLLOW_TOP}
+      maintainVisibleContentPosition={SHOW_NEW_ROWS}
       contentContainerStyle={styles.list}
       renderItem={(row) => <ListIndexContext value={row.index}>{renderItem?.(row)}</ListIndexContext>}
       {...props}

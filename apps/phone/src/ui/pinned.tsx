@@ -4,7 +4,7 @@ export const PINNED_TEXT_SCALE = 1.4;
 
 const PinnedContext = createContext(false);
 
-/** Marks what does not scroll away. Its text grows only so far, so that the page keeps its room. */
+/** Marks content that does not scroll. Large text is capped inside it, to leave room for the page. */
 export function Pinned({ children }: { children: ReactNode }): ReactElement {
   return <PinnedContext value>{children}</PinnedContext>;
 }

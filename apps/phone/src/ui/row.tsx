@@ -26,7 +26,7 @@ export interface RowProps {
   children?: ReactNode;
 }
 
-/** One ruled line of the ledger. What does not fit beside the label drops below it. */
+/** A label and a figure over a thin line. What does not fit beside the label wraps below it. */
 export function Row({
   label,
   note,
@@ -89,7 +89,7 @@ export function Row({
   );
 }
 
-/** A sum: one rule above it and two below. */
+/** A sum: one line above it and two below. */
 export function Total({
   label,
   note,
@@ -137,7 +137,7 @@ const useStyles = makeStyles((colors) => ({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  // A figure that drops below keeps to its column. Words follow on from the label.
+  // A `value` that wraps starts under the label, while a `figure` stays at the end of the line.
   fromStart: { justifyContent: 'flex-start', rowGap: 0 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '38%' },
   largeWords: { flexGrow: 1, flexShrink: 1, flexBasis: '80%' },

@@ -54,7 +54,7 @@ export function Screen(props: ScreenProps): ReactElement {
       <KeyboardAvoidingView
         role={aside ? 'navigation' : 'main'}
         behavior="padding"
-        // The keyboard covers the home bar, so the room left for that is given back.
+        // The keyboard covers the home bar, so no padding is needed for that while it is open.
         keyboardVerticalOffset={-bottom}
         style={styles.screen}
       >

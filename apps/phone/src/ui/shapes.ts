@@ -1,5 +1,5 @@
 /** A circle as path data, so that one native view can draw a whole picture. */
-export function ring(x: number, y: number, radius: number): string {
+export function circlePath(x: number, y: number, radius: number): string {
   const arc = `a${radius} ${radius} 0 1 0`;
   return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
 }

@@ -8,7 +8,7 @@ import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 type Callback = (...results: unknown[]) => void;
 
-// The space shows up any path that is taken for an address, or the other way round.
+// The space in the name catches code that mixes up a path and a URL.
 const root = fs.mkdtempSync(`${tmpdir()}/crop pool-`);
 export const DOCUMENTS = `${root}/documents`;
 export const CACHE = `${root}/cache`;
@@ -33,7 +33,7 @@ export const filesOnPhone = () =>
     fs.statSync(`${root}/${path}`).isFile(),
   );
 
-/** A full disk takes half. iOS ignores what its output streams report. */
+/** On a full disk it writes half the bytes and reports success, as iOS does. */
 function write(path: string, bytes: Buffer, isStream = false) {
   fs.writeFileSync(path, disk.isFull ? bytes.subarray(0, bytes.length / 2) : bytes);
   if (disk.isFull && !(isStream && Platform.OS === 'ios')) throw new Error('No space left on device');

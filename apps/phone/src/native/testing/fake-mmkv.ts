@@ -1,4 +1,4 @@
-// react-native-mmkv with its traps. The library's own Jest mock has none of them.
+// react-native-mmkv with the ways in which it can lose data, which the library's own Jest mock lacks.
 import type { Configuration } from 'react-native-mmkv';
 
 interface StoreFile {

@@ -8,7 +8,7 @@ function everyHalfSecond(onTick: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-/** Upward, so that the keypad is never still shut when the time shown has passed. */
+/** Rounds up, so that the keypad always works again by the time shown. */
 function roundWait(waitMs: number): number {
   const stepMs = waitMs > MINUTE_MS ? MINUTE_MS : SECOND_MS;
   return Math.ceil(waitMs / stepMs) * stepMs;

@@ -66,7 +66,7 @@ export function PinEntry(props: PinEntryProps): ReactElement {
               style={[styles.slot, optional && styles.optional, index < pin.length && styles.filled]}
             />
           ))}
-          {/* Unseen, for hardware keys and screen readers. */}
+          {/* An invisible field, for hardware keyboards and screen readers. */}
           <TextInput
             aria-label={t('lock.pin')}
             autoFocus

@@ -12,7 +12,7 @@ test('bids that take votes come first, highest and then oldest, and the rest say
   ].map((bid, at) => ({ id: at + 1, status: 'open', validUntilMs: 101, ...bid }));
   const pool = { terms: { premiumRateBp: 1000, transportMinor: 1000n }, view: { bids } } as PoolState;
 
-  expect(boardLines(pool, 100).map(({ bid, standing }) => `${bid.id} ${standing}`)).toEqual([
+  expect(boardLines(pool, 100).map(({ bid, status }) => `${bid.id} ${status}`)).toEqual([
     '6 open',
     '3 open',
     '5 open',

@@ -12,7 +12,7 @@ function keepNumbersInOrder(label: string): string {
   return label.replace(PHONE_NUMBER, '\u2066\u202d$&\u202c\u2069');
 }
 
-/** A buyer types their own label, so it never stands without its warning. */
+/** A buyer types their own label, so it is always shown with a warning that nobody has checked it. */
 export function BuyerName({ label, center }: { label: string; center?: boolean }): ReactElement {
   const t = useT();
   return (

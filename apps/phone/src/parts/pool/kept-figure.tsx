@@ -5,7 +5,7 @@ import { Column, Inline, LeadFigure, Stamp, Text } from '../../ui';
 interface KeptFigureProps {
   amount: string;
   provisional: boolean;
-  /** A sum that the pool has not recorded, and so does not stamp. */
+  /** An amount worked out on this phone only. It gets no stamp. */
   whatIf?: boolean;
 }
 

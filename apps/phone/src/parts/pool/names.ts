@@ -1,7 +1,7 @@
 import type { MemberView } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
 
-/** Given `mySeat`, the farmer's own name is marked. */
+/** A member's name as shown. With `mySeat`, the farmer's own gets "(you)". */
 export function nameOf(
   t: TFunction,
   { alias, seat }: Pick<MemberView, 'alias' | 'seat'>,

@@ -14,13 +14,13 @@ export interface PoolProps {
   outbox: Outbox;
 }
 
-/** From the end of grading, for a farmer whose crop is in the sale. */
+/** Available once grading has ended, to a farmer whose crop is in the sale. */
 export interface LotProps extends PoolProps {
   view: PoolView;
   lot: NonNullable<PoolView['lot']>;
 }
 
-/** From the acceptance of a bid. */
+/** Available once a bid is accepted. */
 export interface SaleProps extends LotProps {
   share: ShareView;
 }

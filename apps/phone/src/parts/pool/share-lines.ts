@@ -23,14 +23,14 @@ export interface Line {
   total?: boolean;
 }
 
-export interface Ledger {
+export interface ShareSection {
   title: string;
   lines: Line[];
   footnote?: string;
 }
 
 /** How a share comes about, in the farmer's own numbers. The screen and the statement both show it. */
-export function shareLedgers({ view, lot, share }: Sale, language: Language): Ledger[] {
+export function shareSections({ view, lot, share }: Sale, language: Language): ShareSection[] {
   const { t } = translator(language);
   const format = formatFor(language);
   const money = (amountMinor: bigint): string => format.money(amountMinor, view);
@@ -111,7 +111,7 @@ export function shareLedgers({ view, lot, share }: Sale, language: Language): Le
   ];
 }
 
-/** The share's amounts as text, by the names that sentences give them. */
+/** The share's amounts, formatted. The keys match the placeholders in the texts. */
 export function shareAmounts(
   { view, share }: Sale,
   language: Language,

@@ -6,7 +6,7 @@ export interface PhraseTyping {
   wordCount: number;
   /** Each with the whole text that choosing it gives. */
   suggestions: { word: string; text: string }[];
-  /** A word that is not in the list, and that no more letters could mend. */
+  /** A word that is not in the list, and is not the start of one that is. */
   fault: Unreadable | null;
 }
 

@@ -15,7 +15,7 @@ interface RestoreProps {
   farmer?: Farmer;
   intro: string;
   onBack(): void;
-  /** Another way on, under the field. */
+  /** Shown under the field, for a farmer who cannot give the words. */
   children?: ReactNode;
 }
 

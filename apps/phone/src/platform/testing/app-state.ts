@@ -1,6 +1,6 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
-/** Makes Jest's inert `AppState` work, starting as active, and returns what moves it. */
+/** Makes Jest's inert `AppState` work, starting as active, and returns a function that changes the state. */
 export function driveAppState() {
   const listeners = new Set<(state: AppStateStatus) => void>();
   AppState.currentState = 'active';

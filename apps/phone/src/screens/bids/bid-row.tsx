@@ -25,18 +25,18 @@ interface BidRowProps extends BoardLine, Pick<LotProps, 'lot'> {
 }
 
 export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
-  const { bid, standing, lot, terms, chosen, vote, onChoose } = props;
+  const { bid, status, lot, terms, chosen, vote, onChoose } = props;
   const t = useT();
   const format = useFormat();
   const styles = useStyles();
-  const live = standing === 'open' || standing === 'accepted';
+  const live = status === 'open' || status === 'accepted';
   const offer = (
     <View>
       <View style={styles.head}>
         <Text variant={live ? 'title' : 'heading'} color={live ? 'ink' : 'inkSoft'} style={styles.words}>
           {format.money(bid.amountMinor, terms)}
         </Text>
-        {standing === 'open' && (
+        {status === 'open' && (
           <View style={[styles.dot, chosen && styles.filled]}>
             {chosen && <Icon name="check" size={18} color="onAction" />}
           </View>
@@ -51,7 +51,7 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
   const times = (
     <View>
       <Text variant="note">{t('bids.placed', { time: format.dateTime(bid.createdAtMs) })}</Text>
-      {standing === 'open' && (
+      {status === 'open' && (
         <Text variant="note">{t('bids.validUntil', { time: format.dateTime(bid.validUntilMs) })}</Text>
       )}
     </View>
@@ -61,14 +61,14 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
     return (
       <View style={styles.row}>
         {offer}
-        <Text variant="label" color={standing === 'too_low' ? 'caution' : 'inkSoft'}>
-          {t(`bids.status.${standing}`)}
+        <Text variant="label" color={status === 'too_low' ? 'caution' : 'inkSoft'}>
+          {t(`bids.status.${status}`)}
         </Text>
         {times}
       </View>
     );
   }
-  if (standing === 'accepted') {
+  if (status === 'accepted') {
     return (
       <View style={styles.row}>
         <Stamp label={t('bids.status.accepted')} />

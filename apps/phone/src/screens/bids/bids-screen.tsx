@@ -3,7 +3,7 @@ import type { Scenario } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useServerNow, useT } from '../../hooks';
-import { Refusals, Unreceived } from '../../parts/outbox/queued';
+import { Refusals, UnreceivedActions } from '../../parts/outbox/action-status';
 import { boardLines } from '../../parts/pool/board';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import { lotRoute, type LotProps } from '../../parts/pool/pool-route';
@@ -19,7 +19,7 @@ function BidBoard({ pool, outbox, view, lot }: LotProps): ReactElement {
   const [scenario, setScenario] = useState<Scenario>({ percent: 100, who: 'everyone' });
   const [tappedId, setTappedId] = useState<number>();
   const lines = useMemo(() => boardLines(pool, nowMs), [pool, nowMs]);
-  const open = lines.filter(({ standing }) => standing === 'open').map(({ bid }) => bid);
+  const open = lines.filter(({ status }) => status === 'open').map(({ bid }) => bid);
   const mine = myVote(pool, outbox);
   const voted = open.find(({ id }) => id === mine.bidId);
   const chosen = open.find(({ id }) => id === (tappedId ?? mine.bidId));
@@ -44,7 +44,7 @@ function BidBoard({ pool, outbox, view, lot }: LotProps): ReactElement {
       <List
         data={lines}
         keyExtractor={({ bid }) => String(bid.id)}
-        getItemType={({ standing }) => standing}
+        getItemType={({ status }) => status}
         renderItem={({ item }) => (
           <BidRow
             {...item}
@@ -62,7 +62,7 @@ function BidBoard({ pool, outbox, view, lot }: LotProps): ReactElement {
               <Refusals outbox={outbox} kinds={['vote']} />
             ) : (
               // A vote that is being taken back has no row to show it.
-              <Unreceived outbox={outbox.filter(({ kind }) => kind === 'vote')} />
+              <UnreceivedActions outbox={outbox.filter(({ kind }) => kind === 'vote')} />
             )}
             {open.length > 0 && (
               <BoardHeader view={view} lot={lot} scenario={scenario} onScenario={setScenario} />

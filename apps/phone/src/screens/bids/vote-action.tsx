@@ -33,7 +33,7 @@ export function VoteAction({ view, lot, chosen, voted }: VoteActionProps): React
     <>
       <Notice tone="danger" text={vote.error} />
       {chosen === voted ? (
-        // Not in the vote button's place, where a double tap would undo the vote.
+        // The main button leaves the screen, so that tapping it again cannot undo the vote.
         <>
           <Button
             variant="text"

@@ -28,7 +28,7 @@ function usualSchedule(nowMs: number, days: SaleDays): DeadlinesMs {
   return eachStage((stage) => addDays(todayMs, CLOSING_DAYS[days][stage]));
 }
 
-/** A length of sale, which follows the server's clock, or the times that the farmer has set. */
+/** Either a length of sale, counted from now by the server's clock, or deadlines that the farmer has set. */
 export type Schedule = SaleDays | DeadlinesMs;
 
 export function deadlinesOf(schedule: Schedule, nowMs: number): DeadlinesMs {

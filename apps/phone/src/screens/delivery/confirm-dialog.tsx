@@ -15,7 +15,7 @@ export function tappableKg(member: MemberView): number | null {
 
 interface ConfirmDialogProps {
   poolId: string;
-  /** As they stood when the dialog opened: a correction must not change the number under the farmer's thumb. */
+  /** The member's figures when the dialog opened: a correction must not change the number under the farmer's thumb. */
   member: MemberView;
   onClose(): void;
 }

@@ -8,7 +8,7 @@ import {
 import { awaitsConfirmation, type MemberView } from '@crop-pool/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useFarmer, useT } from '../../hooks';
-import { Refusals } from '../../parts/outbox/queued';
+import { Refusals } from '../../parts/outbox/action-status';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { nameOf } from '../../parts/pool/names';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
@@ -21,7 +21,7 @@ import { NeighbourRow } from './neighbour-row';
 import { WeightDialog } from './weight-dialog';
 
 /** Those who wait for a confirmation, then those still to be weighed, then the confirmed. */
-const turnOf = (member: MemberView): number =>
+const listRankOf = (member: MemberView): number =>
   awaitsConfirmation(member) ? 0 : member.confirmedKg === null ? 1 : 2;
 
 function Delivery(sale: SaleProps): ReactElement {
@@ -35,7 +35,7 @@ function Delivery(sale: SaleProps): ReactElement {
     () =>
       members
         .filter(({ seat, entryStatus }) => seat !== mySeat && entryStatus === 'revealed')
-        .sort((a, b) => turnOf(a) - turnOf(b) || a.seat - b.seat),
+        .sort((a, b) => listRankOf(a) - listRankOf(b) || a.seat - b.seat),
     [members, mySeat],
   );
   const sawKg = myConfirmations(pool, outbox);

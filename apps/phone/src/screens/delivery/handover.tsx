@@ -4,7 +4,7 @@ import { BuyerName } from '../../parts/pool/buyer-name';
 import type { SaleProps } from '../../parts/pool/pool-route';
 import { Code, Column, Progress, Text } from '../../ui';
 
-/** How to know the winning buyer, and how much of the whole lot they have been given. */
+/** The code that identifies the winning buyer, and how much of the whole lot they have been given. */
 export function Handover({ view, lot }: SaleProps): ReactElement | null {
   const t = useT();
   const format = useFormat();

@@ -2,7 +2,7 @@ import { myWeight } from '@crop-pool/client';
 import { awaitsConfirmation } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useFormat, useT } from '../../hooks';
-import { Receipt } from '../../parts/outbox/queued';
+import { SentStamp } from '../../parts/outbox/action-status';
 import type { LotProps } from '../../parts/pool/pool-route';
 import { Row, Section, Stamp, Text } from '../../ui';
 
@@ -29,7 +29,7 @@ export function MyWeight({
       )}
       {recordedKg !== null && (awaitsConfirmation(weight) || waiting) && (
         <Row icon="pencil" label={t('delivery.mine.recorded')} figure={format.kg(recordedKg)}>
-          <Receipt waiting={waiting} label={t('common.receivedByPool')} />
+          <SentStamp waiting={waiting} label={t('common.receivedByPool')} />
           <Text variant="note">{t(`delivery.mine.${outlook}`)}</Text>
         </Row>
       )}

@@ -1,7 +1,7 @@
 import { awaitsConfirmation, type MemberView } from '@crop-pool/core';
 import { memo, type ReactElement } from 'react';
 import { useFormat, useT } from '../../hooks';
-import { Receipt } from '../../parts/outbox/queued';
+import { SentStamp } from '../../parts/outbox/action-status';
 import { nameOf } from '../../parts/pool/names';
 import { Button, Row, Stamp, Text } from '../../ui';
 import { tappableKg } from './confirm-dialog';
@@ -69,7 +69,7 @@ export const NeighbourRow = memo(function NeighbourRow({
           <Text variant="note">
             {t(`delivery.neighbours.${awaits && !agreed ? 'differs' : 'youSaw'}`, { kg: format.kg(sawKg) })}
           </Text>
-          <Receipt waiting={waiting} label={t('common.receivedByPool')} />
+          <SentStamp waiting={waiting} label={t('common.receivedByPool')} />
         </>
       )}
     </Row>

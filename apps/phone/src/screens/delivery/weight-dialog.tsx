@@ -2,7 +2,7 @@ import { isUnusuallyHeavy } from '@crop-pool/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { useAction, useFormat, useT } from '../../hooks';
-import { Button, Dialog, Field, Notice, useTypedKg, type ButtonProps } from '../../ui';
+import { Button, Dialog, Field, Notice, useKgField, type ButtonProps } from '../../ui';
 
 interface WeightDialogProps {
   whose: 'mine' | 'neighbours';
@@ -24,7 +24,7 @@ export function WeightDialog({
 }: WeightDialogProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const weight = useTypedKg(title, { minKg: 0 });
+  const weight = useKgField(title, { minKg: 0 });
   const input = useRef<TextInput>(null);
   const [warnedKg, setWarnedKg] = useState<number>();
   const warned = weight.value === warnedKg;
@@ -43,7 +43,7 @@ export function WeightDialog({
     input.current?.focus();
   };
 
-  // Under a warning the main button goes back, so that a double tap cannot pass it.
+  // After a warning the main button returns to the field, since a typing mistake is the likelier cause.
   const confirm: ButtonProps = warned
     ? { icon: 'pencil', label: t('delivery.retype'), onPress: retype }
     : {

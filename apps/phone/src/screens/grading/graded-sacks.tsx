@@ -3,7 +3,7 @@ import { useT } from '../../hooks';
 import { Button, Row, Section, Thumbnail } from '../../ui';
 import { useSackPhoto, type Sack } from './sack-photo';
 
-/** A sack can still be reported once it is graded. The photos cost data, so they wait to be asked for. */
+/** A sack can still be reported once it is graded. The photos cost data, so they load only when the farmer asks. */
 export function GradedSacks({
   sacks,
   onReport,

@@ -2,7 +2,7 @@ import { isWaiting, pendingActions, sacksToGrade } from '@crop-pool/client';
 import { isBefore } from '@crop-pool/core';
 import { useState } from 'react';
 import { useT } from '../../hooks';
-import { Receipt, Refusals } from '../../parts/outbox/queued';
+import { SentStamp, Refusals } from '../../parts/outbox/action-status';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute, Unavailable } from '../../parts/pool/pool-route';
 import { Empty } from '../../ui';
@@ -42,7 +42,7 @@ export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
           {refusals}
           {view.stage === 'grading' ? (
             <Empty icon="star" title={t('pool.steps.graded.title')} text={t('pool.steps.graded.text')}>
-              <Receipt
+              <SentStamp
                 large
                 waiting={pendingActions(outbox, poolId, 'grade').some(isWaiting)}
                 label={t('pool.stamps.graded')}

@@ -14,7 +14,7 @@ interface SackGraderProps extends Pick<PoolProps, 'pool'> {
   sackId: string;
   title: string;
   onReport(): void;
-  /** News of earlier sacks. */
+  /** Refusals of earlier grades and reports. */
   children: ReactNode;
 }
 
@@ -74,7 +74,7 @@ export function SackGrader({ pool, view, sackId, title, onReport, children }: Sa
       <View style={[styles.photo, tablet && styles.inset]}>
         <SackPhoto sack={sack} photo={photo} />
       </View>
-      <ScrollView {...scales.paneProps} style={styles.scales} contentContainerStyle={styles.page}>
+      <ScrollView {...scales.scrollProps} style={styles.scales} contentContainerStyle={styles.page}>
         {children}
         {canGuessGraders(entryCount) && <Notice icon="eye" text={t('grading.smallPool')} />}
         {CRITERIA.map((criterion) => (

@@ -48,9 +48,9 @@ function Zoomable({ sack, uri }: { sack: Sack; uri: string }): ReactElement {
     <>
       <View {...zoom.frameProps} accessible role="img" aria-label={t('grading.photo')} style={styles.frame}>
         <Animated.View aria-hidden style={[styles.photo, zoom.photoStyle]}>
-          <Image source={{ uri }} resizeMode="contain" style={styles.plate} />
+          <Image source={{ uri }} resizeMode="contain" style={styles.image} />
           {full.value ? (
-            <Image source={{ uri: full.value }} resizeMode="contain" style={styles.plate} />
+            <Image source={{ uri: full.value }} resizeMode="contain" style={styles.image} />
           ) : null}
         </Animated.View>
       </View>
@@ -90,7 +90,7 @@ const useStyles = makeStyles((colors) => ({
   },
   photo: { flex: 1, pointerEvents: 'none' },
   // Phones decode a photo at its view's size, so the view is four times the frame and drawn at a quarter.
-  plate: {
+  image: {
     position: 'absolute',
     top: '-150%',
     start: '-150%',

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAction, useFarmer, useT } from '../../hooks';
 import { problemText, textFault } from '../../i18n';
-import { Receipt } from '../../parts/outbox/queued';
+import { SentStamp } from '../../parts/outbox/action-status';
 import { Dialog, Field, Notice, Row, space, Text, type IconName } from '../../ui';
 import type { Sack } from './sack-photo';
 
@@ -35,7 +35,7 @@ export function SafetyDialog({ sack, outbox, onClose }: SafetyDialogProps): Reac
   if (!concern) {
     return (
       <Dialog open title={t('grading.safety.open')} text={t('grading.safety.private')} onClose={onClose}>
-        {/* The last row's rule lies on that of the dialog's foot. */}
+        {/* Lays the last row's line over the one above the dialog's buttons, so that only one shows. */}
         <View style={{ marginBottom: -space.lg - 1 }}>
           {CONCERNS.map((kind) => (
             <Row
@@ -61,7 +61,7 @@ export function SafetyDialog({ sack, outbox, onClose }: SafetyDialogProps): Reac
           <Notice tone="danger" text={problemText(t, action.lastError ?? 'unexpected')} />
         ) : (
           <>
-            <Receipt
+            <SentStamp
               large
               waiting={action !== undefined && isWaiting(action)}
               label={t('common.receivedByPool')}

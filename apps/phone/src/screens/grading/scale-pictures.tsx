@@ -2,12 +2,12 @@ import type { Criterion } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { ring, useColors } from '../../ui';
+import { circlePath, useColors } from '../../ui';
 
 export type ScaleEnd = 'worst' | 'best';
 
-/** Path data on a 64 × 44 plate: gilt shapes, the lines engraved on them, and solid ink. */
-interface Engraving {
+/** SVG paths in a 64 × 44 box: filled shapes, the lines on them, and solid dark marks. */
+interface Drawing {
   bodies: string;
   lines: string;
   ink?: string;
@@ -15,14 +15,14 @@ interface Engraving {
 
 type Grain = readonly [x: number, y: number, radius: number];
 
-function gleam([x, y, radius]: Grain): string {
+function highlight([x, y, radius]: Grain): string {
   const inner = 0.55 * radius;
   return radius > 5 ? `M${x - inner} ${y}a${inner} ${inner} 0 0 1 ${inner} ${-inner}` : '';
 }
 
 /** Round enough to stand for a bean, a kernel or a potato. */
-function grains(...all: Grain[]): Engraving {
-  return { bodies: all.map((grain) => ring(...grain)).join(''), lines: all.map(gleam).join('') };
+function grains(...all: Grain[]): Drawing {
+  return { bodies: all.map((grain) => circlePath(...grain)).join(''), lines: all.map(highlight).join('') };
 }
 
 const drop = (x: number, y: number): string =>
@@ -30,7 +30,7 @@ const drop = (x: number, y: number): string =>
 const sparkle = (x: number, y: number): string => `M${x} ${y - 4}q0 4 4 4-4 0-4 4 0-4-4-4 4 0 4-4z`;
 const DRY = grains([12, 33, 8.5], [32, 33, 8.5], [52, 33, 8.5]);
 
-const ENGRAVINGS: Record<Criterion, Record<ScaleEnd, Engraving>> = {
+const DRAWINGS: Record<Criterion, Record<ScaleEnd, Drawing>> = {
   size: {
     worst: grains([17, 26, 15], [38, 37, 4], [41, 12, 8.5], [53, 32, 6.5], [58, 8, 2.5], [38.5, 27, 2]),
     best: grains([12, 12, 8.5], [32, 12, 8.5], [52, 12, 8.5], [12, 32, 8.5], [32, 32, 8.5], [52, 32, 8.5]),
@@ -42,7 +42,7 @@ const ENGRAVINGS: Record<Criterion, Record<ScaleEnd, Engraving>> = {
         'M46 11a13 13 0 0 0 0 26l-3-7 4-5-4-6z' +
         'M50 13a13 13 0 0 1 0 26l-2-7 4-6-4-6z',
       lines: 'M4 17l5 2 1-3 4 3',
-      ink: ring(11, 28, 2) + ring(20, 31, 1.3) + ring(19, 24, 1),
+      ink: circlePath(11, 28, 2) + circlePath(20, 31, 1.3) + circlePath(19, 24, 1),
     },
     best: { ...grains([16, 26, 14], [48, 26, 14]), ink: sparkle(32, 7) },
   },
@@ -61,7 +61,7 @@ const ENGRAVINGS: Record<Criterion, Record<ScaleEnd, Engraving>> = {
 
 export function ScalePicture({ criterion, end }: { criterion: Criterion; end: ScaleEnd }): ReactElement {
   const colors = useColors();
-  const { bodies, lines, ink } = ENGRAVINGS[criterion][end];
+  const { bodies, lines, ink } = DRAWINGS[criterion][end];
   const pen = {
     stroke: colors.action,
     strokeWidth: 1.4,

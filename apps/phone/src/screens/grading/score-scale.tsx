@@ -15,7 +15,7 @@ interface ScoreScaleProps {
   onChange(score: number): void;
 }
 
-/** Its words grow only so far that a whole scale still fits under the photo. */
+/** Large text is capped here, so that a whole scale still fits under the photo. */
 export function ScoreScale({ criterion, score, missing, onChange }: ScoreScaleProps): ReactElement {
   const t = useT();
   const name = t(`grading.criteria.${criterion}.name`);

@@ -2,20 +2,20 @@ import { useRef, type Ref } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView, ScrollViewProps } from 'react-native';
 
 interface Scroller<Key> {
-  paneProps: ScrollViewProps & { ref: Ref<ScrollView> };
-  /** For the `onLayout` of a child of the pane. */
+  scrollProps: ScrollViewProps & { ref: Ref<ScrollView> };
+  /** For the `onLayout` of a child of the scrollView. */
   measure(key: Key, event: LayoutChangeEvent): void;
   /** Scrolls no further than it must, so that a child that is already in sight stays where it is. */
   show(key: Key): void;
 }
 
 export function useScrollIntoView<Key>(): Scroller<Key> {
-  const pane = useRef<ScrollView>(null);
+  const scrollView = useRef<ScrollView>(null);
   const sight = useRef({ top: 0, height: 0 });
   const places = useRef(new Map<Key, LayoutRectangle>());
   return {
-    paneProps: {
-      ref: pane,
+    scrollProps: {
+      ref: scrollView,
       scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }) => (sight.current.top = nativeEvent.contentOffset.y),
       onLayout: ({ nativeEvent }) => (sight.current.height = nativeEvent.layout.height),
@@ -25,7 +25,7 @@ export function useScrollIntoView<Key>(): Scroller<Key> {
       const place = places.current.get(key);
       if (!place) return;
       const { top, height } = sight.current;
-      pane.current?.scrollTo({ y: Math.min(place.y, Math.max(top, place.y + place.height - height)) });
+      scrollView.current?.scrollTo({ y: Math.min(place.y, Math.max(top, place.y + place.height - height)) });
     },
   };
 }

@@ -1,6 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 import { Animated, Image, type GestureResponderEvent, type ViewProps, type ViewStyle } from 'react-native';
-import { followGrip, gripOf, MAX_SCALE, WHOLE_PHOTO, zoomBy, type Frame, type Grip, type Zoom } from './zoom';
+import {
+  followFingers,
+  fingersAt,
+  MAX_SCALE,
+  WHOLE_PHOTO,
+  zoomBy,
+  type Frame,
+  type Fingers,
+  type Zoom,
+} from './zoom';
 
 export interface Zooming {
   /** For the view that holds the photo. Its children must let touches through. */
@@ -20,7 +29,7 @@ export function useZoom(photoUri: string, onZoomIn: () => void): Zooming {
   const zoom = useRef(WHOLE_PHOTO);
   const frame = useRef<Frame>({ width: 0, height: 0 });
   const middle = useRef({ x: 0, y: 0 });
-  const grip = useRef<Grip | null>(null);
+  const fingers = useRef<Fingers | null>(null);
 
   useEffect(() => {
     Image.getSize(photoUri, (width, height) => (frame.current.photoAspect = width / height));
@@ -35,12 +44,12 @@ export function useZoom(photoUri: string, onZoomIn: () => void): Zooming {
     setLargest(next.scale === MAX_SCALE);
   };
 
-  const takeGrip = ({ nativeEvent }: GestureResponderEvent): void => {
+  const readFingers = ({ nativeEvent }: GestureResponderEvent): void => {
     const [first, second] = nativeEvent.touches.map(({ pageX, pageY }) => ({
       x: pageX - middle.current.x,
       y: pageY - middle.current.y,
     }));
-    grip.current = first ? gripOf([first, second]) : null;
+    fingers.current = first ? fingersAt([first, second]) : null;
   };
 
   const frameProps: ViewProps = {
@@ -52,12 +61,12 @@ export function useZoom(photoUri: string, onZoomIn: () => void): Zooming {
       middle.current = { x: pageX - locationX + width / 2, y: pageY - locationY + height / 2 };
     },
     // A finger that lands or lifts shifts the midpoint, which must not move the photo.
-    onResponderStart: takeGrip,
-    onResponderEnd: takeGrip,
+    onResponderStart: readFingers,
+    onResponderEnd: readFingers,
     onResponderMove: (event) => {
-      const from = grip.current;
-      takeGrip(event);
-      if (from && grip.current) show(followGrip(zoom.current, from, grip.current, frame.current));
+      const from = fingers.current;
+      readFingers(event);
+      if (from && fingers.current) show(followFingers(zoom.current, from, fingers.current, frame.current));
     },
   };
 

@@ -17,7 +17,7 @@ export interface Zoom extends Point {
 }
 
 /** The fingers on the photo: their midpoint, and how far apart they are (0 for one finger). */
-export interface Grip extends Point {
+export interface Fingers extends Point {
   spread: number;
 }
 
@@ -26,7 +26,7 @@ export const MAX_SCALE = 8;
 
 const clamp = (value: number, min: number, max: number): number => Math.min(Math.max(value, min), max);
 
-export function gripOf([first, second = first]: readonly [Point, Point?]): Grip {
+export function fingersAt([first, second = first]: readonly [Point, Point?]): Fingers {
   return {
     x: (first.x + second.x) / 2,
     y: (first.y + second.y) / 2,
@@ -35,10 +35,10 @@ export function gripOf([first, second = first]: readonly [Point, Point?]): Grip 
 }
 
 /** The spot that was under the fingers stays under them, and the photo never leaves the frame. */
-export function followGrip(
+export function followFingers(
   zoom: Zoom,
-  from: Grip,
-  to: Grip,
+  from: Fingers,
+  to: Fingers,
   { width, height, photoAspect = width / height }: Frame,
 ): Zoom {
   const scale = clamp(from.spread ? (zoom.scale * to.spread) / from.spread : zoom.scale, 1, MAX_SCALE);
@@ -52,5 +52,5 @@ export function followGrip(
 }
 
 export function zoomBy(zoom: Zoom, factor: number, frame: Frame): Zoom {
-  return followGrip(zoom, { x: 0, y: 0, spread: 1 }, { x: 0, y: 0, spread: factor }, frame);
+  return followFingers(zoom, { x: 0, y: 0, spread: 1 }, { x: 0, y: 0, spread: factor }, frame);
 }

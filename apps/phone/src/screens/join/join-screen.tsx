@@ -30,7 +30,7 @@ function Join({ linked }: { linked: string }): ReactElement {
   const lookup = useLoad(useCallback(async () => (code ? farmer.invitation(code) : null), [farmer, code]));
 
   if (code && lookup.value)
-    return <Offer code={code} invitation={lookup.value} onBack={() => setAsked(false)} />;
+    return <InvitationTerms code={code} invitation={lookup.value} onBack={() => setAsked(false)} />;
 
   const ask = (): void => {
     setAsked(true);
@@ -69,13 +69,13 @@ function Join({ linked }: { linked: string }): ReactElement {
   );
 }
 
-interface OfferProps {
+interface InvitationTermsProps {
   code: string;
   invitation: Invitation;
   onBack(): void;
 }
 
-function Offer({ code, invitation, onBack }: OfferProps): ReactElement {
+function InvitationTerms({ code, invitation, onBack }: InvitationTermsProps): ReactElement {
   const t = useT();
   const farmer = useFarmer();
   const { crop, joined, memberCount, poolId } = invitation;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useAction, useDevice, useT } from '../../hooks';
 import { Button, Dialog, Notice } from '../../ui';
 
-/** The last way on, for a phone that cannot be opened. It removes `farmer`, or without one wipes the phone. */
+/** The last resort when the app cannot be opened: erases the data, after a warning. It removes `farmer`, or without one wipes the phone. */
 export function StartOver({ label, farmer }: { label: string; farmer?: Farmer }): ReactElement {
   const t = useT();
   const device = useDevice();

@@ -1,7 +1,7 @@
 import { parseMoney, resplit, type PayoutView, type PoolTerms } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { useFormat, useT } from '../../hooks';
-import { Dialog, Field, useTyped } from '../../ui';
+import { Dialog, Field, useNumberField } from '../../ui';
 
 interface PaidDialogProps {
   payout: PayoutView;
@@ -13,7 +13,7 @@ interface PaidDialogProps {
 export function PaidDialog({ payout, terms, onPaid, onClose }: PaidDialogProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const paid = useTyped('paid', {
+  const paid = useNumberField('paid', {
     read: (text, language) => parseMoney(text, terms.minorDigits, language, terms.currency),
     echo: (amountMinor) => format.money(amountMinor, terms),
     unit: terms.currency,

@@ -8,7 +8,7 @@ import { Button, Column, Failed, List, Loading, Notice, Row, Section, space } fr
 import { PaidDialog } from './paid-dialog';
 import { PayoutRow, PayoutTotal } from './payout-rows';
 import { differentAmountLabel, inSeatOrder, type Sheet } from './sheet';
-import { usePapers } from './use-papers';
+import { useDocuments } from './use-documents';
 
 function Payday(sale: SaleProps): ReactElement {
   const { pool, view, share } = sale;
@@ -17,8 +17,8 @@ function Payday(sale: SaleProps): ReactElement {
   const format = useFormat();
   const language = useLanguage();
   const farmer = useFarmer();
-  const papers = usePapers(sale);
-  const send = useAction((paper: () => Promise<void>) => paper());
+  const documents = useDocuments(sale);
+  const send = useAction((shareDocument: () => Promise<void>) => shareDocument());
   const [paidMinor, setPaidMinor] = useDraft<bigint | null>('paidMinor', null);
   const [asking, setAsking] = useState<Sheet | null>(null);
 
@@ -56,7 +56,7 @@ function Payday(sale: SaleProps): ReactElement {
             icon="send"
             label={t('payday.statement.text')}
             note={t('payday.statement.textNote')}
-            onPress={() => send.run(papers.statementText)}
+            onPress={() => send.run(documents.statementText)}
           />
         )}
         {sheet && (
@@ -66,20 +66,20 @@ function Payday(sale: SaleProps): ReactElement {
                 icon="file"
                 label={t('payday.sheet.pdf')}
                 note={t('payday.sheet.pdfNote')}
-                onPress={() => send.run(() => papers.sheetPdf(sheet))}
+                onPress={() => send.run(() => documents.sheetPdf(sheet))}
               />
             )}
             <Row
               icon="table"
               label={t('payday.sheet.csv')}
               note={t('payday.sheet.csvNote')}
-              onPress={() => send.run(() => papers.sheetCsv(sheet))}
+              onPress={() => send.run(() => documents.sheetCsv(sheet))}
             />
             <Row
               icon="shieldCheck"
               label={t('payday.rows.share')}
               note={t('payday.rows.note')}
-              onPress={() => send.run(() => papers.namelessRows(sheet))}
+              onPress={() => send.run(() => documents.namelessRows(sheet))}
             />
           </>
         )}
@@ -107,7 +107,9 @@ function Payday(sale: SaleProps): ReactElement {
         icon="share"
         label={t(different ? 'payday.sheet.pdf' : 'payday.statement.pdf')}
         busy={send.busy}
-        onPress={() => send.run(sheet && different ? () => papers.sheetPdf(sheet) : papers.statementPdf)}
+        onPress={() =>
+          send.run(sheet && different ? () => documents.sheetPdf(sheet) : documents.statementPdf)
+        }
       />
     </>
   );
@@ -119,7 +121,7 @@ function Payday(sale: SaleProps): ReactElement {
       action={action}
     >
       <List
-        // Another amount starts again from the top, where it is labelled.
+        // A new key scrolls back to the top, where the different amount is named.
         key={different}
         data={sheet ? inSeatOrder(sheet.payout) : []}
         keyExtractor={({ seat }) => String(seat)}

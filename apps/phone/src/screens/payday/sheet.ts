@@ -9,7 +9,7 @@ import {
 import { formatFor, translator } from '../../i18n';
 import { nameOf } from '../../parts/pool/names';
 import { html, type Html } from './html';
-import { paper, type Printing } from './paper';
+import { printedPage, type PrintOptions } from './printed-page';
 
 export interface Sheet {
   payout: PayoutView;
@@ -61,7 +61,7 @@ export function sheetCsv(sheet: Sheet, language: Language): string {
   return payoutCsv({ ...payout, rows: inSeatOrder(payout) }, terms, labels, language);
 }
 
-export function sheetHtml(sheet: Sheet, printing: Printing): string {
+export function sheetHtml(sheet: Sheet, printing: PrintOptions): string {
   const { t } = translator(printing.language);
   const format = formatFor(printing.language);
   const { payout, terms } = sheet;
@@ -89,7 +89,7 @@ export function sheetHtml(sheet: Sheet, printing: Printing): string {
     </tr>`;
   });
   const label = differentAmountLabel(sheet, printing.language);
-  return paper({
+  return printedPage({
     ...printing,
     title: t('payday.sheet.title'),
     crop: terms.crop,

@@ -1,8 +1,8 @@
 import type { Language } from '@crop-pool/core';
 import { formatFor, translator } from '../../i18n';
-import { PARTS, shareAmounts, shareLedgers, type Line, type Sale } from '../../parts/pool/share-lines';
+import { PARTS, shareAmounts, shareSections, type Line, type Sale } from '../../parts/pool/share-lines';
 import { html, type Html } from './html';
-import { paper, type Printing } from './paper';
+import { printedPage, type PrintOptions } from './printed-page';
 
 const aliasOf = ({ view }: Sale): string =>
   view.members.find(({ seat }) => seat === view.mySeat)?.alias ?? '';
@@ -20,7 +20,7 @@ function table(lines: Line[]): Html {
   </table>`;
 }
 
-export function statementHtml(sale: Sale, printing: Printing): string {
+export function statementHtml(sale: Sale, printing: PrintOptions): string {
   const { t } = translator(printing.language);
   const amounts = shareAmounts(sale, printing.language);
   const summary = table([
@@ -31,13 +31,13 @@ export function statementHtml(sale: Sale, printing: Printing): string {
     })),
     { label: t('share.total'), note: t('share.totalNote'), figure: amounts.total, total: true },
   ]);
-  const ledgers = shareLedgers(sale, printing.language).map(
+  const ledgers = shareSections(sale, printing.language).map(
     ({ title, lines, footnote = '' }) =>
       html`<h2>${title}</h2>
         ${table(lines)}<small>${footnote}</small>`,
   );
   const lead = t('payday.statement.lead', { alias: aliasOf(sale), kept: amounts.kept });
-  return paper({
+  return printedPage({
     ...printing,
     title: t('payday.statement.title'),
     crop: sale.view.crop,

@@ -2,7 +2,7 @@ import { isWaiting, moreTime, pendingActions } from '@crop-pool/client';
 import { isOpenStage, type OpenStage, type PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useAction, useFarmer, useT } from '../../hooks';
-import { Receipt } from '../../parts/outbox/queued';
+import { SentStamp } from '../../parts/outbox/action-status';
 import type { PoolProps } from '../../parts/pool/pool-route';
 import { Button, Column, Notice, Progress, Section, space, Text } from '../../ui';
 
@@ -28,7 +28,7 @@ export function MoreTime({ pool, outbox, view }: PoolProps & { view: PoolView })
         {extensionsLeft > 0 && (
           <>
             <Progress value={asked / needed} label={t('pool.moreTime.tally', { asked, needed })} />
-            {(iAsked || waiting) && <Receipt waiting={waiting} label={t('common.receivedByPool')} />}
+            {(iAsked || waiting) && <SentStamp waiting={waiting} label={t('common.receivedByPool')} />}
             <Button
               variant="outline"
               icon={iAsked ? 'cross' : 'clock'}

@@ -2,7 +2,7 @@ import { moreTime, nextStep, stageOf } from '@crop-pool/client';
 import { isBefore } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useServerNow, useT } from '../../hooks';
-import { Unreceived } from '../../parts/outbox/queued';
+import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute } from '../../parts/pool/pool-route';
@@ -27,7 +27,7 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
   const { icon, page } = STEP_LOOKS[step];
   const forSale = Boolean(view?.buyerUrl) && isBefore(stage, 'delivery');
   const asks = moreTime(pool, outbox);
-  // A neighbour's plea for time is no use at the foot of the page.
+  // When neighbours ask for more time, that section moves up to where it is seen.
   const othersAsk = asks !== null && asks.askedCount > Number(asks.iAsked);
   const more = view && <MoreTime pool={pool} outbox={outbox} view={view} />;
   const invite = (): void => router.navigate(`/invite/${id}`);
@@ -42,7 +42,7 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       action={page && <Button icon={icon} label={t(`pool.go.${page}`)} onPress={() => openPage(id, page)} />}
     >
       <StepNow pool={pool} outbox={outbox} step={step} />
-      <Unreceived outbox={outbox} />
+      <UnreceivedActions outbox={outbox} />
       {view ? (
         <>
           {step !== 'watching' && (

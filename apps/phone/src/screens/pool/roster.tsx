@@ -26,7 +26,7 @@ function MemberRow({ member, view }: { member: MemberView; view: PoolView }): Re
   const format = useFormat();
   const { entryStatus, revealedKg } = member;
 
-  function standing(): Partial<RowProps> {
+  function rowEnd(): Partial<RowProps> {
     if (entryStatus === 'sealed') return { end: <Stamp icon="lock" label={t('pool.stamps.sealed')} /> };
     if (entryStatus !== 'revealed') {
       const awaited = view.stage === 'seal' && entryStatus === null;
@@ -34,13 +34,13 @@ function MemberRow({ member, view }: { member: MemberView; view: PoolView }): Re
         end: <Text variant="note">{t(awaited ? 'pool.roster.notSealed' : 'pool.roster.watching')}</Text>,
       };
     }
-    // Promises weigh the vote. After it they could only be held against a neighbour's delivery.
+    // Promised kg matter for the vote. After it they are hidden, so that nobody can work out who delivered short.
     return revealedKg !== null && isBefore(view.stage, 'delivery') ? { figure: format.kg(revealedKg) } : {};
   }
 
   const joined = t('pool.roster.joined', { time: format.dateTime(member.joinedAtMs) });
   return (
-    <Row start={<Initial name={member.alias} />} label={nameOf(t, member, view.mySeat)} {...standing()}>
+    <Row start={<Initial name={member.alias} />} label={nameOf(t, member, view.mySeat)} {...rowEnd()}>
       <WideNote text={joined} />
     </Row>
   );

@@ -7,7 +7,7 @@ import { entryOf } from '../../parts/pool/entry-rows';
 import { openPage } from '../../parts/pool/pool-page';
 import { Row, Section } from '../../ui';
 
-/** The pages that this farmer's sale has filled so far. */
+/** Links to the pool's pages that have something for this farmer so far. */
 export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): ReactElement | null {
   const t = useT();
   const format = useFormat();
@@ -31,8 +31,8 @@ export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): 
         <Row
           icon="tag"
           label={t('bids.title')}
-          {...((top?.standing === 'open' || top?.standing === 'accepted') && {
-            note: t(top.standing === 'open' ? 'bids.highest' : 'bids.status.accepted'),
+          {...((top?.status === 'open' || top?.status === 'accepted') && {
+            note: t(top.status === 'open' ? 'bids.highest' : 'bids.status.accepted'),
             figure: format.money(top.bid.amountMinor, view),
           })}
           onPress={() => openPage(id, 'bids')}

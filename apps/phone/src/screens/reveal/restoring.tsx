@@ -3,14 +3,14 @@ import { LIMITS } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { useAction, useFarmer, useFormat, useT } from '../../hooks';
 import { PoolPage } from '../../parts/pool/pool-page';
-import { Button, Field, Notice, Progress, useTypedKg } from '../../ui';
+import { Button, Field, Notice, Progress, useKgField } from '../../ui';
 
 /** The entry was sealed on another phone, and this one is searching for its weight. */
 export function Restoring({ pool, searchedKg }: { pool: PoolState; searchedKg: number }): ReactElement {
   const t = useT();
   const format = useFormat();
   const farmer = useFarmer();
-  const qtyKg = useTypedKg('guessKg');
+  const qtyKg = useKgField('guessKg');
   const [wrongKg, setWrongKg] = useState<number>();
   const guess = useAction(async () => {
     const kg = qtyKg.submit();

@@ -2,7 +2,7 @@ import { pendingActions } from '@crop-pool/client';
 import type { EntryStatus } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useAction, useFarmer, useT } from '../../hooks';
-import { Unreceived } from '../../parts/outbox/queued';
+import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { entryOf, EntryRows } from '../../parts/pool/entry-rows';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute, Unavailable } from '../../parts/pool/pool-route';
@@ -51,7 +51,7 @@ export const RevealScreen = poolRoute(function RevealPage({ pool, outbox }) {
         />
       )}
       <Notice tone="danger" text={reveal.error} />
-      <Unreceived outbox={outbox.filter(({ kind }) => kind === 'reveal')} />
+      <UnreceivedActions outbox={outbox.filter(({ kind }) => kind === 'reveal')} />
       <EntryRows entry={entryOf(pool)} />
     </PoolPage>
   );

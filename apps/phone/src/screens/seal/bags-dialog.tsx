@@ -2,7 +2,7 @@ import { bagsToKg, LIMITS, parseWhole } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useFormat, useT } from '../../hooks';
 import { inputText } from '../../i18n';
-import { Dialog, Field, FieldError, Total, useTyped, useTypedKg } from '../../ui';
+import { Dialog, Field, FieldError, Total, useNumberField, useKgField } from '../../ui';
 
 export function BagsDialog({
   onTotal,
@@ -13,8 +13,10 @@ export function BagsDialog({
 }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const bags = useTyped('bags', { read: (text, language) => parseWhole(text, language, 1, LIMITS.qtyKg) });
-  const eachKg = useTypedKg('bagKg');
+  const bags = useNumberField('bags', {
+    read: (text, language) => parseWhole(text, language, 1, LIMITS.qtyKg),
+  });
+  const eachKg = useKgField('bagKg');
   const total = bags.value !== null && eachKg.value !== null ? bagsToKg(bags.value, eachKg.value) : null;
 
   const submit = (): void => {

@@ -17,7 +17,7 @@ export function CameraPage({ onPhoto, onBack }: CameraPageProps): ReactElement {
 
   if (permission.value === false) return <Denied onRetry={permission.reload} onBack={onBack} />;
   if (permission.value && !broken)
-    return <Shooting onPhoto={onPhoto} onBack={onBack} onError={() => setBroken(true)} />;
+    return <TakePhoto onPhoto={onPhoto} onBack={onBack} onError={() => setBroken(true)} />;
   const retry = (): void => {
     setBroken(false);
     permission.reload();
@@ -58,7 +58,7 @@ function Denied({ onRetry, onBack }: { onRetry(): void; onBack(): void }): React
   );
 }
 
-function Shooting({ onPhoto, onBack, onError }: CameraPageProps & { onError(): void }): ReactElement {
+function TakePhoto({ onPhoto, onBack, onError }: CameraPageProps & { onError(): void }): ReactElement {
   const t = useT();
   const styles = useStyles();
   const { Viewfinder } = usePorts().camera;

@@ -17,7 +17,7 @@ import {
   Notice,
   Toggle,
   useLeaveGuard,
-  useTypedKg,
+  useKgField,
 } from '../../ui';
 import { BagsDialog } from './bags-dialog';
 import { CameraPage } from './camera-page';
@@ -31,11 +31,11 @@ export function SealForm({ pool, outbox }: PoolProps): ReactElement {
   const refusal = refusedActions(outbox).findLast(({ kind }) => kind === 'seal');
   const earlier = pool.opening?.status === 'stored' ? pool.opening : null;
 
-  const qtyKg = useTypedKg('qtyKg', { initialKg: earlier?.qtyKg });
+  const qtyKg = useKgField('qtyKg', { initialKg: earlier?.qtyKg });
   const [grade, setGrade] = useDraft<Grade | null>('grade', earlier?.grade ?? null);
   const [photoUri, setPhotoUri] = useDraft<string | null>('photoUri', null);
   const [autoReveal, setAutoReveal] = useDraft('autoReveal', earlier?.autoReveal ?? true);
-  const [helper, setHelper] = useState<'bags' | 'camera' | null>(null);
+  const [openTool, setOpenTool] = useState<'bags' | 'camera' | null>(null);
   const [submitted, setSubmitted] = useState(false);
   const [toConfirm, setToConfirm] = useState<SealInput | null>(null);
   const guard = useLeaveGuard(Boolean(photoUri || (!earlier && (qtyKg.field.value || grade))));
@@ -43,7 +43,7 @@ export function SealForm({ pool, outbox }: PoolProps): ReactElement {
     await farmer.seal(entry);
     if (refusal) await farmer.dismiss(refusal.requestId);
   });
-  const closeHelper = (): void => setHelper(null);
+  const closeTool = (): void => setOpenTool(null);
 
   function review(): void {
     const kg = qtyKg.submit();
@@ -56,13 +56,13 @@ export function SealForm({ pool, outbox }: PoolProps): ReactElement {
 
   function keepPhoto(uri: string): void {
     setPhotoUri(uri);
-    closeHelper();
+    closeTool();
   }
 
-  if (helper === 'camera') {
+  if (openTool === 'camera') {
     return (
       <>
-        <CameraPage onPhoto={keepPhoto} onBack={closeHelper} />
+        <CameraPage onPhoto={keepPhoto} onBack={closeTool} />
         {guard.dialog}
       </>
     );
@@ -88,7 +88,7 @@ export function SealForm({ pool, outbox }: PoolProps): ReactElement {
             variant="outline"
             icon="sack"
             label={t('seal.bags.open')}
-            onPress={() => setHelper('bags')}
+            onPress={() => setOpenTool('bags')}
           />
         </Inline>
       </Column>
@@ -111,7 +111,7 @@ export function SealForm({ pool, outbox }: PoolProps): ReactElement {
       <PhotoField
         photoUri={photoUri}
         error={submitted && !photoUri ? t('seal.photo.missing') : null}
-        onPress={() => setHelper('camera')}
+        onPress={() => setOpenTool('camera')}
       />
       <Toggle
         label={t('seal.autoReveal')}
@@ -120,7 +120,7 @@ export function SealForm({ pool, outbox }: PoolProps): ReactElement {
         onChange={setAutoReveal}
       />
 
-      {helper === 'bags' && <BagsDialog onTotal={(kg) => qtyKg.setText(String(kg))} onClose={closeHelper} />}
+      {openTool === 'bags' && <BagsDialog onTotal={(kg) => qtyKg.setText(String(kg))} onClose={closeTool} />}
       {toConfirm && (
         <Dialog
           open

@@ -1,6 +1,6 @@
 import { isWaiting, pendingActions, stageOf } from '@crop-pool/client';
 import { useT } from '../../hooks';
-import { Unreceived } from '../../parts/outbox/queued';
+import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { entryOf, EntryRows } from '../../parts/pool/entry-rows';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute } from '../../parts/pool/pool-route';
@@ -35,7 +35,7 @@ export const SealScreen = poolRoute(function SealPage({ pool, outbox }) {
       ) : (
         <Empty icon="clock" title={t('seal.closedTitle')} text={t('seal.closedText')} />
       )}
-      <Unreceived outbox={outbox.filter(({ kind }) => kind === 'seal')} />
+      <UnreceivedActions outbox={outbox.filter(({ kind }) => kind === 'seal')} />
       {(sealed || queued) && <EntryRows entry={entryOf(pool)} />}
       {open && opening?.status === 'stored' && (
         <Notice

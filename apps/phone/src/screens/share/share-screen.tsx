@@ -5,7 +5,13 @@ import { useLanguage, useT } from '../../hooks';
 import { KeptFigure } from '../../parts/pool/kept-figure';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
 import { saleRoute, type SaleProps } from '../../parts/pool/pool-route';
-import { PARTS, shareAmounts, shareLedgers, type Ledger, type Part } from '../../parts/pool/share-lines';
+import {
+  PARTS,
+  shareAmounts,
+  shareSections,
+  type ShareSection,
+  type Part,
+} from '../../parts/pool/share-lines';
 import {
   Bar,
   Button,
@@ -80,14 +86,14 @@ function MyShare(sale: SaleProps): ReactElement {
           onPress={() => openPage(pool.id, 'payday')}
         />
       </View>
-      {shareLedgers(sale, language).map((ledger) => (
-        <LedgerSection key={ledger.title} {...ledger} />
+      {shareSections(sale, language).map((section) => (
+        <LinesSection key={section.title} {...section} />
       ))}
     </PoolPage>
   );
 }
 
-function LedgerSection({ title, lines, footnote }: Ledger): ReactElement {
+function LinesSection({ title, lines, footnote }: ShareSection): ReactElement {
   return (
     <Section title={title}>
       {lines.map(({ total, note, ...line }, at) =>

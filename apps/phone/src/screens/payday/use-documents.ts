@@ -1,11 +1,11 @@
 import { namelessRowsLine } from '@crop-pool/core';
 import { useLanguage, usePorts, useT } from '../../hooks';
 import type { Sale } from '../../parts/pool/share-lines';
-import type { Printing } from './paper';
+import type { PrintOptions } from './printed-page';
 import { sheetCsv, sheetHtml, type Sheet } from './sheet';
 import { statementHtml, statementText } from './statement';
 
-export interface Papers {
+export interface Documents {
   statementPdf(): Promise<void>;
   statementText(): Promise<void>;
   sheetPdf(sheet: Sheet): Promise<void>;
@@ -14,12 +14,12 @@ export interface Papers {
 }
 
 /** Each hands one document to the phone's share sheet. */
-export function usePapers(sale: Sale): Papers {
+export function useDocuments(sale: Sale): Documents {
   const t = useT();
   const language = useLanguage();
   const { device, sharing } = usePorts();
   const { crop } = sale.view;
-  const printing = (): Printing => ({ language, nowMs: device.serverNowMs() });
+  const printing = (): PrintOptions => ({ language, nowMs: device.serverNowMs() });
   const fileName = ({ payout, acceptedMinor }: Sheet, extension: string): string =>
     `${t(payout.bidMinor === acceptedMinor ? 'payday.sheet.file' : 'payday.paid.file', { crop })}.${extension}`;
   return {

@@ -4,7 +4,7 @@ import { useDraft, useFormat, useLanguage, useT } from '../hooks';
 import { inputText } from '../i18n';
 import type { FieldProps } from './field';
 
-export interface Typed<Value> {
+export interface NumberField<Value> {
   /** Null until what is typed can be read. */
   value: Value | null;
   field: Omit<FieldProps, 'label'>;
@@ -20,11 +20,11 @@ interface Reader<Value> {
   initial?: string;
 }
 
-/** A number as a farmer types it. It is echoed at once, and faulted only once it has been submitted. */
-export function useTyped<Value>(
+/** The state of a `Field` for a number. The value is echoed while typing; an error shows only after `submit`. */
+export function useNumberField<Value>(
   name: string,
   { read, echo, unit, initial = '' }: Reader<Value>,
-): Typed<Value> {
+): NumberField<Value> {
   const t = useT();
   const [text, setText] = useDraft(name, initial);
   const [submitted, setSubmitted] = useState(false);
@@ -50,12 +50,12 @@ export function useTyped<Value>(
   };
 }
 
-export function useTypedKg(
+export function useKgField(
   name: string,
   { minKg = 1, initialKg }: { minKg?: number; initialKg?: number } = {},
-): Typed<number> {
+): NumberField<number> {
   const t = useT();
-  return useTyped(name, {
+  return useNumberField(name, {
     read: (text, language) => parseKg(text, language, minKg),
     echo: useFormat().kg,
     unit: t('common.kgUnit'),

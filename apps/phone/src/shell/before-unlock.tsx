@@ -2,8 +2,8 @@ import { currentFarmerState, type DeviceState } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDeviceState, useT } from '../hooks';
+import { ErasedScreen, KeyLostScreen, UnreadableScreen } from '../screens/lock/cannot-open-screens';
 import { LockScreen } from '../screens/lock/lock-screen';
-import { ErasedScreen, KeyLostScreen, UnreadableScreen } from '../screens/lock/trouble-screens';
 import { Onboarding } from '../screens/onboarding/onboarding';
 import { makeStyles, Text } from '../ui';
 
@@ -11,8 +11,8 @@ export function isAdmitted(state: DeviceState): boolean {
   return state.phase === 'unlocked' && currentFarmerState(state)?.link !== 'erased';
 }
 
-/** Whatever stands between the person holding the phone and the pools. */
-export function Gate(): ReactElement {
+/** The screen shown while the pools cannot be: start-up, onboarding, the lock, or why the data cannot be opened. */
+export function BeforeUnlock(): ReactElement {
   switch (useDeviceState((state) => state.phase)) {
     case 'starting':
       return <Starting />;

@@ -4,14 +4,14 @@ import { Restore } from '../../parts/words/restore';
 import { Button, DeliberateButton, Empty, Notice, Screen, type IconName } from '../../ui';
 import { StartOver } from './start-over';
 
-interface TroubleProps {
+interface CannotOpenProps {
   kind: 'keyLost' | 'unreadable' | 'erased';
   icon: IconName;
-  /** The ways on. */
+  /** Buttons for what the farmer can do about it. */
   children: ReactNode;
 }
 
-function Trouble({ kind, icon, children }: TroubleProps): ReactElement {
+function CannotOpen({ kind, icon, children }: CannotOpenProps): ReactElement {
   const t = useT();
   const text = t(`lock.${kind}.text`);
   return (
@@ -26,10 +26,10 @@ export function KeyLostScreen(): ReactElement {
   const [restoring, setRestoring] = useState(false);
   if (restoring) return <Restore intro={t('onboarding.restore.intro')} onBack={() => setRestoring(false)} />;
   return (
-    <Trouble kind="keyLost" icon="key">
+    <CannotOpen kind="keyLost" icon="key">
       <Button icon="key" label={t('onboarding.welcome.restore')} onPress={() => setRestoring(true)} />
       <StartOver label={t('lock.lostWords')} />
-    </Trouble>
+    </CannotOpen>
   );
 }
 
@@ -38,11 +38,11 @@ export function UnreadableScreen(): ReactElement {
   const device = useDevice();
   const retry = useAction(() => device.start());
   return (
-    <Trouble kind="unreadable" icon="phone">
+    <CannotOpen kind="unreadable" icon="phone">
       <Notice tone="danger" text={retry.error} />
       <Button icon="refresh" label={t('common.tryAgain')} busy={retry.busy} onPress={retry.run} />
       <StartOver label={t('lock.unreadable.giveUp')} />
-    </Trouble>
+    </CannotOpen>
   );
 }
 
@@ -51,9 +51,9 @@ export function ErasedScreen(): ReactElement {
   const farmer = useFarmer();
   const wipe = useAction(() => farmer.remove());
   return (
-    <Trouble kind="erased" icon="trash">
+    <CannotOpen kind="erased" icon="trash">
       <Notice tone="danger" text={wipe.error} />
       <DeliberateButton label={t('lock.erased.clear')} busy={wipe.busy} onPress={wipe.run} />
-    </Trouble>
+    </CannotOpen>
   );
 }

@@ -3,12 +3,12 @@ import { formatFor, translator } from '../../i18n';
 import { PALETTES } from '../../ui/theme';
 import { html, type Html } from './html';
 
-export interface Printing {
+export interface PrintOptions {
   language: Language;
   nowMs: number;
 }
 
-interface Paper extends Printing {
+interface PrintedPage extends PrintOptions {
   title: string;
   crop: string;
   provisional: boolean;
@@ -17,7 +17,7 @@ interface Paper extends Printing {
 
 const { cover, gilt, ink, inkSoft, rule, stamp } = PALETTES.light;
 
-// No filled grounds: printers drop them, and ink is dear.
+// No background colours: printers drop them, and ink is expensive.
 // prettier-ignore
 const STYLE = html`<style>
   @page { margin: 16mm }
@@ -43,7 +43,7 @@ const STYLE = html`<style>
 </style>`;
 
 /** A whole page for printing, with nothing to fetch. */
-export function paper({ title, crop, provisional, body, language, nowMs }: Paper): string {
+export function printedPage({ title, crop, provisional, body, language, nowMs }: PrintedPage): string {
   const { t } = translator(language);
   return html`<!doctype html>
     <html lang="${language}" dir="${directionOf(language)}">

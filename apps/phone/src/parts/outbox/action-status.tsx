@@ -7,7 +7,7 @@ import { Stamp, type StampProps } from '../../ui';
 import { ActionRow } from './action-row';
 
 /** The actions that the pool does not have: those on their way, and those that it refused. */
-export function Unreceived({ outbox }: { outbox: Outbox }): ReactElement | null {
+export function UnreceivedActions({ outbox }: { outbox: Outbox }): ReactElement | null {
   const actions = outbox.filter(({ status }) => status !== 'received');
   if (actions.length === 0) return null;
   return (
@@ -21,12 +21,14 @@ export function Unreceived({ outbox }: { outbox: Outbox }): ReactElement | null 
 
 export function Refusals({ outbox, kinds }: { outbox: Outbox; kinds: FarmerCommandName[] }): ReactElement {
   return (
-    <Unreceived outbox={outbox.filter(({ status, kind }) => status === 'refused' && kinds.includes(kind))} />
+    <UnreceivedActions
+      outbox={outbox.filter(({ status, kind }) => status === 'refused' && kinds.includes(kind))}
+    />
   );
 }
 
-/** In pencil while only this phone has it, and stamped once the pool does. */
-export function Receipt({ waiting, ...stamp }: StampProps & { waiting: boolean }): ReactElement {
+/** Shows "Saved on this phone" until the pool has the action, and then the given stamp. */
+export function SentStamp({ waiting, ...stamp }: StampProps & { waiting: boolean }): ReactElement {
   const t = useT();
   return waiting ? (
     <Stamp kind="pencil" label={t('common.savedOnPhone')} large={stamp.large} />
