@@ -63,6 +63,7 @@ export function view(changes: Partial<PoolView> = {}): PoolView {
     stage: 'seal',
     cancelReason: null,
     graceEndsAtMs: null,
+    round: 1,
     extensionCount: 0,
     mySeat: 1,
     myEntry: entry('revealed'),

@@ -12,6 +12,8 @@ export const LIMITS = {
   bodyBytes: 65_536,
   deadlineDays: 366,
   extensions: 14,
+  rounds: 10,
+  replacedRequests: 20,
   aliasChars: 24,
   cropChars: 40,
   buyerLabelChars: 40,

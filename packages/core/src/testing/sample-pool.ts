@@ -141,6 +141,7 @@ export class SamplePool {
       stage: this.stage,
       cancelReason: null,
       graceEndsAtMs: null,
+      round: 1,
       extensionCount: 0,
       mySeat: 1,
       myEntry: { ...this.seat(1), id: POOL_ID, sackId: 'a'.repeat(24), sealedAtMs: 0 },

@@ -1,4 +1,6 @@
-import type * as z from 'zod';
+import * as z from 'zod';
+import { LIMITS } from '../constants/limits';
+import { fields } from './basics/fields';
 import { ACCOUNTS } from './subjects/accounts';
 import { BIDS } from './subjects/bids';
 import { DECISIONS } from './subjects/decisions';
@@ -32,7 +34,17 @@ export type CommandResult<N extends CommandName> = z.output<(typeof COMMANDS)[N]
 
 export const COMMAND_NAMES = Object.keys(COMMANDS) as CommandName[];
 
-/** POST `{requestId, ...input}`. The answer is 200 `{result}`, 409 `{code: ALREADY_APPLIED, result}` or a problem. */
+/** The fields that every command takes beside its input. */
+export const requestEnvelope = z.object({
+  requestId: fields.uuid,
+  /** The round that the request was made in. In any other round it is refused. */
+  round: fields.serial.optional(),
+  /** Requests that the sender has abandoned for this one. Any that has not arrived yet is refused when it does. */
+  replaces: z.array(fields.uuid).max(LIMITS.replacedRequests).optional(),
+});
+export type RequestEnvelope = z.output<typeof requestEnvelope>;
+
+/** POST `{...envelope, ...input}`. The answer is 200 `{result}`, 409 `{code: ALREADY_APPLIED, result}` or a problem. */
 export function commandPath(name: CommandName): string {
   return `/v1/${name}`;
 }

@@ -20,6 +20,8 @@ export type MemberView = z.output<typeof memberView>;
 /** The part that changes only a few times in a sale. */
 const poolBase = z.object({
   stage: z.enum(STAGES),
+  /** Which try at selling this is. */
+  round: fields.serial.default(1),
   /** One of `CANCEL_REASONS`, or a newer server's. */
   cancelReason: z.string().nullable(),
   ...MEMBERSHIP.baseFields,

@@ -3,9 +3,9 @@ import {
   COMMAND_NAMES,
   commandPath,
   COMMANDS,
-  fields,
   QUERIES,
   QUERY_NAMES,
+  requestEnvelope,
 } from '@crop-pool/core';
 import type { CommandName, CommandRule, QueryName, QueryRule } from '@crop-pool/core';
 import type { FastifyInstance } from 'fastify';
@@ -18,7 +18,7 @@ import { parseInput } from '../http/parse-input';
 
 function addCommand(app: FastifyInstance, services: Services, name: CommandName): void {
   const rule: CommandRule = COMMANDS[name];
-  const body = rule.input.extend({ requestId: fields.uuid });
+  const body = rule.input.extend(requestEnvelope.shape);
   const applied = z.object({ result: rule.result });
   const answers = { 200: applied, 409: applied.extend({ code: z.literal(ALREADY_APPLIED) }) };
 
@@ -30,8 +30,15 @@ function addCommand(app: FastifyInstance, services: Services, name: CommandName)
         rule.who === 'buyer'
           ? await buyerCaller(services, request, bearerToken(request))
           : farmerCaller(services, request);
-      const { requestId, ...input } = parseInput(body, request.body);
-      const command = { caller, requestId, input, sent: request.body } as CommandCall<CommandName>;
+      const { requestId, round, replaces, ...input } = parseInput(body, request.body);
+      const command = {
+        caller,
+        requestId,
+        round,
+        replaces,
+        input,
+        sent: request.body,
+      } as CommandCall<CommandName>;
       const answer = await runCommand(services, name, command);
       const result = rule.result.encode(answer.result);
       reply.code(answer.repeated ? 409 : 200);

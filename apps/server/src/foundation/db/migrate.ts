@@ -4,11 +4,13 @@ import type { Database } from './database';
 import { renumberIfRestored } from './restore';
 import * as firstSchema from './migrations/001-first-schema';
 import * as factsStoredOnce from './migrations/002-facts-stored-once';
+import * as rounds from './migrations/003-rounds';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS = {
   '001-first-schema': firstSchema,
   '002-facts-stored-once': factsStoredOnce,
+  '003-rounds': rounds,
 };
 
 const MIGRATION_LOCK = 7_274_001;

@@ -16,6 +16,7 @@ interface Pools extends DeadlineColumns {
   expected_farmers: number;
   created_at_ms: number;
   stage: Generated<Stage>;
+  round: Generated<number>;
   cancel_reason: CancelReason | null;
   grace_ends_at_ms: number | null;
   extension_count: Generated<number>;

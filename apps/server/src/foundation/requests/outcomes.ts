@@ -1,11 +1,10 @@
-import type { ProblemCode } from '@crop-pool/core';
+import type { ProblemCode, RequestEnvelope } from '@crop-pool/core';
 import type { Row, Sql } from '../db/tables';
 import type { Caller } from '../services/callers';
 import { fingerprintOf, type RequestContent } from './fingerprint';
 
-export interface CommandRequest extends RequestContent {
+export interface CommandRequest extends RequestContent, RequestEnvelope {
   caller: Caller;
-  requestId: string;
 }
 
 /** What a request was answered the first time: a result or a refusal. */
@@ -25,25 +24,26 @@ export function findOutcomes(db: Sql, caller: Caller, requestIds: string[]): Pro
     .execute();
 }
 
-/** Returns false, and stores nothing, if this requestId has an outcome already. */
+/** Returns false if this requestId has an outcome already. Refuses ahead each replaced request that has none. */
 export async function storeOutcome(
   db: Sql,
   request: CommandRequest,
   outcome: { result: object } | { refusal: ProblemCode },
   nowMs: number,
 ): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await db
+  const { caller, requestId, replaces = [] } = request;
+  const shared = { actor: actorOf(caller), received_at_ms: nowMs };
+  const replaced = { ...shared, refusal: 'request_replaced', fingerprint: Buffer.alloc(0) } as const;
+  const stored = await db
     .insertInto('requests')
-    .values({
-      ...outcome,
-      actor: actorOf(request.caller),
-      request_id: request.requestId,
-      fingerprint: fingerprintOf(request),
-      received_at_ms: nowMs,
-    })
+    .values([
+      { ...shared, ...outcome, request_id: requestId, fingerprint: fingerprintOf(request) },
+      ...replaces.map((request_id) => ({ ...replaced, request_id })),
+    ])
     .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === 1n;
+    .returning('request_id')
+    .execute();
+  return stored.some(({ request_id }) => request_id === requestId);
 }
 
 export async function deleteOutcomes(db: Sql, caller: Caller): Promise<void> {

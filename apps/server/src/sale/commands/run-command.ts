@@ -9,7 +9,7 @@
  * itself, so that a delayed copy of a request that was shown as refused cannot take effect later.
  */
 import { accessProblem, COMMANDS, PROBLEMS, Refusal } from '@crop-pool/core';
-import type { CommandName, CommandResult, CommandRule } from '@crop-pool/core';
+import type { CommandName, CommandResult, CommandRule, RequestEnvelope } from '@crop-pool/core';
 import type { Sql } from '../../foundation/db/tables';
 import type { Command } from '../../foundation/handlers/handler';
 import { matchesFingerprint } from '../../foundation/requests/fingerprint';
@@ -37,7 +37,7 @@ function namedPoolId({ name, caller, input }: CommandRequest): string | null {
 }
 
 async function apply(services: Services, request: CommandRequest): Promise<unknown> {
-  const { name, caller, requestId, input } = request;
+  const { name, caller, requestId, round, input } = request;
   const rule: CommandRule = COMMANDS[name];
   const handler: AnyHandler = HANDLERS[name];
   const poolId = namedPoolId(request);
@@ -56,6 +56,7 @@ async function apply(services: Services, request: CommandRequest): Promise<unkno
     for (const locked of lockedPools) await applyOverdue(locked);
     const pool = lockedPools.find(({ id }) => id === poolId);
     const member = farmer?.seat ? { entryStatus: farmer.entry?.status ?? null } : null;
+    if (pool && member && round && round !== pool.row.round) throw new Refusal('round_over');
     const problem = pool ? accessProblem(rule, pool.row.stage, member) : poolId && 'unknown_pool';
     if (problem) throw new Refusal(problem);
 
@@ -82,13 +83,14 @@ async function firstAnswer(db: Sql, request: CommandRequest): Promise<unknown> {
   const [outcome] = await findOutcomes(db, request.caller, [request.requestId]);
   // The farmer has just deleted their data, and their outcomes with it.
   if (!outcome) throw new Refusal('unavailable');
-  if (!matchesFingerprint(request, outcome.fingerprint)) throw new Refusal('request_id_reused');
+  // A replaced request is refused before it arrives, so its content is not known.
+  if (outcome.refusal !== 'request_replaced' && !matchesFingerprint(request, outcome.fingerprint))
+    throw new Refusal('request_id_reused');
   if (outcome.refusal) throw new Refusal(outcome.refusal);
   return COMMANDS[request.name].result.parse(outcome.result);
 }
 
-export interface CommandCall<Name extends CommandName> extends Command<Name> {
-  requestId: string;
+export interface CommandCall<Name extends CommandName> extends Command<Name>, RequestEnvelope {
   /** The fields that `input` was parsed from. Left out by a caller that builds `input` itself. */
   sent?: object;
 }
@@ -103,10 +105,10 @@ export interface CommandAnswer<Name extends CommandName> {
 export async function runCommand<Name extends CommandName>(
   services: Services,
   name: Name,
-  { caller, requestId, input, sent = input as object }: CommandCall<Name>,
+  call: CommandCall<Name>,
 ): Promise<CommandAnswer<Name>> {
   const { db, clock } = services;
-  const request = { name, caller, requestId, input, sent } as CommandRequest;
+  const request = { name, sent: call.input, ...call } as CommandRequest;
   try {
     return { result: (await apply(services, request)) as CommandResult<Name>, repeated: false };
   } catch (error) {

@@ -34,6 +34,7 @@ async function baseView(viewer: Viewer, visible: Visibility, publicUrl: string):
     buyerUrl: visible.buyerLink ? publicUrl + buyerPagePath(pool.buyer_token) : null,
     createdAtMs: pool.created_at_ms,
     stage: pool.stage,
+    round: pool.round,
     cancelReason: pool.cancel_reason,
     graceEndsAtMs: pool.grace_ends_at_ms,
     extensionCount: pool.extension_count,

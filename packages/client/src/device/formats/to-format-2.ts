@@ -5,6 +5,8 @@ import type { KeyValueStore } from '../../api/ports';
 import { fromJson } from '../../foundation/runtime/json';
 
 const FARMER_KEY = /^(lockout|token|outbox|poolsKnown|photos|(pool|witness|payout):.*)$/;
+/** Format 1 knew no rounds, so it made these in the first. */
+const ROUND_KINDS = ['vote', 'delivery', 'confirm', 'extend'];
 
 const vault = z.object({ farmerId: z.hex().length(64) });
 const outbox = z.looseObject({ actions: z.array(z.unknown()) });
@@ -16,7 +18,9 @@ function withBodies(text: string): string {
   if (!stored) return text;
   const actions = stored.actions.map((each) => {
     const { data } = action.safeParse(each);
-    return data ? { ...data, body: JSON.stringify({ requestId: data.requestId, ...data.input }) } : each;
+    if (!data) return each;
+    const round = ROUND_KINDS.includes(String(data.kind)) ? 1 : undefined;
+    return { ...data, body: JSON.stringify({ requestId: data.requestId, ...data.input, round }) };
   });
   return JSON.stringify({ ...stored, actions });
 }

@@ -1,5 +1,8 @@
-import { COMMANDS, isOpenStage, type CommandRule, type PoolTerms, type PoolView } from '@crop-pool/core';
+import { COMMANDS, isOpenStage, LIMITS, requestEnvelope } from '@crop-pool/core';
+import type { CommandRule, PoolTerms, PoolView, RequestEnvelope } from '@crop-pool/core';
 import type { QueuedAction } from '../../api/state';
+import { toJson } from '../../foundation/runtime/json';
+import { isWaiting } from '../../selectors/actions';
 
 export type Schedule = PoolTerms & Partial<Pick<PoolView, 'graceEndsAtMs'>>;
 
@@ -10,12 +13,43 @@ export function deadlineOf(action: QueuedAction, schedule: Schedule | undefined)
   if (action.kind === 'create' || action.kind === 'join') return deadlinesMs.seal;
   if (action.kind === 'extend') return deadlinesMs[action.input.stage];
   if (action.kind === 'confirm' && graceEndsAtMs) return graceEndsAtMs;
-  const lastStage = (COMMANDS[action.kind] as CommandRule).stages?.at(-1);
+  const lastStage = ruleOf(action).stages?.at(-1);
   return lastStage && isOpenStage(lastStage) ? deadlinesMs[lastStage] : null;
 }
 
-/** Equal for actions that answer the same question, so that the later overrules the earlier, as with two votes. */
-export function questionOf({ kind, poolId, input }: QueuedAction): string {
-  const { sackId, seat, blockId } = input as Record<string, unknown>;
-  return [kind === 'leave' ? 'join' : kind, poolId, sackId ?? seat ?? blockId].join();
+type Answer = Pick<QueuedAction, 'kind' | 'poolId'> & { input: Record<string, unknown> };
+
+const ruleOf = ({ kind }: Answer): CommandRule => COMMANDS[kind];
+
+function questionOf(action: Answer): string {
+  const { kind, poolId, input } = action;
+  return [
+    poolId,
+    ruleOf(action).question?.(input) ?? [kind === 'leave' ? 'join' : kind, input.sackId ?? input.blockId],
+  ].join();
+}
+
+const envelopeOf = ({ body }: QueuedAction): RequestEnvelope => requestEnvelope.parse(JSON.parse(body));
+
+/** The queued action that says the same as this one, as after a double tap. */
+export function sameAction(queued: QueuedAction[], action: QueuedAction): QueuedAction | undefined {
+  const last = queued.findLast(
+    (other) => other.status !== 'refused' && questionOf(other) === questionOf(action),
+  );
+  const content = (each: QueuedAction): string => toJson([each.input, envelopeOf(each).round]);
+  return last && content(last) === content(action) ? last : undefined;
+}
+
+/** The unsent or refused answers to the question that this action answers anew. */
+export function overruledBy(queued: QueuedAction[], action: Answer): QueuedAction[] {
+  if (!ruleOf(action).question) return [];
+  return queued.filter((other) => other.status !== 'received' && questionOf(other) === questionOf(action));
+}
+
+/** The abandoned requests of which a copy may still be on its way to the server. */
+export function replacedRequestIds(queued: QueuedAction[], action: Answer): string[] | undefined {
+  const ids = overruledBy(queued, action)
+    .filter(isWaiting)
+    .flatMap((other) => [...(envelopeOf(other).replaces ?? []), other.requestId]);
+  return ids.length ? ids.slice(-LIMITS.replacedRequests) : undefined;
 }

@@ -30,9 +30,16 @@ test('a double tap queues once', async () => {
   expect(phone.files.values.size).toBe(1);
 });
 
-test('a change of mind, and a change back, are no double taps', async () => {
-  for (const bidId of [1, 1, 2, 1]) await phone.farmer.queue('vote', { poolId, bidId });
-  expect(kinds()).toEqual(['create', 'vote', 'vote', 'vote']);
+test('after a change of mind and a change back, one vote waits, and it names the two that it replaces', async () => {
+  const ids = [];
+  for (const bidId of [1, 1, 2, 1]) ids.push(await phone.farmer.queue('vote', { poolId, bidId }));
+  expect(kinds()).toEqual(['create', 'vote']);
+  expect(JSON.parse(phone.state().outbox[1]!.body)).toEqual({
+    requestId: ids[3],
+    poolId,
+    bidId: 1,
+    replaces: [ids[0], ids[2]],
+  });
 });
 
 test('a second, different seal leaves the first opening alone', async () => {

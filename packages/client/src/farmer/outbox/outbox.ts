@@ -7,7 +7,7 @@ import type { Lifetime } from '../../foundation/runtime/lifetime';
 import { newUuid } from '../../foundation/runtime/uuid';
 import type { Records } from '../../foundation/storage/records';
 import type { ActionOf } from '../../selectors/actions';
-import { deadlineOf, questionOf, type Schedule } from './action-rules';
+import { deadlineOf, overruledBy, replacedRequestIds, sameAction, type Schedule } from './action-rules';
 import { loadOutbox, OUTBOX, termsInUse, type OutboxRecord } from './stored-outbox';
 
 type Progress = Partial<Pick<QueuedAction, 'attempts' | 'status' | 'lastError' | 'upload'>>;
@@ -52,7 +52,10 @@ export class Outbox {
     const input = fromJson(COMMANDS[kind].input, toJson(given));
     if (!input) throw new FarmerError('invalid_request');
     const requestId = newUuid(this.lifetime.ports);
-    const request = { requestId, kind, body: commandBody(requestId, input), input, poolId };
+    const round = poolId && 'inRound' in COMMANDS[kind] ? this.host.view(poolId)?.round : undefined;
+    const replaces = replacedRequestIds(this.actions, { kind, poolId, input });
+    const body = commandBody(requestId, { ...input, round, replaces });
+    const request = { requestId, kind, body, input, poolId };
     const progress = { attempts: 0, status: 'waiting', lastError: null, upload: null };
     const action = {
       ...request,
@@ -64,15 +67,14 @@ export class Outbox {
 
   /**
    * Queues what the farmer did, in one write with `alongside`, and returns its requestId. The same thing done twice
-   * in a row is queued once. Throws `storage_full`, with nothing changed, if it cannot be saved.
+   * in a row is queued once, and a new choice drops the one that it overrules. Throws `storage_full`, with nothing
+   * changed, if it cannot be saved.
    */
   queueOrThrow(action: QueuedAction, alongside?: Partial<OutboxRecord>): string {
-    const question = questionOf(action);
-    const last = this.actions.findLast(
-      (other) => other.status !== 'refused' && questionOf(other) === question,
-    );
-    if (last && toJson(last.input) === toJson(action.input)) return last.requestId;
-    const changes = { ...alongside, actions: [...this.actions, action] };
+    const same = sameAction(this.actions, action);
+    if (same) return same.requestId;
+    const { actions: kept } = this.withoutActions(overruledBy(this.actions, action));
+    const changes = { ...alongside, actions: [...kept, action] };
     this.records.saveOrThrow(OUTBOX, { ...this.record, ...changes });
     this.setWithoutSaving(changes);
     this.host.queued(action.poolId);

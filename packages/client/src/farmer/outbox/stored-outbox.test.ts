@@ -62,5 +62,7 @@ test("an action is sent as it was first made, whatever today's schema would make
   await phone.restart();
   await phone.farmer.sync();
   const bodies = send.mock.calls.flatMap(([{ body }]: any) => body ?? []);
-  expect(new Set(bodies)).toEqual(new Set([JSON.stringify({ requestId: vote!.requestId, ...input })]));
+  expect(new Set(bodies)).toEqual(
+    new Set([JSON.stringify({ requestId: vote!.requestId, ...input, round: 1 })]),
+  );
 });

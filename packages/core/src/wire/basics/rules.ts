@@ -18,7 +18,11 @@ export interface AccessRule {
 
 export interface CommandRule extends AccessRule {
   summary: string;
-  /** The body, less its `requestId`. */
+  /** A phone sends it with the round that it was made in. */
+  inRound?: true;
+  /** Names the question that an input answers. Of a farmer's unsent answers to one question, only the latest is sent. */
+  question?(input: Record<string, unknown>): string;
+  /** The body, less the fields of `requestEnvelope`. */
   input: z.ZodObject;
   result: z.ZodObject;
 }

@@ -45,6 +45,8 @@ export const BIDS = {
       summary: "Give the farmer's one vote to a bid, or with null take it back",
       who: 'seller',
       stages: ['bidding'],
+      inRound: true,
+      question: () => 'vote',
       input: inPool.extend({ bidId: serial.nullable() }),
       result: z.object({ accepted: z.boolean() }),
     },
