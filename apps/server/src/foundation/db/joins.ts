@@ -4,8 +4,13 @@ import type { SeatKey, Tables } from './tables';
 type TableWithSeat = { [Name in keyof Tables]: Tables[Name] extends SeatKey ? Name : never }[keyof Tables];
 type JoinCondition = <DB, Name extends keyof DB>(join: JoinBuilder<DB, Name>) => JoinBuilder<DB, Name>;
 
-/** Joins the rows of two tables that belong to the same member of the same pool. */
-export function onSeat(left: TableWithSeat, right: TableWithSeat): JoinCondition {
-  const [a, b] = [sql.table(left), sql.table(right)];
-  return (join) => join.on(sql<boolean>`${a}.pool_id = ${b}.pool_id and ${a}.seat = ${b}.seat`);
+/**
+ * Joins each row of `from` to the same member's row in `joined`. Filter the query by the pool_id of `from`.
+ *
+ * `= any(array[…])` makes PostgreSQL look each row up by its whole key. With a plain `=` it can assume that the pool
+ * is small and compare every pair of its rows, which took 100 ms a query in a pool of 500.
+ */
+export function onSeat(joined: TableWithSeat, from: TableWithSeat): JoinCondition {
+  const [a, b] = [sql.table(joined), sql.table(from)];
+  return (join) => join.on(sql<boolean>`${a}.pool_id = any(array[${b}.pool_id]) and ${a}.seat = ${b}.seat`);
 }

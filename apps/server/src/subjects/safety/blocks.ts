@@ -1,4 +1,5 @@
 import type { QueryResult } from '@crop-pool/core';
+import { sql } from 'kysely';
 import type { Sql } from '../../foundation/db/tables';
 import type { Handler } from '../../foundation/handlers/handler';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
@@ -20,16 +21,16 @@ export async function addBlock(pool: LockedPool, accountId: number, blockedFarme
 export async function loadBlocksInPool(
   pool: LockedPool,
 ): Promise<(seat: number, blockedSeat: number) => boolean> {
-  const rows = await pool.tx
-    .selectFrom('members as blocker')
-    .innerJoin('blocks', 'blocks.account_id', 'blocker.account_id')
-    .innerJoin('members as blocked', 'blocked.farmer_id', 'blocks.blocked_farmer_id')
-    .select(['blocker.seat', 'blocked.seat as blockedSeat'])
-    .where('blocker.pool_id', '=', pool.id)
-    .where('blocked.pool_id', '=', pool.id)
+  const blockedIds = sql<string[]>`array(
+    select blocked_farmer_id::text from blocks where account_id = members.account_id)`;
+  const members = await pool.tx
+    .selectFrom('members')
+    .select(['seat', 'farmer_id', blockedIds.as('blockedIds')])
+    .where('pool_id', '=', pool.id)
     .execute();
-  const pairs = new Set(rows.map(({ seat, blockedSeat }) => `${seat} ${blockedSeat}`));
-  return (seat, blockedSeat) => pairs.has(`${seat} ${blockedSeat}`);
+  const farmerIds = new Map(members.map((member) => [member.seat, member.farmer_id]));
+  const blocked = new Map(members.map((member) => [member.seat, new Set(member.blockedIds)]));
+  return (seat, blockedSeat) => blocked.get(seat)?.has(farmerIds.get(blockedSeat) ?? '') ?? false;
 }
 
 /** Newest first. */
