@@ -38,7 +38,7 @@ export async function holdCommands(db: Fixtures['db']) {
   const held = (applicationName: string) =>
     db.rows(
       `select from pg_stat_activity where datname = current_database() and application_name like $1
-        and wait_event_type = 'Lock' and query like '%insert into requests%'`,
+        and wait_event_type = 'Lock' and query like 'insert into "requests"%'`,
       applicationName,
     );
   return {
