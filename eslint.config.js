@@ -15,12 +15,36 @@ const noServer = ban('^@crop-pool/server|/server/src', 'Phones talk to the serve
 const noClient = ban('^@crop-pool/(client|phone)|/(client|phone)/src', 'The server imports core alone.');
 const noWorkspace = ban('^@crop-pool/', 'Core imports no workspace.');
 const noNative = ban('^\\..*/native(/|$)', "Only the phone's entry imports the native adapters.");
+const noSibling = ban(
+  '^\\.\\./[^.]',
+  'These folders do not import each other. Move what they share to another layer.',
+);
+const noBareControl = {
+  regex: '^react-native$',
+  importNamePattern: '^(Pressable|Touchable\\w*|Button|Text)$',
+  message: "Use the one in ui/, which ignores a double tap's second press and can be read aloud.",
+};
+
+/** From the top down. A layer imports only from those below it. */
+const SERVER_LAYERS = ['entry-points', 'sale', 'subjects', 'foundation'];
+const CLIENT_LAYERS = ['device', 'farmer', 'foundation', 'selectors', 'api'];
+const PHONE_LAYERS = ['app', 'shell', 'screens', 'parts', 'notifications', 'ui', 'hooks', 'i18n', 'ports'];
 
 const imports = (files, patterns, ignores = []) => ({
   files,
   ignores: [...TESTS, ...ignores],
   rules: { 'no-restricted-imports': ['error', { patterns: [noDev, ...patterns] }] },
 });
+
+const layers = (root, names, patternsOf) =>
+  names.map((name, at) => {
+    const noneAbove = ban(
+      `^(\\.\\./)+(${names.slice(0, at).join('|')})(/|$)`,
+      `That layer is above ${name}.`,
+    );
+    const siblings = ['subjects', 'screens'].includes(name) ? [noSibling] : [];
+    return imports([`${root}/${name}/**`], [...patternsOf(name), noneAbove, ...siblings]);
+  });
 
 // Node and Chromium have all of these, so no test here would notice the crash on a phone.
 const message = 'Hermes lacks this.';
@@ -91,6 +115,13 @@ export default defineConfig(
   imports(['apps/server/**', 'apps/split/**'], [noClient]),
   imports(['apps/phone/**'], [noServer]),
   imports(['apps/phone/src/**'], [noServer, noNative], ['apps/phone/src/native/**']),
+  layers('apps/server/src', SERVER_LAYERS, () => [noClient]),
+  layers('packages/client/src', CLIENT_LAYERS, () => [noServer, noPlatform]),
+  layers('apps/phone/src', PHONE_LAYERS, (name) => [
+    noServer,
+    noNative,
+    ...(name === 'ui' ? [] : [noBareControl]),
+  ]),
   {
     files: ['packages/**', 'apps/phone/**'],
     ignores: TESTS,

@@ -89,6 +89,7 @@ export class PhoneChecker {
 
   private checkView(farmerId: string, view: PoolView | null, before: PoolView | null): void {
     if (!view || view === before) return;
+    if (view.stage === 'unknown') throw new Error(`${this.name} was sent a stage that does not exist`);
     requireForward(this.name, this.stage, view.stage);
     this.stage = view.stage;
     if (before && view.version < before.version) {

@@ -1,7 +1,6 @@
 import { createDevice } from '@crop-pool/client';
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
-import { version } from '../../package.json';
 import { clock, foreground, http, sockets } from '../platform';
 import type { PhonePorts } from '../ports';
 import { createCamera } from './camera';
@@ -17,13 +16,13 @@ import { createStorage } from './storage';
 
 export { syncInBackground } from './background';
 
-export function createNativePorts(): PhonePorts {
+export function createNativePorts(appVersion: string): PhonePorts {
   const folders = createFolders();
   const storage = createStorage();
   return {
     device: createDevice({
       serverUrl: Constants.expoConfig?.extra?.serverUrl,
-      appVersion: version,
+      appVersion,
       diagnostics: { report: console.error },
       // A wiped phone keeps no unsent photo or shared statement either.
       storage: { ...storage, destroy: () => storage.destroy().then(folders.emptyScratch) },

@@ -1,4 +1,4 @@
-import type { Stage } from '@crop-pool/core';
+import type { Stage, Unknown } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -70,7 +70,7 @@ export type IconName = keyof typeof PATHS;
 
 const DIRECTIONAL = new Set<IconName>(['back', 'next', 'previous', 'backspace', 'send', 'speaker', 'leave']);
 
-export const STAGE_ICONS: Record<Stage, IconName> = {
+export const STAGE_ICONS: Record<Stage | Unknown, IconName> = {
   seal: 'lock',
   reveal: 'unlock',
   grading: 'star',
@@ -78,6 +78,7 @@ export const STAGE_ICONS: Record<Stage, IconName> = {
   delivery: 'truck',
   settled: 'coins',
   cancelled: 'block',
+  unknown: 'warning',
 };
 
 interface IconProps {

@@ -1,4 +1,4 @@
-import { awaitsConfirmation, isOpenStage, isTakingPart, type OpenStage } from '@crop-pool/core';
+import { awaitsConfirmation, isOpenStage, isTakingPart, UNKNOWN, type OpenStage } from '@crop-pool/core';
 import type { PoolState } from '../api/state';
 import { isWaiting, pendingActions, refusedActions, type Outbox } from './actions';
 import { myVote, votableBids } from './bids';
@@ -31,6 +31,8 @@ export const STEPS = [
   'closing',
   /** A member whose entry is not in the sale. `view.myEntry` says why. */
   'watching',
+  /** The pool's stage, or the status of the farmer's entry, is one that this app does not know. */
+  'update_app',
   'settled',
   'cancelled',
 ] as const;
@@ -86,6 +88,7 @@ export function nextStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
   const stage = stageOf(pool);
   const lastMove = pendingActions(outbox, pool.id, 'create', 'join', 'leave').at(-1);
   if (lastMove?.kind === 'leave') return 'leaving';
+  if (stage === UNKNOWN || pool.view?.myEntry?.status === UNKNOWN) return 'update_app';
   if (!isOpenStage(stage)) return stage;
   if (!pool.view && !lastMove && refusedActions(outbox, pool.id).length) return 'not_joined';
   if (!isTakingPart(stage, pool.view?.myEntry?.status ?? null)) return 'watching';

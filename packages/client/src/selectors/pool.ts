@@ -1,4 +1,4 @@
-import { isOpenStage, type MemberView, type PoolView, type Stage } from '@crop-pool/core';
+import { isOpenStage, type MemberView, type PoolView } from '@crop-pool/core';
 import type { PoolState } from '../api/state';
 
 export function hasEnded({ stage }: PoolView): boolean {
@@ -6,7 +6,7 @@ export function hasEnded({ stage }: PoolView): boolean {
 }
 
 /** A pool that has not been read yet was created or joined just now, so it is at seal. */
-export function stageOf({ view }: PoolState): Stage {
+export function stageOf({ view }: PoolState): PoolView['stage'] {
   return view?.stage ?? 'seal';
 }
 

@@ -19,6 +19,13 @@ describe('nextStep', () => {
   test.each<[Step, string, PoolState, QueuedAction[]]>([
     ['seal', 'the join is still queued', pool(null), [action('join')]],
     ['not_joined', 'the join was refused', pool(null), [action('join', {}, 'refused')]],
+    ['update_app', 'the stage is a newer one', pool({ stage: 'unknown' }), []],
+    [
+      'update_app',
+      "the entry's status is a newer one",
+      pool({ myEntry: { ...entry('sealed'), status: 'unknown' } }),
+      [],
+    ],
     ['leaving', 'a leave is queued', unsealed, [action('leave')]],
     ['seal', 'a leave was followed by a join', unsealed, [action('leave'), action('join')]],
     ['seal_saved', 'the seal is queued', unsealed, [action('seal')]],

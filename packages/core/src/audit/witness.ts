@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { STAGES } from '../pool/stages';
 import { fields } from '../wire/basics/fields';
+import { openEnum } from '../wire/basics/open-enum';
 import type { PoolView } from '../wire/pool-view';
 import { marksView } from '../wire/subjects/grading';
 import type { PoolTerms } from '../wire/subjects/terms';
@@ -9,7 +10,7 @@ import type { PoolTerms } from '../wire/subjects/terms';
 export const witness = z.object({
   format: z.literal(1),
   /** Tells a fact that was seen at the time from one first seen afterwards. */
-  stagesSeen: z.array(z.enum(STAGES)),
+  stagesSeen: z.array(openEnum(STAGES)),
   premiumRateBp: fields.premiumRateBp,
   transportMinor: fields.amountMinor,
   myCommitment: fields.hash.nullable(),

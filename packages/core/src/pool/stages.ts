@@ -28,8 +28,9 @@ export function isOpenStage(stage: Stage | Unknown): stage is OpenStage {
   return OPEN_STAGES.some((open) => open === stage);
 }
 
-export function isBefore(stage: Stage | Unknown, other: Stage): boolean {
-  return stage !== UNKNOWN && STAGES.indexOf(stage) < STAGES.indexOf(other);
+/** False if either is unknown. */
+export function isBefore(stage: Stage | Unknown, other: Stage | Unknown): boolean {
+  return stage !== UNKNOWN && other !== UNKNOWN && STAGES.indexOf(stage) < STAGES.indexOf(other);
 }
 
 /** The counts that decide each stage. */

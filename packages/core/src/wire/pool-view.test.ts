@@ -35,3 +35,20 @@ test('lists without changes keep their identity', () => {
 test('changes with nothing to apply them to give no view', () => {
   expect(applyPoolUpdate(undefined, noChanges)).toBeNull();
 });
+
+test('a value that only a newer server knows is read as unknown, and the rest of the view stands', () => {
+  const newer = {
+    ...onWire,
+    stage: 'arbitration',
+    myEntry: { ...onWire.myEntry, status: 'audited', grade: 'AA' },
+    members: onWire.members.map((member: object) => ({ ...member, entryStatus: 'audited' })),
+    bids: onWire.bids.map((bid: object) => ({ ...bid, status: 'countered' })),
+  };
+  expect(poolView.parse(newer)).toEqual({
+    ...held,
+    stage: 'unknown',
+    myEntry: { ...held.myEntry, status: 'unknown', grade: 'unknown' },
+    members: held.members.map((member) => ({ ...member, entryStatus: 'unknown' })),
+    bids: held.bids.map((bid) => ({ ...bid, status: 'unknown' })),
+  });
+});

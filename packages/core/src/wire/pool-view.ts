@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { STAGES } from '../pool/stages';
 import { fields } from './basics/fields';
+import { openEnum } from './basics/open-enum';
 import { BIDS } from './subjects/bids';
 import { DECISIONS } from './subjects/decisions';
 import { DELIVERY } from './subjects/delivery';
@@ -19,7 +20,7 @@ export type MemberView = z.output<typeof memberView>;
 
 /** The part that changes only a few times in a sale. */
 const poolBase = z.object({
-  stage: z.enum(STAGES),
+  stage: openEnum(STAGES),
   /** Which try at selling this is. */
   round: fields.serial.default(1),
   /** One of `CANCEL_REASONS`, or a newer server's. */

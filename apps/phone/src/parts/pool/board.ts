@@ -1,10 +1,10 @@
 import { votableBids, type PoolState } from '@crop-pool/client';
-import type { BidStatus, BidView } from '@crop-pool/core';
+import type { BidView } from '@crop-pool/core';
 
 export interface BoardLine {
   bid: BidView;
   /** `open` takes votes. `too_low` is open too, but does not cover the premium and transport. */
-  status: BidStatus | 'too_low';
+  status: BidView['status'] | 'too_low';
 }
 
 const RANKS: Partial<Record<BoardLine['status'], number>> = { accepted: 3, open: 2, too_low: 1 };

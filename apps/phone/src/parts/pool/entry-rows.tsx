@@ -1,5 +1,5 @@
 import type { PoolState } from '@crop-pool/client';
-import type { Grade } from '@crop-pool/core';
+import { UNKNOWN, type Grade } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormat, useT } from '../../hooks';
@@ -13,7 +13,7 @@ interface Entry {
 /** The farmer's own entry: as the pool verified it or, until then, as this phone holds it. */
 export function entryOf({ view, opening }: PoolState): Entry | null {
   const { qtyKg, grade } = view?.myEntry ?? {};
-  if (qtyKg && grade) return { qtyKg, grade };
+  if (qtyKg && grade && grade !== UNKNOWN) return { qtyKg, grade };
   return opening?.status === 'stored' ? opening : null;
 }
 

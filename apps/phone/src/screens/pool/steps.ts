@@ -1,5 +1,5 @@
 import type { Step } from '@crop-pool/client';
-import { CANCEL_REASONS, type PoolView } from '@crop-pool/core';
+import { CANCEL_REASONS, UNKNOWN, type PoolView } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
 import type { Format } from '../../i18n';
 import type { Catalogue } from '../../locales';
@@ -35,6 +35,7 @@ export const STEP_LOOKS: Record<Step, StepLook> = {
   watching: { icon: 'eye' },
   settled: { icon: 'coins', stamp: 'settled', page: 'share' },
   cancelled: { icon: 'block' },
+  update_app: { icon: 'warning' },
   not_joined: { icon: 'cross' },
   leaving: { icon: 'leave' },
 };
@@ -43,7 +44,8 @@ export function stepText(t: TFunction, format: Format, step: Step, view: PoolVie
   const reason = CANCEL_REASONS.find((known) => known === view?.cancelReason);
   if (step === 'cancelled' && reason) return t(`pool.cancelled.${reason}`);
   const status = view?.myEntry?.status;
-  if (step === 'watching' && status && status !== 'sealed') return t(`reveal.status.${status}`);
+  if (step === 'watching' && status && status !== 'sealed' && status !== UNKNOWN)
+    return t(`reveal.status.${status}`);
   return t(`pool.steps.${step}.text`, {
     amount: view?.myShare ? format.money(view.myShare.keptMinor, view) : '',
   });

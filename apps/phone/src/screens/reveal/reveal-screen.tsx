@@ -1,5 +1,5 @@
 import { pendingActions } from '@crop-pool/client';
-import type { EntryStatus } from '@crop-pool/core';
+import { UNKNOWN, type EntryStatus } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useAction, useFarmer, useT } from '../../hooks';
 import { UnreceivedActions } from '../../parts/outbox/action-status';
@@ -15,7 +15,7 @@ export const RevealScreen = poolRoute(function RevealPage({ pool, outbox }) {
   const reveal = useAction(() => farmer.reveal(pool.id));
   const { view, opening } = pool;
   const status = view?.myEntry?.status;
-  if (!status || (status === 'sealed' && view?.stage !== 'reveal')) {
+  if (!status || status === UNKNOWN || (status === 'sealed' && view?.stage !== 'reveal')) {
     return <Unavailable pool={pool} title="pool.myEntry" notYet="reveal.notOpen" />;
   }
 

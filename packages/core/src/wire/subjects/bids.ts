@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { BID_STATUSES } from '../../pool/votes';
 import { fields } from '../basics/fields';
+import { openEnum } from '../basics/open-enum';
 import { inPool, nothing, type WireSubject } from '../basics/rules';
 
 const { count, serial, timeMs, token } = fields;
@@ -9,7 +10,7 @@ const bidView = z.object({
   id: serial,
   amountMinor: fields.bidMinor,
   label: z.string(),
-  status: z.enum(BID_STATUSES),
+  status: openEnum(BID_STATUSES),
   createdAtMs: timeMs,
   validUntilMs: timeMs,
   votedKg: count,

@@ -2,11 +2,12 @@ import * as z from 'zod';
 import { GRADES } from '../../grading/grade-mix';
 import { ENTRY_STATUSES } from '../../pool/stages';
 import { fields } from '../basics/fields';
+import { openEnum } from '../basics/open-enum';
 import { inPool, type WireSubject } from '../basics/rules';
 
 const { hash, qtyKg, sackId, timeMs, uuid } = fields;
 
-const entryStatus = z.enum(ENTRY_STATUSES);
+const entryStatus = openEnum(ENTRY_STATUSES);
 
 export const ENTRIES = {
   commands: {
@@ -22,7 +23,7 @@ export const ENTRIES = {
       who: 'member',
       stages: ['reveal'],
       input: inPool.extend({ entryId: uuid, qtyKg: fields.qtyKg, grade: fields.grade, salt: hash }),
-      result: z.object({ status: z.enum(['revealed', 'rejected']) }),
+      result: z.object({ status: openEnum(['revealed', 'rejected']) }),
     },
   },
   baseFields: {
@@ -35,7 +36,7 @@ export const ENTRIES = {
         photoHash: hash,
         sealedAtMs: timeMs,
         qtyKg: qtyKg.nullable(),
-        grade: z.enum(GRADES).nullable(),
+        grade: openEnum(GRADES).nullable(),
       })
       .nullable(),
   },
