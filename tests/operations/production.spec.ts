@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createScratchDatabase } from '../../dev/kit';
+import { loadCatalogue } from '../../apps/server/src/foundation/texts/translator';
 import { saleAt, termsFrom } from '../support/sale';
 import { freePort } from '../../dev/kit';
 import { subscribe } from '../support/socket';
@@ -18,6 +19,12 @@ test('the compiled server needs production dependencies alone', () => {
   const packages = imports.map(([, name]) => name!).filter((name) => !name.startsWith('node:'));
   expect(packages).toContain('fastify');
   expect(packages.filter((name) => !installed.includes(name))).toEqual([]);
+});
+
+test('the compiled server finds its texts', async ({ launch }) => {
+  const { url } = await (await launch()).ready();
+  const page = await fetch(`${url}/j/K7MQO2?lang=sw`);
+  expect(await page.text()).toContain(loadCatalogue('sw').pages.join.title);
 });
 
 test('a missing or bad setting stops the server with its name, and without its value', async ({ launch }) => {
