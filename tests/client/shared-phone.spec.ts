@@ -11,6 +11,18 @@ async function handTo(phone: Phone, { phrase }: { phrase: string }) {
 
 const viewOf = (farmer: Farmer, poolId: string) => farmer.store.getState().pools[poolId]!.view!;
 
+test('each new farmer connects without being asked to', async ({ openPhone }) => {
+  const phone = await openPhone();
+  for (const count of [1, 2]) {
+    await phone.device.createIdentity({
+      phrase: phone.device.newPhrase(),
+      alias: `Farmer ${count}`,
+      pin: PIN,
+    });
+    await phone.until(({ link }) => link === 'live' && phone.requests(/live/).length === count);
+  }
+});
+
 test('three farmers seal offline on one phone, and one background run sends and opens every entry', async ({
   phoneAt,
   server,

@@ -28,6 +28,8 @@ export function enrolCalls(
   function add(identity: NewVault, pin: string, token?: string): Farmer {
     if (!installation.farmers) throw new FarmerError('unavailable');
     requireRoomFor(identity.farmerId);
+    // After a wipe, the chosen language is in memory only.
+    installation.setPreferences({});
     installation.farmers.add(identity, pin, token);
     return installation.farmer(identity.farmerId);
   }

@@ -137,3 +137,11 @@ test('a full phone refuses one more farmer', async () => {
   }
   expect(phone.state().farmers).toHaveLength(LIMITS.farmersPerPhone);
 });
+
+test('the language outlasts a wipe', async () => {
+  await phone.device.setLanguage('sw');
+  await phone.device.startOver();
+  await phone.device.createIdentity(SECOND);
+  await phone.restart();
+  expect(phone.state().preferences.language).toBe('sw');
+});

@@ -56,6 +56,8 @@ export class Farmers {
     this.currentId = deviceRecords.read(CURRENT_FARMER);
     this.enrolments = storedEnrolments(store);
     for (const [farmerId, enrolment] of this.enrolments) this.start(farmerId, enrolment);
+    // The stored farmer may be damaged or gone.
+    this.currentId = this.current?.farmer.farmerId;
     this.connection.reconnect({ catchUp: true });
   }
 
@@ -84,19 +86,17 @@ export class Farmers {
     // The vault comes last: until it is stored, the farmer is not on the phone.
     records.saveOrThrow(VAULT, newVaultRecord(identity, pin));
     this.enrolments.set(farmerId, enrolment);
-    const before = this.current;
     this.start(farmerId, enrolment);
-    this.unlock(farmerId, before);
+    this.unlock(farmerId);
   }
 
   /** Ends the farmer's session. Their records and files are then left for `removeOwnerless`. */
   remove(farmerId: string): void {
-    const before = this.current;
     unenrol(this.store, farmerId);
     this.runningById.get(farmerId)?.session.lifetime.end();
     this.runningById.delete(farmerId);
     this.enrolments.delete(farmerId);
-    this.setCurrent(this.current?.farmer.farmerId, before);
+    this.setCurrent(this.current?.farmer.farmerId);
   }
 
   /** What cannot be removed now is tried again at the next launch. */
@@ -105,15 +105,16 @@ export class Farmers {
     return removeOwnerless(this.store, ports.files).catch((error: unknown) => report('storage', error));
   }
 
-  private unlock(farmerId: string, before = this.current): void {
-    this.setCurrent(farmerId, before);
+  private unlock(farmerId: string): void {
+    this.setCurrent(farmerId);
     this.host.unlocked();
   }
 
-  private setCurrent(farmerId: string | undefined, before: RunningFarmer | undefined): void {
-    if (farmerId !== this.currentId) this.deviceRecords.saveOrRetryLater(CURRENT_FARMER, farmerId);
+  private setCurrent(farmerId: string | undefined): void {
+    if (farmerId === this.currentId) return;
     this.currentId = farmerId;
-    if (this.current !== before) this.connection.reconnect({ catchUp: true });
+    this.deviceRecords.saveOrRetryLater(CURRENT_FARMER, farmerId);
+    this.connection.reconnect({ catchUp: true });
   }
 
   private start(farmerId: string, enrolment: Enrolment): void {

@@ -74,9 +74,10 @@ export class Installation {
     if (this.lifetime.ended || !farmers?.storedIds.includes(farmerId)) return;
     // The store's key and the log go with the last farmer.
     if (farmers.storedIds.length === 1) return this.wipe();
-    const wasCurrent = farmers.current?.farmer.farmerId === farmerId;
+    // Another farmer is about to become the current one, and has given no PIN.
+    if (farmers.current?.farmer.farmerId === farmerId) this.lock();
     farmers.remove(farmerId);
-    this.publish(wasCurrent ? lockedPhase(farmers) : this.phase);
+    this.publish(this.phase === 'unlocked' ? 'unlocked' : lockedPhase(farmers));
     await farmers.removeOwnerless();
   }
 
@@ -147,7 +148,7 @@ export class Installation {
     for (const { session } of this.farmers?.running ?? []) session.setPush(pushSettingsOf(preferences));
   }
 
-  /** The phase and the farmers change in one step, so that nobody is ever shown as unlocked without their PIN. */
+  /** The phase and the farmers change in one step, so that screens never see one without the other. */
   private publish(phase: Phase | null): void {
     if (!phase) return;
     if (phase === 'unreadable' && !this.farmers) this.starting = undefined;
