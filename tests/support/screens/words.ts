@@ -11,7 +11,7 @@ export async function wordsOf(page: Page) {
 }
 
 export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-/** A ledger row, whose name also holds its note and figure. */
+/** A `Row`, whose name also holds its note and figure. */
 export const row = (page: Page, name: string) => page.getByRole('main').getByRole('button', { name });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 export const title = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
-import { problemCodeOf, problemText } from '../i18n/wording';
+import { problemText } from '../i18n/wording';
+import { problemCodeOf } from './problem-code';
 import { useT } from './use-language';
+import { useDevice } from './use-ports';
 
 export interface Action<Args extends unknown[]> {
   /** Does nothing while an earlier run is under way, so a double tap acts once. */
@@ -14,6 +16,7 @@ export interface Action<Args extends unknown[]> {
 
 export function useAction<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>): Action<Args> {
   const t = useT();
+  const device = useDevice();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [code, setCode] = useState<string | null>(null);
@@ -26,7 +29,7 @@ export function useAction<Args extends unknown[]>(work: (...args: Args) => Promi
     try {
       await work(...args);
     } catch (error) {
-      setCode(problemCodeOf(error));
+      setCode(problemCodeOf(error, device));
     }
     running.current = false;
     setBusy(false);

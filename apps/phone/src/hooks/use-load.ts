@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
-import { problemCodeOf, problemText } from '../i18n/wording';
+import { problemText } from '../i18n/wording';
+import { problemCodeOf } from './problem-code';
 import { useT } from './use-language';
+import { useDevice } from './use-ports';
 
 export interface Loaded<Value> {
   /** Undefined while loading and after a failure. */
@@ -21,6 +23,7 @@ interface Outcome<Value> {
 /** Runs `load` whenever it changes, so wrap it in `useCallback`. An earlier load's answer is never shown. */
 export function useLoad<Value>(load: () => Promise<Value>): Loaded<Value> {
   const t = useT();
+  const device = useDevice();
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState<Outcome<Value>>();
 
@@ -28,12 +31,12 @@ export function useLoad<Value>(load: () => Promise<Value>): Loaded<Value> {
     let wanted = true;
     load().then(
       (value) => wanted && setOutcome({ load, attempt, value }),
-      (error: unknown) => wanted && setOutcome({ load, attempt, code: problemCodeOf(error) }),
+      (error: unknown) => wanted && setOutcome({ load, attempt, code: problemCodeOf(error, device) }),
     );
     return () => {
       wanted = false;
     };
-  }, [load, attempt]);
+  }, [load, attempt, device]);
 
   const latest = outcome?.load === load && outcome.attempt === attempt ? outcome : undefined;
   const code = latest?.code ?? null;

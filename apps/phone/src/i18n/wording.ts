@@ -1,13 +1,6 @@
-import { FarmerError } from '@crop-pool/client';
 import type { Unreadable } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
 import problems from '../locales/en/problems.json';
-
-export function problemCodeOf(error: unknown): string {
-  if (error instanceof FarmerError) return error.code;
-  console.warn(error);
-  return 'unexpected';
-}
 
 /** A newer server may send a code that this app has no words for. */
 export function problemText(t: TFunction, code: string): string {

@@ -29,7 +29,7 @@ export function useNotifications(): void {
     () =>
       device.store.subscribe(({ preferences }, before) => {
         if (before.preferences.notifications && !preferences.notifications)
-          notifications.disable().catch(console.warn);
+          notifications.disable().catch(device.reportError);
       }),
     [device, notifications],
   );
@@ -43,6 +43,6 @@ export function useNotifications(): void {
     if (!connected || renewed.current) return;
     renewed.current = true;
     if (device.store.getState().preferences.notifications)
-      turnOn(ports, t('reminders.channel')).catch(console.warn);
+      turnOn(ports, t('reminders.channel')).catch(device.reportError);
   }, [connected, device, ports, t]);
 }

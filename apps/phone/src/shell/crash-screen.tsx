@@ -1,13 +1,16 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useT } from '../hooks';
+import { useEffect, type ReactElement } from 'react';
+import { useDevice, useT } from '../hooks';
+import { ShareLogButton } from '../parts/error-log';
 import { Failed, Frame, Screen } from '../ui';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const t = useT();
+  const device = useDevice();
+  useEffect(() => device.reportError(error), [device, error]);
   return (
     <Frame>
-      <Screen title={t('common.appName')} onBack={null}>
+      <Screen title={t('common.appName')} onBack={null} action={<ShareLogButton />}>
         <Failed text={t('common.crashed')} onRetry={() => void retry()} />
       </Screen>
     </Frame>

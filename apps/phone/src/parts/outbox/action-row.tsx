@@ -1,4 +1,4 @@
-import { isDeadlineNear, isWaiting, type QueuedAction } from '@crop-pool/client';
+import { isDeadlineNear, isWaiting, type QueuedAction, type UnreadableAction } from '@crop-pool/client';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useAction, useFarmer, useFarmerState, useFormat, useServerNow, useT } from '../../hooks';
@@ -65,7 +65,26 @@ export function ActionRow({ action, showPool }: ActionRowProps): ReactElement {
     <Row icon={ICONS[action.kind]} label={describe(t, format, action)} note={showPool ? crop : undefined}>
       <Stamp {...stampOf(t, action)} />
       {isWaiting(action) && <Waiting action={action} />}
-      {action.status === 'refused' && <Refused key={action.requestId} action={action} />}
+      {action.status === 'refused' && (
+        <Failure
+          key={action.requestId}
+          id={action.requestId}
+          reason={problemText(t, action.lastError ?? 'unexpected')}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** A saved action that this app cannot read. It shows as much as is known, so that the farmer can do it again. */
+export function UnreadableRow({ action: { id, kind, poolId } }: { action: UnreadableAction }): ReactElement {
+  const t = useT();
+  const crop = useFarmerState(({ pools }) => pools[poolId ?? '']?.terms.crop);
+  const label = kind ? t(`outbox.actions.${kind}`, { kg: '?' }) : t('outbox.unreadable.something');
+  return (
+    <Row icon="warning" label={label} note={crop}>
+      <Stamp kind="refused" label={t('outbox.unreadable.title')} />
+      <Failure key={id} id={id} reason={t('outbox.unreadable.text')} />
     </Row>
   );
 }
@@ -101,14 +120,14 @@ function Waiting({ action }: { action: QueuedAction }): ReactElement {
   );
 }
 
-function Refused({ action }: { action: QueuedAction }): ReactElement {
+function Failure({ id, reason }: { id: string; reason: string }): ReactElement {
   const t = useT();
   const farmer = useFarmer();
-  const dismiss = useAction(() => farmer.dismiss(action.requestId));
+  const dismiss = useAction(() => farmer.dismiss(id));
   return (
     <>
       <Text role="alert" color="danger">
-        {problemText(t, action.lastError ?? 'unexpected')}
+        {reason}
       </Text>
       <Button variant="outline" label={t('outbox.dismiss')} busy={dismiss.busy} onPress={dismiss.run} />
       <FieldError error={dismiss.error} />

@@ -3,7 +3,7 @@ import type { LayoutChangeEvent, LayoutRectangle, ScrollView, ScrollViewProps } 
 
 interface Scroller<Key> {
   scrollProps: ScrollViewProps & { ref: Ref<ScrollView> };
-  /** For the `onLayout` of a child of the scrollView. */
+  /** For the `onLayout` of a child of the scroll view. */
   measure(key: Key, event: LayoutChangeEvent): void;
   /** Scrolls no further than it must, so that a child that is already in sight stays where it is. */
   show(key: Key): void;

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAction, useDevice, useFarmer, useT } from '../../hooks';
+import { ShareLogButton } from '../../parts/error-log';
 import { Restore } from '../../parts/words/restore';
 import { Button, DeliberateButton, Empty, Notice, Screen, type IconName } from '../../ui';
 import { StartOver } from './start-over';
@@ -13,10 +14,11 @@ interface CannotOpenProps {
 
 function CannotOpen({ kind, icon, children }: CannotOpenProps): ReactElement {
   const t = useT();
-  const text = t(`lock.${kind}.text`);
   return (
     <Screen title={t('common.appName')} onBack={null} action={children}>
-      <Empty icon={icon} title={t(`lock.${kind}.title`)} text={text} />
+      <Empty icon={icon} title={t(`lock.${kind}.title`)} text={t(`lock.${kind}.text`)}>
+        {kind === 'unreadable' && <ShareLogButton />}
+      </Empty>
     </Screen>
   );
 }

@@ -1,17 +1,23 @@
 import { isWaiting, refusedActions, waitingActions } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
-import { useAction, useFarmer, useFarmerState, useT } from '../../hooks';
-import { ActionRow } from '../../parts/outbox/action-row';
+import { useAction, useDeviceState, useFarmer, useFarmerState, useT } from '../../hooks';
+import { ShareLogRow } from '../../parts/error-log';
+import { ActionRow, UnreadableRow } from '../../parts/outbox/action-row';
 import { Button, Empty, FieldError, goBack, LinkBanner, List, Screen, space, Text } from '../../ui';
 
 export function OutboxScreen(): ReactElement {
   const t = useT();
   const farmer = useFarmer();
-  const actions = useFarmerState(({ outbox }) => [...refusedActions(outbox), ...waitingActions(outbox)]);
+  const actions = useFarmerState(({ outbox, unreadableActions }) => [
+    ...unreadableActions,
+    ...refusedActions(outbox),
+    ...waitingActions(outbox),
+  ]);
   const offline = useFarmerState(({ link }) => link === 'offline');
   const [tried, setTried] = useState(false);
   const send = useAction(() => farmer.sync().then(() => setTried(true)));
-  const waiting = actions.some(isWaiting);
+  const waiting = useFarmerState(({ outbox }) => outbox.some(isWaiting));
+  const hasAppError = useDeviceState((state) => state.hasAppError);
   const empty = actions.length === 0;
 
   return (
@@ -35,8 +41,11 @@ export function OutboxScreen(): ReactElement {
       ) : (
         <List
           data={actions}
-          keyExtractor={({ requestId }) => requestId}
-          renderItem={({ item }) => <ActionRow action={item} showPool />}
+          keyExtractor={(action) => ('requestId' in action ? action.requestId : action.id)}
+          renderItem={({ item }) =>
+            'requestId' in item ? <ActionRow action={item} showPool /> : <UnreadableRow action={item} />
+          }
+          ListFooterComponent={hasAppError ? <ShareLogRow /> : null}
           ListHeaderComponent={
             waiting ? (
               <Text color="inkSoft" style={{ paddingVertical: space.lg }}>

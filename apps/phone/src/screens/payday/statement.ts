@@ -31,7 +31,7 @@ export function statementHtml(sale: Sale, printing: PrintOptions): string {
     })),
     { label: t('share.total'), note: t('share.totalNote'), figure: amounts.total, total: true },
   ]);
-  const ledgers = shareSections(sale, printing.language).map(
+  const sections = shareSections(sale, printing.language).map(
     ({ title, lines, footnote = '' }) =>
       html`<h2>${title}</h2>
         ${table(lines)}<small>${footnote}</small>`,
@@ -43,7 +43,7 @@ export function statementHtml(sale: Sale, printing: PrintOptions): string {
     crop: sale.view.crop,
     provisional: sale.share.provisional,
     body: html`<p class="lead">${lead}</p>
-      ${summary}${ledgers}`,
+      ${summary}${sections}`,
   });
 }
 

@@ -2,6 +2,7 @@ import { LANGUAGE_NAMES } from '@crop-pool/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useDevice, useFarmerState, useLanguage, useT } from '../../hooks';
+import { ShareLogRow } from '../../parts/error-log';
 import { RemindersSwitch } from '../../parts/reminders-switch';
 import { Button, Row, Screen, Section } from '../../ui';
 
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
         />
         <RemindersSwitch />
         <Row icon="pencil" label={t('outbox.title')} onPress={open('/outbox')} />
+        <ShareLogRow />
       </Section>
       <Section title={t('settings.safety')}>
         <Row icon="key" label={t('settings.showWords')} onPress={open('/settings/words')} />
