@@ -55,10 +55,10 @@ export class HeadlessPhone {
     this.device.stop();
   }
 
-  /** Closes the app and opens it again. Storage and files stay. */
-  restart(): Promise<this> {
+  /** Closes the app and opens it again. Storage and files stay. Another `appVersion` plays an update. */
+  restart(appVersion = this.ports.appVersion): Promise<this> {
     this.stop();
-    this.device = createDevice(this.ports);
+    this.device = createDevice({ ...this.ports, appVersion });
     return this.start();
   }
 

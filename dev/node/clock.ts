@@ -10,14 +10,14 @@ export const nodeClock: ClockPort = {
 };
 
 /** Stands still until moved. A wait of 0 ms, which only yields, still ends by itself. */
-export interface HandClock extends ClockPort {
+export interface ManualClock extends ClockPort {
   /** Moves both clocks, and runs the timers that fall due, each at its own time. */
   advance(byMs: number): void;
   /** Changes the phone's date alone, as its owner or a long sleep can. */
   setWall(wallMs: number): void;
 }
 
-export function createHandClock(startWallMs = Date.now()): HandClock {
+export function createManualClock(startWallMs = Date.now()): ManualClock {
   const timers = new Set<{ dueMs: number; run(): void }>();
   let nowMs = 0;
   let wallAheadMs = startWallMs;

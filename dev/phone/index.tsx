@@ -5,7 +5,7 @@ import './frame.css';
 import { handle } from './handle';
 import { Panel } from './panel/panel';
 import { ports } from './stand-ins/ports';
-import { claimPhone, phoneNumber, showsTools } from './this-phone';
+import { claimPhone, phoneNumber, showsTools } from './stand-ins/this-phone';
 
 globalThis.devPhone = handle;
 if (phoneNumber > 1) document.title += ` (phone ${phoneNumber})`;

@@ -1,6 +1,6 @@
 import { FarmerError } from '@crop-pool/client';
 import { MINUTE_MS, SECOND_MS } from '@crop-pool/core';
-import { drawPhoneFaults } from '../world/machine-faults';
+import { drawPhoneFaults } from '../world/phone-faults';
 import type { Phone } from '../world/phone';
 import type { World } from '../world/world';
 import { nextMove } from './next-move';

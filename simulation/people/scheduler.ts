@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@crop-pool/core';
-import { restartServer } from '../world/machine-faults';
+import { restartServer } from '../world/outages';
 import type { Phone } from '../world/phone';
 import type { World } from '../world/world';
 import { RandomBuyer } from './buyer';

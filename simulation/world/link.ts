@@ -5,7 +5,7 @@ import type { NodeHttp } from '../../dev/node/http';
 import { commandAt } from '../checks/commands';
 import type { CountedEvent } from '../base/event-log';
 import type { RawReply } from '../base/server';
-import { restartServer } from './machine-faults';
+import { restartServer } from './outages';
 import type { World } from './world';
 
 const ANY_REQUEST = [

@@ -1,6 +1,5 @@
 import { awaitingMyConfirmation, sacksToGrade, type Step } from '@crop-pool/client';
-import { DAY_MS } from '@crop-pool/core';
-import { randomUUID } from 'node:crypto';
+import { Buyer, termsFrom } from '../../dev/kit';
 import { startPractice, type Practice } from '../../dev/practice/practice';
 import { test as base, expect, PIN, QUICKLY, type Phone } from '../client/phones';
 
@@ -54,10 +53,9 @@ function inPool(phone: Phone, poolId: string) {
 }
 
 async function join(phone: Phone, code: string) {
-  const invitation = await phone.farmer.invitation(code);
-  await phone.farmer.join(code, invitation);
+  const poolId = await phone.join(code);
   await phone.farmer.sync();
-  return inPool(phone, invitation.poolId);
+  return inPool(phone, poolId);
 }
 
 const confirmedCount = (person: ReturnType<typeof inPool>) =>
@@ -115,16 +113,8 @@ test("neighbours fill a person's own pool, and back a request for more time", as
 }) => {
   const practice = await begin();
   const phone = await newPerson('Me');
-  const day = (days: number) => server.clock.nowMs() + days * DAY_MS;
-  const poolId = await phone.farmer.createPool({
-    crop: 'Beans',
-    currency: 'UGX',
-    minorDigits: 0,
-    premiumRateBp: 3000,
-    transportMinor: 900_000n,
-    expectedFarmers: 2,
-    deadlinesMs: { seal: day(1), reveal: day(2), grading: day(3), bidding: day(4), delivery: day(5) },
-  });
+  const terms = { currency: 'UGX', minorDigits: 0, premiumRateBp: 3000, transportMinor: 900_000n };
+  const poolId = await phone.farmer.createPool(termsFrom(server.clock.nowMs(), terms));
   const person = inPool(phone, poolId);
   await person.seal();
   await phone.settle();
@@ -137,21 +127,14 @@ test("neighbours fill a person's own pool, and back a request for more time", as
   await person.reach('vote');
 });
 
-test("the buyer's pool accepts a bid only when told to", async ({ begin, request, server }) => {
+test("the buyer's pool accepts a bid only when told to", async ({ begin, server }) => {
   const practice = await begin();
   const { buyerUrl } = await practice.status({});
   await expect(practice.acceptBestBid({})).rejects.toThrow('First place a bid');
 
-  for (const [label, amountMinor] of [
-    ['Higher', '12000000'],
-    ['Lower', '11000000'],
-  ]) {
-    const answer = await request.post(`${server.url}/v1/bid`, {
-      headers: { authorization: `Bearer ${buyerUrl.split('/').at(-1)}` },
-      data: { requestId: randomUUID(), label, amountMinor, validHours: 24 },
-    });
-    await expect(answer).toBeOK();
-  }
+  const buyer = new Buyer(server).useLink(buyerUrl);
+  await buyer.bid(12_000_000n, { label: 'Higher' });
+  await buyer.bid(11_000_000n, { label: 'Lower' });
 
   expect(await practice.acceptBestBid({})).toEqual({ label: 'Higher' });
   expect((await practice.status({})).buyerUrl).not.toBe(buyerUrl);

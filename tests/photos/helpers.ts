@@ -3,7 +3,7 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { photoPath, uploadPath, UPLOADS_PATH, type PhotoSize } from '@crop-pool/core';
-import type { Actor, ApiFarmer } from '../support/actors';
+import { creationHeaders, patchHeaders, TUS_HEADERS, type Actor, type ApiFarmer } from '../../dev/kit';
 import { expect, startServer, test as base, type TestServer } from '../support/server';
 
 export { expect };
@@ -17,8 +17,6 @@ export const test = base.extend<{ twin: TestServer }>({
   },
 });
 
-const TUS = { 'tus-resumable': '1.0.0', 'content-type': 'application/offset+octet-stream' };
-
 /** One photo's upload and seal, request by request. */
 export function uploadOf(farmer: Actor, poolId: string, photo: Buffer, entryId: string = randomUUID()) {
   const path = uploadPath(poolId, entryId);
@@ -28,7 +26,7 @@ export function uploadOf(farmer: Actor, poolId: string, photo: Buffer, entryId: 
     photoHash: hash('sha256', photo),
     commitment: hash('sha256', entryId),
   };
-  const head = () => farmer.fetch(path, { method: 'HEAD', headers: TUS });
+  const head = () => farmer.fetch(path, { method: 'HEAD', headers: TUS_HEADERS });
   return {
     entryId,
     path,
@@ -41,27 +39,21 @@ export function uploadOf(farmer: Actor, poolId: string, photo: Buffer, entryId: 
       farmer.fetch(UPLOADS_PATH, {
         method: 'POST',
         body: new Uint8Array(photo.subarray(0, firstBytes)),
-        headers: {
-          ...TUS,
-          'upload-length': String(photo.length),
-          'upload-metadata': `poolId ${btoa(poolId)},entryId ${btoa(entryId)}`,
-          ...headers,
-        },
+        headers: { ...creationHeaders(poolId, entryId, photo.length), ...headers },
       }),
     patch: (offset: number, bytes = photo.subarray(offset)) =>
       farmer.fetch(path, {
         method: 'PATCH',
         body: new Uint8Array(bytes),
-        headers: { ...TUS, 'upload-offset': String(offset) },
+        headers: patchHeaders(offset),
       }),
     /** A PATCH that announces the rest of the photo, and sends only what the test writes to it. */
     openPatch(offset: number) {
       const sending = request(farmer.url + path, {
         method: 'PATCH',
         headers: {
-          ...TUS,
+          ...patchHeaders(offset),
           authorization: `Bearer ${farmer.token}`,
-          'upload-offset': offset,
           'content-length': photo.length - offset,
         },
       });

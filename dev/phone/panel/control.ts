@@ -1,5 +1,5 @@
 import { controlPath, type Controls } from '../../shared/controls';
-import { serverUrl } from '../this-phone';
+import { serverUrl } from '../stand-ins/this-phone';
 
 export async function control<Name extends keyof Controls>(
   name: Name,

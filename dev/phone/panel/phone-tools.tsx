@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { device } from '../stand-ins/device';
 import { reminders, tapNotification } from '../stand-ins/notifications';
 import { shared } from '../stand-ins/sharing';
-import { openAnotherPhone, phoneNumber } from '../this-phone';
+import { openAnotherPhone, phoneNumber } from '../stand-ins/this-phone';
 
 export function PhoneTools(): ReactElement {
   const { offline, cameraAllowed, tablet } = useStore(device);

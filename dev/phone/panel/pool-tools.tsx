@@ -9,7 +9,7 @@ import type { PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { placePracticeBid } from '../../practice/bids';
-import { serverUrl } from '../this-phone';
+import { serverUrl } from '../stand-ins/this-phone';
 import { control } from './control';
 import { usePolled } from './use-polled';
 import { useTask } from './use-task';

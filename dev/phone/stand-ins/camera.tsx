@@ -1,6 +1,6 @@
 import type { CameraPort, ViewfinderProps } from '@crop-pool/phone/src/ports';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { showsTools } from '../this-phone';
+import { showsTools } from './this-phone';
 import './camera.css';
 import { device } from './device';
 import { drawnScene, photograph, type Scene } from './scene';

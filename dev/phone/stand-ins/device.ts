@@ -1,6 +1,6 @@
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
-import { phoneName } from '../this-phone';
+import { phoneName } from './this-phone';
 
 /** What a real phone keeps in its system settings. */
 export interface DeviceSettings {

@@ -3,7 +3,7 @@ import { directionOf } from '@crop-pool/core';
 import { version } from '@crop-pool/phone/package.json';
 import { clock, foreground, http, sockets } from '@crop-pool/phone/src/platform';
 import type { PhonePorts } from '@crop-pool/phone/src/ports';
-import { phoneName, serverUrl } from '../this-phone';
+import { phoneName, serverUrl } from './this-phone';
 import { camera } from './camera';
 import { createFiles } from './files';
 import { online, withAirplaneMode } from './network';

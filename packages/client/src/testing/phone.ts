@@ -1,4 +1,4 @@
-import { createHandClock } from '../../../../dev/node/clock';
+import { createManualClock } from '../../../../dev/node/clock';
 import { createMemoryFiles } from '../../../../dev/node/files';
 import { createNodePorts } from '../../../../dev/node/ports';
 import { createDevice } from '../device/create-device';
@@ -12,7 +12,7 @@ const noNetwork = () => ({ response: Promise.reject(new Error('No network')), ca
 
 /** A phone that never has a connection. */
 export function offlinePhone() {
-  const clock = createHandClock(START_MS);
+  const clock = createManualClock(START_MS);
   const errors: unknown[] = [];
   const ports = {
     ...createNodePorts({ serverUrl: '', clock }),

@@ -1,13 +1,7 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@crop-pool/core';
-import type { Range, Weighted } from '../../dev/kit';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@crop-pool/core';
+import { OUTAGES_MS } from './outages';
 import type { Phone } from './phone';
 import type { World } from './world';
-
-const OUTAGES_MS: Weighted<Range> = [
-  [30, [2 * SECOND_MS, MINUTE_MS]],
-  [9, [MINUTE_MS, HOUR_MS]],
-  [1, [HOUR_MS, DAY_MS]],
-];
 
 /** Draws what will go wrong with a phone while its owner next uses it. */
 export function drawPhoneFaults({ timeline, log }: World, phone: Phone): void {
@@ -33,15 +27,4 @@ export function drawPhoneFaults({ timeline, log }: World, phone: Phone): void {
       timeline.after(random.within(OUTAGES_MS), () => online.set((link.hasSignal = true)));
     });
   }
-}
-
-export async function restartServer({ timeline, log, server, checker, random }: World): Promise<void> {
-  if (!server.running) return;
-  log.note('server', 'stops');
-  await server.stop();
-  timeline.after(random.within(OUTAGES_MS), async () => {
-    await server.start();
-    log.count('server restarted', 'server');
-    timeline.after(random.int(0, MINUTE_MS), () => checker.isOverdue() && checker.fireDeadlines());
-  });
 }

@@ -1,4 +1,4 @@
-import { BROWSER_KEYS } from '../shared/browser-keys';
+import { BROWSER_KEYS } from '../../shared/browser-keys';
 
 const NUMBER_KEY = 'dev/phone-number';
 const COUNT_KEY = 'dev/phone-count';
