@@ -31,7 +31,7 @@ export const STEPS = [
   'closing',
   /** A member whose entry is not in the sale. `view.myEntry` says why. */
   'watching',
-  /** The pool's stage, or the status of the farmer's entry, is one that this app does not know. */
+  /** The step depends on a stage, or on the status of an entry or a bid, that this app does not know. */
   'update_app',
   'settled',
   'cancelled',
@@ -61,6 +61,8 @@ function biddingStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
   const bids = votableBids(pool, nowMs);
   const { bidId } = myVote(pool, outbox);
   if (bids.some(({ id }) => id === bidId)) return 'voted';
+  const unknown = pool.view?.bids.filter(({ status }) => status === UNKNOWN) ?? [];
+  if (unknown.some(({ id }) => id === bidId || !bids.length)) return 'update_app';
   return bids.length ? 'vote' : 'await_bids';
 }
 

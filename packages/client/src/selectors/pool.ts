@@ -1,8 +1,13 @@
-import { isOpenStage, type MemberView, type PoolView } from '@crop-pool/core';
+import { isOpenStage, UNKNOWN, type MemberView, type PoolView } from '@crop-pool/core';
 import type { PoolState } from '../api/state';
 
 export function hasEnded({ stage }: PoolView): boolean {
   return stage === 'settled' || stage === 'cancelled';
+}
+
+/** Whether this app can tell which stage the pool is in, and whose entries are in the sale. */
+export function isUnderstood({ stage, members }: PoolView): boolean {
+  return stage !== UNKNOWN && members.every(({ entryStatus }) => entryStatus !== UNKNOWN);
 }
 
 /** A pool that has not been read yet was created or joined just now, so it is at seal. */
@@ -10,7 +15,7 @@ export function stageOf({ view }: PoolState): PoolView['stage'] {
   return view?.stage ?? 'seal';
 }
 
-/** Null once the pool has ended. */
+/** Null once the pool has ended, and in a stage that this app does not know. */
 export function currentDeadlineMs(pool: PoolState): number | null {
   const stage = stageOf(pool);
   return isOpenStage(stage) ? (pool.view?.graceEndsAtMs ?? pool.terms.deadlinesMs[stage]) : null;

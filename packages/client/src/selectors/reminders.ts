@@ -40,7 +40,7 @@ const DUTY: Record<OpenStage, OwedStep> = {
 };
 const OUT_OF_THE_SALE: readonly Step[] = ['not_joined', 'leaving', 'watching'];
 /** The stage's duty is still to come, though it cannot be done just now. */
-const NOT_YET_POSSIBLE: readonly Step[] = ['restoring', 'opening_not_found', 'await_bids'];
+const NOT_YET_POSSIBLE: readonly Step[] = ['restoring', 'opening_not_found', 'await_bids', 'update_app'];
 
 function remindersOf(
   { profile: { farmerId }, outbox }: FarmerState,

@@ -12,6 +12,7 @@ const atReveal = { stage: 'reveal', myEntry: entry('sealed') } as const;
 const stored = { status: 'stored', qtyKg: 120, grade: 'A', autoReveal: false } as const;
 const grading = pool({ stage: 'grading', mySacks: ['a', 'b'].map((sackId) => ({ sackId, graded: false })) });
 const voted = pool({ stage: 'bidding', bids: [bid(1)], myVoteBidId: 1 });
+const unknownBid = bid(1, { status: 'unknown' });
 const weighed = [member(1, { recordedKg: 100 }), member(2, { recordedKg: 90 })];
 const delivery = pool({ stage: 'delivery', members: weighed });
 
@@ -51,6 +52,14 @@ describe('nextStep', () => {
       'await_bids',
       'no bid covers the costs',
       pool({ stage: 'bidding', bids: [bid(1, { amountMinor: 5n })] }),
+      [],
+    ],
+    ['update_app', 'the only bid has an unknown status', pool({ stage: 'bidding', bids: [unknownBid] }), []],
+    ['vote', 'another bid can be voted for', pool({ stage: 'bidding', bids: [unknownBid, bid(2)] }), []],
+    [
+      'update_app',
+      'the chosen bid has an unknown status',
+      pool({ ...voted.view, bids: [unknownBid, bid(2)] }),
       [],
     ],
     ['voted', 'the vote stands', voted, []],

@@ -15,7 +15,7 @@ import * as z from 'zod';
 import type { Unsubscribe } from '../../api/ports';
 import type { Lifetime } from '../../foundation/runtime/lifetime';
 import { defineRecord, type RecordDefinition, type Records } from '../../foundation/storage/records';
-import { hasEnded } from '../../selectors/pool';
+import { hasEnded, isUnderstood } from '../../selectors/pool';
 
 const poolRecord = z.object({
   view: poolView,
@@ -116,7 +116,9 @@ export class PoolCache {
 
   private addToWitness(view: PoolView, agreed: PoolTerms | undefined): void {
     const before = this.witness(view.id);
-    const after = witnessView(before ?? (agreed && witnessTerms(agreed)), view);
+    const start = before ?? witnessTerms(agreed ?? view);
+    // A misread view would stay in the record, and make the check fail an honest pool after the app is updated.
+    const after = isUnderstood(view) ? witnessView(start, view) : start;
     this.witnesses.set(view.id, after);
     if (after !== before) this.records.saveOrRetryLater(witnessRecordOf(view.id), after);
   }

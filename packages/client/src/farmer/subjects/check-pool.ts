@@ -1,6 +1,7 @@
 import { checkPool, witnessView, type AuditReport } from '@crop-pool/core';
 import { FarmerError } from '../../api/farmer-error';
 import { query } from '../../foundation/net/answers';
+import { isUnderstood } from '../../selectors/pool';
 import type { FarmerParts } from './parts';
 
 export async function auditPool(
@@ -10,6 +11,7 @@ export async function auditPool(
   const { result: audit } = await query(channel, 'audit', { poolId });
   const view = cache.view(poolId);
   if (!view) throw new FarmerError('unknown_pool');
+  if (!isUnderstood(view)) throw new FarmerError('update_app');
   return checkPool({
     poolId,
     farmerId: vault.record.farmerId,

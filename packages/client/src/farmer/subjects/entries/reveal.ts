@@ -1,4 +1,4 @@
-import type { PoolView } from '@crop-pool/core';
+import { isBefore, type PoolView } from '@crop-pool/core';
 import { FarmerError } from '../../../api/farmer-error';
 import { pendingActions, type ActionOf } from '../../../selectors/actions';
 import type { Outbox } from '../../outbox/outbox';
@@ -30,11 +30,11 @@ export function revealAutomatically(outbox: Outbox, { id, stage, myEntry }: Pool
 /** Drops the queued reveals that the view shows to be done, and refuses those that are too late. Sends nothing. */
 export function closeNeedlessReveals(outbox: Outbox, { id, stage, myEntry }: PoolView): void {
   for (const action of pendingActions(outbox.actions, id, 'reveal')) {
-    if (action.status !== 'waiting' || (stage === 'seal' && !myEntry)) continue;
+    if (action.status !== 'waiting' || (!myEntry && !isBefore('seal', stage))) continue;
     const status = myEntry?.id === action.input.entryId ? myEntry.status : null;
     if (status === null || status === 'revealed' || status === 'rejected') {
       outbox.saveOrRetryLater(outbox.withoutActions([action]));
-    } else if (stage !== 'seal' && stage !== 'reveal') {
+    } else if (isBefore('reveal', stage)) {
       outbox.saveOrRetryLater(outbox.withProgress(action, { status: 'refused', lastError: 'stage_closed' }));
     }
   }

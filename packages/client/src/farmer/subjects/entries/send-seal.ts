@@ -1,3 +1,4 @@
+import { isBefore } from '@crop-pool/core';
 import { command } from '../../../foundation/net/command';
 import { codeOf, FinalFailure } from '../../../foundation/runtime/failure';
 import type { ActionOf } from '../../../selectors/actions';
@@ -13,7 +14,7 @@ async function uploadPhoto(
 ): Promise<FinalFailure | null> {
   const view = cache.view(action.input.poolId);
   if (view?.myEntry) return new FinalFailure('already_sealed');
-  if (view && view.stage !== 'seal') return new FinalFailure('stage_closed');
+  if (view && isBefore('seal', view.stage)) return new FinalFailure('stage_closed');
   try {
     await uploader.upload(action.input, {
       progress: (upload) => outbox.setWithoutSaving(outbox.withProgress(action, { upload })),
