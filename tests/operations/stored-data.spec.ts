@@ -1,9 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { photoPath } from '@crop-pool/core';
-import { createScratchDatabase } from '../../dev/kit';
-import { ApiFarmer, newFarmer } from '../support/actors';
-import { saleAt } from '../support/sale';
+import { ApiFarmer, createScratchDatabase, newFarmer, saleAt } from '../../dev/kit';
 import { startServer } from '../support/server';
 import { loadDump } from '../upgrades/stored-data';
 import { test as base, expect } from './processes';

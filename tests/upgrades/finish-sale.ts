@@ -1,6 +1,6 @@
 import { entrySalt, isOpenStage, type OpenStage, type PoolView } from '@crop-pool/core';
+import { Buyer, type ApiFarmer } from '../../dev/kit';
 import { expect, type Phone } from '../client/phones';
-import { Actor, type ApiFarmer } from '../support/actors';
 import type { StoredSale } from './stored-data';
 
 const PHONE_OWNER = 1;
@@ -55,10 +55,7 @@ export async function finishSale(sale: StoredSale, farmers: Farmers, phone: Phon
       }
     },
     async bidding(sellers, { buyerUrl }) {
-      if (!sale.bids.winning) {
-        const buyer = new Actor(neighbour.url, buyerUrl!.split('/').at(-1));
-        await buyer.do('bid', { amountMinor: BigInt(sale.bidMinor), label: 'Buyer 1', validHours: 24 });
-      }
+      if (!sale.bids.winning) await new Buyer(neighbour.url).useLink(buyerUrl!).bid(BigInt(sale.bidMinor));
       const bidId = sale.bids.winning?.bidId ?? (await neighbour.view(poolId)).bids[0]!.id;
       for (const { api } of sellers.filter(({ view }) => view.myVoteBidId !== bidId)) {
         if ((await api.do('vote', { poolId, bidId })).accepted) return;

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, signNonce } from '@crop-pool/core';
-import { Actor, newFarmer, type ApiFarmer } from '../support/actors';
-import { saleAt } from '../support/sale';
+import { Actor, newFarmer, saleAt, type ApiFarmer } from '../../dev/kit';
 import { expect, test } from '../support/server';
 import { asReleasedProgram, expectReadableByRelease, RELEASED_OPERATIONS } from './released-api';
 

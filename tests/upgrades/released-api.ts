@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { Ajv2020 } from 'ajv/dist/2020.js';
-import type { Actor } from '../support/actors';
+import type { Actor } from '../../dev/kit';
 import { readFixture } from './stored-data';
 
 // The API as 0.1.0 described it. Its schemas let an answer gain fields, but no value in a list and no wider range.

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY_MS, photoPath } from '@crop-pool/core';
-import { Actor, ApiFarmer } from '../support/actors';
+import { Actor, ApiFarmer } from '../../dev/kit';
 import { expectPaidExactly } from './finish-sale';
 import { readFixture, stored } from './stored-data';
 import { expect, test } from './upgraded';

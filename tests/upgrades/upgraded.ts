@@ -1,8 +1,6 @@
 import { cpSync } from 'node:fs';
-import { createScratchDatabase } from '../../dev/kit';
-import { createMovableClock, type MovableClock } from '../../dev/kit';
+import { ApiFarmer, createMovableClock, createScratchDatabase, type MovableClock } from '../../dev/kit';
 import { test as base, type Phone } from '../client/phones';
-import { ApiFarmer } from '../support/actors';
 import { FIXTURE_DIR, loadDump, readFixture, stored } from './stored-data';
 
 export { expect } from '../client/phones';
