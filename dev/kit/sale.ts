@@ -1,4 +1,4 @@
-import { isBefore, OPEN_STAGES, type PoolTerms, type PoolView, type Stage } from '@crop-pool/core';
+import { isBefore, OPEN_STAGES, type NewPoolTerms, type PoolView, type Stage } from '@crop-pool/core';
 import { randomUUID } from 'node:crypto';
 import type { Endpoint } from './actor';
 import { newFarmer, type ApiFarmer } from './api-farmer';
@@ -17,14 +17,14 @@ export interface SaleOptions {
   kgs?: number[];
   /** In place of new ones. */
   farmers?: ApiFarmer[];
-  terms?: Partial<PoolTerms>;
+  terms?: Partial<NewPoolTerms>;
   bidMinor?: bigint;
 }
 
 /** One pool, played through the API. Its methods are properties, so that a test can spread or destructure it. */
 export class Sale {
   readonly poolId: string = randomUUID();
-  readonly terms: PoolTerms;
+  readonly terms: NewPoolTerms;
   readonly kgs: number[];
   readonly farmers: ApiFarmer[];
   readonly sellers: [Seller, ...Seller[]];

@@ -1,10 +1,10 @@
-import { DAY_MS, OPEN_STAGES, type DeadlinesMs, type OpenStage, type PoolTerms } from '@crop-pool/core';
+import { DAY_MS, OPEN_STAGES, type DeadlinesMs, type OpenStage, type NewPoolTerms } from '@crop-pool/core';
 
 export function deadlinesFrom(nowMs: number, days: Record<OpenStage, number>): DeadlinesMs {
   return Object.fromEntries(OPEN_STAGES.map((stage) => [stage, nowMs + days[stage] * DAY_MS])) as DeadlinesMs;
 }
 
-export function termsFrom(nowMs: number, terms: Partial<PoolTerms> = {}): PoolTerms {
+export function termsFrom(nowMs: number, terms: Partial<NewPoolTerms> = {}): NewPoolTerms {
   return {
     crop: 'Beans',
     currency: 'KES',
@@ -13,6 +13,10 @@ export function termsFrom(nowMs: number, terms: Partial<PoolTerms> = {}): PoolTe
     transportMinor: 1000n,
     expectedFarmers: 2,
     deadlinesMs: deadlinesFrom(nowMs, { seal: 1, reveal: 2, grading: 3, bidding: 5, delivery: 8 }),
+    bagKg: null,
+    collectionPlace: null,
+    collection: null,
+    timeZone: null,
     ...terms,
   };
 }

@@ -4,7 +4,7 @@ import {
   OPEN_STAGES,
   type DeadlinesMs,
   type OpenStage,
-  type PoolTerms,
+  type NewPoolTerms,
 } from '@crop-pool/core';
 import type { SeededRandom, Range, Weighted } from '../../dev/kit';
 
@@ -35,7 +35,7 @@ export interface Plan {
   /** Whole bags and round prices make equal remainders, which only the tie rule can settle. */
   hasRoundFigures: boolean;
   pricePerKgMinor: number;
-  termsAt(nowMs: number): PoolTerms;
+  termsAt(nowMs: number): NewPoolTerms;
 }
 
 export function drawPlan(random: SeededRandom): Plan {
@@ -46,6 +46,10 @@ export function drawPlan(random: SeededRandom): Plan {
     crop: 'Maize',
     currency: 'KES',
     minorDigits: 2,
+    bagKg: null,
+    collectionPlace: null,
+    collection: null,
+    timeZone: null,
     premiumRateBp: random.pick([0, 1000, 1000, 3000, random.int(1, 2999)]),
     transportMinor: BigInt(random.pick([0, pricePerKgMinor * 10, random.int(1, pricePerKgMinor * 20)])),
     expectedFarmers: Math.max(2, farmerCount + random.pick([-1, 0, 0, 0, 0, 1])),

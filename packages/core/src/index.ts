@@ -5,6 +5,7 @@ export * from './constants/colors';
 export * from './constants/limits';
 export * from './constants/time';
 export * from './constants/unknown';
+export * from './format/bags';
 export * from './format/currencies';
 export * from './format/dates';
 export * from './format/numbers';

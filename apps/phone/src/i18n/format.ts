@@ -1,5 +1,7 @@
 import {
+  countBags,
   durationParts,
+  formatBags,
   formatCount,
   formatDate,
   formatDateTime,
@@ -16,6 +18,8 @@ import { translator } from './translator';
 export interface Format {
   money(amountMinor: bigint, terms: MoneyTerms): string;
   kg(weightKg: number): string;
+  /** A weight counted in bags: "2½ bags", or "about 3 bags". */
+  bags(weightKg: number, bagKg: number): string;
   count(count: number): string;
   percentBp(rateBp: number): string;
   /** In the phone's time zone. */
@@ -43,9 +47,18 @@ export function createFormat(language: Language, t: TFunction): Format {
     return t('time.seconds', { count: Math.max(0, Math.floor(ms / SECOND_MS)) });
   }
 
+  function bagsText(weightKg: number, bagKg: number): string {
+    const { bags, exact } = countBags(weightKg, bagKg);
+    const { amount, count } = formatBags(bags, language);
+    const text = t('terms.bags', { amount, count });
+    if (exact) return text;
+    return bags === 0 ? t('terms.partOfBag') : t('terms.aboutBags', { bags: text });
+  }
+
   return {
     money: (amountMinor, terms) => formatMoney(amountMinor, terms, language),
     kg: (weightKg) => t('common.kg', { amount: formatCount(weightKg, language) }),
+    bags: bagsText,
     count: (count) => formatCount(count, language),
     percentBp: (rateBp) => formatPercentBp(rateBp, language),
     dateTime: (atMs) => formatDateTime(atMs, language),

@@ -5,7 +5,7 @@ import type {
   Invitation,
   PayoutView,
   PhotoSize,
-  PoolTerms,
+  NewPoolTerms,
   QueryResult,
 } from '@crop-pool/core';
 import type { FarmerState, ReadonlyStore } from './state';
@@ -68,7 +68,7 @@ export interface Farmer {
   erase(pin: string): Promise<void>;
 
   /** Resolves with the new pool's id. */
-  createPool(terms: PoolTerms): Promise<string>;
+  createPool(terms: NewPoolTerms): Promise<string>;
   /** Needs a connection. */
   invitation(code: string): Promise<Invitation>;
   join(code: string, invitation: Invitation): Promise<void>;

@@ -1,17 +1,21 @@
-import { DAY_MS, type BidView, type MemberView, type PoolTerms, type PoolView } from '@crop-pool/core';
+import { DAY_MS, type BidView, type MemberView, type NewPoolTerms, type PoolView } from '@crop-pool/core';
 import type { PoolState, QueuedAction } from '../api/state';
 import { START_MS } from './phone';
 
 export const POOL_ID = '3f2b8c1e-5d47-4a9b-8e60-1c2d3e4f5a6b';
 export const day = (count: number) => START_MS + count * DAY_MS;
 
-export const TERMS: PoolTerms = {
+export const TERMS: NewPoolTerms = {
   crop: 'Beans',
   currency: 'KES',
   minorDigits: 2,
   premiumRateBp: 1000,
   transportMinor: 1000n,
   expectedFarmers: 3,
+  bagKg: null,
+  collectionPlace: null,
+  collection: null,
+  timeZone: null,
   deadlinesMs: { seal: day(2), reveal: day(4), grading: day(6), bidding: day(8), delivery: day(10) },
 };
 

@@ -4,6 +4,7 @@ export const LIMITS = {
   farmersPerPhone: 40,
   openBids: 1000,
   qtyKg: 100_000,
+  bagKg: 1000,
   amountMinor: 1_000_000_000_000_000n,
   premiumRateBp: 3000,
   minorDigits: 4,
@@ -16,6 +17,7 @@ export const LIMITS = {
   replacedRequests: 20,
   aliasChars: 24,
   cropChars: 40,
+  placeChars: 80,
   buyerLabelChars: 40,
   noteChars: 300,
 } as const;

@@ -1,10 +1,11 @@
+import { kgInBags } from '../format/bags';
 import { formatDecimal } from '../format/numbers';
 import { LIMITS } from '../constants/limits';
 import { readDigits } from './digits';
 import { isMoneyUnit } from './money-units';
 import { plainText } from '../text/plain-text';
 import { readAs, unreadable, type Reading, type Unreadable } from './reading';
-import { isKg, isMultiplier, isPercent, type Side, type UnitTest } from './units';
+import { isBags, isKg, isMultiplier, isPercent, type Side, type UnitTest } from './units';
 
 interface NumberRule {
   decimals: number;
@@ -83,10 +84,27 @@ export function parsePercentBp(text: string, locale: string): Reading<number> {
   return readSmallNumber(text, locale, { decimals: 2, min: 0, max: LIMITS.premiumRateBp, isUnit: isPercent });
 }
 
-export function bagsToKg(bags: number, kgPerBag: number): Reading<number> {
-  const totalKg = bags * kgPerBag;
-  if (bags < 0 || kgPerBag < 0) return unreadable('negative');
-  if (!Number.isInteger(totalKg)) return unreadable('not_whole');
+// "21/2" is left as it is, and refused: it may be 2½ or 10½.
+const HALF = /(?:(\d)[ -]?)?(?:½|\b1[/⁄]2)(?!\d)/;
+
+/** Whole or half bags: "3", "2.5", "2,5", "2½" or "2 1/2". */
+export function parseBags(text: string, locale: string): Reading<number> {
+  const decimal = plainText(text).replace(HALF, (_, lastDigit = '0') => `${lastDigit}.5`);
+  const tenths = readSmallNumber(decimal, locale, {
+    decimals: 1,
+    min: 5,
+    max: 10 * LIMITS.qtyKg,
+    isUnit: isBags,
+  });
+  if (tenths.ok ? tenths.value % 5 !== 0 : tenths.cause === 'too_many_decimals' || /[¼¾⅓⅔]/.test(text)) {
+    return unreadable('not_half_bags');
+  }
+  return tenths.ok ? readAs(tenths.value / 10) : tenths;
+}
+
+export function bagsToKg(bags: number, bagKg: number): Reading<number> {
+  const totalKg = kgInBags(bags, bagKg);
+  if (bags < 0 || bagKg < 0) return unreadable('negative');
   if (totalKg < 1) return unreadable('too_small', '1');
   return totalKg > LIMITS.qtyKg ? unreadable('too_large', String(LIMITS.qtyKg)) : readAs(totalKg);
 }

@@ -7,6 +7,7 @@ export const INPUT_CAUSES = [
   /** `detail` is how many are allowed. */
   'too_many_decimals',
   'not_whole',
+  'not_half_bags',
   /** "5k" or "2 lakh". `detail` is the word. */
   'shorthand',
   /** A word or sign that is not this field's unit or currency. `detail` is that word. */

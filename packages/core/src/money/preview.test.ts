@@ -1,4 +1,4 @@
-import { previewShare, pricePerKgMinor } from './preview';
+import { previewShare, pricePerBagMinor, pricePerKgMinor } from './preview';
 
 const terms = { bidMinor: 100_000n, premiumRateBp: 1000, transportMinor: 1000n };
 const lotOf = (...kgs: number[]) => ({
@@ -48,4 +48,9 @@ test('a what-if that no longer covers the transport says so', () => {
 
 test('a price per kg rounds half up', () => {
   expect([14n, 15n, 16n].map((amountMinor) => pricePerKgMinor(amountMinor, 10))).toEqual([1n, 2n, 2n]);
+});
+
+test('the price per bag is rounded once, from the whole bid', () => {
+  // 140 bags of 90 kg for 490,000.00. The price per kg rounds to 38.89, and 90 of those are 3,500.10.
+  expect(pricePerBagMinor(49_000_000n, 12_600, 90)).toBe(350_000n);
 });

@@ -30,6 +30,11 @@ export function pricePerKgMinor(amountMinor: bigint, totalKg: number): bigint {
   return (2n * amountMinor + BigInt(totalKg)) / (2n * BigInt(totalKg));
 }
 
+/** For display only. It is rounded once, so it can differ from the rounded price per kg times `bagKg`. */
+export function pricePerBagMinor(amountMinor: bigint, totalKg: number, bagKg: number): bigint {
+  return pricePerKgMinor(amountMinor * BigInt(bagKg), totalKg);
+}
+
 export function previewShare(terms: SaleTerms, lot: LotRows, { percent, who }: Scenario): Preview {
   const rows = lot.rows.map((row, index) => {
     const isShort = who === 'everyone' || index === lot.myRow;

@@ -1,6 +1,7 @@
 /** What people type beside a number, parted by spaces. Every language's words are understood in all of them. */
 export interface UnitWords {
   kg: string;
+  bags: string;
   percent: string;
   /** Words such as "thousand". A number typed with one is refused, and the message names it. */
   multipliers: string;
@@ -22,6 +23,7 @@ const ENTRIES = {
     direction: 'ltr',
     units: {
       kg: 'kgs kgr kilo kilos kilogram kilograms',
+      bags: 'bag bags sack sacks',
       percent: 'percent pct',
       multipliers: 'k m mio mn mm b bn hundred thousand million millions billion',
       currencies: {
@@ -36,6 +38,7 @@ const ENTRIES = {
     direction: 'ltr',
     units: {
       kg: 'kilogramu',
+      bags: 'gunia magunia',
       percent: 'asilimia',
       multipliers: 'mia elfu laki milioni',
       currencies: { Shilling: 'shilingi', Dollar: 'dola' },
@@ -46,6 +49,7 @@ const ENTRIES = {
     direction: 'ltr',
     units: {
       kg: 'किलो किलोग्राम किग्रा केजी',
+      bags: 'बोरी बोरियाँ बोरियां बोरा बोरे कट्टा कट्टे',
       percent: 'प्रतिशत फीसदी फ़ीसदी',
       multipliers: 'सौ हजार हज़ार लाख करोड़ l lk lak lakh lakhs lac lacs cr crore crores',
       currencies: { Rupee: 'रु रू रुपए रुपये रुपया रूपये' },
@@ -56,6 +60,7 @@ const ENTRIES = {
     direction: 'ltr',
     units: {
       kg: 'kilogramo kilogramos',
+      bags: 'saco sacos costal costales bulto bultos',
       percent: 'porciento',
       multipliers: 'mil millón millones',
       currencies: { Dollar: 'dólar dólares' },
@@ -66,6 +71,7 @@ const ENTRIES = {
     direction: 'ltr',
     units: {
       kg: 'kilogramme kilogrammes',
+      bags: 'sac sacs',
       percent: 'pourcent',
       multipliers: 'mille milliard md mds',
       currencies: { Franc: 'franc francs francscfa' },
@@ -76,6 +82,7 @@ const ENTRIES = {
     direction: 'rtl',
     units: {
       kg: 'كغ كغم كجم كلغ كيلو كيلوغرام كيلوجرام كيلوغرامات كيلوجرامات',
+      bags: 'كيس كيسا أكياس شوال شوالات',
       percent: 'بالمئة بالمائة',
       multipliers: 'مئة ألف آلاف مليون ملايين',
       currencies: {

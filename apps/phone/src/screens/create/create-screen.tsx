@@ -1,5 +1,5 @@
 import { poolsInOrder, type FarmerState } from '@crop-pool/client';
-import { CURRENCIES, type Currency, type PoolTerms } from '@crop-pool/core';
+import { CURRENCIES, type Currency, type NewPoolTerms } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -37,7 +37,7 @@ export function CreateScreen(): ReactElement {
   const [form, setForm] = useDraft('form', blank);
   const guard = useLeaveGuard(JSON.stringify(form) !== JSON.stringify(blank));
 
-  const { control, formState, handleSubmit, setValue, subscribe } = useForm<PoolForm, unknown, PoolTerms>({
+  const { control, formState, handleSubmit, setValue, subscribe } = useForm<PoolForm, unknown, NewPoolTerms>({
     defaultValues: form,
     resolver: (values) => resolveTerms(values, { t, language, nowMs }),
   });
@@ -46,7 +46,7 @@ export function CreateScreen(): ReactElement {
     [subscribe, setForm],
   );
 
-  const create = useAction(async (terms: PoolTerms) => {
+  const create = useAction(async (terms: NewPoolTerms) => {
     const poolId = await farmer.createPool(terms);
     guard.release();
     router.replace(`/pool/${poolId}`);

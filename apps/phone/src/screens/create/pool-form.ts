@@ -7,7 +7,7 @@ import {
   scheduleFault,
   type Currency,
   type Language,
-  type PoolTerms,
+  type NewPoolTerms,
   type Reading,
 } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
@@ -44,7 +44,7 @@ export function readFigures(
 export function resolveTerms(
   form: PoolForm,
   { t, language, nowMs }: { t: TFunction; language: Language; nowMs: number },
-): ResolverResult<PoolForm, PoolTerms> {
+): ResolverResult<PoolForm, NewPoolTerms> {
   const { currency } = form;
   const { transport, premium, expected } = readFigures(form, language);
   const deadlinesMs = deadlinesOf(form.schedule, nowMs);
@@ -60,6 +60,10 @@ export function resolveTerms(
       premiumRateBp: premium.value,
       expectedFarmers: expected.value,
       deadlinesMs,
+      bagKg: null,
+      collectionPlace: null,
+      collection: null,
+      timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     };
     return { values, errors: {} };
   }

@@ -5,12 +5,14 @@ import { renumberIfRestored } from './restore';
 import * as firstSchema from './migrations/001-first-schema';
 import * as factsStoredOnce from './migrations/002-facts-stored-once';
 import * as rounds from './migrations/003-rounds';
+import * as terms from './migrations/004-terms';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS = {
   '001-first-schema': firstSchema,
   '002-facts-stored-once': factsStoredOnce,
   '003-rounds': rounds,
+  '004-terms': terms,
 };
 
 const MIGRATION_LOCK = 7_274_001;

@@ -1,4 +1,4 @@
-import type { CancelReason, OpenStage, ProblemCode, Stage } from '@crop-pool/core';
+import type { CancelReason, Collection, OpenStage, ProblemCode, Stage } from '@crop-pool/core';
 import type { Generated, GeneratedAlways, Kysely, Selectable } from 'kysely';
 
 export type DeadlineColumns = Record<`${OpenStage}_deadline_ms`, number>;
@@ -14,6 +14,10 @@ interface Pools extends DeadlineColumns {
   premium_rate_bp: number;
   transport_minor: bigint;
   expected_farmers: number;
+  bag_kg: number | null;
+  collection_place: string | null;
+  collection: Collection | null;
+  time_zone: string | null;
   created_at_ms: number;
   stage: Generated<Stage>;
   round: Generated<number>;

@@ -1,4 +1,4 @@
-import type { DeadlinesMs, PoolTerms, SaleTerms } from '@crop-pool/core';
+import type { DeadlinesMs, NewPoolTerms, SaleTerms } from '@crop-pool/core';
 import type { DeadlineColumns, Row } from '../db/tables';
 
 export function deadlinesOf(pool: DeadlineColumns): DeadlinesMs {
@@ -21,7 +21,7 @@ export function deadlineColumns(deadlinesMs: DeadlinesMs): DeadlineColumns {
   };
 }
 
-export function termsOf(pool: Row<'pools'>): PoolTerms {
+export function termsOf(pool: Row<'pools'>): NewPoolTerms {
   return {
     crop: pool.crop,
     currency: pool.currency,
@@ -30,6 +30,10 @@ export function termsOf(pool: Row<'pools'>): PoolTerms {
     transportMinor: pool.transport_minor,
     expectedFarmers: pool.expected_farmers,
     deadlinesMs: deadlinesOf(pool),
+    bagKg: pool.bag_kg,
+    collectionPlace: pool.collection_place,
+    collection: pool.collection,
+    timeZone: pool.time_zone,
   };
 }
 

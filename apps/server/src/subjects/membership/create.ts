@@ -8,6 +8,16 @@ import { deadlineColumns } from '../../foundation/pool/terms';
 import { randomCode, randomHex } from '../../foundation/random';
 import { addMember } from './members';
 
+/** This server's name for the zone, or null. A phone's list of zones can be newer or older than ours. */
+function knownTimeZone(timeZone: string | null): string | null {
+  if (timeZone === null) return null;
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return null;
+  }
+}
+
 async function insertPool(tx: Sql, input: CommandInput<'create'>, nowMs: number): Promise<Row<'pools'>> {
   const row = await tx
     .insertInto('pools')
@@ -22,6 +32,10 @@ async function insertPool(tx: Sql, input: CommandInput<'create'>, nowMs: number)
       premium_rate_bp: input.premiumRateBp,
       transport_minor: input.transportMinor,
       expected_farmers: input.expectedFarmers,
+      bag_kg: input.bagKg,
+      collection_place: input.collectionPlace,
+      collection: input.collection,
+      time_zone: knownTimeZone(input.timeZone),
       created_at_ms: nowMs,
       ...deadlineColumns(input.deadlinesMs),
     })

@@ -1,4 +1,4 @@
-import type { Invitation, PoolTerms } from '@crop-pool/core';
+import type { Invitation, NewPoolTerms } from '@crop-pool/core';
 import { query } from '../../foundation/net/answers';
 import { toJson } from '../../foundation/runtime/json';
 import { newUuid } from '../../foundation/runtime/uuid';
@@ -6,7 +6,7 @@ import { pendingActions } from '../../selectors/actions';
 import type { FarmerParts } from './parts';
 
 /** Returns the pool's id. A double tap gets the id of the pool that the first tap queued. */
-export function createPool({ outbox, lifetime }: FarmerParts, given: PoolTerms): string {
+export function createPool({ outbox, lifetime }: FarmerParts, given: NewPoolTerms): string {
   const poolId = newUuid(lifetime.ports);
   const action = outbox.draft('create', { ...given, poolId }, poolId, given);
   const duplicate = outbox.actions.find(

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { fields } from '../basics/fields';
 import { inPool, nothing, type WireSubject } from '../basics/rules';
-import { poolTerms } from './terms';
+import { newPoolTerms, poolTerms } from './terms';
 
 const { count, serial, timeMs, uuid } = fields;
 
@@ -10,7 +10,7 @@ export const MEMBERSHIP = {
     create: {
       summary: 'Create a pool and become its first member',
       who: 'farmer',
-      input: inPool.extend(poolTerms.shape),
+      input: inPool.extend(newPoolTerms.shape),
       result: inPool.extend({ code: fields.joinCode }),
     },
     join: {

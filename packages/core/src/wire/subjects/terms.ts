@@ -1,8 +1,13 @@
 import * as z from 'zod';
 import { fields } from '../basics/fields';
+import { openEnum } from '../basics/open-enum';
 
-/** What the initiator sets, and what a farmer reads before joining. */
-export const poolTerms = z.object({
+/** Who carries the lot from the collection place to the buyer. */
+export const COLLECTIONS = ['buyer_collects', 'farmers_deliver'] as const;
+export type Collection = (typeof COLLECTIONS)[number];
+
+/** What the initiator sets. */
+export const newPoolTerms = z.object({
   crop: fields.crop,
   currency: fields.currency,
   minorDigits: fields.minorDigits,
@@ -10,5 +15,14 @@ export const poolTerms = z.object({
   transportMinor: fields.amountMinor,
   expectedFarmers: fields.expectedFarmers,
   deadlinesMs: fields.deadlinesMs,
+  bagKg: fields.bagKg.nullable().default(null),
+  collectionPlace: fields.collectionPlace.nullable().default(null),
+  collection: z.enum(COLLECTIONS).nullable().default(null),
+  /** An IANA name. One that the server does not know is stored as null, so that the pool is still created. */
+  timeZone: z.string().nullable().default(null),
 });
+export type NewPoolTerms = z.output<typeof newPoolTerms>;
+
+/** The terms as joiners and members read them. */
+export const poolTerms = newPoolTerms.extend({ collection: openEnum(COLLECTIONS).nullable().default(null) });
 export type PoolTerms = z.output<typeof poolTerms>;
