@@ -5,7 +5,11 @@ import type { Viewer } from '../../foundation/handlers/reader';
 import { saleTerms } from '../../foundation/pool/terms';
 import { readShare } from './share-view';
 
-function unconfirmedKg(weighing: Weighing, revealedKg: number, provisional: boolean): number | null {
+function unconfirmedKg(
+  weighing: Pick<Weighing, 'recordedKg' | 'confirmedKg'>,
+  revealedKg: number,
+  provisional: boolean,
+): number | null {
   if (!awaitsConfirmation(weighing)) return null;
   // An unusually heavy weight is left out, so that its confirmer types what the scale showed and cannot copy it.
   return provisional && isUnusuallyHeavy(weighing.recordedKg ?? 0, revealedKg) ? null : weighing.recordedKg;
