@@ -172,3 +172,20 @@ test('a phone killed before any one of its writes still ends with one revealed e
     phone.device.stop();
   }
 });
+
+test('a request first sent without its round, as 0.1.0 did, is still known as a repeat', async ({
+  phoneAt,
+}) => {
+  const { phone, poolId } = await phoneAt('delivery');
+  const { send } = phone.http;
+  phone.http.send = (request) => send({ ...request, body: request.body?.replace(',"round":1', '') });
+  answerDeliveries(phone, 'lose-reply');
+  await phone.farmer.queue('delivery', { poolId, deliveredKg: 95 });
+  await phone.farmer.sync();
+  expect(phone.state().outbox[0]!.body).toContain(',"round":1');
+
+  phone.http.send = send;
+  phone.link.mend();
+  await phone.farmer.sync();
+  expect(phone.state().outbox).toEqual([]);
+});

@@ -17,7 +17,9 @@ const withSortedKeys = configure({ maximumDepth: 16 });
 
 /** Tells a repeat from another request under the same id, without storing what was sent. */
 export function fingerprintOf({ name, sent }: RequestContent): Buffer {
-  return hash('sha256', withSortedKeys([name, sent]), 'buffer');
+  // An updated phone adds `round` to the requests that 0.1.0 queued, and may have sent them already without it.
+  const { round: _, ...fields } = sent;
+  return hash('sha256', withSortedKeys([name, fields]), 'buffer');
 }
 
 /** Each command's field names in release 0.1.0, in the order in which it hashed them. Never change this. */
