@@ -7,7 +7,9 @@ Reads one pool a line as JSON on standard input, and prints a line of shares for
   {"bidMinor":"100001","premiumRateBp":1000,"transportMinor":"1000","farmers":[{"id":"a","revealedKg":100,"deliveredKg":100},{"id":"b","revealedKg":80,"deliveredKg":50}],"grades":[{"grader":"a","sack":"b","scores":[4,5,3]}]}
 or the nameless rows that the app shares:
   {"bidMinor":"100001","premiumRateBp":1000,"transportMinor":"1000","rows":[{"deliveredKg":100,"premiumWeight":"518400"},{"deliveredKg":50,"premiumWeight":"345600"}]}
-docs/rules.md describes both.`;
+Either may also hold
+  "agreedPayout":{"receivedMinor":"70000","transportMinor":"1500","cashUnitMinor":"100"}
+docs/rules.md describes them.`;
 
 function fail(message: string, exitCode = 1): void {
   console.error(message);

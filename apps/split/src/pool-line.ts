@@ -44,10 +44,20 @@ function listOf<Shape extends z.ZodRawShape>(shape: Shape): z.ZodType<z.output<z
     .pipe(z.array(z.object(shape, must('an object'))));
 }
 
+const payout = z.object(
+  {
+    receivedMinor: big(0n, LIMITS.amountMinor),
+    transportMinor: big(0n, LIMITS.amountMinor),
+    cashUnitMinor: big(1n, LIMITS.amountMinor).default(1n),
+  },
+  must('an object'),
+);
+
 const terms = z.object({
   bidMinor: big(1n, LIMITS.amountMinor),
   premiumRateBp: whole(0, LIMITS.premiumRateBp),
   transportMinor: big(0n, LIMITS.amountMinor),
+  agreedPayout: payout.nullish(),
 });
 
 const gradedPool = z.compile(

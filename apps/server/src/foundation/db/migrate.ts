@@ -6,6 +6,7 @@ import * as firstSchema from './migrations/001-first-schema';
 import * as factsStoredOnce from './migrations/002-facts-stored-once';
 import * as rounds from './migrations/003-rounds';
 import * as terms from './migrations/004-terms';
+import * as payout from './migrations/008-payout';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS = {
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '002-facts-stored-once': factsStoredOnce,
   '003-rounds': rounds,
   '004-terms': terms,
+  '008-payout': payout,
 };
 
 const MIGRATION_LOCK = 7_274_001;

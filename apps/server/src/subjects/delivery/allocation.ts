@@ -11,6 +11,9 @@ function remainderOf({ remainderRank, roundedUp }: Portion): Remainders['core'] 
 }
 
 async function storeShares(pool: LockedPool, shares: Row<'shares'>[]): Promise<void> {
+  const seats = shares.map(({ seat }) => seat);
+  // A member can be removed after acceptance.
+  await pool.tx.deleteFrom('shares').where('pool_id', '=', pool.id).where('seat', 'not in', seats).execute();
   await pool.tx
     .insertInto('shares')
     .values(shares)
@@ -18,6 +21,7 @@ async function storeShares(pool: LockedPool, shares: Row<'shares'>[]): Promise<v
       conflict
         .constraint('shares_pkey')
         .doUpdateSet(({ ref }) => ({
+          tie_order: ref('excluded.tie_order'),
           delivered_kg: ref('excluded.delivered_kg'),
           premium_weight: ref('excluded.premium_weight'),
           core_minor: ref('excluded.core_minor'),
@@ -95,7 +99,7 @@ export async function storeAllocation(pool: LockedPool, bidMinor: bigint): Promi
   );
 }
 
-/** Splits the same bid again, after a weight is confirmed or the pool settles. */
+/** Splits the same bid again, after a weight is confirmed, a member is removed or the pool settles. */
 export async function updateAllocation(pool: LockedPool): Promise<void> {
   const { bid_minor } = await pool.tx
     .selectFrom('allocations')
