@@ -1,9 +1,9 @@
-import { moreTime } from '@crop-pool/client';
-import { isOpenStage, type BidView, type Scores } from '@crop-pool/core';
+import type { BidView, Scores } from '@crop-pool/core';
 import { isDeepStrictEqual } from 'node:util';
 import { bestBid, nextAction, type Action } from '../kit';
 import { harvestOf, sackPhoto } from './harvests';
 import { peopleIn, type NeighbourInPool, type PracticePool } from './neighbours';
+import { followProposals } from './proposals';
 
 /** Neighbours cannot judge a person's photo, so they give it good scores. */
 const PERSON_QUALITY = 0.85;
@@ -44,16 +44,6 @@ function isMineToConfirm(pool: PracticePool, seat: number): boolean {
   return pool.view.mySeat === seats.find((other) => other !== seat) && !leftForPeople.includes(seat);
 }
 
-/** Neighbours back a person who asks for more time, and never ask first. */
-function backMoreTime({ phone, view }: NeighbourInPool, pool: PracticePool): Action | undefined {
-  const { id: poolId, stage, extensionCount } = view;
-  const wanted = peopleIn(pool).some(({ wantsMoreTime }) => wantsMoreTime);
-  const state = phone.pool(poolId);
-  if (!state || !isOpenStage(stage) || moreTime(state, phone.state().outbox)?.iAsked !== !wanted)
-    return undefined;
-  return { kind: 'extend', input: { poolId, stage, extensionCount, wanted } };
-}
-
 /** What a neighbour can do now without taking the pool past a step that a person still has to take. */
 export function neighbourAction(
   neighbour: NeighbourInPool,
@@ -69,5 +59,5 @@ export function neighbourAction(
     deliveredKg: () => deliveredKg,
     neighbour: (awaiting) => awaiting.find(({ seat }) => isMineToConfirm(pool, seat)),
   });
-  return action ?? backMoreTime(neighbour, pool);
+  return followProposals(neighbour, pool) ?? action;
 }

@@ -107,6 +107,9 @@ export const EFFECTS: { [Name in PoolCommand]: (context: CommandContext<Name>) =
     matchWeight(model, neighbour);
   },
   extend: ({ me, input }) => (me.wantsMoreTime = input.wanted),
+  // No simulated farmer sends these two.
+  back() {},
+  withdrawEntry() {},
   allocate() {},
   notify() {},
   erase({ model, me }) {

@@ -54,7 +54,10 @@ const STORED_POOL = `
     json_build_object('seal', seal_deadline_ms, 'reveal', reveal_deadline_ms, 'grading', grading_deadline_ms,
       'bidding', bidding_deadline_ms, 'delivery', delivery_deadline_ms) as "deadlinesMs",
     to_json(array(select r from (
-      select seat, farmer_id as "farmerId", account_id is null as "isErased", wants_more_time as "wantsMoreTime",
+      select seat, farmer_id as "farmerId", account_id is null as "isErased", 
+        account_id is not null and exists (
+          select from backings b where b.pool_id = $1 and b.seat = members.seat and proposal is not null
+            and b.state = concat_ws(' ', pools.round, stage, extension_count)) as "wantsMoreTime",
         case when id is not null
           then json_build_object('entryId', id, 'commitment', commitment, 'photoHash', photo_hash) end as sealed,
         status, qty_kg as "revealedKg", bid_id as "voteBidId", recorded_kg as "recordedKg",

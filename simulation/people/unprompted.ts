@@ -1,10 +1,12 @@
-import { moreTime } from '@crop-pool/client';
+import { openProposals, pendingActions } from '@crop-pool/client';
 import { isOpenStage, LIMITS } from '@crop-pool/core';
 import { randomChoices, recordWeight, reportOrBlock, type Move, type Situation } from './next-step';
 
 export function askForTime({ farmer, pool, poolId, outbox }: Situation, wanted: boolean): ReturnType<Move> {
   const { view } = pool;
-  if (!view || !isOpenStage(view.stage) || moreTime(pool, outbox)?.iAsked !== !wanted) return;
+  const hasAsked = openProposals(pool, outbox, farmer.serverNowMs()).some(({ mine }) => mine);
+  const isAsking = pendingActions(outbox, poolId, 'extend').length > 0;
+  if (!view?.buyerUrl || !isOpenStage(view.stage) || isAsking || hasAsked === wanted) return;
   return farmer.queue('extend', { poolId, stage: view.stage, extensionCount: view.extensionCount, wanted });
 }
 

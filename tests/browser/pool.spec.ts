@@ -16,8 +16,8 @@ test('a farmer hears the step, wins another day with a neighbour, and leaves', a
   await expect.poll(spoken).toContain('Seal your entry. Give your crop’s weight');
 
   await askForMoreTime(page);
-  await expect(shown(page, 'Received by the pool')).toBeVisible();
-  await expect(shown(page, 'Farmers asking: 1 of the 2 needed')).toBeVisible();
+  await expect(shown(page, 'You agree')).toBeVisible();
+  await expect(shown(page, 'Farmers who agree: 1 of the 2 needed')).toBeVisible();
   await expectAccessible(page);
   await sale.farmers[0]!.do('extend', {
     poolId: sale.poolId,
@@ -25,7 +25,7 @@ test('a farmer hears the step, wins another day with a neighbour, and leaves', a
     extensionCount: 0,
     wanted: true,
   });
-  await expect(shown(page, '1 day has been added so far.')).toBeVisible();
+  await expect(shown(page, 'The farmers agreed')).toBeVisible();
   expect((await sale.view()).deadlinesMs.seal).toBe(sale.terms.deadlinesMs.seal + DAY_MS);
 
   await button(page, 'Leave this pool').click();
@@ -43,7 +43,7 @@ test('a member with no entry watches, and is told why the pool was cancelled', a
   await server.jumpTo(sale.terms.deadlinesMs.seal);
   const { page } = await openPhone(atPool(sale));
   await expect(title(page, 'You are watching this sale')).toBeVisible();
-  await expect(button(page, 'Ask for one more day')).toBeHidden();
+  await expect(button(page, 'Ask for more time')).toBeHidden();
 
   await server.jumpTo(sale.terms.deadlinesMs.reveal);
   await expect(page.getByRole('main')).toContainText('Fewer than two entries were opened');

@@ -22,6 +22,13 @@ export function sampleInputs(
     delivery: { poolId, deliveredKg: 1 },
     confirm: { poolId, seat: 2, deliveredKg: 2, typed: true },
     allocate: { poolId },
+    withdrawEntry: { poolId, entryId },
+    back: {
+      poolId,
+      proposal: { kind: 'more_time', days: 1 },
+      backed: false,
+      seen: { round: 1, stage, extensionCount: 0, payoutCount: 0 },
+    },
     extend: { poolId, stage: isOpenStage(stage) ? stage : 'delivery', extensionCount: 0, wanted: false },
     report: { poolId, sackId, kind: 'unsafe', note: '' },
     block: { poolId, sackId },

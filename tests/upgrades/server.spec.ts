@@ -32,6 +32,8 @@ test('every farmer reads what 0.1.0 showed them, and every old request gets its 
       expect(now[field], `${field} in ${path}`).toBeGreaterThanOrEqual(then[field]);
       then[field] = now[field];
     }
+    // A member is no longer told which of the others ask for more time.
+    for (const member of answer.members ?? []) member.wantsMoreTime &&= member.seat === answer.base.mySeat;
     expect(body, `${path} for farmer ${farmer}`).toMatchObject(answer);
   }
 });

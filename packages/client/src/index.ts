@@ -9,7 +9,7 @@ export * from './selectors/bids';
 export * from './selectors/delivery';
 export * from './selectors/device';
 export * from './selectors/grading';
-export * from './selectors/more-time';
 export * from './selectors/next-step';
 export * from './selectors/pool';
+export * from './selectors/proposals';
 export * from './selectors/reminders';

@@ -64,5 +64,6 @@ export async function expectStage(page: Page, stage: Exclude<Stage, 'cancelled'>
 export async function askForMoreTime(page: Page) {
   await backToPool(page);
   const { t } = await wordsOf(page);
-  await button(page, t('pool.moreTime.ask')).click();
+  await button(page, t('proposals.more_time.ask')).click();
+  await button(page, t('proposals.propose')).click();
 }

@@ -19,6 +19,7 @@ export interface Catalogue extends RequiredTexts {
   pool: typeof import('./en/pool.json');
   pools: typeof import('./en/pools.json');
   problems: typeof import('./en/problems.json');
+  proposals: typeof import('./en/proposals.json');
   reminders: typeof import('./en/reminders.json');
   reveal: typeof import('./en/reveal.json');
   seal: typeof import('./en/seal.json');

@@ -18,6 +18,8 @@ export type PlainCommand =
   | 'delivery'
   | 'confirm'
   | 'allocate'
+  | 'withdrawEntry'
+  | 'back'
   | 'extend'
   | 'report'
   | 'block'

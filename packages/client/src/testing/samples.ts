@@ -51,7 +51,7 @@ export function bid(id: number, changes: Partial<BidView> = {}): BidView {
 export function entry(status: NonNullable<PoolView['myEntry']>['status']): PoolView['myEntry'] {
   const hash = 'ab'.repeat(32);
   const ids = { id: POOL_ID, sackId: 'cd'.repeat(12), commitment: hash, photoHash: hash };
-  return { ...ids, status, sealedAtMs: START_MS, qtyKg: null, grade: null };
+  return { ...ids, status, withdrawnReason: null, sealedAtMs: START_MS, qtyKg: null, grade: null };
 }
 
 /** Seen from seat 1, which has a revealed entry unless told otherwise. */
@@ -69,6 +69,12 @@ export function view(changes: Partial<PoolView> = {}): PoolView {
     graceEndsAtMs: null,
     round: 1,
     extensionCount: 0,
+    addedDays: 0,
+    payoutCount: 0,
+    endedAtMs: null,
+    decisions: [],
+    proposals: [],
+    soleConfirmerSeat: null,
     mySeat: 1,
     myEntry: entry('revealed'),
     lot: null,

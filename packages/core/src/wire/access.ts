@@ -1,4 +1,4 @@
-import { isTakingPart } from '../pool/more-time';
+import { isTakingPart } from '../pool/taking-part';
 import { isBefore, type EntryStatus, type Stage } from '../pool/stages';
 import type { AccessRule } from './basics/rules';
 import type { ProblemCode } from './problems';

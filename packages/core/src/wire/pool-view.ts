@@ -41,6 +41,7 @@ const poolChanges = z.object({
   ...BIDS.updateFields,
   ...DELIVERY.updateFields,
   ...SHARES.updateFields,
+  ...DECISIONS.updateFields,
 });
 
 /** With `base` it is the whole view. Without, `members` and `bids` hold only the rows that changed. */

@@ -39,8 +39,15 @@ export const PROBLEMS = {
   stage_not_open: final(422, 'this stage has not started'),
   round_over: final(422, 'this request was made in another round'),
   not_taking_part: final(403, 'only farmers whose entry is in the sale may do this'),
+  // Only ever the stored answer to a request that release 0.1.0 refused.
   already_extended: final(422, 'this deadline has already been moved'),
-  no_more_extensions: final(422, `deadlines move at most ${LIMITS.extensions} times in a pool`),
+  no_more_extensions: final(422, `deadlines move by at most ${LIMITS.addedDaysPerRound} days in a round`),
+  proposal_closed: final(422, 'this farmer cannot back this proposal as the pool now stands'),
+  too_many_proposals: final(
+    422,
+    `a farmer has at most ${LIMITS.proposalsBackedAlone} proposals that nobody else backs`,
+  ),
+  removed_from_pool: final(403, 'the other farmers have removed this member'),
 
   already_sealed: final(422, 'this farmer already has an entry'),
   entry_id_taken: final(422, 'an entry with this id exists'),

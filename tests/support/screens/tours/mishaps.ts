@@ -78,8 +78,10 @@ export async function sealingTooLate({ server, t, terms, priceMinor, farmers, op
   await see('leave', t('pool.leave.text'));
   await tap(t('common.cancel'));
   await others[0]!.do('extend', { poolId: sale.poolId, stage: 'seal', extensionCount: 0, wanted: true });
-  await tap(t('pool.moreTime.ask'));
-  await see('more-time', t('pool.moreTime.tally', { asked: 2, needed: 5 }));
+  await tap(t('proposals.more_time.ask'));
+  await see('propose', t('proposals.secret'));
+  await tap(t('proposals.propose'));
+  await see('more-time', t('proposals.tally', { heads: 2, needed: 5 }));
 
   await setOffline(true);
   await tap(t('pool.go.seal'));

@@ -26,6 +26,8 @@ const ICONS: Record<QueuedAction['kind'], IconName> = {
   delivery: 'scale',
   confirm: 'scale',
   allocate: 'coins',
+  withdrawEntry: 'leave',
+  back: 'people',
   extend: 'clock',
   report: 'flag',
   block: 'block',
@@ -39,6 +41,7 @@ function describe(t: TFunction, format: Format, { kind, input }: QueuedAction): 
     return t(`outbox.actions.${kind}`, { kg: format.kg(input.deliveredKg) });
   }
   if (kind === 'vote' && input.bidId === null) return t('outbox.actions.unvote');
+  if (kind === 'back' && !input.backed) return t('outbox.actions.takeBack');
   if (kind === 'extend' && !input.wanted) return t('outbox.actions.unextend');
   return t(`outbox.actions.${kind}`);
 }

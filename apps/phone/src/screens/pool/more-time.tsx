@@ -1,45 +1,54 @@
-import { isWaiting, moreTime, pendingActions } from '@crop-pool/client';
-import { isOpenStage, type OpenStage, type PoolView } from '@crop-pool/core';
-import type { ReactElement } from 'react';
-import { useAction, useFarmer, useT } from '../../hooks';
-import { SentStamp } from '../../parts/outbox/action-status';
+import { mayPropose, openProposals } from '@crop-pool/client';
+import { LIMITS, type PoolView } from '@crop-pool/core';
+import { useState, type ReactElement } from 'react';
+import { useServerNow, useT } from '../../hooks';
 import type { PoolProps } from '../../parts/pool/pool-route';
-import { Button, Column, Notice, Progress, Section, space, Text } from '../../ui';
+import { ProposeDialog } from '../../parts/proposals/propose';
+import { Button, IconButton, Inline, Text } from '../../ui';
 
 export function MoreTime({ pool, outbox, view }: PoolProps & { view: PoolView }): ReactElement | null {
   const t = useT();
-  const farmer = useFarmer();
-  const { stage, extensionCount } = view;
-  const ask = useAction((stage: OpenStage, wanted: boolean) =>
-    farmer.queue('extend', { poolId: pool.id, stage, extensionCount, wanted }),
+  const nowMs = useServerNow();
+  const [days, setDays] = useState<number | null>(null);
+  const hasAsked = openProposals(pool, outbox, nowMs).some(
+    ({ proposal, mine }) => mine && proposal.kind === 'more_time',
   );
-  const tally = moreTime(pool, outbox);
-  if (!tally || !isOpenStage(stage) || view.graceEndsAtMs !== null) return null;
+  if (hasAsked || !mayPropose(pool, { kind: 'more_time', days: 1 }, nowMs)) return null;
 
-  const { askedCount: asked, neededCount: needed, iAsked, extensionsLeft } = tally;
-  const waiting = pendingActions(outbox, pool.id, 'extend').some(isWaiting);
+  const mostDays = Math.min(LIMITS.addedDaysAtOnce, LIMITS.addedDaysPerRound - view.addedDays);
   return (
-    <Section title={t('pool.moreTime.title')}>
-      <Column style={{ paddingTop: space.md }}>
-        <Text>{t(extensionsLeft > 0 ? 'pool.moreTime.text' : 'problems.no_more_extensions')}</Text>
-        {extensionCount > 0 && (
-          <Notice icon="calendar" text={t('pool.moreTime.added', { count: extensionCount })} />
-        )}
-        {extensionsLeft > 0 && (
-          <>
-            <Progress value={asked / needed} label={t('pool.moreTime.tally', { asked, needed })} />
-            {(iAsked || waiting) && <SentStamp waiting={waiting} label={t('common.receivedByPool')} />}
-            <Button
-              variant="outline"
-              icon={iAsked ? 'cross' : 'clock'}
-              label={t(iAsked ? 'pool.moreTime.stop' : 'pool.moreTime.ask')}
-              busy={ask.busy}
-              onPress={() => ask.run(stage, !iAsked)}
+    <>
+      <Button
+        variant="outline"
+        icon="clock"
+        label={t('proposals.more_time.ask')}
+        onPress={() => setDays(1)}
+      />
+      {days !== null && (
+        <ProposeDialog pool={pool} proposal={{ kind: 'more_time', days }} onClose={() => setDays(null)}>
+          <Inline>
+            <IconButton
+              outlined
+              repeatable
+              icon="minus"
+              label={t('proposals.more_time.fewer')}
+              disabled={days <= 1}
+              onPress={() => setDays(days - 1)}
             />
-            <Notice tone="danger" text={ask.error} />
-          </>
-        )}
-      </Column>
-    </Section>
+            <Text variant="title" center aria-live="polite" style={{ flex: 1 }}>
+              {t('time.days', { count: days })}
+            </Text>
+            <IconButton
+              outlined
+              repeatable
+              icon="plus"
+              label={t('proposals.more_time.more')}
+              disabled={days >= mostDays}
+              onPress={() => setDays(days + 1)}
+            />
+          </Inline>
+        </ProposeDialog>
+      )}
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { moreTime, nextStep, stageOf } from '@crop-pool/client';
+import { nextStep, stageOf } from '@crop-pool/client';
 import { isBefore } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useServerNow, useT } from '../../hooks';
@@ -8,6 +8,7 @@ import { openPage, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute } from '../../parts/pool/pool-route';
 import { CopyCodeAndLink, SendToBuyer } from '../../parts/pool/share-buttons';
 import { Terms } from '../../parts/pool/terms';
+import { Proposals } from '../../parts/proposals/proposals';
 import { Button, Code, Column, IconButton, Notice } from '../../ui';
 import { GradeMix } from './grade-mix';
 import { LeavePool } from './leave-pool';
@@ -26,10 +27,6 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
   const stage = stageOf(pool);
   const { icon, page } = STEP_LOOKS[step];
   const forSale = Boolean(view?.buyerUrl) && isBefore(stage, 'delivery');
-  const asks = moreTime(pool, outbox);
-  // When neighbours ask for more time, that section moves up to where it is seen.
-  const othersAsk = asks !== null && asks.askedCount > Number(asks.iAsked);
-  const more = view && <MoreTime pool={pool} outbox={outbox} view={view} />;
   const invite = (): void => router.navigate(`/invite/${id}`);
 
   return (
@@ -42,6 +39,7 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       action={page && <Button icon={icon} label={t(`pool.go.${page}`)} onPress={() => openPage(id, page)} />}
     >
       <StepNow pool={pool} outbox={outbox} step={step} />
+      <Proposals pool={pool} outbox={outbox} />
       <UnreceivedActions outbox={outbox} />
       {view ? (
         <>
@@ -59,12 +57,11 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
             </Column>
           )}
           {(stage === 'grading' || stage === 'bidding') && <SendToBuyer view={view} />}
-          {othersAsk && more}
           <SalePages pool={pool} view={view} />
           {view.lot && <GradeMix lot={view.lot} />}
           <Roster view={view} />
           <Terms terms={terms} />
-          {!othersAsk && more}
+          <MoreTime pool={pool} outbox={outbox} view={view} />
           <LeavePool pool={pool} outbox={outbox} />
         </>
       ) : (

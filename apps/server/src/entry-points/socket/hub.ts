@@ -44,7 +44,7 @@ export class Hub {
       if (!channel.subscribers.has(subscriber)) return;
       if (!member) return this.#dropNonMember(poolId, subscriber);
       channel.version ??= member.version;
-      const visible = visibilityOf(member, member.entryStatus);
+      const visible = visibilityOf(member, member);
       channel.subscribers.set(subscriber, visible);
       subscriber.send({ type: 'subscribed', poolId, version: visible.version });
     });
@@ -103,7 +103,7 @@ export class Hub {
         continue;
       }
       channel.version = member.version;
-      const visible = visibilityOf(member, member.entryStatus);
+      const visible = visibilityOf(member, member);
       channel.subscribers.set(subscriber, visible);
       const { version } = visible;
       // A watcher is not told that the change was a bid or a vote.

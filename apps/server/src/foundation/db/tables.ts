@@ -24,6 +24,10 @@ interface Pools extends DeadlineColumns {
   cancel_reason: CancelReason | null;
   grace_ends_at_ms: number | null;
   extension_count: Generated<number>;
+  /** The days of more time agreed in this round. */
+  added_days: Generated<number>;
+  /** When the pool settled or was cancelled. */
+  ended_at_ms: number | null;
   /** The highest seat given out. Seats are never reused, even when a member leaves. */
   last_seat: Generated<number>;
   /** The highest bid id given out. Ids are never reused, even after a restore. */

@@ -16,5 +16,8 @@ export interface Viewer {
   db: Sql;
   pool: Row<'pools'>;
   seat: number;
+  removed: boolean;
+  /** The join code that this member is shown. */
+  code: string;
   entry: Row<'entries'> | null;
 }

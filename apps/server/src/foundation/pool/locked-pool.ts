@@ -39,6 +39,11 @@ export class LockedPool {
     return this.#events.size > 0 || this.#onlyForAccountId !== null || Object.keys(this.#changes).length > 0;
   }
 
+  /** Whether `resendWholeView` has been called. */
+  get resendsWholeView(): boolean {
+    return this.row.base_version === this.#nextVersion;
+  }
+
   set(columns: Partial<Row<'pools'>>): void {
     Object.assign(this.row, columns);
     Object.assign(this.#changes, columns);
@@ -73,7 +78,7 @@ export class LockedPool {
   }
 
   #audience(): Announcement['audience'] {
-    if (this.row.base_version === this.#nextVersion) return 'recheck';
+    if (this.resendsWholeView) return 'recheck';
     return this.#events.size > 0 ? 'followers' : (this.#onlyForAccountId ?? 'followers');
   }
 }

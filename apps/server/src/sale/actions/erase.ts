@@ -3,12 +3,11 @@ import { enqueue } from '../../foundation/jobs/enqueue';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { deleteOutcomes } from '../../foundation/requests/outcomes';
 import { deleteAccount, lockAccount } from '../../subjects/accounts/accounts';
-import { extendIfAgreed } from '../../subjects/decisions/more-time';
 import { deleteEntry, findEntry } from '../../subjects/entries/entries';
-import { anonymiseMember, findMember, joinedPools, removeMember } from '../../subjects/membership/members';
+import { anonymiseMember, deleteMember, findMember, joinedPools } from '../../subjects/membership/members';
 import { eraseReportNotes } from '../../subjects/safety/reports';
 import { reviewPhoto } from '../photos/review';
-import { withdrawEntry } from './withdraw-entry';
+import { takeOutEntry } from '../stages/take-out-entry';
 
 async function eraseMember(pool: LockedPool, seat: number): Promise<void> {
   const { stage } = pool.row;
@@ -21,11 +20,10 @@ async function eraseMember(pool: LockedPool, seat: number): Promise<void> {
 
   if (!status || stage === 'seal') {
     await deleteEntry(pool, seat);
-    await removeMember(pool, seat);
+    await deleteMember(pool, seat);
   } else if (!hasShare && (status === 'sealed' || status === 'revealed')) {
-    await withdrawEntry(pool, seat);
+    await takeOutEntry(pool, seat, 'deleted');
   }
-  await extendIfAgreed(pool);
 }
 
 export const erase: Handler<'erase'> = {

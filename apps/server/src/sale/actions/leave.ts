@@ -1,13 +1,17 @@
 import { Refusal } from '@crop-pool/core';
 import type { Handler } from '../../foundation/handlers/handler';
-import { extendIfAgreed } from '../../subjects/decisions/more-time';
-import { removeMember } from '../../subjects/membership/members';
+import { enqueue } from '../../foundation/jobs/enqueue';
+import { deleteEntry } from '../../subjects/entries/entries';
+import { deleteMember } from '../../subjects/membership/members';
 
 export const leave: Handler<'leave'> = {
-  async run({ pool, me }) {
-    if (me.entry) throw new Refusal('already_sealed');
-    await removeMember(pool, me.seat);
-    await extendIfAgreed(pool);
+  async run({ pool, me: { seat, entry } }) {
+    if (entry) {
+      if (entry.status !== 'withdrawn' || pool.row.stage !== 'seal') throw new Refusal('already_sealed');
+      await deleteEntry(pool, seat);
+      await enqueue(pool.tx, 'remove_photo', { poolId: pool.id, entryId: entry.id });
+    }
+    await deleteMember(pool, seat);
     return {};
   },
 };

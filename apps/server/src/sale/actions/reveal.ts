@@ -1,7 +1,7 @@
 import { Refusal } from '@crop-pool/core';
 import type { Handler } from '../../foundation/handlers/handler';
-import { extendIfAgreed } from '../../subjects/decisions/more-time';
 import { revealEntry } from '../../subjects/entries/reveal';
+import { carryOutDecisions } from '../stages/carry-out-decisions';
 
 export const reveal: Handler<'reveal'> = {
   async run({ pool, caller, me: { entry }, input }) {
@@ -10,7 +10,7 @@ export const reveal: Handler<'reveal'> = {
     if (entry.status !== 'sealed') return { status: entry.status === 'revealed' ? 'revealed' : 'rejected' };
 
     const status = await revealEntry(pool, entry, caller.farmerId, input);
-    if (status === 'rejected') await extendIfAgreed(pool);
+    if (status === 'rejected') await carryOutDecisions(pool);
     return { status };
   },
 };

@@ -3,7 +3,6 @@ import type { Handler } from '../../foundation/handlers/handler';
 import { notify } from '../../subjects/accounts/notify';
 import { bid, withdraw } from '../../subjects/bids/bid';
 import { vote } from '../../subjects/bids/vote';
-import { extend } from '../../subjects/decisions/more-time';
 import { allocate } from '../../subjects/delivery/allocate';
 import { confirm, delivery } from '../../subjects/delivery/weights';
 import { seal } from '../../subjects/entries/seal';
@@ -11,11 +10,13 @@ import { grade } from '../../subjects/grading/grade';
 import { create } from '../../subjects/membership/create';
 import { join } from '../../subjects/membership/join';
 import { unblock } from '../../subjects/safety/blocks';
+import { back, extend } from '../actions/back';
 import { block } from '../actions/block';
 import { erase } from '../actions/erase';
 import { leave } from '../actions/leave';
 import { report } from '../actions/report';
 import { reveal } from '../actions/reveal';
+import { withdrawEntry } from '../actions/withdraw-entry';
 
 export const HANDLERS: { [Name in CommandName]: Handler<Name, unknown> } = {
   create,
@@ -30,6 +31,8 @@ export const HANDLERS: { [Name in CommandName]: Handler<Name, unknown> } = {
   delivery,
   confirm,
   allocate,
+  withdrawEntry,
+  back,
   extend,
   report,
   block,

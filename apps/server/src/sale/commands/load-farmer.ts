@@ -7,6 +7,7 @@ interface Farmer {
   alias: string;
   /** Null unless the farmer is a member of the pool. */
   seat: number | null;
+  removed: boolean | null;
   entry: Row<'entries'> | null;
 }
 
@@ -23,6 +24,7 @@ export function loadFarmer(
     .select(({ fn }) => [
       'accounts.alias',
       'members.seat',
+      'members.removed',
       fn.toJson('entries').$castTo<Farmer['entry']>().as('entry'),
     ])
     .where('accounts.id', '=', accountId)

@@ -17,7 +17,7 @@ export async function uploadProblem(
   const { rows } = await sql<{ stage: Stage | null; deadlineMs: number; sealed: boolean }>`
     select p.stage, p.seal_deadline_ms as "deadlineMs", e.id is not null as sealed
     from accounts a
-    left join members m on m.account_id = a.id and m.pool_id = ${farmer.poolId}
+    left join members m on m.account_id = a.id and m.pool_id = ${farmer.poolId} and not m.removed
     left join pools p on p.id = m.pool_id
     left join entries e on e.pool_id = m.pool_id and e.seat = m.seat
     where a.id = ${farmer.accountId}`.execute(db);

@@ -8,6 +8,7 @@ import { deliveryFacts } from '../../subjects/delivery/facts';
 import { revealFacts, sealFacts } from '../../subjects/entries/facts';
 import { gradingFacts } from '../../subjects/grading/facts';
 import { beginConfirmationWait, beginStage } from './begin-stage';
+import { carryOutDecisions } from './carry-out-decisions';
 import { isDue, updateDueTime } from './due-time';
 
 /** How to count what decides whether each stage is complete. */
@@ -26,10 +27,13 @@ async function transitionFrom<S extends OpenStage>(stage: S, pool: LockedPool): 
 /** Moves the pool on for as long as its stage is complete or overdue, and sets the timer for its next deadline. */
 export async function advance(pool: LockedPool): Promise<void> {
   const { row, nowMs } = pool;
+  // When members drop out, which changes the whole view, the backing that a proposal has may now be enough.
+  if (pool.resendsWholeView) await carryOutDecisions(pool);
   while (isOpenStage(row.stage)) {
     const transition = await transitionFrom(row.stage, pool);
     if (!transition) break;
     await beginStage(pool, transition);
+    await carryOutDecisions(pool);
   }
   const isPastDelivery = row.stage === 'delivery' && row.delivery_deadline_ms <= nowMs;
   if (isPastDelivery && row.grace_ends_at_ms === null) await beginConfirmationWait(pool);

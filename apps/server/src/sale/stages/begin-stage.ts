@@ -1,8 +1,7 @@
-import { CONFIRMATION_GRACE_MS, type Stage, type Transition } from '@crop-pool/core';
+import { CONFIRMATION_GRACE_MS, isOpenStage, type Stage, type Transition } from '@crop-pool/core';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { closeBids } from '../../subjects/bids/close-bids';
 import { acceptedBid } from '../../subjects/bids/facts';
-import { clearAsks } from '../../subjects/decisions/more-time';
 import { deleteAllocation, storeAllocation, updateAllocation } from '../../subjects/delivery/allocation';
 import { closeUnrevealed, storeMarks, storeShuffle } from '../../subjects/entries/entries';
 import { loadLot } from '../../subjects/entries/lot';
@@ -41,17 +40,16 @@ async function announceStage(pool: LockedPool): Promise<void> {
 }
 
 export async function beginStage(pool: LockedPool, transition: Transition): Promise<void> {
-  await clearAsks(pool);
   await ON_END[pool.row.stage]?.(pool);
   const cancel_reason = transition.to === 'cancelled' ? transition.reason : null;
-  pool.set({ stage: transition.to, cancel_reason, grace_ends_at_ms: null });
+  const ended_at_ms = isOpenStage(transition.to) ? null : pool.nowMs;
+  pool.set({ stage: transition.to, cancel_reason, ended_at_ms, grace_ends_at_ms: null });
   await ON_BEGIN[transition.to](pool);
   await announceStage(pool);
 }
 
 /** After the delivery deadline: takes no more records, and asks everyone for the missing confirmations. */
 export async function beginConfirmationWait(pool: LockedPool): Promise<void> {
-  await clearAsks(pool);
   pool.set({ grace_ends_at_ms: pool.row.delivery_deadline_ms + CONFIRMATION_GRACE_MS });
   await announceStage(pool);
 }

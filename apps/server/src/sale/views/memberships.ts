@@ -12,6 +12,7 @@ import { visibilityOf } from './visibility';
 interface Membership extends Pick<Row<'pools'>, 'stage' | 'version' | 'base_version' | 'due_at_ms'> {
   pool_id: string;
   account_id: number | null;
+  removed: boolean;
   entryStatus: EntryStatus | null;
 }
 
@@ -21,7 +22,7 @@ export function memberships(db: Sql): MembershipQuery {
   return db
     .selectFrom('members')
     .innerJoin('pools', 'pools.id', 'members.pool_id')
-    .select(['pool_id', 'account_id', 'stage', 'pools.version', 'base_version', 'due_at_ms'])
+    .select(['pool_id', 'account_id', 'removed', 'stage', 'pools.version', 'base_version', 'due_at_ms'])
     .select(({ selectFrom }) =>
       selectFrom('entries')
         .select('status')
@@ -44,6 +45,6 @@ export const pools: Reader<'pools'> = async (services, caller) => {
   for (const row of due) await bringUpToDate(services, row.pool_id);
   const rows = due.length > 0 ? await query.execute() : listed;
   return {
-    pools: rows.map((row) => ({ id: row.pool_id, version: visibilityOf(row, row.entryStatus).version })),
+    pools: rows.map((row) => ({ id: row.pool_id, version: visibilityOf(row, row).version })),
   };
 };

@@ -10,10 +10,13 @@
 import { QUERIES, type PoolUpdate } from '@crop-pool/core';
 import type { Reader, Viewer } from '../../foundation/handlers/reader';
 import { buyerPagePath, joinPagePath, termsOf } from '../../foundation/pool/terms';
+import type { Services } from '../../foundation/services/services';
 import { acceptedBidView, bidsView, EMPTY_BIDS_VIEW } from '../../subjects/bids/view';
+import { decidedView } from '../../subjects/decisions/view';
 import { deliveryView, EMPTY_DELIVERY_VIEW } from '../../subjects/delivery/view';
 import { lotView, ownEntryView } from '../../subjects/entries/view';
 import { EMPTY_GRADING_VIEW, gradingView } from '../../subjects/grading/view';
+import { EMPTY_PROPOSALS_VIEW, proposalsView } from './proposals-view';
 import { rosterView } from './roster';
 import { readAsMember } from './viewer';
 import { visibilityOf, type Visibility } from './visibility';
@@ -26,18 +29,20 @@ function needsWholeView({ pool, entry }: Viewer, visible: Visibility, heldVersio
 }
 
 async function baseView(viewer: Viewer, visible: Visibility, publicUrl: string): Promise<PoolUpdate['base']> {
-  const { pool } = viewer;
+  const { db, pool, code } = viewer;
   return {
     ...termsOf(pool),
-    code: pool.code,
-    joinUrl: publicUrl + joinPagePath(pool.code),
+    code,
+    joinUrl: publicUrl + joinPagePath(code),
     buyerUrl: visible.buyerLink ? publicUrl + buyerPagePath(pool.buyer_token) : null,
     createdAtMs: pool.created_at_ms,
     stage: pool.stage,
     round: pool.round,
     cancelReason: pool.cancel_reason,
     graceEndsAtMs: pool.grace_ends_at_ms,
-    extensionCount: pool.extension_count,
+    endedAtMs: pool.ended_at_ms,
+    ...(await decidedView(db, pool)),
+    ...(!visible.proposals && { decisions: [] }),
     mySeat: viewer.seat,
     myEntry: ownEntryView(viewer),
     lot: visible.figures ? await lotView(viewer) : null,
@@ -45,14 +50,26 @@ async function baseView(viewer: Viewer, visible: Visibility, publicUrl: string):
   };
 }
 
-async function poolUpdate(viewer: Viewer, heldVersion: number, publicUrl: string): Promise<PoolUpdate> {
-  const visible = visibilityOf(viewer.pool, viewer.entry?.status ?? null);
+async function poolUpdate(
+  viewer: Viewer,
+  heldVersion: number,
+  { publicUrl, clock }: Services,
+): Promise<PoolUpdate> {
+  const visible = visibilityOf(viewer.pool, {
+    entryStatus: viewer.entry?.status ?? null,
+    removed: viewer.removed,
+  });
   const since = needsWholeView(viewer, visible, heldVersion) ? null : heldVersion;
+  const proposed = visible.proposals ? await proposalsView(viewer, clock.nowMs()) : EMPTY_PROPOSALS_VIEW;
+  const wantsMoreTime = proposed.proposals.some(
+    ({ proposal, mine }) => mine && proposal.kind === 'more_time',
+  );
   return {
     id: viewer.pool.id,
     version: visible.version,
     base: since === null ? await baseView(viewer, visible, publicUrl) : null,
-    members: await rosterView(viewer, visible, since),
+    members: await rosterView(viewer, visible, since, wantsMoreTime),
+    ...proposed,
     ...(visible.figures ? await gradingView(viewer) : EMPTY_GRADING_VIEW),
     ...(visible.figures ? await bidsView(viewer, since) : EMPTY_BIDS_VIEW),
     ...(visible.figures ? await deliveryView(viewer) : EMPTY_DELIVERY_VIEW),
@@ -61,5 +78,5 @@ async function poolUpdate(viewer: Viewer, heldVersion: number, publicUrl: string
 
 export const pool: Reader<'pool'> = (services, caller, { poolId, since = 0 }) =>
   readAsMember(services, { caller, poolId, rule: QUERIES.pool }, (viewer) =>
-    poolUpdate(viewer, since, services.publicUrl),
+    poolUpdate(viewer, since, services),
   );

@@ -4,29 +4,37 @@ import { onSeat } from '../../foundation/db/joins';
 import type { Viewer } from '../../foundation/handlers/reader';
 import type { Visibility } from './visibility';
 
-/** The members whose row, entry or weight changed after `since`, or with null all of them. */
+/**
+ * The members whose row, entry or weight changed after `since`, or with null all of them. A backing changes only the
+ * row that its own member is sent, or the rows would show who backed.
+ */
 export async function rosterView(
-  { db, pool }: Viewer,
+  { db, pool, seat }: Viewer,
   visible: Visibility,
   since: number | null,
+  viewerWantsMoreTime: boolean,
 ): Promise<MemberView[]> {
   if (since !== null && !visible.followsChanges) return [];
+  const ownBackings = sql`case when members.seat = ${seat}
+    then (select max(version) from backings where pool_id = ${pool.id} and seat = ${seat}) end`;
   const rows = await db
     .selectFrom('members')
     .leftJoin('entries', onSeat('entries', 'members'))
     .leftJoin('weights', onSeat('weights', 'members'))
-    .select(['members.seat', 'alias', 'joined_at_ms', 'wants_more_time'])
+    .select(['members.seat', 'alias', 'joined_at_ms', 'removed'])
     .select(['status', 'commitment', 'qty_kg'])
     .select(['recorded_kg', 'confirmed_kg'])
     .where('members.pool_id', '=', pool.id)
-    .where(sql`greatest(members.version, entries.version, weights.version)`, '>', since ?? 0)
+    .where(sql`greatest(members.version, entries.version, weights.version, ${ownBackings})`, '>', since ?? 0)
+    .$if(!visible.otherMembers, (query) => query.where('members.seat', '=', seat))
     .orderBy('members.seat')
     .execute();
   return rows.map((row) => ({
     seat: row.seat,
     alias: row.alias,
     joinedAtMs: row.joined_at_ms,
-    wantsMoreTime: visible.followsChanges && row.wants_more_time,
+    wantsMoreTime: row.seat === seat && viewerWantsMoreTime,
+    ...(row.removed && { removed: true }),
     entryStatus: row.status,
     commitment: visible.commitments ? row.commitment : null,
     revealedKg: visible.figures ? row.qty_kg : null,

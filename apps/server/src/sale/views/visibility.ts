@@ -8,6 +8,9 @@ export interface Visibility {
   /** Members' commitments, which phones keep as evidence. They are sent until reveal ends. */
   commitments: boolean;
   buyerLink: boolean;
+  proposals: boolean;
+  /** A removed member sees only their own row. */
+  otherMembers: boolean;
   /** Whether the member hears of each change within a stage. After reveal those are all about the figures. */
   followsChanges: boolean;
   /** The version to show. It stands still for one who does not follow changes, or they could count the bids by it. */
@@ -17,15 +20,18 @@ export interface Visibility {
 /** The one place that decides what a member sees. The pool view, the list of pools and the socket all ask it. */
 export function visibilityOf(
   pool: Pick<Row<'pools'>, 'stage' | 'version' | 'base_version'>,
-  entryStatus: EntryStatus | null,
+  { entryStatus, removed }: { entryStatus: EntryStatus | null; removed: boolean },
 ): Visibility {
   const isSeller = entryStatus === 'revealed';
   const isBeforeGrading = isBefore(pool.stage, 'grading');
-  const followsChanges = isSeller || isBeforeGrading;
+  const followsChanges = !removed && (isSeller || isBeforeGrading);
+  const isHead = !removed && isTakingPart(pool.stage, entryStatus);
   return {
     figures: isSeller,
     commitments: isBeforeGrading,
-    buyerLink: isTakingPart(pool.stage, entryStatus),
+    buyerLink: isHead,
+    proposals: isHead,
+    otherMembers: !removed,
     followsChanges,
     version: followsChanges ? pool.version : pool.base_version,
   };

@@ -3,11 +3,16 @@ import type { LockedPool } from '../../foundation/pool/locked-pool';
 
 export async function sealFacts({ tx, id, row }: LockedPool): Promise<StageFacts['seal']> {
   const count = tx.fn.countAll<number>();
-  const members = tx.selectFrom('members').select(count.as('count')).where('pool_id', '=', id);
+  const members = tx
+    .selectFrom('members')
+    .select(count.as('count'))
+    .where('pool_id', '=', id)
+    .where('removed', '=', false);
   const counts = await tx
     .selectFrom('entries')
     .select([count.as('entryCount'), members.$asScalar().$notNull().as('memberCount')])
     .where('pool_id', '=', id)
+    .where('status', '=', 'sealed')
     .executeTakeFirstOrThrow();
   return { ...counts, expectedCount: row.expected_farmers };
 }

@@ -1,4 +1,4 @@
-import type { EntryStatus, Grade, Marks } from '@crop-pool/core';
+import type { EntryStatus, Grade, Marks, WithdrawnReason } from '@crop-pool/core';
 import type { Generated } from 'kysely';
 import type { SeatKey, Versioned } from '../../foundation/db/tables';
 
@@ -13,6 +13,7 @@ interface Entries extends SeatKey, Versioned {
   photo_state: Generated<PhotoState>;
   sealed_at_ms: number;
   status: Generated<EntryStatus>;
+  withdrawn_reason: WithdrawnReason | null;
   /** This, the grade and the salt are set only while the status is `revealed`. */
   qty_kg: number | null;
   grade: Grade | null;

@@ -8,6 +8,7 @@ export function ownEntryView({ entry }: Viewer): PoolView['myEntry'] {
     id: entry.id,
     sackId: entry.sack_id,
     status: entry.status,
+    withdrawnReason: entry.withdrawn_reason,
     commitment: entry.commitment,
     photoHash: entry.photo_hash,
     sealedAtMs: entry.sealed_at_ms,

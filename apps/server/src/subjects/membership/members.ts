@@ -59,9 +59,32 @@ export function joinedPools(db: Sql, accountId: number): Promise<{ id: string; s
 }
 
 /** The member must have no entry. */
-export async function removeMember(pool: LockedPool, seat: number): Promise<void> {
+export async function deleteMember(pool: LockedPool, seat: number): Promise<void> {
   await pool.tx.deleteFrom('members').where('pool_id', '=', pool.id).where('seat', '=', seat).execute();
   pool.resendWholeView();
+}
+
+export async function markRemoved(pool: LockedPool, seat: number): Promise<void> {
+  await pool.tx
+    .updateTable('members')
+    .set({ removed: true, last_seen_code: pool.row.code })
+    .where('pool_id', '=', pool.id)
+    .where('seat', '=', seat)
+    .execute();
+  pool.resendWholeView();
+}
+
+/** Drops the farmerIds that were kept for deleted farmers' shares, and returns those farmers' seats. */
+export async function forgetDeletedFarmers(pool: LockedPool): Promise<number[]> {
+  const forgotten = await pool.tx
+    .updateTable('members')
+    .set({ farmer_id: null })
+    .where('pool_id', '=', pool.id)
+    .where('account_id', 'is', null)
+    .where('farmer_id', 'is not', null)
+    .returning('seat')
+    .execute();
+  return forgotten.map(({ seat }) => seat);
 }
 
 /** Keeps the seat, without the account or the alias. */
@@ -72,7 +95,7 @@ export async function anonymiseMember(
 ): Promise<void> {
   await pool.tx
     .updateTable('members')
-    .set({ account_id: null, alias: null, alias_key: null, wants_more_time: false })
+    .set({ account_id: null, alias: null, alias_key: null })
     .$if(!keepFarmerId, (update) => update.set({ farmer_id: null }))
     .where('pool_id', '=', pool.id)
     .where('seat', '=', seat)

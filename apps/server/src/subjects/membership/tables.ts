@@ -9,7 +9,10 @@ interface Members extends SeatKey, Versioned {
   /** Equal for aliases that look the same. */
   alias_key: string | null;
   joined_at_ms: number;
-  wants_more_time: Generated<boolean>;
+  /** The others have put this member out. The row stays, so that they cannot join again and can read why. */
+  removed: Generated<boolean>;
+  /** The pool's code when the member was removed. They are shown this one, and never the new one. */
+  last_seen_code: string | null;
 }
 
 declare module '../../foundation/db/tables' {

@@ -11,7 +11,12 @@ export function deadlineOf(action: QueuedAction, schedule: Schedule | undefined)
   if (!schedule) return null;
   const { deadlinesMs, graceEndsAtMs } = schedule;
   if (action.kind === 'create' || action.kind === 'join') return deadlinesMs.seal;
-  if (action.kind === 'extend') return deadlinesMs[action.input.stage];
+  if (action.kind === 'extend') return graceEndsAtMs ?? deadlinesMs[action.input.stage];
+  if (action.kind === 'back') {
+    const { proposal, seen } = action.input;
+    const isTimed = proposal.kind === 'more_time';
+    return isTimed && isOpenStage(seen.stage) ? (graceEndsAtMs ?? deadlinesMs[seen.stage]) : null;
+  }
   if (action.kind === 'confirm' && graceEndsAtMs) return graceEndsAtMs;
   const lastStage = ruleOf(action).stages?.at(-1);
   return lastStage && isOpenStage(lastStage) ? deadlinesMs[lastStage] : null;

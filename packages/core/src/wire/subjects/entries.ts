@@ -3,9 +3,12 @@ import { GRADES } from '../../grading/grade-mix';
 import { ENTRY_STATUSES } from '../../pool/stages';
 import { fields } from '../basics/fields';
 import { openEnum } from '../basics/open-enum';
-import { inPool, type WireSubject } from '../basics/rules';
+import { inPool, nothing, type WireSubject } from '../basics/rules';
 
 const { hash, qtyKg, sackId, timeMs, uuid } = fields;
+
+export const WITHDRAWN_REASONS = ['by_owner', 'removed', 'deleted'] as const;
+export type WithdrawnReason = (typeof WITHDRAWN_REASONS)[number];
 
 const entryStatus = openEnum(ENTRY_STATUSES);
 
@@ -25,6 +28,14 @@ export const ENTRIES = {
       input: inPool.extend({ entryId: uuid, qtyKg: fields.qtyKg, grade: fields.grade, salt: hash }),
       result: z.object({ status: openEnum(['revealed', 'rejected']) }),
     },
+    withdrawEntry: {
+      summary: "Take the farmer's own entry out of the sale",
+      who: 'participant',
+      stages: ['seal', 'reveal', 'grading', 'bidding'],
+      inRound: true,
+      input: inPool.extend({ entryId: uuid }),
+      result: nothing,
+    },
   },
   baseFields: {
     myEntry: z
@@ -32,6 +43,8 @@ export const ENTRIES = {
         id: uuid,
         sackId: sackId,
         status: entryStatus,
+        /** One of `WITHDRAWN_REASONS`, or a newer server's. */
+        withdrawnReason: z.string().nullable().default(null),
         commitment: hash,
         photoHash: hash,
         sealedAtMs: timeMs,

@@ -1,0 +1,68 @@
+import type { OpenProposal, PoolState } from '@crop-pool/client';
+import { decisionRule, type PoolView } from '@crop-pool/core';
+import type { ReactElement } from 'react';
+import { useFormat, useT } from '../../hooks';
+import { Button, Column, Icon, Inline, makeStyles, Notice, Progress, space, Text } from '../../ui';
+import { SentStamp } from '../outbox/action-status';
+import { Meaning } from './meaning';
+import { usePropose } from './propose';
+import { PROPOSAL_ICONS, proposalWords } from './wording';
+
+interface ProposalCardProps {
+  pool: PoolState;
+  view: PoolView;
+  open: OpenProposal;
+}
+
+/** What is proposed, what it means for this farmer, how many agree, and one button. */
+export function ProposalCard({ pool, view, open }: ProposalCardProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const styles = useStyles();
+  const back = usePropose(pool);
+  const { proposal, heads, headsNeeded, mine, waiting } = open;
+  const { title, ...meaning } = proposalWords({ t, format, pool, view }, proposal);
+  const lacksKg = heads >= headsNeeded && !waiting && decisionRule(proposal).needsKg;
+  const label = t(mine ? 'proposals.takeBack' : 'proposals.agree');
+  return (
+    <Column gap="sm" role="group" aria-label={title} style={styles.slip}>
+      <Inline style={styles.head}>
+        <Icon name={PROPOSAL_ICONS[proposal.kind]} />
+        <Text variant="heading" level={2} style={styles.title}>
+          {t('proposals.question', { title })}
+        </Text>
+      </Inline>
+      <Meaning {...meaning} />
+      {lacksKg ? (
+        <Text variant="note">{t('proposals.lacksKg', { heads })}</Text>
+      ) : (
+        <Progress value={heads / headsNeeded} label={t('proposals.tally', { heads, needed: headsNeeded })} />
+      )}
+      {(mine || waiting) && <SentStamp waiting={waiting} label={t('proposals.youAgree')} />}
+      {open.hasSay && (
+        <Button
+          variant={mine ? 'text' : 'outline'}
+          icon={mine ? undefined : 'check'}
+          label={label}
+          spokenLabel={`${label}: ${title}`}
+          busy={back.busy}
+          onPress={() => back.run(proposal, !mine)}
+        />
+      )}
+      <Notice tone="danger" text={back.error} />
+    </Column>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  slip: {
+    padding: space.md,
+    backgroundColor: colors.slip,
+    borderTopWidth: 3,
+    borderTopColor: colors.gilt,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.rule,
+  },
+  head: { flexWrap: 'nowrap' },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,44 @@
+import { openProposals, recentDecision } from '@crop-pool/client';
+import { proposalKey, UNKNOWN, type ProposalKind } from '@crop-pool/core';
+import type { ReactElement } from 'react';
+import { useFormat, useServerNow, useT } from '../../hooks';
+import { Column, Fold, Notice, space } from '../../ui';
+import type { PoolProps } from '../pool/pool-route';
+import { ProposalCard } from './proposal-card';
+import { proposalWords } from './wording';
+
+const CARDS_SHOWN = 2;
+
+/** The pool's open proposals, under word of the last one that was agreed. With `kinds`, only of those. */
+export function Proposals({
+  pool,
+  outbox,
+  kinds,
+}: PoolProps & { kinds?: ProposalKind[] }): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  const nowMs = useServerNow();
+  const { view } = pool;
+  if (!view) return null;
+
+  const isShown = ({ kind }: { kind: ProposalKind }): boolean => kinds?.includes(kind) ?? true;
+  const decided = recentDecision(view, nowMs);
+  const agreed = decided && isShown(decided) && proposalWords({ t, format, pool, view }, decided).title;
+  const hasUnknown = view.proposals.some(({ proposal }) => proposal.kind === UNKNOWN);
+  const cards = openProposals(pool, outbox, nowMs)
+    .filter(({ proposal }) => isShown(proposal))
+    .map((open) => <ProposalCard key={proposalKey(open.proposal)} pool={pool} view={view} open={open} />);
+  if (!agreed && !hasUnknown && cards.length === 0) return null;
+  return (
+    <Column aria-live="polite">
+      {agreed ? <Notice icon="check" title={t('proposals.agreed')} text={agreed} /> : null}
+      {cards.slice(0, CARDS_SHOWN)}
+      {cards.length > CARDS_SHOWN && (
+        <Fold label={t('proposals.others')} figure={format.count(cards.length - CARDS_SHOWN)}>
+          <Column style={{ paddingTop: space.md }}>{cards.slice(CARDS_SHOWN)}</Column>
+        </Fold>
+      )}
+      {hasUnknown && <Notice tone="caution" text={t('proposals.unknown')} />}
+    </Column>
+  );
+}

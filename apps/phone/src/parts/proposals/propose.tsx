@@ -1,0 +1,83 @@
+import { backingInput, mayPropose, openProposals, type PoolState } from '@crop-pool/client';
+import { proposalKey, type Proposal } from '@crop-pool/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useAction, useFarmer, useFormat, useServerNow, useT, type Action } from '../../hooks';
+import { Button, Dialog, Notice, Text, type ButtonProps } from '../../ui';
+import type { PoolProps } from '../pool/pool-route';
+import { Meaning } from './meaning';
+import { PROPOSAL_ICONS, proposalWords } from './wording';
+
+/** Makes or backs a proposal, or with `false` takes that back. `onSaved` runs once it is in the outbox. */
+export function usePropose({ view }: PoolState, onSaved?: () => void): Action<[Proposal, boolean?]> {
+  const farmer = useFarmer();
+  return useAction(async (proposal: Proposal, backed?: boolean) => {
+    if (view) await farmer.queue('back', backingInput(view, proposal, backed));
+    onSaved?.();
+  });
+}
+
+interface ProposeDialogProps {
+  pool: PoolState;
+  proposal: Proposal;
+  onClose(): void;
+  /** Controls for its figures. */
+  children?: ReactNode;
+}
+
+/** Says what a proposal would do, before the others are asked. */
+export function ProposeDialog({
+  pool,
+  proposal,
+  onClose,
+  children,
+}: ProposeDialogProps): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  const propose = usePropose(pool, onClose);
+  if (!pool.view) return null;
+  const { title, ...meaning } = proposalWords({ t, format, pool, view: pool.view }, proposal);
+  return (
+    <Dialog
+      open
+      title={title}
+      confirm={{ label: t('proposals.propose'), busy: propose.busy, onPress: () => propose.run(proposal) }}
+      onClose={onClose}
+    >
+      {children}
+      <Meaning {...meaning} />
+      <Text variant="note">{t('proposals.secret')}</Text>
+      <Notice tone="danger" text={propose.error} />
+    </Dialog>
+  );
+}
+
+/** Offers a remedy. It is drawn only while the farmer can propose it, and nobody has. */
+export function ProposeButton({
+  pool,
+  outbox,
+  proposal,
+  ...button
+}: PoolProps & { proposal: Proposal } & Partial<
+    Pick<ButtonProps, 'label' | 'variant'>
+  >): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  const nowMs = useServerNow();
+  const [asking, setAsking] = useState(false);
+  const isMade = openProposals(pool, outbox, nowMs).some(
+    (open) => proposalKey(open.proposal) === proposalKey(proposal),
+  );
+  if (!pool.view || isMade || !mayPropose(pool, proposal, nowMs)) return null;
+  return (
+    <>
+      <Button
+        variant="outline"
+        icon={PROPOSAL_ICONS[proposal.kind]}
+        label={proposalWords({ t, format, pool, view: pool.view }, proposal).title}
+        onPress={() => setAsking(true)}
+        {...button}
+      />
+      {asking && <ProposeDialog pool={pool} proposal={proposal} onClose={() => setAsking(false)} />}
+    </>
+  );
+}

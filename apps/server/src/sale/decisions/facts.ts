@@ -1,0 +1,38 @@
+import type { DecisionFacts } from '@crop-pool/core';
+import { onSeat } from '../../foundation/db/joins';
+import type { Row, Sql } from '../../foundation/db/tables';
+import { decidedView } from '../../subjects/decisions/view';
+
+/** During delivery, the member who confirmed every weight above 0, if one did. */
+export async function soleConfirmerSeat(db: Sql, pool: Row<'pools'>): Promise<number | null> {
+  if (pool.stage !== 'delivery') return null;
+  const [first, second] = await db
+    .selectFrom('weights')
+    .select('confirmer_seat')
+    .distinct()
+    .where('pool_id', '=', pool.id)
+    .where('confirmed_kg', '>', 0)
+    .limit(2)
+    .execute();
+  return second ? null : (first?.confirmer_seat ?? null);
+}
+
+export async function loadDecisionFacts(db: Sql, pool: Row<'pools'>): Promise<DecisionFacts> {
+  const members = await db
+    .selectFrom('members')
+    .leftJoin('entries', onSeat('entries', 'members'))
+    .leftJoin('weights', onSeat('weights', 'members'))
+    .select(['members.seat', 'alias', 'removed', 'status as entryStatus'])
+    .select(['qty_kg as revealedKg', 'confirmed_kg as confirmedKg'])
+    .where('members.pool_id', '=', pool.id)
+    .execute();
+  return {
+    ...(await decidedView(db, pool)),
+    round: pool.round,
+    stage: pool.stage,
+    cancelReason: pool.cancel_reason,
+    endedAtMs: pool.ended_at_ms,
+    soleConfirmerSeat: await soleConfirmerSeat(db, pool),
+    members,
+  };
+}

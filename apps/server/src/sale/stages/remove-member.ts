@@ -1,0 +1,23 @@
+import { hasMajority, LIMITS } from '@crop-pool/core';
+import type { LockedPool } from '../../foundation/pool/locked-pool';
+import { offeredKg, voteTotals } from '../../subjects/bids/totals';
+import { updateAllocation } from '../../subjects/delivery/allocation';
+import { changeCode } from '../../subjects/membership/code';
+import { markRemoved } from '../../subjects/membership/members';
+import { beginRound } from './begin-round';
+import { beginStage } from './begin-stage';
+import { takeOutEntry } from './take-out-entry';
+
+/** Puts a member out, as the others have agreed. An accepted bid stands only if those who remain chose it. */
+export async function removeMember(pool: LockedPool, seat: number): Promise<void> {
+  await markRemoved(pool, seat);
+  if (pool.row.stage === 'seal') await changeCode(pool);
+  await takeOutEntry(pool, seat, 'removed');
+  if (pool.row.stage !== 'delivery') return;
+
+  // Only the accepted bid still has votes.
+  const [accepted] = await voteTotals(pool.tx, pool.id, seat);
+  if (hasMajority(accepted?.votedKg ?? 0, await offeredKg(pool.tx, pool.id))) await updateAllocation(pool);
+  else if (pool.row.round < LIMITS.rounds) await beginRound(pool);
+  else await beginStage(pool, { to: 'cancelled', reason: 'no_bid_accepted' });
+}

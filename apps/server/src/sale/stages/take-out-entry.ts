@@ -1,0 +1,36 @@
+import { deadlinesAfterLotChange, isBefore, isOpenStage, MIN_ENTRIES } from '@crop-pool/core';
+import type { WithdrawnReason } from '@crop-pool/core';
+import type { LockedPool } from '../../foundation/pool/locked-pool';
+import { deadlineColumns, deadlinesOf } from '../../foundation/pool/terms';
+import { closeBids } from '../../subjects/bids/close-bids';
+import { deleteVote } from '../../subjects/bids/vote';
+import { deleteWeight } from '../../subjects/delivery/weights';
+import { storeMarks, updateEntry } from '../../subjects/entries/entries';
+import { loadLot } from '../../subjects/entries/lot';
+import { excuse } from '../../subjects/grading/assignments';
+import { computeMarks } from '../../subjects/grading/marks';
+import { beginStage } from './begin-stage';
+
+/** Takes an entry out of the sale, with its vote, its grades and the bids for it. It does not split the shares again. */
+export async function takeOutEntry(pool: LockedPool, seat: number, reason: WithdrawnReason): Promise<void> {
+  const noFigures = { qty_kg: null, grade: null, salt: null, marks: null };
+  await updateEntry(pool, seat, { status: 'withdrawn', withdrawn_reason: reason, ...noFigures });
+  pool.resendWholeView();
+  const { stage } = pool.row;
+  if (isBefore(stage, 'grading')) return;
+
+  await deleteVote(pool, seat);
+  await deleteWeight(pool, seat);
+  const graderSeats = await excuse(pool, { sack_seat: seat });
+  // Grades that this farmer has already given stay, because other sacks' scores rest on them.
+  await excuse(pool, { grader_seat: seat, status: 'open' });
+  if (!isOpenStage(stage)) return;
+
+  await closeBids(pool, 'lapsed');
+  if ((await loadLot(pool.tx, pool.id)).length < MIN_ENTRIES) {
+    return beginStage(pool, { to: 'cancelled', reason: 'too_few_left' });
+  }
+  if (stage !== 'grading') await storeMarks(pool, await computeMarks(pool, graderSeats));
+  if (stage === 'bidding')
+    pool.set(deadlineColumns(deadlinesAfterLotChange(deadlinesOf(pool.row), pool.nowMs)));
+}

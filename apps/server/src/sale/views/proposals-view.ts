@@ -1,0 +1,25 @@
+import type { PoolUpdate } from '@crop-pool/core';
+import type { Viewer } from '../../foundation/handlers/reader';
+import { soleConfirmerSeat } from '../decisions/facts';
+import { loadOpenProposals } from '../decisions/open-proposals';
+
+export const EMPTY_PROPOSALS_VIEW: Pick<PoolUpdate, 'proposals' | 'soleConfirmerSeat'> = {
+  proposals: [],
+  soleConfirmerSeat: null,
+};
+
+/** How many back each proposal, and never who. */
+export async function proposalsView(
+  { db, pool, seat }: Viewer,
+  nowMs: number,
+): Promise<typeof EMPTY_PROPOSALS_VIEW> {
+  const open = await loadOpenProposals(db, pool, nowMs);
+  return {
+    proposals: open.map(({ proposal, backerSeats }) => ({
+      proposal,
+      heads: backerSeats.length,
+      mine: backerSeats.includes(seat),
+    })),
+    soleConfirmerSeat: await soleConfirmerSeat(db, pool),
+  };
+}

@@ -1,0 +1,91 @@
+import {
+  decisionRule,
+  headsOf,
+  isProposalOpen,
+  proposalSchema,
+  proposalState,
+  questionOf,
+} from '@crop-pool/core';
+import type { DecisionFacts, Proposal } from '@crop-pool/core';
+import { sql } from 'kysely';
+import type { Sql } from '../../foundation/db/tables';
+import type { LockedPool } from '../../foundation/pool/locked-pool';
+
+export interface BackedProposal {
+  proposal: Proposal;
+  state: string;
+  backerSeats: number[];
+}
+
+/** Every proposal that has been backed, lapsed ones included. The most backed come first. */
+export async function loadBackedProposals(db: Sql, poolId: string): Promise<BackedProposal[]> {
+  const rows = await db
+    .selectFrom('backings')
+    .select(['proposal', 'state', sql<number[]>`array_agg(seat)`.as('backerSeats')])
+    .where('pool_id', '=', poolId)
+    .where('proposal', 'is not', null)
+    .groupBy(['proposal', 'state'])
+    .orderBy(({ fn }) => fn.countAll(), 'desc')
+    .orderBy('proposal')
+    .execute();
+  return rows.map((row) => ({ ...row, proposal: proposalSchema.parse(row.proposal) }));
+}
+
+/** Leaves out the proposals that have lapsed, and the backers who are no longer heads. */
+export function stillOpen(backed: BackedProposal[], facts: DecisionFacts, nowMs: number): BackedProposal[] {
+  const headSeats = new Set(headsOf(facts).map(({ seat }) => seat));
+  return backed
+    .map((each) => ({ ...each, backerSeats: each.backerSeats.filter((seat) => headSeats.has(seat)) }))
+    .filter(({ proposal, state, backerSeats }) => {
+      const ownerSeat = decisionRule(proposal).ownerSeat?.(proposal);
+      const isBacked = ownerSeat ? backerSeats.includes(ownerSeat) : backerSeats.length > 0;
+      return isBacked && state === proposalState(facts, proposal) && isProposalOpen(facts, proposal, nowMs);
+    });
+}
+
+/** Replaces whatever the member backed on the same question. */
+export async function storeBacking(
+  pool: LockedPool,
+  seat: number,
+  proposal: Proposal,
+  state: string,
+): Promise<void> {
+  const backing = { state, proposal: proposalSchema.encode(proposal) };
+  await pool.tx
+    .insertInto('backings')
+    .values({ pool_id: pool.id, seat, question: questionOf(proposal), ...backing })
+    .onConflict((conflict) => conflict.constraint('backings_pkey').doUpdateSet(backing))
+    .execute();
+}
+
+/** Clears any figure on the proposal's question, since an offline phone may have dropped a change of figure. */
+export async function clearBacking(
+  pool: LockedPool,
+  seat: number,
+  proposal: Proposal,
+  state: string,
+): Promise<void> {
+  await pool.tx
+    .updateTable('backings')
+    .set({ proposal: null })
+    .where((where) => where.and({ pool_id: pool.id, seat, question: questionOf(proposal), state }))
+    .execute();
+}
+
+/** Puts the decision on record, and forgets who backed what on its question. */
+export async function recordDecision(pool: LockedPool, proposal: Proposal): Promise<void> {
+  await pool.tx
+    .insertInto('decisions')
+    .values({
+      pool_id: pool.id,
+      round: pool.row.round,
+      proposal: proposalSchema.encode(proposal),
+      decided_at_ms: pool.nowMs,
+    })
+    .execute();
+  await pool.tx
+    .deleteFrom('backings')
+    .where((where) => where.and({ pool_id: pool.id, question: questionOf(proposal) }))
+    .execute();
+  pool.resendWholeView();
+}

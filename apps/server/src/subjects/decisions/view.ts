@@ -1,0 +1,28 @@
+import { proposalSchema, type PoolView } from '@crop-pool/core';
+import { sql } from 'kysely';
+import type { Row, Sql } from '../../foundation/db/tables';
+
+type DecidedView = Pick<PoolView, 'extensionCount' | 'addedDays' | 'payoutCount' | 'decisions'>;
+
+/** What the pool has agreed so far. */
+export async function decidedView(db: Sql, pool: Row<'pools'>): Promise<DecidedView> {
+  const kind = sql`proposal ->> 'kind'`;
+  const latest = await db
+    .selectFrom('decisions')
+    .distinctOn(kind)
+    .select(['id', 'proposal', 'round', 'decided_at_ms as atMs'])
+    .select(sql<number>`count(*) over (partition by ${kind})`.as('countOfKind'))
+    .where('pool_id', '=', pool.id)
+    .orderBy(kind)
+    .orderBy('id', 'desc')
+    .execute();
+  const decisions = latest
+    .toSorted((a, b) => a.id - b.id)
+    .map((row) => ({ ...row, proposal: proposalSchema.parse(row.proposal) }));
+  return {
+    extensionCount: pool.extension_count,
+    addedDays: pool.added_days,
+    payoutCount: decisions.find(({ proposal }) => proposal.kind === 'payout')?.countOfKind ?? 0,
+    decisions: decisions.map(({ proposal, round, atMs }) => ({ proposal, round, atMs })),
+  };
+}
