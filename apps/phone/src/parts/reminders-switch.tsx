@@ -5,7 +5,7 @@ import { useAction, useDevice, useDeviceState, useFarmerState, usePorts, useT } 
 import { turnOn } from '../notifications/use-notifications';
 import { Button, Notice, space, Toggle } from '../ui';
 
-export function RemindersSwitch(): ReactElement {
+export function RemindersSwitch({ brief }: { brief?: boolean }): ReactElement {
   const t = useT();
   const ports = usePorts();
   const on = useDeviceState(({ preferences }) => preferences.notifications);
@@ -19,8 +19,8 @@ export function RemindersSwitch(): ReactElement {
     <>
       <Toggle
         icon="bell"
-        label={t('reminders.switch')}
-        note={t('reminders.switchNote')}
+        label={t(brief ? 'reminders.remindMe' : 'reminders.switch')}
+        note={brief ? undefined : t('reminders.switchNote')}
         value={on}
         onChange={change.run}
       />
@@ -32,13 +32,22 @@ export function RemindersSwitch(): ReactElement {
   );
 }
 
+/** Read once, so that an offer does not vanish under the finger that takes it. */
+function useWereRemindersOff(): boolean {
+  const { store } = useDevice();
+  return useState(() => !store.getState().preferences.notifications)[0];
+}
+
+/** For a farmer who has just sealed, and so has a closing time to miss. It draws nothing if reminders are on. */
+export function RemindMe(): ReactElement | null {
+  return useWereRemindersOff() ? <RemindersSwitch brief /> : null;
+}
+
 /** Under the pools, for a farmer who has a deadline to miss and no reminders. */
 export function RemindersOffer(): ReactElement | null {
-  const { store } = useDevice();
-  // Read once, so that the switch does not vanish under the finger that turns it on.
-  const [wasOn] = useState(() => store.getState().preferences.notifications);
+  const wereOff = useWereRemindersOff();
   const running = useFarmerState(({ pools }) => Object.values(pools).some(currentDeadlineMs));
-  if (wasOn || !running) return null;
+  if (!wereOff || !running) return null;
   return (
     <View style={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}>
       <RemindersSwitch />

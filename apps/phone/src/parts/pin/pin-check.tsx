@@ -1,3 +1,4 @@
+import type { Farmer } from '@crop-pool/client';
 import { MINUTE_MS, SECOND_MS } from '@crop-pool/core';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { useAction, useFarmer, useFormat, useT } from '../../hooks';
@@ -15,18 +16,21 @@ function roundWait(waitMs: number): number {
 }
 
 interface PinCheckProps extends Pick<PinEntryProps, 'icon' | 'tone' | 'hint' | 'submitLabel'> {
+  /** Whose PIN it is, if not the current farmer's. */
+  farmer?: Farmer;
   /** Any of the farmer's calls that takes the PIN. */
   check(pin: string): Promise<unknown>;
 }
 
 /** Asks for the present PIN, with the tries left and the wait after too many. */
-export function PinCheck({ check, ...entry }: PinCheckProps): ReactElement {
+export function PinCheck({ farmer, check, ...entry }: PinCheckProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const farmer = useFarmer();
+  const current = useFarmer();
+  const { lockout } = farmer ?? current;
   const attempt = useAction(check);
-  const waitMs = useSyncExternalStore(everyHalfSecond, () => roundWait(farmer.lockout().waitMs));
-  const triesLeft = useSyncExternalStore(everyHalfSecond, () => farmer.lockout().triesLeft);
+  const waitMs = useSyncExternalStore(everyHalfSecond, () => roundWait(lockout().waitMs));
+  const triesLeft = useSyncExternalStore(everyHalfSecond, () => lockout().triesLeft);
 
   function fault(): string | null {
     if (waitMs > 0) return t('lock.wait', { duration: format.duration(waitMs) });
