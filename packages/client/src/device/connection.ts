@@ -9,7 +9,7 @@ import { ServerTime } from '../foundation/net/server-time';
 import type { RunMethod } from '../foundation/runtime/job';
 import type { Lifetime } from '../foundation/runtime/lifetime';
 import type { Records } from '../foundation/storage/records';
-import { hasEnded } from '../selectors/pool';
+import { mayStillChange } from '../selectors/pool';
 
 const POLL_MS = 30 * SECOND_MS;
 /** A socket tells nothing of a pool joined on another phone, or of an event lost in a crash. */
@@ -82,7 +82,8 @@ export class Connection implements SharedConnection {
   }
 
   afterRead(session: Session, view: PoolView): void {
-    if (session === this.sessions.current() && !hasEnded(view)) this.socket.subscribe(view.id);
+    if (session === this.sessions.current() && mayStillChange(view, this.time.nowMs()))
+      this.socket.subscribe(view.id);
     // A new stage may call for a reveal or new reminders. The others get only the version, and read their own views.
     for (const { cache, reader } of this.sessions.all()) {
       const held = cache.view(view.id);

@@ -8,6 +8,7 @@ import { Transport, type TransportListener } from '../foundation/net/transport';
 import type { RunMethod } from '../foundation/runtime/job';
 import type { Lifetime } from '../foundation/runtime/lifetime';
 import type { Records } from '../foundation/storage/records';
+import { mayStillChange } from '../selectors/pool';
 import { SignedChannel } from './identity/sign-in';
 import type { Vault } from './identity/vault';
 import { Outbox } from './outbox/outbox';
@@ -113,8 +114,10 @@ export class Session implements FarmerParts, Subscriber {
     this.sender.sendIfAllowed(null);
   }
 
-  runningPoolIds(): string[] {
-    return this.cache.running().map(({ view }) => view.id);
+  followedPoolIds(): string[] {
+    return [...this.cache.pools.values()]
+      .filter(({ view, checkedAtMs }) => mayStillChange(view, checkedAtMs))
+      .map(({ view }) => view.id);
   }
 
   onPoolMessage(poolId: string, type: string, version: number | undefined): void {

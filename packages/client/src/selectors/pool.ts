@@ -1,8 +1,21 @@
-import { isOpenStage, UNKNOWN, type MemberView, type PoolView } from '@crop-pool/core';
+import {
+  isOpenStage,
+  isSold,
+  isUnsold,
+  takesDecisions,
+  UNKNOWN,
+  type MemberView,
+  type PoolView,
+} from '@crop-pool/core';
 import type { PoolState } from '../api/state';
 
 export function hasEnded({ stage }: PoolView): boolean {
   return stage === 'settled' || stage === 'cancelled';
+}
+
+/** An ended pool can still be corrected, paid out or opened again for 30 days. */
+export function mayStillChange(view: PoolView, nowMs: number): boolean {
+  return !hasEnded(view) || ((isSold(view) || isUnsold(view)) && takesDecisions(view, nowMs));
 }
 
 /** Whether this app can tell which stage the pool is in, and whose entries are in the sale. */

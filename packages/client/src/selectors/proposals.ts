@@ -1,4 +1,4 @@
-import { decisionRule, headsNeeded, headsOf, headsWithSay, isProposalOpen, UNKNOWN } from '@crop-pool/core';
+import { headsNeeded, headsOf, headsWithSay, isProposalOpen, UNKNOWN } from '@crop-pool/core';
 import {
   DAY_MS,
   hasMajority,
@@ -41,10 +41,7 @@ function hasSay(view: PoolView, proposal: Proposal): boolean {
 
 /** Whether this farmer can make the proposal now. */
 export function mayPropose({ view }: PoolState, proposal: Proposal, nowMs: number): boolean {
-  if (!view || !isProposalOpen(view, proposal, nowMs)) return false;
-  return (
-    hasSay(view, proposal) && (decisionRule(proposal).ownerSeat?.(proposal) ?? view.mySeat) === view.mySeat
-  );
+  return view !== null && isProposalOpen(view, proposal, nowMs) && hasSay(view, proposal);
 }
 
 /** Moves the farmer's one backing on a question to the figure that they have queued, or takes it away. */

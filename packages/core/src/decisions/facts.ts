@@ -19,6 +19,7 @@ export interface DecidingMember {
   removed?: boolean;
   entryStatus: EntryStatus | Unknown | null;
   revealedKg: number | null;
+  recordedKg: number | null;
   confirmedKg: number | null;
 }
 

@@ -1,9 +1,11 @@
+import type { PayoutTerms } from '../money/payout';
+
 /** A change that the farmers of a pool can agree on. It holds a kind and figures, and never free text. */
 export type Proposal =
   | { kind: 'more_time'; days: number }
   | { kind: 'remove'; seat: number }
   | { kind: 'new_round' }
-  | { kind: 'payout'; receivedMinor: bigint; transportMinor: bigint; cashUnitMinor: bigint }
+  | ({ kind: 'payout' } & PayoutTerms)
   | { kind: 'correction'; seat: number; deliveredKg: number };
 
 export type ProposalKind = Proposal['kind'];

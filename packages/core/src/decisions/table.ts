@@ -12,8 +12,6 @@ export interface DecisionRule<P extends Proposal> {
   state?(seen: SeenState): string;
   /** The head who has no say in it. */
   seatWithoutSay?(proposal: P): number;
-  /** The only head who may make it. It lapses when they stop backing it. */
-  ownerSeat?(proposal: P): number;
   headsNeeded(headCount: number): number;
   /** Its backers must also hold over half of the heads' revealed kg. */
   needsKg?: true;
@@ -70,13 +68,13 @@ const RULES: { [Kind in ProposalKind]: DecisionRule<ProposalOf<Kind>> } = {
   },
 
   correction: {
-    // Some kg must go on counting, or there would be nothing to share the price by.
-    isPossible: ({ stage, members }, { seat, deliveredKg }) =>
-      stage === 'settled' &&
+    isPossible: ({ stage, cancelReason, members }, { seat, deliveredKg }) =>
+      (stage === 'settled' || cancelReason === 'nothing_delivered') &&
+      members.some((member) => member.seat === seat && member.recordedKg === deliveredKg) &&
+      // Some kg must count afterwards, or there would be nothing to share the price by.
       members.some((member) => (member.seat === seat ? deliveredKg : member.confirmedKg)),
     isAlreadySo: ({ members }, { seat, deliveredKg }) =>
       members.some((member) => member.seat === seat && member.confirmedKg === deliveredKg),
-    ownerSeat: ({ seat }) => seat,
     headsNeeded: overHalf,
   },
 };

@@ -25,9 +25,8 @@ function whyClosed(facts: DecisionFacts, proposal: Proposal, seen: SeenState): P
   return isBefore(facts.stage, seen.stage) ? 'stage_not_open' : 'stage_closed';
 }
 
+/** Each proposal is a card on every phone, so one member must not be able to bury the others' under their own. */
 function checkMayMake(proposal: Proposal, seat: number, open: BackedProposal[]): void {
-  if ((decisionRule(proposal).ownerSeat?.(proposal) ?? seat) !== seat) throw new Refusal('proposal_closed');
-  // Each proposal is a card on every phone, so one member must not be able to bury the others' under their own.
   const backedAlone = open.filter(
     (other) =>
       other.backerSeats.every((backer) => backer === seat) &&

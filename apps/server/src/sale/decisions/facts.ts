@@ -23,7 +23,7 @@ export async function loadDecisionFacts(db: Sql, pool: Row<'pools'>): Promise<De
     .leftJoin('entries', onSeat('entries', 'members'))
     .leftJoin('weights', onSeat('weights', 'members'))
     .select(['members.seat', 'alias', 'removed', 'status as entryStatus'])
-    .select(['qty_kg as revealedKg', 'confirmed_kg as confirmedKg'])
+    .select(['qty_kg as revealedKg', 'recorded_kg as recordedKg', 'confirmed_kg as confirmedKg'])
     .where('members.pool_id', '=', pool.id)
     .execute();
   return {

@@ -1,11 +1,4 @@
-import {
-  decisionRule,
-  headsOf,
-  isProposalOpen,
-  proposalSchema,
-  proposalState,
-  questionOf,
-} from '@crop-pool/core';
+import { headsOf, isProposalOpen, proposalSchema, proposalState, questionOf } from '@crop-pool/core';
 import type { DecisionFacts, Proposal } from '@crop-pool/core';
 import { sql } from 'kysely';
 import type { Sql } from '../../foundation/db/tables';
@@ -36,11 +29,12 @@ export function stillOpen(backed: BackedProposal[], facts: DecisionFacts, nowMs:
   const headSeats = new Set(headsOf(facts).map(({ seat }) => seat));
   return backed
     .map((each) => ({ ...each, backerSeats: each.backerSeats.filter((seat) => headSeats.has(seat)) }))
-    .filter(({ proposal, state, backerSeats }) => {
-      const ownerSeat = decisionRule(proposal).ownerSeat?.(proposal);
-      const isBacked = ownerSeat ? backerSeats.includes(ownerSeat) : backerSeats.length > 0;
-      return isBacked && state === proposalState(facts, proposal) && isProposalOpen(facts, proposal, nowMs);
-    });
+    .filter(
+      ({ proposal, state, backerSeats }) =>
+        backerSeats.length > 0 &&
+        state === proposalState(facts, proposal) &&
+        isProposalOpen(facts, proposal, nowMs),
+    );
 }
 
 /** Replaces whatever the member backed on the same question. */

@@ -16,7 +16,7 @@ export type SocketStatus = 'connecting' | 'live' | 'down';
 /** The farmer as whom the socket signs in. */
 export interface Subscriber {
   channel: { token(): Promise<string>; expire(token: string): void };
-  runningPoolIds(): string[];
+  followedPoolIds(): string[];
   /** An event, or the answer to a subscription. */
   onPoolMessage(poolId: string, type: string, version: number | undefined): void;
   /** Every event of these pools up to now has arrived. */
@@ -106,7 +106,7 @@ export class LiveSocket {
           open: () => {
             send({ type: 'hello', token });
             this.open = { subscribe, close };
-            subscriber.runningPoolIds().forEach(subscribe);
+            subscriber.followedPoolIds().forEach(subscribe);
             if (!asked.size) send({ type: 'ping' });
           },
           message(text) {
