@@ -6,6 +6,7 @@ import * as firstSchema from './migrations/001-first-schema';
 import * as factsStoredOnce from './migrations/002-facts-stored-once';
 import * as rounds from './migrations/003-rounds';
 import * as terms from './migrations/004-terms';
+import * as bids from './migrations/006-bids';
 import * as payout from './migrations/008-payout';
 
 /** Append only: a released migration never changes. */
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '002-facts-stored-once': factsStoredOnce,
   '003-rounds': rounds,
   '004-terms': terms,
+  '006-bids': bids,
   '008-payout': payout,
 };
 

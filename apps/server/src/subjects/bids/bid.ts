@@ -43,6 +43,7 @@ export const bid: Handler<'bid'> = {
       .values({
         pool_id: pool.id,
         id: bidId,
+        round: pool.row.round,
         amount_minor: input.amountMinor,
         label: input.label,
         receipt_token: receiptToken,

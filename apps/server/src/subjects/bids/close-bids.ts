@@ -28,3 +28,9 @@ export async function expireBids(pool: LockedPool): Promise<void> {
   const byMs = Math.min(pool.nowMs, pool.row.bidding_deadline_ms);
   await closeBids(pool, 'expired', (where) => where('valid_until_ms', '<=', byMs));
 }
+
+/** Before a new round: releases the accepted bid and clears the votes. The bids stay on record under their round. */
+export async function endRoundOfBids(pool: LockedPool): Promise<void> {
+  await pool.tx.deleteFrom('votes').where('pool_id', '=', pool.id).execute();
+  pool.set({ accepted_bid_id: null, handover_code: null });
+}

@@ -5,6 +5,7 @@ import type { SeatKey, Versioned } from '../../foundation/db/tables';
 interface Bids extends Versioned {
   pool_id: string;
   id: number;
+  round: number;
   amount_minor: bigint;
   label: string;
   receipt_token: string;

@@ -17,6 +17,7 @@ export async function bidsView(
     .selectFrom('bids')
     .select(['id', 'amount_minor', 'label', 'status', 'created_at_ms', 'valid_until_ms'])
     .where('pool_id', '=', pool.id)
+    .where('round', '=', pool.round)
     .where((where) =>
       since === null
         ? where('status', 'in', ['open', 'accepted']).or('id', '>', pool.last_bid_id - RECENT_BIDS)
