@@ -4,10 +4,11 @@ import { isWaiting, pendingActions, refusedActions, type Outbox } from './action
 import { myVote, votableBids } from './bids';
 import { awaitingMyConfirmation, myWeight } from './delivery';
 import { sacksToGrade } from './grading';
-import { stageOf } from './pool';
+import { myMember, stageOf } from './pool';
+import { unansweredProposals } from './proposals';
 
 /** The steps that wait for the farmer. */
-export const OWED_STEPS = ['seal', 'reveal', 'grade', 'vote', 'record', 'confirm'] as const;
+export const OWED_STEPS = ['seal', 'reveal', 'grade', 'vote', 'record', 'confirm', 'decide'] as const;
 export type OwedStep = (typeof OWED_STEPS)[number];
 
 export const STEPS = [
@@ -31,25 +32,27 @@ export const STEPS = [
   'closing',
   /** A member whose entry is not in the sale. `view.myEntry` says why. */
   'watching',
+  'removed',
   /** The step depends on a stage, or on the status of an entry or a bid, that this app does not know. */
   'update_app',
   'settled',
   'cancelled',
 ] as const;
 export type Step = (typeof STEPS)[number];
+export type SaleStep = Exclude<Step, 'decide'>;
 
 export function isOwed(step: Step): step is OwedStep {
   return OWED_STEPS.includes(step as OwedStep);
 }
 
-function sealStep({ id, view }: PoolState, outbox: Outbox): Step {
+function sealStep({ id, view }: PoolState, outbox: Outbox): SaleStep {
   if (view?.myEntry) return 'sealed';
   const [seal] = pendingActions(outbox, id, 'seal');
   if (!seal) return 'seal';
   return isWaiting(seal) ? 'seal_saved' : 'sealed';
 }
 
-function revealStep({ id, view, opening }: PoolState, outbox: Outbox): Step {
+function revealStep({ id, view, opening }: PoolState, outbox: Outbox): SaleStep {
   if (view?.myEntry?.status === 'revealed') return 'revealed';
   // A received reveal may have been rejected, so only the view can say "revealed".
   if (pendingActions(outbox, id, 'reveal').length) return 'reveal_saved';
@@ -57,7 +60,7 @@ function revealStep({ id, view, opening }: PoolState, outbox: Outbox): Step {
   return opening?.status === 'not_found' ? 'opening_not_found' : 'restoring';
 }
 
-function biddingStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
+function biddingStep(pool: PoolState, outbox: Outbox, nowMs: number): SaleStep {
   const bids = votableBids(pool, nowMs);
   const { bidId } = myVote(pool, outbox);
   if (bids.some(({ id }) => id === bidId)) return 'voted';
@@ -66,7 +69,7 @@ function biddingStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
   return bids.length ? 'vote' : 'await_bids';
 }
 
-function deliveryStep(pool: PoolState, outbox: Outbox): Step {
+function deliveryStep(pool: PoolState, outbox: Outbox): SaleStep {
   const weight = myWeight(pool, outbox);
   if (weight.recordedKg === null && !pool.view?.graceEndsAtMs) return 'record';
   if (awaitingMyConfirmation(pool, outbox).length) return 'confirm';
@@ -74,7 +77,7 @@ function deliveryStep(pool: PoolState, outbox: Outbox): Step {
   return awaitsConfirmation(weight) ? 'await_confirmation' : 'delivered';
 }
 
-const STEP_IN_STAGE: Record<OpenStage, (pool: PoolState, outbox: Outbox, nowMs: number) => Step> = {
+const STEP_IN_STAGE: Record<OpenStage, (pool: PoolState, outbox: Outbox, nowMs: number) => SaleStep> = {
   seal: sealStep,
   reveal: revealStep,
   grading: (pool, outbox) => (sacksToGrade(pool, outbox).length ? 'grade' : 'graded'),
@@ -85,15 +88,25 @@ const STEP_IN_STAGE: Record<OpenStage, (pool: PoolState, outbox: Outbox, nowMs: 
 /** An owed step never gives way to `closing`: the phone's estimate may be wrong, or the deadline moved. */
 const IDLE_STEPS: readonly Step[] = ['sealed', 'revealed', 'graded', 'await_bids', 'voted'];
 
-/** Where this farmer stands in a pool, going by the server's last view plus the pending actions. */
-export function nextStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
+const ENTRY_AT_RISK: readonly Step[] = ['seal_saved', 'restoring', 'opening_not_found', 'reveal_saved'];
+
+/** Where this farmer stands in the sale, going by the server's last view plus the pending actions. */
+export function saleStep(pool: PoolState, outbox: Outbox, nowMs: number): SaleStep {
   const stage = stageOf(pool);
   const lastMove = pendingActions(outbox, pool.id, 'create', 'join', 'leave').at(-1);
   if (lastMove?.kind === 'leave') return 'leaving';
   if (stage === UNKNOWN || pool.view?.myEntry?.status === UNKNOWN) return 'update_app';
+  if (myMember(pool)?.removed) return 'removed';
   if (!isOpenStage(stage)) return stage;
   if (!pool.view && !lastMove && refusedActions(outbox, pool.id).length) return 'not_joined';
   if (!isTakingPart(stage, pool.view?.myEntry?.status ?? null)) return 'watching';
   const step = STEP_IN_STAGE[stage](pool, outbox, nowMs);
   return IDLE_STEPS.includes(step) && nowMs >= pool.terms.deadlinesMs[stage] ? 'closing' : step;
+}
+
+/** The `saleStep`, or a proposal if the sale needs nothing of the farmer just now. */
+export function nextStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
+  const step = saleStep(pool, outbox, nowMs);
+  const isFree = !isOwed(step) && !ENTRY_AT_RISK.includes(step);
+  return isFree && unansweredProposals(pool, outbox, nowMs).length > 0 ? 'decide' : step;
 }

@@ -39,9 +39,10 @@ function hasSay(view: PoolView, proposal: Proposal): boolean {
   return headsWithSay(view, proposal).some(({ seat }) => seat === view.mySeat);
 }
 
-/** Whether this farmer can make the proposal now. */
+/** Whether this farmer can make the proposal now, with enough others there to agree. */
 export function mayPropose({ view }: PoolState, proposal: Proposal, nowMs: number): boolean {
-  return view !== null && isProposalOpen(view, proposal, nowMs) && hasSay(view, proposal);
+  if (!view || !isProposalOpen(view, proposal, nowMs)) return false;
+  return hasSay(view, proposal) && headsWithSay(view, proposal).length >= headsNeeded(view, proposal);
 }
 
 /** Moves the farmer's one backing on a question to the figure that they have queued, or takes it away. */
@@ -91,18 +92,12 @@ export function recentDecision({ decisions }: PoolView, nowMs: number): Proposal
     : null;
 }
 
-/** Another farmer who holds over half of the revealed kg, for as long as they can be removed. */
-export function majorityHolder({ view }: PoolState, nowMs: number): DecidingMember | undefined {
-  if (!view) return undefined;
+/** Another farmer who holds over half of the revealed kg. */
+export function majorityHolder(view: PoolView): DecidingMember | undefined {
   const members = membersInSale(view);
   // Of the first two entries to be revealed, one nearly always holds over half.
   const revealedCount = members.filter(({ revealedKg }) => revealedKg !== null).length;
   if (revealedCount < Math.min(members.length, Math.max(3, members.length / 2))) return undefined;
   const lotKg = revealedKgOf(members);
-  return members.find(
-    ({ seat, revealedKg }) =>
-      seat !== view.mySeat &&
-      hasMajority(revealedKg ?? 0, lotKg) &&
-      isProposalOpen(view, { kind: 'remove', seat }, nowMs),
-  );
+  return members.find(({ seat, revealedKg }) => seat !== view.mySeat && hasMajority(revealedKg ?? 0, lotKg));
 }

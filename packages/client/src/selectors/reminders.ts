@@ -1,6 +1,7 @@
 import {
   CONFIRMATION_GRACE_MS,
   DAY_MS,
+  DECISIONS_AFTER_END_MS,
   HOUR_MS,
   isBefore,
   isOpenStage,
@@ -11,8 +12,9 @@ import {
 import type { DeviceState, FarmerState, PoolState } from '../api/state';
 import { waitingActions } from './actions';
 import { awaitingMyConfirmation } from './delivery';
-import { isOwed, nextStep, type OwedStep, type Step } from './next-step';
-import { stageOf } from './pool';
+import { isOwed, saleStep, type OwedStep, type Step } from './next-step';
+import { currentDeadlineMs, stageOf } from './pool';
+import { unansweredProposals } from './proposals';
 
 export interface DueReminder {
   /** The same for the same reminder, however often the list is worked out. */
@@ -27,6 +29,8 @@ export interface DueReminder {
 }
 
 const LEADS_MS = [DAY_MS, 3 * HOUR_MS, 30 * MINUTE_MS];
+/** Apart from the others, so that two reminders never come at once. The first is for a pool that has ended. */
+const PROPOSAL_LEADS_MS = [23 * DAY_MS, 2 * DAY_MS, 6 * HOUR_MS];
 const LATER_STAGE_LEAD_MS = 3 * HOUR_MS;
 /** iOS keeps only the soonest 64. */
 const MAX_REMINDERS = 60;
@@ -38,7 +42,7 @@ const DUTY: Record<OpenStage, OwedStep> = {
   bidding: 'vote',
   delivery: 'record',
 };
-const OUT_OF_THE_SALE: readonly Step[] = ['not_joined', 'leaving', 'watching'];
+const OUT_OF_THE_SALE: readonly Step[] = ['not_joined', 'leaving', 'watching', 'removed'];
 /** The stage's duty is still to come, though it cannot be done just now. */
 const NOT_YET_POSSIBLE: readonly Step[] = ['restoring', 'opening_not_found', 'await_bids', 'update_app'];
 
@@ -48,8 +52,8 @@ function remindersOf(
   nowMs: number,
 ): DueReminder[] {
   const stage = stageOf(pool);
-  const step = nextStep(pool, outbox, nowMs);
-  if (!isOpenStage(stage) || OUT_OF_THE_SALE.includes(step)) return [];
+  const step = saleStep(pool, outbox, nowMs);
+  if (OUT_OF_THE_SALE.includes(step)) return [];
   const { deadlinesMs } = pool.terms;
   const reminders: DueReminder[] = [];
   const remind = (kind: DueReminder['kind'], deadlineMs: number, leadsMs = LEADS_MS): void => {
@@ -65,6 +69,12 @@ function remindersOf(
       });
     }
   };
+
+  if (unansweredProposals(pool, outbox, nowMs).length) {
+    const closesAtMs = currentDeadlineMs(pool) ?? (pool.view?.endedAtMs ?? 0) + DECISIONS_AFTER_END_MS;
+    remind('decide', closesAtMs, PROPOSAL_LEADS_MS);
+  }
+  if (!isOpenStage(stage)) return reminders;
 
   const unsent = waitingActions(outbox, pool.id);
   if (isOwed(step)) remind(step, deadlinesMs[stage]);

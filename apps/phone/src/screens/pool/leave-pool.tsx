@@ -5,7 +5,7 @@ import { useAction, useFarmer, useT } from '../../hooks';
 import type { PoolProps } from '../../parts/pool/pool-route';
 import { Button, Dialog, Notice } from '../../ui';
 
-/** Offered only to a member who has not sealed. */
+/** Offered to a member who has not sealed, or who has withdrawn their entry before sealing ends. */
 export function LeavePool({ pool, outbox }: PoolProps): ReactElement | null {
   const t = useT();
   const farmer = useFarmer();
@@ -14,7 +14,9 @@ export function LeavePool({ pool, outbox }: PoolProps): ReactElement | null {
     await farmer.queue('leave', { poolId: pool.id });
     router.dismissTo('/');
   });
-  if (pool.view?.myEntry || pendingActions(outbox, pool.id, 'seal', 'leave').length > 0) return null;
+  const { myEntry, stage } = pool.view ?? {};
+  const hasEntry = myEntry && !(stage === 'seal' && myEntry.status === 'withdrawn');
+  if (hasEntry || pendingActions(outbox, pool.id, 'seal', 'leave').length > 0) return null;
 
   return (
     <>

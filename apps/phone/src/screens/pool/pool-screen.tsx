@@ -1,6 +1,8 @@
-import { nextStep, stageOf } from '@crop-pool/client';
+import { saleStep, stageOf } from '@crop-pool/client';
 import { isBefore } from '@crop-pool/core';
 import { router } from 'expo-router';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { useServerNow, useT } from '../../hooks';
 import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { GraceNotice } from '../../parts/pool/grace-notice';
@@ -9,6 +11,8 @@ import { poolRoute } from '../../parts/pool/pool-route';
 import { CopyCodeAndLink, SendToBuyer } from '../../parts/pool/share-buttons';
 import { Terms } from '../../parts/pool/terms';
 import { Proposals } from '../../parts/proposals/proposals';
+import { ProposeButton } from '../../parts/proposals/propose';
+import { useAfterBacking } from '../../parts/proposals/use-after-backing';
 import { Button, Code, Column, IconButton, Notice } from '../../ui';
 import { GradeMix } from './grade-mix';
 import { LeavePool } from './leave-pool';
@@ -22,15 +26,38 @@ import { STEP_LOOKS } from './steps';
 export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
   const t = useT();
   const { id, view, terms } = pool;
-  const next = nextStep(pool, outbox, useServerNow());
+  const nowMs = useServerNow();
+  const next = saleStep(pool, outbox, nowMs);
   const step = next === 'settled' && !view?.myShare ? 'watching' : next;
   const stage = stageOf(pool);
   const { icon, page } = STEP_LOOKS[step];
   const forSale = Boolean(view?.buyerUrl) && isBefore(stage, 'delivery');
+  const isStuck = stage === 'cancelled' || (stage === 'delivery' && nowMs >= terms.deadlinesMs.delivery);
+  const anotherBuyer = (
+    <ProposeButton
+      pool={pool}
+      outbox={outbox}
+      proposal={{ kind: 'new_round' }}
+      variant={isStuck ? 'outline' : 'text'}
+    />
+  );
   const invite = (): void => router.navigate(`/invite/${id}`);
 
+  // A proposal can be made far down the page, and its card is at the top.
+  const scrollRef = useRef<ScrollView>(null);
+  useAfterBacking(outbox, () => scrollRef.current?.scrollTo({ y: 0 }));
+
+  if (step === 'removed') {
+    return (
+      <PoolPage pool={pool} title={terms.crop} subtitle={undefined}>
+        <StepNow pool={pool} outbox={outbox} step={step} />
+        <UnreceivedActions outbox={outbox} />
+      </PoolPage>
+    );
+  }
   return (
     <PoolPage
+      scrollRef={scrollRef}
       pool={pool}
       title={terms.crop}
       subtitle={stage === 'cancelled' ? t('stages.cancelled') : undefined}
@@ -38,9 +65,10 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       cover={stage !== 'cancelled' && <Stepper pool={pool} />}
       action={page && <Button icon={icon} label={t(`pool.go.${page}`)} onPress={() => openPage(id, page)} />}
     >
-      <StepNow pool={pool} outbox={outbox} step={step} />
       <Proposals pool={pool} outbox={outbox} />
+      <StepNow pool={pool} outbox={outbox} step={step} />
       <UnreceivedActions outbox={outbox} />
+      {isStuck && anotherBuyer}
       {view ? (
         <>
           {step !== 'watching' && (
@@ -59,9 +87,10 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
           {(stage === 'grading' || stage === 'bidding') && <SendToBuyer view={view} />}
           <SalePages pool={pool} view={view} />
           {view.lot && <GradeMix lot={view.lot} />}
-          <Roster view={view} />
+          <Roster pool={pool} outbox={outbox} />
           <Terms terms={terms} />
           <MoreTime pool={pool} outbox={outbox} view={view} />
+          {!isStuck && anotherBuyer}
           <LeavePool pool={pool} outbox={outbox} />
         </>
       ) : (

@@ -1,79 +1,86 @@
-import { isBefore, type MemberView, type PoolView } from '@crop-pool/core';
-import type { ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
-import { nameOf } from '../../parts/pool/names';
+import { majorityHolder, mayPropose } from '@crop-pool/client';
+import { membersInSale, type MemberView } from '@crop-pool/core';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useServerNow, useT } from '../../hooks';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
-import { poolRoute } from '../../parts/pool/pool-route';
-import {
-  Column,
-  Footnote,
-  Initial,
-  List,
-  Notice,
-  Row,
-  Section,
-  space,
-  Stamp,
-  Text,
-  WideNote,
-  type RowProps,
-} from '../../ui';
+import { poolRoute, type PoolProps } from '../../parts/pool/pool-route';
+import { useAfterBacking } from '../../parts/proposals/use-after-backing';
+import { Button, Column, Footnote, List, Notice, Row, Section, space, Text } from '../../ui';
+import { MemberRow } from './member-row';
 
 const SHOWN_ON_POOL = 8;
 
-function MemberRow({ member, view }: { member: MemberView; view: PoolView }): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const { entryStatus, revealedKg } = member;
-
-  function rowEnd(): Partial<RowProps> {
-    if (entryStatus === 'sealed') return { end: <Stamp icon="lock" label={t('pool.stamps.sealed')} /> };
-    if (entryStatus !== 'revealed') {
-      const awaited = view.stage === 'seal' && entryStatus === null;
-      return {
-        end: <Text variant="note">{t(awaited ? 'pool.roster.notSealed' : 'pool.roster.watching')}</Text>,
-      };
-    }
-    // Promised kg matter for the vote. After it they are hidden, so that nobody can work out who delivered short.
-    return revealedKg !== null && isBefore(view.stage, 'delivery') ? { figure: format.kg(revealedKg) } : {};
-  }
-
-  const joined = t('pool.roster.joined', { time: format.dateTime(member.joinedAtMs) });
-  return (
-    <Row start={<Initial name={member.alias} />} label={nameOf(t, member, view.mySeat)} {...rowEnd()}>
-      <WideNote text={joined} />
-    </Row>
-  );
+interface RosterParts {
+  /** Without those who were removed. One who holds most of the lot comes first, where they are seen. */
+  members: MemberView[];
+  rowOf(member: MemberView): ReactElement | null;
+  /** Turns on each row's button for proposing its removal. */
+  chooseButton: ReactElement | false;
 }
 
-export function Roster({ view }: { view: PoolView }): ReactElement {
+function useRoster({ pool, outbox }: PoolProps): RosterParts {
   const t = useT();
-  const { members } = view;
+  const nowMs = useServerNow();
+  const [choosing, setChoosing] = useState(false);
+  const { view } = pool;
+  if (!view) return { members: [], rowOf: () => null, chooseButton: false };
+
+  const holderSeat = majorityHolder(view)?.seat;
+  const seat =
+    view.soleConfirmerSeat ?? membersInSale(view).find((other) => other.seat !== view.mySeat)?.seat;
+  const mayChoose = seat !== undefined && mayPropose(pool, { kind: 'remove', seat }, nowMs);
+  return {
+    members: view.members
+      .filter(({ removed }) => !removed)
+      .sort((a, b) => Number(b.seat === holderSeat) - Number(a.seat === holderSeat) || a.seat - b.seat),
+    rowOf: (member) => (
+      <MemberRow
+        key={member.seat}
+        {...{ pool, outbox, view, member, choosing }}
+        holdsMost={member.seat === holderSeat}
+      />
+    ),
+    chooseButton: mayChoose && (
+      <Button
+        variant="text"
+        label={t(choosing ? 'common.done' : 'pool.roster.choose')}
+        onPress={() => setChoosing(!choosing)}
+      />
+    ),
+  };
+}
+
+export function Roster(props: PoolProps): ReactElement {
+  const t = useT();
+  const { members, rowOf, chooseButton } = useRoster(props);
   return (
     <Section title={t('pool.roster.title')} end={<Text variant="heading">{members.length}</Text>}>
-      {members.slice(0, SHOWN_ON_POOL).map((member) => (
-        <MemberRow key={member.seat} member={member} view={view} />
-      ))}
+      {members.slice(0, SHOWN_ON_POOL).map(rowOf)}
       {members.length > SHOWN_ON_POOL && (
-        <Row icon="people" label={t('pool.roster.all')} onPress={() => openPage(view.id, 'farmers')} />
+        <Row icon="people" label={t('pool.roster.all')} onPress={() => openPage(props.pool.id, 'farmers')} />
       )}
       <Footnote text={t('pool.roster.note')} />
+      {members.length <= SHOWN_ON_POOL && chooseButton}
     </Section>
   );
 }
 
-export const RosterScreen = poolRoute(function RosterPage({ pool }) {
+export const RosterScreen = poolRoute(function RosterPage({ pool, outbox }) {
   const t = useT();
-  const { view } = pool;
+  const { members, rowOf, chooseButton } = useRoster({ pool, outbox });
+  // The proposal's card is on the pool's page.
+  useAfterBacking(outbox, () => router.dismissTo(`/pool/${pool.id}`));
   return (
     <PoolPage pool={pool} title={t('pool.roster.title')} scroll={false}>
       <List
-        data={view?.members ?? []}
+        data={members}
         keyExtractor={({ seat }) => String(seat)}
-        renderItem={({ item }) => view && <MemberRow member={item} view={view} />}
+        renderItem={({ item }) => rowOf(item)}
         ListHeaderComponent={
           <Column style={{ paddingTop: space.lg }}>
-            <Notice text={t(view ? 'pool.roster.note' : 'pool.unread')} />
+            <Notice text={t(pool.view ? 'pool.roster.note' : 'pool.unread')} />
+            {chooseButton}
           </Column>
         }
       />

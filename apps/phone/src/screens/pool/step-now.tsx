@@ -1,4 +1,4 @@
-import { isWaiting, type Step } from '@crop-pool/client';
+import { isWaiting, type SaleStep } from '@crop-pool/client';
 import type { MemberView, PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useFormat, useT } from '../../hooks';
@@ -7,7 +7,7 @@ import { Column, Headline, Progress, Stamp } from '../../ui';
 import { STEP_LOOKS, stepText } from './steps';
 
 /** What to do now, in a picture and one sentence. */
-export function StepNow({ pool: { view }, outbox, step }: PoolProps & { step: Step }): ReactElement {
+export function StepNow({ pool: { view }, outbox, step }: PoolProps & { step: SaleStep }): ReactElement {
   const t = useT();
   const format = useFormat();
   const { icon, stamp } = STEP_LOOKS[step];

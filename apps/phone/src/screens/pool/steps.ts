@@ -1,4 +1,4 @@
-import type { Step } from '@crop-pool/client';
+import type { SaleStep } from '@crop-pool/client';
 import { CANCEL_REASONS, UNKNOWN, type PoolView } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
 import type { Format } from '../../i18n';
@@ -13,7 +13,7 @@ interface StepLook {
   page?: keyof Catalogue['pool']['go'];
 }
 
-export const STEP_LOOKS: Record<Step, StepLook> = {
+export const STEP_LOOKS: Record<SaleStep, StepLook> = {
   seal: { icon: 'sack', page: 'seal' },
   seal_saved: { icon: 'send' },
   sealed: { icon: 'lock', stamp: 'sealed' },
@@ -33,6 +33,7 @@ export const STEP_LOOKS: Record<Step, StepLook> = {
   delivered: { icon: 'scale', stamp: 'confirmed', page: 'share' },
   closing: { icon: 'clock' },
   watching: { icon: 'eye' },
+  removed: { icon: 'leave' },
   settled: { icon: 'coins', stamp: 'settled', page: 'share' },
   cancelled: { icon: 'block' },
   update_app: { icon: 'warning' },
@@ -40,9 +41,10 @@ export const STEP_LOOKS: Record<Step, StepLook> = {
   leaving: { icon: 'leave' },
 };
 
-export function stepText(t: TFunction, format: Format, step: Step, view: PoolView | null): string {
+export function stepText(t: TFunction, format: Format, step: SaleStep, view: PoolView | null): string {
   const reason = CANCEL_REASONS.find((known) => known === view?.cancelReason);
   if (step === 'cancelled' && reason) return t(`pool.cancelled.${reason}`);
+  if (step === 'watching' && view?.myEntry?.withdrawnReason === 'by_owner') return t('pool.withdrewEntry');
   const status = view?.myEntry?.status;
   if (step === 'watching' && status && status !== 'sealed' && status !== UNKNOWN)
     return t(`reveal.status.${status}`);

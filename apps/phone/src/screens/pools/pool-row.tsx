@@ -42,7 +42,7 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
   const step = useFarmerState(({ outbox }) => nextStep(pool, outbox, nowMs));
   const stage = stageOf(pool);
   const deadlineMs = currentDeadlineMs(pool);
-  const share = stage === 'settled' ? pool.view?.myShare : null;
+  const share = step === 'settled' ? pool.view?.myShare : null;
   const owed = isOwed(step);
 
   return (

@@ -28,6 +28,8 @@ interface Pools extends DeadlineColumns {
   added_days: Generated<number>;
   /** When the pool settled or was cancelled. */
   ended_at_ms: number | null;
+  /** When the latest notification of a proposal was due, or will be. */
+  proposal_news_at_ms: number | null;
   /** The highest seat given out. Seats are never reused, even when a member leaves. */
   last_seat: Generated<number>;
   /** The highest bid id given out. Ids are never reused, even after a restore. */

@@ -1,9 +1,9 @@
 import type { Stage } from '@crop-pool/core';
 
-/** What a notification is about: a stage that has begun, or `confirm` for the wait after the delivery deadline. */
+/** What a notification is about: a stage or round that has begun, a new proposal, or `confirm` for the wait. */
 export interface News {
   poolId: string;
-  topic: Exclude<Stage, 'seal'> | 'confirm';
+  topic: Exclude<Stage, 'seal'> | 'confirm' | 'new_round' | 'proposal';
 }
 
 export interface PushAttempt extends News {

@@ -16,6 +16,7 @@ import {
 } from '../../subjects/decisions/backings';
 import type { BackedProposal } from '../../subjects/decisions/backings';
 import { loadDecisionFacts } from '../decisions/facts';
+import { queueProposalNews } from '../push/send';
 import { carryOutDecisions } from '../stages/carry-out-decisions';
 
 function whyClosed(facts: DecisionFacts, proposal: Proposal, seen: SeenState): ProblemCode {
@@ -56,7 +57,10 @@ export async function backProposal(
 
   const open = stillOpen(await loadBackedProposals(pool.tx, pool.id), facts, pool.nowMs);
   const isNew = !open.some((other) => proposalKey(other.proposal) === proposalKey(proposal));
-  if (isNew) checkMayMake(proposal, seat, open);
+  if (isNew) {
+    checkMayMake(proposal, seat, open);
+    await queueProposalNews(pool);
+  }
   await storeBacking(pool, seat, proposal, state);
   pool.announce();
   await carryOutDecisions(pool);

@@ -1,10 +1,11 @@
-import { DAY_MS, isOpenStage, SECOND_MS, type EntryStatus } from '@crop-pool/core';
+import { DAY_MS, isOpenStage, isTakingPart, SECOND_MS, type EntryStatus } from '@crop-pool/core';
 import type { Row } from '../../foundation/db/tables';
 import { translator } from '../../foundation/texts/translator';
 import type { News } from '../../foundation/jobs/job-types';
 import { deadlinesOf } from '../../foundation/pool/terms';
 import type { Services } from '../../foundation/services/services';
 import type { PushMessage } from '../../foundation/push/push-sender';
+import { loadOpenProposals } from '../decisions/open-proposals';
 
 type Topic = News['topic'];
 
@@ -16,8 +17,9 @@ export interface AddressedMessage extends PushMessage {
 /** How long a notification that the pool has ended is worth delivering. */
 const ENDED_POOL_TTL_MS = 7 * DAY_MS;
 
-export function topicOf({ stage, grace_ends_at_ms }: Row<'pools'>): Topic | null {
+export function topicOf({ stage, round, grace_ends_at_ms }: Row<'pools'>): Topic | null {
   if (stage === 'seal') return null;
+  if (stage === 'bidding' && round > 1) return 'new_round';
   return grace_ends_at_ms === null ? stage : 'confirm';
 }
 
@@ -27,7 +29,9 @@ function staleAtMs(pool: Row<'pools'>, nowMs: number): number {
 }
 
 /** Whether to notify a member. Nobody is asked to do what they cannot do, or have done already. */
-function concerns(topic: Topic, entryStatus: EntryStatus | null): boolean {
+function concerns(topic: Topic, { stage }: Row<'pools'>, entryStatus: EntryStatus | null): boolean {
+  // Its maker is told too, or on a shared phone the missing notification would name them.
+  if (topic === 'proposal') return isTakingPart(stage, entryStatus);
   return topic === 'cancelled' || entryStatus === (topic === 'reveal' ? 'sealed' : 'revealed');
 }
 
@@ -37,8 +41,13 @@ export async function messagesFor(
   { poolId, topic }: News,
 ): Promise<AddressedMessage[]> {
   const pool = await db.sql.selectFrom('pools').selectAll().where('id', '=', poolId).executeTakeFirst();
-  if (!pool || topicOf(pool) !== topic) return [];
+  if (!pool) return [];
   const nowMs = clock.nowMs();
+  const isCurrent =
+    topic === 'proposal'
+      ? (await loadOpenProposals(db.sql, pool, nowMs)).length > 0
+      : topicOf(pool) === topic;
+  if (!isCurrent) return [];
   const ttlSeconds = Math.ceil((staleAtMs(pool, nowMs) - nowMs) / SECOND_MS);
   if (ttlSeconds <= 0) return [];
 
@@ -50,9 +59,10 @@ export async function messagesFor(
     )
     .select(['t.id as tokenId', 't.token', 't.language', 'e.status'])
     .where('m.pool_id', '=', poolId)
+    .where('m.removed', '=', false)
     .execute();
   return phones
-    .filter(({ status }) => concerns(topic, status))
+    .filter(({ status }) => concerns(topic, pool, status))
     .map(({ tokenId, token, language }) => {
       const body = translator(language)(`push.${topic}`);
       return { tokenId, token, poolId, title: pool.crop, body, ttlSeconds };

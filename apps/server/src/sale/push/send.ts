@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@crop-pool/core';
+import { HOUR_MS, MINUTE_MS } from '@crop-pool/core';
 import { enqueue } from '../../foundation/jobs/enqueue';
 import type { PushAttempt } from '../../foundation/jobs/job-types';
 import type { JobHandlers } from '../../foundation/jobs/runner';
@@ -18,6 +18,16 @@ export async function queueNews({ id: poolId, row, tx, services }: LockedPool): 
   if (!services.push || !topic) return;
   // With one key for the pool, passing through several stages at once leaves only the last one's job.
   await enqueue(tx, 'push_news', { poolId, topic }, { key: `push:${poolId}` });
+}
+
+/** At most one an hour for a pool, or a member could make every phone ring by proposing and taking back. */
+export async function queueProposalNews(pool: LockedPool): Promise<void> {
+  const { id: poolId, row, tx, services, nowMs } = pool;
+  const lastAtMs = row.proposal_news_at_ms ?? 0;
+  if (!services.push || lastAtMs > nowMs) return;
+  const delayMs = Math.max(0, lastAtMs + HOUR_MS - nowMs);
+  pool.set({ proposal_news_at_ms: nowMs + delayMs });
+  await enqueue(tx, 'push_news', { poolId, topic: 'proposal' }, { delayMs, key: `proposal:${poolId}` });
 }
 
 /** Queues a job for each batch, so that retrying a failed batch does not repeat those that went through. */

@@ -25,6 +25,8 @@ alter table members add column removed boolean not null default false, add colum
 
 alter table entries add column withdrawn_reason text;
 
+alter table pools add column proposal_news_at_ms bigint;
+
 create table backings (
   pool_id uuid not null,
   seat integer not null,

@@ -1,0 +1,12 @@
+import type { Outbox } from '@crop-pool/client';
+import { useEffect, useRef } from 'react';
+
+/** Runs `show` each time the farmer queues a backing, so that a screen can bring the proposal's card into view. */
+export function useAfterBacking(outbox: Outbox, show: () => void): void {
+  const before = useRef(outbox);
+  useEffect(() => {
+    const isNew = (id: string): boolean => before.current.every(({ requestId }) => requestId !== id);
+    if (outbox.some(({ kind, requestId }) => kind === 'back' && isNew(requestId))) show();
+    before.current = outbox;
+  });
+}

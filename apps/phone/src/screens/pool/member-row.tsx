@@ -1,0 +1,56 @@
+import { mayPropose } from '@crop-pool/client';
+import { isBefore, UNKNOWN, type MemberView, type PoolView } from '@crop-pool/core';
+import type { ReactElement } from 'react';
+import { useFormat, useServerNow, useT } from '../../hooks';
+import { nameOf } from '../../parts/pool/names';
+import type { PoolProps } from '../../parts/pool/pool-route';
+import { ProposeButton } from '../../parts/proposals/propose';
+import { Initial, Row, Stamp, Text, WideNote, type RowProps } from '../../ui';
+
+interface MemberRowProps extends PoolProps {
+  view: PoolView;
+  member: MemberView;
+  holdsMost: boolean;
+  /** The farmer is choosing whom to propose for removal. */
+  choosing: boolean;
+}
+
+export function MemberRow({ pool, outbox, view, member, holdsMost, choosing }: MemberRowProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const nowMs = useServerNow();
+  const { seat, entryStatus, revealedKg, removed } = member;
+  const removal = { kind: 'remove', seat } as const;
+  const offersRemoval = (holdsMost || choosing) && mayPropose(pool, removal, nowMs);
+
+  function rowEnd(): Partial<RowProps> {
+    const note = (text: string): Partial<RowProps> => ({ end: <Text variant="note">{text}</Text> });
+    if (entryStatus === UNKNOWN) return note(t('stages.unknown'));
+    if (entryStatus === 'sealed') return { end: <Stamp icon="lock" label={t('pool.stamps.sealed')} /> };
+    if (entryStatus !== 'revealed') {
+      return note(t(view.stage === 'seal' && !removed ? 'pool.roster.notSealed' : 'pool.roster.watching'));
+    }
+    // Promised kg matter for the vote. After it they are hidden, so that nobody can work out who delivered short.
+    const showsKg = revealedKg !== null && isBefore(view.stage, 'delivery');
+    return showsKg ? { figure: format.kg(revealedKg) } : note(t('pool.roster.selling'));
+  }
+
+  return (
+    <Row start={<Initial name={member.alias} />} label={nameOf(t, member, view.mySeat)} {...rowEnd()}>
+      <WideNote text={t('pool.roster.joined', { time: format.dateTime(member.joinedAtMs) })} />
+      {offersRemoval && holdsMost && (
+        <Text variant="label" color="caution">
+          {t('pool.roster.holdsMost')}
+        </Text>
+      )}
+      {offersRemoval && (
+        <ProposeButton
+          pool={pool}
+          outbox={outbox}
+          proposal={removal}
+          {...(!choosing && { label: t('proposals.remove.stranger') })}
+        />
+      )}
+    </Row>
+  );
+}
