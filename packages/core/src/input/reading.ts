@@ -17,8 +17,9 @@ export const INPUT_CAUSES = [
   'too_large',
   'not_a_code',
   'several_codes',
-  /** `detail` is the word that is not in the list. */
+  /** For both, `detail` is the word or number that is not in the list. */
   'unknown_word',
+  'unknown_word_number',
   /** `detail` is how many words were typed. */
   'phrase_length',
   'phrase_checksum',

@@ -8,6 +8,10 @@ test.each([
   ['legal winn ', 2, [], 'winn'],
   ['legal wz', 2, [], 'wz'],
   ['legl winn', 2, ['legl winner '], 'legl'],
+  ['1020 20', 1, [], undefined],
+  ['१०२०२०१६१७', 2, [], undefined],
+  ['legal 1020 201 ', 2, [], '201'],
+  ['1020 2049', 2, [], '2049'],
 ])('while %j is being typed', (typed, wordCount, completed, wrongWord) => {
   const typing = followPhrase(typed);
   expect(typing.wordCount).toBe(wordCount);
