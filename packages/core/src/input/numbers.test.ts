@@ -151,8 +151,8 @@ test.each([
   [0.5, '½|1/2|.5|0,5'],
   [12, '12|12.0|12 sacks|१२ बोरी'],
   ['not_half_bags', '2.3|2,25|2¼'],
-  ['not_a_number', '21/2|2/3|1/25|½2|two'],
-  ['wrong_unit', '90 kg'],
+  ['not_a_number', '21/2|2/3|1/25|two'],
+  ['wrong_unit', '90 kg|½2'],
   ['too_small', '0'],
 ])('typed bags read as %p', (expected, texts) => {
   expectAll(texts.split('|'), (text) => parseBags(text, 'en'), expected);
