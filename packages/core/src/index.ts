@@ -35,6 +35,7 @@ export * from './pool/stages';
 export * from './pool/taking-part';
 export * from './pool/votes';
 export * from './text/bidi';
+export * from './text/contact-details';
 export * from './text/languages';
 export * from './text/plain-text';
 export * from './text/tidy-text';

@@ -8,5 +8,6 @@ export * from './use-has-voice';
 export * from './use-language';
 export * from './use-load';
 export * from './use-ports';
+export * from './use-saved-draft';
 export * from './use-secret-screen';
 export * from './use-server-now';

@@ -8,6 +8,7 @@ import type {
   NewPoolTerms,
   QueryResult,
 } from '@crop-pool/core';
+import type * as z from 'zod';
 import type { FarmerState, ReadonlyStore } from './state';
 
 /** The commands that need nothing from the phone but their input. */
@@ -34,6 +35,14 @@ export interface SealInput {
   autoReveal: boolean;
 }
 
+/** Half-finished forms, by name. They outlive the app being killed, and no other farmer can read them. */
+export interface Drafts {
+  /** Undefined if there is none, or if it no longer has this shape. */
+  read<Value>(name: string, schema: z.ZodType<Value>): Value | undefined;
+  save(name: string, value: unknown): void;
+  discard(name: string): void;
+}
+
 /**
  * One farmer on a device. A write resolves once it is saved on the phone, not once the server has it.
  * Every failure is a `FarmerError` whose `code` has a wording.
@@ -43,6 +52,7 @@ export interface SealInput {
 export interface Farmer {
   farmerId: string;
   store: ReadonlyStore<FarmerState>;
+  drafts: Drafts;
   /** The best estimate of the server's clock. */
   serverNowMs(): number;
   /**

@@ -1,4 +1,5 @@
 import { LIMITS } from '@crop-pool/core';
+import * as z from 'zod';
 import type { Farmer } from '../api/farmer';
 import { dueReminders } from '../selectors/reminders';
 import { onboardedPhone, OTHER_PHRASE, PHRASE, PIN, START_MS, type Phone } from '../testing/phone';
@@ -144,4 +145,13 @@ test('the language outlasts a wipe', async () => {
   await phone.device.createIdentity(SECOND);
   await phone.restart();
   expect(phone.state().preferences.language).toBe('sw');
+});
+
+test('a draft outlives a restart, for its own farmer alone, and goes with them', async () => {
+  const draftOf = ({ farmerId }: Farmer) => phone.device.farmer(farmerId)!.drafts.read('pool', z.string());
+  second.drafts.save('pool', 'Sorghum');
+  await phone.restart();
+  expect([draftOf(first), draftOf(second)]).toEqual([undefined, 'Sorghum']);
+  await phone.farmer.remove();
+  expect([...phone.storage.values].join()).not.toContain('Sorghum');
 });

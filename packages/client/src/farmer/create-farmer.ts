@@ -2,6 +2,7 @@ import { parsePin } from '@crop-pool/core';
 import type { Farmer } from '../api/farmer';
 import { FarmerError } from '../api/farmer-error';
 import { publicCalls } from '../foundation/runtime/public-calls';
+import { createDrafts } from './drafts';
 import { Lockout } from './identity/lockout';
 import { phraseOrThrow, pinOrThrow } from './identity/typed-secrets';
 import { dismiss } from './outbox/dismiss';
@@ -37,6 +38,7 @@ export function createFarmer(session: Session, host: FarmerHost): Farmer {
   return {
     farmerId: vault.record.farmerId,
     store: session.store,
+    drafts: createDrafts(session.records),
     serverNowMs: () => session.connection.time.nowMs(),
     lockout: () => lockout.status(),
 

@@ -31,6 +31,7 @@ export const PROBLEMS = {
   unknown_pool: final(404, 'no such pool among yours'),
   unknown_code: final(404, 'no pool has this code'),
   pool_id_taken: final(422, 'a pool with this id exists'),
+  contact_details: final(422, 'text that buyers see must hold no phone number or e-mail address'),
   pool_full: final(422, `a pool has at most ${LIMITS.members} members`),
   deadline_past: final(422, 'deadlines must be in the future'),
   deadlines_out_of_order: final(422, 'each deadline must follow the one before'),

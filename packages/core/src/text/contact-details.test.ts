@@ -1,0 +1,60 @@
+import { hasContactDetails } from './contact-details';
+
+test.each([
+  'Maize 0712345678',
+  'Maize call 0712 345 678',
+  'Beans +254-712-345-678',
+  'Beans(0712)345678',
+  'Maize 2027 0712 345 678',
+  'Maize 0712 34 2027',
+  'Maïs 07.12.34.56.78',
+  'Maïs 70 12 34 56',
+  'Café 5512-3456',
+  'Milho (11) 91234–5678',
+  'Rice 0712/345/678',
+  'Rice 0712,345,678',
+  'Rice 0 7 1 2 3 4 5 6 7 8',
+  'Rice O712 345 678',
+  'Groundnuts 991 2345',
+  'गेहूँ ९८७६५ ४३२१०',
+  'قمح \u200f٠١٠ ١٢٣٤ ٥٦٧٨',
+  'گندم ۰۹۱۲۳۴۵۶۷۸۹',
+  'நெல் ௯௮௭௬௫௪௩௨௧௦',
+  'Tea ０７１２\u00a0３４５\u200b６７８',
+  'Tea ⓪⑦①②③④⑤⑥⑦⑧',
+  `Tea ${'0712345678'.replace(/\d/g, '$&\ufe0f\u20e3')}`,
+  'wa.me/254712345678',
+  'amina@example.org',
+  'AMINA @ EXAMPLE.CO.KE',
+  'amina@example. com',
+  'amina＠example．org',
+  'amina(at)example dot org',
+  'amina at gmail dot com',
+  'juan arroba hotmail punto com',
+  'राम@डाटामेल.भारत',
+])('%s gives a way to reach a farmer', (text) => {
+  expect(hasContactDetails(text)).toBe(true);
+});
+
+test.each([
+  'H614 maize 2027',
+  'Maize H6213 2027',
+  'DK 8031 (2026/27)',
+  'Maize 2026-2027',
+  'Basmati 1121/1509',
+  'गेहूँ HD २९६७ २०२७',
+  'Café 1200-1850 msnm',
+  'Plot 12, km 45',
+  'Ward 12, 560001',
+  'Calle 45 # 12-34',
+  'BR-116 km 230, CEP 01310-100',
+  'Depot, 12.03.2027, 08:00-17:00',
+  'Depot 2027-03-12',
+  'Market -1.292100, 36.821900',
+  'Market 1.0157,35.0062',
+  'Gate @ St. Mary’s school',
+  'Maize @ 3,500.00',
+  'Outlook Farm',
+])('%s does not', (text) => {
+  expect(hasContactDetails(text)).toBe(false);
+});
