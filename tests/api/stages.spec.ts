@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, LIMITS } from '@crop-pool/core';
+import { DAY_MS } from '@crop-pool/core';
 import { newFarmer, type ApiFarmer } from '../support/actors';
 import { saleAt, termsFrom } from '../support/sale';
 import { expect, test } from '../support/server';
@@ -36,24 +36,6 @@ test('seal ends early only once the expected number have joined and all have sea
   await expect(fourth.read('invitation', { code })).rejects.toThrow('stage_closed');
   await expect(fourth.do('join', { code })).rejects.toThrow('stage_closed');
   expect(await third.do('join', { code })).toEqual({ poolId, alias: 'Farmer 3' });
-});
-
-test('two members never show the same alias', async ({ server }) => {
-  const long = 'क'.repeat(LIMITS.aliasChars);
-  const farmers = await Promise.all(
-    ['Farmer', 'ＦＡＲＭＥＲ', 'Farmer (2)', 'Far\u200dmer', long, long].map((alias) =>
-      newFarmer(server, alias),
-    ),
-  );
-  const { members } = await (await saleAt(server, 'seal', { farmers })).view();
-  expect(members.map(({ alias }) => alias)).toEqual([
-    'Farmer',
-    'ＦＡＲＭＥＲ (2)',
-    'Farmer (2) (3)',
-    'Far\u200dmer (4)',
-    long,
-    `${'क'.repeat(20)} (6)`,
-  ]);
 });
 
 test("the first seal stands, and the loser's opening cannot get it rejected", async ({ server }) => {

@@ -84,7 +84,8 @@ test('a photo is seen by its owner, and from grading on by its graders alone', a
 
   const blocker = others[expected.indexOf(200)]!;
   await blocker.do('block', { poolId, sackId });
-  expect(await statusFor(blocker)).toEqual([404]);
+  // The photo is all that tells one block from another, and it may still need reporting.
+  expect(await statusFor(blocker)).toEqual([200]);
   for (const path of [photoPath(poolId, sackId, 'original' as never), photoPath('%00', sackId, 'list')]) {
     expect(await refusalOf(owner.fetch(path))).toBe('404 not_found');
   }

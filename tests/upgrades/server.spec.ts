@@ -26,6 +26,7 @@ test('every farmer reads what 0.1.0 showed them, and every old request gets its 
     // An upgrade may raise a version, and may lengthen the wait for confirmations.
     for (const [then, now, field] of [
       [answer, body, 'version'],
+      ...(answer.pools ?? []).map((pool: object, at: number) => [pool, body.pools[at], 'version']),
       [answer.base, body.base, 'graceEndsAtMs'],
     ]) {
       if (!then?.[field]) continue;
@@ -34,6 +35,10 @@ test('every farmer reads what 0.1.0 showed them, and every old request gets its 
     }
     // A member is no longer told which of the others ask for more time.
     for (const member of answer.members ?? []) member.wantsMoreTime &&= member.seat === answer.base.mySeat;
+    // The Farmer A whose A is Cyrillic now has a number, in the pools that also hold the Latin one.
+    const named = (alias: string) => (answer.members ?? answer.rows)?.find((row: any) => row.alias === alias);
+    const lookalike = named('Farmer A') && named('Farmer \u0410');
+    if (lookalike) lookalike.alias += ` (${lookalike.seat})`;
     expect(body, `${path} for farmer ${farmer}`).toMatchObject(answer);
   }
 });

@@ -10,7 +10,11 @@ export interface SavedDraft<Value> {
 }
 
 /** Like `useDraft`, but it also survives the app being killed. `name` must not change while the screen shows. */
-export function useSavedDraft<Value>(name: string, schema: z.ZodType<Value>, initial: Value): SavedDraft<Value> {
+export function useSavedDraft<Value>(
+  name: string,
+  schema: z.ZodType<Value>,
+  initial: Value,
+): SavedDraft<Value> {
   const { drafts } = useFarmer();
   const [value, setValue] = useState(() => drafts.read(name, schema) ?? initial);
   const set = useCallback(

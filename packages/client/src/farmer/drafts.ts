@@ -8,7 +8,8 @@ function draftRecord<Value>(name: string, schema: z.ZodType<Value>): RecordDefin
 
 export function createDrafts(records: Records): Drafts {
   // Full storage must not stop a farmer typing.
-  const save: Drafts['save'] = (name, value) => records.saveOrRetryLater(draftRecord(name, z.unknown()), value);
+  const save: Drafts['save'] = (name, value) =>
+    records.saveOrRetryLater(draftRecord(name, z.unknown()), value);
   return {
     read: (name, schema) => records.read(draftRecord(name, schema)),
     save,

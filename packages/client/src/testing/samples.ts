@@ -82,6 +82,8 @@ export function view(changes: Partial<PoolView> = {}): PoolView {
     members: [member(1), member(2), member(3)],
     bids: [],
     mySacks: [],
+    assignedSackIds: [],
+    hiddenSacks: [],
     myVoteBidId: null,
     myConfirmations: [],
     myShare: null,

@@ -17,7 +17,7 @@ export const LIMITS = {
   proposalsBackedAlone: 5,
   rounds: 10,
   replacedRequests: 20,
-  aliasChars: 24,
+  aliasChars: 40,
   cropChars: 40,
   placeChars: 80,
   buyerLabelChars: 40,

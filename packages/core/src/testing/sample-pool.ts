@@ -180,6 +180,8 @@ export class SamplePool {
       sale: from('delivery') ? { bidId: this.acceptedBidId, handoverCode: '1234' } : null,
       myShare: from('delivery') ? this.sale().share : null,
       mySacks: [],
+      assignedSackIds: [],
+      hiddenSacks: [],
       myVoteBidId: null,
       myConfirmations: [],
     };

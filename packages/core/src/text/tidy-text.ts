@@ -6,12 +6,7 @@ const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 /** One line of a person's text, without anything that could hide in it or reorder the text around it. */
 export function tidyText(text: string): string {
   const line = text.replace(/\s/g, ' ').replace(UNPRINTABLE, '').replace(/ +/g, ' ').trim().normalize('NFC');
-  return lookalikeKey(line) === '' ? '' : line;
-}
-
-/** Equal for two names that differ only in case, spacing, width or invisible marks. */
-export function lookalikeKey(text: string): string {
-  return text.normalize('NFKC').replace(INVISIBLE, '').replace(/\s/g, '').toLowerCase();
+  return line.replace(INVISIBLE, '').trim() === '' ? '' : line;
 }
 
 /** In code points, as PostgreSQL counts them. */

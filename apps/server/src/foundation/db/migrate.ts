@@ -8,6 +8,7 @@ import * as rounds from './migrations/003-rounds';
 import * as terms from './migrations/004-terms';
 import * as bids from './migrations/006-bids';
 import * as payout from './migrations/008-payout';
+import * as namesAndBlocks from './migrations/009-names-and-blocks';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS = {
@@ -17,6 +18,7 @@ const MIGRATIONS = {
   '004-terms': terms,
   '006-bids': bids,
   '008-payout': payout,
+  '009-names-and-blocks': namesAndBlocks,
 };
 
 const MIGRATION_LOCK = 7_274_001;

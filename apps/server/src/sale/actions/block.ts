@@ -1,11 +1,10 @@
 import type { Handler } from '../../foundation/handlers/handler';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
-import { replaceSack } from '../../subjects/grading/assign';
-import { findAssignment } from '../../subjects/grading/assignments';
+import { excuse, findAssignment } from '../../subjects/grading/assignments';
 import { findMember, joinedPools } from '../../subjects/membership/members';
-import { addBlock, loadBlocksInPool } from '../../subjects/safety/blocks';
+import { addBlock } from '../../subjects/safety/blocks';
 
-async function replaceBlockedSack(
+async function excuseBlockedSack(
   pool: LockedPool,
   accountId: number,
   blockedFarmerId: string,
@@ -13,8 +12,8 @@ async function replaceBlockedSack(
   const grader = await findMember(pool, { account_id: accountId });
   const owner = await findMember(pool, { farmer_id: blockedFarmerId });
   if (!grader || !owner) return;
-  if (await replaceSack(pool, grader.seat, owner.seat, await loadBlocksInPool(pool)))
-    pool.announceTo(accountId);
+  const excused = await excuse(pool, { grader_seat: grader.seat, sack_seat: owner.seat, status: 'open' });
+  if (excused.length > 0) pool.announceTo(accountId);
 }
 
 export const block: Handler<'block'> = {
@@ -31,9 +30,13 @@ export const block: Handler<'block'> = {
     const farmerId = (await findMember(pool, { seat: sack_seat }))?.farmer_id;
     // The owner has deleted their data, so there is nobody to block.
     if (!farmerId) return {};
-    await addBlock(pool, caller.accountId, farmerId);
+    await addBlock(pool, {
+      account_id: caller.accountId,
+      blocked_farmer_id: farmerId,
+      sack_id: input.sackId,
+    });
     for (const each of lockedPools) {
-      if (each.row.stage === 'grading') await replaceBlockedSack(each, caller.accountId, farmerId);
+      if (each.row.stage === 'grading') await excuseBlockedSack(each, caller.accountId, farmerId);
     }
     return {};
   },

@@ -1,7 +1,5 @@
 import type { Handler } from '../../foundation/handlers/handler';
-import { replaceSack } from '../../subjects/grading/assign';
 import { excuse, findAssignment } from '../../subjects/grading/assignments';
-import { loadBlocksInPool } from '../../subjects/safety/blocks';
 import { addReport } from '../../subjects/safety/reports';
 import { reviewPhoto } from '../photos/review';
 
@@ -12,11 +10,8 @@ export const report: Handler<'report'> = {
     const reportId = await addReport(pool, { sack_seat, reporter_seat: me.seat, kind, note });
     if (reportId === undefined) return {};
 
-    if (pool.row.stage === 'grading') {
-      await replaceSack(pool, me.seat, sack_seat, await loadBlocksInPool(pool));
-      // The reporter's grade is dropped, or they could grade a sack 1 and then hide it from its other graders.
-      await excuse(pool, { grader_seat: me.seat, sack_seat, status: 'graded' });
-    }
+    // A grade that the reporter gave goes too, or they could grade a sack 1 and then hide it from its other graders.
+    if (pool.row.stage === 'grading') await excuse(pool, { grader_seat: me.seat, sack_seat });
     await reviewPhoto(pool, sack_seat);
 
     if (kind === 'child_safety') {

@@ -43,9 +43,8 @@ export async function visiblePhoto(
     from entries e join members me on me.pool_id = e.pool_id and me.account_id = ${farmer.accountId}
     where e.pool_id = ${farmer.poolId} and e.sack_id = ${sackId}
       and e.photo_state in ('shown', 'hidden_from_buyers')
-      and (e.seat = me.seat or exists (
-        select from assignments
-        where pool_id = e.pool_id and grader_seat = me.seat and sack_seat = e.seat and status <> 'excused'))
+      and (e.seat = me.seat or e.status = 'revealed' and exists (
+        select from assignments where pool_id = e.pool_id and grader_seat = me.seat and sack_seat = e.seat))
       and not exists (
         select from reports where pool_id = e.pool_id and sack_seat = e.seat and reporter_seat = me.seat)
   `.execute(db);

@@ -2,7 +2,7 @@ import { enqueue } from '../../foundation/jobs/enqueue';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { findEntry, updateEntry } from '../../subjects/entries/entries';
 import type { PhotoState } from '../../subjects/entries/tables';
-import { excuse } from '../../subjects/grading/assignments';
+import { excuseGraders } from '../../subjects/grading/assignments';
 import { findMember } from '../../subjects/membership/members';
 import { photoVerdict } from '../../subjects/safety/reports';
 
@@ -20,9 +20,6 @@ export async function reviewPhoto(pool: LockedPool, seat: number): Promise<Photo
 
   await updateEntry(pool, seat, { photo_state: state });
   if (state === 'removed') await enqueue(pool.tx, 'remove_photo', { poolId: pool.id, entryId: entry.id });
-  if ((state === 'hidden' || state === 'removed') && pool.row.stage === 'grading') {
-    await excuse(pool, { sack_seat: seat, status: 'open' });
-    pool.announce();
-  }
+  if (state === 'hidden' || state === 'removed') await excuseGraders(pool, seat);
   return state;
 }

@@ -3,7 +3,7 @@ import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { closeBids } from '../../subjects/bids/close-bids';
 import { acceptedBid } from '../../subjects/bids/facts';
 import { deleteAllocation, storeAllocation, updateAllocation } from '../../subjects/delivery/allocation';
-import { closeUnrevealed, storeMarks, storeShuffle } from '../../subjects/entries/entries';
+import { closeUnrevealed, storeMarks } from '../../subjects/entries/entries';
 import { loadLot } from '../../subjects/entries/lot';
 import { assignGraders } from '../../subjects/grading/assign';
 import { computeMarks } from '../../subjects/grading/marks';
@@ -23,7 +23,7 @@ const ON_BEGIN: Record<Transition['to'], Step> = {
   reveal: (pool) => queueCopies(pool.tx, pool.id),
   async grading(pool) {
     const lot = await loadLot(pool.tx, pool.id);
-    await storeShuffle(pool, await assignGraders(pool, lot, await loadBlocksInPool(pool)));
+    await assignGraders(pool, lot, await loadBlocksInPool(pool));
   },
   async bidding(pool) {
     const seats = (await loadLot(pool.tx, pool.id)).map(({ seat }) => seat);

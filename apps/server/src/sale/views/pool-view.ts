@@ -15,7 +15,7 @@ import { acceptedBidView, bidsView, EMPTY_BIDS_VIEW } from '../../subjects/bids/
 import { decidedView } from '../../subjects/decisions/view';
 import { deliveryView, EMPTY_DELIVERY_VIEW } from '../../subjects/delivery/view';
 import { lotView, ownEntryView } from '../../subjects/entries/view';
-import { EMPTY_GRADING_VIEW, gradingView } from '../../subjects/grading/view';
+import { assignedSackIds, EMPTY_GRADING_VIEW, gradingView } from '../../subjects/grading/view';
 import { EMPTY_PROPOSALS_VIEW, proposalsView } from './proposals-view';
 import { rosterView } from './roster';
 import { readAsMember } from './viewer';
@@ -45,6 +45,7 @@ async function baseView(viewer: Viewer, visible: Visibility, publicUrl: string):
     ...(!visible.proposals && { decisions: [] }),
     mySeat: viewer.seat,
     myEntry: ownEntryView(viewer),
+    assignedSackIds: visible.figures ? await assignedSackIds(viewer) : [],
     lot: visible.figures ? await lotView(viewer) : null,
     sale: visible.figures ? acceptedBidView(viewer) : null,
   };

@@ -41,14 +41,6 @@ export async function closeUnrevealed(pool: LockedPool): Promise<void> {
     .execute();
 }
 
-export async function storeShuffle(pool: LockedPool, shuffledSeats: number[]): Promise<void> {
-  await pool.tx
-    .updateTable('entries')
-    .set({ shuffle_place: sql`array_position(${shuffledSeats}::int[], seat)` })
-    .where('pool_id', '=', pool.id)
-    .execute();
-}
-
 export async function storeMarks(pool: LockedPool, marksBySeat: Record<number, Marks>): Promise<void> {
   await pool.tx
     .updateTable('entries')

@@ -18,8 +18,6 @@ interface Entries extends SeatKey, Versioned {
   qty_kg: number | null;
   grade: Grade | null;
   salt: string | null;
-  /** The entry's position in the shuffle that assigned the graders. */
-  shuffle_place: number | null;
   /** Set when grading ends. */
   marks: Marks | null;
 }

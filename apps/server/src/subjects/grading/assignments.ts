@@ -35,3 +35,10 @@ export async function excuse(
     .execute();
   return excused.map((row) => row.grader_seat);
 }
+
+/** For a photo that can no longer be seen: nobody loses premium for leaving it ungraded. Grades given before stay. */
+export async function excuseGraders(pool: LockedPool, sackSeat: number): Promise<void> {
+  if (pool.row.stage !== 'grading') return;
+  await excuse(pool, { sack_seat: sackSeat, status: 'open' });
+  pool.announce();
+}

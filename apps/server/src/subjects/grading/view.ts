@@ -1,21 +1,55 @@
-import type { PoolUpdate } from '@crop-pool/core';
+import type { PoolUpdate, ReportKind } from '@crop-pool/core';
+import { sql } from 'kysely';
+import type { Row } from '../../foundation/db/tables';
 import type { Viewer } from '../../foundation/handlers/reader';
 
-export const EMPTY_GRADING_VIEW: Pick<PoolUpdate, 'mySacks'> = { mySacks: [] };
+export const EMPTY_GRADING_VIEW: Pick<PoolUpdate, 'mySacks' | 'hiddenSacks'> = {
+  mySacks: [],
+  hiddenSacks: [],
+};
 
-export async function gradingView({ db, pool, seat }: Viewer): Promise<typeof EMPTY_GRADING_VIEW> {
-  if (pool.stage !== 'grading') return EMPTY_GRADING_VIEW;
-  const assigned = await db
+interface AssignedSack extends Pick<Row<'assignments'>, 'status'> {
+  sackId: string;
+  shownToGraders: boolean;
+  myReports: ReportKind[];
+}
+
+/** Sack ids are random, so their order gives no hint of the owners. */
+function assignedSacks({ db, pool, seat }: Viewer): Promise<AssignedSack[]> {
+  return db
     .selectFrom('assignments')
     .innerJoin('entries', (join) =>
       join.onRef('entries.pool_id', '=', 'assignments.pool_id').onRef('entries.seat', '=', 'sack_seat'),
     )
-    .select(['sack_id', 'assignments.status'])
+    .select([
+      'sack_id as sackId',
+      'assignments.status',
+      sql<boolean>`entries.status = 'revealed' and photo_state in ('shown', 'hidden_from_buyers')`.as(
+        'shownToGraders',
+      ),
+      sql<ReportKind[]>`array(select kind from reports
+        where pool_id = entries.pool_id and sack_seat = entries.seat and reporter_seat = grader_seat)`.as(
+        'myReports',
+      ),
+    ])
     .where('assignments.pool_id', '=', pool.id)
     .where('grader_seat', '=', seat)
-    .where('assignments.status', '<>', 'excused')
-    // Sack ids are random, so this order gives no hint of the owners.
     .orderBy('sack_id')
     .execute();
-  return { mySacks: assigned.map((row) => ({ sackId: row.sack_id, graded: row.status === 'graded' })) };
+}
+
+export async function assignedSackIds(viewer: Viewer): Promise<string[]> {
+  return (await assignedSacks(viewer)).map(({ sackId }) => sackId);
+}
+
+export async function gradingView(viewer: Viewer): Promise<typeof EMPTY_GRADING_VIEW> {
+  const sacks = await assignedSacks(viewer);
+  return {
+    mySacks: sacks
+      .filter(({ status }) => viewer.pool.stage === 'grading' && status !== 'excused')
+      .map(({ sackId, status }) => ({ sackId, graded: status === 'graded' })),
+    hiddenSacks: sacks
+      .filter(({ shownToGraders, myReports }) => !shownToGraders || myReports.length > 0)
+      .map(({ sackId, myReports }) => ({ sackId, myReports })),
+  };
 }

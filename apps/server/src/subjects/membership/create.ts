@@ -1,5 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { hasContactDetails, JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH, Refusal, scheduleFault } from '@crop-pool/core';
+import {
+  hasContactDetails,
+  JOIN_CODE_ALPHABET,
+  JOIN_CODE_LENGTH,
+  Refusal,
+  scheduleFault,
+} from '@crop-pool/core';
 import type { CommandInput } from '@crop-pool/core';
 import type { Row, Sql } from '../../foundation/db/tables';
 import type { Handler } from '../../foundation/handlers/handler';
@@ -55,7 +61,8 @@ export const create: Handler<'create'> = {
     const fault = scheduleFault(input.deadlinesMs, nowMs);
     if (fault) throw new Refusal(fault.code);
     // Not part of the schema, which must still read the pools and queued requests of release 0.1.0.
-    if ([input.crop, input.collectionPlace ?? ''].some(hasContactDetails)) throw new Refusal('contact_details');
+    if ([input.crop, input.collectionPlace ?? ''].some(hasContactDetails))
+      throw new Refusal('contact_details');
 
     const pool = new LockedPool(context, await insertPool(tx, input, nowMs));
     // Counted after the insert, so that copies of one request that arrive together count once.

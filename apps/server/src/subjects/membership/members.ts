@@ -1,14 +1,8 @@
-import { LIMITS, lookalikeKey } from '@crop-pool/core';
 import type { Stage } from '@crop-pool/core';
+import { PoolAliases } from '../../foundation/aliases';
 import type { Row, Sql } from '../../foundation/db/tables';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import type { FarmerCaller } from '../../foundation/services/callers';
-
-function numbered(alias: string, number: number): string {
-  const suffix = ` (${number})`;
-  const kept = [...alias].slice(0, LIMITS.aliasChars - suffix.length);
-  return kept.join('').trimEnd() + suffix;
-}
 
 /** Returns the alias shown in this pool. A join may have been queued offline, so a taken alias gets a number. */
 export async function addMember(
@@ -19,22 +13,20 @@ export async function addMember(
   const seat = pool.row.last_seat + 1;
   pool.set({ last_seat: seat });
   pool.announce();
-  for (let alias = wantedAlias, number = seat; ; alias = numbered(wantedAlias, number++)) {
-    const { numInsertedOrUpdatedRows } = await pool.tx
-      .insertInto('members')
-      .values({
-        pool_id: pool.id,
-        seat,
-        account_id: caller.accountId,
-        farmer_id: caller.farmerId,
-        alias,
-        alias_key: lookalikeKey(alias),
-        joined_at_ms: pool.nowMs,
-      })
-      .onConflict((conflict) => conflict.columns(['alias_key', 'pool_id']).doNothing())
-      .executeTakeFirstOrThrow();
-    if (numInsertedOrUpdatedRows) return alias;
-  }
+  const others = await pool.tx.selectFrom('members').select('alias').where('pool_id', '=', pool.id).execute();
+  const alias = new PoolAliases(others.flatMap((member) => member.alias ?? [])).add(wantedAlias, seat);
+  await pool.tx
+    .insertInto('members')
+    .values({
+      pool_id: pool.id,
+      seat,
+      account_id: caller.accountId,
+      farmer_id: caller.farmerId,
+      alias,
+      joined_at_ms: pool.nowMs,
+    })
+    .execute();
+  return alias;
 }
 
 export function findMember(
@@ -95,7 +87,7 @@ export async function anonymiseMember(
 ): Promise<void> {
   await pool.tx
     .updateTable('members')
-    .set({ account_id: null, alias: null, alias_key: null })
+    .set({ account_id: null, alias: null })
     .$if(!keepFarmerId, (update) => update.set({ farmer_id: null }))
     .where('pool_id', '=', pool.id)
     .where('seat', '=', seat)

@@ -6,8 +6,6 @@ interface Members extends SeatKey, Versioned {
   account_id: number | null;
   farmer_id: string | null;
   alias: string | null;
-  /** Equal for aliases that look the same. */
-  alias_key: string | null;
   joined_at_ms: number;
   /** The others have put this member out. The row stays, so that they cannot join again and can read why. */
   removed: Generated<boolean>;

@@ -1,19 +1,20 @@
-import type { QueryResult } from '@crop-pool/core';
+import { randomUUID } from 'node:crypto';
+import type { BlockView } from '@crop-pool/core';
 import { sql } from 'kysely';
-import type { Sql } from '../../foundation/db/tables';
+import type { Row, Sql } from '../../foundation/db/tables';
 import type { Handler } from '../../foundation/handlers/handler';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 
-export async function addBlock(pool: LockedPool, accountId: number, blockedFarmerId: string): Promise<void> {
+/** Blocking a farmer again makes a new block, so that a delayed `unblock` of the earlier one does not lift it. */
+export async function addBlock(
+  pool: LockedPool,
+  block: Pick<Row<'blocks'>, 'account_id' | 'blocked_farmer_id' | 'sack_id'>,
+): Promise<void> {
+  const row = { ...block, id: randomUUID(), crop: pool.row.crop, created_at_ms: pool.nowMs };
   await pool.tx
     .insertInto('blocks')
-    .values({
-      account_id: accountId,
-      blocked_farmer_id: blockedFarmerId,
-      crop: pool.row.crop,
-      created_at_ms: pool.nowMs,
-    })
-    .onConflict((conflict) => conflict.doNothing())
+    .values(row)
+    .onConflict((conflict) => conflict.columns(['account_id', 'blocked_farmer_id']).doUpdateSet(row))
     .execute();
 }
 
@@ -34,10 +35,17 @@ export async function loadBlocksInPool(
 }
 
 /** Newest first. */
-export function listBlocks(db: Sql, accountId: number): Promise<QueryResult<'blocks'>['blocks']> {
+export function listBlocks(db: Sql, accountId: number): Promise<BlockView[]> {
   return db
     .selectFrom('blocks')
-    .select(['id', 'crop', 'created_at_ms as blockedAtMs'])
+    .leftJoin('entries', 'entries.sack_id', 'blocks.sack_id')
+    .select([
+      'blocks.id',
+      'crop',
+      'created_at_ms as blockedAtMs',
+      'pool_id as poolId',
+      'entries.sack_id as sackId',
+    ])
     .where('account_id', '=', accountId)
     .orderBy('created_at_ms', 'desc')
     .execute();

@@ -18,6 +18,8 @@ declare module '../../foundation/db/tables' {
       account_id: number;
       /** Not an account id, so the block still holds if that farmer deletes their data and comes back. */
       blocked_farmer_id: string;
+      /** The sack on which the block was made. It can be null for a block of release 0.1.0. */
+      sack_id: string | null;
       crop: string;
       created_at_ms: number;
     };

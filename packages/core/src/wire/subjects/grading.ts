@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { fields } from '../basics/fields';
+import { openEnum } from '../basics/open-enum';
 import { inPool, nothing, type WireSubject } from '../basics/rules';
+import { REPORT_KINDS } from './safety';
 
 const { count, qtyKg, sackId } = fields;
 
@@ -22,6 +24,8 @@ export const GRADING = {
     },
   },
   baseFields: {
+    /** From grading on: every sack that the viewer was given, and so may report or block. */
+    assignedSackIds: z.array(sackId).default([]),
     /** From the end of grading. */
     lot: z
       .object({
@@ -36,5 +40,7 @@ export const GRADING = {
   updateFields: {
     /** During grading: the viewer's assignments, the excused ones left out. */
     mySacks: z.array(z.object({ sackId: fields.sackId, graded: z.boolean() })),
+    /** The assigned sacks whose photo the viewer may no longer see, with the viewer's own reports of each. */
+    hiddenSacks: z.array(z.object({ sackId, myReports: z.array(openEnum(REPORT_KINDS)) })).default([]),
   },
 } as const satisfies WireSubject;

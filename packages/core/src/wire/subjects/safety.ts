@@ -7,6 +7,16 @@ const { sackId, timeMs, uuid } = fields;
 export const REPORT_KINDS = ['unsafe', 'child_safety'] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
+const blockView = z.object({
+  id: uuid,
+  crop: z.string(),
+  blockedAtMs: timeMs,
+  /** With `sackId`, where the block was made. Both can be null for a block of release 0.1.0. */
+  poolId: uuid.nullable().default(null),
+  sackId: sackId.nullable().default(null),
+});
+export type BlockView = z.output<typeof blockView>;
+
 export const SAFETY = {
   commands: {
     report: {
@@ -30,12 +40,12 @@ export const SAFETY = {
   },
   queries: {
     blocks: {
-      summary: "List the farmer's blocks. They name the pool, not the person, since sacks are graded unnamed",
+      summary: "List the farmer's blocks. They name the sack, not the person, since sacks are graded unnamed",
       who: 'farmer',
       method: 'GET',
       path: '/v1/blocks',
       input: z.object({}),
-      result: z.object({ blocks: z.array(z.object({ id: uuid, crop: z.string(), blockedAtMs: timeMs })) }),
+      result: z.object({ blocks: z.array(blockView) }),
     },
   },
 } as const satisfies WireSubject;
