@@ -35,7 +35,7 @@ export function createMemoryFiles(http: Pick<NodeHttp, 'exchange'>): MemoryFiles
       return uri;
     },
     async keep(sourceUri, name) {
-      const bytes = captured.get(sourceUri);
+      const bytes = captured.get(sourceUri) ?? values.get(sourceUri.replace(/^memory:/, ''));
       if (!bytes) throw new FarmerError('photo_file_lost');
       write(name, bytes);
     },

@@ -13,7 +13,7 @@ export interface CommandContext<Name extends PoolCommand = PoolCommand> {
   farmerId: string | undefined;
   /** For someone outside the pool, a blank at seat 0. */
   me: Member;
-  result: { receiptToken?: string };
+  result: { receiptToken?: string; problem?: string | null };
 }
 
 const NO_FIGURES = { revealedKg: null, voteBidId: null, recordedKg: null, confirmedKg: null };
@@ -38,6 +38,16 @@ function remove({ model: { facts }, me }: Pick<CommandContext, 'model' | 'me'>):
   facts.members = facts.members.filter((member) => member !== me);
 }
 
+function revealIfMatching(
+  owner: Member,
+  { poolId, qtyKg, grade, salt }: CommandInput<'reveal' | 'revealFor'>,
+): boolean {
+  const opened = [poolId, owner.farmerId, qtyKg, grade, owner.sealed?.photoHash, salt].join('|');
+  if (hash('sha256', opened) !== owner.sealed?.commitment) return false;
+  Object.assign(owner, { status: 'revealed', revealedKg: qtyKg });
+  return true;
+}
+
 /** A weight counts once its record and a neighbour's confirmation agree, whichever came first. */
 function matchWeight({ facts: { confirmations } }: PoolModel, member: Member): void {
   const given = [...confirmations].filter(([key]) => key.endsWith(`>${member.seat}`));
@@ -54,12 +64,21 @@ export const EFFECTS: { [Name in PoolCommand]: (context: CommandContext<Name>) =
     me.sealed = { entryId, commitment, photoHash };
     me.status = 'sealed';
   },
-  reveal({ me, input: { poolId, qtyKg, grade, salt } }) {
-    if (me.status !== 'sealed') return;
-    const opened = [poolId, me.farmerId, qtyKg, grade, me.sealed?.photoHash, salt].join('|');
-    me.status = hash('sha256', opened) === me.sealed?.commitment ? 'revealed' : 'rejected';
-    if (me.status === 'revealed') me.revealedKg = qtyKg;
+  // The model does not follow the bytes of uploads, so it takes the server's word on the photo.
+  attachPhoto({ model, me, input, result }) {
+    if (result.problem) me.status = 'withdrawn';
+    else model.entriesWithPhoto.add(input.entryId);
   },
+  reveal({ me, input }) {
+    if (me.status === 'sealed' && !revealIfMatching(me, input)) me.status = 'rejected';
+  },
+  revealFor({ model, input }) {
+    const owner = model.facts.members.find(({ seat }) => seat === input.seat);
+    if (owner?.status === 'sealed') revealIfMatching(owner, input);
+  },
+  setAutoReveal() {},
+  publishKey() {},
+  leaveCopies() {},
   grade: (context) =>
     context.model.facts.grades.set(`${context.me.seat}>${assignmentOf(context)?.sack}`, context.input.scores),
   report(context) {

@@ -14,6 +14,7 @@ const GRACE_MS = 2 * DAY_MS;
 /** A pool worked out a second time, from the acknowledged commands and the clock. It calls none of core's rules. */
 export class PoolModel {
   readonly facts: Facts;
+  readonly entriesWithPhoto = new Set<string>();
   lastSeat = 0;
   extensionCount = 0;
   hasWaitedForConfirmations = false;
@@ -125,8 +126,12 @@ export class PoolModel {
     switch (stage) {
       case 'seal':
         return {
-          isComplete: members.length >= this.terms.expectedFarmers && members.every(({ sealed }) => sealed),
-          failure: !members.some(({ sealed }) => sealed) && 'no_entries',
+          isComplete:
+            members.length >= this.terms.expectedFarmers &&
+            members.every(
+              ({ sealed, status }) => status === 'sealed' && this.entriesWithPhoto.has(sealed?.entryId ?? ''),
+            ),
+          failure: !members.some(({ status }) => status === 'sealed') && 'no_entries',
         };
       case 'reveal':
         return {

@@ -7,12 +7,18 @@ const isOpen = (stage: OpenStage, { model: { facts, nowMs } }: Pick<CommandConte
   facts.stage === stage && nowMs < facts.deadlinesMs[stage];
 const during = (stage: OpenStage) => (context: Pick<CommandContext, 'model'>) => isOpen(stage, context);
 const sells = ({ me }: Pick<CommandContext, 'me'>): boolean => me.status === 'revealed';
+const isAboutSealedEntry = ({ me, input }: CommandContext<'attachPhoto' | 'leaveCopies'>): boolean =>
+  me.status === 'sealed' && me.sealed?.entryId === input.entryId;
 
 /** When each command may take effect. One that is not listed may at any time. */
 export const IS_IN_TIME: Tests = {
   join: (context) => context.me.seat > 0 || isOpen('seal', context),
   seal: during('seal'),
+  publishKey: during('seal'),
+  leaveCopies: during('seal'),
+  attachPhoto: (context) => isOpen('seal', context) || isOpen('reveal', context),
   reveal: during('reveal'),
+  revealFor: during('reveal'),
   grade: during('grading'),
   bid: during('bidding'),
   withdraw: during('bidding'),
@@ -27,7 +33,12 @@ export const IS_IN_TIME: Tests = {
 /** What else each command needs. */
 export const IS_ALLOWED: Tests = {
   leave: ({ me }) => me.seat > 0 && !me.sealed,
-  seal: ({ me }) => me.seat > 0 && !me.sealed,
+  seal: ({ me, input }) =>
+    me.seat > 0 &&
+    (!me.sealed || me.status === 'withdrawn' || !!input.replacesEntryIds?.includes(me.sealed.entryId)),
+  publishKey: ({ me }) => me.seat > 0,
+  leaveCopies: isAboutSealedEntry,
+  attachPhoto: isAboutSealedEntry,
   reveal: ({ me, input }) => me.sealed?.entryId === input.entryId,
   grade: (context) => sells(context) && assignmentOf(context)?.status === 'open',
   report: (context) => sells(context) && !!assignmentOf(context),

@@ -18,6 +18,7 @@ export * from './grading/grade-mix';
 export * from './grading/scores';
 export * from './identity/commitment';
 export * from './identity/identity';
+export * from './identity/opening-copy';
 export * from './input/codes';
 export * from './input/numbers';
 export * from './input/phrase';

@@ -12,7 +12,7 @@ const { phrase, farmerId, alias } = farmers[1];
 const { pin } = storedPhone;
 const NONCE = 'ab'.repeat(16);
 
-/** Reads get what release 0.1.0 answered this farmer. Every write is taken, and kept in `received` by its path. */
+/** Reads get what release 0.1.0 answered this farmer, with any entry sealed since. Every write is taken, and kept in `received` by its path. */
 function recordedServer() {
   const received: Record<string, any[]> = {};
   const answers: Record<string, unknown> = {
@@ -23,9 +23,23 @@ function recordedServer() {
     '/v1/session': { token: 'token', alias },
     '/v1/pools': { pools: [{ id: pools.seal.id, version: 1 }] },
   };
+  function showEntry(photoStored: boolean) {
+    const { poolId, entryId: id, commitment, photoHash } = received['/v1/seal']![0];
+    const view: any = answers[`/v1/pools/${poolId}`];
+    const sealed = {
+      status: 'sealed',
+      sackId: '0'.repeat(24),
+      sealedAtMs: savedAtMs,
+      qtyKg: null,
+      grade: null,
+    };
+    const myEntry = { ...sealed, id, commitment, photoHash, photoStored };
+    answers[`/v1/pools/${poolId}`] = { ...view, base: { ...view.base, myEntry } };
+  }
   const respond: Respond = ({ method, url, body = '' }) => {
     const path = url.split('?')[0]!;
     if (body) (received[path] ??= []).push(typeof body === 'string' ? JSON.parse(body) : body);
+    if (path === '/v1/seal' || path === '/v1/attachPhoto') showEntry(path === '/v1/attachPhoto');
     return {
       // HEAD asks after an upload, and none has begun.
       status: method === 'HEAD' ? 404 : 200,

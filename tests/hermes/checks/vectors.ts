@@ -1,8 +1,10 @@
 import * as core from '@crop-pool/core';
+import { hexToBytes } from '@noble/hashes/utils.js';
 import { expect } from 'chai';
 import { splitLine } from '../../../apps/split/src/split-line';
 import allocations from '../../../packages/core/vectors/allocations.jsonl';
 import commitments from '../../../packages/core/vectors/commitments.json';
+import openingCopies from '../../../packages/core/vectors/opening-copies.json';
 import typedInput from '../../../packages/core/vectors/typed-input.json';
 
 function expectReading(reading: core.Reading<unknown>, expected: unknown, typed: string) {
@@ -20,6 +22,18 @@ export const vectorChecks = {
       expect(core.entrySalt(seed, vector.poolId, vector.entryId)).to.equal(salt);
       expect(core.commit(vector, vector)).to.equal(vector.commitment);
       expect(core.searchOpening(vector, Math.max(1, qtyKg - 50), qtyKg)).to.eql({ qtyKg, grade, salt });
+    }
+  },
+
+  "an opening is encrypted to a neighbour's key, and decrypted with their phrase"() {
+    for (const vector of openingCopies) {
+      const { qtyKg, grade, salt, copy, openingKey } = vector;
+      const keys = core.openingKeys(core.identityFromPhrase(vector.neighbourPhrase).seed, vector.poolId);
+      expect(keys.openingKey).to.equal(openingKey);
+      expect(
+        core.encryptOpening(vector, vector, openingKey, () => hexToBytes(vector.oneTimeSecret)),
+      ).to.equal(copy);
+      expect(core.decryptOpening(vector, copy, keys)).to.eql({ qtyKg, grade, salt });
     }
   },
 

@@ -14,6 +14,7 @@ import type { FarmerState, ReadonlyStore } from './state';
 /** The commands that need nothing from the phone but their input. */
 export type PlainCommand =
   | 'leave'
+  | 'setAutoReveal'
   | 'grade'
   | 'vote'
   | 'delivery'
@@ -33,6 +34,8 @@ export interface SealInput {
   /** Where the camera left the photo. */
   photoUri: string;
   autoReveal: boolean;
+  /** Seals again in place of the farmer's entry, which stands if this one is refused. */
+  replace?: boolean;
 }
 
 /** Half-finished forms, by name. They outlive the app being killed, and no other farmer can read them. */
@@ -85,6 +88,11 @@ export interface Farmer {
   invitation(code: string): Promise<Invitation>;
   join(code: string, invitation: Invitation): Promise<void>;
   seal(input: SealInput): Promise<void>;
+  /** A local address for the photo of the farmer's entry. This phone has it during seal, if it took it. */
+  ownPhoto(poolId: string): Promise<string | null>;
+  /** Keeps the photo of an entry that is not sealed yet, or with null deletes it. `poolId` is null before joining. */
+  setDraftPhoto(poolId: string | null, photoUri: string | null): Promise<void>;
+  draftPhoto(poolId: string | null): Promise<string | null>;
   /** Queues the stored opening as it is. It is sent only once the server says that the stage is reveal. */
   reveal(poolId: string): Promise<void>;
   /** Tries one quantity ahead of the search, and says whether it was the sealed one. */

@@ -39,7 +39,14 @@ export interface UnreadableAction {
 }
 
 export type OpeningState =
-  | { status: 'stored'; qtyKg: number; grade: Grade; autoReveal: boolean }
+  | {
+      status: 'stored';
+      qtyKg: number;
+      grade: Grade;
+      autoReveal: boolean;
+      /** The photo is stored, and a member who has sealed, on another phone, has a copy of the opening. */
+      neighbourCanOpen: boolean;
+    }
   /** The entry was sealed on another phone, and this one is looking for its quantity and grade. */
   | { status: 'searching'; searchedKg: number }
   | { status: 'not_found' };

@@ -8,6 +8,7 @@ import { LiveSocket } from '../foundation/net/live-socket';
 import { ServerTime } from '../foundation/net/server-time';
 import type { RunMethod } from '../foundation/runtime/job';
 import type { Lifetime } from '../foundation/runtime/lifetime';
+import { OneAtATime } from '../foundation/runtime/one-at-a-time';
 import type { Records } from '../foundation/storage/records';
 import { mayStillChange } from '../selectors/pool';
 
@@ -26,6 +27,7 @@ interface Sessions {
 export class Connection implements SharedConnection {
   readonly time: ServerTime;
   readonly link: Link;
+  readonly uploads = new OneAtATime();
   private readonly socket: LiveSocket;
   private cancelPoll: Unsubscribe | undefined;
 
@@ -79,6 +81,10 @@ export class Connection implements SharedConnection {
 
   unanswered(): void {
     this.link.setReachable(false);
+  }
+
+  seatsOnThisPhone(poolId: string): number[] {
+    return this.sessions.all().flatMap(({ cache }) => cache.view(poolId)?.mySeat ?? []);
   }
 
   afterRead(session: Session, view: PoolView): void {

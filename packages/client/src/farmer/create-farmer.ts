@@ -78,6 +78,9 @@ export function createFarmer(session: Session, host: FarmerHost): Farmer {
       join: (code, invitation) => join(session, code, invitation),
 
       seal: (input) => seal(session, input),
+      ownPhoto: (poolId) => session.photos.ownUri(outbox.record.openings[poolId]?.entryId),
+      draftPhoto: (poolId) => session.draftPhotos.uri(poolId),
+      setDraftPhoto: (poolId, photoUri) => session.draftPhotos.set(poolId, photoUri),
       reveal: (poolId) => reveal(session, poolId),
       guessQuantity: (poolId, qtyKg) => session.openings.guess(poolId, qtyKg),
 

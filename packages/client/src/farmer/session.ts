@@ -7,6 +7,7 @@ import type { ServerTime } from '../foundation/net/server-time';
 import { Transport, type TransportListener } from '../foundation/net/transport';
 import type { RunMethod } from '../foundation/runtime/job';
 import type { Lifetime } from '../foundation/runtime/lifetime';
+import type { OneAtATime } from '../foundation/runtime/one-at-a-time';
 import type { Records } from '../foundation/storage/records';
 import { mayStillChange } from '../selectors/pool';
 import { SignedChannel } from './identity/sign-in';
@@ -20,9 +21,12 @@ import { PoolLister } from './pools/lister';
 import { PoolReader } from './pools/reader';
 import { farmerState } from './state';
 import { Deletion } from './subjects/deletion';
+import { DraftPhotos } from './subjects/entries/draft-photos';
+import { OpeningCopies } from './subjects/entries/opening-copies';
 import { Openings } from './subjects/entries/openings';
 import { revealSendRule } from './subjects/entries/reveal';
-import { sealSendRule } from './subjects/entries/send-seal';
+import { withdrawalSendRule } from './subjects/entries/seal';
+import { entriesWithPhoto, photoSendRules } from './subjects/entries/send-photo';
 import type { FarmerParts } from './subjects/parts';
 import { queuePushSettings, type PushSettings } from './subjects/push';
 
@@ -30,6 +34,8 @@ import { queuePushSettings, type PushSettings } from './subjects/push';
 export interface SharedConnection extends TransportListener {
   time: ServerTime;
   link: Link;
+  uploads: OneAtATime;
+  seatsOnThisPhone(poolId: string): number[];
   afterRead(session: Session, view: PoolView): void;
   afterList(session: Session): void;
 }
@@ -42,12 +48,14 @@ export class Session implements FarmerParts, Subscriber {
   readonly cache: PoolCache;
   readonly outbox: Outbox;
   readonly photos: PhotoStore;
+  readonly draftPhotos: DraftPhotos;
   readonly uploader: Uploader;
   readonly reader: PoolReader;
   readonly lister: PoolLister;
   readonly openings: Openings;
   readonly deletion = new Deletion(this);
   private readonly sender: Sender;
+  private readonly openingCopies: OpeningCopies;
 
   constructor(
     readonly lifetime: Lifetime,
@@ -69,8 +77,15 @@ export class Session implements FarmerParts, Subscriber {
       changed: () => this.publish(),
       queued: (poolId) => this.sender.sendIfAllowed(poolId),
     }));
-    this.photos = new PhotoStore(lifetime, channel, records, () => this.store.getState());
-    this.uploader = new Uploader(lifetime, channel);
+    this.draftPhotos = new DraftPhotos(this);
+    this.photos = new PhotoStore(
+      lifetime,
+      channel,
+      records,
+      () => this.store.getState(),
+      () => [...entriesWithPhoto(this), ...this.draftPhotos.photoIds()],
+    );
+    this.uploader = new Uploader(lifetime, channel, connection.uploads);
     this.reader = new PoolReader(lifetime, channel, cache, outbox, (poolId, view) =>
       this.afterRead(poolId, view),
     );
@@ -78,11 +93,20 @@ export class Session implements FarmerParts, Subscriber {
       connection.afterList(this);
       this.publish();
     });
-    const sendRules = { seal: sealSendRule(this), reveal: revealSendRule(this) };
+    const sendRules = {
+      ...photoSendRules(this),
+      withdrawEntry: withdrawalSendRule(this),
+      reveal: revealSendRule(this),
+    };
     this.sender = new Sender(lifetime, channel, outbox, sendRules, (poolId) =>
       this.reader.job(poolId).runIfAllowed(),
     );
-    this.openings = new Openings(this, {
+    this.openingCopies = new OpeningCopies(this, {
+      serverNowMs: () => connection.time.nowMs(),
+      seatsOnThisPhone: (poolId) => connection.seatsOnThisPhone(poolId),
+      read: (poolId) => this.reader.job(poolId).runIfAllowed(),
+    });
+    this.openings = new Openings(this, this.openingCopies, {
       progress: () => this.publish(),
       found: (poolId) => this.sender.sendIfAllowed(poolId),
     });
@@ -106,6 +130,7 @@ export class Session implements FarmerParts, Subscriber {
     this.records.retryUnsaved();
     this.sender.retry(run);
     this.reader.retry(run);
+    this.openingCopies.retry(run);
     this.photos.prefetch[run]();
   }
 
@@ -142,6 +167,7 @@ export class Session implements FarmerParts, Subscriber {
   private afterRead(poolId: string, view: PoolView | null): void {
     this.openings.followView(poolId);
     this.sender.sendIfAllowed(poolId);
+    this.openingCopies.followView(poolId);
     this.lister.updatePoolsKnown();
     if (view) this.connection.afterRead(this, view);
     this.publish();

@@ -1,8 +1,9 @@
 import { awaitsConfirmation, isOpenStage, isTakingPart, UNKNOWN, type OpenStage } from '@crop-pool/core';
 import type { PoolState } from '../api/state';
-import { isWaiting, pendingActions, refusedActions, type Outbox } from './actions';
+import { pendingActions, refusedActions, type Outbox } from './actions';
 import { myVote, votableBids } from './bids';
 import { awaitingMyConfirmation, myWeight } from './delivery';
+import { ownEntry } from './entries';
 import { sacksToGrade } from './grading';
 import { myMember, stageOf } from './pool';
 import { unansweredProposals } from './proposals';
@@ -16,8 +17,11 @@ export const STEPS = [
   /** The create or join was refused. */
   'not_joined',
   'leaving',
+  'withdrawing',
   /** `_saved`: on this phone, and not yet received by the pool. */
   'seal_saved',
+  /** The pool has the seal, and not yet the photo. */
+  'photo_awaited',
   'sealed',
   'restoring',
   'opening_not_found',
@@ -45,15 +49,16 @@ export function isOwed(step: Step): step is OwedStep {
   return OWED_STEPS.includes(step as OwedStep);
 }
 
-function sealStep({ id, view }: PoolState, outbox: Outbox): SaleStep {
-  if (view?.myEntry) return 'sealed';
-  const [seal] = pendingActions(outbox, id, 'seal');
-  if (!seal) return 'seal';
-  return isWaiting(seal) ? 'seal_saved' : 'sealed';
+function sealStep(pool: PoolState, outbox: Outbox): SaleStep {
+  const entry = ownEntry(pool, outbox);
+  if (!entry) return 'seal';
+  if (entry.waiting) return 'seal_saved';
+  return entry.photoStored ? 'sealed' : 'photo_awaited';
 }
 
 function revealStep({ id, view, opening }: PoolState, outbox: Outbox): SaleStep {
   if (view?.myEntry?.status === 'revealed') return 'revealed';
+  if (!view?.myEntry?.photoStored) return 'photo_awaited';
   // A received reveal may have been rejected, so only the view can say "revealed".
   if (pendingActions(outbox, id, 'reveal').length) return 'reveal_saved';
   if (opening?.status === 'stored') return 'reveal';
@@ -100,6 +105,7 @@ export function saleStep(pool: PoolState, outbox: Outbox, nowMs: number): SaleSt
   if (!isOpenStage(stage)) return stage;
   if (!pool.view && !lastMove && refusedActions(outbox, pool.id).length) return 'not_joined';
   if (!isTakingPart(stage, pool.view?.myEntry?.status ?? null)) return 'watching';
+  if (stage !== 'seal' && !ownEntry(pool, outbox)) return 'withdrawing';
   const step = STEP_IN_STAGE[stage](pool, outbox, nowMs);
   return IDLE_STEPS.includes(step) && nowMs >= pool.terms.deadlinesMs[stage] ? 'closing' : step;
 }

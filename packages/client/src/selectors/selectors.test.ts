@@ -29,7 +29,12 @@ describe('nextStep', () => {
     ['leaving', 'a leave is queued', unsealed, [action('leave')]],
     ['seal', 'a leave was followed by a join', unsealed, [action('leave'), action('join')]],
     ['seal_saved', 'the seal is queued', unsealed, [action('seal')]],
-    ['sealed', 'the seal is acknowledged ahead of the view', unsealed, [action('seal', {}, 'received')]],
+    [
+      'photo_awaited',
+      'the seal is acknowledged ahead of the view',
+      unsealed,
+      [action('seal', {}, 'received')],
+    ],
     ['seal', 'the seal was refused', unsealed, [action('seal', {}, 'refused')]],
     ['reveal', 'the opening is stored', pool(atReveal, stored), []],
     [

@@ -51,7 +51,16 @@ export function bid(id: number, changes: Partial<BidView> = {}): BidView {
 export function entry(status: NonNullable<PoolView['myEntry']>['status']): PoolView['myEntry'] {
   const hash = 'ab'.repeat(32);
   const ids = { id: POOL_ID, sackId: 'cd'.repeat(12), commitment: hash, photoHash: hash };
-  return { ...ids, status, withdrawnReason: null, sealedAtMs: START_MS, qtyKg: null, grade: null };
+  return {
+    ...ids,
+    status,
+    withdrawnReason: null,
+    photoStored: true,
+    autoReveal: null,
+    sealedAtMs: START_MS,
+    qtyKg: null,
+    grade: null,
+  };
 }
 
 /** Seen from seat 1, which has a revealed entry unless told otherwise. */

@@ -16,6 +16,7 @@ export const LIMITS = {
   addedDaysPerRound: 60,
   proposalsBackedAlone: 5,
   rounds: 10,
+  openingCopies: 5,
   replacedRequests: 20,
   aliasChars: 40,
   cropChars: 40,

@@ -17,7 +17,7 @@ const afterGrace = (to: string) => ['stays', 'stays', 'stays', to];
 
 test('seal ends early only once the expected number have joined and all have sealed', () => {
   const seal = (memberCount: number, entryCount: number) =>
-    course('seal', { expectedCount: 3, memberCount, entryCount });
+    course('seal', { expectedCount: 3, memberCount, entryCount, photoCount: entryCount });
   expect(seal(3, 3)).toEqual(atOnce('reveal'));
   expect(seal(4, 4)).toEqual(atOnce('reveal'));
   expect(seal(1, 1)).toEqual(atDeadline('reveal'));

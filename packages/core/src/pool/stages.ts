@@ -35,7 +35,8 @@ export function isBefore(stage: Stage | Unknown, other: Stage | Unknown): boolea
 
 /** The counts that decide each stage. */
 export interface StageFacts {
-  seal: { expectedCount: number; memberCount: number; entryCount: number };
+  /** `photoCount`: the entries whose photo is stored. */
+  seal: { expectedCount: number; memberCount: number; entryCount: number; photoCount: number };
   reveal: { sealedCount: number; revealedCount: number };
   grading: { gradesOwed: number };
   bidding: { accepted: boolean };
@@ -58,7 +59,7 @@ interface StageRule<Facts> {
 
 const RULES: { [S in OpenStage]: StageRule<StageFacts[S]> } = {
   seal: {
-    stepsLeft: (facts) => Math.max(facts.expectedCount, facts.memberCount) - facts.entryCount,
+    stepsLeft: (facts) => Math.max(facts.expectedCount, facts.memberCount) - facts.photoCount,
     end: ({ entryCount }) => (entryCount > 0 ? { to: 'reveal' } : cancel('no_entries')),
   },
   reveal: {

@@ -154,7 +154,15 @@ export class SamplePool {
       proposals: [],
       soleConfirmerSeat: null,
       mySeat: 1,
-      myEntry: { ...this.seat(1), id: POOL_ID, sackId: 'a'.repeat(24), sealedAtMs: 0, withdrawnReason: null },
+      myEntry: {
+        ...this.seat(1),
+        id: POOL_ID,
+        sackId: 'a'.repeat(24),
+        sealedAtMs: 0,
+        withdrawnReason: null,
+        photoStored: true,
+        autoReveal: null,
+      },
       members: this.entries.map(({ seat, status, commitment, qtyKg, confirmedKg }) => ({
         seat,
         alias: `Farmer ${seat}`,

@@ -10,6 +10,8 @@ export const allocationVectors: { name: string; input: any; expected: any }[] = 
 
 export const commitmentVectors: any[] = JSON.parse(read('commitments.json'));
 
+export const openingCopyVectors: any[] = JSON.parse(read('opening-copies.json'));
+
 export const typedVectors: Record<'money' | 'kg' | 'joinCode' | 'phrase', any[]> = JSON.parse(
   read('typed-input.json'),
 );

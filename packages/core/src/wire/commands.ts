@@ -8,6 +8,7 @@ import { DELIVERY } from './subjects/delivery';
 import { ENTRIES } from './subjects/entries';
 import { GRADING } from './subjects/grading';
 import { MEMBERSHIP } from './subjects/membership';
+import { OPENING_COPIES } from './subjects/opening-copies';
 import { SAFETY } from './subjects/safety';
 import { SHARES } from './subjects/shares';
 
@@ -15,6 +16,7 @@ import { SHARES } from './subjects/shares';
 export const COMMANDS = {
   ...MEMBERSHIP.commands,
   ...ENTRIES.commands,
+  ...OPENING_COPIES.commands,
   ...GRADING.commands,
   ...BIDS.commands,
   ...DELIVERY.commands,
@@ -28,7 +30,9 @@ export type CommandName = keyof typeof COMMANDS;
 export type BuyerCommandName = {
   [N in CommandName]: (typeof COMMANDS)[N]['who'] extends 'buyer' ? N : never;
 }[CommandName];
-export type FarmerCommandName = Exclude<CommandName, BuyerCommandName>;
+/** What a phone sends by itself, and never shows as the farmer's action. */
+export type UnpromptedCommandName = keyof typeof OPENING_COPIES.commands;
+export type FarmerCommandName = Exclude<CommandName, BuyerCommandName | UnpromptedCommandName>;
 export type CommandInput<N extends CommandName> = z.output<(typeof COMMANDS)[N]['input']>;
 export type CommandResult<N extends CommandName> = z.output<(typeof COMMANDS)[N]['result']>;
 

@@ -8,11 +8,13 @@ import { DELIVERY } from './subjects/delivery';
 import { ENTRIES } from './subjects/entries';
 import { GRADING } from './subjects/grading';
 import { MEMBERSHIP } from './subjects/membership';
+import { OPENING_COPIES } from './subjects/opening-copies';
 import { SHARES } from './subjects/shares';
 
 const memberView = z.object({
   ...MEMBERSHIP.memberFields,
   ...ENTRIES.memberFields,
+  ...OPENING_COPIES.memberFields,
   ...DELIVERY.memberFields,
   ...DECISIONS.memberFields,
 });
@@ -37,6 +39,7 @@ const poolChanges = z.object({
   id: fields.uuid,
   version: fields.count,
   members: z.array(memberView),
+  ...OPENING_COPIES.updateFields,
   ...GRADING.updateFields,
   ...BIDS.updateFields,
   ...DELIVERY.updateFields,

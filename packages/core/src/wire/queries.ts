@@ -3,6 +3,7 @@ import { inPool, type QueryRule } from './basics/rules';
 import { poolUpdate } from './pool-view';
 import { ACCOUNTS } from './subjects/accounts';
 import { MEMBERSHIP } from './subjects/membership';
+import { OPENING_COPIES } from './subjects/opening-copies';
 import { SAFETY } from './subjects/safety';
 import { SHARES } from './subjects/shares';
 
@@ -18,6 +19,7 @@ export const QUERIES = {
     input: inPool.extend({ since: z.coerce.number().int().min(0).optional() }),
     result: poolUpdate,
   },
+  ...OPENING_COPIES.queries,
   ...SHARES.queries,
   ...SAFETY.queries,
 } as const satisfies Record<string, QueryRule>;

@@ -20,6 +20,8 @@ const ICONS: Record<QueuedAction['kind'], IconName> = {
   join: 'people',
   leave: 'leave',
   seal: 'lock',
+  attachPhoto: 'camera',
+  setAutoReveal: 'unlock',
   reveal: 'unlock',
   grade: 'star',
   vote: 'vote',

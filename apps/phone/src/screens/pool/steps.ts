@@ -16,6 +16,7 @@ interface StepLook {
 export const STEP_LOOKS: Record<SaleStep, StepLook> = {
   seal: { icon: 'sack', page: 'seal' },
   seal_saved: { icon: 'send' },
+  photo_awaited: { icon: 'camera' },
   sealed: { icon: 'lock', stamp: 'sealed' },
   reveal: { icon: 'unlock', page: 'reveal' },
   restoring: { icon: 'search', page: 'reveal' },
@@ -39,6 +40,7 @@ export const STEP_LOOKS: Record<SaleStep, StepLook> = {
   update_app: { icon: 'warning' },
   not_joined: { icon: 'cross' },
   leaving: { icon: 'leave' },
+  withdrawing: { icon: 'leave' },
 };
 
 export function stepText(t: TFunction, format: Format, step: SaleStep, view: PoolView | null): string {

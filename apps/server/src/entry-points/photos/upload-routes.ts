@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { farmerCaller } from '../http/callers';
 import type { Services } from '../../foundation/services/services';
 import { uploadProblem } from '../../sale/photos/access';
+import { readCurrentPool } from '../../sale/stages/deadlines';
 import { readBody, type BodyReader } from './body-reader';
 import { namedPhoto, TUS_METHODS, TUS_VERSION } from './tus';
 
@@ -14,7 +15,7 @@ const ROUTES = [
 
 /** Call in a scope of its own: it turns the parsing of bodies off. */
 export function addUploadRoutes(scope: FastifyInstance, services: Services): void {
-  const { db, clock, limiter, photos: storage } = services;
+  const { db, limiter, photos: storage } = services;
   const newest = new Map<string, { body: BodyReader; done: Promise<void> }>();
 
   /** Stops any earlier request for the same upload, which may have stalled, lets it save its bytes, then serves this one. */
@@ -39,7 +40,9 @@ export function addUploadRoutes(scope: FastifyInstance, services: Services): voi
     const key = { ...namedPhoto(request), accountId };
     const body = readBody(request.raw);
     await replaceEarlierRequest(JSON.stringify(key), body, async () => {
-      const problem = await uploadProblem(db.sql, key, clock.nowMs());
+      // Applies any deadline that has passed.
+      await readCurrentPool(services, { id: key.poolId });
+      const problem = await uploadProblem(db.sql, key);
       if (problem) throw new Refusal(problem);
       if (request.method === 'POST') {
         limiter.take('uploadsByFarmer', accountId);
@@ -57,7 +60,7 @@ export function addUploadRoutes(scope: FastifyInstance, services: Services): voi
 
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser('*', (_request, _body, done) => done(null));
-  const { who, stages } = COMMANDS.seal;
+  const { who, stages } = COMMANDS.attachPhoto;
   for (const { method, url, summary } of ROUTES) {
     scope.route({ method, url, handler, config: { rule: { who, stages, summary } } });
   }

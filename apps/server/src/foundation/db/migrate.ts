@@ -6,6 +6,7 @@ import * as firstSchema from './migrations/001-first-schema';
 import * as factsStoredOnce from './migrations/002-facts-stored-once';
 import * as rounds from './migrations/003-rounds';
 import * as terms from './migrations/004-terms';
+import * as entries from './migrations/005-entries';
 import * as bids from './migrations/006-bids';
 import * as payout from './migrations/008-payout';
 import * as namesAndBlocks from './migrations/009-names-and-blocks';
@@ -16,6 +17,7 @@ const MIGRATIONS = {
   '002-facts-stored-once': factsStoredOnce,
   '003-rounds': rounds,
   '004-terms': terms,
+  '005-entries': entries,
   '006-bids': bids,
   '008-payout': payout,
   '009-names-and-blocks': namesAndBlocks,

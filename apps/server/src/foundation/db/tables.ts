@@ -22,6 +22,8 @@ interface Pools extends DeadlineColumns {
   stage: Generated<Stage>;
   round: Generated<number>;
   cancel_reason: CancelReason | null;
+  /** Null before reveal, and if release 0.1.0 began it. */
+  reveal_began_at_ms: number | null;
   grace_ends_at_ms: number | null;
   extension_count: Generated<number>;
   /** The days of more time agreed in this round. */

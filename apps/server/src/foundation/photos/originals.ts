@@ -16,6 +16,11 @@ export async function placeOriginal(paths: Layout, key: PhotoKey, source: string
   await syncDir(dirname(original));
 }
 
+/** As `placeOriginal`, from another entry's original. False if that file is missing. */
+export async function shareOriginal(paths: Layout, from: PhotoKey, to: PhotoKey): Promise<boolean> {
+  return (await ifPresent(placeOriginal(paths, to, paths.original(from)))) !== null;
+}
+
 export async function deleteOriginal(paths: Layout, key: PhotoKey): Promise<void> {
   await ifPresent(unlink(paths.original(key)));
   await ifPresent(syncDir(dirname(paths.original(key))));

@@ -1,6 +1,7 @@
 import { Refusal } from '@crop-pool/core';
 import type { Handler } from '../../foundation/handlers/handler';
-import { revealEntry } from '../../subjects/entries/reveal';
+import { updateEntry } from '../../subjects/entries/entries';
+import { revealIfMatching } from '../../subjects/entries/reveal';
 import { carryOutDecisions } from '../stages/carry-out-decisions';
 
 export const reveal: Handler<'reveal'> = {
@@ -8,9 +9,11 @@ export const reveal: Handler<'reveal'> = {
     // If two of a farmer's phones sealed, the opening of the refused seal must not get the accepted one rejected.
     if (entry?.id !== input.entryId) throw new Refusal('no_entry');
     if (entry.status !== 'sealed') return { status: entry.status === 'revealed' ? 'revealed' : 'rejected' };
+    if (!entry.photo_stored) throw new Refusal('photo_missing');
 
-    const status = await revealEntry(pool, entry, caller.farmerId, input);
-    if (status === 'rejected') await carryOutDecisions(pool);
-    return { status };
+    if (await revealIfMatching(pool, entry, caller.farmerId, input)) return { status: 'revealed' };
+    await updateEntry(pool, entry.seat, { status: 'rejected' });
+    await carryOutDecisions(pool);
+    return { status: 'rejected' };
   },
 };

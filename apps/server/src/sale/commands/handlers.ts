@@ -5,11 +5,16 @@ import { bid, withdraw } from '../../subjects/bids/bid';
 import { vote } from '../../subjects/bids/vote';
 import { allocate } from '../../subjects/delivery/allocate';
 import { confirm, delivery } from '../../subjects/delivery/weights';
+import { revealFor } from '../../subjects/entries/held-copies';
+import { leaveCopies } from '../../subjects/entries/leave-copies';
+import { setAutoReveal } from '../../subjects/entries/reveal';
 import { seal } from '../../subjects/entries/seal';
 import { grade } from '../../subjects/grading/grade';
 import { create } from '../../subjects/membership/create';
 import { join } from '../../subjects/membership/join';
+import { publishKey } from '../../subjects/membership/opening-key';
 import { unblock } from '../../subjects/safety/blocks';
+import { attachPhoto } from '../actions/attach-photo';
 import { back, extend } from '../actions/back';
 import { block } from '../actions/block';
 import { erase } from '../actions/erase';
@@ -23,7 +28,12 @@ export const HANDLERS: { [Name in CommandName]: Handler<Name, unknown> } = {
   join,
   leave,
   seal,
+  attachPhoto,
+  setAutoReveal,
   reveal,
+  publishKey,
+  leaveCopies,
+  revealFor,
   grade,
   bid,
   withdraw,

@@ -1,32 +1,34 @@
 import { accessProblem, COMMANDS, type ProblemCode, type Stage } from '@crop-pool/core';
 import { sql } from 'kysely';
 import type { Sql } from '../../foundation/db/tables';
-import type { PhotoKey } from '../../foundation/photos/layout';
+import type { PhotoKey, UploadKey } from '../../foundation/photos/layout';
 
 interface AccountInPool {
   accountId: number;
   poolId: string;
 }
 
-/** Why this farmer may not upload a photo to this pool: whatever would stop their seal. */
-export async function uploadProblem(
-  db: Sql,
-  farmer: AccountInPool,
-  nowMs: number,
-): Promise<ProblemCode | null> {
-  const { rows } = await sql<{ stage: Stage | null; deadlineMs: number; sealed: boolean }>`
-    select p.stage, p.seal_deadline_ms as "deadlineMs", e.id is not null as sealed
+interface Uploader {
+  stage: Stage | null;
+  /** Null unless the upload is for the entry that the farmer has sealed. */
+  isAwaited: boolean | null;
+}
+
+/** Why this farmer may not upload this photo: whatever would stop the `seal` or `attachPhoto` that follows it. */
+export async function uploadProblem(db: Sql, key: UploadKey): Promise<ProblemCode | null> {
+  const { rows } = await sql<Uploader>`
+    select p.stage, e.status = 'sealed' and not e.photo_stored as "isAwaited"
     from accounts a
-    left join members m on m.account_id = a.id and m.pool_id = ${farmer.poolId} and not m.removed
+    left join members m on m.account_id = a.id and m.pool_id = ${key.poolId} and not m.removed
     left join pools p on p.id = m.pool_id
-    left join entries e on e.pool_id = m.pool_id and e.seat = m.seat
-    where a.id = ${farmer.accountId}`.execute(db);
+    left join entries e on e.pool_id = m.pool_id and e.seat = m.seat and e.id = ${key.entryId}
+    where a.id = ${key.accountId}`.execute(db);
   const [found] = rows;
   if (!found) return 'unauthenticated';
-  if (!found.stage) return 'unknown_pool';
-  if (found.deadlineMs <= nowMs) return 'stage_closed';
-  const problem = accessProblem(COMMANDS.seal, found.stage, { entryStatus: null });
-  return problem ?? (found.sealed ? 'already_sealed' : null);
+  const { stage, isAwaited } = found;
+  if (!stage) return 'unknown_pool';
+  const problem = accessProblem(COMMANDS[isAwaited ? 'attachPhoto' : 'seal'], stage, { entryStatus: null });
+  return problem ?? (isAwaited === false ? 'already_sealed' : null);
 }
 
 /**
@@ -42,7 +44,7 @@ export async function visiblePhoto(
     select e.pool_id as "poolId", e.id as "entryId"
     from entries e join members me on me.pool_id = e.pool_id and me.account_id = ${farmer.accountId}
     where e.pool_id = ${farmer.poolId} and e.sack_id = ${sackId}
-      and e.photo_state in ('shown', 'hidden_from_buyers')
+      and e.photo_stored and e.photo_state in ('shown', 'hidden_from_buyers')
       and (e.seat = me.seat or e.status = 'revealed' and exists (
         select from assignments where pool_id = e.pool_id and grader_seat = me.seat and sack_seat = e.seat))
       and not exists (

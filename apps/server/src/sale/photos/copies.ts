@@ -18,6 +18,7 @@ export const copyPhotos: JobHandlers['copy_photos'] = async ({ db, log, photos }
     .select(['seat', 'id'])
     .where('pool_id', '=', poolId)
     .where('seat', '>=', fromSeat)
+    .where('photo_stored', '=', true)
     .where('photo_state', '<>', 'removed')
     .orderBy('seat')
     .execute();

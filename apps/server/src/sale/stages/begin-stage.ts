@@ -7,6 +7,7 @@ import { closeUnrevealed, storeMarks } from '../../subjects/entries/entries';
 import { loadLot } from '../../subjects/entries/lot';
 import { assignGraders } from '../../subjects/grading/assign';
 import { computeMarks } from '../../subjects/grading/marks';
+import { deleteOpeningKeys } from '../../subjects/membership/opening-key';
 import { loadBlocksInPool } from '../../subjects/safety/blocks';
 import { queueCopies } from '../photos/copies';
 import { queueNews } from '../push/send';
@@ -14,13 +15,17 @@ import { queueNews } from '../push/send';
 type Step = (pool: LockedPool) => Promise<void>;
 
 const ON_END: Partial<Record<Stage, Step>> = {
+  seal: deleteOpeningKeys,
   reveal: closeUnrevealed,
   bidding: (pool) => closeBids(pool, 'passed_over'),
 };
 
 const ON_BEGIN: Record<Transition['to'], Step> = {
-  // Nobody sees another's photo before grading, so the copies can be made during reveal.
-  reveal: (pool) => queueCopies(pool.tx, pool.id),
+  async reveal(pool) {
+    pool.set({ reveal_began_at_ms: pool.nowMs });
+    // Nobody sees another's photo before grading, so the copies can be made during reveal.
+    await queueCopies(pool.tx, pool.id);
+  },
   async grading(pool) {
     const lot = await loadLot(pool.tx, pool.id);
     await assignGraders(pool, lot, await loadBlocksInPool(pool));

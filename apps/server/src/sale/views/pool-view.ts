@@ -14,6 +14,8 @@ import type { Services } from '../../foundation/services/services';
 import { acceptedBidView, bidsView, EMPTY_BIDS_VIEW } from '../../subjects/bids/view';
 import { decidedView } from '../../subjects/decisions/view';
 import { deliveryView, EMPTY_DELIVERY_VIEW } from '../../subjects/delivery/view';
+import { entriesToOpenView } from '../../subjects/entries/held-copies';
+import { copySeatsView } from '../../subjects/entries/leave-copies';
 import { lotView, ownEntryView } from '../../subjects/entries/view';
 import { assignedSackIds, EMPTY_GRADING_VIEW, gradingView } from '../../subjects/grading/view';
 import { EMPTY_PROPOSALS_VIEW, proposalsView } from './proposals-view';
@@ -70,6 +72,8 @@ async function poolUpdate(
     version: visible.version,
     base: since === null ? await baseView(viewer, visible, publicUrl) : null,
     members: await rosterView(viewer, visible, since, wantsMoreTime),
+    myCopySeats: await copySeatsView(viewer),
+    entriesToOpen: await entriesToOpenView(viewer),
     ...proposed,
     ...(visible.figures ? await gradingView(viewer) : EMPTY_GRADING_VIEW),
     ...(visible.figures ? await bidsView(viewer, since) : EMPTY_BIDS_VIEW),

@@ -3,6 +3,7 @@ import type { Reader } from '../../foundation/handlers/reader';
 import { requireAccount } from '../../subjects/accounts/accounts';
 import { nonce, session } from '../../subjects/accounts/sign-in';
 import { payoutView } from '../../subjects/delivery/payout-view';
+import { heldCopiesView } from '../../subjects/entries/held-copies';
 import { listBlocks } from '../../subjects/safety/blocks';
 import { auditView } from './audit-view';
 import { invitation } from './invitation';
@@ -16,6 +17,10 @@ export const READERS: { [Name in QueryName]: Reader<Name> } = {
   invitation,
   pools,
   pool,
+  heldCopies: (services, caller, { poolId }) =>
+    readAsMember(services, { caller, poolId, rule: QUERIES.heldCopies }, (viewer) =>
+      heldCopiesView(viewer, services.clock.nowMs()),
+    ),
   audit: (services, caller, { poolId }) =>
     readAsMember(services, { caller, poolId, rule: QUERIES.audit }, auditView),
   payout: (services, caller, { poolId }) =>

@@ -2,6 +2,7 @@ import type { MemberView } from '@crop-pool/core';
 import { sql } from 'kysely';
 import { onSeat } from '../../foundation/db/joins';
 import type { Viewer } from '../../foundation/handlers/reader';
+import { takesCopies } from '../../subjects/entries/leave-copies';
 import type { Visibility } from './visibility';
 
 /**
@@ -9,7 +10,7 @@ import type { Visibility } from './visibility';
  * row that its own member is sent, or the rows would show who backed.
  */
 export async function rosterView(
-  { db, pool, seat }: Viewer,
+  { db, pool, seat, entry }: Viewer,
   visible: Visibility,
   since: number | null,
   viewerWantsMoreTime: boolean,
@@ -21,8 +22,8 @@ export async function rosterView(
     .selectFrom('members')
     .leftJoin('entries', onSeat('entries', 'members'))
     .leftJoin('weights', onSeat('weights', 'members'))
-    .select(['members.seat', 'alias', 'joined_at_ms', 'removed'])
-    .select(['status', 'commitment', 'qty_kg'])
+    .select(['members.seat', 'alias', 'joined_at_ms', 'removed', 'opening_key'])
+    .select(['status', 'commitment', 'seal_count', 'qty_kg'])
     .select(['recorded_kg', 'confirmed_kg'])
     .where('members.pool_id', '=', pool.id)
     .where(sql`greatest(members.version, entries.version, weights.version, ${ownBackings})`, '>', since ?? 0)
@@ -37,6 +38,10 @@ export async function rosterView(
     ...(row.removed && { removed: true }),
     entryStatus: row.status,
     commitment: visible.commitments ? row.commitment : null,
+    ...(visible.commitments && row.seal_count && row.seal_count > 1 && { sealCount: row.seal_count }),
+    ...(row.opening_key &&
+      !row.removed &&
+      (row.seat === seat || takesCopies(entry)) && { openingKey: row.opening_key }),
     revealedKg: visible.figures ? row.qty_kg : null,
     recordedKg: visible.figures ? row.recorded_kg : null,
     confirmedKg: visible.figures ? row.confirmed_kg : null,

@@ -1,4 +1,4 @@
-import type { Marks } from '@crop-pool/core';
+import { Refusal, type Marks } from '@crop-pool/core';
 import { sql, type Updateable } from 'kysely';
 import type { Row, Tables } from '../../foundation/db/tables';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
@@ -10,6 +10,12 @@ export function findEntry(pool: LockedPool, seat: number): Promise<Row<'entries'
     .where('pool_id', '=', pool.id)
     .where('seat', '=', seat)
     .executeTakeFirst();
+}
+
+/** A request about an entry that has since been replaced or withdrawn is refused. */
+export function sealedEntryOrThrow(entry: Row<'entries'> | null, entryId: string): Row<'entries'> {
+  if (entry?.id !== entryId || entry.status !== 'sealed') throw new Refusal('no_entry');
+  return entry;
 }
 
 export async function updateEntry(

@@ -11,6 +11,7 @@ export async function sealFacts({ tx, id, row }: LockedPool): Promise<StageFacts
   const counts = await tx
     .selectFrom('entries')
     .select([count.as('entryCount'), members.$asScalar().$notNull().as('memberCount')])
+    .select(count.filterWhere('photo_stored', '=', true).as('photoCount'))
     .where('pool_id', '=', id)
     .where('status', '=', 'sealed')
     .executeTakeFirstOrThrow();

@@ -1,22 +1,27 @@
-import { commit, type CommandInput } from '@crop-pool/core';
+import { commit, type Opening } from '@crop-pool/core';
 import type { Row } from '../../foundation/db/tables';
+import type { Handler } from '../../foundation/handlers/handler';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { updateEntry } from './entries';
 
-type Opening = Pick<CommandInput<'reveal'>, 'qtyKg' | 'grade' | 'salt'>;
-
-/** Reveals a sealed entry, or rejects it if the opening does not match its commitment. */
-export async function revealEntry(
+/** Reveals a sealed entry if the opening matches its commitment, and returns whether it did. */
+export async function revealIfMatching(
   pool: LockedPool,
-  entry: Row<'entries'>,
+  entry: Pick<Row<'entries'>, 'seat' | 'commitment' | 'photo_hash'>,
   farmerId: string,
   opening: Opening,
-): Promise<'revealed' | 'rejected'> {
-  if (commit({ poolId: pool.id, farmerId, photoHash: entry.photo_hash }, opening) !== entry.commitment) {
-    await updateEntry(pool, entry.seat, { status: 'rejected' });
-    return 'rejected';
-  }
+): Promise<boolean> {
+  if (commit({ poolId: pool.id, farmerId, photoHash: entry.photo_hash }, opening) !== entry.commitment)
+    return false;
   const { qtyKg, grade, salt } = opening;
   await updateEntry(pool, entry.seat, { status: 'revealed', qty_kg: qtyKg, grade, salt });
-  return 'revealed';
+  return true;
 }
+
+export const setAutoReveal: Handler<'setAutoReveal'> = {
+  seenByActorAlone: true,
+  async run({ pool, me, input }) {
+    await updateEntry(pool, me.seat, { auto_reveal: input.autoReveal });
+    return {};
+  },
+};

@@ -11,6 +11,12 @@ interface Entries extends SeatKey, Versioned {
   commitment: string;
   photo_hash: string;
   photo_state: Generated<PhotoState>;
+  /** False until the photo that follows a seal has arrived. */
+  photo_stored: Generated<boolean>;
+  /** Null if the seal did not say. */
+  auto_reveal: boolean | null;
+  /** Counts the entries that this one replaced, and itself. */
+  seal_count: Generated<number>;
   sealed_at_ms: number;
   status: Generated<EntryStatus>;
   withdrawn_reason: WithdrawnReason | null;
@@ -22,8 +28,15 @@ interface Entries extends SeatKey, Versioned {
   marks: Marks | null;
 }
 
+/** The opening of the entry at `seat`, encrypted to one other member. It exists only while that entry is sealed. */
+interface OpeningCopies extends SeatKey {
+  holder_seat: number;
+  copy: string;
+}
+
 declare module '../../foundation/db/tables' {
   interface Tables {
     entries: Entries;
+    opening_copies: OpeningCopies;
   }
 }

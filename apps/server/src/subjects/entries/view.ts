@@ -11,6 +11,8 @@ export function ownEntryView({ entry }: Viewer): PoolView['myEntry'] {
     withdrawnReason: entry.withdrawn_reason,
     commitment: entry.commitment,
     photoHash: entry.photo_hash,
+    photoStored: entry.photo_stored,
+    autoReveal: entry.auto_reveal,
     sealedAtMs: entry.sealed_at_ms,
     qtyKg: entry.qty_kg,
     grade: entry.grade,

@@ -7,6 +7,8 @@ interface Members extends SeatKey, Versioned {
   farmer_id: string | null;
   alias: string | null;
   joined_at_ms: number;
+  /** The public key to which neighbours encrypt copies of their openings. Kept only during seal. */
+  opening_key: string | null;
   /** The others have put this member out. The row stays, so that they cannot join again and can read why. */
   removed: Generated<boolean>;
   /** The pool's code when the member was removed. They are shown this one, and never the new one. */

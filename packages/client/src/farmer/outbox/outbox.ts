@@ -110,10 +110,11 @@ export class Outbox {
 
   /** Changes that leave nothing of a pool but its refusals. */
   withoutPool(poolId: string): Partial<OutboxRecord> {
-    const { actions, openings, autoReveal, terms } = this.record;
+    const { actions, openings, replacedOpenings, autoReveal, terms } = this.record;
     return {
       actions: actions.filter((action) => action.poolId !== poolId || action.status === 'refused'),
       openings: without(openings, poolId),
+      replacedOpenings: without(replacedOpenings, poolId),
       autoReveal: without(autoReveal, poolId),
       terms: without(terms, poolId),
     };

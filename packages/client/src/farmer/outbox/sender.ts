@@ -3,7 +3,7 @@ import type { QueuedAction } from '../../api/state';
 import type { Channel } from '../../foundation/net/answers';
 import { command } from '../../foundation/net/command';
 import { codeOf, FinalFailure } from '../../foundation/runtime/failure';
-import { JobsByKey, type RunMethod } from '../../foundation/runtime/job';
+import { JobsByKey, type Job, type RunMethod } from '../../foundation/runtime/job';
 import type { Lifetime } from '../../foundation/runtime/lifetime';
 import { isWaiting, waitingActions, type ActionOf } from '../../selectors/actions';
 import type { Outbox } from './outbox';
@@ -13,6 +13,8 @@ import type { OutboxRecord } from './stored-outbox';
 export interface SendRule<Action> {
   /** While true, the action stays on the phone and later ones go ahead of it. */
   isHeld?(action: Action): boolean;
+  /** It is sent beside the pool's other actions, and holds none of them up. */
+  isSlow?: true;
   /** Sends it in place of `command`. `resetBackoff` is for a try that fails after making progress. */
   send?(action: Action, resetBackoff: () => void): Promise<void>;
   /** Changes to save in one write with the refusal. */
@@ -23,7 +25,7 @@ export type SendRules = { [Kind in FarmerCommandName]?: SendRule<ActionOf<Kind>>
 
 /** Empties the outbox: in order within a pool, and each pool without regard to the others. */
 export class Sender {
-  private readonly jobsByPool: JobsByKey<string | null>;
+  private readonly jobsByQueue: JobsByKey<string>;
 
   constructor(
     private readonly lifetime: Lifetime,
@@ -32,27 +34,34 @@ export class Sender {
     private readonly rules: SendRules,
     private readonly onOutcome: (poolId: string) => void,
   ) {
-    this.jobsByPool = new JobsByKey(lifetime, 'send', async (poolId) => {
-      for (let action; (action = this.next(poolId));) await this.attempt(action);
+    this.jobsByQueue = new JobsByKey(lifetime, 'send', async (queue) => {
+      for (let action; (action = this.sendable().find((each) => this.queueOf(each) === queue));)
+        await this.attempt(action);
     });
   }
 
   sendIfAllowed(poolId: string | null): void {
-    if (this.next(poolId)) this.jobsByPool.of(poolId).runIfAllowed();
+    for (const action of this.sendable()) if (action.poolId === poolId) this.jobOf(action).runIfAllowed();
   }
 
   retry(run: RunMethod): void {
-    for (const { poolId } of waitingActions(this.outbox.actions)) this.jobsByPool.of(poolId)[run]();
+    for (const action of waitingActions(this.outbox.actions)) this.jobOf(action)[run]();
   }
 
   private ruleOf({ kind }: QueuedAction): SendRule<QueuedAction> {
     return this.rules[kind] ?? {};
   }
 
-  private next(poolId: string | null): QueuedAction | undefined {
-    return this.outbox.actions.find(
-      (action) => action.poolId === poolId && isWaiting(action) && !this.ruleOf(action).isHeld?.(action),
-    );
+  private queueOf(action: QueuedAction): string {
+    return `${action.poolId} ${this.ruleOf(action).isSlow ? 'slow' : 'quick'}`;
+  }
+
+  private jobOf(action: QueuedAction): Job {
+    return this.jobsByQueue.of(this.queueOf(action));
+  }
+
+  private sendable(): QueuedAction[] {
+    return this.outbox.actions.filter((action) => isWaiting(action) && !this.ruleOf(action).isHeld?.(action));
   }
 
   private async attempt(action: QueuedAction): Promise<void> {
@@ -63,7 +72,7 @@ export class Sender {
       outbox.withProgress(action, { status: 'sending', attempts: action.attempts + 1 }),
     );
     try {
-      if (rule.send) await rule.send(action, () => this.jobsByPool.of(poolId).resetBackoff());
+      if (rule.send) await rule.send(action, () => this.jobOf(action).resetBackoff());
       else await command(this.channel, action);
       const received = outbox.withProgress(action, { status: 'received', lastError: null });
       outbox.saveOrRetryLater(poolId ? received : outbox.withoutActions([action]));

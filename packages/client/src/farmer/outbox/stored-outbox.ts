@@ -18,13 +18,23 @@ function byPool<Value>(value: z.ZodType<Value>): z.ZodType<Record<string, Value>
     .catch({});
 }
 
+const storedOpening = z.object({
+  entryId: fields.uuid,
+  qtyKg: fields.qtyKg,
+  grade: fields.grade,
+  salt: fields.hash,
+  /** Whether this phone took the photo, and so must send it after the seal. */
+  sealedHere: z.boolean().default(false),
+});
+export type StoredOpening = z.output<typeof storedOpening>;
+
 const storedOutbox = z.object({
   /** Read one by one, so that a damaged action takes no other with it. */
   actions: z.array(z.unknown()),
   setAside: z.array(setAsideAction).catch([]),
-  openings: byPool(
-    z.object({ entryId: fields.uuid, qtyKg: fields.qtyKg, grade: fields.grade, salt: fields.hash }),
-  ),
+  openings: byPool(storedOpening),
+  replacedOpenings: byPool(z.array(storedOpening)),
+  /** Counts only for an entry whose seal did not give the pool this choice. */
   autoReveal: byPool(z.boolean()),
   /** As typed or read before joining, until the pool's first view arrives. */
   terms: byPool(poolTerms),

@@ -1,7 +1,8 @@
 import type { PhotoSize } from '@crop-pool/core';
 
-export function ownPhotoName(entryId: string): string {
-  return `own-${entryId}.jpg`;
+/** A sealed entry's photo has the entry's id. */
+export function ownPhotoName(photoId: string): string {
+  return `own-${photoId}.jpg`;
 }
 
 export function sackPhotoName(poolId: string, sackId: string, size: PhotoSize): string {

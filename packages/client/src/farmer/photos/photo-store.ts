@@ -6,7 +6,7 @@ import { FinalFailure } from '../../foundation/runtime/failure';
 import { InFlight } from '../../foundation/runtime/in-flight';
 import { Job } from '../../foundation/runtime/job';
 import type { Lifetime } from '../../foundation/runtime/lifetime';
-import { isWaiting, pendingActions } from '../../selectors/actions';
+import { pendingActions } from '../../selectors/actions';
 import { sacksToGrade } from '../../selectors/grading';
 import type { FarmerState, PoolState } from '../../api/state';
 import { defineRecord, type Records } from '../../foundation/storage/records';
@@ -31,6 +31,7 @@ export class PhotoStore {
     private readonly channel: Channel,
     private readonly records: Records,
     private readonly state: () => Pick<FarmerState, 'pools' | 'outbox'>,
+    private readonly ownPhotoIds: () => string[],
   ) {
     this.verified = new Set(records.read(VERIFIED_PHOTOS));
     this.prefetch = new Job(lifetime, 'photos', () => this.fetchAssigned());
@@ -46,10 +47,10 @@ export class PhotoStore {
     this.prefetch.runIfAllowed();
   }
 
-  /** Moves a new photo to lasting storage. It stays only if `queueSeal`, given its hash, queues a seal. */
-  async keepOwn(entryId: string, photoUri: string, queueSeal: (photoHash: string) => void): Promise<void> {
+  /** Moves a new photo to lasting storage. It stays only if `onKept`, given its hash, adds its id to `ownPhotoIds`. */
+  async keepOwn(photoId: string, photoUri: string, onKept: (photoHash: string) => void): Promise<void> {
     const { files } = this.lifetime.ports;
-    const name = ownPhotoName(entryId);
+    const name = ownPhotoName(photoId);
     this.beingCopied.add(name);
     try {
       await files.keep(photoUri, name).catch((cause: unknown) => {
@@ -58,11 +59,19 @@ export class PhotoStore {
       const sizeBytes = await files.sizeBytes(name);
       if (!sizeBytes) throw new FarmerError('photo_file_lost');
       if (sizeBytes > LIMITS.photoBytes) throw new FarmerError('photo_too_large');
-      queueSeal(await files.sha256(name));
+      onKept(await files.sha256(name));
     } finally {
       this.beingCopied.delete(name);
       this.cleanup.runIfAllowed();
     }
+  }
+
+  /** Null if there is no such photo on this phone. */
+  async ownUri(photoId: string | undefined): Promise<string | null> {
+    const { files } = this.lifetime.ports;
+    return photoId && (await files.sizeBytes(ownPhotoName(photoId)))
+      ? files.uri(ownPhotoName(photoId))
+      : null;
   }
 
   uri(poolId: string, sackId: string, size: PhotoSize): Promise<string> {
@@ -103,7 +112,7 @@ export class PhotoStore {
   }
 
   private needed(): string[] {
-    const { pools, outbox } = this.state();
+    const { pools } = this.state();
     const ofPool = ({ id, view }: PoolState): string[] => {
       const unwanted = this.reportedOrBlocked(id);
       const ungraded = view?.mySacks.filter(({ graded }) => !graded) ?? [];
@@ -111,9 +120,7 @@ export class PhotoStore {
         .filter(({ sackId }) => !unwanted.includes(sackId))
         .flatMap(({ sackId }) => PHOTO_SIZES.map((size) => sackPhotoName(id, sackId, size)));
     };
-    const originals = outbox.flatMap((action) =>
-      action.kind === 'seal' && isWaiting(action) ? ownPhotoName(action.input.entryId) : [],
-    );
+    const originals = this.ownPhotoIds().map(ownPhotoName);
     return [...originals, ...Object.values(pools).flatMap(ofPool)];
   }
 

@@ -2,6 +2,7 @@ import { LONG_TIMEOUT_MS, type Channel } from '../../foundation/net/answers';
 import type { Answer } from '../../foundation/net/transport';
 import { codeOf, FinalFailure } from '../../foundation/runtime/failure';
 import type { Lifetime } from '../../foundation/runtime/lifetime';
+import type { OneAtATime } from '../../foundation/runtime/one-at-a-time';
 import { ownPhotoName } from './names';
 import { SliceSize } from './slice-size';
 import { askOffset, offsetAfter, OffsetMismatch, sliceRequest, type Entry, type Offset } from './tus';
@@ -10,6 +11,8 @@ export interface UploadListener {
   progress(upload: { sentBytes: number; totalBytes: number }): void;
   /** The server holds more of the photo than it ever did. */
   advanced(): void;
+  /** Asked before each slice. With false the upload ends where it is. */
+  isWanted(): boolean;
 }
 
 function byWholePercent(totalBytes: number, listener: UploadListener): (sentBytes: number) => void {
@@ -31,6 +34,7 @@ export class Uploader {
   constructor(
     private readonly lifetime: Lifetime,
     private readonly channel: Channel,
+    private readonly deviceUploads: OneAtATime,
   ) {}
 
   /** For a photo that the server cannot have: skips the request for its offset. */
@@ -38,15 +42,20 @@ export class Uploader {
     this.offsets.set(entryId, null);
   }
 
+  /** A phone sends one photo at a time. More would leave small requests too little of a slow link. */
+  upload(entry: Entry, listener: UploadListener): Promise<void> {
+    return this.deviceUploads.run(() => this.sendSlices(entry, listener));
+  }
+
   /** Carries on through cuts, without a wait, for as long as bytes get through between them. */
-  async upload(entry: Entry, listener: UploadListener): Promise<void> {
+  private async sendSlices(entry: Entry, listener: UploadListener): Promise<void> {
     const { entryId } = entry;
     const totalBytes = await this.lifetime.ports.files.sizeBytes(ownPhotoName(entryId));
     if (!totalBytes) throw new FinalFailure('photo_file_lost');
     const show = byWholePercent(totalBytes, listener);
 
     let lastFailedAtByte = -1;
-    for (;;) {
+    while (listener.isWanted()) {
       const known = this.offsets.get(entryId);
       const offset = known === undefined ? await askOffset(this.channel, entry) : known;
       const startByte = Math.min(offset ?? 0, totalBytes);

@@ -1,7 +1,6 @@
-import { ALREADY_APPLIED, commandPath } from '@crop-pool/core';
+import { ALREADY_APPLIED, commandPath, type CommandName } from '@crop-pool/core';
 import * as z from 'zod';
 import { fromJson, toJson } from '../runtime/json';
-import type { QueuedAction } from '../../api/state';
 import { failureOf, SHORT_TIMEOUT_MS, type Channel } from './answers';
 
 // What a command did is read from the pool's next view, so any result will do.
@@ -12,7 +11,7 @@ export function commandBody(requestId: string, input: object): string {
 }
 
 /** Resolves once the server says that it has applied the request, now or earlier. */
-export async function command(channel: Channel, request: Pick<QueuedAction, 'kind' | 'body'>): Promise<void> {
+export async function command(channel: Channel, request: { kind: CommandName; body: string }): Promise<void> {
   const answer = await channel.send({
     method: 'POST',
     path: commandPath(request.kind),

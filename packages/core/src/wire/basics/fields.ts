@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { GRADES } from '../../grading/grade-mix';
+import { OPENING_COPY_BYTES } from '../../identity/opening-copy';
 import { LANGUAGES } from '../../text/languages';
 import { LIMITS } from '../../constants/limits';
 import { JOIN_CODE_PATTERN } from '../../pool/join-code';
@@ -38,6 +39,8 @@ export const fields = {
   farmerId: hex(32),
   signature: hex(64),
   token: hex(16),
+  openingKey: hex(32),
+  openingCopy: hex(OPENING_COPY_BYTES),
   /** Names a sack's photo. Nothing that a viewer receives links it to the sack's owner. */
   sackId: hex(12),
   /** A member's or bid's number within its pool. */

@@ -1,8 +1,11 @@
 import { entrySalt, LIMITS, searchOpening } from '@crop-pool/core';
 import type { OpeningState } from '../../../api/state';
-import { without } from '../../outbox/outbox';
+import { pendingActions } from '../../../selectors/actions';
 import type { FarmerParts } from '../parts';
-import { closeNeedlessReveals, revealAutomatically } from './reveal';
+import type { OpeningCopies } from './opening-copies';
+import { closeNeedlessReveals, revealAutomatically, revealsAutomatically } from './reveal';
+import { queueAwaitedPhoto } from './send-photo';
+import { withStandingOpening } from './stored-openings';
 
 /** Short enough that a tap is still answered at once, and long beside the frame that each pause costs. */
 const SLICE_MS = 24;
@@ -18,6 +21,7 @@ export class Openings {
 
   constructor(
     private readonly parts: FarmerParts,
+    private readonly copies: OpeningCopies,
     private readonly listener: { progress(): void; found(poolId: string): void },
   ) {}
 
@@ -25,8 +29,14 @@ export class Openings {
     const { outbox, cache } = this.parts;
     const stored = outbox.record.openings[poolId];
     if (!stored) return this.searches.get(cache.view(poolId)?.myEntry?.commitment ?? '') ?? null;
-    const autoReveal = outbox.record.autoReveal[poolId] ?? false;
-    return { status: 'stored', qtyKg: stored.qtyKg, grade: stored.grade, autoReveal };
+    const autoReveal = revealsAutomatically(this.parts, poolId);
+    return {
+      status: 'stored',
+      qtyKg: stored.qtyKg,
+      grade: stored.grade,
+      autoReveal,
+      neighbourCanOpen: this.copies.neighbourCanOpen(poolId),
+    };
   }
 
   /** Call at launch and after each read. */
@@ -35,14 +45,14 @@ export class Openings {
     const view = cache.view(poolId);
     if (!view) return;
     closeNeedlessReveals(outbox, view);
+    // The view does not show yet what became of that seal.
+    if (pendingActions(outbox.actions, poolId, 'seal').length) return;
+    const changes = withStandingOpening(outbox, view);
+    if (changes) outbox.saveOrRetryLater(changes);
+    queueAwaitedPhoto(outbox, view);
     const { myEntry } = view;
-    if (!myEntry) return;
-    const { openings } = outbox.record;
-    const isStored = openings[poolId]?.entryId === myEntry.id;
-    // Another phone's seal arrived first.
-    if (!isStored && poolId in openings) outbox.saveOrRetryLater({ openings: without(openings, poolId) });
-    if (myEntry.status !== 'sealed') return;
-    if (isStored) revealAutomatically(outbox, view);
+    if (myEntry?.status !== 'sealed') return;
+    if (poolId in outbox.record.openings) revealAutomatically(this.parts, view);
     else this.startSearch(poolId, myEntry.commitment);
   }
 
@@ -103,8 +113,8 @@ export class Openings {
     const found = searchOpening({ poolId, farmerId, photoHash, salt, commitment }, fromKg, toKg);
     if (!found) return;
     outbox.saveOrRetryLater({
-      openings: { ...openings, [poolId]: { entryId, ...found } },
-      // Restored ahead of reveal, it gets the same default as a new seal. During reveal the farmer is here to ask.
+      openings: { ...openings, [poolId]: { entryId, ...found, sealedHere: false } },
+      // Counts only if the pool holds no choice. Found during reveal, the opening then waits for the farmer's tap.
       autoReveal: { [poolId]: view.stage === 'seal', ...autoReveal },
     });
     this.followView(poolId);

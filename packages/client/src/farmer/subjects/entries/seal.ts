@@ -1,16 +1,40 @@
-import { commit, entrySalt, fields } from '@crop-pool/core';
+import { commit, entrySalt, fields, LIMITS } from '@crop-pool/core';
 import type { SealInput } from '../../../api/farmer';
 import { FarmerError } from '../../../api/farmer-error';
 import { newUuid } from '../../../foundation/runtime/uuid';
-import { pendingActions } from '../../../selectors/actions';
+import { pendingActions, type ActionOf } from '../../../selectors/actions';
+import { ownEntry } from '../../../selectors/entries';
+import type { SendRule } from '../../outbox/sender';
 import type { FarmerParts } from '../parts';
+import { revealsAutomatically } from './reveal';
+import { knownOpenings, withOpenings } from './stored-openings';
 
-/** True when this same entry is sealed already. Throws `already_sealed` when a different one is. */
-function isRepeat({ outbox, cache }: FarmerParts, { poolId, qtyKg, grade }: SealInput): boolean {
-  if (!cache.view(poolId)?.myEntry && !pendingActions(outbox.actions, poolId, 'seal').length) return false;
+/**
+ * True when this same entry is sealed already, as after a double tap. Throws `already_sealed` when a different one
+ * is, unless the farmer means to replace it.
+ */
+function isRepeat(parts: FarmerParts, input: SealInput, photoHash?: string): boolean {
+  const { outbox, cache } = parts;
+  const { poolId, qtyKg, grade, autoReveal, replace } = input;
+  const entry = ownEntry({ id: poolId, view: cache.view(poolId) ?? null }, outbox.actions);
+  if (!entry) return false;
   const stored = outbox.record.openings[poolId];
-  if (stored?.qtyKg === qtyKg && stored.grade === grade) return true;
+  const hasSameFigures = stored?.qtyKg === qtyKg && stored.grade === grade;
+  if (replace)
+    return (
+      hasSameFigures && entry.photoHash === photoHash && revealsAutomatically(parts, poolId) === autoReveal
+    );
+  if (hasSameFigures) return true;
   throw new FarmerError('already_sealed');
+}
+
+/** The entry that the pool was last known to hold, and each sealed here since, since any of those may have arrived. */
+function entriesToReplace({ outbox, cache }: FarmerParts, poolId: string): string[] | undefined {
+  const ids = [
+    cache.view(poolId)?.myEntry?.id ?? [],
+    knownOpenings(outbox, poolId).map(({ entryId }) => entryId),
+  ].flat();
+  return ids.length ? [...new Set(ids)].slice(0, LIMITS.replacedRequests) : undefined;
 }
 
 /** Keeps the photo, then saves the `seal` action and its opening in one write. */
@@ -24,13 +48,33 @@ export async function seal(parts: FarmerParts, input: SealInput): Promise<void> 
   const entryId = newUuid(lifetime.ports);
   await photos.keepOwn(entryId, photoUri, (photoHash) => {
     // A second tap may have overtaken this one while the photo was being copied.
-    if (isRepeat(parts, input)) return;
-    const opening = { qtyKg, grade, salt: entrySalt(vault.seed, poolId, entryId) };
+    if (isRepeat(parts, input, photoHash)) return;
+    const opening = { entryId, qtyKg, grade, salt: entrySalt(vault.seed, poolId, entryId), sealedHere: true };
     const commitment = commit({ poolId, farmerId: vault.record.farmerId, photoHash }, opening);
+    const replacesEntryIds = entriesToReplace(parts, poolId);
+    const request = {
+      poolId,
+      entryId,
+      commitment,
+      photoHash,
+      photoFollows: true,
+      autoReveal,
+      replacesEntryIds,
+    };
     uploader.startFromZero(entryId);
-    outbox.queueOrThrow(outbox.draft('seal', { poolId, entryId, commitment, photoHash }, poolId), {
-      openings: { ...outbox.record.openings, [poolId]: { entryId, ...opening } },
-      autoReveal: { ...outbox.record.autoReveal, [poolId]: autoReveal },
-    });
+    outbox.queueOrThrow(
+      outbox.draft('seal', request, poolId),
+      withOpenings(outbox, poolId, opening, knownOpenings(outbox, poolId)),
+    );
   });
+}
+
+/** A queued seal that is replaced is never sent, so a withdrawal of it finds no entry. That refusal is not shown. */
+export function withdrawalSendRule({ outbox }: FarmerParts): SendRule<ActionOf<'withdrawEntry'>> {
+  return {
+    changesOnRefusal(action, code) {
+      const isReplaced = pendingActions(outbox.actions, action.input.poolId, 'seal').length > 0;
+      return code === 'no_entry' && isReplaced ? outbox.withoutActions([action]) : {};
+    },
+  };
 }
