@@ -27,13 +27,14 @@ test('a pool is created from figures as people type them, on the server’s cale
     premium: '31',
     expected: '1',
   });
-  await expect(page.getByText('KES 1,500.00')).toBeVisible();
+  await expect(page.getByText('KES 1,500.00', { exact: true })).toBeVisible();
   await button(page, 'Create pool').click();
-  await expect(page.getByRole('alert')).toContainText(['The most is 30', 'The least is 2']);
+  await expect(page.getByRole('alert')).toContainText(['The least is 2', 'The most is 30']);
   await expectAccessible(page);
   await field(page, 'Quality bonus').fill('12,5 %');
   await field(page, 'Farmers expected').fill('٥');
 
+  await row(page, 'Dates and market day').click();
   await row(page, 'Opening').click();
   await button(page, '1 day earlier').click({ clickCount: 2 });
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('after the one before');

@@ -22,6 +22,7 @@ export async function fillPoolForm(page: Page, form: PoolForm) {
   await row(page, t('create.currency')).click();
   await field(page, t('create.currencySearch')).fill(currency);
   await row(page, currency).first().click();
+  await row(page, t('create.bonusAndTransport')).click();
   await field(page, t('terms.transport')).fill(transport);
   await field(page, t('terms.premium')).fill(premium);
   await field(page, t('terms.expected')).fill(expected);

@@ -2,7 +2,6 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useDirection } from './direction';
 import { Icon } from './icon';
-import { Pressable, TEXT_INSIDE } from './pressable';
 import { Unspoken, useSpoken } from './spoken';
 import { Text } from './text';
 import { makeStyles, size, space, type, useColors } from './theme';
@@ -109,36 +108,6 @@ function Echo({ text }: { text: FieldProps['echo'] }): ReactElement | null {
   );
 }
 
-interface SelectFieldProps extends Pick<FieldProps, 'label' | 'value' | 'error'> {
-  placeholder: string;
-  onPress(): void;
-}
-
-/** Looks like a field, and opens a list to choose from. */
-export function SelectField({ label, value, placeholder, error, onPress }: SelectFieldProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.field}>
-      <Pressable role="button" label={TEXT_INSIDE} onPress={onPress} style={styles.field}>
-        {({ pressed }) => (
-          <>
-            <Text variant="strong">{label}</Text>
-            <View style={[styles.box, pressed && styles.focused, Boolean(error) && styles.invalid]}>
-              <Text color={value ? 'ink' : 'inkSoft'} style={styles.chosen}>
-                {value ?? placeholder}
-              </Text>
-              <View style={styles.unit}>
-                <Icon name="down" size={20} />
-              </View>
-            </View>
-          </>
-        )}
-      </Pressable>
-      <FieldError error={error} />
-    </View>
-  );
-}
-
 export function FieldError({ error }: { error?: string | null }): ReactElement | null {
   const styles = useStyles();
   if (!error) return null;
@@ -179,7 +148,6 @@ const useStyles = makeStyles((colors) => ({
   },
   figure: { ...type.heading, lineHeight: undefined },
   lines: { minHeight: 2 * size.row, textAlignVertical: 'top' },
-  chosen: { flex: 1, padding: space.md },
   unit: { paddingEnd: space.md },
   remark: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   words: { flexShrink: 1 },

@@ -11,7 +11,7 @@ export interface LeaveGuard {
 }
 
 /** Asks before the arrow, a swipe or the back key throws away what was typed. */
-export function useLeaveGuard(unsaved: boolean): LeaveGuard {
+export function useLeaveGuard(unsaved: boolean, onLeave?: () => void): LeaveGuard {
   const navigation = useNavigation();
   const released = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
@@ -23,6 +23,7 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
 
   const leave = (): void => {
     setHeld(null);
+    onLeave?.();
     if (held) navigation.dispatch(held);
   };
 

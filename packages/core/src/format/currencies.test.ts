@@ -1,11 +1,12 @@
-import { CURRENCIES, searchCurrencies } from './currencies';
+import { CURRENCIES, currencyOf, searchCurrencies } from './currencies';
 
 const codesFor = (text: string) => searchCurrencies(text).map(({ code }) => code);
 
 test('currencies carry their ISO 4217 digits, and units that nobody is paid in are left out', () => {
-  const digits = (code: string) => CURRENCIES.find((currency) => currency.code === code)?.minorDigits;
+  const digits = (code: string) => currencyOf(code)?.minorDigits;
   expect(['KES', 'UGX', 'XOF', 'TND', 'COP'].map(digits)).toEqual([2, 0, 0, 3, 2]);
   expect(['XAU', 'XXX', 'XDR', 'CLF', 'CUC'].map(digits)).toEqual(Array(5).fill(undefined));
+  expect(new Set(CURRENCIES.map(({ code }) => code)).size).toBe(CURRENCIES.length);
 });
 
 test.each([
@@ -16,6 +17,7 @@ test.each([
   ['Sénégal', 'XOF'],
   ['MÉXICO', 'MXN'],
   ['mad', 'MAD'],
+  ['curacao', 'XCG'],
 ])('searching for %j finds %s first', (text, code) => {
   expect(codesFor(text)[0]).toBe(code);
 });

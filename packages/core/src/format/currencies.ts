@@ -12,8 +12,18 @@ export interface Currency {
 const NOT_TENDER = /^(BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW|VED|X(?!AF|CD|CG|OF|PF)..)$/;
 // Out of use, though the package's edition of the list still has them.
 const WITHDRAWN = ['ANG', 'BGN', 'CUC'];
+// Issued since that edition, of June 2024.
+const ISSUED = [
+  {
+    code: 'XCG',
+    digits: 2,
+    currency: 'Caribbean Guilder',
+    countries: ['Curaçao', 'Sint Maarten (Dutch Part)'],
+  },
+];
 
-export const CURRENCIES: readonly Currency[] = data
+export const CURRENCIES: readonly Currency[] = [...data, ...ISSUED]
+  .sort((a, b) => (a.code < b.code ? -1 : 1))
   .filter(({ code }) => !NOT_TENDER.test(code) && !WITHDRAWN.includes(code))
   .map(({ code, digits, currency, countries }) => ({
     code,
@@ -21,6 +31,10 @@ export const CURRENCIES: readonly Currency[] = data
     name: currency,
     countries: countries.map((country) => country.replace(/ \(The\)$/, '')),
   }));
+
+export function currencyOf(code: string): Currency | undefined {
+  return CURRENCIES.find((currency) => currency.code === code);
+}
 
 const words = (text: string): string[] =>
   foldLetters(text)

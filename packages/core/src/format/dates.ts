@@ -20,6 +20,12 @@ export function formatDate(atMs: number, language: string, timeZone?: string): s
   return dateFormat(language, { ...DAY, year: 'numeric', timeZone }).format(atMs);
 }
 
+/** 0 is Sunday, as in `Date.getDay`. */
+export function formatWeekday(weekday: number, language: string): string {
+  const sundayMs = Date.UTC(2023, 0, 1);
+  return dateFormat(language, { weekday: 'long', timeZone: 'UTC' }).format(sundayMs + weekday * DAY_MS);
+}
+
 /** Rounds down, so that a countdown never promises time that is not there. */
 export function durationParts(ms: number): { days: number; hours: number; minutes: number } {
   const leftMs = Math.max(ms, 0);

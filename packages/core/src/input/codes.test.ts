@@ -18,6 +18,7 @@ describe('a join code', () => {
     'Code: k7mq02',
     'Please come, the number is K7MQO2, thanks',
     'Join our COFFEE pool with K7MQO2: https://pool.example/j/K7MQO2\nBuyers: https://pool.example/b/0123456789abcdef0123456789abcdef',
+    `COFFEE\nCode for farmers: K7MQO2\nLink for buyers: https://pool.example/b/${'e'.repeat(32)}`,
     'انضم بالرمز K7MQO2',
   ])('is found in %j', (text) => {
     expect(parseJoinCode(text)).toEqual({ ok: true, value: 'K7MQO2' });

@@ -14,10 +14,15 @@ const asJoinCode = (text: string): string =>
     .replace(/0/g, 'O')
     .replace(/1/g, 'I');
 
+const BUYER_LINK = /\/b\/[\da-f]{32}\b/;
+/** "Code for farmers: K7MQO2 Link for buyers: https…", in any language. A crop or place can look like a code too. */
+const CODE_BEFORE_LINK = /: ?([A-Z\d]{6})[^:\d]+: ?https?:/g;
+
 /** In running text a code stands out from six-letter words by its capitals or a digit. */
 function codesInMessage(text: string): string[] {
   const linked = captures(text, /(?:[?&]code=|\/j(?:oin)?\/)([a-z\d]{6})\b/gi);
   if (linked.length > 0) return linked;
+  if (BUYER_LINK.test(text)) return captures(text, CODE_BEFORE_LINK);
   const words = captures(text.replace(/:\/\/\S+/g, ''), /\b([a-z\d]{6})\b/gi);
   return words.filter((word) => /\d/.test(word) || word === word.toUpperCase());
 }
@@ -30,7 +35,7 @@ export function parseJoinCode(typed: string): Reading<string> {
   if (JOIN_CODE_PATTERN.test(alone)) return readAs(alone);
   const [code, another] = new Set(codesInMessage(text).map(asJoinCode));
   if (another) return unreadable('several_codes');
-  return code ? readAs(code) : unreadable('not_a_code');
+  return code ? readAs(code) : unreadable(BUYER_LINK.test(text) ? 'buyer_link' : 'not_a_code');
 }
 
 /** Gives ASCII digits, so that a PIN still opens the app after a change of keyboard. */

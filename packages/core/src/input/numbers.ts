@@ -71,8 +71,13 @@ export function parseMoney(
   return readNumber(text, locale, { decimals: minorDigits, min: 0, max: LIMITS.amountMinor, isUnit });
 }
 
-export function parseKg(text: string, locale: string, minKg = 1): Reading<number> {
-  return readSmallNumber(text, locale, { decimals: 0, min: minKg, max: LIMITS.qtyKg, isUnit: isKg });
+export function parseKg(
+  text: string,
+  locale: string,
+  minKg = 1,
+  maxKg: number = LIMITS.qtyKg,
+): Reading<number> {
+  return readSmallNumber(text, locale, { decimals: 0, min: minKg, max: maxKg, isUnit: isKg });
 }
 
 export function parseWhole(text: string, locale: string, min: number, max: number): Reading<number> {

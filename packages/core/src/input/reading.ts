@@ -17,6 +17,7 @@ export const INPUT_CAUSES = [
   'too_large',
   'not_a_code',
   'several_codes',
+  'buyer_link',
   /** For both, `detail` is the word or number that is not in the list. */
   'unknown_word',
   'unknown_word_number',

@@ -12,6 +12,7 @@ export async function mistakesInAForm({ t, farmers, open }: Tour) {
   await see('unknown-pool', t('pool.missing.title'));
   await tap(t('common.notFound.home'));
   await tap(t('pools.create'));
+  await tap(t('create.bonusAndTransport'));
   await field(page, t('terms.premium')).fill('31');
   await tap(t('create.submit'));
   await see('create-faults', t('create.mend'));
@@ -20,6 +21,7 @@ export async function mistakesInAForm({ t, farmers, open }: Tour) {
   await field(page, t('create.currencySearch')).fill('qqq');
   await see('no-currency', t('create.noCurrency'));
   await tap(t('common.back'));
+  await tap(t('create.dates'));
   await tap(t('stages.grading'));
   await see('deadline', t('create.setTime'));
   await tap(t('common.cancel'));

@@ -2,6 +2,7 @@ import type { PoolView } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { useAction, useFormat, usePorts, useT } from '../../hooks';
 import { Button, FieldError, type ButtonProps } from '../../ui';
+import { shareMessages } from './share-messages';
 
 interface ShareProps extends Pick<ButtonProps, 'variant'> {
   view: PoolView;
@@ -21,59 +22,47 @@ function ShareButton({
   );
 }
 
-export function InviteFarmers({
-  view: { crop, code, joinUrl, deadlinesMs },
-  variant,
-}: ShareProps): ReactElement {
+export function InviteFarmers({ view, variant }: ShareProps): ReactElement {
   const t = useT();
   const { sharing } = usePorts();
-  const when = useFormat().dateTime(deadlinesMs.seal);
-  const message = t('invite.farmerMessage', { crop, code, link: joinUrl, when });
+  const { forFarmers } = shareMessages(t, useFormat(), view);
   return (
     <ShareButton
       icon="share"
       label={t('invite.farmers')}
       variant={variant}
-      share={() => sharing.shareText(message)}
+      share={() => sharing.shareText(forFarmers)}
     />
   );
 }
 
-/** Leaves the code out, since anyone who has it can join. */
-export function SendToBuyer({
-  view: { crop, buyerUrl, deadlinesMs },
-  variant,
-}: ShareProps): ReactElement | null {
+export function SendToBuyer({ view, variant }: ShareProps): ReactElement | null {
   const t = useT();
   const { sharing } = usePorts();
-  const when = useFormat().dateTime(deadlinesMs.bidding);
-  if (!buyerUrl) return null;
-  const message = t('invite.buyerMessage', { crop, link: buyerUrl, when });
+  const { forBuyer } = shareMessages(t, useFormat(), view);
+  if (!forBuyer) return null;
   return (
     <ShareButton
       icon="send"
       label={t('invite.buyer')}
       variant={variant}
-      share={() => sharing.shareText(message)}
+      share={() => sharing.shareText(forBuyer)}
     />
   );
 }
 
-export function CopyCodeAndLink({
-  view: { crop, code, buyerUrl },
-  variant,
-}: ShareProps): ReactElement | null {
+export function CopyCodeAndLink({ view, variant }: ShareProps): ReactElement | null {
   const t = useT();
   const { sharing } = usePorts();
   const [copied, setCopied] = useState(false);
-  if (!buyerUrl) return null;
-  const message = t('invite.copyMessage', { crop, code, link: buyerUrl });
+  const { codeAndLink } = shareMessages(t, useFormat(), view);
+  if (!codeAndLink) return null;
   return (
     <ShareButton
       icon={copied ? 'check' : 'copy'}
       label={t(copied ? 'invite.copied' : 'invite.copy')}
       variant={variant}
-      share={() => sharing.copy(message).then(() => setCopied(true))}
+      share={() => sharing.copy(codeAndLink).then(() => setCopied(true))}
     />
   );
 }

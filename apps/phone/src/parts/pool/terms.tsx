@@ -1,29 +1,27 @@
 import { OPEN_STAGES, type PoolTerms } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useFormat, useT } from '../../hooks';
-import { Row, Section, STAGE_ICONS } from '../../ui';
+import { Fold, Row, Section, STAGE_ICONS } from '../../ui';
+import { collectionText } from './share-messages';
 
 export function Terms({ terms }: { terms: PoolTerms }): ReactElement {
   const t = useT();
   const format = useFormat();
+  const { bagKg, collectionPlace } = terms;
+  const carrier = collectionText(t, terms);
   return (
-    <>
-      <Section title={t('terms.title')}>
-        <Row
-          icon="star"
-          label={t('terms.premium')}
-          note={t('terms.premiumNote')}
-          figure={format.percentBp(terms.premiumRateBp)}
-        />
-        <Row
-          icon="truck"
-          label={t('terms.transport')}
-          note={t('terms.transportNote')}
-          figure={format.money(terms.transportMinor, terms)}
-        />
-        <Row icon="people" label={t('terms.expected')} figure={format.count(terms.expectedFarmers)} />
-      </Section>
-      <Section title={t('terms.schedule')}>
+    <Section title={t('terms.title')}>
+      <Row icon="star" label={t('terms.premium')} figure={format.percentBp(terms.premiumRateBp)} />
+      <Row
+        icon="truck"
+        label={t('terms.transport')}
+        note={carrier}
+        figure={format.money(terms.transportMinor, terms)}
+      />
+      {collectionPlace && <Row icon="place" label={t('terms.place')} value={collectionPlace} />}
+      {bagKg && <Row icon="sack" label={t('terms.bagKg')} figure={format.kg(bagKg)} />}
+      <Row icon="people" label={t('terms.expected')} figure={format.count(terms.expectedFarmers)} />
+      <Fold icon="calendar" label={t('terms.schedule')}>
         {OPEN_STAGES.map((stage) => (
           <Row
             key={stage}
@@ -32,7 +30,7 @@ export function Terms({ terms }: { terms: PoolTerms }): ReactElement {
             value={format.dateTime(terms.deadlinesMs[stage])}
           />
         ))}
-      </Section>
-    </>
+      </Fold>
+    </Section>
   );
 }

@@ -1,60 +1,57 @@
-import { poolsInOrder, type FarmerState } from '@crop-pool/client';
-import { CURRENCIES, type Currency, type NewPoolTerms } from '@crop-pool/core';
-import { router } from 'expo-router';
+import { poolsInOrder } from '@crop-pool/client';
+import { currencyOf, type Currency, type NewPoolTerms } from '@crop-pool/core';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { useAction, useDraft, useFarmer, useFormat, useLanguage, useServerNow, useT } from '../../hooks';
-import {
-  Button,
-  Field,
-  FieldError,
-  LinkBanner,
-  Notice,
-  Screen,
-  SelectField,
-  useLeaveGuard,
-  type FieldProps,
-} from '../../ui';
+import { FormProvider, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { useAction, useFarmer, useLanguage, useSavedDraft, useServerNow, useT } from '../../hooks';
+import { Button, FieldError, LinkBanner, Row, Screen, space, Text, useLeaveGuard } from '../../ui';
+import { CollectionFields } from './collection-fields';
 import { currencyName } from './currency-names';
 import { CurrencyPicker } from './currency-picker';
-import { readFigures, resolveTerms, type PoolForm } from './pool-form';
-import { ScheduleEditor } from './schedule-editor';
+import { FormField } from './form-parts';
+import { MoneyFields } from './money-fields';
+import { BLANK_FORM, formLike, poolForm, resolveTerms, type PoolForm } from './pool-form';
+import { ScheduleFields } from './schedule-fields';
 
-function blankForm({ pools }: FarmerState): PoolForm {
-  const usual = poolsInOrder(pools)[0]?.terms.currency;
-  const currency = CURRENCIES.find(({ code }) => code === usual) ?? null;
-  return { crop: '', currency, transport: '', premium: '10', expected: '', schedule: 14 };
-}
-
+/** Asks for what only the farmer can know. The other terms have defaults, and are folded under a summary. */
 export function CreateScreen(): ReactElement {
   const t = useT();
   const language = useLanguage();
-  const format = useFormat();
   const farmer = useFarmer();
   const nowMs = useServerNow();
+  const { like: earlierPoolId = '' } = useLocalSearchParams<{ like?: string }>();
   const [picking, setPicking] = useState(false);
-  const [blank] = useState(() => blankForm(farmer.store.getState()));
-  const [form, setForm] = useDraft('form', blank);
-  const guard = useLeaveGuard(JSON.stringify(form) !== JSON.stringify(blank));
+  const [initial] = useState(() => {
+    const pools = poolsInOrder(farmer.store.getState().pools);
+    const earlier = pools.find(({ id }) => id === earlierPoolId);
+    return earlier
+      ? formLike(earlier.terms, language)
+      : { ...BLANK_FORM, currency: pools[0]?.terms.currency ?? '' };
+  });
+  const { value: form, set: saveForm, discard } = useSavedDraft(`pool:${earlierPoolId}`, poolForm, initial);
+  const guard = useLeaveGuard(JSON.stringify(form) !== JSON.stringify(initial), discard);
 
-  const { control, formState, handleSubmit, setValue, subscribe } = useForm<PoolForm, unknown, NewPoolTerms>({
+  const formMethods = useForm<PoolForm, unknown, NewPoolTerms>({
     defaultValues: form,
     resolver: (values) => resolveTerms(values, { t, language, nowMs }),
   });
+  const { formState, handleSubmit, setValue, subscribe } = formMethods;
   useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => setForm({ ...values }) }),
-    [subscribe, setForm],
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => saveForm({ ...values }) }),
+    [subscribe, saveForm],
   );
 
   const create = useAction(async (terms: NewPoolTerms) => {
     const poolId = await farmer.createPool(terms);
+    discard();
     guard.release();
     router.replace(`/pool/${poolId}`);
   });
 
   if (picking) {
-    const pick = (currency: Currency): void => {
-      setValue('currency', currency, { shouldValidate: true });
+    const pick = ({ code }: Currency): void => {
+      setValue('currency', code, { shouldValidate: true });
       setPicking(false);
     };
     return (
@@ -65,26 +62,8 @@ export function CreateScreen(): ReactElement {
     );
   }
 
-  const { currency } = form;
+  const currency = currencyOf(form.currency);
   const { errors } = formState;
-  const { transport, premium } = readFigures(form, language);
-  const typed = (name: 'crop' | 'transport' | 'premium' | 'expected', props: FieldProps): ReactElement => (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <Field
-          figure
-          {...props}
-          ref={field.ref}
-          value={field.value}
-          onChangeText={field.onChange}
-          error={fieldState.error?.message}
-        />
-      )}
-    />
-  );
-
   return (
     <Screen
       title={t('create.title')}
@@ -100,46 +79,30 @@ export function CreateScreen(): ReactElement {
         </>
       }
     >
-      {typed('crop', { label: t('create.crop'), hint: t('create.cropHint') })}
-      <SelectField
-        label={t('create.currency')}
-        placeholder={t('create.currencyMissing')}
-        value={
-          currency
-            ? t('create.currencyChosen', { name: currencyName(currency, language), code: currency.code })
-            : undefined
-        }
-        error={errors.currency?.message}
-        onPress={() => setPicking(true)}
-      />
-      {typed('transport', {
-        label: t('terms.transport'),
-        hint: t('create.transportHint'),
-        inputMode: 'decimal',
-        unit: currency?.code,
-        echo:
-          currency && transport.ok
-            ? format.money(transport.value, { ...currency, currency: currency.code })
-            : null,
-      })}
-      {typed('premium', {
-        label: t('terms.premium'),
-        hint: t('create.premiumHint'),
-        inputMode: 'decimal',
-        unit: '%',
-        echo: premium.ok ? t('create.premiumEcho', { rate: format.percentBp(premium.value) }) : null,
-      })}
-      {typed('expected', {
-        label: t('terms.expected'),
-        hint: t('create.expectedHint'),
-        inputMode: 'numeric',
-      })}
-      <ScheduleEditor
-        schedule={form.schedule}
-        nowMs={nowMs}
-        onChange={(schedule) => setValue('schedule', schedule, { shouldValidate: true })}
-      />
-      <Notice text={t('create.final')} />
+      <FormProvider {...formMethods}>
+        <FormField name="crop" label={t('create.crop')} />
+        <View>
+          <FormField
+            name="expected"
+            label={t('terms.expected')}
+            hint={t('create.expectedHint')}
+            inputMode="numeric"
+          />
+          <View style={{ height: space.xs }} />
+          <Row
+            icon="coins"
+            label={t('create.currency')}
+            value={currency ? currencyName(currency, language) : t('create.choose')}
+            onPress={() => setPicking(true)}
+          >
+            {errors.currency && <FieldError error={errors.currency.message} />}
+          </Row>
+          <ScheduleFields nowMs={nowMs} />
+          <CollectionFields form={form} />
+          <MoneyFields form={form} />
+        </View>
+      </FormProvider>
+      <Text variant="note">{t('create.final')}</Text>
       {guard.dialog}
     </Screen>
   );

@@ -6,15 +6,16 @@ import { boardLines } from '../../parts/pool/board';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { openPage } from '../../parts/pool/pool-page';
 import { Row, Section } from '../../ui';
+import { SellAgain } from './sell-again';
 
 /** Links to the pool's pages that have something for this farmer so far. */
-export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): ReactElement | null {
+export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): ReactElement {
   const t = useT();
   const format = useFormat();
   const nowMs = useServerNow();
   const [top] = useMemo(() => boardLines(pool, nowMs), [pool, nowMs]);
   const { id, stage, myEntry, lot, myShare } = view;
-  if (!myEntry) return null;
+  if (!myEntry) return <SellAgain view={view} />;
   const entry = entryOf(pool);
   return (
     <Section title={t('pool.pages')}>
@@ -24,8 +25,13 @@ export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): 
         value={entry ? t('pool.entrySummary', { kg: format.kg(entry.qtyKg), grade: entry.grade }) : undefined}
         onPress={() => openPage(id, stage === 'seal' ? 'seal' : 'reveal')}
       />
-      {stage === 'grading' && view.mySacks.length > 0 && (
-        <Row icon="star" label={t('stages.grading')} onPress={() => openPage(id, 'grade')} />
+      {(view.assignedSackIds.length > 0 || view.mySacks.length > 0) && (
+        <Row
+          icon="star"
+          label={t('stages.grading')}
+          note={stage === 'grading' ? undefined : t('grading.safety.open')}
+          onPress={() => openPage(id, 'grade')}
+        />
       )}
       {lot && (
         <Row
@@ -44,6 +50,7 @@ export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): 
           <Row icon="coins" label={t('share.title')} onPress={() => openPage(id, 'share')} />
         </>
       )}
+      <SellAgain view={view} />
     </Section>
   );
 }

@@ -1,40 +1,28 @@
-import { DAY_MS, OPEN_STAGES, scheduleFault, type OpenStage } from '@crop-pool/core';
+import { OPEN_STAGES, scheduleFault, type DeadlinesMs, type OpenStage } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useFormat, useT } from '../../hooks';
 import { problemText } from '../../i18n';
-import { Choice, FieldError, Row, Section, space, STAGE_ICONS } from '../../ui';
+import { FieldError, Row, STAGE_ICONS } from '../../ui';
 import { DeadlineDialog } from './deadline-dialog';
-import { deadlinesOf, SALE_DAYS, type SaleDays, type Schedule } from './schedule';
 
-interface ScheduleEditorProps {
-  schedule: Schedule;
+interface DeadlineRowsProps {
+  deadlinesMs: DeadlinesMs;
   nowMs: number;
-  onChange(schedule: Schedule): void;
+  onChange(deadlinesMs: DeadlinesMs): void;
 }
 
-export function ScheduleEditor({ schedule, nowMs, onChange }: ScheduleEditorProps): ReactElement {
+export function DeadlineRows({ deadlinesMs, nowMs, onChange }: DeadlineRowsProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const [editing, setEditing] = useState<OpenStage | null>(null);
-  const deadlinesMs = deadlinesOf(schedule, nowMs);
   const fault = scheduleFault(deadlinesMs, nowMs);
   const edit = (stage: OpenStage): void => {
     Keyboard.dismiss();
     setEditing(stage);
   };
   return (
-    <Section title={t('terms.schedule')}>
-      <View style={{ paddingVertical: space.md }}>
-        <Choice<SaleDays>
-          segmented
-          label={t('create.length')}
-          hint={t('create.lengthHint')}
-          options={SALE_DAYS.map((days) => ({ value: days, label: format.duration(days * DAY_MS) }))}
-          value={typeof schedule === 'number' ? schedule : null}
-          onChange={onChange}
-        />
-      </View>
+    <View>
       {OPEN_STAGES.map((stage) => (
         <Row
           key={stage}
@@ -55,6 +43,6 @@ export function ScheduleEditor({ schedule, nowMs, onChange }: ScheduleEditorProp
           onClose={() => setEditing(null)}
         />
       )}
-    </Section>
+    </View>
   );
 }
