@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@crop-pool/core';
 import { Expo, type ExpoPushMessage, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import { Agent, type Dispatcher } from 'undici';
+import * as z from 'zod';
 
 export interface PushMessage {
   token: string;
@@ -13,6 +14,9 @@ export interface PushMessage {
 
 /** `error` is the service's code alone, since its messages quote the token. */
 export type PushTicket = { receiptId: string } | { error: string };
+
+/** The ticket's error for a message whose request failed, while others of its batch were sent. */
+export const NOT_SENT = 'NotSent';
 
 export interface PushSender {
   /** At most 100 messages. The tickets come in the same order. */
@@ -58,16 +62,39 @@ function withoutTokens({ message }: Error): never {
   throw new Error(`the push service failed: ${message.replace(/Expo(nent)?PushToken\S*/g, '(token)')}`);
 }
 
+/** The service's refusal of a request whose tokens are of several Expo projects. It lists the tokens of each. */
+const mixedProjects = z.object({
+  code: z.literal('PUSH_TOO_MANY_EXPERIENCE_IDS'),
+  details: z.record(z.string(), z.array(z.string())),
+});
+
 export function createExpoPush({
   accessToken,
   httpAgent = new Agent({ headersTimeout: PATIENCE_MS, bodyTimeout: PATIENCE_MS }),
 }: ExpoPushOptions = {}): PushSender {
   const expo = new Expo({ accessToken, httpAgent });
+
+  async function sendTogether(messages: PushMessage[]): Promise<PushTicket[]> {
+    return (await expo.sendPushNotificationsAsync(messages.map(expoMessage))).map(ticketOf);
+  }
+
+  /** Another project may refuse our access token, and that must not fail the rest. */
+  async function sendByProject(messages: PushMessage[], projects: string[][]): Promise<PushTicket[]> {
+    const tickets = new Map<PushMessage, PushTicket | undefined>();
+    for (const tokens of projects) {
+      const group = messages.filter(({ token }) => tokens.includes(token));
+      const answers = await sendTogether(group).catch(() => []);
+      group.forEach((message, at) => tickets.set(message, answers[at]));
+    }
+    return messages.map((message) => tickets.get(message) ?? { error: NOT_SENT });
+  }
+
   return {
-    async send(messages) {
-      const sent = messages.map(expoMessage);
-      return (await expo.sendPushNotificationsAsync(sent).catch(withoutTokens)).map(ticketOf);
-    },
+    send: (messages) =>
+      sendTogether(messages).catch((error: Error) => {
+        const mixed = mixedProjects.safeParse(error).data;
+        return mixed ? sendByProject(messages, Object.values(mixed.details)) : withoutTokens(error);
+      }),
     async receipts(receiptIds) {
       const receipts = await expo.getPushNotificationReceiptsAsync(receiptIds).catch(withoutTokens);
       return Object.fromEntries(Object.entries(receipts).map(([id, receipt]) => [id, errorOf(receipt)]));
