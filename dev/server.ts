@@ -1,5 +1,5 @@
 import { APP_SCHEME } from '@crop-pool/core';
-import { migrate, openDatabase, type Server } from '@crop-pool/server';
+import { layoutOf, migrate, openDatabase, writeMark, type Server } from '@crop-pool/server';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { addControlRoutes } from './control-routes';
@@ -19,6 +19,8 @@ export async function startDevServer(
   const clock = createMovableClock(clockOffsetMs);
   const db = openDatabase(databaseUrl);
   await migrate(db);
+  // The database outlives a checkout, so a fresh one starts without the earlier photos.
+  await writeMark(layoutOf(photoDir), db.sql);
 
   function addDevTools({ app, advanceDuePools }: Server): void {
     addControlRoutes(app, appOrigins, {

@@ -32,7 +32,7 @@ export async function serve({ port, beforeListen, ...options }: ServeOptions): P
   beforeListen?.(server);
   return {
     ...server,
-    url: await app.listen({ port, host }),
+    url: await server.listen({ port, host }),
     async stop() {
       for (const socket of app.websocketServer.clients) socket.terminate();
       // Again and again, because clients reconnect until the port has closed.

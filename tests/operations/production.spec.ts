@@ -49,6 +49,7 @@ test('a missing or bad setting stops the server with its name, and without its v
     { JWT_SECRET: 'hunter2-abcdef'.repeat(3), PUBLIC_URL: 'https://example.org/pool', PORT: '70000' },
     { DATABASE_URL: `postgres://u:hunter2@127.0.0.1:${await freePort()}/x` },
     { PHOTO_DIR: 'package.json' },
+    { TRUST_PROXY: '1' },
     { PORT: String(taken.port) },
   ] as Record<string, string>[]) {
     expect(await refusal(settings)).toEqual(Object.keys(settings));

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type NetConnectOpts, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 import pg from 'pg';
 
 /** Hands each new connection to the next target in turn, as a load balancer does. */
@@ -8,11 +8,21 @@ export async function startRelay(targets: NetConnectOpts[]) {
   const sockets = new Set<Socket>();
   let turn = 0;
   let isCut = false;
+  let stalled: (() => void)[] | null = null;
+  const valve = () =>
+    new Transform({
+      transform(chunk, _encoding, done) {
+        if (stalled) stalled.push(() => done(null, chunk));
+        else done(null, chunk);
+      },
+    });
+  const firstChunks: Buffer[] = [];
   const listener = createServer({ noDelay: true }, (near) => {
     if (isCut) return void near.destroy();
     const far = connect({ ...targets[turn++ % targets.length]!, noDelay: true });
     sockets.add(near);
-    pipeline(near, far, near, () => sockets.delete(near.destroy()) && far.destroy());
+    near.once('data', (chunk) => firstChunks.push(chunk));
+    pipeline(near, valve(), far, valve(), near, () => sockets.delete(near.destroy()) && far.destroy());
   }).listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const cut = () => {
@@ -22,7 +32,15 @@ export async function startRelay(targets: NetConnectOpts[]) {
   return {
     port: (listener.address() as AddressInfo).port,
     cut,
-    mend: () => void (isCut = false),
+    /** The first bytes that each caller sent. */
+    firstChunks,
+    /** Connections stay open and new ones are taken, but nothing passes. */
+    stall: () => void (stalled ??= []),
+    mend() {
+      const held = stalled ?? [];
+      [isCut, stalled] = [false, null];
+      for (const pass of held) pass();
+    },
     close() {
       cut();
       listener.close();
@@ -30,7 +48,7 @@ export async function startRelay(targets: NetConnectOpts[]) {
   };
 }
 
-/** A link to the test's own database that can be cut. */
+/** A link to the test's own database that can be cut or stalled. */
 export async function relayDatabase(databaseUrl: string) {
   const { host, port } = new pg.Client(databaseUrl);
   const relay = await startRelay([

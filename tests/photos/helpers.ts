@@ -79,7 +79,7 @@ export async function refusalOf(answer: Promise<Response>) {
   return `${response.status} ${(await response.json()).code}`;
 }
 
-/** Every file under the photo directory whose path holds `part`. */
+/** Every photo, copy or upload whose path holds `part`. */
 export async function filesOf({ photoDir }: TestServer, part = ''): Promise<string[]> {
   const walk = async (dir: string): Promise<string[]> => {
     const entries = await readdir(join(photoDir, dir), { withFileTypes: true }).catch(() => []);
@@ -88,7 +88,7 @@ export async function filesOf({ photoDir }: TestServer, part = ''): Promise<stri
     );
     return (await Promise.all(found)).flat();
   };
-  return (await walk('')).filter((path) => path.includes(part)).sort();
+  return (await walk('')).filter((path) => path.includes(part) && !path.startsWith('pools/database-')).sort();
 }
 
 /** Read from the disk, since asking the server would end the request in progress. */

@@ -52,6 +52,12 @@ export async function startServer(
     async start() {
       server.built = await start();
     },
+    /** Unlike `jumpTo`, this is downtime. */
+    async downUntil(atMs: number) {
+      await server.stop();
+      clock.jumpTo(atMs);
+      await server.start();
+    },
     async close() {
       await server.stop();
       await db.close();

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { CLOSE_CODES, commandPath, HOUR_MS, identityFromSeed, LIMITS } from '@crop-pool/core';
-import { GUESS_LIMITS, LOAD_LIMITS } from '../../apps/server/src/foundation/services/rate-limits';
+import { LOAD_LIMITS, QUOTAS } from '../../apps/server/src/foundation/services/rate-limits';
 import { Actor, ApiFarmer, newFarmer, smallPhoto, type Answer } from '../support/actors';
 import { saleAt, termsFrom } from '../support/sale';
 import { expect, startServer, test } from '../support/server';
@@ -21,7 +21,7 @@ test('wrong join codes are counted across processes, even when sent all at once'
       : guesser.via(other.url).send('join', { code: 'BBBBBB' }),
   );
   await other.close();
-  expect(countOf(answers, 'unknown_code')).toBe(GUESS_LIMITS.byFarmer.max);
+  expect(countOf(answers, 'unknown_code')).toBe(QUOTAS.wrongCodes.byFarmer.max);
 
   const blocked = await guesser.ask('invitation', { code });
   expect([blocked.status, blocked.body.retry]).toEqual([429, true]);
@@ -33,16 +33,27 @@ test('wrong join codes are counted across processes, even when sent all at once'
   });
 });
 
-test('fresh identities do not buy an address more guesses', async ({ server }) => {
-  await (await newFarmer(server, 'Farmer 1')).ask('invitation', { code: 'AAAAAA' });
-  await server.rows(
-    `update rate_counts set count = $1 where key like 'address:%'`,
-    GUESS_LIMITS.byAddress.max,
-  );
-  const fresh = await newFarmer(server, 'Farmer 2');
-  await expect(fresh.read('invitation', { code: 'AAAAAA' })).rejects.toThrow('rate_limited');
-  fresh.headers = { 'x-forwarded-for': '127.0.0.2' };
-  await expect(fresh.read('invitation', { code: 'AAAAAA' })).rejects.toThrow('unknown_code');
+test("others' wrong codes do not shut a neighbour out, and fresh identities buy few more guesses", async ({
+  server,
+}) => {
+  const { byAddress, reserve } = QUOTAS.wrongCodes;
+  const { code } = await saleAt(server, 'seal');
+  const guesser = await newFarmer(server, 'Farmer 4');
+  await times(3, () => guesser.ask('invitation', { code: 'AAAAAA' }));
+  await server.rows(`update rate_counts set count = $1 where key like 'wrongCodes address%'`, byAddress.max);
+  await expect(guesser.read('invitation', { code })).rejects.toThrow('rate_limited');
+
+  const neighbour = await newFarmer(server, 'Farmer 5');
+  await expect(neighbour.read('invitation', { code: 'AAAAAA' })).rejects.toThrow('unknown_code');
+  await neighbour.do('join', { code });
+
+  const fresh = await times(reserve.max + 5, () => newFarmer(server, 'Stranger'));
+  const answers = await Promise.all(fresh.map((farmer) => farmer.ask('invitation', { code: 'AAAAAA' })));
+  expect(countOf(answers, 'unknown_code')).toBe(reserve.max - 1);
+  guesser.headers = { 'x-forwarded-for': '127.0.0.2' };
+  await expect(guesser.read('invitation', { code: 'AAAAAA' })).rejects.toThrow('unknown_code');
+  server.clock.jumpTo(server.clock.nowMs() + reserve.windowMs);
+  await (await newFarmer(server, 'Farmer 6')).do('join', { code });
 });
 
 for (const name of ['create', 'bid'] as const) {

@@ -11,20 +11,25 @@ import { addPages } from './entry-points/pages/routes';
 import { addPhotoRoutes } from './entry-points/photos/routes';
 import { advanceDuePools } from './sale/stages/deadlines';
 import type { Services } from './foundation/services/services';
+import { claimDirectory } from './foundation/photos/directory-mark';
+import { using } from './foundation/settings';
 
 export type ServerOptions = ServiceOptions & HttpOptions;
 
 export interface Server {
-  /** Not yet listening. Closing it stops the jobs and live updates too. */
+  /** Closing it stops the jobs and live updates too. */
   app: FastifyInstance;
   services: Services;
   routes: Route[];
+  /** Resolves with its address. Only then do jobs and uptime start, since a process that cannot listen serves nobody. */
+  listen(address: { port: number; host: string }): Promise<string>;
   /** Applies every deadline that has passed, without waiting for its timer. */
   advanceDuePools(): Promise<void>;
 }
 
 export async function buildServer(options: ServerOptions): Promise<Server> {
-  const services = await createServices(options);
+  const services = createServices(options);
+  await using('PHOTO_DIR', () => claimDirectory(services.photos.paths, services.db.sql));
   const app = await createApp(services, options);
   const routes = collectRoutes(app);
 
@@ -41,10 +46,15 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
     async () => document,
   );
 
-  const worker = await startWorker(services);
+  let stopWorker: (() => Promise<void>) | undefined;
+  const listen: Server['listen'] = async (address) => {
+    const url = await using('PORT or HOST', () => app.listen(address));
+    stopWorker = await startWorker(services);
+    return url;
+  };
   app.addHook('onClose', async () => {
-    await worker.stop();
+    await stopWorker?.();
     await closeServices(services);
   });
-  return { app, services, routes, advanceDuePools: () => advanceDuePools(services) };
+  return { app, services, routes, listen, advanceDuePools: () => advanceDuePools(services) };
 }

@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, rmdir } from 'node:fs/promises';
+import { mkdtemp, rmdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SECOND_MS } from '@crop-pool/core';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -11,6 +11,8 @@ import { readSettings, serverSettings, SettingError, using } from './foundation/
 
 /** Long enough for any command. An upload that is cut after it resumes on another process. */
 const DRAIN_MS = 10 * SECOND_MS;
+/** A stalled database would hold a shutdown for ever. Ending at any point loses nothing that was acknowledged. */
+const EXIT_MS = DRAIN_MS + 4 * SECOND_MS;
 
 function metricsApp(registry: Registry): FastifyInstance {
   collectDefaultMetrics({ register: registry });
@@ -22,14 +24,10 @@ function metricsApp(registry: Registry): FastifyInstance {
 async function main(): Promise<void> {
   const settings = readSettings(serverSettings, process.env);
   await using('TRUST_PROXY', () => Fastify({ trustProxy: settings.TRUST_PROXY }).close());
-  await using('PHOTO_DIR', async () => {
-    await mkdir(settings.PHOTO_DIR, { recursive: true, mode: 0o700 });
-    await rmdir(await mkdtemp(join(settings.PHOTO_DIR, 'probe-')));
-  });
   const db = openDatabase(settings.DATABASE_URL);
   await using('DATABASE_URL', () => migrate(db));
 
-  const { app, services } = await buildServer({
+  const { app, services, listen } = await buildServer({
     db,
     clock: { nowMs: Date.now },
     photoDir: settings.PHOTO_DIR,
@@ -39,6 +37,7 @@ async function main(): Promise<void> {
     trustProxy: settings.TRUST_PROXY,
     logger: { level: settings.LOG_LEVEL },
   });
+  await using('PHOTO_DIR', async () => rmdir(await mkdtemp(join(settings.PHOTO_DIR, 'probe-'))));
   const { METRICS_PORT: port, METRICS_HOST: host } = settings;
   if (port) {
     const metrics = metricsApp(services.metrics.registry);
@@ -46,16 +45,24 @@ async function main(): Promise<void> {
     await using('METRICS_PORT or METRICS_HOST', () => metrics.listen({ port, host }));
   }
   const signalled = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
-  await using('PORT or HOST', () => app.listen({ port: settings.PORT, host: settings.HOST }));
+  const listening = listen({ port: settings.PORT, host: settings.HOST });
 
-  app.log.info({ signal: await signalled }, 'draining');
+  const signal = await Promise.race([signalled, listening.then(() => signalled)]);
+  app.log.info({ signal }, 'draining');
   setTimeout(() => {
     app.server.closeAllConnections();
     for (const socket of app.websocketServer.clients) socket.terminate();
   }, DRAIN_MS).unref();
+  setTimeout(() => {
+    app.log.error('stopped without finishing');
+    process.exit(1);
+  }, EXIT_MS).unref();
+  await listening;
   await app.close();
   await db.close();
   app.log.info('stopped');
+  // Log lines that nobody is reading would keep the process alive.
+  setTimeout(() => process.exit(), SECOND_MS).unref();
 }
 
 main().catch((error: unknown) => {

@@ -30,6 +30,7 @@ export * from './money/split';
 export * from './payout/csv';
 export * from './payout/rows';
 export * from './pool/delivery';
+export * from './pool/downtime';
 export * from './pool/join-code';
 export * from './pool/moved-deadlines';
 export * from './pool/stages';

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import * as z from 'zod';
 
 const MIN_SECRET_CHARS = 32;
@@ -17,6 +18,14 @@ function isStrongSecret(secret: string): boolean {
 function isOrigin(text: string): boolean {
   const url = URL.parse(text);
   return url !== null && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/`;
+}
+
+/** Fastify would read a count of proxies, such as 1, as the address 0.0.0.1, and then trust no proxy. */
+function isAddressList(text: string): boolean {
+  return text
+    .split(',')
+    .map((part) => part.trim().replace(/\/.*/, ''))
+    .every((address) => isIP(address) || ['loopback', 'linklocal', 'uniquelocal'].includes(address));
 }
 
 function text(wanted: string, isGood: (value: string) => boolean = () => true): z.ZodString {
@@ -46,7 +55,10 @@ export const serverSettings = storageSettings.extend({
   ).transform((value) => new URL(value).origin),
   PORT: port.default(3000),
   HOST: text('an address to listen on').default('0.0.0.0'),
-  TRUST_PROXY: text("the proxy's addresses or ranges, parted by commas").default('loopback'),
+  TRUST_PROXY: text(
+    "the proxy's addresses or ranges, parted by commas, such as loopback,10.0.0.0/8",
+    isAddressList,
+  ).default('loopback'),
   METRICS_PORT: port.optional(),
   METRICS_HOST: text('an address to listen on').default('127.0.0.1'),
   EXPO_ACCESS_TOKEN: text("the access token of the app's Expo project").optional(),

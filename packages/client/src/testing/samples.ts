@@ -81,6 +81,7 @@ export function view(changes: Partial<PoolView> = {}): PoolView {
     addedDays: 0,
     payoutCount: 0,
     endedAtMs: null,
+    downtimeDeadlineMs: null,
     decisions: [],
     proposals: [],
     soleConfirmerSeat: null,

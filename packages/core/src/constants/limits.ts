@@ -10,6 +10,7 @@ export const LIMITS = {
   minorDigits: 4,
   photoBytes: 30_000_000,
   photoPixels: 120_000_000,
+  progressivePhotoPixels: 25_000_000,
   bodyBytes: 65_536,
   deadlineDays: 366,
   addedDaysAtOnce: 14,

@@ -27,6 +27,7 @@ export interface DecidingMember {
 export interface DecisionFacts extends SeenState {
   cancelReason: string | null;
   endedAtMs: number | null;
+  downtimeDeadlineMs: number | null;
   addedDays: number;
   soleConfirmerSeat: number | null;
   members: readonly DecidingMember[];
@@ -36,8 +37,13 @@ export interface DecisionFacts extends SeenState {
 /** How long after its end a pool can still be put right. */
 export const DECISIONS_AFTER_END_MS = 30 * DAY_MS;
 
-export function takesDecisions({ stage, endedAtMs }: DecisionFacts, nowMs: number): boolean {
-  return isOpenStage(stage) || (endedAtMs !== null && nowMs < endedAtMs + DECISIONS_AFTER_END_MS);
+/** When an ended pool stops taking decisions. Downtime moves it as it does any deadline. */
+export function decisionsCloseAtMs(facts: Pick<DecisionFacts, 'endedAtMs' | 'downtimeDeadlineMs'>): number {
+  return Math.max((facts.endedAtMs ?? -Infinity) + DECISIONS_AFTER_END_MS, facts.downtimeDeadlineMs ?? 0);
+}
+
+export function takesDecisions(facts: DecisionFacts, nowMs: number): boolean {
+  return isOpenStage(facts.stage) || nowMs < decisionsCloseAtMs(facts);
 }
 
 /** The members who are still in the sale, with those who deleted their data after a bid was accepted. */

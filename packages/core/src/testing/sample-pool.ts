@@ -150,6 +150,7 @@ export class SamplePool {
       addedDays: 0,
       payoutCount: 0,
       endedAtMs: null,
+      downtimeDeadlineMs: null,
       decisions: [],
       proposals: [],
       soleConfirmerSeat: null,

@@ -27,6 +27,8 @@ const poolBase = z.object({
   round: fields.serial.default(1),
   /** One of `CANCEL_REASONS`, or a newer server's. */
   cancelReason: z.string().nullable(),
+  /** Set once deadlines have moved because the server was down: the new time of the one that was at stake. */
+  downtimeDeadlineMs: fields.timeMs.nullable().default(null),
   ...MEMBERSHIP.baseFields,
   ...ENTRIES.baseFields,
   ...GRADING.baseFields,

@@ -1,18 +1,20 @@
 import { SECOND_MS } from '@crop-pool/core';
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
+import { checkMark } from '../../foundation/photos/directory-mark';
 import type { Services } from '../../foundation/services/services';
 import { deadlineLagMs } from '../../sale/stages/deadlines';
 import { safetyQueue } from '../../subjects/safety/queue';
 import type { RouteRule } from '../http/route-rules';
+import { clockAheadMs, photoDiskFreeBytes } from '../jobs/machine-checks';
 
-const rule: RouteRule = { who: 'anyone', summary: 'Whether the database answers' };
+const rule: RouteRule = { who: 'anyone', summary: 'Whether this process can serve' };
 
-/** Adds the health check, and the metrics that are read from the database. */
+/** Adds the health check, and the metrics that are read when asked for. */
 export function addMonitoring(app: FastifyInstance, services: Services): void {
-  const { db, metrics } = services;
+  const { db, metrics, photos, uptime } = services;
   app.get('/healthz', { config: { rule } }, async () => {
-    await sql`select`.execute(db.sql);
+    await checkMark(photos.paths, db.sql);
+    await uptime.recordIfStale();
     return { status: 'ok' };
   });
   metrics.addGauge(
@@ -25,4 +27,10 @@ export function addMonitoring(app: FastifyInstance, services: Services): void {
     'How long the most overdue pool has waited',
     async () => (await deadlineLagMs(services)) / SECOND_MS,
   );
+  metrics.addGauge(
+    'clock_ahead_seconds',
+    "How far this machine's clock is ahead of the database's",
+    async () => (await clockAheadMs(services)) / SECOND_MS,
+  );
+  metrics.addGauge('photo_disk_free_bytes', 'Room left for photos', () => photoDiskFreeBytes(services));
 }

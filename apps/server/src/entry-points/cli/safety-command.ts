@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
-import { access } from 'node:fs/promises';
 import { closeServices, createServices } from '../../foundation/services/create-services';
 import { openDatabase } from '../../foundation/db/database';
 import type { PhotoState } from '../../subjects/entries/tables';
-import { layoutOf } from '../../foundation/photos/layout';
+import { checkMark } from '../../foundation/photos/directory-mark';
 import { createExpoPush } from '../../foundation/push/push-sender';
 import { randomHex } from '../../foundation/random';
 import type { Services } from '../../foundation/services/services';
@@ -58,6 +57,8 @@ function show({ photos }: Services, item: QueueItem): string {
 
 async function answer(services: Services, action: string, number: string): Promise<string> {
   const queue = await using('DATABASE_URL', () => safetyQueue(services.db.sql));
+  // In a mistyped directory, a removal would find nothing to delete and still report success.
+  await using('PHOTO_DIR', () => checkMark(services.photos.paths, services.db.sql));
   if (action === 'list') return queue.map(summary).join('\n\n') || 'The safety queue is empty.';
   const item = queue.find(({ id }) => id === Number(number));
   if (!item) throw new UsageError(`No open report has the number ${number}.`);
@@ -72,11 +73,8 @@ export async function runQueueCommand(words: string[], env: NodeJS.ProcessEnv): 
   if (!/^(list|(show|remove|clear) \d+)$/.test(request)) throw new UsageError(USAGE);
   const [action = '', number = ''] = request.split(' ');
   const settings = readSettings(storageSettings, env);
-  // In a mistyped directory, a removal would find nothing to delete and still report success.
-  await using('PHOTO_DIR', () => access(layoutOf(settings.PHOTO_DIR).pools));
-
   const db = openDatabase(settings.DATABASE_URL);
-  const services = await createServices({
+  const services = createServices({
     db,
     clock: { nowMs: Date.now },
     photoDir: settings.PHOTO_DIR,

@@ -4,12 +4,15 @@ import { LIMITS, MINUTE_MS, Refusal, SECOND_MS, SERVER_TIME_HEADER } from '@crop
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Services } from '../../foundation/services/services';
 import { refuse } from './refusals';
+import { limitBodyTime } from './body-time-limit';
 
 export interface HttpOptions {
   /** Origins whose pages may call the API. Phones need none. */
   corsOrigins?: (string | RegExp)[];
   /** Addresses or ranges, parted by commas, whose X-Forwarded-For is believed. */
   trustProxy?: string;
+  /** How long a request's headers may take to arrive, and then its body, unless it is a photo. */
+  arrivalLimitMs?: number;
 }
 
 const EXPOSED_HEADERS = [SERVER_TIME_HEADER, 'retry-after', 'location', 'upload-offset', 'upload-length'];
@@ -19,7 +22,9 @@ export async function createApp(
   { clock, metrics, log }: Services,
   options: HttpOptions,
 ): Promise<FastifyInstance> {
+  const { arrivalLimitMs = 30 * SECOND_MS } = options;
   const app = Fastify({
+    http: { headersTimeout: arrivalLimitMs, connectionsCheckingInterval: arrivalLimitMs / 10 },
     loggerInstance: log,
     // Fastify's own log lines include the URL, and buyers' URLs include tokens.
     logController: new LogController({ disableRequestLogging: true }),
@@ -32,6 +37,7 @@ export async function createApp(
   });
   // Reading the address makes Node cache it. Otherwise rate limits could not get it once the sender has hung up.
   app.server.on('connection', (socket) => void socket.remoteAddress);
+  limitBodyTime(app, arrivalLimitMs);
   app.setErrorHandler((error, _request, reply) => refuse(reply, error));
   app.setNotFoundHandler((_request, reply) => refuse(reply, new Refusal('not_found')));
 

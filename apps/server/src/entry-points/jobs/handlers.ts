@@ -1,4 +1,4 @@
-import type { JobHandlers } from '../../foundation/jobs/runner';
+import { unlockAbandonedJobs, type JobHandlers } from '../../foundation/jobs/runner';
 import { advanceDuePools, onPoolDue } from '../../sale/stages/deadlines';
 import { cleanUploads, deletePhotoFiles, dropUploads } from '../../sale/photos/clean-up';
 import { copyPhotos } from '../../sale/photos/copies';
@@ -8,6 +8,7 @@ import { deleteExpiredNonces } from '../../subjects/accounts/sign-in';
 export const JOB_HANDLERS: JobHandlers = {
   pool_due: onPoolDue,
   async sweep(services) {
+    await unlockAbandonedJobs(services);
     await deleteExpiredNonces(services);
     await services.limiter.deleteExpiredCounts();
     await advanceDuePools(services);

@@ -5,6 +5,7 @@ import { requireAccount } from '../../subjects/accounts/accounts';
 import { farmerCaller } from '../http/callers';
 import type { RouteRule } from '../http/route-rules';
 import type { Services } from '../../foundation/services/services';
+import { showPhoto } from '../../sale/actions/show-photo';
 import { visiblePhoto } from '../../sale/photos/access';
 import { addUploadRoutes } from './upload-routes';
 
@@ -24,7 +25,7 @@ export async function addPhotoRoutes(app: FastifyInstance, services: Services): 
     const photo = asked && (await visiblePhoto(services.db.sql, { ...caller, ...asked }, asked.sackId));
     // One answer for "no such sack" and "not for you", so that it tells nothing.
     if (!photo) throw new Refusal('not_found');
-    const copy = await services.photos.copy(photo, asked.size);
+    const copy = await showPhoto(services, photo, asked.size);
     return reply.type('image/webp').send(copy);
   });
 }

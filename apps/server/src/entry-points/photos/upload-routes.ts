@@ -62,6 +62,6 @@ export function addUploadRoutes(scope: FastifyInstance, services: Services): voi
   scope.addContentTypeParser('*', (_request, _body, done) => done(null));
   const { who, stages } = COMMANDS.attachPhoto;
   for (const { method, url, summary } of ROUTES) {
-    scope.route({ method, url, handler, config: { rule: { who, stages, summary } } });
+    scope.route({ method, url, handler, config: { takesSlowBody: true, rule: { who, stages, summary } } });
   }
 }

@@ -1,6 +1,7 @@
 import { Logger, runMigrations } from 'graphile-worker';
 import { Migrator } from 'kysely';
-import type { Database } from './database';
+import type pg from 'pg';
+import { sqlOn, type Database } from './database';
 import { renumberIfRestored } from './restore';
 import * as firstSchema from './migrations/001-first-schema';
 import * as factsStoredOnce from './migrations/002-facts-stored-once';
@@ -10,6 +11,7 @@ import * as entries from './migrations/005-entries';
 import * as bids from './migrations/006-bids';
 import * as payout from './migrations/008-payout';
 import * as namesAndBlocks from './migrations/009-names-and-blocks';
+import * as hosting from './migrations/011-hosting';
 
 /** Append only: a released migration never changes. */
 const MIGRATIONS = {
@@ -21,22 +23,35 @@ const MIGRATIONS = {
   '006-bids': bids,
   '008-payout': payout,
   '009-names-and-blocks': namesAndBlocks,
+  '011-hosting': hosting,
 };
 
 const MIGRATION_LOCK = 7_274_001;
+
+/** Any other encoding refuses names in most scripts, or counts their bytes as characters. */
+async function requireUtf8(client: pg.Client): Promise<void> {
+  const [{ server_encoding: encoding }] = (await client.query('show server_encoding')).rows;
+  if (encoding === 'UTF8') return;
+  throw new Error(
+    `its encoding is ${encoding}. Make one with "createdb --template=template0 --encoding=UTF8 --locale=C"`,
+  );
+}
 
 /** Brings the schema and the job queue up to date. Processes that start together take turns. */
 export async function migrate(db: Database): Promise<void> {
   const lockHolder = db.newClient();
   await lockHolder.connect();
+  const pool = db.newPool();
   try {
+    await requireUtf8(lockHolder);
     await lockHolder.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await runMigrations({ pgPool: db.pool, logger: new Logger(() => () => {}) });
-    const migrator = new Migrator({ db: db.sql, provider: { getMigrations: async () => MIGRATIONS } });
+    await runMigrations({ pgPool: pool, logger: new Logger(() => () => {}) });
+    const sql = sqlOn(pool);
+    const migrator = new Migrator({ db: sql, provider: { getMigrations: async () => MIGRATIONS } });
     const { error } = await migrator.migrateToLatest();
     if (error) throw error;
-    await renumberIfRestored(db.sql);
+    await renumberIfRestored(sql);
   } finally {
-    await lockHolder.end();
+    await Promise.all([pool.end(), lockHolder.end()]);
   }
 }

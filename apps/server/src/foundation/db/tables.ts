@@ -32,6 +32,10 @@ interface Pools extends DeadlineColumns {
   ended_at_ms: number | null;
   /** When the latest notification of a proposal was due, or will be. */
   proposal_news_at_ms: number | null;
+  /** Set when the server is back from downtime, until any time that the pool lost has been added. */
+  downtime_pending: Generated<boolean>;
+  /** The deadline that downtime last moved, after the move. */
+  downtime_deadline_ms: number | null;
   /** The highest seat given out. Seats are never reused, even when a member leaves. */
   last_seat: Generated<number>;
   /** The highest bid id given out. Ids are never reused, even after a restore. */
@@ -60,6 +64,8 @@ interface Requests {
 export interface Tables {
   pools: Pools;
   requests: Requests;
+  /** One row. `served_at_ms` is when a process last could serve, or null if none has. */
+  installation: { id: string; served_at_ms: number | null };
   rate_counts: { key: string; count: number; resets_at_ms: number };
 }
 

@@ -61,6 +61,17 @@ async function startRunner(
   };
 }
 
+/**
+ * Frees the jobs of a killed process, which graphile-worker would leave locked for four hours. A job that is still
+ * running after this long is freed too, and may run twice.
+ */
+export async function unlockAbandonedJobs({ db }: Services): Promise<void> {
+  await sql`
+    select graphile_worker.force_unlock_workers(array(
+      select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '2 minutes'))
+  `.execute(db.sql);
+}
+
 /** Runs jobs, and starts again after any loss of the database. Resolves with the function that stops it. */
 export async function runJobs(services: Services, options: RunnerOptions): Promise<() => Promise<void>> {
   const stopping = new AbortController();

@@ -9,9 +9,11 @@ const START_OF_IMAGE = 0xd8;
 const END_OF_IMAGE = 0xd9;
 const START_OF_SCAN = 0xda;
 const FIRST_SEGMENT_CODE = 0xc0;
+const PROGRESSIVE_FRAME = 0xc2;
 /** Baseline, extended and progressive. */
-const FRAME_CODES = [0xc0, 0xc1, 0xc2];
-const FRAME = { heightAt: 5, widthAt: 7, minBytes: 9, maxEdgePx: 65_500 };
+const FRAME_CODES = [0xc0, 0xc1, PROGRESSIVE_FRAME];
+const FRAME = { heightAt: 5, widthAt: 7, componentCountAt: 9, minBytes: 10, maxEdgePx: 65_500 };
+const SCAN = { componentCountAt: 4 };
 
 /** A progressive photo has about 25. Each of its scans costs the decoder a pass over the whole picture. */
 const MAX_SEGMENTS = 128;
@@ -64,14 +66,18 @@ export async function jpegProblem(bytes: Buffer): Promise<ProblemCode | null> {
   if (bytes[0] !== MARK || bytes[1] !== START_OF_IMAGE) return 'photo_not_jpeg';
   const segments = (await segmentsOf(bytes)) ?? [];
   const frame = segments.find((segment) => FRAME_CODES.includes(segment.readUInt8(1)));
-  const scanned = segments.some((segment) => segment[1] === START_OF_SCAN);
-  if (!frame || frame.length < FRAME.minBytes || !scanned) return 'photo_damaged';
+  const firstScan = segments.find((segment) => segment[1] === START_OF_SCAN);
+  if (!frame || frame.length < FRAME.minBytes || !firstScan) return 'photo_damaged';
 
   const heightPx = frame.readUInt16BE(FRAME.heightAt);
   const widthPx = frame.readUInt16BE(FRAME.widthAt);
   const pixels = heightPx * widthPx;
   if (pixels === 0) return 'photo_damaged';
-  if (pixels > LIMITS.photoPixels || Math.max(heightPx, widthPx) > FRAME.maxEdgePx) return 'photo_too_large';
+  // A picture that comes in several scans, as a progressive one does, is held in memory whole while it is decoded.
+  const hasOneScan =
+    frame[1] !== PROGRESSIVE_FRAME && firstScan[SCAN.componentCountAt] === frame[FRAME.componentCountAt];
+  const maxPixels = hasOneScan ? LIMITS.photoPixels : LIMITS.progressivePhotoPixels;
+  if (pixels > maxPixels || Math.max(heightPx, widthPx) > FRAME.maxEdgePx) return 'photo_too_large';
 
   // The decoder survives flawed picture data but not a flawed table. So test the tables alone, on a one-pixel picture.
   frame.writeUInt16BE(1, FRAME.heightAt);

@@ -1,12 +1,13 @@
-import { mkdir, readFile, unlink } from 'node:fs/promises';
+import { readFile, unlink } from 'node:fs/promises';
 import { Refusal, type PhotoSize } from '@crop-pool/core';
 import type { FastifyBaseLogger } from 'fastify';
 import pLimit from 'p-limit';
 import type { Database } from '../db/database';
 import { makeCopy } from './copies';
-import { ifPresent, syncDir } from './disk';
+import { ifPresent } from './disk';
 import { layoutOf, type PhotoKey, type PhotoStorage } from './layout';
 import { placeOriginal } from './originals';
+import { createRenderQueue } from './render-queue';
 import { checkUpload, type CheckedUpload, type PhotoClaim } from './verify';
 
 export interface VerifiedPhoto {
@@ -30,25 +31,22 @@ export interface PhotoStoreOptions {
   photoDir: string;
 }
 
-/** Runs at most `concurrency` tasks at a time. Callers that name a task already under way share its result. */
-function sharedTaskQueue<Result>(
-  concurrency: number,
-): (name: string, task: () => Promise<Result>) => Promise<Result> {
-  const limit = pLimit(concurrency);
+/** Callers that name a task already under way share its result. */
+function sharedTasks<Result>(): (name: string, task: () => Promise<Result>) => Promise<Result> {
   const underWay = new Map<string, Promise<Result>>();
   return (name, task) => {
-    const result = underWay.get(name) ?? limit(task).finally(() => underWay.delete(name));
+    const result = underWay.get(name) ?? task().finally(() => underWay.delete(name));
     underWay.set(name, result);
     return result;
   };
 }
 
-export async function openPhotoStore({ db, log, photoDir }: PhotoStoreOptions): Promise<PhotoStore> {
+export function openPhotoStore({ db, log, photoDir }: PhotoStoreOptions): PhotoStore {
   const paths = layoutOf(photoDir);
-  await mkdir(paths.pools, { recursive: true });
-  await syncDir(photoDir);
-  const checking = sharedTaskQueue<CheckedUpload | Refusal | null>(8);
-  const copying = sharedTaskQueue<Buffer>(2);
+  const checking = sharedTasks<CheckedUpload | Refusal | null>();
+  const checkLimit = pLimit(8);
+  const copying = sharedTasks<Buffer>();
+  const copier = { paths, log, queue: createRenderQueue() };
   let deletions: Promise<unknown> = Promise.resolve();
 
   function deleteUpload({ uploadPath, checkedPath }: CheckedUpload): void {
@@ -63,7 +61,9 @@ export async function openPhotoStore({ db, log, photoDir }: PhotoStoreOptions): 
     paths,
     async verify({ accountId, poolId, entryId, photoHash }) {
       const claim = { accountId, poolId, entryId, photoHash };
-      const checked = await checking(JSON.stringify(claim), () => ifPresent(checkUpload(paths, claim)));
+      const checked = await checking(JSON.stringify(claim), () =>
+        ifPresent(checkLimit(checkUpload, paths, claim)),
+      );
       if (!checked || checked instanceof Refusal) return checked ?? new Refusal('photo_missing');
       return {
         async storeOriginal() {
@@ -75,7 +75,7 @@ export async function openPhotoStore({ db, log, photoDir }: PhotoStoreOptions): 
     },
     async copy(key, size) {
       const path = paths.copy(key, size);
-      return (await ifPresent(readFile(path))) ?? copying(path, () => makeCopy(paths, key, size, log));
+      return (await ifPresent(readFile(path))) ?? copying(path, () => makeCopy(copier, key, size));
     },
     close: async () => void (await deletions),
   };

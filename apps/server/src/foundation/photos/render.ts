@@ -15,15 +15,19 @@ const BUDGETS = {
 const QUALITIES = [80, 60, 40];
 /** Every pixel of a 16 MP photo. More would not fit in a cheap phone's memory. */
 const FULL_EDGE_PX = 4608;
+/** More than a phone's camera usually gives. */
+const LARGE_PIXELS = 17_000_000;
 
 // No photo is rendered twice at one size, so the cache would only hold on to memory.
 sharp.cache(false);
 
+// A sealed photo cannot be retaken, so whatever can be made out of a flawed one is shown. `unlimited` lifts the
+// decoder's limit of 100 warnings; the seal has already bounded the number of scans.
+const DECODING = { failOn: 'none', unlimited: true, limitInputPixels: LIMITS.photoPixels } as const;
+
 /** sharp leaves all metadata behind unless it is asked to keep some. */
 function upright(original: Buffer, edgePx: number): Sharp {
-  // A sealed photo cannot be retaken, so whatever can be made out of a flawed one is shown. `unlimited` lifts the
-  // decoder's limit of 100 warnings; the seal has already bounded the number of scans.
-  return sharp(original, { failOn: 'none', unlimited: true, limitInputPixels: LIMITS.photoPixels })
+  return sharp(original, DECODING)
     .timeout({ seconds: 60 })
     .autoOrient()
     .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true });
@@ -41,6 +45,12 @@ async function renderWithin(original: Buffer, { edgePx, maxBytes }: Budget): Pro
     if (step < QUALITIES.length - 1) step++;
     else fitPx = Math.floor(fitPx * Math.min(0.9, Math.sqrt(maxBytes / copy.length)));
   }
+}
+
+/** Whether a photo may take hundreds of megabytes and many seconds to render. It reads only the file's header. */
+export async function isLarge(path: string): Promise<boolean> {
+  const { width, height } = await sharp(path, DECODING).metadata();
+  return width * height > LARGE_PIXELS;
 }
 
 /** An upright WebP of a JPEG, with no metadata. */

@@ -1,4 +1,5 @@
-import type { DeadlinesMs, NewPoolTerms, SaleTerms } from '@crop-pool/core';
+import { extendDeadlines, isOpenStage } from '@crop-pool/core';
+import type { DeadlinesMs, OpenStage, NewPoolTerms, SaleTerms } from '@crop-pool/core';
 import type { DeadlineColumns, Row } from '../db/tables';
 
 export function deadlinesOf(pool: DeadlineColumns): DeadlinesMs {
@@ -19,6 +20,17 @@ export function deadlineColumns(deadlinesMs: DeadlinesMs): DeadlineColumns {
     bidding_deadline_ms: deadlinesMs.bidding,
     delivery_deadline_ms: deadlinesMs.delivery,
   };
+}
+
+/** When the open stage closes, or the wait after delivery ends. Null once the pool has ended. */
+export function openDeadlineMs(pool: Row<'pools'>): number | null {
+  return isOpenStage(pool.stage) ? (pool.grace_ends_at_ms ?? deadlinesOf(pool)[pool.stage]) : null;
+}
+
+/** Moves the open stage's deadline and the later ones. After the delivery deadline, it moves the end of the wait. */
+export function postponedDeadlines(pool: Row<'pools'>, byMs: number): Partial<Row<'pools'>> {
+  if (pool.grace_ends_at_ms !== null) return { grace_ends_at_ms: pool.grace_ends_at_ms + byMs };
+  return deadlineColumns(extendDeadlines(deadlinesOf(pool), pool.stage as OpenStage, byMs));
 }
 
 export function termsOf(pool: Row<'pools'>): NewPoolTerms {

@@ -5,6 +5,7 @@ import { createLog, type LogOptions } from '../log';
 import { createMetrics } from './metrics';
 import { openPhotoStore } from '../photos/photo-store';
 import type { Services } from './services';
+import { createUptime } from './uptime';
 
 export interface ServiceOptions extends Pick<Services, 'db' | 'clock' | 'push' | 'publicUrl'> {
   photoDir: string;
@@ -12,7 +13,7 @@ export interface ServiceOptions extends Pick<Services, 'db' | 'clock' | 'push' |
   logger: LogOptions;
 }
 
-export async function createServices({
+export function createServices({
   db,
   clock,
   push,
@@ -20,17 +21,19 @@ export async function createServices({
   photoDir,
   jwtSecret,
   logger,
-}: ServiceOptions): Promise<Services> {
+}: ServiceOptions): Services {
   const log = createLog(logger);
+  const photos = openPhotoStore({ db, log, photoDir });
   return {
     db,
     clock,
     push,
     publicUrl,
     log,
-    photos: await openPhotoStore({ db, log, photoDir }),
+    photos,
+    uptime: createUptime(photos, clock, log),
     tokens: createTokens(jwtSecret, clock),
-    limiter: createLimiter(db.sql, clock),
+    limiter: createLimiter(db.sql, clock, jwtSecret),
     announcer: createAnnouncer(db.sql, log),
     metrics: createMetrics(),
   };

@@ -1,9 +1,10 @@
+import { createHmac } from 'node:crypto';
 import { Refusal, SECOND_MS } from '@crop-pool/core';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { FarmerCaller } from './callers';
 import type { Sql } from '../db/tables';
 import type { Clock } from '../clock';
-import { GUESS_LIMITS, LOAD_LIMITS } from './rate-limits';
+import { LOAD_LIMITS, QUOTAS, type RateLimit } from './rate-limits';
 
 export class RateLimited extends Refusal {
   readonly retryAfterSeconds: number;
@@ -17,22 +18,38 @@ export class RateLimited extends Refusal {
 export interface Limiter {
   /** Counts one use, and throws `RateLimited` past the limit. */
   take(limit: keyof typeof LOAD_LIMITS, key: string | number): void;
-  /** Runs a look-up by a guessable code. Finding nothing counts against the farmer and their address. */
-  guess<Found>(caller: FarmerCaller, find: () => Promise<Found | undefined>): Promise<Found | undefined>;
+  /** Counts an amount against the farmer and their address. Throws `RateLimited` if the quota was used up before it. */
+  spend(quota: keyof typeof QUOTAS, caller: FarmerCaller, amount: number): Promise<void>;
   deleteExpiredCounts(): Promise<void>;
 }
 
-/** Ends an insert into `rate_counts`: adds to the key's count, or starts again if its window has passed. */
-function orAddToCount(nowMs: number): RawBuilder<unknown> {
-  return sql`on conflict (key) do update set
-    count = excluded.count + case when held.resets_at_ms > ${nowMs} then held.count else 0 end,
-    resets_at_ms = case when held.resets_at_ms > ${nowMs} then held.resets_at_ms else excluded.resets_at_ms end
-    returning count, resets_at_ms`;
+interface Count {
+  before: number;
+  wasUsedUp: boolean;
+  resetsInMs: number;
 }
 
-export function createLimiter(db: Sql, clock: Clock): Limiter {
+export function createLimiter(db: Sql, clock: Clock, secret: string): Limiter {
   // All keys of a limit share one window, so that memory is freed by dropping the window.
   const windows = new Map<string, { endsAtMs: number; counts: Map<string | number, number> }>();
+
+  /** Adds to a stored count, which starts again if its window has passed. */
+  async function add(key: string, amount: number, { max, windowMs }: RateLimit): Promise<Count> {
+    const nowMs = clock.nowMs();
+    const isOpen = sql`rate_counts.resets_at_ms > ${nowMs}`;
+    const { count, resets_at_ms } = await db
+      .insertInto('rate_counts')
+      .values({ key, count: amount, resets_at_ms: nowMs + windowMs })
+      .onConflict((conflict) =>
+        conflict.column('key').doUpdateSet({
+          count: sql`excluded.count + case when ${isOpen} then rate_counts.count else 0 end`,
+          resets_at_ms: sql`case when ${isOpen} then rate_counts.resets_at_ms else excluded.resets_at_ms end`,
+        }),
+      )
+      .returning(['count', 'resets_at_ms'])
+      .executeTakeFirstOrThrow();
+    return { before: count - amount, wasUsedUp: count - amount >= max, resetsInMs: resets_at_ms - nowMs };
+  }
 
   return {
     take(limit, key) {
@@ -47,24 +64,25 @@ export function createLimiter(db: Sql, clock: Clock): Limiter {
       window.counts.set(key, count);
     },
 
-    // A right code waits for the same row locks as a wrong one, so sending many guesses at once gains nothing.
-    async guess({ accountId, address }, find) {
-      const found = await find();
-      const nowMs = clock.nowMs();
-      const misses = found === undefined ? 1 : 0;
-      const { byFarmer, byAddress } = GUESS_LIMITS;
+    async spend(quota, { accountId, address }, amount) {
+      const { name, byFarmer, byAddress, reserve, reserveIsForFarmersUnder } = QUOTAS[quota];
+      const farmerKey = `${quota} farmer ${accountId}`;
+      const own = await add(farmerKey, amount, byFarmer);
       // A farmer who is over their own limit uses up nothing of the address, which neighbours share.
-      const { rows } = await sql<{ resets_at_ms: number }>`
-        with farmer as (
-          insert into rate_counts as held values (${`farmer:${accountId}`}, ${misses}, ${nowMs + byFarmer.windowMs})
-          ${orAddToCount(nowMs)}),
-        address as (
-          insert into rate_counts as held select ${`address:${address}`}, ${misses}, ${nowMs + byAddress.windowMs}
-          from farmer where count < ${byFarmer.max + misses} ${orAddToCount(nowMs)})
-        select resets_at_ms from farmer where count >= ${byFarmer.max + misses} union all
-        select resets_at_ms from address where count >= ${byAddress.max + misses}`.execute(db);
-      if (rows[0]) throw new RateLimited('wrong codes', rows[0].resets_at_ms - nowMs);
-      return found;
+      if (own.wasUsedUp) throw new RateLimited(`${name} by one farmer`, own.resetsInMs);
+
+      // Hashed, so that the database and its backups hold nobody's address.
+      const addressHash = createHmac('sha256', secret).update(`address ${address}`).digest('base64url');
+      const shared = await add(`${quota} address ${addressHash}`, amount, byAddress);
+      if (!shared.wasUsedUp) return;
+      const mayUseReserve = own.before < reserveIsForFarmersUnder;
+      if (mayUseReserve && !(await add(`${quota} reserve ${addressHash}`, amount, reserve)).wasUsedUp) return;
+      // A refused right code counts as a wrong one. Otherwise a guesser could tell the two apart by later answers.
+      await add(farmerKey, amount === 0 ? 1 : 0, byFarmer);
+      throw new RateLimited(
+        `${name} from one address`,
+        Math.min(own.resetsInMs, shared.resetsInMs, reserve.windowMs),
+      );
     },
 
     async deleteExpiredCounts() {

@@ -5,6 +5,7 @@ export interface Metrics {
   requestSeconds: Histogram<'route' | 'status'>;
   openSockets: Gauge;
   safetyReports: Counter;
+  lostPhotos: Counter;
   /** Adds a gauge whose value is read each time the metrics are fetched. */
   addGauge(name: string, help: string, read: () => Promise<number>): Gauge;
 }
@@ -25,6 +26,9 @@ export function createMetrics(): Metrics {
     }),
     openSockets: new Gauge(named('open_sockets', 'WebSockets open on this process')),
     safetyReports: new Counter(named('safety_reports_total', 'Child safety reports taken by this process')),
+    lostPhotos: new Counter(
+      named('lost_photos_total', 'Times that this process found an original missing or damaged'),
+    ),
     addGauge: (name, help, read) =>
       new Gauge({
         ...named(name, help),

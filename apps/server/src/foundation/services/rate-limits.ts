@@ -1,4 +1,4 @@
-import { HOUR_MS, LIMITS, MINUTE_MS } from '@crop-pool/core';
+import { DAY_MS, HOUR_MS, LIMITS, MINUTE_MS } from '@crop-pool/core';
 
 export interface RateLimit {
   max: number;
@@ -16,13 +16,36 @@ export const LOAD_LIMITS = {
   requestsByFarmer: { max: 1200, windowMs: MINUTE_MS },
   poolsByFarmer: { max: 20, windowMs: HOUR_MS },
   poolsByAddress: { max: fullPools(1), windowMs: HOUR_MS },
+  quickDeparturesByPool: { max: 6, windowMs: HOUR_MS },
   uploadsByFarmer: { max: 60, windowMs: HOUR_MS },
   uploadsByAddress: { max: fullPools(4), windowMs: HOUR_MS },
   bidsByAddressAndPool: { max: 60, windowMs: 10 * MINUTE_MS },
 } satisfies Record<string, RateLimit>;
 
-/** Counted in PostgreSQL, since a guesser could otherwise spread over the processes. Only wrong codes count. */
-export const GUESS_LIMITS = {
-  byFarmer: { max: 10, windowMs: 10 * MINUTE_MS },
-  byAddress: { max: fullPools(2), windowMs: HOUR_MS },
-} satisfies Record<string, RateLimit>;
+interface Quota {
+  name: string;
+  byFarmer: RateLimit;
+  byAddress: RateLimit;
+  /** More for an address that has used up its share, so that one person cannot shut their neighbours out. */
+  reserve: RateLimit;
+  /** Only farmers who have used less than this may draw on the reserve. */
+  reserveIsForFarmersUnder: number;
+}
+
+/** Counted in PostgreSQL, since a caller could otherwise spread over the processes or wait for a restart. */
+export const QUOTAS = {
+  wrongCodes: {
+    name: 'wrong codes',
+    byFarmer: { max: 10, windowMs: 10 * MINUTE_MS },
+    byAddress: { max: fullPools(2), windowMs: HOUR_MS },
+    reserve: { max: 30, windowMs: MINUTE_MS },
+    reserveIsForFarmersUnder: 2,
+  },
+  photoBytes: {
+    name: 'photo bytes',
+    byFarmer: { max: 10 * LIMITS.photoBytes, windowMs: 30 * DAY_MS },
+    byAddress: { max: fullPools(1.2) * LIMITS.photoBytes, windowMs: 30 * DAY_MS },
+    reserve: { max: 1e9, windowMs: DAY_MS },
+    reserveIsForFarmersUnder: LIMITS.photoBytes,
+  },
+} satisfies Record<string, Quota>;

@@ -7,11 +7,13 @@ import type { Announcer } from './announcer';
 import type { Metrics } from './metrics';
 import type { PhotoStore } from '../photos/photo-store';
 import type { PushSender } from '../push/push-sender';
+import type { Uptime } from './uptime';
 
 /** What every route, command and job works with. */
 export interface Services {
   db: Database;
   clock: Clock;
+  uptime: Uptime;
   photos: PhotoStore;
   /** Null on a server that sends no notifications. */
   push: PushSender | null;

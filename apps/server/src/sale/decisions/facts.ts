@@ -32,6 +32,7 @@ export async function loadDecisionFacts(db: Sql, pool: Row<'pools'>): Promise<De
     stage: pool.stage,
     cancelReason: pool.cancel_reason,
     endedAtMs: pool.ended_at_ms,
+    downtimeDeadlineMs: pool.downtime_deadline_ms,
     soleConfirmerSeat: await soleConfirmerSeat(db, pool),
     members,
   };

@@ -9,6 +9,7 @@ import { revealFacts, sealFacts } from '../../subjects/entries/facts';
 import { gradingFacts } from '../../subjects/grading/facts';
 import { beginConfirmationWait, beginStage } from './begin-stage';
 import { carryOutDecisions } from './carry-out-decisions';
+import { makeUpDowntime } from './downtime';
 import { isDue, updateDueTime } from './due-time';
 
 /** How to count what decides whether each stage is complete. */
@@ -40,8 +41,9 @@ export async function advance(pool: LockedPool): Promise<void> {
   await updateDueTime(pool);
 }
 
-/** Applies every deadline and bid expiry that has passed. */
+/** Applies every deadline and bid expiry that has passed, after adding any time that downtime took. */
 export async function applyOverdue(pool: LockedPool): Promise<void> {
+  if (pool.row.downtime_pending) makeUpDowntime(pool);
   if (!isDue(pool.row, pool.nowMs)) return;
   if (pool.row.stage === 'bidding') await expireBids(pool);
   await advance(pool);

@@ -24,12 +24,13 @@ export async function changePools<Result>(
   poolIds: (tx: Sql) => Promise<string[]>,
   change: (context: TransactionContext) => Promise<Result>,
 ): Promise<Result> {
+  await services.uptime.recordIfStale();
   const effects: (() => void)[] = [];
   const afterCommit = (effect: () => void): void => void effects.push(effect);
   const committed = await services.db.sql.transaction().execute(async (tx) => {
     const rows = await lockRows(tx, await poolIds(tx));
     const lockedPools: LockedPool[] = [];
-    const context = { services, tx, nowMs: services.clock.nowMs(), lockedPools, afterCommit };
+    const context = { services, tx, nowMs: services.uptime.nowMs(), lockedPools, afterCommit };
     lockedPools.push(...rows.map((row) => new LockedPool(context, row)));
 
     const result = await change(context);

@@ -31,7 +31,7 @@ export async function onPoolDue(services: Services, { poolId }: { poolId: string
   });
 }
 
-/** Makes up for lost timers: a killed process leaves the job that it was running locked for hours. */
+/** Applies whatever is overdue, for pools whose timer a killed process held, or that downtime has made due. */
 export async function advanceDuePools(services: Services): Promise<void> {
   const { db, clock, log } = services;
   const due = await db.sql

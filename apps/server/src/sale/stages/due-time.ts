@@ -1,8 +1,7 @@
-import { isOpenStage } from '@crop-pool/core';
 import type { Row } from '../../foundation/db/tables';
 import { enqueue } from '../../foundation/jobs/enqueue';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
-import { deadlinesOf } from '../../foundation/pool/terms';
+import { openDeadlineMs } from '../../foundation/pool/terms';
 import { openBidFacts } from '../../subjects/bids/facts';
 
 /** Whether a deadline or a bid's expiry has passed and is yet to be applied. */
@@ -11,10 +10,8 @@ export function isDue({ due_at_ms }: Pick<Row<'pools'>, 'due_at_ms'>, nowMs: num
 }
 
 async function nextDueAtMs(pool: LockedPool): Promise<number | null> {
-  const { stage, grace_ends_at_ms } = pool.row;
-  if (!isOpenStage(stage)) return null;
-  const deadlineMs = grace_ends_at_ms ?? deadlinesOf(pool.row)[stage];
-  if (stage !== 'bidding') return deadlineMs;
+  const deadlineMs = openDeadlineMs(pool.row);
+  if (deadlineMs === null || pool.row.stage !== 'bidding') return deadlineMs;
   return Math.min(deadlineMs, (await openBidFacts(pool)).nextExpiryMs ?? Infinity);
 }
 

@@ -43,6 +43,7 @@ async function baseView(viewer: Viewer, visible: Visibility, publicUrl: string):
     cancelReason: pool.cancel_reason,
     graceEndsAtMs: pool.grace_ends_at_ms,
     endedAtMs: pool.ended_at_ms,
+    downtimeDeadlineMs: pool.downtime_deadline_ms,
     ...(await decidedView(db, pool)),
     ...(!visible.proposals && { decisions: [] }),
     mySeat: viewer.seat,

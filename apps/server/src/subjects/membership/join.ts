@@ -11,8 +11,10 @@ export async function poolIdByCode(
   caller: FarmerCaller,
   code: string,
 ): Promise<string | undefined> {
-  const query = db.sql.selectFrom('pools').select('id').where('code', '=', code);
-  return (await limiter.guess(caller, () => query.executeTakeFirst()))?.id;
+  const pool = await db.sql.selectFrom('pools').select('id').where('code', '=', code).executeTakeFirst();
+  // Past the limit a right code is refused too, or the limit would not slow a guesser.
+  await limiter.spend('wrongCodes', caller, pool ? 0 : 1);
+  return pool?.id;
 }
 
 interface JoinCheck {
