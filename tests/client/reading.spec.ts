@@ -31,10 +31,10 @@ test('with no connection the app opens to its pools, share, payout and photos, a
   await expect(phone.farmer.photo(poolId, sacks[0]!, 'full')).rejects.toThrow('offline');
 });
 
-test("a portal's page never passes for a photo, and photos go when reported or done with", async ({
+test("a portal's page never passes for a photo, and a photo stays until it is hidden", async ({
   phoneAt,
 }) => {
-  const { phone, poolId, gradeAll } = await phoneAt('grading');
+  const { phone, poolId, farmers, gradeAll } = await phoneAt('grading');
   const [sackId, kept] = sacksToGrade(phone.pool(poolId), []) as [string, string];
   phone.link.fateOf = () => httpReply(200, '<html>Buy a data bundle</html>');
   await expect(phone.farmer.photo(poolId, sackId, 'full')).rejects.toThrow('offline');
@@ -48,6 +48,12 @@ test("a portal's page never passes for a photo, and photos go when reported or d
 
   phone.link.mend();
   await gradeAll();
+  await phone.farmer.sync();
+  expect(await phone.farmer.photo(poolId, kept, 'list')).toContain(`${kept}-screen`);
+
+  // Its owner was not given it, and is refused.
+  const report = { poolId, sackId: kept, kind: 'child_safety', note: '' } as const;
+  await Promise.any(farmers.slice(1).map((neighbour) => neighbour.do('report', report)));
   await phone.farmer.sync();
   expect(await phone.files.list()).toEqual([]);
 });

@@ -1,12 +1,12 @@
 import type {
   AuditReport,
+  BlockView,
   CommandInput,
   Grade,
   Invitation,
   PayoutView,
   PhotoSize,
   NewPoolTerms,
-  QueryResult,
 } from '@crop-pool/core';
 import type * as z from 'zod';
 import type { FarmerState, ReadonlyStore } from './state';
@@ -108,5 +108,6 @@ export interface Farmer {
   checkPool(poolId: string): Promise<AuditReport>;
   /** With no connection, resolves with the sheet that was fetched last. */
   payout(poolId: string): Promise<PayoutView>;
-  blocks(): Promise<QueryResult<'blocks'>['blocks']>;
+  /** Reads the farmer's blocks again, into the state too. Needs a connection. */
+  blocks(): Promise<BlockView[]>;
 }

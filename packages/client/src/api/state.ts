@@ -1,4 +1,12 @@
-import type { CommandInput, FarmerCommandName, Grade, Language, PoolTerms, PoolView } from '@crop-pool/core';
+import type {
+  BlockView,
+  CommandInput,
+  FarmerCommandName,
+  Grade,
+  Language,
+  PoolTerms,
+  PoolView,
+} from '@crop-pool/core';
 import type { StoreApi } from 'zustand/vanilla';
 
 /** The state is immutable, and a part that has not changed keeps its identity. */
@@ -77,6 +85,8 @@ export interface FarmerState {
   outbox: QueuedAction[];
   /** They stay until dismissed. */
   unreadableActions: UnreadableAction[];
+  /** As last read from the server. Null until this phone has read them. */
+  blocks: BlockView[] | null;
 }
 
 /**

@@ -7,7 +7,6 @@ import { Lockout } from './identity/lockout';
 import { phraseOrThrow, pinOrThrow } from './identity/typed-secrets';
 import { dismiss } from './outbox/dismiss';
 import type { Session } from './session';
-import { readBlocks } from './subjects/blocks';
 import { auditPool } from './subjects/check-pool';
 import { reveal } from './subjects/entries/reveal';
 import { seal } from './subjects/entries/seal';
@@ -91,7 +90,7 @@ export function createFarmer(session: Session, host: FarmerHost): Farmer {
       photo: (poolId, sackId, size) => session.photos.uri(poolId, sackId, size),
       checkPool: (poolId) => auditPool(session, poolId),
       payout: (poolId) => readPayout(session, poolId),
-      blocks: () => readBlocks(session),
+      blocks: () => session.blocks.refresh(),
     }),
   };
 }

@@ -20,6 +20,7 @@ import { PoolCache } from './pools/cache';
 import { PoolLister } from './pools/lister';
 import { PoolReader } from './pools/reader';
 import { farmerState } from './state';
+import { Blocks } from './subjects/blocks';
 import { Deletion } from './subjects/deletion';
 import { DraftPhotos } from './subjects/entries/draft-photos';
 import { OpeningCopies } from './subjects/entries/opening-copies';
@@ -53,6 +54,7 @@ export class Session implements FarmerParts, Subscriber {
   readonly reader: PoolReader;
   readonly lister: PoolLister;
   readonly openings: Openings;
+  readonly blocks: Blocks;
   readonly deletion = new Deletion(this);
   private readonly sender: Sender;
   private readonly openingCopies: OpeningCopies;
@@ -93,7 +95,10 @@ export class Session implements FarmerParts, Subscriber {
       connection.afterList(this);
       this.publish();
     });
+    this.blocks = new Blocks(this, () => this.publish());
     const sendRules = {
+      block: this.blocks.sendRule,
+      unblock: this.blocks.sendRule,
       ...photoSendRules(this),
       withdrawEntry: withdrawalSendRule(this),
       reveal: revealSendRule(this),

@@ -4,11 +4,12 @@ import type { Link } from '../foundation/net/link';
 import { reuse } from '../foundation/runtime/reuse';
 import { describeSetAside } from './outbox/stored-action';
 import type { PoolLister } from './pools/lister';
+import type { Blocks } from './subjects/blocks';
 import type { Deletion } from './subjects/deletion';
 import type { Openings } from './subjects/entries/openings';
 import type { FarmerParts } from './subjects/parts';
 
-type Sources = FarmerParts & { openings: Openings; lister: PoolLister; deletion: Deletion };
+type Sources = FarmerParts & { openings: Openings; lister: PoolLister; deletion: Deletion; blocks: Blocks };
 
 function termsOf(view: PoolView): PoolTerms {
   const names = Object.keys(poolTerms.shape) as (keyof PoolTerms)[];
@@ -44,6 +45,7 @@ export function farmerState(sources: Sources, link: Link, before?: FarmerState):
     poolsKnown: lister.poolsKnown,
     pools: poolStates(sources, before?.pools ?? {}),
     outbox: outbox.actions,
+    blocks: sources.blocks.saved,
     unreadableActions: reuse(before?.unreadableActions, unreadable),
   });
 }

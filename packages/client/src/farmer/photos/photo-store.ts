@@ -6,8 +6,7 @@ import { FinalFailure } from '../../foundation/runtime/failure';
 import { InFlight } from '../../foundation/runtime/in-flight';
 import { Job } from '../../foundation/runtime/job';
 import type { Lifetime } from '../../foundation/runtime/lifetime';
-import { pendingActions } from '../../selectors/actions';
-import { sacksToGrade } from '../../selectors/grading';
+import { assignedSacks, sacksToGrade } from '../../selectors/grading';
 import type { FarmerState, PoolState } from '../../api/state';
 import { defineRecord, type Records } from '../../foundation/storage/records';
 import { isPhotoName, ownPhotoName, sackPhotoName } from './names';
@@ -76,9 +75,13 @@ export class PhotoStore {
 
   uri(poolId: string, sackId: string, size: PhotoSize): Promise<string> {
     const { files } = this.lifetime.ports;
+    // The photo that was graded serves as its own thumbnail, offline and at no cost in data.
+    if (size === 'list' && this.verified.has(sackPhotoName(poolId, sackId, 'screen'))) {
+      return this.uri(poolId, sackId, 'screen');
+    }
     const name = sackPhotoName(poolId, sackId, size);
     return this.downloads.share(name, async () => {
-      if (this.reportedOrBlocked(poolId).includes(sackId)) throw new FinalFailure('not_assigned');
+      if (this.isHidden(poolId, sackId)) throw new FinalFailure('not_assigned');
       if (!this.verified.has(name) || !(await files.sizeBytes(name))) {
         await this.download(photoPath(poolId, sackId, size), name);
       }
@@ -107,18 +110,23 @@ export class PhotoStore {
     this.records.saveOrRetryLater(VERIFIED_PHOTOS, [...this.verified]);
   }
 
-  private reportedOrBlocked(poolId: string): string[] {
-    return pendingActions(this.state().outbox, poolId, 'report', 'block').map(({ input }) => input.sackId);
+  private isHidden(poolId: string, sackId: string): boolean {
+    const { pools, outbox } = this.state();
+    const pool = pools[poolId];
+    return !!pool && assignedSacks(pool, outbox).some((sack) => sack.sackId === sackId && sack.photoHidden);
   }
 
   private needed(): string[] {
-    const { pools } = this.state();
-    const ofPool = ({ id, view }: PoolState): string[] => {
-      const unwanted = this.reportedOrBlocked(id);
-      const ungraded = view?.mySacks.filter(({ graded }) => !graded) ?? [];
-      return [...ungraded, ...(view?.myEntry ? [view.myEntry] : [])]
-        .filter(({ sackId }) => !unwanted.includes(sackId))
-        .flatMap(({ sackId }) => PHOTO_SIZES.map((size) => sackPhotoName(id, sackId, size)));
+    const { pools, outbox } = this.state();
+    const ofPool = (pool: PoolState): string[] => {
+      const names = (sackId: string, sizes: readonly PhotoSize[]): string[] =>
+        sizes.map((size) => sackPhotoName(pool.id, sackId, size));
+      // A graded sack can still be reported or blocked, so it keeps all but its largest copy.
+      const assigned = assignedSacks(pool, outbox).flatMap(({ sackId, toGrade, photoHidden }) =>
+        photoHidden ? [] : names(sackId, toGrade ? PHOTO_SIZES : ['list', 'screen']),
+      );
+      const own = pool.view?.myEntry;
+      return own ? [...assigned, ...names(own.sackId, PHOTO_SIZES)] : assigned;
     };
     const originals = this.ownPhotoIds().map(ownPhotoName);
     return [...originals, ...Object.values(pools).flatMap(ofPool)];
