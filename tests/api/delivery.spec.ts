@@ -1,6 +1,7 @@
-import { CONFIRMATION_GRACE_MS } from '@crop-pool/core';
+import { DAY_MS } from '@crop-pool/core';
 import { saleAt, type Sale } from '../support/sale';
-import { expect, test, type TestServer } from '../support/server';
+import { expect, test } from '../support/server';
+import { expectReadableByRelease } from '../upgrades/released-api';
 
 const record = (sale: Sale, seat: number, deliveredKg: number) =>
   sale.farmers[seat - 1]!.do('delivery', { poolId: sale.poolId, deliveredKg });
@@ -52,39 +53,54 @@ test('above 110% of the promise, the confirmer must type the weight', async ({ s
   expect(await confirm(sale, 1, 2, 111, true)).toEqual({ confirmed: true });
 });
 
-async function inGrace(server: TestServer) {
+test('a confirmation of a correction that is still on its way outlasts that of the first figure', async ({
+  server,
+}) => {
   const sale = await saleAt(server, 'delivery');
-  await sale.deliver(0);
-  await record(sale, 2, 100);
-  await server.jumpTo(sale.terms.deadlinesMs.delivery);
-  return { sale, graceEndsAtMs: sale.terms.deadlinesMs.delivery + CONFIRMATION_GRACE_MS };
-}
-
-test('at the deadline records close, and a late confirmation still counts', async ({ server }) => {
-  const { sale, graceEndsAtMs } = await inGrace(server);
-  expect(await sale.view()).toMatchObject({ stage: 'delivery', graceEndsAtMs });
-  await expect(record(sale, 3, 100)).rejects.toThrow('stage_closed');
-
-  await confirm(sale, 3, 2, 100);
-  expect(await sale.view()).toMatchObject({
-    stage: 'settled',
-    graceEndsAtMs: null,
-    myShare: { provisional: false },
-  });
-  const rows = await sheet(sale);
-  expect(rows.map((row) => row.deliveredKg)).toEqual([100, 100, 0]);
-  expect(rows.reduce((sum, row) => sum + row.totalMinor, 0n)).toBe(100_001n);
+  await record(sale, 1, 10);
+  await confirm(sale, 2, 1, 100);
+  await confirm(sale, 3, 1, 10);
+  expect(await record(sale, 1, 100)).toEqual({ confirmed: true });
 });
 
-test('after 48 hours an unconfirmed weight counts as nothing, and the sheet lists it', async ({ server }) => {
-  const { sale, graceEndsAtMs } = await inGrace(server);
-  await server.jumpTo(graceEndsAtMs);
-  await expect(confirm(sale, 3, 2, 100)).rejects.toThrow('stage_closed');
-  expect(await sheet(sale)).toMatchObject([
-    { alias: 'Farmer 1', totalMinor: 100_001n, keptMinor: 99_001n, unconfirmedKg: null },
-    { alias: 'Farmer 2', totalMinor: 0n, deliveredKg: 0, unconfirmedKg: 100 },
-    { alias: 'Farmer 3', totalMinor: 0n, unconfirmedKg: null },
-  ]);
+test('after the deadline `delivery` is closed, and the pool settles once the last confirmation arrives', async ({
+  server,
+}) => {
+  const sale = await saleAt(server, 'delivery', { kgs: [100, 100] });
+  const { delivery: deadlineMs } = sale.terms.deadlinesMs;
+  await sale.deliver(0);
+  await record(sale, 2, 100);
+  await server.jumpTo(deadlineMs + 6 * DAY_MS);
+  expect(await sale.view()).toMatchObject({ stage: 'delivery', graceEndsAtMs: deadlineMs + 7 * DAY_MS });
+  await expect(record(sale, 2, 90)).rejects.toThrow('stage_closed');
+
+  await confirm(sale, 1, 2, 100);
+  expect(await sale.view()).toMatchObject({ stage: 'settled', graceEndsAtMs: null });
+  expect((await sheet(sale)).map((row) => row.deliveredKg)).toEqual([100, 100]);
+});
+
+test('when the wait ends, each weight is the smaller of its record and the most that a neighbour saw', async ({
+  server,
+}) => {
+  const sale = await saleAt(server, 'delivery', { kgs: Array(7).fill(100) });
+  await record(sale, 1, 100);
+  await confirm(sale, 2, 1, 90);
+  await confirm(sale, 3, 1, 95);
+  await confirm(sale, 1, 2, 70);
+  await confirm(sale, 1, 3, 900, true);
+  await sale.deliver(3, 100);
+  await record(sale, 4, 60);
+  await sale.deliver(4, 10);
+  await record(sale, 5, 100);
+  await record(sale, 6, 100);
+
+  await server.jumpTo(sale.terms.deadlinesMs.delivery + 7 * DAY_MS);
+  await expect(confirm(sale, 1, 6, 100)).rejects.toThrow('stage_closed');
+  const rows = await sheet(sale);
+  expect(rows.map((row) => row.deliveredKg)).toEqual([95, 70, 100, 60, 10, 0, 0]);
+  expect(rows.map((row) => row.unconfirmedKg)).toEqual([100, null, null, null, 100, 100, null]);
+  expect(rows.reduce((sum, row) => sum + row.totalMinor, 0n)).toBe(100_001n);
+  await expectReadableByRelease(sale.farmers[1]!, sale.poolId);
 });
 
 test('a pool in which every weight is confirmed at 0 kg is cancelled', async ({ server }) => {

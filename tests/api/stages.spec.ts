@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@crop-pool/core';
+import { DAY_MS, waitEndsAtMs } from '@crop-pool/core';
 import { newFarmer, type ApiFarmer } from '../support/actors';
 import { saleAt, termsFrom } from '../support/sale';
 import { expect, test } from '../support/server';
@@ -86,7 +86,7 @@ for (const [stage, cancelReason] of [
 ] as const) {
   test(`a pool left alone from ${stage} catches up to cancelled: ${cancelReason}`, async ({ server }) => {
     const sale = await saleAt(server, stage);
-    server.clock.jumpTo(sale.terms.deadlinesMs.delivery);
+    server.clock.jumpTo(waitEndsAtMs(sale.terms));
     expect(await sale.view()).toMatchObject({ stage: 'cancelled', cancelReason, myShare: null });
   });
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@crop-pool/core';
+import { DAY_MS, HOUR_MS, waitEndsAtMs } from '@crop-pool/core';
 import { board, expect, test } from './fixtures';
 
 test('a buyer finds their bid by its token, replaces it, withdraws it and bids again', async ({
@@ -87,7 +87,7 @@ test('a receipt says why its bid ended', async ({ buyer, page, sale, server }) =
 test('a winner is told when the sale is cancelled', async ({ buyer, sale, server }) => {
   await buyer.placeBid({ amount: '9000' });
   await sale.accept(1);
-  await server.jumpTo(sale.terms.deadlinesMs.delivery);
+  await server.jumpTo(waitEndsAtMs(sale.terms));
   await buyer.openReceipt();
   await expect(buyer.status).toHaveText('Sale cancelled');
   await expect(buyer.handoverCode).toBeHidden();

@@ -68,6 +68,7 @@ test('sellers hear of every stage and of the wait for confirmations, and watcher
     () => server.jumpTo(terms.deadlinesMs.reveal),
     () => server.jumpTo(terms.deadlinesMs.grading),
     async () => sale.accept((await sale.bid()).bidId),
+    () => sale.deliver(0),
     () => farmers[1]!.do('delivery', { poolId, deliveredKg: 90 }),
     () => server.jumpTo(terms.deadlinesMs.delivery),
     () => farmers[0]!.do('confirm', { poolId, seat: 2, deliveredKg: 90, typed: true }),

@@ -1,4 +1,4 @@
-import { isBefore, type Stage } from '@crop-pool/core';
+import { isBefore, waitEndsAtMs, type Stage } from '@crop-pool/core';
 import { Actor, newFarmer } from '../support/actors';
 import { saleAt } from '../support/sale';
 import type { TestServer } from '../support/server';
@@ -16,7 +16,7 @@ export async function sceneAt(server: TestServer, stage: Stage) {
   if (isBefore('grading', stage)) ({ receiptToken } = await sale.gradeAll().then(() => sale.bid()));
   if (isBefore('bidding', stage)) await sale.accept(1);
   if (stage === 'settled') for (const at of sale.farmers.keys()) await sale.deliver(at);
-  if (stage === 'cancelled') await server.jumpTo(sale.terms.deadlinesMs.delivery);
+  if (stage === 'cancelled') await server.jumpTo(waitEndsAtMs(sale.terms));
 
   const farmers = [await newFarmer(server, 'Outsider'), watcher, sale.farmers[1]!, sale.farmers[0]!];
   for (const farmer of farmers) await farmer.signIn();

@@ -30,6 +30,7 @@ export function member(seat: number, changes: Partial<MemberView> = {}): MemberV
     revealedKg: 100,
     recordedKg: null,
     confirmedKg: null,
+    vouchedKg: null,
     ...changes,
   };
 }
@@ -96,6 +97,7 @@ export function view(changes: Partial<PoolView> = {}): PoolView {
     hiddenSacks: [],
     myVoteBidId: null,
     myConfirmations: [],
+    seenByOthers: [],
     myShare: null,
     ...changes,
   };

@@ -63,3 +63,14 @@ test('a record counts by itself, up to the promise, only when nobody is left to 
   expect(beside(true, weighing(215, null, 210))).toEqual([210, null]);
   expect(beside(true, weighing(null))).toEqual([null, null]);
 });
+
+test('a deleted farmer is not waited for, but a record that they left waits for a neighbour', () => {
+  const lot = [weighing(null), weighing(200), weighing(200, null, 199)].map((each) => ({
+    ...each,
+    isDeleted: true,
+  }));
+  const awaited = closeWeights([...lot, { ...weighing(null), isDeleted: false }]).map(
+    (each) => each.isAwaited,
+  );
+  expect(awaited).toEqual([false, true, false, true]);
+});

@@ -69,10 +69,21 @@ export interface SellerWeighing extends Weighing {
   isDeleted: boolean;
 }
 
-/** The lot with each entry's `closingKg`. With nobody left to confirm it, a record counts up to the promise. */
+export interface ClosingWeight {
+  closingKg: number | null;
+  /** Whether the pool still waits for a record or a confirmation of this weight. */
+  isAwaited: boolean;
+}
+
+/** Nobody waits for a deleted farmer. A record that they left waits only until a neighbour says what they saw. */
+function isOpen(seller: SellerWeighing): boolean {
+  return seller.isDeleted ? awaitsConfirmation(seller) && seller.vouchedKg === null : !isAgreed(seller);
+}
+
+/** How each weight of a lot would settle now. With nobody left to confirm it, a record counts up to the promise. */
 export function closeWeights<Seller extends SellerWeighing>(
   lot: readonly Seller[],
-): (Seller & { closingKg: number | null })[] {
+): (Seller & ClosingWeight)[] {
   const presentCount = lot.filter(({ isDeleted }) => !isDeleted).length;
   return lot.map((seller) => {
     const hasNeighbour = presentCount > (seller.isDeleted ? 0 : 1);
@@ -80,6 +91,10 @@ export function closeWeights<Seller extends SellerWeighing>(
     const vouchedKg = countsByItself
       ? Math.max(seller.vouchedKg ?? 0, seller.revealedKg ?? 0)
       : seller.vouchedKg;
-    return { ...seller, closingKg: closingKg({ ...seller, vouchedKg }) };
+    return {
+      ...seller,
+      closingKg: closingKg({ ...seller, vouchedKg }),
+      isAwaited: !countsByItself && isOpen(seller),
+    };
   });
 }

@@ -43,15 +43,15 @@ test('bidding ends with an accepted bid or not at all', () => {
   expect(course('bidding', { accepted: false })).toEqual(atDeadline('no_bid_accepted'));
 });
 
-test('delivery waits 48 hours more only for a recorded weight that lacks its confirmation', () => {
-  const delivery = (unconfirmedCount: number, awaitingCount: number, confirmedKg: number) =>
-    course('delivery', { unconfirmedCount, awaitingCount, confirmedKg });
-  expect(GRACE_MS).toBe(2 * DAY_MS);
-  expect(delivery(0, 0, 90)).toEqual(atOnce('settled'));
-  expect(delivery(1, 0, 90)).toEqual(atDeadline('settled'));
-  expect(delivery(1, 1, 90)).toEqual(afterGrace('settled'));
-  expect(delivery(0, 0, 0)).toEqual(atOnce('nothing_delivered'));
-  expect(delivery(2, 1, 0)).toEqual(afterGrace('nothing_delivered'));
+test('delivery waits 7 days more for any weight that is still open, and longer if the wait is moved', () => {
+  const delivery = (awaitedCount: number, closingKg: number, graceEndsAtMs: number | null = null) =>
+    course('delivery', { awaitedCount, closingKg, graceEndsAtMs });
+  expect(GRACE_MS).toBe(7 * DAY_MS);
+  expect(delivery(0, 90)).toEqual(atOnce('settled'));
+  expect(delivery(1, 90)).toEqual(afterGrace('settled'));
+  expect(delivery(0, 0)).toEqual(atOnce('nothing_delivered'));
+  expect(delivery(2, 0)).toEqual(afterGrace('nothing_delivered'));
+  expect(delivery(1, 90, 9 * DAY_MS)).toEqual(atOnce('stays'));
 });
 
 test('only settled and cancelled pools have ended', () => {

@@ -1,5 +1,5 @@
 import { LIMITS } from '../constants/limits';
-import { DAY_MS, HOUR_MS } from '../constants/time';
+import { DAY_MS } from '../constants/time';
 import { UNKNOWN, type Unknown } from '../constants/unknown';
 
 export const OPEN_STAGES = ['seal', 'reveal', 'grading', 'bidding', 'delivery'] as const;
@@ -20,8 +20,8 @@ export type CancelReason = (typeof CANCEL_REASONS)[number];
 export const ENTRY_STATUSES = ['sealed', 'revealed', 'rejected', 'unrevealed', 'withdrawn'] as const;
 export type EntryStatus = (typeof ENTRY_STATUSES)[number];
 
-/** How long a pool waits past the delivery deadline for confirmations of recorded weights. */
-export const CONFIRMATION_GRACE_MS = 48 * HOUR_MS;
+/** How long a pool waits past the delivery deadline for weights and confirmations that are still on phones. */
+export const CONFIRMATION_GRACE_MS = 7 * DAY_MS;
 export const MIN_ENTRIES = 2;
 
 export function isOpenStage(stage: Stage | Unknown): stage is OpenStage {
@@ -33,6 +33,11 @@ export function isBefore(stage: Stage | Unknown, other: Stage | Unknown): boolea
   return stage !== UNKNOWN && other !== UNKNOWN && STAGES.indexOf(stage) < STAGES.indexOf(other);
 }
 
+/** When the wait after the delivery deadline ends, or would end. Once it has begun, it can be made longer. */
+export function waitEndsAtMs(pool: { deadlinesMs: DeadlinesMs; graceEndsAtMs?: number | null }): number {
+  return pool.graceEndsAtMs ?? pool.deadlinesMs.delivery + CONFIRMATION_GRACE_MS;
+}
+
 /** The counts that decide each stage. */
 export interface StageFacts {
   /** `photoCount`: the entries whose photo is stored. */
@@ -40,8 +45,8 @@ export interface StageFacts {
   reveal: { sealedCount: number; revealedCount: number };
   grading: { gradesOwed: number };
   bidding: { accepted: boolean };
-  /** `awaitingCount`: recorded weights above 0 that nobody has confirmed. */
-  delivery: { unconfirmedCount: number; awaitingCount: number; confirmedKg: number };
+  /** `closingKg`: what would count if the pool settled now. `graceEndsAtMs` is null until the wait begins. */
+  delivery: { awaitedCount: number; closingKg: number; graceEndsAtMs: number | null };
 }
 
 export type Transition =
@@ -52,8 +57,8 @@ const cancel = (reason: CancelReason): Transition => ({ to: 'cancelled', reason 
 interface StageRule<Facts> {
   /** How many seals, reveals, grades or weights the stage still waits for. */
   stepsLeft(facts: Facts): number;
-  /** How long past its deadline it goes on waiting. */
-  graceMs?(facts: Facts): number;
+  /** When it stops waiting, if that is not its deadline. */
+  endsAtMs?(facts: Facts, deadlinesMs: DeadlinesMs): number;
   end(facts: Facts): Transition;
 }
 
@@ -76,9 +81,9 @@ const RULES: { [S in OpenStage]: StageRule<StageFacts[S]> } = {
     end: ({ accepted }) => (accepted ? { to: 'delivery' } : cancel('no_bid_accepted')),
   },
   delivery: {
-    stepsLeft: ({ unconfirmedCount }) => unconfirmedCount,
-    graceMs: ({ awaitingCount }) => (awaitingCount > 0 ? CONFIRMATION_GRACE_MS : 0),
-    end: ({ confirmedKg }) => (confirmedKg > 0 ? { to: 'settled' } : cancel('nothing_delivered')),
+    stepsLeft: ({ awaitedCount }) => awaitedCount,
+    endsAtMs: ({ graceEndsAtMs }, deadlinesMs) => waitEndsAtMs({ graceEndsAtMs, deadlinesMs }),
+    end: ({ closingKg }) => (closingKg > 0 ? { to: 'settled' } : cancel('nothing_delivered')),
   },
 };
 
@@ -90,7 +95,8 @@ export function nextStage<S extends OpenStage>(
   nowMs: number,
 ): Transition | null {
   const rule = RULES[stage];
-  const waits = rule.stepsLeft(facts) > 0 && nowMs < deadlinesMs[stage] + (rule.graceMs?.(facts) ?? 0);
+  const waits =
+    rule.stepsLeft(facts) > 0 && nowMs < (rule.endsAtMs?.(facts, deadlinesMs) ?? deadlinesMs[stage]);
   return waits ? null : rule.end(facts);
 }
 

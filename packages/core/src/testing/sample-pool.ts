@@ -173,6 +173,7 @@ export class SamplePool {
         wantsMoreTime: false,
         revealedKg: status === 'revealed' ? qtyKg : null,
         recordedKg: confirmedKg,
+        vouchedKg: null,
         confirmedKg,
       })),
       bids: (from('bidding') ? this.bids : []).map((amountMinor, at) => ({
@@ -193,6 +194,7 @@ export class SamplePool {
       hiddenSacks: [],
       myVoteBidId: null,
       myConfirmations: [],
+      seenByOthers: [],
     };
   }
 }

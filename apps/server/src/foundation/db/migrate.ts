@@ -9,6 +9,7 @@ import * as rounds from './migrations/003-rounds';
 import * as terms from './migrations/004-terms';
 import * as entries from './migrations/005-entries';
 import * as bids from './migrations/006-bids';
+import * as weights from './migrations/007-weights';
 import * as payout from './migrations/008-payout';
 import * as namesAndBlocks from './migrations/009-names-and-blocks';
 import * as hosting from './migrations/011-hosting';
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '004-terms': terms,
   '005-entries': entries,
   '006-bids': bids,
+  '007-weights': weights,
   '008-payout': payout,
   '009-names-and-blocks': namesAndBlocks,
   '011-hosting': hosting,

@@ -18,7 +18,10 @@ const FACTS: { [S in OpenStage]: (pool: LockedPool) => Promise<StageFacts[S]> } 
   reveal: revealFacts,
   grading: gradingFacts,
   bidding: biddingFacts,
-  delivery: (pool) => deliveryFacts(pool.tx, pool.id),
+  delivery: async ({ tx, id, row }) => ({
+    ...(await deliveryFacts(tx, id)),
+    graceEndsAtMs: row.grace_ends_at_ms,
+  }),
 };
 
 async function transitionFrom<S extends OpenStage>(stage: S, pool: LockedPool): Promise<Transition | null> {

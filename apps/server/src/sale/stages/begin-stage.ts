@@ -2,7 +2,8 @@ import { CONFIRMATION_GRACE_MS, isOpenStage, type Stage, type Transition } from 
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { closeBids } from '../../subjects/bids/close-bids';
 import { acceptedBid } from '../../subjects/bids/facts';
-import { deleteAllocation, storeAllocation, updateAllocation } from '../../subjects/delivery/allocation';
+import { deleteAllocation, storeAllocation } from '../../subjects/delivery/allocation';
+import { settleWeights } from '../../subjects/delivery/settle-weights';
 import { closeUnrevealed, storeMarks } from '../../subjects/entries/entries';
 import { loadLot } from '../../subjects/entries/lot';
 import { assignGraders } from '../../subjects/grading/assign';
@@ -13,6 +14,10 @@ import { queueCopies } from '../photos/copies';
 import { queueNews } from '../push/send';
 
 type Step = (pool: LockedPool) => Promise<void>;
+
+async function splitAcceptedBid(pool: LockedPool): Promise<void> {
+  await storeAllocation(pool, (await acceptedBid(pool.tx, pool.row)).amount_minor);
+}
 
 const ON_END: Partial<Record<Stage, Step>> = {
   seal: deleteOpeningKeys,
@@ -34,8 +39,11 @@ const ON_BEGIN: Record<Transition['to'], Step> = {
     const seats = (await loadLot(pool.tx, pool.id)).map(({ seat }) => seat);
     await storeMarks(pool, await computeMarks(pool, seats));
   },
-  delivery: async (pool) => storeAllocation(pool, (await acceptedBid(pool.tx, pool.row)).amount_minor),
-  settled: updateAllocation,
+  delivery: splitAcceptedBid,
+  async settled(pool) {
+    await settleWeights(pool);
+    await splitAcceptedBid(pool);
+  },
   cancelled: deleteAllocation,
 };
 
@@ -53,7 +61,7 @@ export async function beginStage(pool: LockedPool, transition: Transition): Prom
   await announceStage(pool);
 }
 
-/** After the delivery deadline: takes no more records, and asks everyone for the missing confirmations. */
+/** After the delivery deadline: asks everyone for the weights and confirmations that are still missing. */
 export async function beginConfirmationWait(pool: LockedPool): Promise<void> {
   pool.set({ grace_ends_at_ms: pool.row.delivery_deadline_ms + CONFIRMATION_GRACE_MS });
   await announceStage(pool);

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { onSeat } from '../../foundation/db/joins';
 import type { Viewer } from '../../foundation/handlers/reader';
 import { takesCopies } from '../../subjects/entries/leave-copies';
+import { vouchedKg } from '../../subjects/delivery/weighings';
 import type { Visibility } from './visibility';
 
 /**
@@ -24,7 +25,7 @@ export async function rosterView(
     .leftJoin('weights', onSeat('weights', 'members'))
     .select(['members.seat', 'alias', 'joined_at_ms', 'removed', 'opening_key'])
     .select(['status', 'commitment', 'seal_count', 'qty_kg'])
-    .select(['recorded_kg', 'confirmed_kg'])
+    .select(['recorded_kg', 'confirmed_kg', vouchedKg.as('vouched_kg')])
     .where('members.pool_id', '=', pool.id)
     .where(sql`greatest(members.version, entries.version, weights.version, ${ownBackings})`, '>', since ?? 0)
     .$if(!visible.otherMembers, (query) => query.where('members.seat', '=', seat))
@@ -45,5 +46,6 @@ export async function rosterView(
     revealedKg: visible.figures ? row.qty_kg : null,
     recordedKg: visible.figures ? row.recorded_kg : null,
     confirmedKg: visible.figures ? row.confirmed_kg : null,
+    vouchedKg: visible.figures ? row.vouched_kg : null,
   }));
 }

@@ -3,12 +3,18 @@ import type { Generated } from 'kysely';
 import type { SeatKey, Versioned } from '../../foundation/db/tables';
 
 interface Weights extends SeatKey, Versioned {
-  /** The owner's latest figure. */
-  recorded_kg: number;
-  /** The figure that counts. It stands until a corrected record is confirmed. */
+  /** The owner's latest figure. Null if only neighbours have given one. */
+  recorded_kg: number | null;
+  /** The figure that counts. It stands until a corrected record is confirmed, or the pool settles. */
   confirmed_kg: number | null;
+  /** Null if settlement or a group decision fixed the figure. */
   confirmer_seat: number | null;
   confirmed_at_ms: number | null;
+}
+
+/** A weight as it stood when its round ended without a sale. */
+interface EarlierWeights extends SeatKey, Pick<Weights, 'recorded_kg' | 'confirmed_kg'> {
+  round: number;
 }
 
 /** A neighbour's confirmation that the owner's record does not match yet. */
@@ -47,6 +53,7 @@ interface Shares extends SeatKey {
 declare module '../../foundation/db/tables' {
   interface Tables {
     weights: Weights;
+    earlier_weights: EarlierWeights;
     confirmations: Confirmations;
     allocations: Allocations;
     shares: Shares;

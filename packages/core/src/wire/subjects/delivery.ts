@@ -5,6 +5,7 @@ import { inPool, type WireSubject } from '../basics/rules';
 const { deliveredKg, serial, timeMs } = fields;
 
 const weighed = z.object({ confirmed: z.boolean() });
+const confirmations = z.array(z.object({ seat: serial, deliveredKg }));
 
 export const DELIVERY = {
   commands: {
@@ -28,16 +29,19 @@ export const DELIVERY = {
     },
   },
   baseFields: {
-    /** Set while records are closed and the pool waits for confirmations. */
+    /** Set while the delivery deadline has passed and the pool waits for late weights and confirmations. */
     graceEndsAtMs: timeMs.nullable(),
   },
   updateFields: {
-    /** Confirmations that the viewer gave and that no record matches yet. */
-    myConfirmations: z.array(z.object({ seat: serial, deliveredKg })),
+    /** Confirmations that the viewer gave and that no record matches yet. `seat` is the owner's. */
+    myConfirmations: confirmations,
+    /** What neighbours saw of the viewer's weight, where the record does not match it. `seat` is the neighbour's. */
+    seenByOthers: confirmations.default([]),
   },
   memberFields: {
-    /** Both are null unless the viewer's own entry is revealed. */
+    /** The fields of `Weighing`. They are null unless the viewer's own entry is revealed. */
     recordedKg: deliveredKg.nullable(),
     confirmedKg: deliveredKg.nullable(),
+    vouchedKg: deliveredKg.nullable().default(null),
   },
 } as const satisfies WireSubject;
