@@ -47,7 +47,8 @@ test('only a member who can still seal may upload, and only to their own upload'
   expect(await upload.offset()).toBe(1000);
 
   await neighbour.seal(poolId, 10);
-  expect(await refusalOf(upload.by(neighbour).create())).toBe('422 already_sealed');
+  const sealed = uploadOf(neighbour, poolId, junk(10), neighbour.openings.get(poolId)!.entryId);
+  expect(await refusalOf(sealed.create())).toBe('422 already_sealed');
   server.clock.jumpTo(terms.deadlinesMs.seal);
   expect(await refusalOf(upload.patch(1000))).toBe('422 stage_closed');
 });
@@ -67,7 +68,6 @@ test('a malformed or oversized creation is refused and stores nothing', async ({
     ),
     { 'upload-defer-length': '1' },
     { 'upload-concat': 'partial' },
-    { 'tus-resumable': '0.2.2' },
   ] as Record<string, string>[];
   for (const headers of malformed) {
     expect(await refusalOf(upload.create(100, headers)), JSON.stringify(headers)).toBe('400 invalid_request');

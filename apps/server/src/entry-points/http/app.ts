@@ -63,6 +63,9 @@ export async function createApp(
       methods,
       exposedHeaders: EXPOSED_HEADERS,
       maxAge: 7200,
+      // The upload routes give their own answer to OPTIONS.
+      strictPreflight: false,
+      preflightContinue: true,
     });
   }
   return app;

@@ -10,18 +10,13 @@ import { appendToUpload, createUpload } from '../../sale/photos/receive';
 
 // tus 1.0 with creation-with-upload: https://tus.io/protocols/resumable-upload
 
-export const TUS_VERSION = '1.0.0';
-
 const bytes = z
   .string()
   .regex(/^\d{1,15}$/)
   .transform(Number);
-const slice = z.literal('application/offset+octet-stream');
 const unsupported = z.never('is not supported').optional();
-const anyRequest = z.object({ 'tus-resumable': z.literal(TUS_VERSION) });
-const continuation = anyRequest.extend({ 'content-type': slice, 'upload-offset': bytes });
-const creation = anyRequest.extend({
-  'content-type': slice.optional(),
+const continuation = z.object({ 'upload-offset': bytes });
+const creation = z.object({
   'upload-length': bytes,
   'upload-defer-length': unsupported,
   'upload-concat': unsupported,
@@ -41,15 +36,18 @@ interface TusCall extends Pick<BodyReader, 'pieces'> {
   storage: PhotoStorage;
   key: UploadKey;
   reply: FastifyReply;
+  /** Counts bytes against the farmer's quota. Throws if it is used up. */
+  spend(bytes: number): Promise<void>;
 }
 
 /** In tus this status means "ask for the offset again". */
 const CONFLICT = 409;
 
-async function receive({ storage, pieces, reply }: TusCall, upload: Upload, offset: number): Promise<void> {
+async function receive({ storage, pieces, reply, spend }: TusCall, upload: Upload, offset: number): Promise<void> {
   for await (const piece of pieces) {
     const end = offset + byteCount(piece);
     if (end > upload.lengthBytes) throw new Refusal('invalid_request', 'more bytes than upload-length');
+    await spend(end - offset);
     if (!(await appendToUpload(storage, upload, offset, piece))) return void reply.code(CONFLICT);
     offset = end;
   }
@@ -77,8 +75,9 @@ export const TUS_METHODS = {
 
   async HEAD(call: TusCall): Promise<void> {
     const { reply } = call;
-    parseInput(anyRequest, reply.request.headers);
     const upload = await existingUpload(call);
+    // A phone asks this before it tries again, so it hears of a quota without paying for another slice.
+    if (upload.receivedBytes < upload.lengthBytes) await call.spend(0);
     reply.headers({ 'upload-offset': upload.receivedBytes, 'upload-length': upload.lengthBytes });
   },
 

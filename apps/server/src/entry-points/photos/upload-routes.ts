@@ -5,7 +5,8 @@ import type { Services } from '../../foundation/services/services';
 import { uploadProblem } from '../../sale/photos/access';
 import { readCurrentPool } from '../../sale/stages/deadlines';
 import { readBody, type BodyReader } from './body-reader';
-import { namedPhoto, TUS_METHODS, TUS_VERSION } from './tus';
+import { namedPhoto, TUS_METHODS } from './tus';
+import { addTusHandshake } from './tus-handshake';
 
 const ROUTES = [
   { method: 'POST', url: UPLOADS_PATH, summary: "Start a photo's upload (tus 1.0)" },
@@ -35,8 +36,8 @@ export function addUploadRoutes(scope: FastifyInstance, services: Services): voi
   }
 
   async function handler(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
-    reply.header('tus-resumable', TUS_VERSION);
-    const { accountId, address } = farmerCaller(services, request);
+    const caller = farmerCaller(services, request);
+    const { accountId, address } = caller;
     const key = { ...namedPhoto(request), accountId };
     const body = readBody(request.raw);
     await replaceEarlierRequest(JSON.stringify(key), body, async () => {
@@ -53,11 +54,13 @@ export function addUploadRoutes(scope: FastifyInstance, services: Services): voi
         key,
         reply,
         pieces: body.pieces,
+        spend: (bytes) => limiter.spend('photoBytes', caller, bytes),
       });
     });
     return reply.send();
   }
 
+  addTusHandshake(scope);
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser('*', (_request, _body, done) => done(null));
   const { who, stages } = COMMANDS.attachPhoto;
