@@ -16,12 +16,19 @@ async function withThumbnail(photo: Buffer) {
   return Buffer.concat([photo.subarray(0, 2), header, thumbnail, photo.subarray(2)]);
 }
 
-function claimingSize(photo: Buffer, width: number, height: number) {
+function claimingSize(photo: Buffer, width: number, height: number, frameCode = 0xc0) {
   const copy = Buffer.from(photo);
-  const frame = copy.indexOf(Buffer.from([0xff, 0xc0]));
+  const frame = copy.indexOf(Buffer.from([0xff, frameCode]));
   copy.writeUInt16BE(height, frame + 5);
   copy.writeUInt16BE(width, frame + 7);
   return copy;
+}
+
+/** The header of a baseline picture whose colours each have a scan of their own. */
+function withOneColourInFirstScan(photo: Buffer) {
+  const scan = photo.indexOf(Buffer.from([0xff, 0xda]));
+  const header = Buffer.from([0xff, 0xda, 0, 8, 1, 1, 0, 0, 63, 0]);
+  return Buffer.concat([photo.subarray(0, scan), header, photo.subarray(scan + 14)]);
 }
 
 /** Fails each seal at its commit, when the photo is already in place. */
@@ -55,6 +62,12 @@ test('a photo that is not a whole JPEG within the limits is refused, and can be 
     ['broken Huffman table', Buffer.from(photo).fill(9, table + 5, table + 9), 'photo_damaged'],
     ['no height', claimingSize(photo, 320, 0), 'photo_damaged'],
     ['too many pixels', claimingSize(photo, 12_000, 10_001), 'photo_too_large'],
+    ['progressive, too many pixels', claimingSize(progressive, 5000, 5001, 0xc2), 'photo_too_large'],
+    [
+      'several scans, too many pixels',
+      claimingSize(withOneColourInFirstScan(photo), 5000, 5001),
+      'photo_too_large',
+    ],
   ];
   for (const [name, bytes, code] of cases) {
     const upload = uploadOf(farmer, poolId, bytes);

@@ -1,4 +1,5 @@
 import { unlockAbandonedJobs, type JobHandlers } from '../../foundation/jobs/runner';
+import { expirePhotos } from '../../sale/actions/expire-photos';
 import { advanceDuePools, onPoolDue } from '../../sale/stages/deadlines';
 import { cleanUploads, deletePhotoFiles, dropUploads } from '../../sale/photos/clean-up';
 import { copyPhotos } from '../../sale/photos/copies';
@@ -13,7 +14,10 @@ export const JOB_HANDLERS: JobHandlers = {
     await services.limiter.deleteExpiredCounts();
     await advanceDuePools(services);
   },
-  clean_photos: cleanUploads,
+  async clean_photos(services) {
+    await expirePhotos(services);
+    await cleanUploads(services);
+  },
   remove_photo: ({ photos }, key) => deletePhotoFiles(photos, key),
   drop_uploads: dropUploads,
   push_news: queueBatches,

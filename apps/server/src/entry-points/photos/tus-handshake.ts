@@ -8,8 +8,10 @@ const BODY_TYPE = 'application/offset+octet-stream';
 /** The two faults for which tus names a status of its own. */
 function faultOf({ method, headers }: FastifyRequest): { status: number; message: string } | null {
   if (method === 'OPTIONS') return null;
-  if (headers['tus-resumable'] !== TUS_VERSION) return { status: 412, message: `tus-resumable: must be ${TUS_VERSION}` };
-  const hasBody = method === 'PATCH' || Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+  if (headers['tus-resumable'] !== TUS_VERSION)
+    return { status: 412, message: `tus-resumable: must be ${TUS_VERSION}` };
+  const hasBody =
+    method === 'PATCH' || Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
   if (!hasBody || headers['content-type'] === BODY_TYPE) return null;
   return { status: 415, message: `content-type: must be ${BODY_TYPE}` };
 }
@@ -28,7 +30,10 @@ export function addTusHandshake(scope: FastifyInstance): void {
     reply.header('tus-resumable', TUS_VERSION);
     const fault = faultOf(request);
     if (!fault) return done();
-    reply.code(fault.status).header('tus-version', TUS_VERSION).send(new Refusal('invalid_request', fault.message).body);
+    reply
+      .code(fault.status)
+      .header('tus-version', TUS_VERSION)
+      .send(new Refusal('invalid_request', fault.message).body);
   });
 
   const abilities = {

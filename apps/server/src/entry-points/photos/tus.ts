@@ -43,7 +43,11 @@ interface TusCall extends Pick<BodyReader, 'pieces'> {
 /** In tus this status means "ask for the offset again". */
 const CONFLICT = 409;
 
-async function receive({ storage, pieces, reply, spend }: TusCall, upload: Upload, offset: number): Promise<void> {
+async function receive(
+  { storage, pieces, reply, spend }: TusCall,
+  upload: Upload,
+  offset: number,
+): Promise<void> {
   for await (const piece of pieces) {
     const end = offset + byteCount(piece);
     if (end > upload.lengthBytes) throw new Refusal('invalid_request', 'more bytes than upload-length');

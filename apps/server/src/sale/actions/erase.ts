@@ -8,6 +8,7 @@ import { anonymiseMember, deleteMember, findMember, joinedPools } from '../../su
 import { eraseReportNotes } from '../../subjects/safety/reports';
 import { reviewPhoto } from '../photos/review';
 import { takeOutEntry } from '../stages/take-out-entry';
+import { limitDepartures } from './limit-departures';
 
 async function eraseMember(pool: LockedPool, seat: number): Promise<void> {
   const { stage } = pool.row;
@@ -37,7 +38,9 @@ export const erase: Handler<'erase'> = {
     const { accountId } = caller;
     for (const pool of lockedPools) {
       const member = await findMember(pool, { account_id: accountId });
-      if (member) await eraseMember(pool, member.seat);
+      if (!member) continue;
+      limitDepartures(pool, member.joined_at_ms);
+      await eraseMember(pool, member.seat);
     }
     await enqueue(tx, 'drop_uploads', { accountId });
     await deleteOutcomes(tx, caller);

@@ -2,7 +2,8 @@ import { Refusal } from '@crop-pool/core';
 import type { Handler } from '../../foundation/handlers/handler';
 import { enqueue } from '../../foundation/jobs/enqueue';
 import { deleteEntry } from '../../subjects/entries/entries';
-import { deleteMember } from '../../subjects/membership/members';
+import { deleteMember, findMember } from '../../subjects/membership/members';
+import { limitDepartures } from './limit-departures';
 
 export const leave: Handler<'leave'> = {
   async run({ pool, me: { seat, entry } }) {
@@ -11,6 +12,7 @@ export const leave: Handler<'leave'> = {
       await deleteEntry(pool, seat);
       await enqueue(pool.tx, 'remove_photo', { poolId: pool.id, entryId: entry.id });
     }
+    limitDepartures(pool, (await findMember(pool, { seat }))?.joined_at_ms ?? 0);
     await deleteMember(pool, seat);
     return {};
   },

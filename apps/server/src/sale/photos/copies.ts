@@ -2,6 +2,7 @@ import { PHOTO_SIZES, SECOND_MS } from '@crop-pool/core';
 import type { Sql } from '../../foundation/db/tables';
 import { enqueue } from '../../foundation/jobs/enqueue';
 import type { JobHandlers } from '../../foundation/jobs/runner';
+import { checkOriginal } from './lost';
 
 /** After this long the rest is queued as a new job, so a large pool delays neither other pools nor a shutdown. */
 const MAX_JOB_MS = 2 * SECOND_MS;
@@ -11,7 +12,8 @@ export function queueCopies(db: Sql, poolId: string, fromSeat = 0): Promise<void
 }
 
 /** Makes every size of copy of a pool's photos, before graders ask for them. */
-export const copyPhotos: JobHandlers['copy_photos'] = async ({ db, log, photos }, { poolId, fromSeat }) => {
+export const copyPhotos: JobHandlers['copy_photos'] = async (services, { poolId, fromSeat }) => {
+  const { db, log, photos } = services;
   const startMs = performance.now();
   const entries = await db.sql
     .selectFrom('entries')
@@ -27,6 +29,7 @@ export const copyPhotos: JobHandlers['copy_photos'] = async ({ db, log, photos }
     try {
       for (const size of PHOTO_SIZES) await photos.copy({ poolId, entryId }, size);
     } catch (err) {
+      if ((await checkOriginal(services, { poolId, entryId })) !== 'whole') continue;
       log.warn({ err, poolId }, 'a photo is left to be copied when it is asked for');
     }
   }

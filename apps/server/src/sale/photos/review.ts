@@ -1,3 +1,4 @@
+import type { Row } from '../../foundation/db/tables';
 import { enqueue } from '../../foundation/jobs/enqueue';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { findEntry, updateEntry } from '../../subjects/entries/entries';
@@ -5,6 +6,11 @@ import type { PhotoState } from '../../subjects/entries/tables';
 import { excuseGraders } from '../../subjects/grading/assignments';
 import { findMember } from '../../subjects/membership/members';
 import { photoVerdict } from '../../subjects/safety/reports';
+
+export async function removePhoto(pool: LockedPool, { seat, id }: Row<'entries'>): Promise<void> {
+  await updateEntry(pool, seat, { photo_state: 'removed' });
+  await enqueue(pool.tx, 'remove_photo', { poolId: pool.id, entryId: id });
+}
 
 /**
  * Hides, shows or removes a photo after its reports change or its owner deletes their data. Returns its state, or
@@ -18,8 +24,8 @@ export async function reviewPhoto(pool: LockedPool, seat: number): Promise<Photo
   const state = await photoVerdict(pool, seat, { ownerErased: !owner?.account_id });
   if (state === entry.photo_state) return state;
 
-  await updateEntry(pool, seat, { photo_state: state });
-  if (state === 'removed') await enqueue(pool.tx, 'remove_photo', { poolId: pool.id, entryId: entry.id });
+  if (state === 'removed') await removePhoto(pool, entry);
+  else await updateEntry(pool, seat, { photo_state: state });
   if (state === 'hidden' || state === 'removed') await excuseGraders(pool, seat);
   return state;
 }

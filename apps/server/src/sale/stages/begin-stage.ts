@@ -11,6 +11,7 @@ import { computeMarks } from '../../subjects/grading/marks';
 import { deleteOpeningKeys } from '../../subjects/membership/opening-key';
 import { loadBlocksInPool } from '../../subjects/safety/blocks';
 import { queueCopies } from '../photos/copies';
+import { excuseGradersOfMissingPhotos } from '../photos/lost';
 import { queueNews } from '../push/send';
 
 type Step = (pool: LockedPool) => Promise<void>;
@@ -22,6 +23,7 @@ async function splitAcceptedBid(pool: LockedPool): Promise<void> {
 const ON_END: Partial<Record<Stage, Step>> = {
   seal: deleteOpeningKeys,
   reveal: closeUnrevealed,
+  grading: excuseGradersOfMissingPhotos,
   bidding: (pool) => closeBids(pool, 'passed_over'),
 };
 

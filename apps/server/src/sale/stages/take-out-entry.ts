@@ -14,7 +14,12 @@ import { beginStage } from './begin-stage';
 /** Takes an entry out of the sale, with its vote, its grades and the bids for it. It does not split the shares again. */
 export async function takeOutEntry(pool: LockedPool, seat: number, reason: WithdrawnReason): Promise<void> {
   const noFigures = { qty_kg: null, grade: null, salt: null, marks: null };
-  await updateEntry(pool, seat, { status: 'withdrawn', withdrawn_reason: reason, ...noFigures });
+  await updateEntry(pool, seat, {
+    status: 'withdrawn',
+    withdrawn_reason: reason,
+    withdrawn_at_ms: pool.nowMs,
+    ...noFigures,
+  });
   pool.resendWholeView();
   const { stage } = pool.row;
   if (isBefore(stage, 'grading')) return;

@@ -20,6 +20,7 @@ interface Entries extends SeatKey, Versioned {
   sealed_at_ms: number;
   status: Generated<EntryStatus>;
   withdrawn_reason: WithdrawnReason | null;
+  withdrawn_at_ms: number | null;
   /** This, the grade and the salt are set only while the status is `revealed`. */
   qty_kg: number | null;
   grade: Grade | null;
