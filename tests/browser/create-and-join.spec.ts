@@ -3,6 +3,8 @@ import { newFarmer } from '../support/actors';
 import { expect, test } from '../support/browser';
 import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
+import { atPool } from '../support/screens/at-pool';
+import { unlock } from '../support/screens/identity';
 import { fillPoolForm, join, openPool, poolRow } from '../support/screens/pools';
 import { button, field, row, title } from '../support/screens/words';
 
@@ -27,7 +29,7 @@ test('a pool is created from figures as people type them, on the server’s cale
     premium: '31',
     expected: '1',
   });
-  await expect(page.getByText('KES 1,500.00', { exact: true })).toBeVisible();
+  await expect(row(page, 'Bonus and transport')).toContainText('KES 1,500.00');
   await button(page, 'Create pool').click();
   await expect(page.getByRole('alert')).toContainText(['The least is 2', 'The most is 30']);
   await expectAccessible(page);
@@ -57,6 +59,38 @@ test('a pool is created from figures as people type them, on the server’s cale
   const { seal, reveal, grading } = pool.deadlinesMs;
   // Six in the evening in Nairobi.
   expect([seal % DAY_MS, reveal - seal, grading - reveal]).toEqual([15 * HOUR_MS, HOUR_MS, 2 * DAY_MS]);
+});
+
+test('selling again starts from the old terms, outlives a kill, and can follow the market day', async ({
+  openPhone,
+  server,
+}) => {
+  const terms = { crop: 'Maize', bagKg: 90, collection: 'buyer_collects', transportMinor: 4500n } as const;
+  const sale = await saleAt(server, 'settled', { terms });
+  const me = sale.farmers[0]!;
+  const { page, pin } = await openPhone({ ...atPool(sale), timezoneId: 'Africa/Nairobi' });
+  await row(page, 'Sell again').click();
+  await expect(field(page, 'Crop')).toHaveValue('Maize');
+  await expectAccessible(page);
+  await row(page, 'Dates and market day').click();
+  await page.getByRole('radio', { name: 'Signal only on market day' }).click();
+  await page.getByRole('radio', { name: 'Friday' }).click();
+  await expectAccessible(page);
+  await row(page, 'Bags and collection').click();
+  await field(page, 'Collection place').fill('Call 0712 345 678');
+
+  await page.reload();
+  await unlock(page, pin);
+  await button(page, 'Create pool').click();
+  await expect(page.getByText('Buyers see this, so leave out phone numbers')).toBeInViewport();
+  await expectAccessible(page);
+  await field(page, 'Collection place').fill('Plot 12, km 45');
+  await button(page, 'Create pool').click();
+
+  await expect.poll(async () => (await me.read('pools', {})).pools).toHaveLength(2);
+  const pool = await me.view(page.url().split('/').at(-1)!);
+  expect(pool).toMatchObject({ ...terms, collectionPlace: 'Plot 12, km 45', timeZone: 'Africa/Nairobi' });
+  expect(Object.values(pool.deadlinesMs).map((atMs) => new Date(atMs).getUTCDay())).toEqual([5, 5, 5, 5, 5]);
 });
 
 test('joining names a bad, unknown or closed code, and shows the terms first', async ({

@@ -22,10 +22,13 @@ export async function aTroubledSale(tour: Tour) {
   await tap(t('grading.safety.child_safety.confirm'));
   await see('reported', t('common.receivedByPool'));
   await tap(t('common.close'));
+  await see('photo-hidden', t('grading.notNeeded'));
   await sale.farmers[0]!.gradeAll(poolId);
+  await page.evaluate(() => devPhone.farmer.sync());
+  await tap(t('common.continue'));
   await title(page, t('pool.steps.graded.title')).waitFor();
   await tap(t('grading.safety.open'));
-  await see('graded-sacks', t('grading.safety.whichSack'));
+  await see('graded-sacks', t('grading.photoHidden'));
   await sale.gradeAll();
 
   const bidMinor = priceMinor(200_750);

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { sackPhoto } from '../../../../dev/practice/harvests';
 import { Actor, type ApiFarmer } from '../../actors';
 import type { BuyerPage } from '../../buyer-page';
-import { gradeAll } from '../entry';
+import { gradeAll, scoreSack } from '../entry';
 import { chooseLanguage, choosePin, confirmWords, readPhrase } from '../identity';
 import { backToPool, openPage } from '../in-pool';
 import { fillPoolForm } from '../pools';
@@ -115,11 +115,13 @@ async function sealAndReveal({ t }: Tour, { poolId, me: { page, see, tap }, neig
   await Promise.all(neighbours.map((neighbour) => neighbour.reveal(poolId)));
 }
 
-async function grade({ t }: Tour, { poolId, me: { page, see }, neighbours }: Group) {
+async function grade({ t }: Tour, { poolId, me: { page, see, tap }, neighbours }: Group) {
   await openPage(page, 'grade');
   await page.getByRole('img', { name: t('grading.photo') }).waitFor();
-  await page.getByRole('radio').nth(3).check();
-  await see('grading', t('grading.final'));
+  await see('grading', t('grading.criteria.size.best'));
+  await scoreSack(page);
+  await see('scored', t('grading.save'));
+  await tap(t('grading.save'));
   await gradeAll(page);
   await see('graded', t('pool.stamps.graded'));
 

@@ -1,62 +1,64 @@
-import { isWaiting, pendingActions, sacksToGrade } from '@crop-pool/client';
+import { assignedSacks, isWaiting, pendingActions } from '@crop-pool/client';
 import { isBefore } from '@crop-pool/core';
 import { useState } from 'react';
-import { useT } from '../../hooks';
+import { useDraft, useT } from '../../hooks';
 import { SentStamp, Refusals } from '../../parts/outbox/action-status';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute, Unavailable } from '../../parts/pool/pool-route';
-import { Empty } from '../../ui';
-import { GradedSacks } from './graded-sacks';
+import { Empty, Text } from '../../ui';
 import { SackGrader } from './sack-grader';
-import type { Sack } from './sack-photo';
+import { SackList } from './sack-list';
 import { SafetyDialog } from './safety-dialog';
 
 export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
   const t = useT();
-  const [reporting, setReporting] = useState<Sack | null>(null);
   const { id: poolId, view } = pool;
-  if (view?.myEntry?.status !== 'revealed' || isBefore(view.stage, 'grading') || view.stage === 'cancelled') {
+  const sacks = assignedSacks(pool, outbox);
+  const [reportingId, setReportingId] = useState<string | null>(null);
+  // Only the farmer moves on to the next sack. Otherwise news from the pool could put another under their thumb.
+  const [shownId, setShownId] = useDraft<string | null>('sackId', null);
+  const shown = sacks.find(({ sackId }) => sackId === shownId) ?? sacks.find(({ toGrade }) => toGrade);
+  if (shown && shown.sackId !== shownId) setShownId(shown.sackId);
+
+  const neverBegan =
+    !view || isBefore(view.stage, 'grading') || (view.stage === 'cancelled' && !sacks.length);
+  if (neverBegan || view.myEntry?.status !== 'revealed') {
     return <Unavailable pool={pool} title="stages.grading" notYet="grading.notOpen" />;
   }
 
-  const putAside = pendingActions(outbox, poolId, 'report', 'block').map(({ input }) => input.sackId);
-  const sacks = view.mySacks.map(({ sackId }) => sackId).filter((sackId) => !putAside.includes(sackId));
-  const left = sacksToGrade(pool, outbox);
-  const [sackId] = left;
-  const refusals = <Refusals outbox={outbox} kinds={['grade', 'report', 'block']} />;
+  const reporting = sacks.find(({ sackId }) => sackId === reportingId);
   return (
     <>
-      {sackId ? (
+      {shown ? (
         <SackGrader
-          key={sackId}
+          key={shown.sackId}
           pool={pool}
           view={view}
-          sackId={sackId}
-          title={t('grading.position', { number: sacks.length - left.length + 1, total: sacks.length })}
-          onReport={() => setReporting({ poolId, sackId })}
-        >
-          {refusals}
-        </SackGrader>
+          sack={shown}
+          title={t('grading.position', { number: shown.number, total: sacks.length })}
+          onReport={() => setReportingId(shown.sackId)}
+          onDone={() => setShownId(null)}
+        />
       ) : (
         <PoolPage pool={pool} title={t('stages.grading')} action={<BackToPool poolId={poolId} />}>
-          {refusals}
+          <Refusals outbox={outbox} kinds={['grade', 'report', 'block']} />
           {view.stage === 'grading' ? (
             <Empty icon="star" title={t('pool.steps.graded.title')} text={t('pool.steps.graded.text')}>
               <SentStamp
                 large
-                waiting={pendingActions(outbox, poolId, 'grade').some(isWaiting)}
+                waiting={pendingActions(outbox, poolId, 'grade', 'report', 'block').some(isWaiting)}
                 label={t('pool.stamps.graded')}
               />
             </Empty>
           ) : (
-            <Empty icon="star" title={t('grading.closedTitle')} text={t('grading.closedText')} />
+            <Text variant="heading" level={2}>
+              {t('grading.closedTitle')}
+            </Text>
           )}
-          {sacks.length > 0 && (
-            <GradedSacks sacks={sacks.map((sackId) => ({ poolId, sackId }))} onReport={setReporting} />
-          )}
+          <SackList sacks={sacks} startsOpen={view.stage !== 'grading'} onReport={setReportingId} />
         </PoolPage>
       )}
-      {reporting && <SafetyDialog sack={reporting} outbox={outbox} onClose={() => setReporting(null)} />}
+      {reporting && <SafetyDialog sack={reporting} outbox={outbox} onClose={() => setReportingId(null)} />}
     </>
   );
 });

@@ -1,34 +1,32 @@
-import type { PhotoSize } from '@crop-pool/core';
-import { useCallback, useState, type ReactElement } from 'react';
+import type { AssignedSack } from '@crop-pool/client';
+import { useState, type ReactElement } from 'react';
 import { Animated, Image, ScrollView, View } from 'react-native';
-import { useFarmer, useFetched, useT, type Loaded } from '../../hooks';
-import { Button, IconButton, Loading, makeStyles, size, space, Text } from '../../ui';
+import { useT, type Loaded } from '../../hooks';
+import { useSackPhoto } from '../../parts/pool/sack-thumbnail';
+import { Button, Icon, IconButton, Loading, makeStyles, size, space, Text } from '../../ui';
 import { useZoom } from './use-zoom';
 
-export interface Sack {
-  poolId: string;
-  sackId: string;
-}
-
-/** With no size, nothing is fetched. */
-export function useSackPhoto({ poolId, sackId }: Sack, size: PhotoSize | null): Loaded<string | undefined> {
-  const farmer = useFarmer();
-  return useFetched(
-    useCallback(
-      async () => (size ? farmer.photo(poolId, sackId, size) : undefined),
-      [farmer, poolId, sackId, size],
-    ),
-  );
+interface SackPhotoProps {
+  sack: AssignedSack;
+  photo: Loaded<string | undefined>;
 }
 
 /** Fills its parent. */
-export function SackPhoto({ sack, photo }: { sack: Sack; photo: Loaded<string | undefined> }): ReactElement {
+export function SackPhoto({ sack, photo }: SackPhotoProps): ReactElement {
   const t = useT();
   const styles = useStyles();
+  if (sack.photoHidden) {
+    return (
+      <View style={styles.noPhoto}>
+        <Icon name="flag" size={40} color="inkSoft" />
+        <Text center>{t('grading.photoHidden')}</Text>
+      </View>
+    );
+  }
   if (photo.value) return <Zoomable sack={sack} uri={photo.value} />;
   if (!photo.error) return <Loading />;
   return (
-    <ScrollView contentContainerStyle={styles.failed}>
+    <ScrollView contentContainerStyle={styles.noPhoto}>
       <Text role="alert" center>
         {photo.code === 'offline' ? t('grading.photoOffline') : photo.error}
       </Text>
@@ -37,7 +35,7 @@ export function SackPhoto({ sack, photo }: { sack: Sack; photo: Loaded<string | 
   );
 }
 
-function Zoomable({ sack, uri }: { sack: Sack; uri: string }): ReactElement {
+function Zoomable({ sack, uri }: { sack: AssignedSack; uri: string }): ReactElement {
   const t = useT();
   const styles = useStyles();
   // The full photo costs many times the data, so it waits until the farmer looks closer.
@@ -54,7 +52,7 @@ function Zoomable({ sack, uri }: { sack: Sack; uri: string }): ReactElement {
           ) : null}
         </Animated.View>
       </View>
-      {zoom.isZoomed && !full.value && (
+      {closer && zoom.isZoomed && !full.value && (
         <Text role="status" variant="note" style={[styles.chip, styles.status]}>
           {t(full.error ? 'grading.notSharper' : 'grading.sharpening')}
         </Text>
@@ -80,7 +78,7 @@ function Zoomable({ sack, uri }: { sack: Sack; uri: string }): ReactElement {
 }
 
 const useStyles = makeStyles((colors) => ({
-  failed: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg },
+  noPhoto: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg },
   frame: {
     flex: 1,
     overflow: 'hidden',

@@ -1,12 +1,17 @@
-import { isWaiting, type Outbox } from '@crop-pool/client';
+import {
+  isSackBlocked,
+  isWaiting,
+  type AssignedSack,
+  type Outbox,
+  type QueuedAction,
+} from '@crop-pool/client';
 import { fields, REPORT_KINDS } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useFarmer, useT } from '../../hooks';
+import { useAction, useFarmer, useFarmerState, useT } from '../../hooks';
 import { problemText, textFault } from '../../i18n';
 import { SentStamp } from '../../parts/outbox/action-status';
-import { Dialog, Field, Notice, Row, space, Text, type IconName } from '../../ui';
-import type { Sack } from './sack-photo';
+import { Dialog, Field, FieldError, Notice, Row, space, type IconName } from '../../ui';
 
 const CONCERNS = [...REPORT_KINDS, 'block'] as const;
 type Concern = (typeof CONCERNS)[number];
@@ -14,80 +19,85 @@ type Concern = (typeof CONCERNS)[number];
 const ICONS: Record<Concern, IconName> = { unsafe: 'flag', child_safety: 'warning', block: 'block' };
 
 interface SafetyDialogProps {
-  sack: Sack;
+  sack: AssignedSack;
   outbox: Outbox;
   onClose(): void;
 }
 
+function lastAction(outbox: Outbox, sackId: string, concern: Concern): QueuedAction | undefined {
+  return outbox.findLast(({ kind, input }) => {
+    if (kind !== 'report' && kind !== 'block') return false;
+    return input.sackId === sackId && (kind === 'report' ? input.kind : kind) === concern;
+  });
+}
+
+/** Everything that can be done about one sack. After each, the farmer is back here with the others still on offer. */
 export function SafetyDialog({ sack, outbox, onClose }: SafetyDialogProps): ReactElement {
   const t = useT();
-  const farmer = useFarmer();
-  const [concern, setConcern] = useState<Concern>();
-  const [note, setNote] = useState('');
-  const [requestId, setRequestId] = useState<string>();
-  const noteFault = textFault(t, fields.note, note);
-  const send = useAction(async (kind: Concern) => {
-    if (kind === 'block') setRequestId(await farmer.queue('block', sack));
-    else if (!noteFault)
-      setRequestId(await farmer.queue('report', { ...sack, kind, note: fields.note.parse(note) }));
-  });
+  const [raising, setRaising] = useState<Concern | null>(null);
+  const isBlocked = useFarmerState((state) => isSackBlocked(state, sack));
+  if (raising) return <ConcernDialog sack={sack} concern={raising} onClose={() => setRaising(null)} />;
 
-  if (!concern) {
-    return (
-      <Dialog open title={t('grading.safety.open')} text={t('grading.safety.private')} onClose={onClose}>
-        {/* Lays the last row's line over the one above the dialog's buttons, so that only one shows. */}
-        <View style={{ marginBottom: -space.lg - 1 }}>
-          {CONCERNS.map((kind) => (
-            <Row
-              key={kind}
-              icon={ICONS[kind]}
-              label={t(`grading.safety.${kind}.title`)}
-              onPress={() => setConcern(kind)}
-            />
-          ))}
-        </View>
-      </Dialog>
-    );
-  }
-  const title = t(`grading.safety.${concern}.title`);
-  const danger = concern === 'child_safety' && (
-    <Notice tone="caution" icon="phone" text={t('grading.safety.danger')} />
-  );
-  if (requestId) {
-    const action = outbox.find((queued) => queued.requestId === requestId);
-    return (
-      <Dialog open title={title} onClose={onClose}>
-        {action?.status === 'refused' ? (
-          <Notice tone="danger" text={problemText(t, action.lastError ?? 'unexpected')} />
-        ) : (
-          <>
-            <SentStamp
-              large
-              waiting={action !== undefined && isWaiting(action)}
-              label={t('common.receivedByPool')}
-            />
-            <Text>{t(`grading.safety.${concern}.done`)}</Text>
-          </>
+  const concernRow = (concern: Concern): ReactElement => {
+    const action = lastAction(outbox, sack.sackId, concern);
+    const row = { icon: ICONS[concern], label: t(`grading.safety.${concern}.title`) };
+    const isDone = concern === 'block' ? isBlocked : sack.myReports.includes(concern);
+    return isDone ? (
+      <Row key={concern} {...row} note={t(`grading.safety.${concern}.done`)}>
+        <SentStamp waiting={action !== undefined && isWaiting(action)} label={t('common.receivedByPool')} />
+      </Row>
+    ) : (
+      <Row key={concern} {...row} onPress={() => setRaising(concern)}>
+        {action?.status === 'refused' && (
+          <FieldError error={problemText(t, action.lastError ?? 'unexpected')} />
         )}
-        {danger}
-      </Dialog>
+      </Row>
     );
-  }
+  };
+  return (
+    <Dialog open title={t('grading.safety.open')} text={t('grading.safety.private')} onClose={onClose}>
+      {sack.myReports.includes('child_safety') && <DangerNotice />}
+      {/* Lays the last row's line over the one above the dialog's buttons, so that only one shows. */}
+      <View style={{ marginBottom: -space.lg - 1 }}>{CONCERNS.map(concernRow)}</View>
+    </Dialog>
+  );
+}
+
+function DangerNotice(): ReactElement {
+  const t = useT();
+  return <Notice tone="caution" icon="phone" text={t('grading.safety.danger')} />;
+}
+
+interface ConcernDialogProps extends Omit<SafetyDialogProps, 'outbox'> {
+  concern: Concern;
+}
+
+function ConcernDialog({ sack: { poolId, sackId }, concern, onClose }: ConcernDialogProps): ReactElement {
+  const t = useT();
+  const farmer = useFarmer();
+  const [note, setNote] = useState('');
+  const noteFault = textFault(t, fields.note, note);
+  const send = useAction(async () => {
+    if (noteFault) return;
+    if (concern === 'block') await farmer.queue('block', { poolId, sackId });
+    else await farmer.queue('report', { poolId, sackId, kind: concern, note });
+    onClose();
+  });
   return (
     <Dialog
       open
-      title={title}
+      title={t(`grading.safety.${concern}.title`)}
       text={t(`grading.safety.${concern}.text`)}
       confirm={{
         tone: 'danger',
         icon: ICONS[concern],
         label: t(`grading.safety.${concern}.confirm`),
         busy: send.busy,
-        onPress: () => send.run(concern),
+        onPress: send.run,
       }}
       onClose={onClose}
     >
-      {danger}
+      {concern === 'child_safety' && <DangerNotice />}
       {concern !== 'block' && (
         <Field
           multiline

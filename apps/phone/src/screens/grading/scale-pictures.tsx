@@ -59,7 +59,13 @@ const DRAWINGS: Record<Criterion, Record<ScaleEnd, Drawing>> = {
   },
 };
 
-export function ScalePicture({ criterion, end }: { criterion: Criterion; end: ScaleEnd }): ReactElement {
+interface ScalePictureProps {
+  criterion: Criterion;
+  end: ScaleEnd;
+  height?: number;
+}
+
+export function ScalePicture({ criterion, end, height = 40 }: ScalePictureProps): ReactElement {
   const colors = useColors();
   const { bodies, lines, ink } = DRAWINGS[criterion][end];
   const pen = {
@@ -70,7 +76,7 @@ export function ScalePicture({ criterion, end }: { criterion: Criterion; end: Sc
   } as const;
   return (
     <View aria-hidden>
-      <Svg width={58} height={40} viewBox="0 0 64 44">
+      <Svg width={(height * 64) / 44} height={height} viewBox="0 0 64 44">
         <Path d={bodies} fill={colors.giltWash} {...pen} />
         <Path d={lines} fill="none" {...pen} />
         {ink ? <Path d={ink} fill={colors.action} {...pen} /> : null}

@@ -2,7 +2,7 @@ import type { Criterion } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../hooks';
-import { Choice, Column, FieldError, Pinned, space, Text } from '../../ui';
+import { Choice, Column, space, Text } from '../../ui';
 import { ScalePicture, type ScaleEnd } from './scale-pictures';
 
 const SCORES = [1, 2, 3, 4, 5];
@@ -11,12 +11,10 @@ const ENDS: Record<number, ScaleEnd> = { 1: 'worst', 5: 'best' };
 interface ScoreScaleProps {
   criterion: Criterion;
   score: number | undefined;
-  missing: boolean;
   onChange(score: number): void;
 }
 
-/** Large text is capped here, so that a whole scale still fits under the photo. */
-export function ScoreScale({ criterion, score, missing, onChange }: ScoreScaleProps): ReactElement {
+export function ScoreScale({ criterion, score, onChange }: ScoreScaleProps): ReactElement {
   const t = useT();
   const name = t(`grading.criteria.${criterion}.name`);
   const options = SCORES.map((value) => {
@@ -27,27 +25,24 @@ export function ScoreScale({ criterion, score, missing, onChange }: ScoreScalePr
     return { value, label: String(value), spokenLabel };
   });
   return (
-    <Pinned>
-      <Column gap="xs">
-        <View style={styles.ends}>
-          <ScalePicture criterion={criterion} end="worst" />
-          <Text variant="strong" center style={styles.words}>
-            {name}
-          </Text>
-          <ScalePicture criterion={criterion} end="best" />
-        </View>
-        <Choice segmented hideLabel label={name} options={options} value={score} onChange={onChange} />
-        <View aria-hidden style={styles.ends}>
-          <Text variant="note" spoken={null} style={styles.words}>
-            {t(`grading.criteria.${criterion}.worst`)}
-          </Text>
-          <Text variant="note" spoken={null} style={styles.words}>
-            {t(`grading.criteria.${criterion}.best`)}
-          </Text>
-        </View>
-        <FieldError error={missing ? t('grading.scoreMissing') : null} />
-      </Column>
-    </Pinned>
+    <Column gap="xs">
+      <View style={styles.ends}>
+        <ScalePicture criterion={criterion} end="worst" />
+        <Text variant="strong" center style={styles.words}>
+          {name}
+        </Text>
+        <ScalePicture criterion={criterion} end="best" />
+      </View>
+      <Choice segmented hideLabel label={name} options={options} value={score} onChange={onChange} />
+      <View aria-hidden style={styles.ends}>
+        <Text variant="note" spoken={null} style={styles.words}>
+          {t(`grading.criteria.${criterion}.worst`)}
+        </Text>
+        <Text variant="note" spoken={null} style={styles.words}>
+          {t(`grading.criteria.${criterion}.best`)}
+        </Text>
+      </View>
+    </Column>
   );
 }
 

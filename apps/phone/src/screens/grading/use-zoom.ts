@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Animated, Image, type GestureResponderEvent, type ViewProps, type ViewStyle } from 'react-native';
 import {
   followFingers,
   fingersAt,
+  fullWidth,
   MAX_SCALE,
   WHOLE_PHOTO,
   zoomBy,
@@ -20,29 +21,44 @@ export interface Zooming {
   zoomBy(factor: number): void;
 }
 
-/** Pinch and drag. Fingers move the photo without a render. */
+/** Pinch and drag. Fingers move the photo without a render. `onZoomIn` runs as it grows past its first size. */
 export function useZoom(photoUri: string, onZoomIn: () => void): Zooming {
   const [offset] = useState(() => new Animated.ValueXY());
   const [scale] = useState(() => new Animated.Value(1));
   const [isZoomed, setZoomed] = useState(false);
   const [isLargest, setLargest] = useState(false);
   const zoom = useRef(WHOLE_PHOTO);
+  const wasMoved = useRef(false);
   const frame = useRef<Frame>({ width: 0, height: 0 });
   const middle = useRef({ x: 0, y: 0 });
   const fingers = useRef<Fingers | null>(null);
 
-  useEffect(() => {
-    Image.getSize(photoUri, (width, height) => (frame.current.photoAspect = width / height));
-  }, [photoUri]);
-
   const show = (next: Zoom): void => {
-    if (zoom.current.scale === 1 && next.scale > 1) onZoomIn();
     zoom.current = next;
     offset.setValue(next);
     scale.setValue(next.scale);
     setZoomed(next.scale > 1);
     setLargest(next.scale === MAX_SCALE);
   };
+
+  const move = (next: Zoom): void => {
+    const firstScale = fullWidth(frame.current).scale;
+    if (zoom.current.scale <= firstScale && next.scale > firstScale) onZoomIn();
+    wasMoved.current = true;
+    show(next);
+  };
+
+  const measure = (measured: Partial<Frame>): void => {
+    Object.assign(frame.current, measured);
+    if (!wasMoved.current) show(fullWidth(frame.current));
+  };
+
+  const onPhotoSize = useEffectEvent((width: number, height: number) =>
+    measure({ photoAspect: width / height }),
+  );
+  useEffect(() => {
+    Image.getSize(photoUri, (width, height) => onPhotoSize(width, height));
+  }, [photoUri]);
 
   const readFingers = ({ nativeEvent }: GestureResponderEvent): void => {
     const [first, second] = nativeEvent.touches.map(({ pageX, pageY }) => ({
@@ -53,7 +69,7 @@ export function useZoom(photoUri: string, onZoomIn: () => void): Zooming {
   };
 
   const frameProps: ViewProps = {
-    onLayout: ({ nativeEvent }) => Object.assign(frame.current, nativeEvent.layout),
+    onLayout: ({ nativeEvent }) => measure(nativeEvent.layout),
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant: ({ nativeEvent: { pageX, pageY, locationX, locationY } }) => {
@@ -66,7 +82,7 @@ export function useZoom(photoUri: string, onZoomIn: () => void): Zooming {
     onResponderMove: (event) => {
       const from = fingers.current;
       readFingers(event);
-      if (from && fingers.current) show(followFingers(zoom.current, from, fingers.current, frame.current));
+      if (from && fingers.current) move(followFingers(zoom.current, from, fingers.current, frame.current));
     },
   };
 
@@ -75,6 +91,6 @@ export function useZoom(photoUri: string, onZoomIn: () => void): Zooming {
     photoStyle: { transform: [...offset.getTranslateTransform(), { scale }] },
     isZoomed,
     isLargest,
-    zoomBy: (factor) => show(zoomBy(zoom.current, factor, frame.current)),
+    zoomBy: (factor) => move(zoomBy(zoom.current, factor, frame.current)),
   };
 }

@@ -26,6 +26,12 @@ export const MAX_SCALE = 8;
 
 const clamp = (value: number, min: number, max: number): number => Math.min(Math.max(value, min), max);
 
+/** How a photo is first shown: as wide as the frame, though a tall one then runs past its top and bottom. */
+export function fullWidth({ width, height, photoAspect }: Frame): Zoom {
+  if (!photoAspect || !height) return WHOLE_PHOTO;
+  return { ...WHOLE_PHOTO, scale: clamp(width / (height * photoAspect), 1, MAX_SCALE) };
+}
+
 export function fingersAt([first, second = first]: readonly [Point, Point?]): Fingers {
   return {
     x: (first.x + second.x) / 2,

@@ -1,65 +1,80 @@
-import { waitingActions } from '@crop-pool/client';
-import { useCallback, useState, type ReactElement } from 'react';
+import { assignedSacks, listedBlocks, waitingActions, type ListedBlock } from '@crop-pool/client';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useFarmer, useFarmerState, useFormat, useLoad, useT } from '../../hooks';
+import { useAction, useFarmer, useFarmerState, useFetched, useFormat, useT } from '../../hooks';
 import { ActionRow } from '../../parts/outbox/action-row';
-import { Button, Empty, Failed, Loading, Notice, Row, Screen, Text } from '../../ui';
+import { NoThumbnail, SackThumbnail } from '../../parts/pool/sack-thumbnail';
+import { Button, Empty, Failed, FieldError, LinkBanner, Loading, Row, Screen, Stamp, Text } from '../../ui';
 
 export function BlockedScreen(): ReactElement {
   const t = useT();
-  const unsent = useFarmerState(({ outbox }) =>
-    waitingActions(outbox).filter(({ kind }) => kind === 'block' || kind === 'unblock'),
-  );
+  const farmer = useFarmer();
+  const fetched = useFetched(useCallback(() => farmer.blocks(), [farmer]));
+  const state = useFarmerState(({ blocks, outbox, pools }) => ({ blocks, outbox, pools }));
+  const blocks = listedBlocks(state);
+  const unblocks = waitingActions(state.outbox).filter(({ kind }) => kind === 'unblock');
+
+  function withNoBlocks(): ReactElement {
+    if (state.blocks) {
+      return (
+        <Empty
+          icon="people"
+          title={t('settings.blocked.emptyTitle')}
+          text={t('settings.blocked.emptyText')}
+        />
+      );
+    }
+    return fetched.error ? <Failed text={fetched.error} onRetry={fetched.reload} /> : <Loading />;
+  }
+
   return (
-    <Screen title={t('settings.blocked.title')}>
-      {unsent.map((action) => (
-        <ActionRow key={action.requestId} action={action} showPool />
+    <Screen title={t('settings.blocked.title')} banner={<LinkBanner />}>
+      {blocks.length > 0 ? (
+        <View>
+          <Text>{t('settings.blocked.intro')}</Text>
+          {blocks.map((block) => (
+            <BlockRow key={block.id ?? block.sackId} block={block} />
+          ))}
+        </View>
+      ) : (
+        withNoBlocks()
+      )}
+      {unblocks.map((action) => (
+        <ActionRow key={action.requestId} action={action} />
       ))}
-      {/* The list is read again when a block reaches the server. */}
-      <Blocks key={unsent.filter(({ kind }) => kind === 'block').length} />
     </Screen>
   );
 }
 
-function Blocks(): ReactElement {
+/** Sacks are graded unnamed, so a block is known by its photo and its time. */
+function BlockRow({
+  block: { id, poolId, sackId, crop, blockedAtMs },
+}: {
+  block: ListedBlock;
+}): ReactElement {
   const t = useT();
   const format = useFormat();
   const farmer = useFarmer();
-  const list = useLoad(useCallback(() => farmer.blocks(), [farmer]));
-  const [undone, setUndone] = useState(() =>
-    waitingActions(farmer.store.getState().outbox).flatMap(({ kind, input }) =>
-      kind === 'unblock' ? input.blockId : [],
-    ),
-  );
-  const unblock = useAction(async (blockId: string) => {
-    await farmer.queue('unblock', { blockId });
-    setUndone([...undone, blockId]);
-  });
-
-  if (list.error) return <Failed text={list.error} onRetry={list.reload} />;
-  if (!list.value) return <Loading />;
-  const blocks = list.value.filter(({ id }) => !undone.includes(id));
-  if (blocks.length === 0) {
-    return (
-      <Empty icon="people" title={t('settings.blocked.emptyTitle')} text={t('settings.blocked.emptyText')} />
-    );
-  }
+  const { pool, outbox } = useFarmerState(({ pools, outbox }) => ({ pool: pools[poolId ?? ''], outbox }));
+  const sacks = pool ? assignedSacks(pool, outbox) : [];
+  const sack = sacks.find((each) => each.sackId === sackId);
+  const unblock = useAction((blockId: string) => farmer.queue('unblock', { blockId }));
+  const notes = [
+    sack && t('grading.position', { number: sack.number, total: sacks.length }),
+    format.dateTime(blockedAtMs),
+  ];
   return (
-    <>
-      <Text>{t('settings.blocked.intro')}</Text>
-      <Notice tone="danger" text={unblock.error} />
-      <View>
-        {blocks.map(({ id, crop, blockedAtMs }) => (
-          <Row
-            key={id}
-            label={t('settings.blocked.farmerIn', { crop })}
-            note={t('settings.blocked.since', { date: format.date(blockedAtMs) })}
-            end={
-              <Button variant="outline" label={t('settings.blocked.undo')} onPress={() => unblock.run(id)} />
-            }
-          />
-        ))}
-      </View>
-    </>
+    <Row
+      start={sack ? <SackThumbnail sack={sack} /> : <NoThumbnail icon="person" />}
+      label={t('settings.blocked.farmerIn', { crop })}
+      note={notes.filter(Boolean).join(' · ')}
+    >
+      {id ? (
+        <Button variant="outline" label={t('settings.blocked.undo')} onPress={() => unblock.run(id)} />
+      ) : (
+        <Stamp kind="pencil" label={t('common.savedOnPhone')} />
+      )}
+      <FieldError error={unblock.error} />
+    </Row>
   );
 }
