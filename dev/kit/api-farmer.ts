@@ -1,5 +1,14 @@
+import { backingInput } from '@crop-pool/client';
 import { applyPoolUpdate, commit, entrySalt, signNonce, uploadPath, UPLOADS_PATH } from '@crop-pool/core';
-import type { CommandInput, CommandResult, Grade, Identity, PoolView, Scores } from '@crop-pool/core';
+import type {
+  CommandInput,
+  CommandResult,
+  Grade,
+  Identity,
+  PoolView,
+  Proposal,
+  Scores,
+} from '@crop-pool/core';
 import { hash, randomUUID } from 'node:crypto';
 import { Actor, type Endpoint, type Reply, type RequestParts } from './actor';
 import { identityOf, newPhrase } from './identity';
@@ -95,6 +104,11 @@ export class ApiFarmer extends Actor {
 
   reveal(poolId: string): Promise<CommandResult<'reveal'>> {
     return this.do('reveal', this.openings.get(poolId) as CommandInput<'reveal'>);
+  }
+
+  /** Makes or backs a proposal in the pool as it now stands, or takes that back. */
+  async back(poolId: string, proposal: Proposal, backed = true): Promise<void> {
+    await this.do('back', backingInput(await this.view(poolId), proposal, backed));
   }
 
   /** With a version as `since`, the server leaves the rest of the pool out of its answer. */

@@ -17,7 +17,7 @@ function wasRefused({ phone, view }: NeighbourInPool, { kind, input }: Action): 
 
 /** Has the neighbours and the practice buyers act on every change. Returns the function that stops them. */
 export function actOnChanges(everyone: Neighbours, serverUrl: string): () => Promise<void> {
-  const poolIdsBidFor = new Set<string>();
+  const lotsBidFor = new Set<string>();
   let passes = Promise.resolve();
   let isPassQueued = false;
 
@@ -31,8 +31,9 @@ export function actOnChanges(everyone: Neighbours, serverUrl: string): () => Pro
     );
 
     const awaitsBids = view.stage === 'bidding' && peopleIn(pool).length > 0 && practiceBidCount(view) === 0;
-    if (!awaitsBids || poolIdsBidFor.has(view.id)) return;
-    poolIdsBidFor.add(view.id);
+    const lot = [view.id, view.round, view.lot?.totalKg].join();
+    if (!awaitsBids || lotsBidFor.has(lot)) return;
+    lotsBidFor.add(lot);
     for (let buyer = 1; buyer <= OPENING_BIDS; buyer++) await placePracticeBid(serverUrl, view, buyer);
   }
 

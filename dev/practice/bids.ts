@@ -6,7 +6,7 @@ const FIRST_PRICE_PER_KG = 92;
 const PRICE_STEP_PER_KG = 4;
 
 export function practiceBidCount({ bids }: PoolView): number {
-  return bids.filter(({ label }) => label.startsWith(LABEL)).length;
+  return bids.filter(({ label, status }) => label.startsWith(LABEL) && status !== 'lapsed').length;
 }
 
 /** Bids through the buyer's API. Each practice buyer offers a little more than the one before. */

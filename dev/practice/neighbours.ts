@@ -1,4 +1,4 @@
-import { refusedActions } from '@crop-pool/client';
+import { myMember, refusedActions } from '@crop-pool/client';
 import { MINUTE_MS, PHRASE_ENTROPY_BYTES, phraseFromEntropy } from '@crop-pool/core';
 import type { MemberView, PoolView } from '@crop-pool/core';
 import { createHmac } from 'node:crypto';
@@ -30,7 +30,8 @@ export interface PracticePool {
 /** The members who are not practice neighbours. */
 export function peopleIn({ view, neighbours }: PracticePool): MemberView[] {
   return view.members.filter(
-    ({ seat, alias }) => alias !== null && !neighbours.some((neighbour) => neighbour.view.mySeat === seat),
+    ({ seat, alias, removed }) =>
+      alias !== null && !removed && !neighbours.some((neighbour) => neighbour.view.mySeat === seat),
   );
 }
 
@@ -63,7 +64,7 @@ export class Neighbours extends EventEmitter<{ change: [] }> {
       const pool = phone.pool(poolId);
       if (!pool || refusedActions(phone.state().outbox, poolId).some(({ kind }) => kind === 'join')) continue;
       if (!pool.view) return undefined;
-      neighbours.push({ number, phone, view: pool.view });
+      if (!myMember(pool)?.removed) neighbours.push({ number, phone, view: pool.view });
     }
     return neighbours[0] && { view: neighbours[0].view, neighbours };
   }

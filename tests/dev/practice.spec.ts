@@ -1,3 +1,4 @@
+import { backingInput } from '@crop-pool/client';
 import { awaitingMyConfirmation, sacksToGrade, type Step } from '@crop-pool/client';
 import { Buyer, termsFrom } from '../../dev/kit';
 import { startPractice, type Practice } from '../../dev/practice/practice';
@@ -125,6 +126,13 @@ test("neighbours fill a person's own pool, and back a request for more time", as
   await expect.poll(() => person.view().extensionCount, QUICKLY).toBe(1);
   await person.grade();
   await person.reach('vote');
+  await expect.poll(() => person.view().bids, QUICKLY).toHaveLength(2);
+
+  await phone.farmer.queue('back', backingInput(person.view(), { kind: 'remove', seat: 2 }));
+  const statuses = () => person.view().bids.map(({ status }) => status);
+  await expect.poll(statuses, QUICKLY).toEqual(['lapsed', 'lapsed', 'open', 'open']);
+  await phone.farmer.queue('vote', { poolId, bidId: 4 });
+  await person.reach('record');
 });
 
 test("the buyer's pool accepts a bid only when told to", async ({ begin, server }) => {

@@ -74,7 +74,7 @@ const RULES: { [Kind in ProposalKind]: DecisionRule<ProposalOf<Kind>> } = {
       // Some kg must count afterwards, or there would be nothing to share the price by.
       members.some((member) => (member.seat === seat ? deliveredKg : member.confirmedKg)),
     isAlreadySo: ({ members }, { seat, deliveredKg }) =>
-      members.some((member) => member.seat === seat && member.confirmedKg === deliveredKg),
+      members.some((member) => member.seat === seat && (member.confirmedKg ?? 0) === deliveredKg),
     headsNeeded: overHalf,
   },
 };

@@ -1,10 +1,12 @@
-import { Refusal } from '@crop-pool/core';
 import type { Proposal, ProposalKind, ProposalOf } from '@crop-pool/core';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { recordDecision } from '../../subjects/decisions/backings';
 import { addDays } from '../../subjects/decisions/more-time';
+import { updateAllocation } from '../../subjects/delivery/allocation';
+import { countLateWeight } from '../../subjects/delivery/settle-weights';
 import { loadOpenProposals } from '../decisions/open-proposals';
 import { beginRound } from './begin-round';
+import { beginStage } from './begin-stage';
 import { removeMember } from './remove-member';
 
 type Effect<P> = (pool: LockedPool, proposal: P) => Promise<void>;
@@ -13,14 +15,19 @@ const EFFECTS: { [Kind in ProposalKind]: Effect<ProposalOf<Kind>> } = {
   more_time: async (pool, { days }) => addDays(pool, days),
   remove: (pool, { seat }) => removeMember(pool, seat),
   new_round: beginRound,
-  payout: () => Promise.reject(new Refusal('proposal_closed')),
-  correction: () => Promise.reject(new Refusal('proposal_closed')),
+  // The agreed figures are read from the decision's own record.
+  payout: async () => {},
+  async correction(pool, { seat, deliveredKg }) {
+    await countLateWeight(pool, seat, deliveredKg);
+    if (pool.row.stage === 'settled') await updateAllocation(pool);
+    else await beginStage(pool, { to: 'settled' });
+  },
 };
 
-/** Carries out each proposal that has the backing it needs. One decision can change the heads, so each is followed by a recount. */
+/** Carries out each proposal that has enough backing. A decision can change the heads, so a recount follows each. */
 export async function carryOutDecisions(pool: LockedPool): Promise<void> {
-  const { proposal } =
-    (await loadOpenProposals(pool.tx, pool.row, pool.nowMs)).find(({ agreed }) => agreed) ?? {};
+  const open = await loadOpenProposals(pool.tx, pool.row, pool.nowMs);
+  const proposal = open.find(({ agreed }) => agreed)?.proposal;
   if (!proposal) return;
   await recordDecision(pool, proposal);
   await (EFFECTS[proposal.kind] as Effect<Proposal>)(pool, proposal);
