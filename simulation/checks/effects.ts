@@ -129,6 +129,7 @@ export const EFFECTS: { [Name in PoolCommand]: (context: CommandContext<Name>) =
   // No simulated farmer sends these two.
   back() {},
   withdrawEntry() {},
+  phonedBid() {},
   allocate() {},
   notify() {},
   erase({ model, me }) {

@@ -60,7 +60,9 @@ const STORED_POOL = `
             and b.state = concat_ws(' ', pools.round, stage, extension_count)) as "wantsMoreTime",
         case when id is not null
           then json_build_object('entryId', id, 'commitment', commitment, 'photoHash', photo_hash) end as sealed,
-        status, qty_kg as "revealedKg", bid_id as "voteBidId", recorded_kg as "recordedKg",
+        status, qty_kg as "revealedKg",
+        (select id from bids where pool_id = $1 and id = bid_id and status in ('open', 'accepted')) as "voteBidId",
+        recorded_kg as "recordedKg",
         confirmed_kg as "confirmedKg"
       from members left join entries using (pool_id, seat)
         left join votes using (pool_id, seat) left join weights using (pool_id, seat)
@@ -69,7 +71,7 @@ const STORED_POOL = `
       select id, amount_minor::text as "amountMinor", receipt_token as "receiptToken",
         valid_until_ms as "validUntilMs", status,
         (select coalesce(sum(qty_kg), 0) from votes join entries using (pool_id, seat)
-          where pool_id = $1 and bid_id = bids.id) as "votedKg"
+          where pool_id = $1 and bid_id = bids.id and bids.status in ('open', 'accepted')) as "votedKg"
       from bids where pool_id = $1 order by id) r)) as bids,
     to_json(array(select r from (
       select grader_seat as grader, sack_seat as sack, sack_id as "sackId", a.status

@@ -5,7 +5,7 @@ import { expect, test, type TestServer } from '../support/server';
 
 /** An address for each kind of page, with long names and large figures. */
 async function everyPage(server: TestServer) {
-  const terms = { crop: 'W'.repeat(40), currency: 'TZS' };
+  const terms = { crop: 'W'.repeat(40), currency: 'TZS', bagKg: 90, collectionPlace: 'P'.repeat(80) };
   const open = await saleAt(server, 'bidding', { terms });
   const { farmers, buyerUrl: lot } = open;
   const early = await saleAt(server, 'seal', { terms, farmers });
@@ -21,6 +21,8 @@ async function everyPage(server: TestServer) {
     faults: `${lot}/review?amount=5k&kg=1`,
     review: `${lot}/review?amount=1&label=Mill`,
     receipt,
+    ownBid: receipt.replace('/r/', '?receipt='),
+    forget: `${receipt}/forget`,
     withdraw: `${receipt}/withdraw`,
     find: `${lot}/find?receipt=x`,
     won: `${sold.buyerUrl}/r/${won.receiptToken}`,

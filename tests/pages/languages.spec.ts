@@ -56,6 +56,8 @@ test.describe('from a Spanish browser', () => {
     await expect(page.locator('bdi [dir=ltr]')).toHaveText('0100 123 4567');
     await buyer.withdrawBid();
     await buyer.press((words) => words.toLot);
+    await buyer.press((words) => words.forget.link);
+    await buyer.press((words) => words.forget.confirm);
     await buyer.press((words) => words.find.link);
     await page.getByRole('textbox').fill(receiptToken);
     await buyer.press((words) => words.find.submit);

@@ -14,7 +14,7 @@ test('before bidding the link shows only the crop and when to come back; then th
 
   await page.goto(buyerUrl);
   await expect(page.getByRole('heading')).toHaveText(['Beans', 'Bidding has not opened yet']);
-  await expect(page.locator('time')).toHaveAttribute(
+  await expect(page.locator('time').first()).toHaveAttribute(
     'datetime',
     new Date(terms.deadlinesMs.grading).toISOString(),
   );
@@ -86,7 +86,15 @@ test('a pool of 500 stays within 15 KB a page, and every photo can be reached', 
     sale.poolId,
     LIMITS.members,
   );
-  for (const path of [...LANGUAGES.map((language) => `?lang=${language}`), '/photos?page=2&lang=hi']) {
+  const { receiptToken } = await sale.buyer.bid(9_000_000n);
+  await server.rows(
+    "update pools set bag_kg = 90, collection = 'buyer_collects', collection_place = $1",
+    'ग'.repeat(80),
+  );
+  for (const path of [
+    ...LANGUAGES.map((language) => `?lang=${language}&receipt=${receiptToken}`),
+    '/photos?page=2&lang=hi',
+  ]) {
     const sizes = await (await page.goto(sale.buyerUrl + path))!.request().sizes();
     expect(sizes.responseHeadersSize + sizes.responseBodySize, path).toBeLessThan(15_000);
   }

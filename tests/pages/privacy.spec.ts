@@ -6,11 +6,11 @@ test('no answer tells of a farmer or a rival, and each carries the guarding head
   sale,
   server,
 }) => {
-  const rival = await sale.bid(7_654_321n, 'Rival depot');
+  const rival = await sale.buyer.bid(7_654_321n, { label: 'Rival depot', phone: '000 111 222' });
   const { bidId, receiptToken } = await sale.bid();
   const entries = await server.rows('select * from entries');
   const secrets = [
-    ...[sale.code, sale.poolId, rival.receiptToken, 'Rival depot', '76,543', '7654321'],
+    ...[sale.code, sale.poolId, rival.receiptToken, 'Rival depot', '000 111 222', '76,543', '7654321'],
     ...sale.farmers.flatMap(({ alias, farmerId }) => [alias, farmerId]),
     ...entries.flatMap((entry) => [entry.id, entry.commitment, entry.photo_hash, `${entry.qty_kg}\u00a0kg`]),
   ];
@@ -26,6 +26,8 @@ test('no answer tells of a farmer or a rival, and each carries the guarding head
     '/find',
     receipt,
     `${receipt}/withdraw`,
+    `${receipt}/forget`,
+    `?receipt=${receiptToken}`,
     '/x',
   ];
 
@@ -70,7 +72,19 @@ test("users' text stays text, and a mangled address changes nothing", async ({ p
   await expect(page.locator('i, img')).toHaveCount(0);
   expect((await sale.view()).bids[0]!.label).toBe(label);
 
-  const names = ['amount', 'minor', 'label', 'hours', 'kg', 'draft', 'receipt', 'page', 'lang'];
+  const names = [
+    'amount',
+    'minor',
+    'per',
+    'label',
+    'phone',
+    'hours',
+    'kg',
+    'draft',
+    'receipt',
+    'page',
+    'lang',
+  ];
   for (const value of [
     '%00',
     '%ED%A0%80',
@@ -88,7 +102,9 @@ test("users' text stays text, and a mangled address changes nothing", async ({ p
         `/find?receipt=${value}`,
         `/photos?page=${value}`,
         `/photos/${value}/list`,
+        `?receipt=${value}`,
         `/r/${value}`,
+        `/r/${value}/forget`,
         `/r/${value}/withdraw`,
       ],
     ];

@@ -1,4 +1,4 @@
-import type { Language } from '@crop-pool/core';
+import type { Language, PriceUnit } from '@crop-pool/core';
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import type { Catalogue } from '../../apps/server/src/foundation/texts/catalogue';
 import { loadCatalogue } from '../../apps/server/src/foundation/texts/translator';
@@ -6,7 +6,9 @@ import { loadCatalogue } from '../../apps/server/src/foundation/texts/translator
 export interface TypedBid {
   /** As a person would type it, in ordinary units. */
   amount?: string;
+  per?: PriceUnit;
   label?: string;
+  phone?: string;
   validDays?: 1 | 3 | 7 | 30;
 }
 
@@ -72,7 +74,9 @@ export class BuyerPage {
   }
 
   /** Fills in the form that is on show, and sends it for review. */
-  async review({ amount, label, validDays }: TypedBid = {}) {
+  async review({ amount, per, label, phone, validDays }: TypedBid = {}) {
+    if (per) await this.page.locator(`[name=per][value=${per}]`).check();
+    if (phone !== undefined) await this.page.locator('#phone').fill(phone);
     if (amount !== undefined) await this.amountField.fill(amount);
     if (label !== undefined) await this.labelField.fill(label);
     if (validDays) await this.page.locator(`[name=hours][value="${24 * validDays}"]`).check();

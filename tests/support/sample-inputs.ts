@@ -23,6 +23,11 @@ export function sampleInputs(
     grade: { poolId, sackId, scores: [3, 3, 3] },
     bid: { amountMinor: 5000n, label: 'Buyer 2', validHours: 24 },
     withdraw: { receiptToken: '0'.repeat(32) },
+    phonedBid: {
+      poolId,
+      phonedId: randomUUID(),
+      offer: { amountMinor: 5000n, label: 'Buyer 3', phone: '000 111 222', validUntilMs: nowMs, lotKg: 300 },
+    },
     vote: { poolId, bidId: null },
     delivery: { poolId, deliveredKg: 1 },
     confirm: { poolId, seat: 2, deliveredKg: 2, typed: true },

@@ -9,8 +9,8 @@ import { subscribe } from '../support/socket';
 const KGS = [31_337, 42_421, 23_459];
 const PLACE = 'Marker-place';
 const BIDS = [
-  { amountMinor: 86_420_975n, label: 'Marker-first-buyer', validHours: 720 },
-  { amountMinor: 97_531_864n, label: 'Marker-second-buyer', validHours: 720 },
+  { amountMinor: 86_420_975n, label: 'Marker-first-buyer', phone: '+00 111 222 333', validHours: 720 },
+  { amountMinor: 97_531_864n, label: 'Marker-second-buyer', phone: '+00 444 555 666', validHours: 720 },
 ] as const;
 
 /** Keeps every byte that an actor is sent: headers, bodies, photos and socket messages. */
@@ -116,10 +116,11 @@ test('through a whole sale, no marked value reaches anyone it is not for', async
     ...openings.map(({ salt }) => salt),
   ];
   const ofMembers = ['Marker-alias', sale.code];
-  const [ofLoser, ofWinner] = BIDS.map(({ label, amountMinor }) => [label, asNumber(amountMinor)]) as [
-    string[],
-    string[],
-  ];
+  const [ofLoser, ofWinner] = BIDS.map(({ label, phone, amountMinor }) => [
+    label,
+    phone,
+    asNumber(amountMinor),
+  ]) as [string[], string[]];
   const handover = asNumber(sold!.handoverCode);
   const [losingReceipt, winningReceipt] = [...receipts.values()] as [string, string];
   const secrets = [PLACE, 'Exif', JWT_SECRET, ...farmers.map(({ phrase }) => phrase)];

@@ -94,14 +94,16 @@ async function reaches(viewer: Actor, route: string, scene: Scene, nowMs: number
     sackId: scene.sackId,
     code: scene.code,
   };
+  const placed = url.endsWith('/withdraw') && (await scene.view()).bids.at(-1)?.createdAtMs;
   const answer = await viewer.fetch(
-    `${url.replace(/:(\w+)/g, (_all, name) => parts[name]!)}?amount=900&label=Buyer`,
+    `${url.replace(/:(\w+)/g, (_all, name) => parts[name]!)}?amount=900&label=Buyer&placed=${placed}`,
     {
       method,
       redirect: 'manual',
       body: method === 'POST' ? new URLSearchParams({ requestId: randomUUID() }) : undefined,
     },
   );
+  if (method === 'POST' && url.endsWith('/forget')) return answer.status === 303;
   if (method === 'POST')
     return new RegExp(`/${scene.buyer.token}/r/\\w+(\\?|$)`).test(answer.headers.get('location') ?? '');
   const isLotPage = url.includes(':token') && answer.headers.get('content-type')!.includes('html');

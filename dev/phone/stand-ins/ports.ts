@@ -5,6 +5,7 @@ import { clock, foreground, http, sockets } from '@crop-pool/phone/src/platform'
 import type { PhonePorts } from '@crop-pool/phone/src/ports';
 import { phoneName, serverUrl } from './this-phone';
 import { camera } from './camera';
+import { dial } from './dial';
 import { createFiles } from './files';
 import { online, withAirplaneMode } from './network';
 import { notifications } from './notifications';
@@ -29,6 +30,7 @@ export const ports: PhonePorts = {
   notifications,
   speech,
   sharing,
+  dial,
   blockScreenshots,
   deviceLanguages: () => [...navigator.languages],
   announceLanguage(language) {

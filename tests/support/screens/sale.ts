@@ -3,19 +3,17 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { dialog, openPage, shown } from './in-pool';
 import { button, field, title } from './words';
 
-/** An open bid, by its buyer's label. */
-export const bidRow = (page: Page, label: string) => page.getByRole('radio', { name: label });
+/** A bid, by its buyer's label. */
+export const bidRow = (page: Page, label: string) =>
+  page.getByRole('main').getByRole('button', { name: label });
 
-/** Votes, or moves the vote, and says yes if the app warns that this decides the sale. */
+/** Votes, or moves the vote. */
 export async function vote(page: Page, label: string) {
   const { t } = await openPage(page, 'bids');
-  await bidRow(page, label).check();
-  await page.getByRole('main').getByRole('button').last().click();
-  const yes = button(page, t('bids.deciding.confirm')).or(button(page, t('bids.mayDecide.confirm')));
-  const cast = button(page, t('bids.retract')).or(title(page, t('bids.sold')));
-  await yes.or(cast).waitFor();
-  if (await yes.isVisible()) await yes.click();
-  await cast.waitFor();
+  await bidRow(page, label).click();
+  const amount = await dialog(page).getByRole('heading').innerText();
+  await button(page, t('bids.vote', { amount })).click();
+  await expect(dialog(page)).toBeHidden();
 }
 
 export async function preview(page: Page, percent: Scenario['percent']) {

@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import { clock, foreground, http, sockets } from '../platform';
 import type { PhonePorts } from '../ports';
 import { createCamera } from './camera';
+import { dial } from './dial';
 import { createFiles } from './files';
 import { createFolders } from './folders';
 import { createNotifications } from './notifications';
@@ -38,6 +39,7 @@ export function createNativePorts(appVersion: string): PhonePorts {
     notifications: createNotifications(),
     sharing: createSharing(folders),
     speech,
+    dial,
     blockScreenshots,
     deviceLanguages: () => getLocales().map(({ languageTag }) => languageTag),
     // Expo has no call for this: a phone's own controls and screen reader keep the phone's language.

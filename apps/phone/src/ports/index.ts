@@ -10,6 +10,8 @@ export interface PhonePorts {
   notifications: NotificationPort;
   speech: SpeechPort;
   sharing: SharingPort;
+  /** Opens the dialler with this number. Rejects on a device that cannot call. */
+  dial(phone: string): Promise<void>;
   /** Blocks screenshots and recording until released. */
   blockScreenshots(): Unsubscribe;
   /** The phone's languages as BCP 47 tags, favourite first. */

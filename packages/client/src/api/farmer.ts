@@ -16,6 +16,7 @@ export type PlainCommand =
   | 'leave'
   | 'setAutoReveal'
   | 'grade'
+  | 'phonedBid'
   | 'vote'
   | 'delivery'
   | 'confirm'
@@ -97,6 +98,8 @@ export interface Farmer {
   reveal(poolId: string): Promise<void>;
   /** Tries one quantity ahead of the search, and says whether it was the sealed one. */
   guessQuantity(poolId: string, qtyKg: number): Promise<boolean>;
+  /** Queues a new `phonedBid`. To change or withdraw it, `queue` another with its `phonedId`. */
+  passOnBid(input: Omit<CommandInput<'phonedBid'>, 'phonedId'>): Promise<string>;
   /** Resolves with the requestId. */
   queue<Name extends PlainCommand>(kind: Name, input: CommandInput<Name>): Promise<string>;
   /** Drops a refused action by its `requestId`, or an unreadable one by its `id`. */

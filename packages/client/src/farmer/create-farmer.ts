@@ -7,6 +7,7 @@ import { Lockout } from './identity/lockout';
 import { phraseOrThrow, pinOrThrow } from './identity/typed-secrets';
 import { dismiss } from './outbox/dismiss';
 import type { Session } from './session';
+import { passOnBid } from './subjects/bids';
 import { auditPool } from './subjects/check-pool';
 import { reveal } from './subjects/entries/reveal';
 import { seal } from './subjects/entries/seal';
@@ -83,6 +84,7 @@ export function createFarmer(session: Session, host: FarmerHost): Farmer {
       reveal: (poolId) => reveal(session, poolId),
       guessQuantity: (poolId, qtyKg) => session.openings.guess(poolId, qtyKg),
 
+      passOnBid: (input) => passOnBid(session, input),
       queue: (kind, input) =>
         outbox.queueOrThrow(outbox.draft(kind, input, 'poolId' in input ? input.poolId : null)),
       dismiss: (id) => dismiss(outbox, id),

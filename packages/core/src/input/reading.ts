@@ -25,6 +25,7 @@ export const INPUT_CAUSES = [
   'phrase_length',
   'phrase_checksum',
   'not_a_pin',
+  'not_a_phone',
   'not_a_receipt',
 ] as const;
 export type InputCause = (typeof INPUT_CAUSES)[number];

@@ -13,11 +13,12 @@ export function oneOf(list: string): (words: string) => boolean {
   return (words) => keys.has(keyOf(words));
 }
 
-const wordsFor = (unit: 'kg' | 'bags' | 'percent' | 'multipliers'): string =>
+const wordsFor = (unit: 'kg' | 'bags' | 'per' | 'percent' | 'multipliers'): string =>
   UNIT_WORDS.map((words) => words[unit]).join(' ');
 
 /** Only for naming the cause: a word that no list holds is refused too. */
 export const isMultiplier = oneOf(wordsFor('multipliers'));
 export const isKg = oneOf(`kg ${wordsFor('kg')}`);
 export const isBags = oneOf(wordsFor('bags'));
+export const isPer = oneOf(`/ ${wordsFor('per')}`);
 export const isPercent = oneOf(`% ٪ ${wordsFor('percent')}`);

@@ -1,4 +1,5 @@
-import { previewShare, pricePerBagMinor, pricePerKgMinor } from './preview';
+import { previewShare } from './preview';
+import { pricePerBagMinor, pricePerKgMinor } from './prices';
 
 const terms = { bidMinor: 100_000n, premiumRateBp: 1000, transportMinor: 1000n };
 const lotOf = (...kgs: number[]) => ({

@@ -1,3 +1,4 @@
+import { pricePerKgMinor } from './prices';
 import { splitBid, splitRow, type SaleTerms, type Share, type SplitRefusal } from './split';
 
 export const PREVIEW_PERCENTS = [100, 90, 75, 50] as const;
@@ -23,16 +24,6 @@ export interface Preview {
   fixedBid: PreviewOutcome;
   /** A what-if: the buyer pays only for what arrives. */
   paidByKg: PreviewOutcome;
-}
-
-/** For display only, rounded half up. */
-export function pricePerKgMinor(amountMinor: bigint, totalKg: number): bigint {
-  return (2n * amountMinor + BigInt(totalKg)) / (2n * BigInt(totalKg));
-}
-
-/** For display only. It is rounded once, so it can differ from the rounded price per kg times `bagKg`. */
-export function pricePerBagMinor(amountMinor: bigint, totalKg: number, bagKg: number): bigint {
-  return pricePerKgMinor(amountMinor * BigInt(bagKg), totalKg);
 }
 
 export function previewShare(terms: SaleTerms, lot: LotRows, { percent, who }: Scenario): Preview {

@@ -2,6 +2,8 @@
 export interface UnitWords {
   kg: string;
   bags: string;
+  /** Between a price and its unit, as in "35 per kg". */
+  per: string;
   percent: string;
   /** Words such as "thousand". A number typed with one is refused, and the message names it. */
   multipliers: string;
@@ -24,6 +26,7 @@ const ENTRIES = {
     units: {
       kg: 'kgs kgr kilo kilos kilogram kilograms',
       bags: 'bag bags sack sacks',
+      per: 'per a',
       percent: 'percent pct',
       multipliers: 'k m mio mn mm b bn hundred thousand million millions billion',
       currencies: {
@@ -39,6 +42,7 @@ const ENTRIES = {
     units: {
       kg: 'kilogramu',
       bags: 'gunia magunia',
+      per: 'kwa kila',
       percent: 'asilimia',
       multipliers: 'mia elfu laki milioni',
       currencies: { Shilling: 'shilingi', Dollar: 'dola' },
@@ -50,6 +54,7 @@ const ENTRIES = {
     units: {
       kg: 'किलो किलोग्राम किग्रा केजी',
       bags: 'बोरी बोरियाँ बोरियां बोरा बोरे कट्टा कट्टे',
+      per: 'प्रति',
       percent: 'प्रतिशत फीसदी फ़ीसदी',
       multipliers: 'सौ हजार हज़ार लाख करोड़ l lk lak lakh lakhs lac lacs cr crore crores',
       currencies: { Rupee: 'रु रू रुपए रुपये रुपया रूपये' },
@@ -61,6 +66,7 @@ const ENTRIES = {
     units: {
       kg: 'kilogramo kilogramos',
       bags: 'saco sacos costal costales bulto bultos',
+      per: 'por el',
       percent: 'porciento',
       multipliers: 'mil millón millones',
       currencies: { Dollar: 'dólar dólares' },
@@ -72,6 +78,7 @@ const ENTRIES = {
     units: {
       kg: 'kilogramme kilogrammes',
       bags: 'sac sacs',
+      per: 'par le',
       percent: 'pourcent',
       multipliers: 'mille milliard md mds',
       currencies: { Franc: 'franc francs francscfa' },
@@ -83,6 +90,7 @@ const ENTRIES = {
     units: {
       kg: 'كغ كغم كجم كلغ كيلو كيلوغرام كيلوجرام كيلوغرامات كيلوجرامات',
       bags: 'كيس كيسا أكياس شوال شوالات',
+      per: 'لكل',
       percent: 'بالمئة بالمائة',
       multipliers: 'مئة ألف آلاف مليون ملايين',
       currencies: {

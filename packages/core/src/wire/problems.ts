@@ -69,6 +69,7 @@ export const PROBLEMS = {
   unknown_receipt: final(404, 'no bid has this receipt token'),
   bid_closed: final(422, 'the bid is no longer open'),
   bid_too_low: final(422, 'the bid does not cover the premium and transport'),
+  // Only ever the stored answer to a request that release 0.1.0 refused.
   too_many_bids: final(422, `a pool has at most ${LIMITS.openBids} open bids`),
   lot_changed: final(422, 'the lot is no longer the weight that the bid was made for'),
 

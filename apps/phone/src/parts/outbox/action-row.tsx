@@ -24,6 +24,7 @@ const ICONS: Record<QueuedAction['kind'], IconName> = {
   setAutoReveal: 'unlock',
   reveal: 'unlock',
   grade: 'star',
+  phonedBid: 'phone',
   vote: 'vote',
   delivery: 'scale',
   confirm: 'scale',
@@ -42,6 +43,7 @@ function describe(t: TFunction, format: Format, { kind, input }: QueuedAction): 
   if (kind === 'delivery' || kind === 'confirm') {
     return t(`outbox.actions.${kind}`, { kg: format.kg(input.deliveredKg) });
   }
+  if (kind === 'phonedBid' && !input.offer) return t('bids.phoned.withdraw');
   if (kind === 'vote' && input.bidId === null) return t('outbox.actions.unvote');
   if (kind === 'back' && !input.backed) return t('outbox.actions.takeBack');
   if (kind === 'extend' && !input.wanted) return t('outbox.actions.unextend');

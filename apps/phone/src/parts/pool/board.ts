@@ -1,10 +1,18 @@
 import { votableBids, type PoolState } from '@crop-pool/client';
-import type { BidView } from '@crop-pool/core';
+import { UNKNOWN, type BidEndReason, type BidView } from '@crop-pool/core';
+
+type Ending = Exclude<BidView['status'], 'open'> | BidEndReason;
+
+/** How a bid ended. One that the saved view still shows as open has run out of time since. */
+export function endingOf({ status, endReason }: BidView): Ending {
+  if (status === 'open') return 'expired';
+  return endReason && endReason !== UNKNOWN ? endReason : status;
+}
 
 export interface BoardLine {
   bid: BidView;
   /** `open` takes votes. `too_low` is open too, but does not cover the premium and transport. */
-  status: BidView['status'] | 'too_low';
+  status: 'open' | 'too_low' | Ending;
 }
 
 const RANKS: Partial<Record<BoardLine['status'], number>> = { accepted: 3, open: 2, too_low: 1 };
@@ -13,8 +21,8 @@ const RANKS: Partial<Record<BoardLine['status'], number>> = { accepted: 3, open:
 export function boardLines(pool: PoolState, nowMs: number): BoardLine[] {
   const votable = new Set(votableBids(pool, nowMs));
   const statusOf = (bid: BidView): BoardLine['status'] => {
-    if (bid.status !== 'open' || votable.has(bid)) return bid.status;
-    return nowMs >= bid.validUntilMs ? 'expired' : 'too_low';
+    if (votable.has(bid)) return 'open';
+    return bid.status === 'open' && nowMs < bid.validUntilMs ? 'too_low' : endingOf(bid);
   };
   return (pool.view?.bids ?? [])
     .map((bid) => ({ bid, status: statusOf(bid) }))

@@ -6,8 +6,9 @@ import { Icon, Inline, Text } from '../../ui';
 
 const PHONE_NUMBER = /[+(]*\p{Nd}[\p{Nd} ().-]{5,}\p{Nd}/gu;
 
-/** Among right-to-left words, the groups of a phone number would be drawn last first. */
-function keepNumbersInOrder(label: string): string {
+/** The label to draw. Among right-to-left words, the groups of a phone number in it would come last first. */
+export function useBuyerLabel(label: string): string {
+  if (!mayMixDirections(label, useLanguage())) return label;
   // An isolate alone is not enough: a space between two Arabic digits still runs right to left.
   return label.replace(PHONE_NUMBER, '\u2066\u202d$&\u202c\u2069');
 }
@@ -18,7 +19,7 @@ export function BuyerName({ label, center }: { label: string; center?: boolean }
   return (
     <Inline style={[styles.line, center && styles.centred]}>
       <Text center={center} style={styles.part}>
-        {mayMixDirections(label, useLanguage()) ? keepNumbersInOrder(label) : label}
+        {useBuyerLabel(label)}
       </Text>
       <Inline gap="xs" style={styles.part}>
         <Icon name="info" size={16} color="caution" />

@@ -1,53 +1,67 @@
-import type { MoneyTerms, Preview, PreviewOutcome } from '@crop-pool/core';
-import type { ReactElement } from 'react';
+import { formatAmount, previewShare } from '@crop-pool/core';
+import type { LotRows, PoolTerms, PreviewOutcome, Scenario } from '@crop-pool/core';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormat, useT } from '../../hooks';
-import { Inline, makeStyles, space, Text } from '../../ui';
+import { useFormat, useLanguage, useT } from '../../hooks';
+import { Inline, makeStyles, space, Text, useIsLargeText } from '../../ui';
 
 interface BidPreviewProps {
-  preview: Preview;
-  terms: MoneyTerms;
-  /** Whether less than the whole lot arrives. */
-  short: boolean;
+  amountMinor: bigint;
+  lot: LotRows;
+  terms: PoolTerms;
+  scenario: Scenario;
 }
 
 /** What one bid would mean for this farmer. */
-export function BidPreview({ preview: { fixedBid, paidByKg }, terms, short }: BidPreviewProps): ReactElement {
+export function BidPreview({ amountMinor, lot, terms, scenario }: BidPreviewProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  if (!short && 'mine' in fixedBid) {
+  const styles = useStyles();
+  const stacked = useIsLargeText();
+  const { premiumRateBp, transportMinor } = terms;
+  // A preview splits the whole lot, so a change in the votes must not work it out again.
+  const { fixedBid, paidByKg } = useMemo(
+    () => previewShare({ bidMinor: amountMinor, premiumRateBp, transportMinor }, lot, scenario),
+    [amountMinor, premiumRateBp, transportMinor, lot, scenario],
+  );
+  if (scenario.percent === 100 && 'mine' in fixedBid) {
     return <Line strong label={t('bids.keepAbout')} figure={format.money(fixedBid.mine.keptMinor, terms)} />;
   }
   return (
-    <>
+    <View style={[styles.outcomes, !stacked && styles.sideBySide]}>
       <Outcome title={t('bids.preview.fixedBid')} outcome={fixedBid} terms={terms} />
       <Outcome title={t('bids.preview.paidByKg')} outcome={paidByKg} terms={terms} />
-    </>
+    </View>
   );
 }
 
-function Outcome({
-  title,
-  outcome,
-  terms,
-}: {
+interface OutcomeProps {
   title: string;
   outcome: PreviewOutcome;
-  terms: MoneyTerms;
-}): ReactElement {
+  terms: PoolTerms;
+}
+
+function Outcome({ title, outcome, terms }: OutcomeProps): ReactElement {
   const t = useT();
-  const { money } = useFormat();
+  const language = useLanguage();
+  const styles = useStyles();
+  // The currency stands just above, and would not fit beside each figure in half a phone's width.
+  const amount = (minor: bigint): string => formatAmount(minor, terms.minorDigits, language);
   return (
-    <View style={useStyles().outcome}>
-      <Text variant="label">{title}</Text>
+    <View style={!useIsLargeText() && styles.half}>
+      <Text variant="label" style={'mine' in outcome && styles.title}>
+        {title}
+      </Text>
       {'refused' in outcome ? (
-        <Text color="caution">{t(`bids.preview.${outcome.refused}`)}</Text>
+        <Text variant="note" color="caution">
+          {t(`bids.preview.${outcome.refused}`)}
+        </Text>
       ) : (
         <>
-          <Line label={t('bids.preview.paid')} figure={money(outcome.bidMinor, terms)} />
-          <Line label={t('bids.preview.perKg')} figure={money(outcome.perKgMinor, terms)} />
-          <Line label={t('bids.preview.total')} figure={money(outcome.mine.totalMinor, terms)} />
-          <Line strong label={t('bids.preview.kept')} figure={money(outcome.mine.keptMinor, terms)} />
+          <Line label={t('bids.preview.paid')} figure={amount(outcome.bidMinor)} />
+          <Line label={t('bids.preview.perKg')} figure={amount(outcome.perKgMinor)} />
+          <Line label={t('bids.preview.total')} figure={amount(outcome.mine.totalMinor)} />
+          <Line strong label={t('bids.preview.kept')} figure={amount(outcome.mine.keptMinor)} />
         </>
       )}
     </View>
@@ -57,11 +71,11 @@ function Outcome({
 function Line({ label, figure, strong }: { label: string; figure: string; strong?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <Inline style={styles.line}>
-      <Text variant={strong ? 'body' : 'note'} style={styles.label}>
+    <Inline gap="xs" style={styles.line}>
+      <Text variant="note" color={strong ? 'ink' : undefined} style={styles.label}>
         {label}
       </Text>
-      <Text variant={strong ? 'heading' : 'note'} color={strong ? 'action' : 'ink'} style={styles.figure}>
+      <Text variant={strong ? 'strong' : 'note'} color={strong ? 'action' : 'ink'} style={styles.figure}>
         {figure}
       </Text>
     </Inline>
@@ -69,7 +83,10 @@ function Line({ label, figure, strong }: { label: string; figure: string; strong
 }
 
 const useStyles = makeStyles((colors) => ({
-  outcome: { gap: 2, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.rule },
+  outcomes: { gap: space.lg, paddingVertical: space.sm },
+  sideBySide: { flexDirection: 'row' },
+  half: { flex: 1 },
+  title: { flexGrow: 1, marginBottom: 2, paddingBottom: 2, borderBottomWidth: 1, borderColor: colors.rule },
   line: { justifyContent: 'flex-end', rowGap: 0 },
   label: { flexGrow: 1, flexShrink: 1 },
   figure: { flexShrink: 1 },

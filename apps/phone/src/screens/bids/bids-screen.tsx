@@ -1,46 +1,70 @@
 import { myVote } from '@crop-pool/client';
-import type { Scenario } from '@crop-pool/core';
+import { majorityKg, type BidView, type Scenario } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useServerNow, useT } from '../../hooks';
-import { Refusals, UnreceivedActions } from '../../parts/outbox/action-status';
+import { useFormat, useT } from '../../hooks';
 import { boardLines } from '../../parts/pool/board';
+import { nameOf } from '../../parts/pool/names';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import { lotRoute, type LotProps } from '../../parts/pool/pool-route';
 import { SendToBuyer } from '../../parts/pool/share-buttons';
-import { Button, Column, Empty, List, space } from '../../ui';
+import { usePoolNow } from '../../parts/pool/use-pool-now';
+import { Button, Column, Empty, IconButton, List, makeStyles, space, Text } from '../../ui';
+import { BidDialog } from './bid-dialog';
 import { BidRow } from './bid-row';
-import { BoardHeader } from './board-header';
-import { VoteAction } from './vote-action';
+import { BoardNotices } from './board-notices';
+import { openPhonedBid } from './phoned-bids';
+import { PreviewSwitch } from './preview-switch';
 
-function BidBoard({ pool, outbox, view, lot }: LotProps): ReactElement {
+function BidBoard(props: LotProps): ReactElement {
+  const { pool, outbox, view, lot } = props;
   const t = useT();
-  const nowMs = useServerNow();
+  const format = useFormat();
+  const styles = useStyles();
+  const nowMs = usePoolNow(pool);
   const [scenario, setScenario] = useState<Scenario>({ percent: 100, who: 'everyone' });
-  const [tappedId, setTappedId] = useState<number>();
+  const [openedId, setOpenedId] = useState<number | null>(null);
   const lines = useMemo(() => boardLines(pool, nowMs), [pool, nowMs]);
-  const open = lines.filter(({ status }) => status === 'open').map(({ bid }) => bid);
   const mine = myVote(pool, outbox);
-  const voted = open.find(({ id }) => id === mine.bidId);
-  const chosen = open.find(({ id }) => id === (tappedId ?? mine.bidId));
+  const voted = lines.find(({ bid, status }) => status === 'open' && bid.id === mine.bidId);
+  const opened = lines.find(({ bid }) => bid.id === openedId);
   const bidding = view.stage === 'bidding';
+  const takesVotes = lines.some(({ status }) => status === 'open');
 
-  const action =
+  function passedOnBy({ passedOnBySeat }: BidView): string | undefined {
+    const member = passedOnBySeat && view.members.find(({ seat }) => seat === passedOnBySeat);
+    return member ? nameOf(t, member, view.mySeat) : undefined;
+  }
+  const addBid = {
+    icon: 'plus',
+    label: t('bids.phoned.add'),
+    onPress: () => openPhonedBid(pool.id),
+  } as const;
+  const findBuyers = (
+    <>
+      <SendToBuyer view={view} variant={takesVotes ? 'outline' : 'solid'} />
+      <Button variant="outline" {...addBid} />
+    </>
+  );
+  const onwards =
     view.stage === 'delivery' ? (
       <Button
         icon="truck"
         label={t('pool.go.delivery')}
         onPress={() => router.replace(`/pool/${pool.id}/delivery`)}
       />
-    ) : !bidding ? (
-      <BackToPool poolId={pool.id} />
-    ) : open.length > 0 ? (
-      <VoteAction view={view} lot={lot} chosen={chosen} voted={voted} />
     ) : (
-      <SendToBuyer view={view} variant="solid" />
+      <BackToPool poolId={pool.id} />
     );
+
   return (
-    <PoolPage pool={pool} title={t('bids.title')} scroll={false} action={action}>
+    <PoolPage
+      pool={pool}
+      title={t('bids.title')}
+      tools={bidding && <IconButton onCover {...addBid} />}
+      scroll={false}
+      action={bidding ? !takesVotes && findBuyers : onwards}
+    >
       <List
         data={lines}
         keyExtractor={({ bid }) => String(bid.id)}
@@ -51,33 +75,58 @@ function BidBoard({ pool, outbox, view, lot }: LotProps): ReactElement {
             lot={lot}
             terms={pool.terms}
             scenario={scenario}
-            chosen={item.bid === chosen}
-            vote={item.bid !== voted ? null : mine.waiting ? 'saved' : 'received'}
-            onChoose={setTappedId}
+            vote={item !== voted ? null : mine.waiting ? 'saved' : 'received'}
+            passedOnBy={passedOnBy(item.bid)}
+            onOpen={setOpenedId}
           />
         )}
         ListHeaderComponent={
-          <Column style={{ paddingVertical: space.lg }}>
-            {voted ? (
-              <Refusals outbox={outbox} kinds={['vote']} />
-            ) : (
-              // A vote that is being taken back has no row to show it.
-              <UnreceivedActions outbox={outbox.filter(({ kind }) => kind === 'vote')} />
-            )}
-            {open.length > 0 && (
-              <BoardHeader view={view} lot={lot} scenario={scenario} onScenario={setScenario} />
-            )}
-            {bidding && open.length === 0 && (
+          <Column style={styles.header}>
+            <BoardNotices {...props} hasVoted={Boolean(voted)} />
+            {takesVotes ? (
+              <PreviewSwitch lot={lot} scenario={scenario} onChange={setScenario} />
+            ) : bidding ? (
               <Empty icon="tag" title={t('pool.steps.await_bids.title')} text={t('bids.emptyText')} />
-            )}
-            {!bidding && (
+            ) : (
               <Empty icon={view.sale ? 'vote' : 'tag'} title={t(view.sale ? 'bids.sold' : 'bids.unsold')} />
             )}
           </Column>
         }
+        ListFooterComponent={
+          takesVotes ? (
+            <Column style={styles.footer}>
+              <Text variant="note">
+                {t('bids.rule', {
+                  needed: format.kg(majorityKg(lot.totalKg)),
+                  total: format.kg(lot.totalKg),
+                })}
+              </Text>
+              {findBuyers}
+            </Column>
+          ) : null
+        }
       />
+      {opened && (
+        <BidDialog
+          {...opened}
+          view={view}
+          lot={lot}
+          hasMyVote={opened === voted}
+          onClose={() => setOpenedId(null)}
+        />
+      )}
     </PoolPage>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  header: { paddingVertical: space.md },
+  footer: {
+    marginHorizontal: -space.lg,
+    padding: space.lg,
+    borderTopWidth: 1,
+    borderColor: colors.inkSoft,
+  },
+}));
 
 export const BidsScreen = lotRoute(BidBoard, { title: 'bids.title', notYet: 'bids.notOpen' });

@@ -19,6 +19,7 @@ export const LOAD_LIMITS = {
   quickDeparturesByPool: { max: 6, windowMs: HOUR_MS },
   uploadsByFarmer: { max: 60, windowMs: HOUR_MS },
   uploadsByAddress: { max: fullPools(4), windowMs: HOUR_MS },
+  requestsByAddressAndPool: { max: 1200, windowMs: 10 * MINUTE_MS },
   bidsByAddressAndPool: { max: 60, windowMs: 10 * MINUTE_MS },
 } satisfies Record<string, RateLimit>;
 

@@ -10,6 +10,7 @@ type PageTexts = {
   closed: typeof import('./locales/en/closed.json');
   faults: typeof import('./locales/en/faults.json');
   find: typeof import('./locales/en/find.json');
+  forget: typeof import('./locales/en/forget.json');
   form: typeof import('./locales/en/form.json');
   grades: typeof import('./locales/en/grades.json');
   join: typeof import('./locales/en/join.json');

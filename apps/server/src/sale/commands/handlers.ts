@@ -2,6 +2,7 @@ import type { CommandName } from '@crop-pool/core';
 import type { Handler } from '../../foundation/handlers/handler';
 import { notify } from '../../subjects/accounts/notify';
 import { bid, withdraw } from '../../subjects/bids/bid';
+import { phonedBid } from '../../subjects/bids/phoned-bid';
 import { vote } from '../../subjects/bids/vote';
 import { allocate } from '../../subjects/delivery/allocate';
 import { confirm, delivery } from '../../subjects/delivery/weights';
@@ -37,6 +38,7 @@ export const HANDLERS: { [Name in CommandName]: Handler<Name, unknown> } = {
   grade,
   bid,
   withdraw,
+  phonedBid,
   vote,
   delivery,
   confirm,

@@ -1,12 +1,11 @@
-import { HOUR_MS, LIMITS, Refusal } from '@crop-pool/core';
+import { HOUR_MS, Refusal } from '@crop-pool/core';
 import type { Row, Sql } from '../../foundation/db/tables';
 import type { Handler } from '../../foundation/handlers/handler';
 import { randomHex } from '../../foundation/random';
 import type { BuyerCaller } from '../../foundation/services/callers';
 import type { Services } from '../../foundation/services/services';
 import { closeBids } from './close-bids';
-import { openBidFacts } from './facts';
-import { offeredKg } from './totals';
+import { placeBid } from './place-bid';
 
 /** The newest bid under a receipt token. A buyer keeps the same token when they replace a bid. */
 export function latestBid(db: Sql, poolId: string, receiptToken: string): Promise<Row<'bids'>> {
@@ -20,49 +19,30 @@ export function latestBid(db: Sql, poolId: string, receiptToken: string): Promis
     .executeTakeFirstOrThrow(() => new Refusal('unknown_receipt'));
 }
 
-async function limitRate(context: { services: Services; caller: BuyerCaller }): Promise<undefined> {
+/** Bounds the load. Repeats, refusals and withdrawals count only here, and not against the far lower limit on bids. */
+async function limitRequests(context: { services: Services; caller: BuyerCaller }): Promise<undefined> {
   const { address, poolId } = context.caller;
-  context.services.limiter.take('bidsByAddressAndPool', `${address} ${poolId}`);
+  context.services.limiter.take('requestsByAddressAndPool', `${address} ${poolId}`);
 }
 
 export const bid: Handler<'bid'> = {
-  prepare: limitRate,
-  async run({ pool, input }) {
-    const lotKg = await offeredKg(pool.tx, pool.id);
-    if (input.lotKg !== undefined && input.lotKg !== lotKg) throw new Refusal('lot_changed');
-    if (input.receiptToken) {
-      const { id } = await latestBid(pool.tx, pool.id, input.receiptToken);
-      await closeBids(pool, 'withdrawn', (where) => where('id', '=', id));
-    }
-    if ((await openBidFacts(pool)).count >= LIMITS.openBids) throw new Refusal('too_many_bids');
-
-    const bidId = pool.row.last_bid_id + 1;
-    const receiptToken = input.receiptToken ?? randomHex(16);
-    await pool.tx
-      .insertInto('bids')
-      .values({
-        pool_id: pool.id,
-        id: bidId,
-        round: pool.row.round,
-        amount_minor: input.amountMinor,
-        label: input.label,
-        receipt_token: receiptToken,
-        lot_kg: lotKg,
-        created_at_ms: pool.nowMs,
-        valid_until_ms: pool.nowMs + input.validHours * HOUR_MS,
-      })
-      .execute();
-    pool.set({ last_bid_id: bidId });
-    pool.announce('bid-created');
+  prepare: limitRequests,
+  async run({ pool, caller, input: { receiptToken: heldToken, validHours, ...offer } }) {
+    // Refuses a token that this server did not give out.
+    if (heldToken) await latestBid(pool.tx, pool.id, heldToken);
+    const receiptToken = heldToken ?? randomHex(16);
+    const validUntilMs = pool.nowMs + validHours * HOUR_MS;
+    await placeBid(pool, { receipt_token: receiptToken }, caller.address, { ...offer, validUntilMs });
     return { receiptToken };
   },
 };
 
 export const withdraw: Handler<'withdraw'> = {
-  prepare: limitRate,
-  async run({ pool, input }) {
-    const { id, status } = await latestBid(pool.tx, pool.id, input.receiptToken);
-    if (status !== 'open') throw new Refusal('bid_closed');
+  prepare: limitRequests,
+  async run({ pool, input: { receiptToken, placedAtMs } }) {
+    const { id, status, created_at_ms } = await latestBid(pool.tx, pool.id, receiptToken);
+    const isAnother = placedAtMs !== undefined && placedAtMs !== created_at_ms;
+    if (status !== 'open' || isAnother) throw new Refusal('bid_closed');
     await closeBids(pool, 'withdrawn', (where) => where('id', '=', id));
     return {};
   },

@@ -1,26 +1,30 @@
-import type { BidStatus } from '@crop-pool/core';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import type { Tables } from '../../foundation/db/tables';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 
-/** Closes the open bids that match, or all of them, and deletes the votes for them. */
+const ENDINGS = {
+  expired: { status: 'expired' },
+  withdrawn: { status: 'withdrawn' },
+  replaced: { status: 'withdrawn', end_reason: 'replaced' },
+  lapsed: { status: 'lapsed' },
+  passed_over: { status: 'passed_over' },
+  pushed_out: { status: 'passed_over', end_reason: 'pushed_out' },
+} as const;
+
+/** Closes the open bids that match, or all of them. Their votes stop counting, but stay so that voters can be told. */
 export async function closeBids(
   pool: LockedPool,
-  status: Exclude<BidStatus, 'open' | 'accepted'>,
+  ending: keyof typeof ENDINGS,
   match: ExpressionOrFactory<Tables, 'bids', SqlBool> = (where) => where.lit(true),
 ): Promise<void> {
-  const closed = await pool.tx
+  const { numUpdatedRows } = await pool.tx
     .updateTable('bids')
-    .set({ status })
+    .set(ENDINGS[ending])
     .where('pool_id', '=', pool.id)
     .where('status', '=', 'open')
     .where(match)
-    .returning('id')
-    .execute();
-  if (closed.length === 0) return;
-  const bidIds = closed.map(({ id }) => id);
-  await pool.tx.deleteFrom('votes').where('pool_id', '=', pool.id).where('bid_id', 'in', bidIds).execute();
-  pool.announce();
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0n) pool.announce();
 }
 
 export async function expireBids(pool: LockedPool): Promise<void> {

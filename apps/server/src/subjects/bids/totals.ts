@@ -19,8 +19,13 @@ interface VoteTotal {
   hasMyVote: boolean;
 }
 
-/** One row for each bid that has votes. */
+/** One row for each open or accepted bid that has votes. */
 export function voteTotals(db: Sql, poolId: string, mySeat: number): Promise<VoteTotal[]> {
+  const standing = db
+    .selectFrom('bids')
+    .select('id')
+    .where('pool_id', '=', poolId)
+    .where('status', 'in', ['open', 'accepted']);
   return db
     .selectFrom('votes')
     .innerJoin('entries', onSeat('entries', 'votes'))
@@ -31,6 +36,7 @@ export function voteTotals(db: Sql, poolId: string, mySeat: number): Promise<Vot
       fn.agg<boolean>('bool_or', [eb('votes.seat', '=', mySeat)]).as('hasMyVote'),
     ])
     .where('votes.pool_id', '=', poolId)
+    .where('bid_id', 'in', standing)
     .groupBy('bid_id')
     .execute();
 }

@@ -13,14 +13,23 @@ export async function bidsView(
   since: number | null,
 ): Promise<typeof EMPTY_BIDS_VIEW> {
   if (isBefore(pool.stage, 'bidding')) return EMPTY_BIDS_VIEW;
+  const myVote = await db
+    .selectFrom('votes')
+    .select('bid_id as bidId')
+    .where('pool_id', '=', pool.id)
+    .where('seat', '=', seat)
+    .executeTakeFirst();
   const bids = await db
     .selectFrom('bids')
-    .select(['id', 'amount_minor', 'label', 'status', 'created_at_ms', 'valid_until_ms'])
+    .select(['id', 'amount_minor', 'label', 'status', 'created_at_ms', 'valid_until_ms', 'lot_kg'])
+    .select(['phone', 'end_reason', 'passed_on_by_seat', 'phoned_id'])
     .where('pool_id', '=', pool.id)
     .where('round', '=', pool.round)
     .where((where) =>
       since === null
-        ? where('status', 'in', ['open', 'accepted']).or('id', '>', pool.last_bid_id - RECENT_BIDS)
+        ? where('status', 'in', ['open', 'accepted'])
+            .or('id', '>', pool.last_bid_id - RECENT_BIDS)
+            .or('id', '=', myVote?.bidId ?? null)
         : where('version', '>', since),
     )
     .orderBy('id')
@@ -37,6 +46,12 @@ export async function bidsView(
       validUntilMs: bid.valid_until_ms,
       votedKg: totalsByBid.get(bid.id)?.votedKg ?? 0,
       votedHeads: totalsByBid.get(bid.id)?.votedHeads ?? 0,
+      lotKg: bid.lot_kg,
+      phone: bid.phone ?? undefined,
+      endReason: bid.end_reason ?? undefined,
+      hadMyVote: (bid.id === myVote?.bidId && !totalsByBid.has(bid.id)) || undefined,
+      passedOnBySeat: bid.passed_on_by_seat ?? undefined,
+      phonedId: (bid.passed_on_by_seat === seat && bid.phoned_id) || undefined,
     })),
     myVoteBidId: totals.find(({ hasMyVote }) => hasMyVote)?.bidId ?? null,
   };

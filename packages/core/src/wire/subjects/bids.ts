@@ -1,11 +1,20 @@
 import * as z from 'zod';
-import { BID_STATUSES } from '../../pool/votes';
+import { PHONE_PATTERN } from '../../input/phone';
+import { BID_END_REASONS, BID_STATUSES } from '../../pool/votes';
 import { fields } from '../basics/fields';
 import { openEnum } from '../basics/open-enum';
 import { inPool, nothing, type WireSubject } from '../basics/rules';
 
 const { count, serial, timeMs, token } = fields;
 
+/** What a buyer offers, whether on the page or by phone. */
+const offer = z.object({
+  amountMinor: fields.bidMinor,
+  label: fields.buyerLabel,
+  phone: z.string().regex(PHONE_PATTERN).optional(),
+});
+
+// A board can hold 1,000 bids, so a field that does not apply to one is left out of it.
 const bidView = z.object({
   id: serial,
   amountMinor: fields.bidMinor,
@@ -15,6 +24,16 @@ const bidView = z.object({
   validUntilMs: timeMs,
   votedKg: count,
   votedHeads: count,
+  /** What the lot weighed when the bid was placed. */
+  lotKg: serial.optional(),
+  phone: offer.shape.phone,
+  endReason: openEnum(BID_END_REASONS).optional(),
+  /** The viewer's vote ended with this bid, and they have not voted since. */
+  hadMyVote: z.boolean().optional(),
+  /** Who entered a phoned bid. */
+  passedOnBySeat: serial.optional(),
+  /** Sent only to that farmer. */
+  phonedId: fields.uuid.optional(),
 });
 export type BidView = z.output<typeof bidView>;
 
@@ -24,9 +43,7 @@ export const BIDS = {
       summary: 'Bid for the whole lot, or with a receipt token replace that bid',
       who: 'buyer',
       stages: ['bidding'],
-      input: z.object({
-        amountMinor: fields.bidMinor,
-        label: fields.buyerLabel,
+      input: offer.extend({
         validHours: fields.validHours,
         receiptToken: token.optional(),
         /** The weight that the buyer was shown. */
@@ -39,7 +56,25 @@ export const BIDS = {
       summary: 'Withdraw an open bid',
       who: 'buyer',
       stages: ['bidding'],
-      input: z.object({ receiptToken: token }),
+      input: z.object({
+        receiptToken: token,
+        /** When the bid that the buyer was shown was placed. One that has replaced it is then left alone. */
+        placedAtMs: timeMs.optional(),
+      }),
+      result: nothing,
+    },
+    phonedBid: {
+      summary: 'Enter or replace a bid that a buyer made by phone, or with null withdraw it',
+      who: 'seller',
+      stages: ['bidding'],
+      inRound: true,
+      question: ({ phonedId }) => `phonedBid ${phonedId}`,
+      input: inPool.extend({
+        /** Made by the phone, so that the bid can be changed before the server has seen it. */
+        phonedId: fields.uuid,
+        /** Its end is a moment, since it may wait on the phone for days. */
+        offer: offer.extend({ validUntilMs: timeMs, lotKg: count }).nullable(),
+      }),
       result: nothing,
     },
     vote: {

@@ -1,23 +1,32 @@
-import { charCount, fields, HOUR_MS, LIMITS, type InputCause } from '@crop-pool/core';
+import {
+  charCount,
+  fields,
+  HOUR_MS,
+  LIMITS,
+  parsePhone,
+  priceUnitsOf,
+  VALIDITY_HOURS,
+} from '@crop-pool/core';
+import type { InputCause } from '@crop-pool/core';
 import type { VNode } from 'preact';
 import type { Translate } from '../../../foundation/texts/translator';
 import type { Catalogue } from '../../../foundation/texts/catalogue';
 import type { Lot } from '../../../sale/views/buyer-view';
 import { useFormat } from '../shared/format';
 import { paths } from '../shared/paths';
-import { Carried, Field } from '../ui/field';
+import { Carried, Choices, Field } from '../ui/field';
 import { LotLayout, type LotProps } from '../ui/lot-parts';
 import { Notice } from '../ui/parts';
 import { useVisit, withQuery } from '../shared/visit';
-import { bidOf, queryOf, VALIDITY_HOURS, type Draft } from './draft';
+import { bidOf, queryOf, type Draft } from './draft';
 
 /** The causes that reading a number can give. */
 type AmountCause = InputCause & keyof Catalogue['pages']['faults'];
 
-function amountFault(t: Translate, { amountMinor }: Draft, { currency }: Lot): string | undefined {
-  if (amountMinor.ok) return undefined;
-  return t(`pages.faults.${amountMinor.cause as AmountCause}`, {
-    detail: amountMinor.detail ?? '',
+function amountFault(t: Translate, { price }: Draft, { currency }: Lot): string | undefined {
+  if (price.ok) return undefined;
+  return t(`pages.faults.${price.cause as AmountCause}`, {
+    detail: price.detail ?? '',
     currency,
   });
 }
@@ -37,12 +46,23 @@ interface FormProps extends LotProps {
 export function BidForm({ lot, draft, sent }: FormProps): VNode {
   const { t } = useVisit();
   const format = useFormat();
+  const weight = format.kg(lot.totalKg);
   return (
     <form class="stack" action={paths.review(lot.token)} noValidate>
+      <Choices
+        name="per"
+        legend={t('pages.form.unit')}
+        chosen={draft.unit}
+        options={priceUnitsOf(lot).map((unit) => [unit, t(`pages.form.per.${unit}`)])}
+      />
       <Field
         name="amount"
-        label={t('pages.form.amount', { weight: format.kg(lot.totalKg) })}
-        hint={t('pages.form.amountHint', { currency: lot.currency })}
+        label={t('pages.form.amount')}
+        hint={
+          lot.bagKg
+            ? t('pages.form.bagHint', { weight, bag: format.kg(lot.bagKg) })
+            : t('pages.form.amountHint', { weight })
+        }
         currency={lot.currency}
         value={draft.typedAmount}
         fault={sent ? amountFault(t, draft, lot) : undefined}
@@ -50,21 +70,26 @@ export function BidForm({ lot, draft, sent }: FormProps): VNode {
       <Field
         name="label"
         label={t('pages.form.label')}
-        hint={t('pages.form.labelHint')}
         value={draft.label}
         fault={sent ? labelFault(t, draft) : undefined}
       />
-      <fieldset>
-        <legend>{t('pages.form.validity')}</legend>
-        <div class="choices">
-          {[...new Set([...VALIDITY_HOURS, draft.validHours])].map((hours) => (
-            <label>
-              <input type="radio" name="hours" value={hours} checked={hours === draft.validHours} />
-              <span>{format.duration(hours * HOUR_MS)}</span>
-            </label>
-          ))}
-        </div>
-      </fieldset>
+      <Field
+        phone
+        name="phone"
+        label={t('pages.form.phone')}
+        hint={t('pages.form.phoneHint')}
+        value={draft.typedPhone}
+        fault={sent && !parsePhone(draft.typedPhone).ok ? t('pages.faults.notAPhone') : undefined}
+      />
+      <Choices
+        name="hours"
+        legend={t('pages.form.validity')}
+        chosen={draft.validHours}
+        options={[...new Set([...VALIDITY_HOURS, draft.validHours])].map((hours) => [
+          hours,
+          format.duration(hours * HOUR_MS),
+        ])}
+      />
       <div class="tight">
         <button class="button solid" type="submit">
           {t('pages.form.submit')}
@@ -77,11 +102,11 @@ export function BidForm({ lot, draft, sent }: FormProps): VNode {
 }
 
 /** The form by itself: to mend, change or replace a bid without loading the photos again. */
-export function FormPage({ lot, draft, sent }: FormProps): VNode {
+export function FormPage({ lot, draft, sent, replaces }: FormProps & { replaces: boolean }): VNode {
   const { t, link } = useVisit();
   const format = useFormat();
   const { receiptToken, lotKg } = draft;
-  const title = sent && !bidOf(draft) ? 'faulty' : receiptToken ? 'replaceTitle' : 'title';
+  const title = sent && !bidOf(draft) ? 'faulty' : replaces ? 'replaceTitle' : 'title';
   return (
     <LotLayout
       lot={lot}

@@ -1,25 +1,25 @@
-import { fields, formatAmount, HOUR_MS, parseMoney, readAs, Refusal, unreadable } from '@crop-pool/core';
-import type { CommandInput, Reading } from '@crop-pool/core';
+import { fields, formatAmount, parsePhone, parsePrice, priceOf, PRICE_UNITS } from '@crop-pool/core';
+import { Refusal, usualValidHours } from '@crop-pool/core';
+import type { CommandInput, Price, PriceUnit, Reading } from '@crop-pool/core';
 import * as z from 'zod';
 import { randomHex } from '../../../foundation/random';
 import type { Lot } from '../../../sale/views/buyer-view';
-import { typedText } from '../ui/field';
 import type { Query } from '../shared/visit';
-
-const LONGEST_HOURS = 30 * 24;
-export const VALIDITY_HOURS = [24, 3 * 24, 7 * 24, LONGEST_HOURS];
+import { typedText } from '../ui/field';
 
 /** A bid on its way from the form to the pool. It lives in the address, so Back, reload and retry lose nothing. */
 export interface Draft {
   /** New with each visit to the lot. It ties together whatever is placed from that form. */
   id: string;
+  unit: PriceUnit;
   typedAmount: string;
-  amountMinor: Reading<bigint>;
+  price: Reading<Price>;
   label: string;
+  typedPhone: string;
   validHours: number;
   /** The weight that the buyer was shown. */
   lotKg: number;
-  /** Of the bid to replace. */
+  /** Of the buyer's earlier bid, which this one follows or replaces. */
   receiptToken?: string;
 }
 
@@ -27,68 +27,58 @@ const digits = z.string().regex(/^\d+$/).transform(Number);
 
 const draftQuery = z.object({
   draft: fields.token.catch(() => randomHex(16)),
+  per: z.enum(PRICE_UNITS).catch('lot'),
   amount: typedText,
   // An amount that has been read once travels in minor units, so that a change of language cannot change it.
   minor: fields.bidMinor.optional().catch(undefined),
   label: typedText,
+  phone: typedText,
   hours: digits.pipe(fields.validHours).optional().catch(undefined),
   kg: digits.pipe(fields.count).optional().catch(undefined),
   // Not caught: a damaged token must not turn a replacement into a second bid.
   receipt: fields.token.optional(),
 });
 
-function readAmount(typed: string, { minorDigits, currency }: Lot, locale: string): Reading<bigint> {
-  const reading = parseMoney(typed, minorDigits, locale, currency);
-  return reading.ok && reading.value === 0n
-    ? unreadable('too_small', formatAmount(1n, minorDigits, locale))
-    : reading;
-}
-
-/** The shortest choice that lasts until bidding closes. */
-function usualValidHours({ deadlinesMs, nowMs }: Lot): number {
-  return VALIDITY_HOURS.find((hours) => nowMs + hours * HOUR_MS >= deadlinesMs.bidding) ?? LONGEST_HOURS;
-}
-
-export function blankDraft(lot: Lot): Draft {
-  return readDraft({}, lot, 'en');
+export function blankDraft(lot: Lot, receiptToken?: string): Draft {
+  return readDraft({ receipt: receiptToken }, lot, 'en');
 }
 
 export function readDraft(query: object, lot: Lot, locale: string): Draft {
   const { data } = draftQuery.safeParse(query);
   if (!data) throw new Refusal('unknown_receipt');
-  const { draft, amount, minor, label, hours, kg, receipt } = data;
+  const { draft, per, amount, minor, label, phone, hours, kg, receipt } = data;
   return {
     id: draft,
+    unit: per,
     typedAmount: minor ? formatAmount(minor, lot.minorDigits, locale) : amount,
-    amountMinor: minor ? readAs(minor) : readAmount(amount, lot, locale),
+    price: minor ? priceOf(minor, per, lot, locale) : parsePrice(amount, per, lot, locale),
     label,
-    validHours: hours ?? usualValidHours(lot),
+    typedPhone: phone,
+    validHours: hours ?? usualValidHours(lot.deadlinesMs.bidding - lot.nowMs),
     lotKg: kg ?? lot.totalKg,
     receiptToken: receipt,
   };
 }
 
-export function queryOf({
-  id,
-  typedAmount,
-  amountMinor,
-  label,
-  validHours,
-  lotKg,
-  receiptToken,
-}: Draft): Query {
-  const amount = amountMinor.ok ? { minor: amountMinor.value } : { amount: typedAmount };
-  return { ...amount, label, hours: validHours, kg: lotKg, draft: id, receipt: receiptToken };
+export function queryOf(draft: Draft): Query {
+  const { price } = draft;
+  return {
+    ...(price.ok ? { minor: price.value.unitMinor } : { amount: draft.typedAmount }),
+    per: draft.unit,
+    label: draft.label,
+    phone: draft.typedPhone || undefined,
+    hours: draft.validHours,
+    kg: draft.lotKg,
+    draft: draft.id,
+    receipt: draft.receiptToken,
+  };
 }
 
 /** Null while a field has a fault. */
-export function bidOf({
-  amountMinor,
-  label,
-  validHours,
-  lotKg,
-  receiptToken,
-}: Draft): CommandInput<'bid'> | null {
-  if (!amountMinor.ok || !fields.buyerLabel.safeParse(label).success) return null;
-  return { amountMinor: amountMinor.value, label, validHours, receiptToken, lotKg };
+export function bidOf(draft: Draft): CommandInput<'bid'> | null {
+  const { price, label, validHours, receiptToken, lotKg } = draft;
+  const phone = parsePhone(draft.typedPhone);
+  if (!price.ok || !phone.ok || !fields.buyerLabel.safeParse(label).success) return null;
+  const bid = { amountMinor: price.value.lotMinor, label, validHours, receiptToken, lotKg };
+  return phone.value ? { ...bid, phone: phone.value } : bid;
 }

@@ -1,8 +1,8 @@
 import type { VNode } from 'preact';
-import type { Offer, OwnBid } from '../../../sale/views/buyer-view';
+import type { Offer, OwnBid } from '../../../sale/views/receipt-view';
 import { useFormat } from '../shared/format';
 import { paths } from '../shared/paths';
-import { LotLayout, TimeRow, type LotProps } from '../ui/lot-parts';
+import { FindLink, LotLayout, TimeRow, type LotProps } from '../ui/lot-parts';
 import { Notice, Stamp } from '../ui/parts';
 import { useVisit } from '../shared/visit';
 import { queryOf, type Draft } from './draft';
@@ -12,10 +12,12 @@ interface ReviewProps extends LotProps {
   draft: Draft;
   offer: Offer;
   requestId: string;
-  earlier?: OwnBid;
+  earlier: OwnBid | null;
+  /** Without them, an earlier bid from this browser would go unnoticed. */
+  hasCookies: boolean;
 }
 
-export function ReviewPage({ lot, draft, offer, requestId, earlier }: ReviewProps): VNode {
+export function ReviewPage({ lot, draft, offer, requestId, earlier, hasCookies }: ReviewProps): VNode {
   const { t, link } = useVisit();
   const format = useFormat();
   const url = link(paths.review(lot.token), queryOf(draft));
@@ -44,7 +46,7 @@ export function ReviewPage({ lot, draft, offer, requestId, earlier }: ReviewProp
           {t('pages.review.draft')}
         </Stamp>
         {tooLow && <Notice tone="danger">{t('pages.review.tooLow')}</Notice>}
-        {earlier && (
+        {earlier?.state === 'open' && (
           <Notice tone="caution">
             {t('pages.review.replaces', { amount: format.money(earlier.amountMinor, lot) })}
           </Notice>
@@ -52,11 +54,18 @@ export function ReviewPage({ lot, draft, offer, requestId, earlier }: ReviewProp
         <OfferLedger lot={lot} offer={offer} label={t('pages.review.offer')}>
           <TimeRow lot={lot} label={t('pages.review.validUntil')} atMs={offer.validUntilMs} />
         </OfferLedger>
+        {!offer.phone && <Notice tone="caution">{t('pages.review.noPhone')}</Notice>}
         <p class="note">
           {offer.validUntilMs < lot.deadlinesMs.bidding && `${t('pages.review.endsEarly')} `}
           {t('pages.review.terms')}
         </p>
       </div>
+      {!earlier && !hasCookies && (
+        <div>
+          <Notice tone="caution">{t('pages.review.noCookies')}</Notice>
+          <FindLink lot={lot} look="plain" />
+        </div>
+      )}
       <form class="tight" method="post" action={url}>
         {tooLow ? [change, place] : [place, change]}
         <input type="hidden" name="requestId" value={requestId} />
@@ -68,8 +77,14 @@ export function ReviewPage({ lot, draft, offer, requestId, earlier }: ReviewProp
 /** What Back from a receipt shows. Sending the buyer on to the receipt would trap the Back button. */
 export function AlreadyPlacedPage({ lot, draft, bid }: LotProps & { draft: Draft; bid: OwnBid }): VNode {
   const { t, link } = useVisit();
+  const receiptUrl = link(paths.receipt(lot.token, bid.receiptToken));
   return (
-    <LotLayout lot={lot} title={t('pages.form.title')} url={link(paths.review(lot.token), queryOf(draft))}>
+    <LotLayout
+      lot={lot}
+      title={t('pages.form.title')}
+      url={link(paths.review(lot.token), queryOf(draft))}
+      back={{ href: receiptUrl, label: t('pages.receipt.title') }}
+    >
       <div class="tight">
         <Stamp kind="recorded" icon="check">
           {t('pages.review.placed')}
@@ -77,7 +92,7 @@ export function AlreadyPlacedPage({ lot, draft, bid }: LotProps & { draft: Draft
         <p>{t('pages.review.placedText')}</p>
       </div>
       <OfferLedger lot={lot} offer={bid} label={t('pages.receipt.amount')} />
-      <a class="button solid" href={link(paths.receipt(lot.token, bid.receiptToken))}>
+      <a class="button solid" href={receiptUrl}>
         {t('pages.toReceipt')}
       </a>
     </LotLayout>

@@ -1,18 +1,21 @@
 import { isBefore, type CancelReason } from '@crop-pool/core';
 import type { ParseKeys } from 'i18next';
 import type { VNode } from 'preact';
+import type { OwnBid } from '../../../sale/views/receipt-view';
 import { paths } from '../shared/paths';
 import { Icon } from '../ui/icon';
 import { Layout } from '../ui/layout';
-import { FindLink, TimeRow, type LotProps } from '../ui/lot-parts';
+import { LinkPreview } from '../ui/link-preview';
+import { CollectionRows, FindLink, TimeRow, type LotProps } from '../ui/lot-parts';
 import { Message, Notice } from '../ui/parts';
 import { useVisit } from '../shared/visit';
+import { YourBid } from './own-bid';
 
 const CANCEL_TEXTS = {
   no_entries: 'pages.cancelled.tooFew',
   too_few_revealed: 'pages.cancelled.tooFew',
   too_few_left: 'pages.cancelled.tooFew',
-  no_bid_accepted: 'pages.receipt.story.unsold',
+  no_bid_accepted: 'pages.cancelled.unsold',
   nothing_delivered: 'pages.cancelled.nothingDelivered',
 } as const satisfies Record<CancelReason, ParseKeys>;
 
@@ -25,6 +28,8 @@ function Waiting({ lot }: LotProps): VNode {
       </Message>
       <dl>
         <TimeRow lot={lot} label={t('pages.waiting.opens')} atMs={lot.deadlinesMs.grading} />
+        <TimeRow lot={lot} label={t('pages.lot.closes')} atMs={lot.deadlinesMs.bidding} />
+        <CollectionRows lot={lot} />
       </dl>
       <a class="button" href={link(paths.lot(lot.token))}>
         <Icon name="refresh" />
@@ -37,11 +42,11 @@ function Waiting({ lot }: LotProps): VNode {
 interface ShutProps extends LotProps {
   /** The buyer came with a bid, and must hear that it does not count. */
   refusedBid?: boolean;
-  receiptToken?: string;
+  bid?: OwnBid | null;
 }
 
-function Ended({ lot, receiptToken }: ShutProps): VNode {
-  const { t, link } = useVisit();
+function Ended({ lot }: LotProps): VNode {
+  const { t } = useVisit();
   const hadBidding = lot.totalKg > 0;
   return (
     <>
@@ -54,27 +59,23 @@ function Ended({ lot, receiptToken }: ShutProps): VNode {
           {t('pages.closed.sold')}
         </Message>
       )}
-      {receiptToken ? (
-        <a class="button solid" href={link(paths.receipt(lot.token, receiptToken))}>
-          {t('pages.toReceipt')}
-        </a>
-      ) : (
-        hadBidding && <FindLink lot={lot} look="solid" />
-      )}
+      {hadBidding && <FindLink lot={lot} look="solid" />}
     </>
   );
 }
 
-/** What the link shows at any stage but bidding: the crop, and nothing of the lot. */
-export function ShutPage({ lot, refusedBid, receiptToken }: ShutProps): VNode {
+/** What the link shows at any stage but bidding: the crop and the reader's own bid, and no figure of the lot. */
+export function ShutPage({ lot, refusedBid, bid }: ShutProps): VNode {
   const { t } = useVisit();
   return (
-    <Layout title={lot.crop} context={t('pages.lot.context')}>
+    <Layout title={lot.crop} context={t('pages.lot.context')} head={<LinkPreview lot={lot} />}>
       {refusedBid && <Notice tone="danger">{t('pages.closed.notPlaced')}</Notice>}
-      {isBefore(lot.stage, 'bidding') ? (
+      {bid ? (
+        <YourBid lot={lot} bid={bid} />
+      ) : isBefore(lot.stage, 'bidding') ? (
         <Waiting lot={lot} />
       ) : (
-        <Ended lot={lot} receiptToken={receiptToken} />
+        <Ended lot={lot} />
       )}
     </Layout>
   );

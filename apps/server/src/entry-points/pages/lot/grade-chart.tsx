@@ -5,7 +5,7 @@ import { Bar, Figure, Notice } from '../ui/parts';
 import { useVisit } from '../shared/visit';
 
 /** In whole percents and never in kg, since a grade that holds one sack would give away one farmer's quantity. */
-export function GradeChart({ grades: { mixKg, sackCount } }: { grades: Grades }): VNode {
+export function GradeChart({ grades: { mixKg, farmerCount } }: { grades: Grades }): VNode {
   const { t, locale } = useVisit();
   const grades = mixKg.ungraded > 0 ? ([...GRADES, 'ungraded'] as const) : GRADES;
   const weights = grades.map((grade) => BigInt(mixKg[grade]));
@@ -35,7 +35,7 @@ export function GradeChart({ grades: { mixKg, sackCount } }: { grades: Grades })
         })}
       </ul>
       <p class="note">{t('pages.grades.note')}</p>
-      {isWeakEstimate(sackCount) && <Notice tone="caution">{t('pages.grades.weak')}</Notice>}
+      {isWeakEstimate(farmerCount) && <Notice tone="caution">{t('pages.grades.weak')}</Notice>}
     </section>
   );
 }

@@ -5,9 +5,10 @@ import type { Services } from '../../../foundation/services/services';
 import { draftForForm } from '../bid/browser-key';
 import { blankDraft } from '../bid/draft';
 import { loadGrades, openLot, shownPhotos, shownSackIds } from '../../../sale/views/buyer-view';
+import { knownBid } from '../shared/known-bid';
 import { paths, type BuyerRoute } from '../shared/paths';
 import { duringBidding, forBuyer } from '../shared/rules';
-import { sendPage, sendRefusal } from '../shared/send-page';
+import { sendOn, sendPage, sendRefusal } from '../shared/send-page';
 import { LotPage } from './lot-page';
 import { GalleryPage, PhotoGonePage, PhotoPage } from './photo-pages';
 import { ShutPage } from '../bid/shut-page';
@@ -20,10 +21,13 @@ export function addLotRoutes(app: FastifyInstance, services: Services): void {
 
   app.get<BuyerRoute>(paths.lot(':token'), forBuyer('The lot and the bid form'), async (request, reply) => {
     const lot = await openLot(services, request.params.token);
-    if (lot.stage !== 'bidding') return sendPage(reply, <ShutPage lot={lot} />);
+    // The browser sends the lot's cookies only to the link as it was made.
+    if (request.params.token !== lot.token) return sendOn(reply, paths.lot(lot.token));
+    const bid = await knownBid(sql, request, lot);
+    if (lot.stage !== 'bidding') return sendPage(reply, <ShutPage lot={lot} bid={bid} />);
     const [grades, sackIds] = await Promise.all([loadGrades(sql, lot), shownSackIds(sql, lot)]);
-    const draft = draftForForm(reply, lot, blankDraft(lot));
-    return sendPage(reply, <LotPage lot={lot} draft={draft} grades={grades} sackIds={sackIds} />);
+    const draft = draftForForm(reply, lot, blankDraft(lot, bid?.receiptToken));
+    return sendPage(reply, <LotPage lot={lot} bid={bid} draft={draft} grades={grades} sackIds={sackIds} />);
   });
 
   app.get<BuyerRoute>(

@@ -1,59 +1,17 @@
-import { HOUR_MS, type BidStatus } from '@crop-pool/core';
 import type { VNode } from 'preact';
-import type { Catalogue } from '../../../foundation/texts/catalogue';
-import { isTooLow, OfferLedger } from '../bid/offer';
-import type { Handover, Lot, OwnBid } from '../../../sale/views/buyer-view';
+import type { Handover, OwnBid } from '../../../sale/views/receipt-view';
+import { OfferLedger } from '../bid/offer';
+import { BidStory, type BidProps } from '../bid/own-bid';
 import { useFormat } from '../shared/format';
 import { paths } from '../shared/paths';
-import { Icon } from '../ui/icon';
-import { LotLayout, TimeRow, type LotProps } from '../ui/lot-parts';
-import { Bar, Code, Figure, Notice, Stamp, type StampLook } from '../ui/parts';
 import { useVisit } from '../shared/visit';
+import { Icon } from '../ui/icon';
+import { LotLayout, TimeRow } from '../ui/lot-parts';
+import { Code, Notice } from '../ui/parts';
+import { BidAgain, draftQueryOf } from './bid-again';
+import { Collecting } from './collecting';
 
-const STAMPS: Record<BidStatus | 'cancelled', StampLook> = {
-  open: { kind: 'recorded', icon: 'tag' },
-  accepted: { kind: 'recorded', icon: 'check' },
-  expired: { kind: 'spent', icon: 'clock' },
-  withdrawn: { kind: 'spent', icon: 'cross' },
-  lapsed: { kind: 'spent', icon: 'sack' },
-  passed_over: { kind: 'spent', icon: 'cross' },
-  cancelled: { kind: 'spent', icon: 'block' },
-};
-
-function storyOf(lot: Lot, { status }: OwnBid): keyof Catalogue['pages']['receipt']['story'] {
-  if (status === 'accepted' && lot.stage === 'settled') return 'settled';
-  if (status === 'accepted' && lot.stage === 'cancelled') return 'undelivered';
-  return status === 'passed_over' && lot.cancelReason === 'no_bid_accepted' ? 'unsold' : status;
-}
-
-export type BidProps = LotProps & { bid: OwnBid };
-
-function Winnings({ lot, handover }: LotProps & { handover: Handover }): VNode {
-  const { t } = useVisit();
-  const format = useFormat();
-  return (
-    <>
-      <section class="plate">
-        <h2>{t('pages.receipt.handover')}</h2>
-        <Code id="handover-code" code={handover.code} group={3} />
-        <p class="note">{t('pages.receipt.handoverNote')}</p>
-      </section>
-      <div id="delivered">
-        <div class="line">
-          <span>
-            {t(lot.stage === 'settled' ? 'pages.receipt.confirmedFinal' : 'pages.receipt.confirmed')}{' '}
-            <small>{t('pages.receipt.ofPromised', { weight: format.kg(lot.totalKg) })}</small>
-          </span>{' '}
-          <Figure>{format.kg(handover.confirmedKg)}</Figure>
-        </div>
-        <Bar percent={Math.floor((100 * handover.confirmedKg) / lot.totalKg)} />
-      </div>
-    </>
-  );
-}
-
-/** It stands first while the bid is open, so that nobody leaves without having seen it. */
-function Token({ bid }: { bid: OwnBid }): VNode {
+export function Token({ bid }: { bid: OwnBid }): VNode {
   const { t } = useVisit();
   return (
     <section class="token tight">
@@ -66,35 +24,32 @@ function Token({ bid }: { bid: OwnBid }): VNode {
 
 function Actions({ lot, bid }: BidProps): VNode {
   const { t, link } = useVisit();
-  const format = useFormat();
-  const isOpen = bid.status === 'open';
-  const formUrl = link(paths.form(lot.token), {
-    minor: bid.amountMinor,
-    label: bid.label,
-    hours: (bid.validUntilMs - bid.placedAtMs) / HOUR_MS,
-    kg: bid.lotKg,
-    receipt: bid.receiptToken,
-  });
-  const time = `${format.dateTime(lot.nowMs, lot)} (${format.zoneName(lot.nowMs, lot)})`;
+  const { state, receiptToken } = bid;
+  const formUrl = link(paths.form(lot.token), draftQueryOf(bid));
   return (
     <div class="tight">
-      {(isOpen || (bid.status === 'accepted' && lot.stage === 'delivery')) && (
-        <a class="button solid" href={link(paths.receipt(lot.token, bid.receiptToken))}>
+      {(state === 'open' || state === 'accepted') && (
+        <a class="button solid" href={link(paths.receipt(lot.token, receiptToken))}>
           <Icon name="refresh" />
           {t('pages.checkAgain')}
         </a>
       )}
-      {lot.stage === 'bidding' && (
-        <a class={isOpen ? 'button' : 'button solid'} href={formUrl}>
-          {t(isOpen ? 'pages.receipt.replace' : 'pages.receipt.again')}
+      {state === 'open' && (
+        <>
+          <a class="button" href={formUrl}>
+            {t('pages.receipt.replace')}
+          </a>
+          <a class="button plain grave" href={link(paths.withdraw(lot.token, receiptToken))}>
+            {t('pages.receipt.withdraw')}
+          </a>
+        </>
+      )}
+      {state === 'withdrawn' && lot.stage === 'bidding' && (
+        <a class="button solid" href={formUrl}>
+          {t('pages.receipt.again')}
         </a>
       )}
-      {isOpen && (
-        <a class="button plain grave" href={link(paths.withdraw(lot.token, bid.receiptToken))}>
-          {t('pages.receipt.withdraw')}
-        </a>
-      )}
-      <p class="note centred">{t('pages.receipt.asOf', { time })}</p>
+      <p class="note centred">{t('pages.receipt.asOf', { time: useFormat().zonedTime(lot.nowMs, lot) })}</p>
     </div>
   );
 }
@@ -107,31 +62,26 @@ interface ReceiptProps extends BidProps {
 
 export function ReceiptPage({ lot, bid, handover, tooLate }: ReceiptProps): VNode {
   const { t } = useVisit();
-  const story = storyOf(lot, bid);
-  const status = story === 'undelivered' ? 'cancelled' : bid.status;
+  const { state } = bid;
+  // A buyer who withdrew no longer means that price, so they go through the form.
+  const mayRenew = lot.stage === 'bidding' && state !== 'open' && state !== 'withdrawn';
   return (
     <LotLayout lot={lot} title={t('pages.receipt.title')}>
       {tooLate && <Notice tone="danger">{t('pages.withdraw.tooLate')}</Notice>}
       <div class="tight">
-        <Stamp {...STAMPS[status]}>{t(`pages.receipt.status.${status}`)}</Stamp>
-        {status === 'open' && isTooLow(lot, bid) ? (
-          <Notice tone="danger">{t('pages.review.tooLow')}</Notice>
-        ) : (
-          <p>{t(`pages.receipt.story.${story}`)}</p>
-        )}
+        <BidStory lot={lot} bid={bid} />
       </div>
-      {status === 'open' && <Token bid={bid} />}
-      {handover && <Winnings lot={lot} handover={handover} />}
-      <OfferLedger lot={lot} offer={bid} label={t('pages.receipt.amount')}>
+      {/* It stands first while the bid is open, so that nobody leaves without having seen it. */}
+      {state === 'open' && <Token bid={bid} />}
+      {handover && <Collecting lot={lot} bid={bid} handover={handover} />}
+      {mayRenew && <BidAgain lot={lot} bid={bid} />}
+      <OfferLedger lot={lot} offer={bid} label={t(mayRenew ? 'pages.receipt.ended' : 'pages.receipt.amount')}>
         <TimeRow lot={lot} label={t('pages.receipt.placed')} atMs={Math.min(bid.placedAtMs, lot.nowMs)} />
-        {(status === 'open' || status === 'expired') && (
+        {(state === 'open' || state === 'expired') && (
           <TimeRow lot={lot} label={t('pages.review.validUntil')} atMs={bid.validUntilMs} />
         )}
-        {story === 'accepted' && (
-          <TimeRow lot={lot} label={t('pages.lot.delivery')} atMs={lot.deadlinesMs.delivery} />
-        )}
       </OfferLedger>
-      {status !== 'open' && <Token bid={bid} />}
+      {state !== 'open' && <Token bid={bid} />}
       <Actions lot={lot} bid={bid} />
     </LotLayout>
   );

@@ -1,18 +1,29 @@
-import { durationParts, formatCount, formatDateTime, formatMoney } from '@crop-pool/core';
-import type { MoneyTerms } from '@crop-pool/core';
+import {
+  countBags,
+  durationParts,
+  formatBags,
+  formatCount,
+  formatDateTime,
+  formatMoney,
+} from '@crop-pool/core';
+import type { MoneyTerms, PoolTerms } from '@crop-pool/core';
 import { timeZoneOf } from './time-zones';
 import { useVisit } from './visit';
 
 export interface Format {
   money(amountMinor: bigint, terms: MoneyTerms): string;
   kg(weightKg: number): string;
+  /** "140 bags", or "about 11 bags". */
+  bags(weightKg: number, bagKg: number): string;
   count(count: number): string;
   /** Its two largest units, rounded down. */
   duration(ms: number): string;
   /** The time left until a moment this far ahead, or how long ago it was. */
   distance(aheadMs: number): string;
-  dateTime(atMs: number, terms: MoneyTerms): string;
-  zoneName(atMs: number, terms: MoneyTerms): string;
+  dateTime(atMs: number, terms: PoolTerms): string;
+  zoneName(atMs: number, terms: PoolTerms): string;
+  /** Both of those, for running text. */
+  zonedTime(atMs: number, terms: PoolTerms): string;
 }
 
 const formatters = new Map<string, unknown>();
@@ -53,21 +64,34 @@ export function useFormat(): Format {
     ).format(-count, count ? unit : 'second');
   }
 
+  function bagsText(weightKg: number, bagKg: number): string {
+    const { bags, exact } = countBags(weightKg, bagKg);
+    const { amount, count } = formatBags(bags, locale);
+    const text = t('pages.lot.bags', { amount, count });
+    return exact ? text : t('pages.lot.aboutBags', { bags: text });
+  }
+
+  const dateTime: Format['dateTime'] = (atMs, terms) => formatDateTime(atMs, language, timeZoneOf(terms));
+
+  function zoneName(atMs: number, terms: PoolTerms): string {
+    const timeZone = timeZoneOf(terms);
+    const parts = kept(
+      `${language} ${timeZone}`,
+      () => new Intl.DateTimeFormat(language, { timeZone, timeZoneName: 'long' }),
+    ).formatToParts(atMs);
+    return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
+  }
+
   return {
     money: (amountMinor, terms) => formatMoney(amountMinor, terms, locale),
     kg: (weightKg) => t('pages.kg', { amount: formatCount(weightKg, locale) }).replace(' ', '\u00a0'),
+    bags: bagsText,
     count: (count) => formatCount(count, locale),
     duration,
     distance: (aheadMs) =>
       aheadMs > 0 ? t('pages.timeLeft', { duration: duration(aheadMs) }) : ago(-aheadMs),
-    dateTime: (atMs, { currency }) => formatDateTime(atMs, language, timeZoneOf(currency)),
-    zoneName(atMs, { currency }) {
-      const timeZone = timeZoneOf(currency);
-      const parts = kept(
-        `${language} ${timeZone}`,
-        () => new Intl.DateTimeFormat(language, { timeZone, timeZoneName: 'long' }),
-      ).formatToParts(atMs);
-      return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
-    },
+    dateTime,
+    zoneName,
+    zonedTime: (atMs, terms) => `${dateTime(atMs, terms)} (${zoneName(atMs, terms)})`,
   };
 }

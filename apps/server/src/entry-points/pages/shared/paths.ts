@@ -13,6 +13,7 @@ export const paths = {
   find: (token: string): string => `${paths.lot(token)}/find`,
   receipt: (token: string, receipt: string): string => `${paths.lot(token)}/r/${receipt}`,
   withdraw: (token: string, receipt: string): string => `${paths.receipt(token, receipt)}/withdraw`,
+  forget: (token: string, receipt: string): string => `${paths.receipt(token, receipt)}/forget`,
 };
 
 export interface BuyerRoute<Param extends string = never> {

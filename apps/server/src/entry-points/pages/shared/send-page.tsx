@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
 import { render } from 'preact-render-to-string';
-import { VisitContext, visitOf } from './visit';
+import { VisitContext, visitOf, type Query } from './visit';
 
 export function sendPage(reply: FastifyReply, page: VNode): FastifyReply {
   const html = render(<VisitContext.Provider value={visitOf(reply.request)}>{page}</VisitContext.Provider>);
@@ -17,6 +17,6 @@ export function sendRefusal(reply: FastifyReply, page: VNode): FastifyReply {
 }
 
 /** A POST that took effect ends here, so that a reload or Back repeats a GET. */
-export function sendOn(reply: FastifyReply, url: string): FastifyReply {
-  return reply.redirect(visitOf(reply.request).link(url), 303);
+export function sendOn(reply: FastifyReply, url: string, query?: Query): FastifyReply {
+  return reply.redirect(visitOf(reply.request).link(url, query), 303);
 }

@@ -1,3 +1,5 @@
+import type { PoolTerms } from '@crop-pool/core';
+
 const ZONES: Record<string, string> = {
   BDT: 'Asia/Dhaka',
   BIF: 'Africa/Bujumbura',
@@ -36,7 +38,10 @@ const ZONES: Record<string, string> = {
   ZMW: 'Africa/Lusaka',
 };
 
-/** A page with no script cannot learn the reader's zone. The currency is the best hint, and every time names its zone. */
-export function timeZoneOf(currency: string): string {
-  return ZONES[currency] ?? 'UTC';
+/**
+ * A page with no script cannot learn the reader's zone, so it names the pool's beside every time. For a pool that
+ * was created without one, the currency is the best hint.
+ */
+export function timeZoneOf({ timeZone, currency }: PoolTerms): string {
+  return timeZone ?? ZONES[currency] ?? 'UTC';
 }

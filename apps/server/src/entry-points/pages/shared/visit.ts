@@ -4,6 +4,8 @@ import Negotiator from 'negotiator';
 import { createContext } from 'preact';
 import { useContext } from 'preact/hooks';
 import { translator, type Translate } from '../../../foundation/texts/translator';
+import { readCookie } from './cookies';
+import { paths } from './paths';
 
 export type Query = Record<string, string | number | bigint | undefined>;
 
@@ -17,6 +19,8 @@ export interface Visit {
   t: Translate;
   /** The path and query that were asked for. */
   url: string;
+  /** The address names a receipt that no cookie remembers, so links to the lot's other pages carry it on. */
+  carriesReceipt: boolean;
   link(path: string, query?: Query): string;
 }
 
@@ -28,7 +32,13 @@ export function withQuery(url: string, query: Query): string {
   return searchParams.size ? `${pathname}?${searchParams}` : pathname;
 }
 
-export function visitOf({ headers, query, url }: FastifyRequest): Visit {
+export function receiptInAddress({ params, query }: FastifyRequest): string | undefined {
+  const { receipt }: { receipt?: unknown } = { ...(query as object), ...(params as object) };
+  return fields.token.safeParse(receipt).data;
+}
+
+export function visitOf(request: FastifyRequest): Visit {
+  const { headers, query, url } = request;
   const wanted = new Negotiator({ headers }).languages().flatMap((tag) => {
     const [spoken, region = ''] = tag.toLowerCase().split('-');
     const language = LANGUAGES.find((offered) => offered === spoken);
@@ -37,13 +47,19 @@ export function visitOf({ headers, query, url }: FastifyRequest): Visit {
   });
   const chosenLanguage = fields.language.safeParse((query as { lang?: unknown }).lang).data;
   const language = chosenLanguage ?? wanted[0]?.language ?? 'en';
+  const named = receiptInAddress(request);
+  const carried = named === readCookie(request, 'receipt') ? undefined : named;
+  const receiptFor = (path: string): string | undefined =>
+    carried && path.startsWith(paths.lot('')) && !path.includes(carried) ? carried : undefined;
   return {
     language,
     chosenLanguage,
     locale: wanted.find((tag) => tag.language === language)?.locale ?? language,
     t: translator(language),
     url,
-    link: (path, linkQuery) => withQuery(path, { ...linkQuery, lang: chosenLanguage }),
+    carriesReceipt: carried !== undefined,
+    link: (path, linkQuery) =>
+      withQuery(path, { receipt: receiptFor(path), ...linkQuery, lang: chosenLanguage }),
   };
 }
 

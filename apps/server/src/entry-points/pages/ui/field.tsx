@@ -16,35 +16,41 @@ export const typedText = z
 interface FieldProps {
   name: string;
   label: string;
-  hint: string;
+  hint?: string;
   value: string;
   fault?: string;
   /** Makes it a field for money. */
   currency?: string;
+  /** Makes it a field for a phone number, which may be left empty. */
+  phone?: boolean;
   /** For a token, which a keyboard must not correct and a browser must not offer to the next person. */
   secret?: boolean;
 }
 
-export function Field({ name, label, hint, value, fault, currency, secret }: FieldProps): VNode {
+export function Field({ name, label, hint, value, fault, currency, phone, secret }: FieldProps): VNode {
+  const remarks = [fault && `${name}-fault`, hint && `${name}-hint`].filter(Boolean).join(' ');
   return (
     <div class="field">
       <label for={name}>{label}</label>
-      <p class="note" id={`${name}-hint`}>
-        {hint}
-      </p>
+      {hint && (
+        <p class="note" id={`${name}-hint`}>
+          {hint}
+        </p>
+      )}
       <div class={fault ? 'slip faulty' : 'slip'}>
         {currency && <span aria-hidden="true">{currency}</span>}
         <input
           id={name}
           name={name}
           value={value}
-          required
+          required={!phone}
           maxLength={MAX_TYPED_CHARS}
-          dir={currency || secret ? 'ltr' : 'auto'}
+          dir={currency || phone || secret ? 'ltr' : 'auto'}
           inputMode={currency && 'decimal'}
           autofocus={Boolean(fault)}
           aria-invalid={fault ? true : undefined}
-          aria-describedby={fault ? `${name}-fault ${name}-hint` : `${name}-hint`}
+          aria-describedby={remarks || undefined}
+          {...(phone && { inputMode: 'tel', autocomplete: 'tel' })}
           {...(secret && { autocomplete: 'off', autocapitalize: 'none', spellcheck: false })}
         />
       </div>
@@ -55,6 +61,29 @@ export function Field({ name, label, hint, value, fault, currency, secret }: Fie
         </p>
       )}
     </div>
+  );
+}
+
+interface ChoicesProps {
+  name: string;
+  legend: string;
+  options: [value: string | number, label: string][];
+  chosen: string | number;
+}
+
+export function Choices({ name, legend, options, chosen }: ChoicesProps): VNode {
+  return (
+    <fieldset>
+      <legend>{legend}</legend>
+      <div class="choices">
+        {options.map(([value, label]) => (
+          <label>
+            <input type="radio" name={name} value={value} checked={value === chosen} />
+            <span>{label}</span>
+          </label>
+        ))}
+      </div>
+    </fieldset>
   );
 }
 

@@ -32,13 +32,15 @@ export interface LayoutProps {
   back?: { href: string; label: string };
   /** Where the language switch leads, if not to the address that was asked for. */
   url?: string;
+  /** More tags for the page's head. */
+  head?: ComponentChildren;
   wide?: boolean;
   /** Without the note for buyers at the foot. */
   bare?: boolean;
   children: ComponentChildren;
 }
 
-export function Layout({ title, context, back, url, wide, bare, children }: LayoutProps): VNode {
+export function Layout({ title, context, back, url, head, wide, bare, children }: LayoutProps): VNode {
   const { t, language, url: askedUrl } = useVisit();
   return (
     <html lang={language} dir={directionOf(language)}>
@@ -49,6 +51,7 @@ export function Layout({ title, context, back, url, wide, bare, children }: Layo
         <meta name="format-detection" content="telephone=no" />
         <meta name="theme-color" content={PALETTES.light.cover} />
         <title>{`${title} · ${t('pages.product')}`}</title>
+        {head}
         <link rel="icon" href={TAB_ICON} />
         <style dangerouslySetInnerHTML={{ __html: STYLES }} />
       </head>

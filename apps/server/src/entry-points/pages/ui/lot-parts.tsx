@@ -29,6 +29,25 @@ export function TimeRow({ lot, label, atMs }: LotProps & { label: string; atMs: 
   );
 }
 
+/** Where the lot changes hands and who carries it, as far as the terms say. */
+export function CollectionRows({ lot: { collectionPlace, collection } }: LotProps): VNode {
+  const { t } = useVisit();
+  return (
+    <>
+      {collectionPlace && (
+        <Row label={t('pages.lot.place')} wordy>
+          <bdi class="strong">{collectionPlace}</bdi>
+        </Row>
+      )}
+      {collection && (
+        <Row label={t('pages.lot.transport')} wordy>
+          <b>{t(`pages.lot.collection.${collection}`)}</b>
+        </Row>
+      )}
+    </>
+  );
+}
+
 export function FindLink({ lot, look }: LotProps & { look: 'plain' | 'solid' }): VNode {
   const { t, link } = useVisit();
   return (

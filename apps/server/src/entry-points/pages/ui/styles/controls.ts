@@ -23,8 +23,8 @@ export const CONTROLS = /* CSS */ `
   .slip.faulty { --action: var(--danger); border-color: var(--danger); }
   .slip span { flex: none; padding: 0 12px; border-inline-end: 1px solid var(--rule); color: var(--ink-soft); font-weight: 700; }
   .slip input { width: 100%; min-width: 0; min-height: 52px; padding: 8px 12px; border: 0; outline: 0; background: none; color: inherit; }
-  .slip input:not([inputmode]) { font: inherit; }
-  [inputmode] { font-size: min(1.625rem, 10vw); }
+  .slip input:not([inputmode=decimal]) { font: inherit; }
+  [inputmode=decimal] { font-size: min(1.625rem, 10vw); }
   [dir=rtl] .slip input { text-align: right; }
   .fault { margin-top: 8px; color: var(--danger); font-weight: 700; }
 

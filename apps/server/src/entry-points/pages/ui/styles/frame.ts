@@ -10,7 +10,7 @@ export const FRAME = /* CSS */ `
   ul { list-style: none; }
   a { color: var(--action); }
   :focus-visible { outline: 3px solid var(--stamp); outline-offset: 2px; }
-  h1, h2, time, .lead, .figure, .stamp, .plate code, [inputmode] {
+  h1, h2, time, .lead, .figure, .stamp, .plate code, [inputmode=decimal] {
     font-family: var(--serif); font-weight: 700; font-variant-numeric: lining-nums tabular-nums;
   }
   h1 { font-size: min(1.625rem, 13vw); line-height: 1.35; }
@@ -69,7 +69,12 @@ export const FRAME = /* CSS */ `
     .aside > div { position: sticky; top: 24px; }
   }
   @media print {
-    header, header p { background: none; color: var(--ink); }
-    .top, a.button { display: none; }
+    html { font-size: 12px; }
+    body, header, header p { min-height: 0; background: none; color: var(--ink); }
+    .top, .button, form { display: none; }
+    .sheet { max-width: 52rem; }
+    .stack > * + * { margin-top: 14px; break-inside: avoid; }
+    dl .row { min-height: 0; padding: 4px 0; }
+    .bar { outline: 1px solid; }
   }
 `;

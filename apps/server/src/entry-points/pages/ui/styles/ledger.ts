@@ -12,8 +12,10 @@ export const LEDGER = /* CSS */ `
     display: block; width: 100%; height: 12px; margin: 8px 0 4px; border-radius: 2px;
     background: var(--tint); color: var(--action); fill: currentColor;
   }
-  .buyer { font-weight: 700; }
+  .strong { font-weight: 700; }
   .buyer span { display: inline-block; }
+  .own:not(:last-child) { padding-bottom: 24px; border-bottom: 3px double var(--ink-soft); }
+  .own .pair > * { flex-basis: 14rem; }
   .soft { color: var(--ink-soft); }
 
   .notice, .fault { display: flex; gap: 8px; }

@@ -1,0 +1,1 @@
+export { PhonedBidScreen as default } from '../../../screens/bids/phoned-bid-screen';

@@ -1,0 +1,39 @@
+import { hasMajority } from '@crop-pool/core';
+import type { ReactElement } from 'react';
+import { useT } from '../../hooks';
+import { Refusals, UnreceivedActions } from '../../parts/outbox/action-status';
+import { LostVote } from '../../parts/pool/lost-vote';
+import type { LotProps } from '../../parts/pool/pool-route';
+import { MajorityHolder } from '../../parts/proposals/majority-holder';
+import { Proposals } from '../../parts/proposals/proposals';
+import { Notice } from '../../ui';
+import { PendingPhonedBids } from './phoned-bids';
+
+/** What stands above the bids. In a sale that goes well, that is nothing. */
+export function BoardNotices({
+  pool,
+  outbox,
+  view,
+  lot,
+  hasVoted,
+}: LotProps & { hasVoted: boolean }): ReactElement {
+  const t = useT();
+  return (
+    <>
+      <Refusals outbox={outbox} kinds={hasVoted ? ['phonedBid', 'vote'] : ['phonedBid']} />
+      {/* A vote that is being taken back has no bid to show it. */}
+      {!hasVoted && <UnreceivedActions outbox={outbox.filter(({ kind }) => kind === 'vote')} />}
+      <LostVote pool={pool} outbox={outbox} />
+      {view.stage === 'bidding' && (
+        <>
+          {hasMajority(view.myEntry?.qtyKg ?? 0, lot.totalKg) && (
+            <Notice tone="caution" icon="person" text={t('bids.myMajority')} />
+          )}
+          <MajorityHolder pool={pool} outbox={outbox} />
+          <Proposals pool={pool} outbox={outbox} kinds={['remove']} />
+        </>
+      )}
+      <PendingPhonedBids pool={pool} outbox={outbox} />
+    </>
+  );
+}
