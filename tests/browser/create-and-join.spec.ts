@@ -145,6 +145,7 @@ test('on a tablet the list stays beside the pool, on the side where reading star
   await expect(poolRow(page, 'Beans')).toBeVisible();
   await expectAccessible(page);
   await join(page, maize.code);
+  await button(page, 'Back').click();
   await expect(title(page, 'Maize')).toBeVisible();
   await openPool(page, 'Beans');
   await expect(title(page, 'Beans')).toBeVisible();

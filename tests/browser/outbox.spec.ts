@@ -16,6 +16,8 @@ test('unsent work is shown and warned of, and a refusal stays until dismissed', 
   await button(page, 'Join this pool').waitFor();
   await setOffline(true);
   await button(page, 'Join this pool').click();
+  await page.waitForURL('**/seal');
+  await button(page, 'Back').click();
   await page.waitForURL('/pool/*');
   await button(page, 'Back').click();
   await createPool(page, { crop: 'Maize' });

@@ -8,10 +8,7 @@ import { listen } from '../support/screens/listen';
 import { bidRow } from '../support/screens/sale';
 import { button, title, wordsOf } from '../support/screens/words';
 
-test('the terms, an entry and its dialog are read aloud with their figures', async ({
-  openPhone,
-  server,
-}) => {
+test('the terms and an entry are read aloud with their figures', async ({ openPhone, server }) => {
   const { code } = await saleAt(server, 'seal');
   const phone = await openPhone({ farmer: { alias: 'Amina' }, path: `/join?code=${code}`, voices: ['en'] });
   const { page } = phone;
@@ -20,9 +17,9 @@ test('the terms, an entry and its dialog are read aloud with their figures', asy
   await button(page, 'Join this pool').click();
 
   await fillEntry(page, { kg: 120, grade: 'B' });
-  expect(await listen(phone)).toMatch(/bring\? 120 kg\..* Chosen: Grade B.* On: Open my entry/);
-  await button(page, 'Seal my entry').click();
-  expect(await listen(phone)).toMatch(/^Is this right\? Weight\. 120 kg\. Your own grade\. B\./);
+  expect(await listen(phone)).toMatch(/^Is this right\? 120 kg\. Grade B.* On: Open my entry/);
+  await button(page, 'Change').click();
+  expect(await listen(phone)).toMatch(/bring\? 120 kg\..* Chosen: Grade B/);
 });
 
 test('grading, bids, delivery and payday are read aloud as they stand', async ({ openPhone, server }) => {

@@ -29,7 +29,7 @@ test('a first launch, a new pool and a seal, all offline, arrive in order after 
   phone.link.mend();
   phone.online.set(true);
   await phone.until(({ outbox }) => outbox.length === 0);
-  expect(steps).toEqual(['seal_saved', 'sealed']);
+  expect(steps).toEqual(['seal_saved', 'photo_awaited', 'sealed']);
   expect(await server.rows('select status from entries')).toEqual([{ status: 'sealed' }]);
 });
 
@@ -123,7 +123,7 @@ test('an expired token renews itself, and the server alone says what is late', a
   expect([phone.state().outbox, phone.requests(/session/).length]).toEqual([[], 2]);
   expect(Math.abs(phone.farmer.serverNowMs() - server.clock.nowMs())).toBeLessThan(MINUTE_MS);
 
-  phone.link.fateOf = (request) => (request.includes('uploads') ? 'cut' : 'pass');
+  phone.link.fateOf = (request) => (request === 'POST /v1/seal' ? 'cut' : 'pass');
   await phone.seal(poolId);
   await others[0]!.do('extend', { poolId, stage: 'seal', extensionCount: 0, wanted: true });
   await phone.until(({ outbox }) => outbox[0]!.deadlineMs === terms.deadlinesMs.seal + DAY_MS);

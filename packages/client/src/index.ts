@@ -8,6 +8,7 @@ export * from './selectors/actions';
 export * from './selectors/bids';
 export * from './selectors/delivery';
 export * from './selectors/device';
+export * from './selectors/entries';
 export * from './selectors/grading';
 export * from './selectors/next-step';
 export * from './selectors/pool';

@@ -1,7 +1,7 @@
 import type { Grade, Scores } from '@crop-pool/core';
 import { CRITERIA, GRADES } from '@crop-pool/core';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { dialog, openPage, shown } from './in-pool';
+import { openPage, shown } from './in-pool';
 import { button, field, title, wordsOf } from './words';
 
 type Photo = Parameters<Locator['setInputFiles']>[0];
@@ -20,7 +20,7 @@ export async function takePhoto(page: Page, photo?: Photo) {
   await button(page, t('seal.photo.take')).click();
   if (photo) await page.locator('.viewfinder input').setInputFiles(photo);
   await button(page, t('seal.camera.shutter')).click();
-  await button(page, t('seal.camera.use')).click();
+  await title(page, t('seal.review.title')).waitFor();
 }
 
 export async function fillEntry(page: Page, { kg, grade = 'A', photo, autoReveal = true }: EntryForm) {
@@ -35,8 +35,7 @@ export async function fillEntry(page: Page, { kg, grade = 'A', photo, autoReveal
 export async function submitEntry(page: Page) {
   const { t } = await wordsOf(page);
   await button(page, t('seal.action')).click();
-  await button(page, t('seal.confirm.yes')).click();
-  await expect(dialog(page)).toBeHidden();
+  await expect(title(page, t('seal.review.title'))).toBeHidden();
 }
 
 export async function seal(page: Page, entry: EntryForm) {

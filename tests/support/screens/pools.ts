@@ -37,13 +37,14 @@ export async function createPool(page: Page, form: PoolForm) {
   return shownPoolId(page);
 }
 
-/** From the pools list to the joined pool. Returns its id. */
+/** From the pools list to the farmer's empty entry in the joined pool. Returns the pool's id. */
 export async function join(page: Page, code: string) {
   const { t } = await wordsOf(page);
   await button(page, t('pools.join')).click();
   await field(page, t('join.code')).fill(code);
   await button(page, t('join.find')).click();
   await button(page, t('join.submit')).click();
+  await page.waitForURL('**/seal');
   return shownPoolId(page);
 }
 

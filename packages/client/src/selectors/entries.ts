@@ -1,7 +1,19 @@
-import { isBefore } from '@crop-pool/core';
+import { isBefore, type FarmerCommandName } from '@crop-pool/core';
 import type { PoolState } from '../api/state';
 import { isWaiting, pendingActions, type Outbox } from './actions';
 import { stageOf } from './pool';
+
+const ENTRY_COMMANDS: FarmerCommandName[] = [
+  'seal',
+  'attachPhoto',
+  'setAutoReveal',
+  'reveal',
+  'withdrawEntry',
+];
+
+export function entryActions(outbox: Outbox): Outbox {
+  return outbox.filter(({ kind }) => ENTRY_COMMANDS.includes(kind));
+}
 
 export interface OwnEntry {
   id: string;
@@ -22,13 +34,28 @@ export function ownEntry({ id, view }: Pick<PoolState, 'id' | 'view'>, outbox: O
   return last || !entry || entry.status === 'withdrawn' ? null : { ...entry, waiting: false };
 }
 
-export function mayChangeEntry(pool: PoolState, outbox: Outbox): boolean {
-  return stageOf(pool) === 'seal' && ownEntry(pool, outbox) !== null;
-}
-
 /** Until a bid is accepted. */
 export function mayWithdrawEntry(pool: PoolState, outbox: Outbox): boolean {
   const status = pool.view?.myEntry?.status;
   const isInSale = stageOf(pool) === 'seal' || status === 'sealed' || status === 'revealed';
   return isInSale && isBefore(stageOf(pool), 'delivery') && ownEntry(pool, outbox) !== null;
+}
+
+/**
+ * What it takes to reveal the farmer's sealed entry. Null with no such entry, or once nothing more can be done.
+ * - `by_neighbour`: nothing, if a neighbour who holds a copy of the opening has a signal.
+ * - `by_phone`: this phone needs a signal during reveal.
+ * - `by_hand`: the farmer must also tap.
+ */
+export function howEntryOpens(
+  pool: PoolState,
+  outbox: Outbox,
+  nowMs: number,
+): 'by_neighbour' | 'by_phone' | 'by_hand' | null {
+  const { view, opening, terms } = pool;
+  const isSealed = stageOf(pool) === 'seal' || view?.myEntry?.status === 'sealed';
+  if (!isSealed || !ownEntry(pool, outbox) || opening?.status !== 'stored') return null;
+  if (opening.neighbourCanOpen) return 'by_neighbour';
+  if (nowMs >= terms.deadlinesMs.reveal) return null;
+  return opening.autoReveal ? 'by_phone' : 'by_hand';
 }

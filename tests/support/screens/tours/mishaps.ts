@@ -71,8 +71,10 @@ export async function sealingTooLate({ server, t, terms, priceMinor, farmers, op
   await see('join', t('problems.unknown_code'));
   await field(page, t('join.code')).fill(sale.code);
   await tap(t('join.find'));
-  await see('join-terms', t('join.intro'));
+  await see('join-terms', t('terms.premium'));
   await tap(t('join.submit'));
+  await page.waitForURL('**/seal');
+  await tap(t('common.back'));
   await tap(t('pool.roster.all'));
   await see('farmers', t('pool.roster.note'));
   await tap(t('common.back'));
@@ -87,7 +89,7 @@ export async function sealingTooLate({ server, t, terms, priceMinor, farmers, op
 
   await setOffline(true);
   await tap(t('pool.go.seal'));
-  await tap(t('seal.action'));
+  await tap(t('seal.photo.take'));
   await see('entry-faults', t('seal.gradeMissing'));
   await field(page, t('seal.quantity')).fill('120');
   await page.getByRole('radio').first().check();

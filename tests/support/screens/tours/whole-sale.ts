@@ -93,18 +93,13 @@ async function sealAndReveal({ t }: Tour, { poolId, me: { page, see, tap }, neig
   await see('bags', t('seal.bags.total'));
   await tap(t('seal.bags.use'));
   await page.getByRole('radio').first().check();
+  await see('entry', t('seal.grade'));
   await tap(t('seal.photo.take'));
   await see('camera', t('seal.camera.guide'));
   await tap(t('seal.camera.shutter'));
-  await see('photo', t('seal.camera.review'));
-  const photo = page.getByLabel(t('seal.photo.title'));
-  expect((await photo.boundingBox())!.height, 'room to judge the photo').toBeGreaterThan(200);
-  await tap(t('seal.camera.use'));
-  await see('entry', t('seal.autoRevealOn'));
   await page.getByRole('switch', { name: t('seal.autoReveal') }).uncheck();
+  await see('entry-question', t('seal.autoRevealOff'));
   await tap(t('seal.action'));
-  await see('entry-question', t('seal.confirm.text'));
-  await tap(t('seal.confirm.yes'));
   await see('sealed', t('pool.steps.sealed.title'));
 
   await tap(t('pool.backToPool'));

@@ -17,13 +17,24 @@ export function entryOf({ view, opening }: PoolState): Entry | null {
   return opening?.status === 'stored' ? opening : null;
 }
 
-export function EntryRows({ entry }: { entry: Entry | null }): ReactElement | null {
+export function EntryRows({
+  entry,
+  bagKg,
+}: {
+  entry: Entry | null;
+  bagKg: number | null;
+}): ReactElement | null {
   const t = useT();
   const format = useFormat();
   if (!entry) return null;
   return (
     <View>
-      <Row icon="scale" label={t('seal.weight')} figure={format.kg(entry.qtyKg)} />
+      <Row
+        icon="scale"
+        label={t('seal.weight')}
+        note={bagKg ? format.bags(entry.qtyKg, bagKg) : undefined}
+        figure={format.kg(entry.qtyKg)}
+      />
       <Row icon="star" label={t('seal.ownGrade')} figure={entry.grade} />
     </View>
   );

@@ -1,10 +1,16 @@
-import { parseJoinCode, type Invitation } from '@crop-pool/core';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useAction, useDraft, useFarmer, useLoad, useT } from '../../hooks';
+import { parseJoinCode } from '@crop-pool/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useAction, useDraft, useFarmerState, useSavedDraft, useT } from '../../hooks';
 import { inputText } from '../../i18n';
-import { Terms } from '../../parts/pool/terms';
-import { Button, Field, LinkBanner, Notice, Screen, Text, type } from '../../ui';
+import { ENTRY_CODE } from '../../parts/entry/entry-for-code';
+import { EntryForm } from '../../parts/entry/entry-form';
+import { useEntryDraft } from '../../parts/entry/use-entry-draft';
+import { Button, Dialog, goBack, Notice } from '../../ui';
+import { CodePage } from './code-page';
+import { PreparedEntryRow } from './prepared-entry-row';
+import { TermsPage } from './terms-page';
+import { useInvitation } from './use-invitation';
 
 export function JoinScreen(): ReactElement {
   const linked = String(useLocalSearchParams<{ code?: string }>().code ?? '');
@@ -12,92 +18,101 @@ export function JoinScreen(): ReactElement {
   return <Join key={linked} linked={linked} />;
 }
 
-const CODE_STYLE = {
-  fontSize: type.title.fontSize,
-  letterSpacing: 6,
-  textAlign: 'center',
-  writingDirection: 'ltr',
-  minHeight: 64,
-} as const;
-
 function Join({ linked }: { linked: string }): ReactElement {
   const t = useT();
-  const farmer = useFarmer();
-  const [typed, setTyped] = useDraft(`code:${linked}`, linked);
-  const [asked, setAsked] = useState(linked !== '');
-  const reading = useMemo(() => parseJoinCode(typed), [typed]);
+  const isOffline = useFarmerState(({ link }) => link === 'offline');
+  const entryCode = useSavedDraft(ENTRY_CODE.name, ENTRY_CODE.schema, null);
+  const draft = useEntryDraft(null);
+  const [typed, setTyped] = useDraft(`code:${linked}`, linked || (entryCode.value ?? ''));
+  const [isPreparing, setPreparing] = useDraft('isPreparing', false);
+  const [asked, setAsked] = useState(typed !== '');
+  const reading = parseJoinCode(typed);
   const code = asked && reading.ok ? reading.value : null;
-  const lookup = useLoad(useCallback(async () => (code ? farmer.invitation(code) : null), [farmer, code]));
+  const lookup = useInvitation(code);
+  // A retyped code puts a slip right, and keeps the entry. A link to another pool leaves it alone.
+  const hasDraft = entryCode.value !== null && (linked === '' || code === entryCode.value);
+  const prepared = hasDraft ? draft.complete : null;
 
-  if (code && lookup.value)
-    return <InvitationTerms code={code} invitation={lookup.value} onBack={() => setAsked(false)} />;
-
-  const ask = (): void => {
+  function prepare(): void {
     setAsked(true);
+    if (!reading.ok) return;
+    entryCode.set(reading.value);
+    setPreparing(true);
+  }
+
+  function find(): void {
+    setAsked(true);
+    if (hasDraft && reading.ok) entryCode.set(reading.value);
     lookup.reload();
-  };
-  const change = (text: string): void => {
+  }
+
+  function retype(text: string): void {
     setTyped(text);
     setAsked(false);
-  };
-  const refusal = lookup.code === 'stage_closed' ? t('join.closed') : lookup.error;
+  }
 
-  return (
-    <Screen
-      title={t('join.title')}
-      action={<Button label={t('join.find')} busy={code !== null && !lookup.error} onPress={ask} />}
-    >
-      <Field
-        label={t('join.code')}
-        hint={t('join.codeHint')}
-        error={asked && !reading.ok ? inputText(t, reading) : refusal}
-        echo={reading.ok && reading.value !== typed ? reading.value : null}
-        figure
-        autoFocus={linked === ''}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        keyboardType="ascii-capable"
-        enterKeyHint="go"
-        style={CODE_STYLE}
-        value={typed}
-        onChangeText={change}
-        onSubmitEditing={ask}
+  if (isPreparing) {
+    return (
+      <EntryForm
+        draft={draft}
+        bagKg={lookup.value?.bagKg ?? null}
+        submit={{ icon: 'check', label: t('join.prepared.keep') }}
+        onSubmit={async () => setPreparing(false)}
+        onBack={() => setPreparing(false)}
       />
-      <Notice icon="qr" text={t('join.scan')} />
-    </Screen>
+    );
+  }
+  if (code && lookup.value) {
+    return (
+      <TermsPage
+        code={code}
+        invitation={lookup.value}
+        draft={hasDraft ? draft : null}
+        onEdit={prepare}
+        onBack={() => setAsked(false)}
+      />
+    );
+  }
+  const hasNoSignal = isOffline || lookup.code === 'offline';
+  const refusal = lookup.code === 'stage_closed' ? t('join.closed') : lookup.error;
+  return (
+    <CodePage
+      field={{
+        value: typed,
+        onChangeText: retype,
+        autoFocus: typed === '',
+        echo: reading.ok && reading.value !== typed ? reading.value : null,
+        error: asked && !reading.ok ? inputText(t, reading) : lookup.code === 'offline' ? null : refusal,
+      }}
+      busy={code !== null && !lookup.error}
+      onFind={find}
+      onPrepare={hasNoSignal && !prepared ? prepare : undefined}
+    >
+      {hasDraft ? (
+        <>
+          {prepared && <PreparedEntryRow entry={prepared} onPress={prepare} />}
+          <Notice tone="caution" icon="offline" text={hasNoSignal ? t('join.prepared.notJoined') : null} />
+          <DiscardEntry onDiscard={() => draft.discard().then(entryCode.discard)} />
+        </>
+      ) : null}
+    </CodePage>
   );
 }
 
-interface InvitationTermsProps {
-  code: string;
-  invitation: Invitation;
-  onBack(): void;
-}
-
-function InvitationTerms({ code, invitation, onBack }: InvitationTermsProps): ReactElement {
+function DiscardEntry({ onDiscard }: { onDiscard(): Promise<void> }): ReactElement {
   const t = useT();
-  const farmer = useFarmer();
-  const { crop, joined, memberCount, poolId } = invitation;
-  const enter = useAction(async () => {
-    if (!joined) await farmer.join(code, invitation);
-    router.replace(`/pool/${poolId}`);
-  });
+  const [asking, setAsking] = useState(false);
+  const discard = useAction(() => onDiscard().then(goBack));
+  const label = t('join.prepared.discard');
   return (
-    <Screen
-      title={crop}
-      subtitle={t('join.members', { count: memberCount })}
-      onBack={onBack}
-      banner={<LinkBanner />}
-      action={
-        <>
-          <Notice tone="danger" text={enter.error} />
-          <Button label={t(joined ? 'join.open' : 'join.submit')} busy={enter.busy} onPress={enter.run} />
-        </>
-      }
-    >
-      <Text>{t(joined ? 'join.already' : 'join.intro')}</Text>
-      <Terms terms={invitation} />
-    </Screen>
+    <>
+      <Button variant="text" tone="danger" icon="trash" label={label} onPress={() => setAsking(true)} />
+      <Dialog
+        open={asking}
+        title={t('join.prepared.discardTitle')}
+        confirm={{ label, tone: 'danger', onPress: discard.run }}
+        onClose={() => setAsking(false)}
+      />
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useServerNow, useT } from '../../hooks';
+import { OpeningNotice } from '../../parts/entry/opening-notice';
 import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
@@ -68,6 +69,7 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       <Proposals pool={pool} outbox={outbox} />
       <StepNow pool={pool} outbox={outbox} step={step} />
       <UnreceivedActions outbox={outbox} />
+      <OpeningNotice pool={pool} outbox={outbox} />
       {isStuck && anotherBuyer}
       {view ? (
         <>

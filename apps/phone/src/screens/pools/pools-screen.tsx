@@ -3,6 +3,7 @@ import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAction, useFarmer, useFarmerState, useOpenPool, useT } from '../../hooks';
+import { EntryForCodeBar } from '../../parts/entry/entry-for-code';
 import { AwaitingPools } from '../../parts/pool/awaiting-pools';
 import { RemindersOffer } from '../../parts/reminders-switch';
 import {
@@ -59,6 +60,7 @@ export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
         <>
           {!aside && <PoolsLinkBanner />}
           <OutboxBar />
+          <EntryForCodeBar />
         </>
       }
       scroll={empty}

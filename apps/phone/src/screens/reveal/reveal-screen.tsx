@@ -1,7 +1,10 @@
-import { pendingActions } from '@crop-pool/client';
+import { entryActions, pendingActions } from '@crop-pool/client';
 import { UNKNOWN, type EntryStatus } from '@crop-pool/core';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useAction, useFarmer, useT } from '../../hooks';
+import { OpeningNotice } from '../../parts/entry/opening-notice';
+import { WithdrawEntry } from '../../parts/entry/withdraw-entry';
 import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { entryOf, EntryRows } from '../../parts/pool/entry-rows';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
@@ -20,7 +23,9 @@ export const RevealScreen = poolRoute(function RevealPage({ pool, outbox }) {
   }
 
   const sent = pendingActions(outbox, pool.id, 'reveal').length > 0;
-  const owed = status === 'sealed' && !sent;
+  const awaitsPhoto = !view?.myEntry?.photoStored;
+  const owed = status === 'sealed' && !sent && !awaitsPhoto;
+  const unsent = awaitsPhoto ? 'photo_awaited' : 'reveal_saved';
   if (owed && (!opening || opening.status === 'searching')) {
     return <Restoring pool={pool} searchedKg={opening?.searchedKg ?? 0} />;
   }
@@ -34,12 +39,8 @@ export const RevealScreen = poolRoute(function RevealPage({ pool, outbox }) {
     <PoolPage pool={pool} title={t('pool.myEntry')} action={action}>
       {status !== 'sealed' ? (
         <Verdict status={status} />
-      ) : sent ? (
-        <Empty
-          icon="send"
-          title={t('pool.steps.reveal_saved.title')}
-          text={t('pool.steps.reveal_saved.text')}
-        />
+      ) : !owed ? (
+        <Empty icon="send" title={t(`pool.steps.${unsent}.title`)} text={t(`pool.steps.${unsent}.text`)} />
       ) : ready ? (
         <Empty icon="unlock" title={t('pool.steps.reveal.title')} text={t('reveal.ready')} />
       ) : (
@@ -51,8 +52,13 @@ export const RevealScreen = poolRoute(function RevealPage({ pool, outbox }) {
         />
       )}
       <Notice tone="danger" text={reveal.error} />
-      <UnreceivedActions outbox={outbox.filter(({ kind }) => kind === 'reveal')} />
-      <EntryRows entry={entryOf(pool)} />
+      <Notice text={view?.myEntry?.withdrawnReason === 'photo_refused' ? t('reveal.photoRefused') : null} />
+      <UnreceivedActions outbox={entryActions(outbox)} />
+      {!owed && <OpeningNotice pool={pool} outbox={outbox} />}
+      <View>
+        <EntryRows entry={entryOf(pool)} bagKg={pool.terms.bagKg} />
+        <WithdrawEntry pool={pool} outbox={outbox} />
+      </View>
     </PoolPage>
   );
 });

@@ -7,5 +7,10 @@ export function dismiss(outbox: Outbox, id: string): void {
     return outbox.saveOrRetryLater({ setAside: setAside.filter((action) => action.id !== id) });
   }
   const action = actions.find(({ requestId }) => requestId === id);
-  if (action?.status === 'refused') outbox.saveOrRetryLater(outbox.withoutActions([action]));
+  if (action?.status !== 'refused') return;
+  const { poolId } = action;
+  const wasEntering = poolId && poolId in outbox.record.terms;
+  outbox.saveOrRetryLater(outbox.withoutActions([action]));
+  // With its refused create or join gone, nothing more is shown of the pool, so an entry made for it goes too.
+  if (wasEntering && !(poolId in outbox.record.terms)) outbox.saveOrRetryLater(outbox.withoutPool(poolId));
 }

@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { AppState, Image, StyleSheet, View } from 'react-native';
+import { AppState, View } from 'react-native';
 import { useAction, useLoad, usePorts, useT } from '../../hooks';
 import type { Shutter } from '../../ports';
 import { Button, Empty, Failed, Loading, makeStyles, Notice, Pinned, Screen } from '../../ui';
 
 interface CameraPageProps {
-  onPhoto(photoUri: string): void;
+  onPhoto(photoUri: string): Promise<void>;
   onBack(): void;
 }
 
@@ -64,48 +64,26 @@ function TakePhoto({ onPhoto, onBack, onError }: CameraPageProps & { onError(): 
   const { Viewfinder } = usePorts().camera;
   const shutter = useRef<Shutter>(null);
   const [ready, setReady] = useState(false);
-  const [photoUri, setPhotoUri] = useState<string>();
-  const capture = useAction(async () => shutter.current?.capture().then(setPhotoUri, onError));
-  const retake = (): void => {
-    setReady(false);
-    setPhotoUri(undefined);
-  };
-
-  const action = photoUri ? (
+  const capture = useAction(async () => shutter.current?.capture().then(onPhoto, onError));
+  const action = (
     <>
-      <Button variant="outline" icon="camera" label={t('seal.photo.retake')} onPress={retake} />
-      <Button icon="check" label={t('seal.camera.use')} onPress={() => onPhoto(photoUri)} />
+      <Notice tone="danger" text={capture.error} />
+      <Button
+        icon="camera"
+        label={t('seal.camera.shutter')}
+        disabled={!ready}
+        busy={capture.busy}
+        onPress={capture.run}
+      />
     </>
-  ) : (
-    <Button
-      icon="camera"
-      label={t('seal.camera.shutter')}
-      disabled={!ready}
-      busy={capture.busy}
-      onPress={capture.run}
-    />
   );
   return (
     <Screen title={t('seal.photo.title')} onBack={onBack} scroll={false} action={action}>
       <Pinned>
-        <Notice
-          icon={photoUri ? 'eye' : 'sack'}
-          text={t(photoUri ? 'seal.camera.review' : 'seal.camera.guide')}
-        />
+        <Notice icon="sack" text={t('seal.camera.guide')} />
       </Pinned>
       <View style={styles.picture}>
-        {photoUri ? (
-          <Image
-            accessible
-            aria-label={t('seal.photo.title')}
-            source={{ uri: photoUri }}
-            resizeMode="contain"
-            resizeMethod="resize"
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <Viewfinder ref={shutter} onReady={() => setReady(true)} onError={onError} />
-        )}
+        <Viewfinder ref={shutter} onReady={() => setReady(true)} onError={onError} />
       </View>
     </Screen>
   );

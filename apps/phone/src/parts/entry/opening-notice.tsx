@@ -1,0 +1,25 @@
+import { howEntryOpens } from '@crop-pool/client';
+import type { ReactElement } from 'react';
+import { useFormat, useServerNow, useT } from '../../hooks';
+import { Notice } from '../../ui';
+import type { PoolProps } from '../pool/pool-route';
+
+/** Says whether the farmer needs a signal to open their sealed entry, and what staying away costs. */
+export function OpeningNotice({ pool, outbox }: PoolProps): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  const nowMs = useServerNow();
+  const how = howEntryOpens(pool, outbox, nowMs);
+  const { deadlinesMs, premiumRateBp } = pool.terms;
+  if (!how) return null;
+  if (how === 'by_neighbour') {
+    const cost = t(premiumRateBp > 0 ? 'seal.opening.costsVoteAndBonus' : 'seal.opening.costsVote');
+    return <Notice icon="people" title={t('seal.opening.by_neighbour')} text={cost} />;
+  }
+  const [from, to] = [format.dateTime(deadlinesMs.seal), format.dateTime(deadlinesMs.reveal)];
+  const title =
+    nowMs < deadlinesMs.seal
+      ? t(`seal.opening.${how}.between`, { from, to })
+      : t(`seal.opening.${how}.before`, { to });
+  return <Notice tone="caution" icon="clock" title={title} text={t('seal.opening.costsPlace')} />;
+}
