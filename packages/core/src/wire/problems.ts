@@ -59,7 +59,7 @@ export const PROBLEMS = {
   photo_damaged: final(422, 'the photo is cut short or damaged'),
   photo_too_large: final(
     413,
-    `a photo is at most ${LIMITS.photoBytes / 1e6} MB and ${LIMITS.photoPixels / 1e6} megapixels`,
+    `a photo is at most ${LIMITS.photoBytes / 1e6} MB and ${LIMITS.photoPixels / 1e6} megapixels, or ${LIMITS.progressivePhotoPixels / 1e6} if progressive`,
   ),
 
   not_assigned: final(403, 'this sack is not yours to grade'),

@@ -12,6 +12,7 @@ import { sendOn, sendPage, sendRefusal } from '../shared/send-page';
 import { LotPage } from './lot-page';
 import { GalleryPage, PhotoGonePage, PhotoPage } from './photo-pages';
 import { ShutPage } from '../bid/shut-page';
+import { showPhoto } from '../../../sale/actions/show-photo';
 
 const pageNumber = z.coerce.number().int().min(1).catch(1);
 const copyAddress = z.object({ sackId: fields.sackId, size: z.enum(PHOTO_SIZES) });
@@ -62,7 +63,7 @@ export function addLotRoutes(app: FastifyInstance, services: Services): void {
     const asked = copyAddress.safeParse(request.params).data;
     const [photo] = asked ? await shownPhotos(sql, lot, asked.sackId) : [];
     if (!asked || !photo) throw new Refusal('not_found');
-    const copy = await services.photos.copy({ poolId: lot.poolId, entryId: photo.entryId }, asked.size);
+    const copy = await showPhoto(services, { poolId: lot.poolId, entryId: photo.entryId }, asked.size);
     // A hidden photo leaves the pages at once, so a browser may keep for a while what it has already paid for.
     return reply.type('image/webp').header('cache-control', 'private, max-age=600').send(copy);
   });
