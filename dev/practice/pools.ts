@@ -57,7 +57,15 @@ async function createPool(everyone: Neighbours, plan: PoolPlan): Promise<Practic
   const nowMs = Math.round(farmer.serverNowMs());
   const deadlinesMs = deadlinesFrom(nowMs, deadlineDays);
   const poolId = await farmer.createPool(
-    termsFrom(nowMs, { crop, expectedFarmers, deadlinesMs, transportMinor: 450_000n }),
+    termsFrom(nowMs, {
+      crop,
+      expectedFarmers,
+      deadlinesMs,
+      transportMinor: 450_000n,
+      bagKg: 90,
+      collectionPlace: 'The practice market',
+      collection: 'farmers_deliver',
+    }),
   );
   await joinTogether(everyone, (await everyone.until(poolId)).view.code, NEIGHBOURS_IN_OWN_POOL);
   return everyone.until(poolId, ({ neighbours }) =>

@@ -1,4 +1,4 @@
-import type { ApiFarmer } from '../support/actors';
+import { newFarmer, type ApiFarmer } from '../support/actors';
 import { saleAt, type Sale } from '../support/sale';
 import { expect, test } from '../support/server';
 
@@ -94,6 +94,19 @@ test('one sack takes a report and a block in either order, and no other takes it
   const hiddenSacks = [first, second].map((sackId) => ({ sackId, myReports: ['unsafe'] }));
   expect(await sale.view()).toMatchObject({ assignedSackIds, hiddenSacks, mySacks: [] });
   for (const other of sale.farmers.slice(1)) expect((await other.view(poolId)).hiddenSacks).toEqual([]);
+});
+
+test('a watcher is told of no sack', async ({ server }) => {
+  const sale = await saleAt(server, 'seal');
+  const { poolId, code, farmers } = sale;
+  const watcher = await newFarmer(server, 'Watcher');
+  await watcher.do('join', { code });
+  await sale.sealAll();
+  await server.jumpTo(sale.terms.deadlinesMs.seal);
+  await sale.revealAll();
+  const [sackId] = await sacksOf(farmers[0]!, sale);
+  await farmers[0]!.do('report', { poolId, sackId: sackId!, kind: 'child_safety', note: '' });
+  expect(await watcher.view(poolId)).toMatchObject({ assignedSackIds: [], hiddenSacks: [], mySacks: [] });
 });
 
 test('a delayed unblock does not lift a block that was made again', async ({ server }) => {

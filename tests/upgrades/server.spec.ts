@@ -81,6 +81,10 @@ test('photos, reports, receipts, push tokens and deletions hold, and pending job
     { kind: 'child_safety', note: 'Please look at this one', status: 'open' },
     { kind: 'unsafe', note: 'Too dark to see', status: 'open' },
   ]);
+  const [block] = (await farmers[1]!.read('blocks', {})).blocks;
+  const blocked = await farmers[7]!.view(block!.poolId!);
+  expect(block).toMatchObject({ crop: blocked.crop, sackId: blocked.myEntry!.sackId });
+
   const notShown = await server.rows(
     `select photo_state from entries where photo_state <> 'shown' order by 1`,
   );

@@ -1,5 +1,6 @@
 import format1 from '../../../fixtures/storage-format-1.json';
 import { phoneHolding, PHRASE, PIN } from '../../testing/phone';
+import { TERMS } from '../../testing/samples';
 
 const [vote, ...others] = format1.outbox.actions;
 const KEY = `farmer:${format1.vault.farmerId}:outbox`;
@@ -36,6 +37,15 @@ test.each([[{}], [null], ['text'], [{ ...vote, kind: 'auction', poolId: 7, queue
     expect(unreadableActions).toMatchObject([{ kind: null, poolId: null, queuedAtMs: null }]);
   },
 );
+
+test('a queued pool is still read when its crop would now be refused', async () => {
+  const { bagKg, collectionPlace, collection, timeZone, ...released } = TERMS;
+  const input = { ...released, poolId: vote!.poolId, transportMinor: '0', crop: 'Maize 0712345678' };
+  const { outbox } = (await phoneWith({ actions: [{ ...vote, kind: 'create', input }] })).state();
+  expect(outbox).toMatchObject([
+    { input: { crop: input.crop, bagKg, collectionPlace, collection, timeZone } },
+  ]);
+});
 
 test('a queue that is not even JSON is kept, and the farmer can go on', async () => {
   const phone = await phoneWith({});
