@@ -1,4 +1,11 @@
-import { awaitingMyConfirmation, myVote, sacksToGrade, votableBids, type Step } from '@crop-pool/client';
+import {
+  awaitingMyConfirmation,
+  differingConfirmation,
+  myVote,
+  sacksToGrade,
+  votableBids,
+  type Step,
+} from '@crop-pool/client';
 import { isUnusuallyHeavy, type BidView, type MemberView, type Scores } from '@crop-pool/core';
 import { USUAL_SCORES } from './api-farmer';
 import type { Action, Entry, HeadlessPhone } from './phone';
@@ -62,6 +69,10 @@ export function nextAction(
     case 'record': {
       const deliveredKg = choose.deliveredKg(pool.view?.myEntry?.qtyKg ?? 0);
       return { kind: 'delivery', input: { poolId, deliveredKg } };
+    }
+    case 'weights_differ': {
+      const seen = differingConfirmation(pool, outbox);
+      return seen && { kind: 'delivery', input: { poolId, deliveredKg: seen.deliveredKg } };
     }
     case 'confirm': {
       const neighbour = choose.neighbour(awaitingMyConfirmation(pool, outbox));

@@ -56,6 +56,23 @@ function matchWeight({ facts: { confirmations } }: PoolModel, member: Member): v
   for (const [key] of given) confirmations.delete(key);
 }
 
+function record({ model, me, input }: CommandContext<'delivery' | 'lateWeight'>): void {
+  me.recordedKg = input.deliveredKg;
+  matchWeight(model, me);
+}
+
+function confirm({
+  model,
+  me,
+  input: { seat, deliveredKg },
+}: CommandContext<'confirm' | 'lateConfirm'>): unknown {
+  const { confirmations, members } = model.facts;
+  const neighbour = members.find((member) => member.seat === seat) as Member;
+  if (neighbour.confirmedKg === deliveredKg) return confirmations.delete(`${me.seat}>${seat}`);
+  confirmations.set(`${me.seat}>${seat}`, deliveredKg);
+  return matchWeight(model, neighbour);
+}
+
 /** What each command does to the model. */
 export const EFFECTS: { [Name in PoolCommand]: (context: CommandContext<Name>) => unknown } = {
   join: addMember,
@@ -114,17 +131,10 @@ export const EFFECTS: { [Name in PoolCommand]: (context: CommandContext<Name>) =
       if (2 * bid.votedKg > model.lotKg()) bid.status = 'accepted';
     }
   },
-  delivery({ model, me, input }) {
-    me.recordedKg = input.deliveredKg;
-    matchWeight(model, me);
-  },
-  confirm({ model, me, input: { seat, deliveredKg } }) {
-    const { confirmations, members } = model.facts;
-    const neighbour = members.find((member) => member.seat === seat) as Member;
-    if (neighbour.confirmedKg === deliveredKg) return confirmations.delete(`${me.seat}>${seat}`);
-    confirmations.set(`${me.seat}>${seat}`, deliveredKg);
-    matchWeight(model, neighbour);
-  },
+  delivery: record,
+  lateWeight: record,
+  confirm,
+  lateConfirm: confirm,
   extend: ({ me, input }) => (me.wantsMoreTime = input.wanted),
   // No simulated farmer sends these two.
   back() {},

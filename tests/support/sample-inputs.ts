@@ -31,6 +31,8 @@ export function sampleInputs(
     vote: { poolId, bidId: null },
     delivery: { poolId, deliveredKg: 1 },
     confirm: { poolId, seat: 2, deliveredKg: 2, typed: true },
+    lateWeight: { poolId, deliveredKg: 1 },
+    lateConfirm: { poolId, seat: 2, deliveredKg: 2, typed: true },
     allocate: { poolId },
     withdrawEntry: { poolId, entryId },
     back: {

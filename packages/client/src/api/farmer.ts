@@ -20,6 +20,8 @@ export type PlainCommand =
   | 'vote'
   | 'delivery'
   | 'confirm'
+  | 'lateWeight'
+  | 'lateConfirm'
   | 'allocate'
   | 'withdrawEntry'
   | 'back'
@@ -102,6 +104,11 @@ export interface Farmer {
   passOnBid(input: Omit<CommandInput<'phonedBid'>, 'phonedId'>): Promise<string>;
   /** Resolves with the requestId. */
   queue<Name extends PlainCommand>(kind: Name, input: CommandInput<Name>): Promise<string>;
+  /**
+   * Queues this farmer's confirmation from the screen of the weight's owner, who stays unlocked. `round` is from the
+   * owner's view.
+   */
+  confirmWithPin(pin: string, input: CommandInput<'confirm'> & { round: number }): Promise<void>;
   /** Drops a refused action by its `requestId`, or an unreadable one by its `id`. */
   dismiss(id: string): Promise<void>;
 

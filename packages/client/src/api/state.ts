@@ -34,6 +34,8 @@ export type QueuedAction = {
     status: 'waiting' | 'sending' | 'received' | 'refused';
     /** A `ProblemCode`, a `LocalProblem`, or a newer server's code. */
     lastError: string | null;
+    /** A weight that was refused as late, and that the phone has queued again as a `lateWeight`. */
+    sentOn?: true;
     upload: { sentBytes: number; totalBytes: number } | null;
   };
 }[FarmerCommandName];

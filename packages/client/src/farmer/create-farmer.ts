@@ -13,6 +13,7 @@ import { reveal } from './subjects/entries/reveal';
 import { seal } from './subjects/entries/seal';
 import { createPool, join, readInvitation } from './subjects/membership';
 import { readPayout } from './subjects/payout';
+import { confirmInRound } from './subjects/weights';
 
 /** What only the device can do for a farmer. */
 export interface FarmerHost {
@@ -87,6 +88,10 @@ export function createFarmer(session: Session, host: FarmerHost): Farmer {
       passOnBid: (input) => passOnBid(session, input),
       queue: (kind, input) =>
         outbox.queueOrThrow(outbox.draft(kind, input, 'poolId' in input ? input.poolId : null)),
+      confirmWithPin(pin, { round, ...input }) {
+        checkPin(pin);
+        confirmInRound(session, round, input);
+      },
       dismiss: (id) => dismiss(outbox, id),
 
       photo: (poolId, sackId, size) => session.photos.uri(poolId, sackId, size),

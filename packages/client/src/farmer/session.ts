@@ -30,6 +30,7 @@ import { withdrawalSendRule } from './subjects/entries/seal';
 import { entriesWithPhoto, photoSendRules } from './subjects/entries/send-photo';
 import type { FarmerParts } from './subjects/parts';
 import { queuePushSettings, type PushSettings } from './subjects/push';
+import { sendOnStoredRefusals, weightSendRules } from './subjects/weights';
 
 /** What the farmers on a device share. */
 export interface SharedConnection extends TransportListener {
@@ -102,6 +103,7 @@ export class Session implements FarmerParts, Subscriber {
       ...photoSendRules(this),
       withdrawEntry: withdrawalSendRule(this),
       reveal: revealSendRule(this),
+      ...weightSendRules(this),
     };
     this.sender = new Sender(lifetime, channel, outbox, sendRules, (poolId) =>
       this.reader.job(poolId).runIfAllowed(),
@@ -119,6 +121,7 @@ export class Session implements FarmerParts, Subscriber {
   }
 
   start(): void {
+    sendOnStoredRefusals(this);
     for (const poolId of this.cache.pools.keys()) this.openings.followView(poolId);
     this.publish();
   }

@@ -2,14 +2,23 @@ import { awaitsConfirmation, isOpenStage, isTakingPart, UNKNOWN, type OpenStage 
 import type { PoolState } from '../api/state';
 import { pendingActions, refusedActions, type Outbox } from './actions';
 import { myVote, votableBids } from './bids';
-import { awaitingMyConfirmation, myWeight } from './delivery';
+import { myWeight, weightDuties } from './delivery';
 import { ownEntry } from './entries';
 import { sacksToGrade } from './grading';
 import { myMember, stageOf } from './pool';
 import { unansweredProposals } from './proposals';
 
 /** The steps that wait for the farmer. */
-export const OWED_STEPS = ['seal', 'reveal', 'grade', 'vote', 'record', 'confirm', 'decide'] as const;
+export const OWED_STEPS = [
+  'seal',
+  'reveal',
+  'grade',
+  'vote',
+  'record',
+  'weights_differ',
+  'confirm',
+  'decide',
+] as const;
 export type OwedStep = (typeof OWED_STEPS)[number];
 
 export const STEPS = [
@@ -75,11 +84,8 @@ function biddingStep(pool: PoolState, outbox: Outbox, nowMs: number): SaleStep {
 }
 
 function deliveryStep(pool: PoolState, outbox: Outbox): SaleStep {
-  const weight = myWeight(pool, outbox);
-  if (weight.recordedKg === null && !pool.view?.graceEndsAtMs) return 'record';
-  if (awaitingMyConfirmation(pool, outbox).length) return 'confirm';
-  if (weight.recordedKg === null) return 'closing';
-  return awaitsConfirmation(weight) ? 'await_confirmation' : 'delivered';
+  const [duty] = weightDuties(pool, outbox);
+  return duty ?? (awaitsConfirmation(myWeight(pool, outbox)) ? 'await_confirmation' : 'delivered');
 }
 
 const STEP_IN_STAGE: Record<OpenStage, (pool: PoolState, outbox: Outbox, nowMs: number) => SaleStep> = {

@@ -1,5 +1,4 @@
 import {
-  CONFIRMATION_GRACE_MS,
   DAY_MS,
   DECISIONS_AFTER_END_MS,
   HOUR_MS,
@@ -7,11 +6,12 @@ import {
   isOpenStage,
   MINUTE_MS,
   OPEN_STAGES,
+  waitEndsAtMs,
   type OpenStage,
 } from '@crop-pool/core';
 import type { DeviceState, FarmerState, PoolState } from '../api/state';
 import { waitingActions } from './actions';
-import { awaitingMyConfirmation } from './delivery';
+import { hasUnsentWeights, weightDuties } from './delivery';
 import { isOwed, saleStep, type OwedStep, type Step } from './next-step';
 import { currentDeadlineMs, stageOf } from './pool';
 import { unansweredProposals } from './proposals';
@@ -82,9 +82,8 @@ function remindersOf(
   else if (unsent.some(({ deadlineMs }) => deadlineMs === deadlinesMs[stage]))
     remind('unsent', deadlinesMs[stage]);
 
-  const lastChanceMs = deadlinesMs.delivery + CONFIRMATION_GRACE_MS;
-  if (awaitingMyConfirmation(pool, outbox).length) remind('confirm', lastChanceMs);
-  else if (unsent.some(({ kind }) => kind === 'confirm')) remind('unsent', lastChanceMs);
+  const weightDuty = hasUnsentWeights(pool, outbox) ? 'unsent' : weightDuties(pool, outbox)[0];
+  if (weightDuty) remind(weightDuty, waitEndsAtMs(pool.view ?? pool.terms));
 
   // A phone that stays offline never hears that a stage has opened, so later duties are set now.
   let opensMs = deadlinesMs[stage];

@@ -75,8 +75,13 @@ describe('nextStep', () => {
       [],
     ],
     ['record', 'no weight is recorded', pool({ stage: 'delivery' }), []],
-    ['closing', 'records have closed', pool({ stage: 'delivery', graceEndsAtMs: day(12) }), []],
-    ['confirm', 'another number was confirmed', delivery, [action('confirm', { seat: 2, deliveredKg: 80 })]],
+    ['record', 'a late weight is still taken', pool({ stage: 'delivery', graceEndsAtMs: day(12) }), []],
+    [
+      'await_confirmation',
+      'the farmer has said that they saw another number',
+      delivery,
+      [action('confirm', { seat: 2, deliveredKg: 80 })],
+    ],
     ['await_confirmation', 'only mine is open', delivery, [action('confirm', { seat: 2, deliveredKg: 90 })]],
     ['cancelled', 'the pool is', pool({ stage: 'cancelled' }), []],
   ])('is %s when %s', (step, _, state, outbox) => {

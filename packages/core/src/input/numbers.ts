@@ -92,10 +92,20 @@ export function parsePercentBp(text: string, locale: string): Reading<number> {
 // "21/2" is left as it is, and refused: it may be 2½ or 10½.
 const HALF = /(?:(\d)[ -]?)?(?:½|\b1[/⁄]2)(?!\d)/;
 
+function withHalfAsDecimal(text: string): string {
+  return plainText(text).replace(HALF, (_, lastDigit = '0') => `${lastDigit}.5`);
+}
+
+/** Kg as a scale shows them, to two decimals: "87.5", "87,5" and "87½" are all 87500 grams. */
+export function parseScaleGrams(text: string, locale: string): Reading<number> {
+  const rule = { decimals: 2, min: 0, max: 100 * LIMITS.qtyKg, isUnit: isKg };
+  const hundredths = readSmallNumber(withHalfAsDecimal(text), locale, rule);
+  return hundredths.ok ? readAs(10 * hundredths.value) : hundredths;
+}
+
 /** Whole or half bags: "3", "2.5", "2,5", "2½" or "2 1/2". */
 export function parseBags(text: string, locale: string): Reading<number> {
-  const decimal = plainText(text).replace(HALF, (_, lastDigit = '0') => `${lastDigit}.5`);
-  const tenths = readSmallNumber(decimal, locale, {
+  const tenths = readSmallNumber(withHalfAsDecimal(text), locale, {
     decimals: 1,
     min: 5,
     max: 10 * LIMITS.qtyKg,

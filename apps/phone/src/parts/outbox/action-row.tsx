@@ -28,6 +28,8 @@ const ICONS: Record<QueuedAction['kind'], IconName> = {
   vote: 'vote',
   delivery: 'scale',
   confirm: 'scale',
+  lateWeight: 'scale',
+  lateConfirm: 'scale',
   allocate: 'coins',
   withdrawEntry: 'leave',
   back: 'people',
@@ -40,7 +42,7 @@ const ICONS: Record<QueuedAction['kind'], IconName> = {
 };
 
 function describe(t: TFunction, format: Format, { kind, input }: QueuedAction): string {
-  if (kind === 'delivery' || kind === 'confirm') {
+  if (kind === 'delivery' || kind === 'confirm' || kind === 'lateWeight' || kind === 'lateConfirm') {
     return t(`outbox.actions.${kind}`, { kg: format.kg(input.deliveredKg) });
   }
   if (kind === 'phonedBid' && !input.offer) return t('bids.phoned.withdraw');
@@ -77,6 +79,7 @@ export function ActionRow({ action, showPool }: ActionRowProps): ReactElement {
           key={action.requestId}
           id={action.requestId}
           reason={problemText(t, action.lastError ?? 'unexpected')}
+          remedy={action.sentOn && t('outbox.sentOn')}
         />
       )}
     </Row>
@@ -127,7 +130,7 @@ function Waiting({ action }: { action: QueuedAction }): ReactElement {
   );
 }
 
-function Failure({ id, reason }: { id: string; reason: string }): ReactElement {
+function Failure({ id, reason, remedy }: { id: string; reason: string; remedy?: string }): ReactElement {
   const t = useT();
   const farmer = useFarmer();
   const dismiss = useAction(() => farmer.dismiss(id));
@@ -136,6 +139,7 @@ function Failure({ id, reason }: { id: string; reason: string }): ReactElement {
       <Text role="alert" color="danger">
         {reason}
       </Text>
+      <Notice icon="send" text={remedy} />
       <Button variant="outline" label={t('outbox.dismiss')} busy={dismiss.busy} onPress={dismiss.run} />
       <FieldError error={dismiss.error} />
     </>

@@ -67,7 +67,7 @@ function Delivery(sale: SaleProps): ReactElement {
         renderItem={({ item }) => (
           <NeighbourRow
             member={item}
-            sawKg={sawKg.get(item.seat)}
+            sawKg={sawKg.get(item.seat)?.kg}
             waiting={unsentSeats.includes(item.seat)}
             onConfirm={running ? setConfirming : null}
           />

@@ -29,6 +29,7 @@ export const STEP_LOOKS: Record<SaleStep, StepLook> = {
   vote: { icon: 'vote', page: 'bids' },
   voted: { icon: 'vote', stamp: 'voted', page: 'bids' },
   record: { icon: 'truck', page: 'delivery' },
+  weights_differ: { icon: 'scale', page: 'delivery' },
   confirm: { icon: 'scale', page: 'delivery' },
   await_confirmation: { icon: 'people', stamp: 'recorded', page: 'delivery' },
   delivered: { icon: 'scale', stamp: 'confirmed', page: 'share' },

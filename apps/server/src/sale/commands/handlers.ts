@@ -19,6 +19,7 @@ import { attachPhoto } from '../actions/attach-photo';
 import { back, extend } from '../actions/back';
 import { block } from '../actions/block';
 import { erase } from '../actions/erase';
+import { lateConfirm, lateWeight } from '../actions/late-weights';
 import { leave } from '../actions/leave';
 import { report } from '../actions/report';
 import { reveal } from '../actions/reveal';
@@ -42,6 +43,8 @@ export const HANDLERS: { [Name in CommandName]: Handler<Name, unknown> } = {
   vote,
   delivery,
   confirm,
+  lateWeight,
+  lateConfirm,
   allocate,
   withdrawEntry,
   back,

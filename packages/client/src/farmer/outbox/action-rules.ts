@@ -1,4 +1,4 @@
-import { COMMANDS, isOpenStage, LIMITS, requestEnvelope } from '@crop-pool/core';
+import { COMMANDS, isOpenStage, LIMITS, requestEnvelope, waitEndsAtMs } from '@crop-pool/core';
 import type { CommandRule, PoolTerms, PoolView, RequestEnvelope } from '@crop-pool/core';
 import type { QueuedAction } from '../../api/state';
 import { toJson } from '../../foundation/runtime/json';
@@ -17,7 +17,7 @@ export function deadlineOf(action: QueuedAction, schedule: Schedule | undefined)
     const isTimed = proposal.kind === 'more_time';
     return isTimed && isOpenStage(seen.stage) ? (graceEndsAtMs ?? deadlinesMs[seen.stage]) : null;
   }
-  if (action.kind === 'confirm' && graceEndsAtMs) return graceEndsAtMs;
+  if (action.kind === 'confirm' || action.kind === 'lateWeight') return waitEndsAtMs(schedule);
   const lastStage = ruleOf(action).stages?.at(-1);
   return lastStage && isOpenStage(lastStage) ? deadlinesMs[lastStage] : null;
 }

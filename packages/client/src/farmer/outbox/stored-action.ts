@@ -16,6 +16,7 @@ const storedAction = z.object({
   attempts: count,
   status: z.enum(['waiting', 'sending', 'received', 'refused']),
   lastError: z.string().nullable(),
+  sentOn: z.literal(true).optional(),
   upload: z.object({ sentBytes: count, totalBytes: count }).nullable(),
 });
 

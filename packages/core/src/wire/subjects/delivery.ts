@@ -1,31 +1,45 @@
 import * as z from 'zod';
 import { fields } from '../basics/fields';
-import { inPool, type WireSubject } from '../basics/rules';
+import { inPool, type CommandRule, type WireSubject } from '../basics/rules';
 
 const { deliveredKg, serial, timeMs } = fields;
 
 const weighed = z.object({ confirmed: z.boolean() });
 const confirmations = z.array(z.object({ seat: serial, deliveredKg }));
 
+const delivery = {
+  summary: "Record or correct the farmer's own delivered weight",
+  who: 'seller',
+  stages: ['delivery'],
+  inRound: true,
+  question: () => 'weight',
+  input: inPool.extend({ deliveredKg }),
+  result: weighed,
+} as const satisfies CommandRule;
+
+const confirm = {
+  ...delivery,
+  summary: "Confirm a neighbour's weight, before or after it is recorded",
+  question: ({ seat }) => `weight of ${seat}`,
+  input: inPool.extend({ seat: serial, deliveredKg, typed: z.boolean() }),
+} as const satisfies CommandRule;
+
+const LATE_STAGES = ['delivery', 'settled', 'cancelled'] as const;
+
 export const DELIVERY = {
   commands: {
-    delivery: {
-      summary: "Record or correct the farmer's own delivered weight",
-      who: 'seller',
-      stages: ['delivery'],
-      inRound: true,
-      question: () => 'weight',
-      input: inPool.extend({ deliveredKg }),
-      result: weighed,
+    delivery,
+    confirm,
+    lateWeight: {
+      ...delivery,
+      summary: 'Record a weight after the delivery deadline. Once the pool has ended, it becomes a proposal',
+      stages: LATE_STAGES,
     },
-    confirm: {
-      summary: "Confirm a neighbour's weight, before or after it is recorded",
-      who: 'seller',
-      stages: ['delivery'],
-      inRound: true,
-      question: ({ seat }) => `weight of ${seat}`,
-      input: inPool.extend({ seat: serial, deliveredKg, typed: z.boolean() }),
-      result: weighed,
+    lateConfirm: {
+      ...confirm,
+      summary:
+        "Confirm a neighbour's weight after the pool has ended, which backs their record as a proposal",
+      stages: LATE_STAGES,
     },
   },
   baseFields: {
