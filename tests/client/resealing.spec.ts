@@ -90,3 +90,30 @@ test("the farmer's other phone follows a change, and obeys the choice stored wit
   expect(second.pool(poolId).opening).toMatchObject({ qtyKg: 90, autoReveal: false });
   expect([second.step(poolId), second.requests(/reveal/)]).toEqual(['reveal', []]);
 });
+
+test("the photo of a half-made entry outlasts a restart, and is that farmer's alone", async ({ phoneAt }) => {
+  const { phone, poolId, others } = await phoneAt('seal', TWO);
+  const { farmerId } = phone.farmer;
+  for (const id of [poolId, poolId, null])
+    await phone.farmer.setDraftPhoto(id, phone.files.capture(await smallPhoto()));
+  await (await phone.restore(others[0]!.phrase)).settle();
+  await (await phone.restart()).settle();
+  expect([
+    await phone.farmer.draftPhoto(poolId),
+    await phone.farmer.draftPhoto(null),
+    phone.files.values.size,
+  ]).toEqual([null, null, 2]);
+
+  const owner = phone.device.farmer(farmerId);
+  await owner.seal({
+    poolId,
+    qtyKg: 90,
+    grade: 'A',
+    autoReveal: true,
+    photoUri: (await owner.draftPhoto(poolId))!,
+  });
+  await owner.setDraftPhoto(null, null);
+  await others[0]!.seal(poolId, 100);
+  await owner.sync();
+  expect(phone.files.values.size).toBe(0);
+});

@@ -101,6 +101,7 @@ test('with signal its queue empties, and each action takes effect exactly once',
   expect((await view('creating')).myEntry?.status).toBe('sealed');
   expect((await view('joining')).members).toHaveLength(3);
   await expect(view('leaving')).rejects.toThrow('unknown_pool');
+  expect(phone.pool(idOf('seal')).view!.members[1]!.openingKey).toHaveLength(64);
   expect((await view('seal')).members[1]).toMatchObject({ entryStatus: 'sealed', wantsMoreTime: true });
   expect((await view('reveal')).myEntry).toMatchObject({ status: 'revealed', qtyKg: 275 });
   expect((await view('grading')).mySacks).toMatchObject([{ graded: true }, { graded: true }]);

@@ -42,7 +42,8 @@ export function mayWithdrawEntry(pool: PoolState, outbox: Outbox): boolean {
 }
 
 /**
- * What it takes to reveal the farmer's sealed entry. Null with no such entry, or once nothing more can be done.
+ * What it takes to reveal the farmer's entry. Null unless it is sealed, or once nothing more can be done.
+ * - `send_first`: the seal itself is still on this phone, which needs a signal before seal closes.
  * - `by_neighbour`: nothing, if a neighbour who holds a copy of the opening has a signal.
  * - `by_phone`: this phone needs a signal during reveal.
  * - `by_hand`: the farmer must also tap.
@@ -51,10 +52,12 @@ export function howEntryOpens(
   pool: PoolState,
   outbox: Outbox,
   nowMs: number,
-): 'by_neighbour' | 'by_phone' | 'by_hand' | null {
+): 'send_first' | 'by_neighbour' | 'by_phone' | 'by_hand' | null {
   const { view, opening, terms } = pool;
-  const isSealed = stageOf(pool) === 'seal' || view?.myEntry?.status === 'sealed';
-  if (!isSealed || !ownEntry(pool, outbox) || opening?.status !== 'stored') return null;
+  const entry = ownEntry(pool, outbox);
+  if (!entry || opening?.status !== 'stored') return null;
+  if (view?.myEntry?.status !== 'sealed')
+    return entry.waiting && nowMs < terms.deadlinesMs.seal ? 'send_first' : null;
   if (opening.neighbourCanOpen) return 'by_neighbour';
   if (nowMs >= terms.deadlinesMs.reveal) return null;
   return opening.autoReveal ? 'by_phone' : 'by_hand';

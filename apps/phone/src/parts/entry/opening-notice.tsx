@@ -18,8 +18,17 @@ export function OpeningNotice({ pool, outbox }: PoolProps): ReactElement | null 
   }
   const [from, to] = [format.dateTime(deadlinesMs.seal), format.dateTime(deadlinesMs.reveal)];
   const title =
-    nowMs < deadlinesMs.seal
-      ? t(`seal.opening.${how}.between`, { from, to })
-      : t(`seal.opening.${how}.before`, { to });
+    how === 'send_first'
+      ? t('seal.opening.by_phone.before', { to: from })
+      : t(`seal.opening.${how}.${nowMs < deadlinesMs.seal ? 'between' : 'before'}`, { from, to });
   return <Notice tone="caution" icon="clock" title={title} text={t('seal.opening.costsPlace')} />;
+}
+
+/** Cheap phones stop apps in the background, so a neighbour's entry may depend on this farmer coming back. */
+export function OpenForNeighbourNotice({ pool: { view } }: Pick<PoolProps, 'pool'>): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  const toOpen = view?.entriesToOpen;
+  if (!toOpen?.seats.length) return null;
+  return <Notice icon="people" text={t('reveal.forNeighbour', { when: format.dateTime(toOpen.fromMs) })} />;
 }

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useServerNow, useT } from '../../hooks';
-import { OpeningNotice } from '../../parts/entry/opening-notice';
+import { OpenForNeighbourNotice, OpeningNotice } from '../../parts/entry/opening-notice';
 import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
@@ -70,6 +70,7 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       <StepNow pool={pool} outbox={outbox} step={step} />
       <UnreceivedActions outbox={outbox} />
       <OpeningNotice pool={pool} outbox={outbox} />
+      <OpenForNeighbourNotice pool={pool} />
       {isStuck && anotherBuyer}
       {view ? (
         <>

@@ -9,7 +9,7 @@ import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { entryOf, EntryRows } from '../../parts/pool/entry-rows';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute, Unavailable } from '../../parts/pool/pool-route';
-import { Button, Empty, Notice, Stamp } from '../../ui';
+import { Button, Headline, Notice, Stamp } from '../../ui';
 import { Restoring } from './restoring';
 
 export const RevealScreen = poolRoute(function RevealPage({ pool, outbox }) {
@@ -40,13 +40,12 @@ export const RevealScreen = poolRoute(function RevealPage({ pool, outbox }) {
       {status !== 'sealed' ? (
         <Verdict status={status} />
       ) : !owed ? (
-        <Empty icon="send" title={t(`pool.steps.${unsent}.title`)} text={t(`pool.steps.${unsent}.text`)} />
+        <Headline icon="send" title={t(`pool.steps.${unsent}.title`)} text={t(`pool.steps.${unsent}.text`)} />
       ) : ready ? (
-        <Empty icon="unlock" title={t('pool.steps.reveal.title')} text={t('reveal.ready')} />
+        <Headline icon="unlock" title={t('pool.steps.reveal.title')} text={t('reveal.ready')} />
       ) : (
-        <Empty
+        <Headline
           icon="search"
-          tone="danger"
           title={t('pool.steps.opening_not_found.title')}
           text={t('pool.steps.opening_not_found.text')}
         />
@@ -67,14 +66,15 @@ function Verdict({ status }: { status: Exclude<EntryStatus, 'sealed'> }): ReactE
   const t = useT();
   const verified = status === 'revealed';
   return (
-    <Empty
-      icon={verified ? 'unlock' : 'eye'}
-      title={t(`pool.steps.${verified ? 'revealed' : 'watching'}.title`)}
-      text={t(`reveal.status.${status}`)}
-    >
+    <View>
+      <Headline
+        icon={verified ? 'unlock' : 'eye'}
+        title={t(`pool.steps.${verified ? 'revealed' : 'watching'}.title`)}
+        text={t(`reveal.status.${status}`)}
+      />
       {(verified || status === 'rejected') && (
         <Stamp large kind={verified ? 'recorded' : 'refused'} label={t(`pool.stamps.${status}`)} />
       )}
-    </Empty>
+    </View>
   );
 }

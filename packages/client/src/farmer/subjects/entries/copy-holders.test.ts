@@ -27,3 +27,7 @@ test('a holder gives way only to a member who has sealed, and only if they have 
   expect(chosen([3, 4, 5, 6, 9], holders)).toEqual([3, 4, 5, 6, 9]);
   expect(chosen([3, 4, 5, 6, 7, 8, 9], holders)).toEqual(holders);
 });
+
+test("a holder that the farmer's other phone chose is kept, though they share this one", () => {
+  expect(chosen([2], [2, 3, 4, 5, 6])).toEqual([2, 3, 4, 5, 6]);
+});

@@ -10,12 +10,15 @@ const leadingBits = (hex: string): number => parseInt(hex.slice(0, 6), 16);
  * joined one after another often share a phone.
  */
 export function chooseHolders(view: PoolView, commitment: string, seatsOnThisPhone: number[]): Holder[] {
+  const holds = (seat: number): boolean => view.myCopySeats?.includes(seat) ?? false;
+  // A holder on this phone stays, or two of the farmer's phones would undo each other's choice without end.
+  const mayHold = (seat: number): boolean =>
+    holds(seat) || (seat !== view.mySeat && !seatsOnThisPhone.includes(seat));
   const rank = ({ entryStatus, seat }: Holder): number =>
-    2 * Number(entryStatus === 'sealed') + Number(view.myCopySeats?.includes(seat) ?? false);
+    2 * Number(entryStatus === 'sealed') + Number(holds(seat));
   const place = ({ openingKey }: Holder): number => leadingBits(openingKey) ^ leadingBits(commitment);
   return view.members
-    .filter((member): member is Holder => member.openingKey !== undefined)
-    .filter(({ seat }) => seat !== view.mySeat && !seatsOnThisPhone.includes(seat))
+    .filter((member): member is Holder => member.openingKey !== undefined && mayHold(member.seat))
     .sort((a, b) => rank(b) - rank(a) || place(a) - place(b))
     .slice(0, LIMITS.openingCopies);
 }

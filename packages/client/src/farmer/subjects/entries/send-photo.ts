@@ -22,20 +22,10 @@ export function queueAwaitedPhoto(outbox: Outbox, view: PoolView): void {
     .filter((action) => action.poolId === poolId);
   const needless = queued.filter(({ input }) => input.entryId !== awaited?.id);
   if (needless.length) outbox.saveOrRetryLater(outbox.withoutActions(needless));
-  const isQueued = queued.length > needless.length;
-  if (
-    isQueued ||
-    !awaited ||
-    view.myEntry?.status !== 'sealed' ||
-    !outbox.record.openings[poolId]?.sealedHere
-  )
-    return;
-  const action = outbox.draft(
-    'attachPhoto',
-    { poolId, entryId: awaited.id, photoHash: awaited.photoHash },
-    poolId,
-  );
-  outbox.saveOrRetryLater({ actions: [...outbox.actions, action] });
+  if (!awaited || queued.length > needless.length) return;
+  if (view.myEntry?.status !== 'sealed' || !outbox.record.openings[poolId]?.sealedHere) return;
+  const input = { poolId, entryId: awaited.id, photoHash: awaited.photoHash };
+  outbox.saveOrRetryLater({ actions: [...outbox.actions, outbox.draft('attachPhoto', input, poolId)] });
 }
 
 /** The entries whose photo stays on the phone: to be sent, or to be used again if the farmer changes the entry. */
