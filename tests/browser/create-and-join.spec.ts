@@ -34,7 +34,7 @@ test('a pool is created from figures as people type them, on the server’s cale
   await expect(page.getByRole('alert')).toContainText(['The least is 2', 'The most is 30']);
   await expectAccessible(page);
   await field(page, 'Quality bonus').fill('12,5 %');
-  await field(page, 'Farmers expected').fill('٥');
+  await field(page, 'Farmers expected, with you').fill('٥');
 
   await row(page, 'Dates and market day').click();
   await row(page, 'Opening').click();
@@ -91,6 +91,10 @@ test('selling again starts from the old terms, outlives a kill, and can follow t
   const pool = await me.view(page.url().split('/').at(-1)!);
   expect(pool).toMatchObject({ ...terms, collectionPlace: 'Plot 12, km 45', timeZone: 'Africa/Nairobi' });
   expect(Object.values(pool.deadlinesMs).map((atMs) => new Date(atMs).getUTCDay())).toEqual([5, 5, 5, 5, 5]);
+
+  await page.goto(`/create?like=${sale.poolId}`);
+  await unlock(page, pin);
+  await expect(row(page, 'Bags and collection')).not.toContainText('Plot 12');
 });
 
 test('joining names a bad, unknown or closed code, and shows the terms first', async ({

@@ -25,7 +25,7 @@ export async function fillPoolForm(page: Page, form: PoolForm) {
   await row(page, t('create.bonusAndTransport')).click();
   await field(page, t('terms.transport')).fill(transport);
   await field(page, t('terms.premium')).fill(premium);
-  await field(page, t('terms.expected')).fill(expected);
+  await field(page, t('create.expected')).fill(expected);
 }
 
 /** From the pools list to the new pool. Returns its id. */

@@ -84,7 +84,7 @@ export function CreateScreen(): ReactElement {
         <View>
           <FormField
             name="expected"
-            label={t('terms.expected')}
+            label={t('create.expected')}
             hint={t('create.expectedHint')}
             inputMode="numeric"
           />
