@@ -25,5 +25,7 @@ export async function placePracticeBid(
     .useLink(buyerUrl)
     .bid(amountMinor < LIMITS.amountMinor ? amountMinor : LIMITS.amountMinor, {
       label: `${LABEL} ${buyerNumber}`,
+      // No country has this code.
+      phone: `+00 000 000 ${buyerNumber}`,
     });
 }

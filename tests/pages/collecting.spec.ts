@@ -1,5 +1,5 @@
-import { backingInput } from '@crop-pool/client';
 import { BuyerPage } from '../support/buyer-page';
+import { backBy, NEW_ROUND } from '../support/decisions';
 import { saleAt } from '../support/sale';
 import { board, expect, test } from './fixtures';
 
@@ -45,6 +45,8 @@ for (const { per, amount, prices } of [
     await expect(buyer.handoverCode.locator('span')).toHaveText(
       (await sale.view()).sale!.handoverCode.match(/.../g)!,
     );
+    const printed = await page.pdf({ format: 'Letter' });
+    expect(printed.toString('latin1').match(/\/Type \/Page\b/g), 'sheets').toHaveLength(1);
 
     await sale.deliver(0);
     await buyer.press((words) => words.checkAgain);
@@ -78,8 +80,7 @@ test('in a new round, the released buyer and the others bid again in one step', 
   await buyer.placeBid({ amount: '9000', phone: '000 111 222' });
   const rival = await sale.bid(800_000n);
   await sale.accept(1);
-  for (const farmer of sale.farmers.slice(0, 2))
-    await farmer.do('back', backingInput(await sale.view(), { kind: 'new_round' }));
+  await backBy(sale, [1, 2], NEW_ROUND);
   expect(await board(sale)).toEqual([]);
 
   await buyer.openReceipt();

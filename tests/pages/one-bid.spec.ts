@@ -23,7 +23,7 @@ for (const cookies of ['on', 'off']) {
     await expect(page.locator('main > :first-child')).toContainText(/Your bid.*95,000.00Open/);
     expect(page.url() === sale.buyerUrl, 'an address that is safe to pass on').toBe(cookies === 'on');
 
-    await buyer.review({ amount: '80,000', label: 'Mill' });
+    await buyer.review({ amount: '80,000' });
     await expect(page.getByText('This replaces your bid of KES 95,000.00.')).toBeVisible();
     await buyer.confirm();
     expect(await board(sale)).toEqual(['9500000 withdrawn', '8000000 open']);

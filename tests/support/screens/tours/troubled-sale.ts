@@ -35,11 +35,10 @@ export async function aTroubledSale(tour: Tour) {
   await sale.bid(500n, 'Buyer 2');
   const { bidId } = await sale.bid(bidMinor);
   await openPage(page, 'bids');
-  await bidRow(page, 'Buyer 1').check();
+  await bidRow(page, 'Buyer 1').click();
   await setOffline(true);
-  await tap(t('bids.vote', { amount: format.money(bidMinor, terms) }));
   await see('offline-vote', t('bids.mayDecide.text'));
-  await tap(t('bids.mayDecide.confirm'));
+  await tap(t('bids.vote', { amount: format.money(bidMinor, terms) }));
   await see('vote-saved', t('bids.myVoteSaved'));
   await setOffline(false);
   await sale.accept(bidId);

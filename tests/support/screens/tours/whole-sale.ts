@@ -145,17 +145,15 @@ async function bidAndVote(tour: Tour, { poolId, me: { page, see, tap }, neighbou
 
   const bidId = (await neighbours[0]!.view(poolId)).bids.find(({ label }) => label === 'Buyer 1')!.id;
   for (const neighbour of neighbours.slice(0, 2)) await neighbour.do('vote', { poolId, bidId });
-  await bidRow(page, 'Buyer 1').check();
   await see('bids', t('bids.votes', { kg: format.kg(630), count: 2 }));
   await preview(page, 75);
   await see('preview', t('bids.preview.paidByKg'));
   await backToPool(page);
   await see('pool-bidding', t('pool.mix.note'));
   await openPage(page, 'bids');
-  await bidRow(page, 'Buyer 1').check();
-  await tap(t('bids.vote', { amount: format.money(priceMinor(LOT_KG), terms) }));
+  await bidRow(page, 'Buyer 1').click();
   await see('deciding-vote', t('bids.deciding.text'));
-  await tap(t('bids.deciding.confirm'));
+  await tap(t('bids.vote', { amount: format.money(priceMinor(LOT_KG), terms) }));
   await see('sold', t('bids.sold'));
 }
 

@@ -9,6 +9,7 @@ import { inputText, textFault } from '../../i18n';
 import { PoolPage } from '../../parts/pool/pool-page';
 import { lotRoute, type LotProps } from '../../parts/pool/pool-route';
 import { Button, Choice, Field, goBack, Notice, Text, useLeaveGuard } from '../../ui';
+import { WithdrawPhonedBid } from './phoned-bids';
 import { useUnitPrices } from './unit-prices';
 
 interface Typed {
@@ -129,14 +130,7 @@ function PhonedBidForm(props: LotProps): ReactElement {
         value={typed.validHours}
         onChange={(validHours) => change({ validHours })}
       />
-      {phonedId && !closed ? (
-        <Button
-          variant="text"
-          tone="danger"
-          label={t('bids.phoned.withdraw')}
-          onPress={() => send.run(null)}
-        />
-      ) : null}
+      {phonedId && !closed ? <WithdrawPhonedBid onWithdraw={() => send.run(null)} /> : null}
       {guard.dialog}
     </PoolPage>
   );

@@ -1,11 +1,11 @@
 import { isWaiting, pendingActions } from '@crop-pool/client';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormat, useT } from '../../hooks';
 import { ActionRow } from '../../parts/outbox/action-row';
 import { SentStamp } from '../../parts/outbox/action-status';
 import type { PoolProps } from '../../parts/pool/pool-route';
-import { Row } from '../../ui';
+import { Button, Dialog, Row } from '../../ui';
 
 /** Opens the form for a new phoned bid or, with its id, for one of the farmer's own. */
 export function openPhonedBid(poolId: string, phonedId?: string): void {
@@ -34,4 +34,26 @@ export function PendingPhonedBids({ pool, outbox }: PoolProps): ReactElement[] {
       </Row>
     );
   });
+}
+
+/** Asks first, since the bid's votes go with it. */
+export function WithdrawPhonedBid({ onWithdraw }: { onWithdraw(): void }): ReactElement {
+  const t = useT();
+  const [asking, setAsking] = useState(false);
+  const label = t('bids.phoned.withdraw');
+  const withdraw = (): void => {
+    setAsking(false);
+    onWithdraw();
+  };
+  return (
+    <>
+      <Button variant="text" tone="danger" label={label} onPress={() => setAsking(true)} />
+      <Dialog
+        open={asking}
+        title={t('bids.phoned.withdrawTitle')}
+        confirm={{ label, tone: 'danger', onPress: withdraw }}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
 }

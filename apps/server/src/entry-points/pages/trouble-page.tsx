@@ -1,4 +1,4 @@
-import { LIMITS, MINUTE_MS, PROBLEMS, type Refusal } from '@crop-pool/core';
+import { MINUTE_MS, PROBLEMS, type Refusal } from '@crop-pool/core';
 import type { FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
 import { RateLimited } from '../../foundation/services/limiter';
@@ -9,11 +9,10 @@ import { Layout } from './ui/layout';
 import { Message } from './ui/parts';
 import { useVisit } from './shared/visit';
 
-const ICONS = { link: 'search', request: 'warning', rate: 'clock', full: 'tag', server: 'warning' } as const;
+const ICONS = { link: 'search', request: 'warning', rate: 'clock', server: 'warning' } as const;
 
 function kindOf({ code }: Refusal): keyof typeof ICONS {
   if (code === 'rate_limited') return 'rate';
-  if (code === 'too_many_bids') return 'full';
   if (code === 'invalid_request' || code === 'body_too_large') return 'request';
   return PROBLEMS[code].status >= 500 ? 'server' : 'link';
 }
@@ -23,7 +22,7 @@ function TroublePage({ refusal }: { refusal: Refusal }): VNode {
   const format = useFormat();
   const kind = kindOf(refusal);
   const waitMinutes = refusal instanceof RateLimited ? Math.ceil(refusal.retryAfterSeconds / 60) : 0;
-  const figures = { duration: format.duration(waitMinutes * MINUTE_MS), most: format.count(LIMITS.openBids) };
+  const figures = { duration: format.duration(waitMinutes * MINUTE_MS) };
   return (
     <Layout title={t(`pages.trouble.${kind}.title`)} bare>
       <Message icon={ICONS[kind]}>{t(`pages.trouble.${kind}.text`, figures)}</Message>

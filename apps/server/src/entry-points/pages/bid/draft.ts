@@ -4,6 +4,7 @@ import type { CommandInput, Price, PriceUnit, Reading } from '@crop-pool/core';
 import * as z from 'zod';
 import { randomHex } from '../../../foundation/random';
 import type { Lot } from '../../../sale/views/buyer-view';
+import type { OwnBid } from '../../../sale/views/receipt-view';
 import type { Query } from '../shared/visit';
 import { typedText } from '../ui/field';
 
@@ -39,8 +40,13 @@ const draftQuery = z.object({
   receipt: fields.token.optional(),
 });
 
-export function blankDraft(lot: Lot, receiptToken?: string): Draft {
-  return readDraft({ receipt: receiptToken }, lot, 'en');
+/** It has no price yet. A buyer who has bid before keeps their receipt, name and number. */
+export function newDraft(lot: Lot, earlier: OwnBid | null): Draft {
+  return readDraft(
+    { receipt: earlier?.receiptToken, label: earlier?.label, phone: earlier?.phone },
+    lot,
+    'en',
+  );
 }
 
 export function readDraft(query: object, lot: Lot, locale: string): Draft {

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Services } from '../../../foundation/services/services';
 import { draftForForm } from '../bid/browser-key';
-import { blankDraft } from '../bid/draft';
+import { newDraft } from '../bid/draft';
 import { loadGrades, openLot, shownPhotos, shownSackIds } from '../../../sale/views/buyer-view';
 import { knownBid } from '../shared/known-bid';
 import { paths, type BuyerRoute } from '../shared/paths';
@@ -27,7 +27,7 @@ export function addLotRoutes(app: FastifyInstance, services: Services): void {
     const bid = await knownBid(sql, request, lot);
     if (lot.stage !== 'bidding') return sendPage(reply, <ShutPage lot={lot} bid={bid} />);
     const [grades, sackIds] = await Promise.all([loadGrades(sql, lot), shownSackIds(sql, lot)]);
-    const draft = draftForForm(reply, lot, blankDraft(lot, bid?.receiptToken));
+    const draft = draftForForm(reply, lot, newDraft(lot, bid));
     return sendPage(reply, <LotPage lot={lot} bid={bid} draft={draft} grades={grades} sackIds={sackIds} />);
   });
 

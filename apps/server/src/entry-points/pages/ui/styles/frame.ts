@@ -68,13 +68,4 @@ export const FRAME = /* CSS */ `
   @media (min-width: 60em) and (min-height: 44em) {
     .aside > div { position: sticky; top: 24px; }
   }
-  @media print {
-    html { font-size: 12px; }
-    body, header, header p { min-height: 0; background: none; color: var(--ink); }
-    .top, .button, form { display: none; }
-    .sheet { max-width: 52rem; }
-    .stack > * + * { margin-top: 14px; break-inside: avoid; }
-    dl .row { min-height: 0; padding: 4px 0; }
-    .bar { outline: 1px solid; }
-  }
 `;
