@@ -5,7 +5,17 @@ import { useT } from '../../hooks';
 import { Button, LinkBanner, Screen, type ScreenProps } from '../../ui';
 
 export type PageName =
-  'farmers' | 'seal' | 'reveal' | 'grade' | 'bids' | 'delivery' | 'share' | 'check' | 'payday';
+  | 'farmers'
+  | 'seal'
+  | 'reveal'
+  | 'grade'
+  | 'bids'
+  | 'delivery'
+  | 'tally'
+  | 'confirm'
+  | 'share'
+  | 'check'
+  | 'payday';
 
 export function openPage(poolId: string, page: PageName): void {
   router.navigate(`/pool/${poolId}/${page}`);

@@ -1,11 +1,13 @@
-import { awaitsConfirmation, isUnusuallyHeavy, type MemberView } from '@crop-pool/core';
+import { awaitsConfirmation, isUnusuallyHeavy, type CommandInput, type MemberView } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useAction, useFarmer, useFormat, useT } from '../../hooks';
+import { useAction, useFormat, useT } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
-import { Button, Dialog, LeadFigure, Notice } from '../../ui';
+import { Button, Dialog, LeadFigure, Notice, Text } from '../../ui';
 import { WeightDialog } from './weight-dialog';
 
-/** The recorded weight that a tap may confirm. A heavy one is never shown, so that it cannot just be copied. */
+export type SeenWeight = Omit<CommandInput<'confirm'>, 'poolId'>;
+
+/** The recorded weight that a tap may confirm. A heavy one is not shown first, so that it cannot just be copied. */
 export function tappableKg(member: MemberView): number | null {
   const { recordedKg, revealedKg } = member;
   return awaitsConfirmation(member) && !isUnusuallyHeavy(recordedKg ?? 0, revealedKg ?? 0)
@@ -14,20 +16,20 @@ export function tappableKg(member: MemberView): number | null {
 }
 
 interface ConfirmDialogProps {
-  poolId: string;
-  /** The member's figures when the dialog opened: a correction must not change the number under the farmer's thumb. */
+  /** The owner's figures when the dialog opened: a correction must not change the number under the farmer's thumb. */
   member: MemberView;
+  bagKg: number | null;
+  save(seen: SeenWeight): Promise<unknown>;
   onClose(): void;
 }
 
-export function ConfirmDialog({ poolId, member, onClose }: ConfirmDialogProps): ReactElement {
+export function ConfirmDialog({ member, bagKg, save, onClose }: ConfirmDialogProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const farmer = useFarmer();
   const [shownKg, setShownKg] = useState(tappableKg(member));
   const alias = nameOf(t, member);
-  const confirm = (deliveredKg: number): Promise<string> =>
-    farmer.queue('confirm', { poolId, seat: member.seat, deliveredKg, typed: shownKg === null });
+  const confirm = (deliveredKg: number): Promise<unknown> =>
+    save({ seat: member.seat, deliveredKg, typed: shownKg === null });
   const tap = useAction((deliveredKg: number) => confirm(deliveredKg).then(onClose));
 
   if (shownKg === null) {
@@ -37,7 +39,8 @@ export function ConfirmDialog({ poolId, member, onClose }: ConfirmDialogProps): 
         whose="neighbours"
         title={t('delivery.neighbours.typeTitle', { alias })}
         text={t(heavy ? 'delivery.neighbours.heavyRecord' : 'delivery.neighbours.hint')}
-        revealedKg={member.revealedKg ?? 0}
+        revealedKg={member.revealedKg}
+        bagKg={bagKg}
         save={confirm}
         onClose={onClose}
       />
@@ -56,6 +59,7 @@ export function ConfirmDialog({ poolId, member, onClose }: ConfirmDialogProps): 
       onClose={onClose}
     >
       <LeadFigure figure={format.kg(shownKg)} />
+      {bagKg && shownKg > 0 ? <Text center>{format.bags(shownKg, bagKg)}</Text> : null}
       <Button
         variant="outline"
         icon="pencil"

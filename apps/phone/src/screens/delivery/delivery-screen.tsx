@@ -1,64 +1,48 @@
-import {
-  awaitingMyConfirmation,
-  isWaiting,
-  myConfirmations,
-  myWeight,
-  pendingActions,
-} from '@crop-pool/client';
-import { awaitsConfirmation, type MemberView } from '@crop-pool/core';
+import { myConfirmations, myWeight, weightCommands } from '@crop-pool/client';
+import { awaitsConfirmation, isBefore, isTakingPart, takesDecisions, type MemberView } from '@crop-pool/core';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useFarmer, useT } from '../../hooks';
+import { useFarmer, useFormat, useServerNow, useT } from '../../hooks';
 import { Refusals } from '../../parts/outbox/action-status';
 import { GraceNotice } from '../../parts/pool/grace-notice';
-import { nameOf } from '../../parts/pool/names';
-import { openPage, PoolPage } from '../../parts/pool/pool-page';
-import { saleRoute, type SaleProps } from '../../parts/pool/pool-route';
-import { Button, Column, Footnote, List, Section, space } from '../../ui';
+import { PoolPage } from '../../parts/pool/pool-page';
+import { Proposals } from '../../parts/proposals/proposals';
+import { Column, List, Notice, Progress, Row, Section, space } from '../../ui';
 import { ConfirmDialog } from './confirm-dialog';
 import { Handover } from './handover';
+import { MainAction } from './main-action';
 import { MyWeight } from './my-weight';
 import { NeighbourRow } from './neighbour-row';
-import { WeightDialog } from './weight-dialog';
+import { RecordDialog } from './record-dialog';
+import { UnsentConfirmations } from './same-phone';
+import { weighingRoute, type WeighingProps } from './weighing-route';
 
 /** Those who wait for a confirmation, then those still to be weighed, then the confirmed. */
 const listRankOf = (member: MemberView): number =>
   awaitsConfirmation(member) ? 0 : member.confirmedKg === null ? 1 : 2;
 
-function Delivery(sale: SaleProps): ReactElement {
-  const { pool, outbox, view } = sale;
+function Delivery(props: WeighingProps): ReactElement {
+  const { pool, outbox, view } = props;
   const t = useT();
+  const format = useFormat();
   const farmer = useFarmer();
   const [recording, setRecording] = useState(false);
   const [confirming, setConfirming] = useState<MemberView | null>(null);
-  const { members, mySeat } = view;
+  const { members, mySeat, stage, bagKg, lot } = view;
   const neighbours = useMemo(
     () =>
       members
-        .filter(({ seat, entryStatus }) => seat !== mySeat && entryStatus === 'revealed')
+        .filter(({ seat, entryStatus }) => seat !== mySeat && isTakingPart(stage, entryStatus))
         .sort((a, b) => listRankOf(a) - listRankOf(b) || a.seat - b.seat),
-    [members, mySeat],
+    [members, mySeat, stage],
   );
-  const sawKg = myConfirmations(pool, outbox);
-  const unsentSeats = pendingActions(outbox, pool.id, 'confirm')
-    .filter(isWaiting)
-    .map(({ input }) => input.seat);
-  const [awaiting] = awaitingMyConfirmation(pool, outbox);
-  const running = view.stage === 'delivery';
-  const record = running && view.graceEndsAtMs === null ? () => setRecording(true) : null;
-  const recorded = myWeight(pool, outbox).recordedKg !== null;
+  const saw = useMemo(() => myConfirmations(pool, outbox), [pool, outbox]);
+  const settled = stage === 'settled';
+  const mustRecord = !settled && myWeight(pool, outbox).recordedKg === null;
+  const takesWeights = takesDecisions(view, useServerNow());
+  const confirmedKg = members.reduce((sum, member) => sum + (member.confirmedKg ?? 0), 0);
+  const record = (): void => setRecording(true);
 
-  const action =
-    record && !recorded ? (
-      <Button icon="scale" label={t('delivery.mine.record')} onPress={record} />
-    ) : awaiting ? (
-      <Button
-        icon="people"
-        label={t('delivery.neighbours.next', { alias: nameOf(t, awaiting) })}
-        onPress={() => setConfirming(awaiting)}
-      />
-    ) : (
-      <Button icon="coins" label={t('pool.go.share')} onPress={() => openPage(pool.id, 'share')} />
-    );
+  const action = <MainAction {...props} onRecord={record} onConfirm={setConfirming} />;
   return (
     <PoolPage pool={pool} title={t('stages.delivery')} scroll={false} action={action}>
       <List
@@ -67,38 +51,54 @@ function Delivery(sale: SaleProps): ReactElement {
         renderItem={({ item }) => (
           <NeighbourRow
             member={item}
-            sawKg={sawKg.get(item.seat)?.kg}
-            waiting={unsentSeats.includes(item.seat)}
-            onConfirm={running ? setConfirming : null}
+            saw={saw.get(item.seat)}
+            bagKg={bagKg}
+            settled={settled}
+            onConfirm={takesWeights ? setConfirming : null}
           />
         )}
         ListHeaderComponent={
           <Column gap="lg" style={{ paddingTop: space.lg }}>
+            {isBefore(stage, 'delivery') && <Notice icon="offline" text={t('delivery.unheard')} />}
+            <Refusals outbox={outbox} kinds={['delivery', 'lateWeight', 'confirm', 'lateConfirm']} />
+            <Proposals pool={pool} outbox={outbox} kinds={['new_round', 'correction']} />
             <GraceNotice view={view} />
-            <Refusals outbox={outbox} kinds={['delivery', 'confirm']} />
-            <Handover {...sale} />
-            <MyWeight {...sale} onCorrect={record} />
-            <Section title={t('delivery.neighbours.title')}>
-              {running && <Footnote text={t('delivery.neighbours.hint')} />}
-            </Section>
+            {mustRecord && <Handover {...props} />}
+            <MyWeight {...props}>
+              <UnsentConfirmations view={view} />
+              {takesWeights && !mustRecord && (
+                <Row icon="refresh" label={t('delivery.mine.correct')} onPress={record} />
+              )}
+            </MyWeight>
+            <Section title={t('delivery.neighbours.title')} />
+          </Column>
+        }
+        ListFooterComponent={
+          <Column gap="xl" style={{ paddingTop: space.xl }}>
+            {lot && view.sale && (
+              <Progress
+                value={confirmedKg / lot.totalKg}
+                label={t('delivery.lot', {
+                  delivered: format.kg(confirmedKg),
+                  promised: format.kg(lot.totalKg),
+                })}
+              />
+            )}
+            {!mustRecord && <Handover {...props} />}
           </Column>
         }
       />
-      {recording && (
-        <WeightDialog
-          whose="mine"
-          title={t(recorded ? 'delivery.mine.correct' : 'delivery.mine.record')}
-          text={t('delivery.mine.hint')}
-          revealedKg={view.myEntry?.qtyKg ?? 0}
-          save={(deliveredKg) => farmer.queue('delivery', { poolId: pool.id, deliveredKg })}
-          onClose={() => setRecording(false)}
-        />
-      )}
+      {recording && <RecordDialog {...props} onClose={() => setRecording(false)} />}
       {confirming && (
-        <ConfirmDialog poolId={pool.id} member={confirming} onClose={() => setConfirming(null)} />
+        <ConfirmDialog
+          member={confirming}
+          bagKg={bagKg}
+          save={(seen) => farmer.queue(weightCommands(view).confirm, { poolId: pool.id, ...seen })}
+          onClose={() => setConfirming(null)}
+        />
       )}
     </PoolPage>
   );
 }
 
-export const DeliveryScreen = saleRoute(Delivery, { title: 'stages.delivery', notYet: 'delivery.notOpen' });
+export const DeliveryScreen = weighingRoute(Delivery);

@@ -1,31 +1,37 @@
+import { codeGroups } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useT } from '../../hooks';
 import { BuyerName } from '../../parts/pool/buyer-name';
-import type { SaleProps } from '../../parts/pool/pool-route';
-import { Code, Column, Progress, Text } from '../../ui';
+import { CallBuyer } from '../../parts/pool/call-buyer';
+import { ProposeButton } from '../../parts/proposals/propose';
+import { Code, Column, Text } from '../../ui';
+import type { WeighingProps } from './weighing-route';
 
-/** The code that identifies the winning buyer, and how much of the whole lot they have been given. */
-export function Handover({ view, lot }: SaleProps): ReactElement | null {
+/** The winning buyer: the code that proves who they are, a way to call, and once they are overdue, a way out. */
+export function Handover({
+  pool,
+  outbox,
+  view: { sale, bids, graceEndsAtMs },
+}: WeighingProps): ReactElement | null {
   const t = useT();
-  const format = useFormat();
-  const { sale, bids, members } = view;
   if (!sale) return null;
-  const label = bids.find(({ id }) => id === sale.bidId)?.label;
-  const confirmedKg = members.reduce((sum, member) => sum + (member.confirmedKg ?? 0), 0);
+  const bid = bids.find(({ id }) => id === sale.bidId);
+  // A no-break space, because with a plain one an Arabic page would show the second group first.
+  const code = codeGroups(sale.handoverCode).join('\u00a0');
   return (
-    <>
+    <Column>
       <Column gap="xs">
         {/* Read aloud at the scale, it would reach whoever claims to be the buyer. */}
-        <Code secret code={sale.handoverCode} label={t('delivery.handover.title')} />
-        {label ? <BuyerName center label={label} /> : null}
+        <Code secret code={code} label={t('delivery.handover.title')} />
+        {bid && <BuyerName center label={bid.label} />}
         <Text variant="note" center>
-          {t('delivery.handover.hint')}
+          {t(bid?.passedOnBySeat ? 'delivery.handover.phonedHint' : 'delivery.handover.hint')}
         </Text>
       </Column>
-      <Progress
-        value={confirmedKg / lot.totalKg}
-        label={t('delivery.lot', { delivered: format.kg(confirmedKg), promised: format.kg(lot.totalKg) })}
-      />
-    </>
+      <CallBuyer bid={bid} />
+      {graceEndsAtMs !== null && (
+        <ProposeButton pool={pool} outbox={outbox} proposal={{ kind: 'new_round' }} />
+      )}
+    </Column>
   );
 }

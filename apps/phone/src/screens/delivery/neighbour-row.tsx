@@ -1,77 +1,89 @@
-import { awaitsConfirmation, type MemberView } from '@crop-pool/core';
+import type { MyConfirmation } from '@crop-pool/client';
+import { awaitsConfirmation, isAgreed, type MemberView } from '@crop-pool/core';
 import { memo, type ReactElement } from 'react';
 import { useFormat, useT } from '../../hooks';
 import { SentStamp } from '../../parts/outbox/action-status';
 import { nameOf } from '../../parts/pool/names';
-import { Button, Row, Stamp, Text } from '../../ui';
+import { Button, Initial, Row, Stamp, Text } from '../../ui';
 import { tappableKg } from './confirm-dialog';
 
 interface NeighbourRowProps {
   member: MemberView;
-  /** The weight that this farmer vouched for, while it does not count yet. */
-  sawKg: number | undefined;
-  /** Whether that is still only on this phone. */
-  waiting: boolean;
-  /** Null once the pool has settled. */
+  /** What this farmer said they saw, where the record does not match it yet. */
+  saw: MyConfirmation | undefined;
+  bagKg: number | null;
+  settled: boolean;
+  /** Null once no confirmation is taken any more. */
   onConfirm: ((member: MemberView) => void) | null;
 }
 
 /** It never shows what the neighbour promised, so a short delivery looks like any other. */
-export const NeighbourRow = memo(function NeighbourRow({
+export const NeighbourRow = memo(function NeighbourRow(props: NeighbourRowProps): ReactElement {
+  const { member, saw, settled, onConfirm } = props;
+  const isOpen = !isAgreed(member) || (saw !== undefined && saw.kg !== member.confirmedKg);
+  return onConfirm && isOpen && !settled ? (
+    <OpenWeight member={member} saw={saw} onConfirm={onConfirm} />
+  ) : (
+    <CountedWeight {...props} />
+  );
+});
+
+/** It can still be pressed, because a correction too can be confirmed before its record arrives. */
+function CountedWeight({ member, bagKg, onConfirm }: NeighbourRowProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { confirmedKg } = member;
+  const bags = bagKg && confirmedKg ? format.bags(confirmedKg, bagKg) : undefined;
+  return (
+    <Row
+      start={<Initial name={member.alias} />}
+      label={nameOf(t, member)}
+      note={confirmedKg === null ? t('delivery.neighbours.neverConfirmed') : bags}
+      figure={confirmedKg === null ? undefined : format.kg(confirmedKg)}
+      onPress={onConfirm ? () => onConfirm(member) : undefined}
+    >
+      {isAgreed(member) && <Stamp label={t('pool.stamps.confirmed')} />}
+    </Row>
+  );
+}
+
+function OpenWeight({
   member,
-  sawKg,
-  waiting,
+  saw,
   onConfirm,
-}: NeighbourRowProps): ReactElement {
+}: Pick<NeighbourRowProps, 'member' | 'saw'> & { onConfirm(member: MemberView): void }): ReactElement {
   const t = useT();
   const format = useFormat();
   const alias = nameOf(t, member);
-  const awaits = awaitsConfirmation(member);
-  const { confirmedKg, recordedKg } = member;
-
-  if (!onConfirm || (confirmedKg !== null && !awaits && (sawKg ?? confirmedKg) === confirmedKg)) {
-    if (confirmedKg === null) return <Row label={alias} note={t('delivery.neighbours.neverConfirmed')} />;
-    return (
-      // A correction, too, can be confirmed before its record arrives.
-      <Row
-        label={alias}
-        figure={format.kg(confirmedKg)}
-        onPress={onConfirm ? () => onConfirm(member) : undefined}
-      >
-        <Stamp label={t('pool.stamps.confirmed')} />
-      </Row>
-    );
-  }
-
-  const tapKg = tappableKg(member);
-  const kg = tapKg === null ? '' : format.kg(tapKg);
-  const agreed = sawKg === recordedKg;
-  const record = kg ? 'recorded' : awaits ? 'mustType' : 'noRecord';
-  const way = kg ? 'confirm' : 'type';
+  const { recordedKg } = member;
+  // A heavy record shows only after this farmer has given a figure of their own.
+  const shownKg = saw ? recordedKg : tappableKg(member);
+  const kg = shownKg === null ? '' : format.kg(shownKg);
+  const record = kg ? 'recorded' : recordedKg === null ? 'noRecord' : 'mustType';
+  const way = saw ? 'change' : kg ? 'confirm' : 'type';
+  const differs = recordedKg !== null && saw?.kg !== recordedKg;
   return (
     <Row
+      start={<Initial name={member.alias} />}
       label={alias}
-      note={awaits || confirmedKg === null ? t(`delivery.neighbours.${record}`, { kg }) : undefined}
+      note={t(`delivery.neighbours.${record}`, { kg })}
       end={
-        !agreed && (
-          <Button
-            variant={awaits ? 'outline' : 'text'}
-            icon={kg ? 'check' : 'pencil'}
-            label={t(`delivery.neighbours.${way}`, { kg })}
-            spokenLabel={t(`delivery.neighbours.${way}For`, { kg, alias })}
-            onPress={() => onConfirm(member)}
-          />
-        )
+        <Button
+          variant={!saw && awaitsConfirmation(member) ? 'outline' : 'text'}
+          label={t(`delivery.neighbours.${way}`, { kg })}
+          spokenLabel={t(`delivery.neighbours.${way}For`, { kg, alias })}
+          onPress={() => onConfirm(member)}
+        />
       }
     >
-      {sawKg !== undefined && (
+      {saw && (
         <>
-          <Text variant="note">
-            {t(`delivery.neighbours.${awaits && !agreed ? 'differs' : 'youSaw'}`, { kg: format.kg(sawKg) })}
+          <Text variant="note" color={differs ? 'caution' : undefined}>
+            {t(`delivery.neighbours.${differs ? 'differs' : 'youSaw'}`, { kg: format.kg(saw.kg) })}
           </Text>
-          <SentStamp waiting={waiting} label={t('common.receivedByPool')} />
+          <SentStamp waiting={saw.waiting} label={t('common.receivedByPool')} />
         </>
       )}
     </Row>
   );
-});
+}

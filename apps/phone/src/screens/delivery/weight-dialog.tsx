@@ -1,45 +1,50 @@
-import { isUnusuallyHeavy } from '@crop-pool/core';
-import { useRef, useState, type ReactElement } from 'react';
+import { GRAMS_PER_KG, isUnusuallyHeavy, roundToKg } from '@crop-pool/core';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { useAction, useFormat, useT } from '../../hooks';
-import { Button, Dialog, Field, Notice, useKgField, type ButtonProps } from '../../ui';
+import { Dialog, Field, Notice, type ButtonProps } from '../../ui';
+import { HeavyWarning } from './heavy-warning';
+import { useScaleField, useScaleText } from './use-scale';
 
 interface WeightDialogProps {
   whose: 'mine' | 'neighbours';
   title: string;
   text: string;
-  revealedKg: number;
+  /** Null if this phone has not seen it. */
+  revealedKg: number | null;
+  bagKg: number | null;
   save(deliveredKg: number): Promise<unknown>;
   onClose(): void;
+  /** Sits under the field. */
+  children?: ReactNode;
 }
 
-/** Takes a weight from the scale. One far above the promise is warned of first, and takes a second tap. */
-export function WeightDialog({
-  whose,
-  title,
-  text,
-  revealedKg,
-  save,
-  onClose,
-}: WeightDialogProps): ReactElement {
+/** Takes a weight from the scale, rounded to whole kg. One far above the promise is warned of, and takes a second tap. */
+export function WeightDialog(props: WeightDialogProps): ReactElement {
+  const { whose, title, text, revealedKg, bagKg, save, onClose, children } = props;
   const t = useT();
   const format = useFormat();
-  const weight = useKgField(title, { minKg: 0 });
+  const scaleText = useScaleText();
+  const weight = useScaleField(title, (grams) => {
+    const kg = format.kg(roundToKg(grams));
+    if (grams % GRAMS_PER_KG !== 0) return t('delivery.rounded', { exact: scaleText(grams), kg });
+    return bagKg && grams > 0 ? `${kg} · ${format.bags(roundToKg(grams), bagKg)}` : kg;
+  });
   const input = useRef<TextInput>(null);
-  const [warnedKg, setWarnedKg] = useState<number>();
-  const warned = weight.value === warnedKg;
+  const [warnedGrams, setWarnedGrams] = useState<number>();
+  const warned = weight.value === warnedGrams;
   const submit = useAction(async (despiteWarning: boolean) => {
-    const kg = weight.submit();
-    if (kg === null) return;
-    if (isUnusuallyHeavy(kg, revealedKg) && !despiteWarning) {
+    const grams = weight.submit();
+    if (grams === null) return;
+    if (revealedKg !== null && isUnusuallyHeavy(roundToKg(grams), revealedKg) && !despiteWarning) {
       Keyboard.dismiss();
-      return setWarnedKg(kg);
+      return setWarnedGrams(grams);
     }
-    await save(kg);
+    await save(roundToKg(grams));
     onClose();
   });
   const retype = (): void => {
-    setWarnedKg(undefined);
+    setWarnedGrams(undefined);
     input.current?.focus();
   };
 
@@ -62,17 +67,16 @@ export function WeightDialog({
         autoFocus
         onSubmitEditing={() => submit.run(false)}
       />
-      {warned && (
-        <>
-          <Notice tone="danger" text={t(`delivery.${whose}.heavy`, { kg: format.kg(revealedKg) })} />
-          <Button
-            variant="outline"
-            tone="danger"
-            label={t('delivery.saveHeavy', { kg: format.kg(warnedKg) })}
-            busy={submit.busy}
-            onPress={() => submit.run(true)}
-          />
-        </>
+      {warned ? (
+        <HeavyWarning
+          whose={whose}
+          kg={roundToKg(warnedGrams)}
+          revealedKg={revealedKg ?? 0}
+          busy={submit.busy}
+          onSave={() => submit.run(true)}
+        />
+      ) : (
+        children
       )}
       <Notice tone="danger" text={submit.error} />
     </Dialog>

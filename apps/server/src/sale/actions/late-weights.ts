@@ -23,7 +23,7 @@ async function proposeIfEnded(pool: LockedPool, seat: number, countsAlready: boo
   if (!takesLateWeights(facts, pool.nowMs)) throw new Refusal('stage_closed');
 
   const owner = (await loadWeighings(pool.tx, pool.id)).find((seller) => seller.seat === seat);
-  if (countsAlready || !owner || owner.isDeleted || owner.recordedKg === null) return;
+  if (countsAlready || !owner || owner.recordedKg === null) return;
   const proposal = { kind: 'correction', seat, deliveredKg: owner.recordedKg } as const;
   if (!isProposalOpen(facts, proposal, pool.nowMs)) return;
   const headSeats = headsOf(facts).map((head) => head.seat);

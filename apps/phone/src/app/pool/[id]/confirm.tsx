@@ -1,0 +1,1 @@
+export { SamePhoneScreen as default } from '../../../screens/delivery/same-phone';

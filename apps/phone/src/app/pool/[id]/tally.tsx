@@ -1,0 +1,1 @@
+export { TallyScreen as default } from '../../../screens/delivery/tally-screen';

@@ -1,0 +1,37 @@
+import { myWeight } from '@crop-pool/client';
+import type { ReactElement } from 'react';
+import { useT } from '../../hooks';
+import { entryOf } from '../../parts/pool/entry-rows';
+import { openPage } from '../../parts/pool/pool-page';
+import { Button } from '../../ui';
+import { useRecord } from './use-record';
+import type { WeighingProps } from './weighing-route';
+import { WeightDialog } from './weight-dialog';
+
+/** Takes the farmer's own weight as one total, and leads to the tally for those who weigh bag by bag. */
+export function RecordDialog({
+  pool,
+  outbox,
+  view,
+  onClose,
+}: WeighingProps & { onClose(): void }): ReactElement {
+  const t = useT();
+  const isCorrection = myWeight(pool, outbox).recordedKg !== null;
+  const openTally = (): void => {
+    onClose();
+    openPage(pool.id, 'tally');
+  };
+  return (
+    <WeightDialog
+      whose="mine"
+      title={t(isCorrection ? 'delivery.mine.correct' : 'delivery.mine.record')}
+      text={t(view.stage === 'settled' ? 'delivery.mine.afterSettlement' : 'delivery.mine.hint')}
+      revealedKg={entryOf(pool)?.qtyKg ?? null}
+      bagKg={view.bagKg}
+      save={useRecord(view)}
+      onClose={onClose}
+    >
+      <Button variant="outline" icon="sack" label={t('delivery.tally.title')} onPress={openTally} />
+    </WeightDialog>
+  );
+}

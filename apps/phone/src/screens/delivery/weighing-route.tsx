@@ -1,0 +1,27 @@
+import { mayBeInDelivery } from '@crop-pool/client';
+import type { PoolView } from '@crop-pool/core';
+import { router } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+import { useServerNow } from '../../hooks';
+import { poolRoute, Unavailable, type PoolProps } from '../../parts/pool/pool-route';
+
+export interface WeighingProps extends PoolProps {
+  view: PoolView;
+}
+
+/** A route for sellers from delivery on. It also opens on a phone that has had no signal since an earlier stage. */
+export function weighingRoute(Page: ComponentType<WeighingProps>): () => ReactElement {
+  return poolRoute(function WeighingRoute({ pool, outbox }) {
+    const nowMs = useServerNow();
+    const { view } = pool;
+    return view && (view.myShare || mayBeInDelivery(pool, nowMs)) ? (
+      <Page pool={pool} outbox={outbox} view={view} />
+    ) : (
+      <Unavailable pool={pool} title="stages.delivery" notYet="delivery.notOpen" />
+    );
+  });
+}
+
+export function backToDelivery(poolId: string): void {
+  router.dismissTo(`/pool/${poolId}/delivery`);
+}
