@@ -29,6 +29,7 @@ test('of the entries sealed and withdrawn with no signal, only the last is sent'
   expect(phone.step(poolId)).toBe('seal');
   await phone.seal(poolId, { qtyKg: 900 });
   await phone.seal(poolId, { qtyKg: 90, replace: true });
+  await phone.farmer.sync();
   await phone.restart();
   phone.link.mend();
   await phone.farmer.sync();
