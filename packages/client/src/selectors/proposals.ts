@@ -85,11 +85,13 @@ export function unansweredProposals(pool: PoolState, outbox: Outbox, nowMs: numb
 }
 
 /** The last proposal that was agreed, for as long as it is news. */
-export function recentDecision({ decisions }: PoolView, nowMs: number): Proposal | null {
+export function recentDecision({ decisions, round, stage }: PoolView, nowMs: number): Proposal | null {
   const last = decisions.at(-1);
-  return last && last.proposal.kind !== UNKNOWN && nowMs < last.atMs + DECISION_IS_NEWS_MS
-    ? last.proposal
-    : null;
+  if (!last || last.proposal.kind === UNKNOWN) return null;
+  // A farmer who has a signal once a week must still learn why bidding is open again.
+  const beganThisRound = last.round < round;
+  const isNews = beganThisRound ? stage === 'bidding' : nowMs < last.atMs + DECISION_IS_NEWS_MS;
+  return isNews ? last.proposal : null;
 }
 
 /** Another farmer who holds over half of the revealed kg. */

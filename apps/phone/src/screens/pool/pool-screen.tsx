@@ -1,4 +1,4 @@
-import { saleStep, stageOf } from '@crop-pool/client';
+import { isOwed, saleStep, stageOf } from '@crop-pool/client';
 import { isBefore } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useRef } from 'react';
@@ -48,10 +48,11 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
   const scrollRef = useRef<ScrollView>(null);
   useAfterBacking(outbox, () => scrollRef.current?.scrollTo({ y: 0 }));
 
+  const stepNow = <StepNow pool={pool} outbox={outbox} step={step} />;
   if (step === 'removed') {
     return (
       <PoolPage pool={pool} title={terms.crop} subtitle={undefined}>
-        <StepNow pool={pool} outbox={outbox} step={step} />
+        {stepNow}
         <UnreceivedActions outbox={outbox} />
       </PoolPage>
     );
@@ -66,8 +67,9 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       cover={stage !== 'cancelled' && <Stepper pool={pool} />}
       action={page && <Button icon={icon} label={t(`pool.go.${page}`)} onPress={() => openPage(id, page)} />}
     >
+      {isOwed(step) && stepNow}
       <Proposals pool={pool} outbox={outbox} />
-      <StepNow pool={pool} outbox={outbox} step={step} />
+      {!isOwed(step) && stepNow}
       <UnreceivedActions outbox={outbox} />
       <OpeningNotice pool={pool} outbox={outbox} />
       <OpenForNeighbourNotice pool={pool} />

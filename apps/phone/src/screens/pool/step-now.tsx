@@ -29,7 +29,7 @@ export function GroupProgress({
   if (stage !== 'seal' && stage !== 'reveal' && stage !== 'delivery') return null;
   const count = (test: (member: MemberView) => boolean): number => members.filter(test).length;
   const entries = count(({ entryStatus }) => entryStatus !== null && entryStatus !== 'withdrawn');
-  const present = count(({ alias }) => alias !== null);
+  const present = count(({ alias, removed }) => alias !== null && !removed);
   const { done, total } = {
     seal: { done: entries, total: Math.max(expectedFarmers, present) },
     reveal: { done: entries - count(({ entryStatus }) => entryStatus === 'sealed'), total: entries },

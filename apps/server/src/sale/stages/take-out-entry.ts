@@ -1,4 +1,4 @@
-import { deadlinesAfterLotChange, isBefore, isOpenStage, MIN_ENTRIES } from '@crop-pool/core';
+import { deadlinesAfterLotChange, isOpenStage, MIN_ENTRIES } from '@crop-pool/core';
 import type { WithdrawnReason } from '@crop-pool/core';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { deadlineColumns, deadlinesOf } from '../../foundation/pool/terms';
@@ -20,22 +20,26 @@ export async function takeOutEntry(pool: LockedPool, seat: number, reason: Withd
     withdrawn_at_ms: pool.nowMs,
     ...noFigures,
   });
-  pool.resendWholeView();
   const { stage } = pool.row;
-  if (isBefore(stage, 'grading')) return;
+  // A member can seal and withdraw any number of times, so that must not cost every phone the whole view.
+  if (stage === 'seal') return pool.announce();
+  pool.resendWholeView();
+  if (stage === 'reveal') return;
 
   await deleteVote(pool, seat);
   await deleteWeight(pool, seat);
   const graderSeats = await excuse(pool, { sack_seat: seat });
   // Grades that this farmer has already given stay, because other sacks' scores rest on them.
   await excuse(pool, { grader_seat: seat, status: 'open' });
+  if (stage === 'bidding' || pool.row.accepted_bid_id !== null) {
+    await storeMarks(pool, await computeMarks(pool, graderSeats));
+  }
   if (!isOpenStage(stage)) return;
 
   await closeBids(pool, 'lapsed');
   if ((await loadLot(pool.tx, pool.id)).length < MIN_ENTRIES) {
     return beginStage(pool, { to: 'cancelled', reason: 'too_few_left' });
   }
-  if (stage !== 'grading') await storeMarks(pool, await computeMarks(pool, graderSeats));
   if (stage === 'bidding')
     pool.set(deadlineColumns(deadlinesAfterLotChange(deadlinesOf(pool.row), pool.nowMs)));
 }
