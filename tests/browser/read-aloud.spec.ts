@@ -29,8 +29,8 @@ test('grading, bids, delivery and payday are read aloud as they stand', async ({
   const hear = (pattern: RegExp) => expect.poll(() => listen(phone)).toMatch(pattern);
 
   await openPage(page, 'grade');
-  await page.getByRole('radio', { name: '4 of 5' }).first().check();
-  await hear(/Even size\. 1 of 5: Very mixed\..* Chosen: 4 of 5\..* Firm and dry\./);
+  await page.getByRole('radio', { name: '4 of 5' }).click();
+  await hear(/Even size: 4 of 5\. Free of damage\. 1 of 5: Much damage\./);
 
   await sale.gradeAll();
   await sale.bid(81_000n, 'Mill');
