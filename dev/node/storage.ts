@@ -13,6 +13,7 @@ export interface MemoryStorage extends StoragePort {
 
 export function createMemoryStorage(): MemoryStorage {
   const values = new Map<string, string>();
+  const reserved = new Map<string, string>();
   const store: KeyValueStore = {
     get: (key) => values.get(key),
     keys: () => [...values.keys()],
@@ -29,6 +30,12 @@ export function createMemoryStorage(): MemoryStorage {
   const storage: MemoryStorage = {
     values,
     store,
+    reserve: {
+      get: (key) => reserved.get(key),
+      keys: () => [...reserved.keys()],
+      set: (key, value) => void reserved.set(key, value),
+      remove: (key) => void reserved.delete(key),
+    },
     fault: null,
     beforeWrite: null,
     async open() {

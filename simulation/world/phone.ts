@@ -77,6 +77,7 @@ export class Phone {
       storage: {
         open: async () => ({ ...store, set: killable(store.set), remove: killable(store.remove) }),
         destroy: killable(destroy),
+        reserve: this.storage.reserve,
       },
       files: { ...files, keep: killable(files.keep), remove: killable(files.remove) },
       clock: {

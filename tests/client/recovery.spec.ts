@@ -75,19 +75,32 @@ test('deletion wipes this phone, and another phone learns of it without undoing 
   expect(await server.rows('select from accounts')).toHaveLength(farmers.length - 1);
 });
 
-for (const then of ['asking again', 'a restart']) {
-  test(`a deletion whose answer was lost is finished by ${then}`, async ({ openPhone, server }) => {
+for (const then of ['itself', 'asking again', 'a restart']) {
+  test(`a deletion whose answer was lost is finished by ${then}, and says so`, async ({
+    openPhone,
+    server,
+  }) => {
     const phone = await openPhone();
     phone.foreground.set(false);
     await phone.device.createIdentity({ phrase: phone.device.newPhrase(), alias: 'Farmer 1', pin: PIN });
     await phone.farmer.sync();
-    phone.link.fateOf = (request) => (request === 'POST /v1/erase' ? 'lose-reply' : 'pass');
-    await expect(phone.farmer.erase(PIN)).rejects.toThrow('offline');
-    phone.link.mend();
+    phone.link.fateOf = (request) => {
+      const staysBroken = then !== 'itself' && phone.requests(/erase/).length > 0;
+      return request === 'POST /v1/erase' || staysBroken ? 'lose-reply' : 'pass';
+    };
+    if (then !== 'itself') {
+      for (let tries = 0; tries < 2; tries++) await expect(phone.farmer.erase(PIN)).rejects.toThrow('deletion_unconfirmed');
+      phone.link.mend();
+    }
     await (then === 'a restart' ? phone.restart() : phone.farmer.erase(PIN));
     await phone.until(({ phase }) => phase === 'new');
     expectWiped(phone);
     expect(await server.rows('select from accounts')).toEqual([]);
+    await phone.restart();
+    expect(phone.state().isDeletionDone).toBe(true);
+    phone.device.dismissDeletion();
+    await phone.restart();
+    expect(phone.state().isDeletionDone).toBe(false);
   });
 }
 

@@ -11,6 +11,7 @@ export * from './selectors/device';
 export * from './selectors/entries';
 export * from './selectors/grading';
 export * from './selectors/next-step';
+export * from './selectors/phone-reminders';
 export * from './selectors/pool';
 export * from './selectors/proposals';
 export * from './selectors/reminders';

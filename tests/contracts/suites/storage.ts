@@ -54,6 +54,20 @@ export const storageContract: Contract<StorageRig> = {
     assert.deepEqual((await opened(storage)).keys(), []);
   },
 
+  async 'keeps the reserve apart from the store, and readable without the key'({ launch, loseKey }) {
+    const storage = launch();
+    const store = await opened(storage);
+    store.set('vault', 'secret');
+    storage.reserve.set('language', '"hi"; ');
+    storage.reserve.set('farmer:1:lockout', '{}');
+    storage.reserve.remove('farmer:1:lockout');
+    assert.deepEqual(store.keys(), ['vault']);
+    loseKey();
+
+    const { reserve } = launch();
+    assert.deepEqual([reserve.keys(), reserve.get('language')], [['language'], '"hi"; ']);
+  },
+
   async 'is empty and usable after it is destroyed'({ launch }) {
     const storage = launch();
     (await opened(storage)).set('old', '1');

@@ -91,13 +91,15 @@ test('opens a vault whose label is lost, and labels it again', async () => {
   expect(await launch().open()).toBe('key_lost');
 });
 
-test('throws on a write or a removal that a full disk refuses', async () => {
-  await sealed();
+test('throws on a write or a removal that a full disk refuses, but has room in the reserve', async () => {
+  (await opened(launch())).set('opening', '120 kg'.repeat(500));
   disk.isFull = true;
   const store = await opened(launch());
   expect(() => store.set('outbox', '[]')).toThrow();
   expect(() => store.remove('opening')).toThrow();
   expect(store.keys()).toEqual(['opening']);
+  launch().reserve.set('tries', '1');
+  expect(launch().reserve.get('tries')).toBe('1');
 });
 
 test.each([true, false])('destroys data and key without a later crash (open: %s)', async (isOpen) => {

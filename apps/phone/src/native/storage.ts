@@ -9,6 +9,7 @@ import { randomBytes } from './random';
 const KEY_NAME = 'vault-key-1';
 const LABEL_ID = 'vault-label-1';
 const VAULT_PREFIX = 'vault-1-';
+const RESERVE_PREFIX = 'reserve:';
 
 // The background task reads the key while the phone is locked.
 const KEYSTORE = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -36,12 +37,28 @@ function asStore(vault: MMKV): KeyValueStore {
   };
 }
 
+/** MMKV takes a whole page of disk for the label when it makes it, and needs no more until that is nearly full. */
+function asReserve(label: () => MMKV): KeyValueStore {
+  const store = (): KeyValueStore => asStore(label());
+  return {
+    get: (key) => store().get(RESERVE_PREFIX + key),
+    set: (key, value) => store().set(RESERVE_PREFIX + key, value),
+    remove: (key) => store().remove(RESERVE_PREFIX + key),
+    keys: () =>
+      store()
+        .keys()
+        .flatMap((key) => (key.startsWith(RESERVE_PREFIX) ? key.slice(RESERVE_PREFIX.length) : [])),
+  };
+}
+
 export function createStorage(): StoragePort {
   // An unencrypted store that holds the vault's id. An id with no key means a lost key, not a first launch.
   const label = (): MMKV => createMMKV({ id: LABEL_ID, recoveryStrategy: 'recover-on-error' });
   let vault: MMKV | undefined;
 
   return {
+    reserve: asReserve(label),
+
     // Nothing is awaited here, so two callers cannot each make a key.
     async open() {
       if (vault) return asStore(vault);

@@ -1,4 +1,4 @@
-import { dueReminders, type Device } from '@crop-pool/client';
+import { phoneReminders, type Device } from '@crop-pool/client';
 import { MINUTE_MS } from '@crop-pool/core';
 import { formatFor, translator } from '../i18n';
 import type { NotificationPort, Reminder } from '../ports';
@@ -10,15 +10,15 @@ export function wordedReminders(device: Device): Reminder[] {
   const language = state.preferences.language ?? 'en';
   const { t } = translator(language);
   const format = formatFor(language);
-  return dueReminders(state, nowMs).map(({ id, farmerId, poolId, kind, atMs, deadlineMs }) => ({
+  return phoneReminders(state, nowMs).map(({ id, poolId, duties, atMs, deadlineMs }) => ({
     id,
     poolId,
     delayMs: atMs - nowMs,
     title: t('reminders.title', {
-      crop: device.farmer(farmerId).store.getState().pools[poolId]?.terms.crop ?? '',
+      crop: state.farmers.flatMap(({ pools }) => pools[poolId] ?? [])[0]?.terms.crop ?? '',
       duration: format.duration(deadlineMs - atMs),
     }),
-    body: t(`reminders.owed.${kind}`),
+    body: [...new Set(duties.map(({ kind }) => t(`reminders.owed.${kind}`)))].join('\n'),
   }));
 }
 

@@ -23,6 +23,14 @@ export interface Device {
   currentFarmer(): Farmer | null;
 
   newPhrase(): string;
+  /** Keeps a phrase that is being copied onto paper, through a kill, until a farmer is added with it. */
+  saveNewcomer(input: { alias: string; phrase: string }): Promise<void>;
+  /**
+   * Gives a newcomer's phrase to whoever knows its first word. Fails with `other_identity`, and after ten wrong
+   * words with `locked_out` for good.
+   */
+  resumeNewcomer(alias: string, firstWord: string): Promise<string>;
+  discardNewcomer(alias: string): Promise<void>;
   /** Adds a farmer and unlocks them. Works offline: the server learns of them at the first sign-in. */
   createIdentity(input: { phrase: string; alias: string; pin: string }): Promise<Farmer>;
   /** Says whose phrase this is, and changes nothing. Fails as `restore` would. */
@@ -32,9 +40,13 @@ export interface Device {
    * `offline`. A farmer who is on this phone already keeps their queue, gets the new PIN and needs no network.
    */
   restore(input: { phrase: string; pin: string }): Promise<Farmer>;
+  /** Takes one farmer off this phone, damaged or not, with their unsent work. The server keeps their data. */
+  removeFarmer(farmerId: string): Promise<void>;
   /** Takes every farmer off this phone, with their unsent work. The server keeps their data. */
   startOver(): Promise<void>;
   lock(): void;
+  /** Clears `DeviceState.isDeletionDone`. */
+  dismissDeletion(): void;
 
   setLanguage(language: Language): Promise<void>;
   /** For all farmers. `pushToken` is null on a build without push; local reminders work without one. */

@@ -10,6 +10,7 @@ export const LOCAL_PROBLEMS = [
   'other_identity',
   'opening_not_found',
   'too_many_farmers',
+  'deletion_unconfirmed',
   'update_app',
   /** An error that the app's code did not expect. */
   'unexpected',

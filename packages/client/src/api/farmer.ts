@@ -75,14 +75,16 @@ export interface Farmer {
   checkPin(pin: string): Promise<void>;
   showPhrase(pin: string): Promise<string>;
   changePin(pin: string, newPin: string): Promise<void>;
-  lockout(): { triesLeft: number; waitMs: number };
+  /** `mustStayOpen`: the server cannot vouch for this wait's time just now, so it runs only while the app does. */
+  lockout(): { triesLeft: number; waitMs: number; mustStayOpen: boolean };
   /** Fails with `other_identity` unless the phrase is this farmer's. */
   checkPhrase(phrase: string): Promise<{ alias: string }>;
   /** Replaces a forgotten PIN and unlocks, with no network. Fails as `checkPhrase` does. */
   resetPin(input: { phrase: string; pin: string }): Promise<void>;
-  /** Takes this farmer off this phone, with their unsent work. The server keeps their data. */
-  remove(): Promise<void>;
-  /** Deletes the farmer's data on the server, and only then takes them off the phone. Needs a connection. */
+  /**
+   * Deletes the farmer's data on the server, and only then takes them off the phone. Needs a connection.
+   * After `deletion_unconfirmed` the data may be gone, and the phone then finishes by itself.
+   */
   erase(pin: string): Promise<void>;
 
   /** Resolves with the new pool's id. */

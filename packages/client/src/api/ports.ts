@@ -36,6 +36,11 @@ export interface StoragePort {
   open(): Promise<KeyValueStore | 'key_lost'>;
   /** Removes the data and its key. The next `open` gives an empty store. */
   destroy(): Promise<void>;
+  /**
+   * About a kilobyte that is set aside beside the store, and that `destroy` leaves alone. It is not encrypted, so it
+   * can be read when the key is lost. It can be written when storage is full.
+   */
+  reserve: KeyValueStore;
 }
 
 export interface HttpRequest {

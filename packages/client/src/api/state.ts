@@ -107,13 +107,19 @@ export interface Preferences {
 
 export interface DeviceState {
   phase: Phase;
+  /** Rises at each lock, also with nobody unlocked, so that screens before the lock can drop their secrets too. */
+  lockCount: number;
   preferences: Preferences;
   /** In the order in which they were added. For the lock screen and reminders, which cover everyone. */
   farmers: FarmerState[];
   /** The farmer who was unlocked last, and the only one who can be unlocked now. Null with no farmers. */
   currentFarmerId: string | null;
-  /** Farmers whose vault cannot be read. Their other data is kept, and `restore` brings it back into use. */
-  damagedFarmerCount: number;
+  /** By id, the alias of each farmer whose vault cannot be read. `restore` brings their other data back into use. */
+  damagedFarmers: Record<string, string | null>;
+  /** The aliases of those who were shown their phrase and have yet to set a PIN. */
+  newcomers: string[];
+  /** A deletion that was asked for on this phone is finished, and nobody has been told yet. */
+  isDeletionDone: boolean;
   /** An unexpected error has happened since launch, and is in the log. */
   hasAppError: boolean;
 }

@@ -14,6 +14,7 @@ export function createDevice(ports: DevicePorts): Device {
     store,
     stop: () => installation.stop(),
     lock: () => installation.lock(),
+    dismissDeletion: () => installation.setDeletionDone(false),
     serverNowMs: () => installation.farmers?.connection.time.nowMs() ?? ports.clock.wallMs(),
     farmer: (farmerId) => installation.farmer(farmerId),
     currentFarmer() {
@@ -28,13 +29,14 @@ export function createDevice(ports: DevicePorts): Device {
       ...enrolCalls(installation),
       start: () => installation.start(),
       sync: () => installation.farmers?.connection.sync(),
+      removeFarmer: (farmerId) => installation.remove(farmerId),
       startOver: () => installation.wipe(),
-      setLanguage: (language) => installation.setPreferences({ language }),
+      setLanguage: (language) => installation.preferences.saveOrThrow({ language }),
       setNotifications(notifications, pushToken) {
         if (pushToken && !COMMANDS.notify.input.shape.pushToken.safeParse(pushToken).success) {
           throw new FarmerError('invalid_request');
         }
-        installation.setPreferences(pushToken ? { notifications, pushToken } : { notifications });
+        installation.preferences.saveOrThrow(pushToken ? { notifications, pushToken } : { notifications });
       },
     }),
   };

@@ -7,30 +7,42 @@ import { phraseOrThrow, pinOrThrow } from '../farmer/identity/typed-secrets';
 import type { NewVault } from '../farmer/identity/vault';
 import { Transport } from '../foundation/net/transport';
 import type { Installation } from './installation';
+import type { Newcomers } from './newcomers';
+
+function aliasOrThrow(typed: string): string {
+  const alias = fields.alias.safeParse(typed).data;
+  if (!alias) throw new FarmerError('invalid_request');
+  return alias;
+}
 
 /** The ways to put a farmer on the phone. */
 export function enrolCalls(
   installation: Installation,
-): Pick<Device, 'createIdentity' | 'checkPhrase' | 'restore'> {
+): Pick<Device, 'createIdentity' | 'checkPhrase' | 'restore' | `${'save' | 'resume' | 'discard'}Newcomer`> {
   /** Kept from `checkPhrase`, so that `restore` need not derive the key and sign in again. */
   let recognised: { identity: NewVault; token: string } | undefined;
+  const newcomers = (): Newcomers => installation.farmersOrThrow().newcomers;
 
   function farmerWith(phrase: string): Farmer | undefined {
     return installation.farmers?.running.find(({ session }) => session.vault.record.phrase === phrase)
       ?.farmer;
   }
 
-  function requireRoomFor(farmerId: string): void {
+  function requireRoomFor(farmerId?: string): void {
     const others = installation.farmers?.storedIds.filter((id) => id !== farmerId) ?? [];
     if (others.length >= LIMITS.farmersPerPhone) throw new FarmerError('too_many_farmers');
   }
 
-  function add(identity: NewVault, pin: string, token?: string): Farmer {
-    if (!installation.farmers) throw new FarmerError('unavailable');
+  async function add(identity: NewVault, pin: string, token?: string): Promise<Farmer> {
+    // Without its key the old store can never be opened, so it makes way for a new one.
+    if (installation.phase === 'key_lost' && !installation.farmers) await installation.emptyStore();
+    const addedMeanwhile = farmerWith(identity.phrase);
+    if (addedMeanwhile) return addedMeanwhile;
+    const farmers = installation.farmersOrThrow();
     requireRoomFor(identity.farmerId);
-    // After a wipe, the chosen language is in memory only.
-    installation.setPreferences({});
-    installation.farmers.add(identity, pin, token);
+    // Gives a push token from release 0.1.0 the phone's id, without which it serves only one farmer.
+    installation.preferences.saveOrThrow({});
+    farmers.add(identity, pin, token);
     return installation.farmer(identity.farmerId);
   }
 
@@ -43,10 +55,16 @@ export function enrolCalls(
   }
 
   return {
+    async saveNewcomer({ alias, phrase }) {
+      requireRoomFor();
+      newcomers().save(aliasOrThrow(alias), phraseOrThrow(phrase));
+    },
+    resumeNewcomer: async (alias, firstWord) => newcomers().phraseOf(alias, firstWord),
+    discardNewcomer: async (alias) => newcomers().discard((each) => each.alias === alias),
+
     async createIdentity(input) {
       const [phrase, pin] = [phraseOrThrow(input.phrase), pinOrThrow(input.pin)];
-      const alias = fields.alias.safeParse(input.alias).data;
-      if (!alias) throw new FarmerError('invalid_request');
+      const alias = aliasOrThrow(input.alias);
       return (
         farmerWith(phrase) ?? add({ ...identityFromPhrase(phrase), phrase, alias, registered: false }, pin)
       );
@@ -62,9 +80,7 @@ export function enrolCalls(
       const present = farmerWith(phrase);
       if (present) return present.resetPin(input).then(() => present);
       const { identity, token } = await recognise(phrase);
-      // Without its key the old store can never be opened, so it makes way for a new one.
-      if (installation.phase === 'key_lost' && !installation.farmers) await installation.emptyStore();
-      const farmer = farmerWith(phrase) ?? add(identity, pin, token);
+      const farmer = await add(identity, pin, token);
       recognised = undefined;
       return farmer;
     },

@@ -1,6 +1,6 @@
 // Gives each farmer a part of the phone's store and files that no other farmer's code can name.
 import * as z from 'zod';
-import type { FilePort, KeyValueStore } from '../api/ports';
+import type { DevicePorts, FilePort, KeyValueStore } from '../api/ports';
 import { VAULT } from '../farmer/identity/vault';
 import { fromJson } from '../foundation/runtime/json';
 import { defineRecord } from '../foundation/storage/records';
@@ -10,13 +10,15 @@ const enrolment = z.object({
   position: z.number(),
   /** Starts the names of the farmer's files. Empty for the farmer of format 1, whose files were not renamed. */
   filePrefix: z.string(),
+  /** A copy, to name the farmer if their vault is damaged. */
+  alias: z.string().nullable().default(null),
 });
 export type Enrolment = z.output<typeof enrolment>;
 
 export const ENROLMENT = defineRecord('enrolment', enrolment);
 
 export function newEnrolment(farmerId: string, position: number): Enrolment {
-  return { position, filePrefix: `${farmerId.slice(0, 16)}_` };
+  return { position, filePrefix: `${farmerId.slice(0, 16)}_`, alias: null };
 }
 
 export function filePrefixOf(name: string): string {
@@ -77,10 +79,12 @@ export function unenrol(store: KeyValueStore, farmerId: string): void {
 }
 
 /** Removes the records and files of farmers who are no longer on the phone. */
-export async function removeOwnerless(store: KeyValueStore, files: FilePort): Promise<void> {
-  for (const farmerId of idsInKeys(store).filter((id) => !isEnrolled(store, id))) {
-    const { keys, remove } = farmerStore(store, farmerId);
-    for (const key of keys()) remove(key);
+export async function removeOwnerless(store: KeyValueStore, { storage, files }: DevicePorts): Promise<void> {
+  for (const place of [store, storage.reserve]) {
+    for (const farmerId of idsInKeys(place).filter((id) => !isEnrolled(store, id))) {
+      const { keys, remove } = farmerStore(place, farmerId);
+      for (const key of keys()) remove(key);
+    }
   }
   const names = await files.list();
   const prefixes = [...storedEnrolments(store).values()].map(({ filePrefix }) => filePrefix);

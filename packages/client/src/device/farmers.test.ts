@@ -1,6 +1,8 @@
 import { LIMITS } from '@crop-pool/core';
 import * as z from 'zod';
 import type { Farmer } from '../api/farmer';
+import { namesOnPhone, unsentWork } from '../selectors/device';
+import { phoneReminders } from '../selectors/phone-reminders';
 import { dueReminders } from '../selectors/reminders';
 import { onboardedPhone, OTHER_PHRASE, PHRASE, PIN, START_MS, type Phone } from '../testing/phone';
 import { TERMS } from '../testing/samples';
@@ -65,13 +67,13 @@ test('restoring a farmer who is on the phone needs no network and changes only t
 test('removing the unlocked farmer leaves the other whole, and never unlocked', async () => {
   const unlocked: unknown[] = [];
   phone.device.store.subscribe((state) => state.phase === 'unlocked' && unlocked.push(state.currentFarmerId));
-  await second.remove();
+  await phone.device.removeFarmer(second.farmerId);
   await expect(second.createPool({ ...TERMS, crop: 'Maize' })).rejects.toThrow();
   expect([sealed(), photos()]).toEqual([[FIRST_WHOLE], [0]]);
   expect([...phone.storage.values].join()).not.toContain(second.farmerId);
   expect(unlocked).not.toContain(first.farmerId);
 
-  await first.remove();
+  await phone.device.removeFarmer(first.farmerId);
   expect([phone.state().phase, phone.storage.values.size, photos()]).toEqual(['new', 0, []]);
 });
 
@@ -84,7 +86,7 @@ test.each([1, 2, 3, 4, 5])(
       phone.device.stop();
       throw new Error('Killed');
     };
-    await second.remove().catch(() => {});
+    await phone.device.removeFarmer(second.farmerId).catch(() => {});
     phone.storage.beforeWrite = null;
     await phone.restart();
     if (fatalWrite <= 2)
@@ -99,13 +101,16 @@ test.each([1, 2, 3, 4, 5])(
 test("a damaged vault stops no other farmer, and the phrase brings its farmer's work back", async () => {
   phone.storage.values.set(`farmer:${first.farmerId}:vault`, '{');
   await phone.restart();
-  expect([sealed(), phone.state().damagedFarmerCount]).toEqual([[SECOND_WHOLE], 1]);
-  await phone.farmer.remove();
+  expect([sealed(), phone.state().damagedFarmers]).toEqual([
+    [SECOND_WHOLE],
+    { [first.farmerId]: 'Farmer 1' },
+  ]);
+  await phone.device.removeFarmer(phone.farmer.farmerId);
   expect(phone.state().phase).toBe('key_lost');
 
   await phone.device.createIdentity({ phrase: PHRASE, alias: 'Farmer 1', pin: PIN });
   await phone.device.sync();
-  expect([sealed(), photos(), phone.state().damagedFarmerCount]).toEqual([[FIRST_WHOLE], [0], 0]);
+  expect([sealed(), photos(), phone.state().damagedFarmers]).toEqual([[FIRST_WHOLE], [0], {}]);
 });
 
 test('the phrase can be read when every other record is damaged', async () => {
@@ -124,6 +129,39 @@ test('pushes and reminders are set up for every farmer', async () => {
   expect(new Set(farmerIds)).toEqual(new Set([first.farmerId, second.farmerId]));
 });
 
+test('ten farmers in a pool ring the phone as often as one, and many pools stay within what iOS keeps', () => {
+  const one = first.store.getState();
+  const [pool] = Object.values(one.pools);
+  const remindersFor = (farmerCount: number, poolCount: number) => {
+    const pools = Object.fromEntries(Array.from({ length: poolCount }, (_, id) => [id, { ...pool, id }]));
+    const outbox = Object.values(pools).map(({ id }) => ({ ...one.outbox[0], poolId: id }));
+    const farmers = Array.from({ length: farmerCount }, (_, farmerId) => ({
+      pools,
+      outbox,
+      profile: { farmerId },
+    }));
+    return phoneReminders({ farmers, preferences: { notifications: true } } as never, START_MS);
+  };
+  expect(remindersFor(10, 1).map(({ duties }) => duties.length)).toEqual(remindersFor(1, 1).map(() => 10));
+  expect(remindersFor(40, 20)).toHaveLength(60);
+});
+
+test('a removal has those who stay register for pushes anew, in place of what they had queued', async () => {
+  await phone.device.setNotifications(true, 'ExponentPushToken[abc]');
+  await phone.device.removeFarmer(second.farmerId);
+  expect(phone.state().outbox.slice(2)).toMatchObject([
+    { kind: 'notify', input: { phone: { removals: 1 } } },
+  ]);
+  expect(unsentWork(phone.state())).toHaveLength(2);
+});
+
+test('two farmers of one name are told apart', () => {
+  const farmers = ['Amina', 'Amina (2)', 'AMÍNA'].map((alias, farmerId) => ({
+    profile: { farmerId, alias },
+  }));
+  expect(Object.values(namesOnPhone(farmers as never))).toEqual(['Amina', 'Amina (2)', 'AMÍNA (3)']);
+});
+
 test('a full phone refuses one more farmer', async () => {
   const vault = phone.storage.values.get(`farmer:${first.farmerId}:vault`)!;
   for (let count = 2; count < LIMITS.farmersPerPhone - 1; count++) {
@@ -133,7 +171,7 @@ test('a full phone refuses one more farmer', async () => {
   await phone.restart();
   const { device } = phone;
   await device.createIdentity({ ...SECOND, phrase: device.newPhrase() });
-  for (const add of [device.createIdentity, device.restore]) {
+  for (const add of [device.saveNewcomer, device.createIdentity, device.restore]) {
     await expect(add({ ...SECOND, phrase: device.newPhrase() })).rejects.toThrow('too_many_farmers');
   }
   expect(phone.state().farmers).toHaveLength(LIMITS.farmersPerPhone);
@@ -152,6 +190,6 @@ test('a draft outlives a restart, for its own farmer alone, and goes with them',
   second.drafts.save('pool', 'Sorghum');
   await phone.restart();
   expect([draftOf(first), draftOf(second)]).toEqual([undefined, 'Sorghum']);
-  await phone.farmer.remove();
+  await phone.device.removeFarmer(phone.farmer.farmerId);
   expect([...phone.storage.values].join()).not.toContain('Sorghum');
 });

@@ -1,10 +1,11 @@
 import { fields } from '@crop-pool/core';
 import type { Farmer } from '../api/farmer';
 import type { KeyValueStore } from '../api/ports';
+import type { DeviceState } from '../api/state';
 import { createFarmer } from '../farmer/create-farmer';
-import { LOCKOUT } from '../farmer/identity/lockout';
 import { TOKEN } from '../farmer/identity/sign-in';
 import { newVaultRecord, Vault, VAULT, type NewVault } from '../farmer/identity/vault';
+import { NO_WRONG_TRIES, WrongTriesRecord } from '../farmer/identity/wrong-tries';
 import { POOLS_KNOWN } from '../farmer/pools/lister';
 import { Session } from '../farmer/session';
 import type { PushSettings } from '../farmer/subjects/push';
@@ -21,6 +22,7 @@ import {
   unenrol,
   type Enrolment,
 } from './farmer-storage';
+import { Newcomers } from './newcomers';
 
 export const CURRENT_FARMER = defineRecord('currentFarmer', fields.farmerId);
 
@@ -28,6 +30,8 @@ export interface FarmersHost {
   push(): PushSettings;
   changed(): void;
   unlocked(): void;
+  /** The server has deleted a farmer's data at this phone's request. */
+  deleted(): void;
   remove(farmerId: string): Promise<void>;
 }
 
@@ -36,9 +40,14 @@ interface RunningFarmer {
   farmer: Farmer;
 }
 
+function reserveOf(lifetime: Lifetime, farmerId: string): Records {
+  return new Records(lifetime, farmerStore(lifetime.ports.storage.reserve, farmerId));
+}
+
 /** The farmers in an open store. Each whose vault can be read has a running session, locked or not. */
 export class Farmers {
   readonly connection: Connection;
+  readonly newcomers: Newcomers;
   private readonly enrolments: Map<string, Enrolment>;
   private readonly runningById = new Map<string, RunningFarmer>();
   private currentId: string | undefined;
@@ -53,6 +62,7 @@ export class Farmers {
       all: () => this.running.map(({ session }) => session),
       current: () => this.current?.session,
     });
+    this.newcomers = new Newcomers(deviceRecords, host.changed);
     this.currentId = deviceRecords.read(CURRENT_FARMER);
     this.enrolments = storedEnrolments(store);
     for (const [farmerId, enrolment] of this.enrolments) this.start(farmerId, enrolment);
@@ -69,6 +79,11 @@ export class Farmers {
     return this.runningById.get(this.currentId ?? '') ?? this.running[0];
   }
 
+  get damaged(): DeviceState['damagedFarmers'] {
+    const damaged = [...this.enrolments].filter(([farmerId]) => !this.runningById.has(farmerId));
+    return Object.fromEntries(damaged.map(([farmerId, { alias }]) => [farmerId, alias]));
+  }
+
   /** Includes the farmers whose vault is damaged. */
   get storedIds(): string[] {
     return [...this.enrolments.keys()];
@@ -81,13 +96,14 @@ export class Farmers {
     const enrolment = this.enrolments.get(farmerId) ?? newEnrolment(farmerId, lastPosition + 1);
     const records = new Records(this.lifetime, farmerStore(this.store, farmerId));
     records.saveOrThrow(TOKEN, token);
-    records.saveOrThrow(LOCKOUT, undefined);
+    new WrongTriesRecord(records, reserveOf(this.lifetime, farmerId)).save(NO_WRONG_TRIES);
     records.saveOrThrow(POOLS_KNOWN, !identity.registered);
     // The vault comes last: until it is stored, the farmer is not on the phone.
     records.saveOrThrow(VAULT, newVaultRecord(identity, pin));
     this.enrolments.set(farmerId, enrolment);
     this.start(farmerId, enrolment);
     this.unlock(farmerId);
+    this.newcomers.discard(({ phrase }) => phrase === identity.phrase);
   }
 
   /** Ends the farmer's session. Their records and files are then left for `removeOwnerless`. */
@@ -102,7 +118,7 @@ export class Farmers {
   /** What cannot be removed now is tried again at the next launch. */
   removeOwnerless(): Promise<void> {
     const { ports, report } = this.lifetime;
-    return removeOwnerless(this.store, ports.files).catch((error: unknown) => report('storage', error));
+    return removeOwnerless(this.store, ports).catch((error: unknown) => report('storage', error));
   }
 
   private unlock(farmerId: string): void {
@@ -123,14 +139,19 @@ export class Farmers {
     const records = new Records(lifetime, farmerStore(this.store, farmerId));
     const vault = Vault.open(records);
     if (!vault) return lifetime.end();
-    if (!records.text(ENROLMENT)) records.saveOrRetryLater(ENROLMENT, enrolment);
+    const { alias } = vault.record;
+    if (enrolment.alias !== alias) records.saveOrRetryLater(ENROLMENT, { ...enrolment, alias });
 
-    const remove = (): Promise<void> => this.host.remove(farmerId);
+    const removeDeleted = (): Promise<void> => {
+      if (!lifetime.ended) this.host.deleted();
+      return this.host.remove(farmerId);
+    };
     const session = new Session(lifetime, records, vault, this.connection, () => {
       // If this fails the vault still says `erasing`, so the next sign-in tries again.
-      remove().catch((error: unknown) => lifetime.report('storage', error));
+      removeDeleted().catch((error: unknown) => lifetime.report('storage', error));
     });
-    const farmer = createFarmer(session, { unlock: () => this.unlock(farmerId), remove });
+    const reserve = reserveOf(lifetime, farmerId);
+    const farmer = createFarmer(session, { reserve, unlock: () => this.unlock(farmerId), removeDeleted });
     this.runningById.set(farmerId, { session, farmer });
     session.start();
     session.setPush(this.host.push());

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Farmer } from '../api/farmer';
 import { FarmerError } from '../api/farmer-error';
@@ -5,41 +6,56 @@ import type { DevicePorts } from '../api/ports';
 import type { DeviceState, Phase } from '../api/state';
 import { Lifetime } from '../foundation/runtime/lifetime';
 import { reuse } from '../foundation/runtime/reuse';
-import { Records } from '../foundation/storage/records';
+import { defineRecord, Records } from '../foundation/storage/records';
 import { watchAutoLock } from './auto-lock';
 import { Log } from './diagnostics/log';
 import { Farmers } from './farmers';
 import { migrate, withFormatStamp } from './formats/migrate';
-import { NO_PREFERENCES, PREFERENCES, pushSettingsOf, type PreferencesRecord } from './preferences';
+import { DevicePreferences } from './preferences';
+
+/** In the reserve, since the last farmer's deletion empties the store, and may end with no screen showing. */
+const DELETION_DONE = defineRecord('deletionDone', z.boolean());
 
 /** The app on one phone, from launch to wipe: it opens the store, and keeps the phase and the device's state. */
 export class Installation {
   readonly store = createStore<DeviceState>(() => ({
     phase: 'starting',
+    lockCount: 0,
     preferences: { language: null, notifications: false },
     farmers: [],
     currentFarmerId: null,
-    damagedFarmerCount: 0,
+    damagedFarmers: {},
+    newcomers: [],
+    isDeletionDone: false,
     hasAppError: false,
   }));
   readonly log: Log;
   lifetime: Lifetime;
   /** Undefined while the store is not open. */
   farmers: Farmers | undefined;
+  preferences: DevicePreferences;
   /** The farmers in the published state. During a wipe, screens still show them after their sessions have ended. */
   private published: Farmer[] = [];
-  private records: Records | undefined;
-  private preferences = NO_PREFERENCES;
   private starting: Promise<void> | undefined;
   private emptying: Promise<Phase | null> | undefined;
 
   constructor(readonly ports: DevicePorts) {
     this.log = new Log(ports, () => this.store.setState({ hasAppError: true }));
     this.lifetime = new Lifetime(ports, this.log.report);
+    this.preferences = new DevicePreferences(this.lifetime, () => this.followPreferences());
   }
 
   get phase(): Phase {
     return this.store.getState().phase;
+  }
+
+  private get reserve(): Records {
+    return new Records(this.lifetime, this.ports.storage.reserve);
+  }
+
+  farmersOrThrow(): Farmers {
+    if (!this.farmers) throw new FarmerError('unavailable');
+    return this.farmers;
   }
 
   farmer(farmerId: string): Farmer {
@@ -58,14 +74,15 @@ export class Installation {
   }
 
   lock(): void {
-    if (this.phase === 'unlocked') this.store.setState({ phase: 'locked' });
+    this.store.setState(({ phase, lockCount }) => ({
+      phase: phase === 'unlocked' ? 'locked' : phase,
+      lockCount: lockCount + 1,
+    }));
   }
 
-  /** With no store to hold it, a choice still lasts until the app is closed. */
-  setPreferences(changes: Partial<PreferencesRecord>): void {
-    const preferences = { ...this.preferences, ...changes };
-    this.records?.saveOrThrow(PREFERENCES, preferences);
-    this.usePreferences(preferences);
+  setDeletionDone(isDeletionDone: boolean): void {
+    this.reserve.saveOrRetryLater(DELETION_DONE, isDeletionDone);
+    this.store.setState({ isDeletionDone });
   }
 
   async remove(farmerId: string): Promise<void> {
@@ -73,11 +90,12 @@ export class Installation {
     if (this.emptying) return this.wipe();
     if (this.lifetime.ended || !farmers?.storedIds.includes(farmerId)) return;
     // The store's key and the log go with the last farmer.
-    if (farmers.storedIds.length === 1) return this.wipe();
+    if (farmers.storedIds.length === 1 && farmers.newcomers.aliases.length === 0) return this.wipe();
     // Another farmer is about to become the current one, and has given no PIN.
     if (farmers.current?.farmer.farmerId === farmerId) this.lock();
     farmers.remove(farmerId);
     this.publish(this.phase === 'unlocked' ? 'unlocked' : lockedPhase(farmers));
+    this.preferences.countRemoval();
     await farmers.removeOwnerless();
   }
 
@@ -92,7 +110,6 @@ export class Installation {
 
   private async destroy(): Promise<Phase | null> {
     const lifetime = this.closeStore();
-    this.usePreferences({ ...NO_PREFERENCES, language: this.preferences.language });
     this.log.clear();
     try {
       await this.ports.storage.destroy();
@@ -107,7 +124,7 @@ export class Installation {
   /** Returns the lifetime of whatever comes next. */
   private closeStore(): Lifetime {
     this.lifetime.end();
-    this.records = this.farmers = undefined;
+    this.farmers = undefined;
     return (this.lifetime = new Lifetime(this.ports, this.log.report));
   }
 
@@ -115,18 +132,24 @@ export class Installation {
   private async open(): Promise<Phase | null> {
     const lifetime = this.closeStore();
     try {
+      const preferences = (this.preferences = new DevicePreferences(lifetime, () =>
+        this.followPreferences(),
+      ));
+      preferences.loadLanguage();
+      this.store.setState({ isDeletionDone: this.reserve.read(DELETION_DONE) ?? false });
       const opened = await this.ports.storage.open();
       if (lifetime.ended) return null;
       if (opened === 'key_lost') return opened;
       if (!migrate(opened)) return 'unreadable';
       const store = withFormatStamp(opened);
-      const records = (this.records = new Records(lifetime, store));
+      const records = new Records(lifetime, store);
       this.log.keepIn(records);
-      this.usePreferences(records.read(PREFERENCES) ?? this.preferences);
+      preferences.keepIn(records);
       const farmers = (this.farmers = new Farmers(lifetime, store, records, {
-        push: () => pushSettingsOf(this.preferences),
+        push: () => preferences.push,
         changed: () => this.publish(this.phase),
         unlocked: () => this.publish('unlocked'),
+        deleted: () => this.setDeletionDone(true),
         remove: (farmerId) => this.remove(farmerId),
       }));
       watchAutoLock(lifetime, () => this.lock());
@@ -139,27 +162,25 @@ export class Installation {
     }
   }
 
-  private usePreferences(preferences: PreferencesRecord): void {
-    this.preferences = preferences;
-    const { language, notifications } = preferences;
-    this.store.setState((before) => ({
-      preferences: reuse(before.preferences, { language, notifications }),
-    }));
-    for (const { session } of this.farmers?.running ?? []) session.setPush(pushSettingsOf(preferences));
+  private followPreferences(): void {
+    const { shown, push } = this.preferences;
+    this.store.setState((before) => ({ preferences: reuse(before.preferences, shown) }));
+    for (const { session } of this.farmers?.running ?? []) session.setPush(push);
   }
 
   /** The phase and the farmers change in one step, so that screens never see one without the other. */
   private publish(phase: Phase | null): void {
     if (!phase) return;
     if (phase === 'unreadable' && !this.farmers) this.starting = undefined;
-    const { running = [], storedIds = [], current } = this.farmers ?? {};
+    const { running = [], damaged = {}, newcomers, current } = this.farmers ?? {};
     this.published = running.map(({ farmer }) => farmer);
     const states = this.published.map(({ store }) => store.getState());
     this.store.setState((before) => ({
       phase,
       farmers: reuse(before.farmers, states),
       currentFarmerId: current?.farmer.farmerId ?? null,
-      damagedFarmerCount: storedIds.length - running.length,
+      damagedFarmers: reuse(before.damagedFarmers, damaged),
+      newcomers: reuse(before.newcomers, newcomers?.aliases ?? []),
     }));
   }
 }

@@ -2,9 +2,11 @@ import { parsePin } from '@crop-pool/core';
 import type { Farmer } from '../api/farmer';
 import { FarmerError } from '../api/farmer-error';
 import { publicCalls } from '../foundation/runtime/public-calls';
+import type { Records } from '../foundation/storage/records';
 import { createDrafts } from './drafts';
 import { Lockout } from './identity/lockout';
 import { phraseOrThrow, pinOrThrow } from './identity/typed-secrets';
+import { WrongTriesRecord } from './identity/wrong-tries';
 import { dismiss } from './outbox/dismiss';
 import type { Session } from './session';
 import { passOnBid } from './subjects/bids';
@@ -17,14 +19,18 @@ import { confirmInRound } from './subjects/weights';
 
 /** What only the device can do for a farmer. */
 export interface FarmerHost {
+  /** The farmer's part of the storage port's reserve. */
+  reserve: Records;
   unlock(): void;
-  remove(): Promise<void>;
+  removeDeleted(): Promise<void>;
 }
 
 /** Puts the public API over a session. */
 export function createFarmer(session: Session, host: FarmerHost): Farmer {
   const { lifetime, vault, outbox } = session;
-  const lockout = new Lockout(lifetime, session.records);
+  const { time, link } = session.connection;
+  const wrongTries = new WrongTriesRecord(session.records, host.reserve);
+  const lockout = new Lockout(lifetime, wrongTries, time, () => session.lister.job.runNow());
 
   function checkPin(typed: string): void {
     const pin = parsePin(typed);
@@ -40,8 +46,11 @@ export function createFarmer(session: Session, host: FarmerHost): Farmer {
     farmerId: vault.record.farmerId,
     store: session.store,
     drafts: createDrafts(session.records),
-    serverNowMs: () => session.connection.time.nowMs(),
-    lockout: () => lockout.status(),
+    serverNowMs: () => time.nowMs(),
+    lockout: () => ({
+      ...lockout.status(),
+      mustStayOpen: !lockout.isTimedByServer || link.status === 'offline',
+    }),
 
     ...publicCalls<Farmer>(lifetime.report, {
       sync: () => session.sync(),
@@ -67,11 +76,10 @@ export function createFarmer(session: Session, host: FarmerHost): Farmer {
         lockout.reset();
         host.unlock();
       },
-      remove: host.remove,
       async erase(pin) {
         checkPin(pin);
         await session.deletion.request();
-        await host.remove();
+        await host.removeDeleted();
       },
 
       createPool: (terms) => createPool(session, terms),

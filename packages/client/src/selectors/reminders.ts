@@ -17,8 +17,6 @@ import { currentDeadlineMs, stageOf } from './pool';
 import { unansweredProposals } from './proposals';
 
 export interface DueReminder {
-  /** The same for the same reminder, however often the list is worked out. */
-  id: string;
   farmerId: string;
   poolId: string;
   /** `unsent`: the step is done on this phone, which needs a connection to hand it in. */
@@ -32,8 +30,6 @@ const LEADS_MS = [DAY_MS, 3 * HOUR_MS, 30 * MINUTE_MS];
 /** Apart from the others, so that two reminders never come at once. The first is for a pool that has ended. */
 const PROPOSAL_LEADS_MS = [23 * DAY_MS, 2 * DAY_MS, 6 * HOUR_MS];
 const LATER_STAGE_LEAD_MS = 3 * HOUR_MS;
-/** iOS keeps only the soonest 64. */
-const MAX_REMINDERS = 60;
 
 const DUTY: Record<OpenStage, OwedStep> = {
   seal: 'seal',
@@ -59,14 +55,7 @@ function remindersOf(
   const remind = (kind: DueReminder['kind'], deadlineMs: number, leadsMs = LEADS_MS): void => {
     for (const leadMs of leadsMs) {
       const atMs = deadlineMs - leadMs;
-      reminders.push({
-        id: `${farmerId}:${pool.id}:${kind}:${atMs}`,
-        farmerId,
-        poolId: pool.id,
-        kind,
-        atMs,
-        deadlineMs,
-      });
+      reminders.push({ farmerId, poolId: pool.id, kind, atMs, deadlineMs });
     }
   };
 
@@ -102,8 +91,8 @@ export function dueReminders(
 ): DueReminder[] {
   if (!preferences.notifications) return [];
   return farmers
+    .filter(({ link }) => link !== 'erased')
     .flatMap((farmer) => Object.values(farmer.pools).flatMap((pool) => remindersOf(farmer, pool, nowMs)))
     .filter(({ atMs }) => atMs > nowMs)
-    .sort((a, b) => a.atMs - b.atMs)
-    .slice(0, MAX_REMINDERS);
+    .sort((a, b) => a.atMs - b.atMs);
 }

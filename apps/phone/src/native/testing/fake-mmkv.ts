@@ -16,13 +16,15 @@ function openFile({ id, encryptionKey = '', encryptionType }: Configuration) {
   // A wrong key raises nothing, and the data is gone.
   if (disk.files.get(id)?.cipherKey !== cipherKey) disk.files.set(id, { cipherKey, values: new Map() });
   const { values } = disk.files.get(id)!;
+  // A file starts with one page of 4 KB, and doubles when about half of it is in use.
+  const cannotGrow = () => disk.isFull && [...values].join().length > 2048;
   return {
     getString: (key: string) => values.get(key),
     set(key: string, value: string) {
-      if (disk.isFull) throw new Error(`Failed to set value for key "${key}"!`);
+      if (cannotGrow()) throw new Error(`Failed to set value for key "${key}"!`);
       values.set(key, value);
     },
-    remove: (key: string) => !disk.isFull && values.delete(key),
+    remove: (key: string) => !cannotGrow() && values.delete(key),
     contains: (key: string) => values.has(key),
     getAllKeys: () => [...values.keys()],
     clearAll: () => values.clear(),

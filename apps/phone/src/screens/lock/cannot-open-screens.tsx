@@ -51,7 +51,8 @@ export function UnreadableScreen(): ReactElement {
 export function ErasedScreen(): ReactElement {
   const t = useT();
   const farmer = useFarmer();
-  const wipe = useAction(() => farmer.remove());
+  const device = useDevice();
+  const wipe = useAction(() => device.removeFarmer(farmer.farmerId));
   return (
     <CannotOpen kind="erased" icon="trash">
       <Notice tone="danger" text={wipe.error} />

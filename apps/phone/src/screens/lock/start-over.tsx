@@ -8,7 +8,7 @@ export function StartOver({ label, farmer }: { label: string; farmer?: Farmer })
   const t = useT();
   const device = useDevice();
   const [asking, setAsking] = useState(false);
-  const wipe = useAction(() => (farmer ? farmer.remove() : device.startOver()));
+  const wipe = useAction(() => (farmer ? device.removeFarmer(farmer.farmerId) : device.startOver()));
   return (
     <>
       <Button variant="text" label={label} onPress={() => setAsking(true)} />

@@ -43,7 +43,7 @@ test('the farmer of format 1 becomes the first, and keeps an unsent photo', asyn
   const [first, second] = phone.state().farmers;
   expect([first!.profile.alias, second!.profile.alias]).toEqual(['Farmer 1', 'Farmer 2']);
   expect(await phone.files.list()).toEqual([OWN_PHOTO]);
-  await phone.device.farmer(first!.profile.farmerId).remove();
+  await phone.device.removeFarmer(first!.profile.farmerId);
   expect(await phone.files.list()).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import { fields, poolTerms } from '@crop-pool/core';
+import { fields, poolTerms, pushPhone } from '@crop-pool/core';
 import * as z from 'zod';
 import type { QueuedAction } from '../../api/state';
 import type { Lifetime } from '../../foundation/runtime/lifetime';
@@ -39,7 +39,10 @@ const storedOutbox = z.object({
   /** As typed or read before joining, until the pool's first view arrives. */
   terms: byPool(poolTerms),
   /** What the server will hold once the queued `notify` actions have arrived. */
-  push: z.object({ pushToken: z.string(), language: fields.language }).nullable().catch(null),
+  push: z
+    .object({ pushToken: z.string(), language: fields.language, phone: pushPhone.optional() })
+    .nullable()
+    .catch(null),
 });
 
 /** One record, so that one write saves an action together with all that it needs. */

@@ -1,3 +1,5 @@
+import { FarmerError } from '../../api/farmer-error';
+import { query } from '../../foundation/net/answers';
 import { command, commandBody } from '../../foundation/net/command';
 import { newUuid } from '../../foundation/runtime/uuid';
 import type { FarmerParts } from './parts';
@@ -10,16 +12,17 @@ export class Deletion {
 
   constructor(private readonly parts: FarmerParts) {}
 
-  /** Marks the vault first, so that a deletion whose answer is lost is still finished. */
+  /** Fails with `deletion_unconfirmed` if the data may be gone. After any other failure it is still there. */
   async request(): Promise<void> {
     const { vault, channel, lifetime } = this.parts;
+    if (await this.isDone()) return;
+    // Marked first, so that a deletion whose answer is lost is still finished.
     vault.update({ erasing: true });
     this.isSending = true;
     try {
       await command(channel, { kind: 'erase', body: commandBody(newUuid(lifetime.ports), {}) });
     } catch (error) {
-      // Asking again after a lost answer fails at sign-in, which shows that the first request was applied.
-      if (this.status !== 'deleted_here') throw error;
+      if (!(await this.isDone())) throw error;
     } finally {
       this.isSending = false;
     }
@@ -31,5 +34,16 @@ export class Deletion {
     this.status = isKnown ? 'not_deleted' : erasing ? 'deleted_here' : 'deleted_elsewhere';
     // The old token has expired, so a request that is still on its way can no longer be applied.
     if (isKnown && erasing && !this.isSending) vault.update({ erasing: false });
+  }
+
+  /** Any read tells: once the data is gone, it fails at sign-in. */
+  private async isDone(): Promise<boolean> {
+    try {
+      await query(this.parts.channel, 'pools', {});
+      return false;
+    } catch (cause) {
+      if (this.status === 'deleted_here') return true;
+      throw this.parts.vault.record.erasing ? new FarmerError('deletion_unconfirmed', { cause }) : cause;
+    }
   }
 }

@@ -9,7 +9,10 @@ export type PushSettings = OutboxRecord['push'];
 export function queuePushSettings({ outbox }: FarmerParts, push: PushSettings): void {
   const held = outbox.record.push;
   if (toJson(push) === toJson(held)) return;
-  const actions = [...outbox.actions];
+  // An outdated registration could take the token from the phone's other farmers.
+  const actions = outbox.actions.filter(
+    ({ kind, status, input }) => !(kind === 'notify' && status !== 'received' && input.enabled),
+  );
   if (held && held.pushToken !== push?.pushToken)
     actions.push(outbox.draft('notify', { ...held, enabled: false }, null));
   if (push) actions.push(outbox.draft('notify', { ...push, enabled: true }, null));

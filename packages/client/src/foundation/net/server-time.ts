@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@crop-pool/core';
 import * as z from 'zod';
-import type { ClockPort } from '../../api/ports';
+import type { ClockPort, Unsubscribe } from '../../api/ports';
 import type { Lifetime } from '../runtime/lifetime';
 import { defineRecord, type Records } from '../storage/records';
 
@@ -9,9 +9,12 @@ export const CLOCK = defineRecord('clock', z.object({ serverMs: z.number(), wall
 const SAVE_ON_DRIFT_MS = 5 * SECOND_MS;
 const SAVE_EVERY_MS = 10 * MINUTE_MS;
 
+type AnswerListener = (stampMs: number, roundTripMs: number) => void;
+
 /** The server's clock, estimated between answers. The phone's date only measures sleep and time switched off. */
 export class ServerTime {
   private readonly clock: ClockPort;
+  private readonly listeners = new Set<AnswerListener>();
   private aheadOfMonotonicMs: number;
   private saved: { serverMs: number; wallMs: number } | undefined;
 
@@ -38,6 +41,13 @@ export class ServerTime {
     this.aheadOfMonotonicMs = serverMs - this.clock.monotonicMs();
     const isRecent = this.saved && serverMs - this.saved.serverMs < SAVE_EVERY_MS;
     if (!isRecent || Math.abs(this.byDateMs() - serverMs) >= SAVE_ON_DRIFT_MS) this.save();
+    for (const listener of this.listeners) listener(stampMs, roundTripMs);
+  }
+
+  /** For what must not rest on `nowMs`, which a change of the phone's date can move. */
+  onAnswer(listener: AnswerListener): Unsubscribe {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
   }
 
   private save(): void {

@@ -2,6 +2,13 @@ import * as z from 'zod';
 import { fields } from '../basics/fields';
 import { nothing, type WireSubject } from '../basics/rules';
 
+export const pushPhone = z
+  .object({ id: fields.uuid, removals: fields.count.max(1_000_000) })
+  .describe(
+    'Lets farmers share a token. `id` is random and the same for them all, and `removals` counts the farmers taken ' +
+      'off the phone. Whoever registered the token with another id or a lower count loses it, and without this, all others do',
+  );
+
 export const ACCOUNTS = {
   commands: {
     notify: {
@@ -11,6 +18,7 @@ export const ACCOUNTS = {
         pushToken: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/),
         language: fields.language,
         enabled: z.boolean(),
+        phone: pushPhone.optional(),
       }),
       result: nothing,
     },
