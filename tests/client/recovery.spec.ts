@@ -89,7 +89,8 @@ for (const then of ['itself', 'asking again', 'a restart']) {
       return request === 'POST /v1/erase' || staysBroken ? 'lose-reply' : 'pass';
     };
     if (then !== 'itself') {
-      for (let tries = 0; tries < 2; tries++) await expect(phone.farmer.erase(PIN)).rejects.toThrow('deletion_unconfirmed');
+      for (let tries = 0; tries < 2; tries++)
+        await expect(phone.farmer.erase(PIN)).rejects.toThrow('deletion_unconfirmed');
       phone.link.mend();
     }
     await (then === 'a restart' ? phone.restart() : phone.farmer.erase(PIN));

@@ -42,6 +42,7 @@ export * from './pool/stages';
 export * from './pool/taking-part';
 export * from './pool/tally';
 export * from './pool/votes';
+export * from './text/addressees';
 export * from './text/bidi';
 export * from './text/contact-details';
 export * from './text/languages';

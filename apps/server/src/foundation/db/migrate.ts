@@ -12,6 +12,7 @@ import * as bids from './migrations/006-bids';
 import * as weights from './migrations/007-weights';
 import * as payout from './migrations/008-payout';
 import * as namesAndBlocks from './migrations/009-names-and-blocks';
+import * as sharedPhones from './migrations/010-shared-phones';
 import * as hosting from './migrations/011-hosting';
 
 /** Append only: a released migration never changes. */
@@ -25,6 +26,7 @@ const MIGRATIONS = {
   '007-weights': weights,
   '008-payout': payout,
   '009-names-and-blocks': namesAndBlocks,
+  '010-shared-phones': sharedPhones,
   '011-hosting': hosting,
 };
 

@@ -6,6 +6,8 @@ import * as z from 'zod';
 export interface PushMessage {
   token: string;
   poolId: string;
+  /** Whom it is for, on a phone that farmers share. */
+  shortFarmerIds?: string[];
   title: string;
   body: string;
   /** How long the message is worth delivering to a phone that is switched off. */
@@ -33,12 +35,19 @@ export interface ExpoPushOptions {
 /** The default of five minutes would let a silent service hold the workers that deadlines need. */
 const PATIENCE_MS = 10 * SECOND_MS;
 
-function expoMessage({ token, poolId, title, body, ttlSeconds }: PushMessage): ExpoPushMessage {
+function expoMessage({
+  token,
+  poolId,
+  shortFarmerIds,
+  title,
+  body,
+  ttlSeconds,
+}: PushMessage): ExpoPushMessage {
   return {
     to: token,
     title,
     body,
-    data: { poolId },
+    data: { poolId, shortFarmerIds },
     ttl: ttlSeconds,
     channelId: 'default',
     sound: 'default',

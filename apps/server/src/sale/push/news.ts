@@ -1,4 +1,12 @@
-import { DAY_MS, isOpenStage, isTakingPart, SECOND_MS, type EntryStatus } from '@crop-pool/core';
+import {
+  addressedTo,
+  DAY_MS,
+  isOpenStage,
+  isTakingPart,
+  SECOND_MS,
+  shortFarmerId,
+  type EntryStatus,
+} from '@crop-pool/core';
 import type { Row } from '../../foundation/db/tables';
 import { translator } from '../../foundation/texts/translator';
 import type { News } from '../../foundation/jobs/job-types';
@@ -9,7 +17,7 @@ import { loadOpenProposals } from '../decisions/open-proposals';
 
 type Topic = News['topic'];
 
-/** Jobs hold a token's row id and not the token, so that deleting the row leaves no copy of it. */
+/** Jobs hold the id of a token's first row and not the token, so that deleting its rows leaves no copy of it. */
 export interface AddressedMessage extends PushMessage {
   tokenId: number;
 }
@@ -51,20 +59,45 @@ export async function messagesFor(
   const ttlSeconds = Math.ceil((staleAtMs(pool, nowMs) - nowMs) / SECOND_MS);
   if (ttlSeconds <= 0) return [];
 
-  const phones = await db.sql
+  const holders = await db.sql
     .selectFrom('members as m')
     .innerJoin('push_tokens as t', 't.account_id', 'm.account_id')
     .leftJoin('entries as e', (join) =>
       join.onRef('e.pool_id', '=', 'm.pool_id').onRef('e.seat', '=', 'm.seat'),
     )
-    .select(['t.id as tokenId', 't.token', 't.language', 'e.status'])
+    .innerJoin('accounts as a', 'a.id', 'm.account_id')
+    .innerJoinLateral(
+      (eb) =>
+        eb
+          .selectFrom('push_tokens as sharing')
+          .select(({ fn }) => [fn.min('sharing.id').as('tokenId'), fn.countAll<number>().as('farmerCount')])
+          .whereRef('sharing.token', '=', 't.token')
+          .as('phone'),
+      (join) => join.onTrue(),
+    )
+    .select([
+      'phone.tokenId',
+      'phone.farmerCount',
+      't.token',
+      't.language',
+      'a.farmer_id',
+      'a.alias',
+      'e.status',
+    ])
     .where('m.pool_id', '=', poolId)
     .where('m.removed', '=', false)
+    .orderBy('m.seat')
     .execute();
-  return phones
-    .filter(({ status }) => concerns(topic, pool, status))
-    .map(({ tokenId, token, language }) => {
-      const body = translator(language)(`push.${topic}`);
-      return { tokenId, token, poolId, title: pool.crop, body, ttlSeconds };
-    });
+  const concerned = holders.filter(({ status }) => concerns(topic, pool, status));
+  const phones = new Map(concerned.map((holder) => [holder.token, holder]));
+  return [...phones.values()].map(({ tokenId, token, language, farmerCount }) => {
+    const body = translator(language)(`push.${topic}`);
+    const message = { tokenId, token, poolId, title: pool.crop, body, ttlSeconds };
+    // The push service learns names only where a phone's farmers must be told apart.
+    if (farmerCount === 1) return message;
+    const farmers = concerned.filter((holder) => holder.token === token);
+    const names = farmers.map(({ alias }) => alias);
+    const shortFarmerIds = farmers.map(({ farmer_id }) => shortFarmerId(farmer_id));
+    return { ...message, body: addressedTo(names, body, language), shortFarmerIds };
+  });
 }

@@ -54,7 +54,7 @@ async function handleFailures(
       // A token that was registered again after the message was sent is kept.
       await db.sql
         .deleteFrom('push_tokens')
-        .where('id', '=', tokenId)
+        .where('token', 'in', db.sql.selectFrom('push_tokens').select('token').where('id', '=', tokenId))
         .where('registered_at_ms', '<=', sentAtMs)
         .execute();
     } else if (error === 'MessageRateExceeded' && retries < MAX_RETRIES) tokenIds.push(tokenId);
