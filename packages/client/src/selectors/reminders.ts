@@ -1,6 +1,6 @@
 import {
   DAY_MS,
-  DECISIONS_AFTER_END_MS,
+  decisionsCloseAtMs,
   HOUR_MS,
   isBefore,
   isOpenStage,
@@ -60,7 +60,7 @@ function remindersOf(
   };
 
   if (unansweredProposals(pool, outbox, nowMs).length) {
-    const closesAtMs = currentDeadlineMs(pool) ?? (pool.view?.endedAtMs ?? 0) + DECISIONS_AFTER_END_MS;
+    const closesAtMs = currentDeadlineMs(pool) ?? (pool.view ? decisionsCloseAtMs(pool.view) : 0);
     remind('decide', closesAtMs, PROPOSAL_LEADS_MS);
   }
   if (!isOpenStage(stage)) return reminders;

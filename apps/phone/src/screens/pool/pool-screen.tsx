@@ -7,6 +7,7 @@ import { useServerNow, useT } from '../../hooks';
 import { OpenForNeighbourNotice, OpeningNotice } from '../../parts/entry/opening-notice';
 import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { GraceNotice } from '../../parts/pool/grace-notice';
+import { DowntimeNotice } from '../../parts/pool/downtime-notice';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute } from '../../parts/pool/pool-route';
 import { CopyCodeAndLink, SendToBuyer } from '../../parts/pool/share-buttons';
@@ -76,6 +77,7 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       {isStuck && anotherBuyer}
       {view ? (
         <>
+          <DowntimeNotice view={view} />
           {step !== 'watching' && (
             <>
               <GraceNotice view={view} />
