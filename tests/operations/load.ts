@@ -18,7 +18,7 @@ export function startLoad(serverUrl: string, groupCount = 3) {
   const load = {
     acknowledgedIds: [] as string[],
     /** Every problem that a phone was answered with. */
-    problems: [] as { code: string; retry: boolean }[],
+    problems: [] as { code: string; retry: boolean; url: string }[],
     photoHashes: [] as string[],
     settledPoolIds: [] as string[],
     async finish() {
@@ -36,7 +36,7 @@ export function startLoad(serverUrl: string, groupCount = 3) {
         ({ status, body }) => {
           const { requestId } = JSON.parse(request.body ?? '{}');
           if (requestId && (status === 200 || status === 409)) load.acknowledgedIds.push(requestId);
-          else if (status >= 400 && body) load.problems.push(JSON.parse(body));
+          else if (status >= 400 && body) load.problems.push({ ...JSON.parse(body), url: request.url });
         },
         () => {},
       );

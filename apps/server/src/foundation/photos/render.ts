@@ -15,6 +15,8 @@ const BUDGETS = {
 const QUALITIES = [80, 60, 40];
 /** Every pixel of a 16 MP photo. More would not fit in a cheap phone's memory. */
 const FULL_EDGE_PX = 4608;
+/** For a progressive photo stored before it had a limit of its own. Decoding it can take 720 MB, which leaves little. */
+const OVER_LIMIT_EDGE_PX = 1500;
 /** More than a phone's camera usually gives. */
 const LARGE_PIXELS = 17_000_000;
 
@@ -54,7 +56,11 @@ export async function isLarge(path: string): Promise<boolean> {
 }
 
 /** An upright WebP of a JPEG, with no metadata. */
-export function render(original: Buffer, size: PhotoSize): Promise<Buffer> {
+export async function render(original: Buffer, size: PhotoSize): Promise<Buffer> {
   if (size !== 'full') return renderWithin(original, BUDGETS[size]);
-  return upright(original, FULL_EDGE_PX).webp({ quality: 60, effort: 2 }).toBuffer();
+  const { width, height, isProgressive } = await sharp(original, DECODING).metadata();
+  const isOverLimit = isProgressive && width * height > LIMITS.progressivePhotoPixels;
+  return upright(original, isOverLimit ? OVER_LIMIT_EDGE_PX : FULL_EDGE_PX)
+    .webp({ quality: 60, effort: 2 })
+    .toBuffer();
 }
