@@ -101,6 +101,12 @@ test('when the wait ends, each weight is the smaller of its record and the most 
   expect(rows.map((row) => row.unconfirmedKg)).toEqual([100, null, null, null, 100, 100, null]);
   expect(rows.reduce((sum, row) => sum + row.totalMinor, 0n)).toBe(100_001n);
   await expectReadableByRelease(sale.farmers[1]!, sale.poolId);
+
+  const late = () => sale.farmers[6]!.do('lateWeight', { poolId: sale.poolId, deliveredKg: 80 });
+  expect(await late()).toEqual({ confirmed: false });
+  expect((await sheet(sale))[6]).toMatchObject({ deliveredKg: 0, unconfirmedKg: 80 });
+  await server.jumpTo(sale.terms.deadlinesMs.delivery + 38 * DAY_MS);
+  await expect(late()).rejects.toThrow('stage_closed');
 });
 
 test('a pool in which every weight is confirmed at 0 kg is cancelled', async ({ server }) => {
@@ -111,4 +117,16 @@ test('a pool in which every weight is confirmed at 0 kg is cancelled', async ({ 
     cancelReason: 'nothing_delivered',
     myShare: null,
   });
+});
+
+test('a member who is not in the sale learns nothing of a disputed weight', async ({ server }) => {
+  const sale = await saleAt(server, 'reveal', { kgs: [100, 100, 100] });
+  const { poolId, farmers, terms } = sale;
+  for (const farmer of farmers.slice(0, 2)) await farmer.reveal(poolId);
+  await server.jumpTo(terms.deadlinesMs.grading);
+  await sale.accept((await sale.bid()).bidId);
+  const before = await farmers[2]!.view(poolId);
+  await record(sale, 1, 90);
+  await confirm(sale, 2, 1, 80);
+  expect(await farmers[2]!.view(poolId)).toEqual(before);
 });

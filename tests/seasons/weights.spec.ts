@@ -24,6 +24,8 @@ async function expectFinalAmounts({ farmers, poolId }: Sale, keptMinor: bigint[]
 async function expectOnPhone(phone: Phone, { poolId }: Sale, keptMinor: bigint) {
   await phone.device.sync();
   expect(phone.pool(poolId)!.view!.myShare).toMatchObject({ provisional: false, keptMinor });
+  const { checks } = await phone.farmer.checkPool(poolId);
+  expect(checks.filter(({ outcome }) => outcome === 'failed')).toEqual([]);
 }
 
 /** With no signal, the first two farmers each record 450 kg and confirm the other's. */

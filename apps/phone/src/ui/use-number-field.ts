@@ -50,13 +50,10 @@ export function useNumberField<Value>(
   };
 }
 
-export function useKgField(
-  name: string,
-  { minKg = 1, initialKg }: { minKg?: number; initialKg?: number } = {},
-): NumberField<number> {
+export function useKgField(name: string, { initialKg }: { initialKg?: number } = {}): NumberField<number> {
   const t = useT();
   return useNumberField(name, {
-    read: (text, language) => parseKg(text, language, minKg),
+    read: parseKg,
     echo: useFormat().kg,
     unit: t('common.kgUnit'),
     initial: initialKg?.toString(),

@@ -18,7 +18,10 @@ export function mayBeInDelivery({ view, checkedAtMs }: PoolState, nowMs: number)
   const status = view?.myEntry?.status;
   if (!view || (status !== 'sealed' && status !== 'revealed')) return false;
   if (!isBefore(view.stage, 'delivery') || nowMs - (checkedAtMs ?? 0) < HOUR_MS) return false;
-  return view.stage === 'bidding' || (isOpenStage(view.stage) && nowMs >= view.deadlinesMs[view.stage]);
+  // Once the farmer has graded, the others can reach a sale without them, ahead of every deadline.
+  const hasGraded =
+    view.stage === 'bidding' || (view.stage === 'grading' && view.mySacks.every(({ graded }) => graded));
+  return hasGraded || (isOpenStage(view.stage) && nowMs >= view.deadlinesMs[view.stage]);
 }
 
 export interface MyWeight {

@@ -49,7 +49,7 @@ export async function aTroubledSale(tour: Tour) {
   await see('heavy-weight', t('delivery.neighbours.heavy'));
   await tap(t('common.cancel'));
   await server.jumpTo(sale.terms.deadlinesMs.delivery);
-  await page.getByText(t('delivery.mine.correct')).waitFor({ state: 'hidden' });
+  await page.getByRole('main').getByText(t('proposals.new_round.title')).waitFor();
   await see('late-confirmations', t('delivery.mine.waiting'));
   await openPage(page, 'share');
   await see('provisional-share', t('share.unconfirmedMine'));

@@ -6,14 +6,13 @@ import { Refusals } from '../../parts/outbox/action-status';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { PoolPage } from '../../parts/pool/pool-page';
 import { Proposals } from '../../parts/proposals/proposals';
-import { Column, List, Notice, Progress, Row, Section, space } from '../../ui';
+import { Column, List, Notice, Progress, Section, space } from '../../ui';
 import { ConfirmDialog } from './confirm-dialog';
 import { Handover } from './handover';
 import { MainAction } from './main-action';
 import { MyWeight } from './my-weight';
 import { NeighbourRow } from './neighbour-row';
 import { RecordDialog } from './record-dialog';
-import { UnsentConfirmations } from './same-phone';
 import { weighingRoute, type WeighingProps } from './weighing-route';
 
 /** Those who wait for a confirmation, then those still to be weighed, then the confirmed. */
@@ -64,12 +63,7 @@ function Delivery(props: WeighingProps): ReactElement {
             <Proposals pool={pool} outbox={outbox} kinds={['new_round', 'correction']} />
             <GraceNotice view={view} />
             {mustRecord && <Handover {...props} />}
-            <MyWeight {...props}>
-              <UnsentConfirmations view={view} />
-              {takesWeights && !mustRecord && (
-                <Row icon="refresh" label={t('delivery.mine.correct')} onPress={record} />
-              )}
-            </MyWeight>
+            <MyWeight {...props} onCorrect={takesWeights && !mustRecord ? record : null} />
             <Section title={t('delivery.neighbours.title')} />
           </Column>
         }

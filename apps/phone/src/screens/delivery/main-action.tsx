@@ -5,7 +5,7 @@ import { useT } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
 import { BackToPool, openPage } from '../../parts/pool/pool-page';
 import { Button } from '../../ui';
-import { useNeighboursOnPhone } from './same-phone';
+import { useNeighboursOnPhone } from './use-neighbours-on-phone';
 import type { WeighingProps } from './weighing-route';
 
 interface MainActionProps extends WeighingProps {

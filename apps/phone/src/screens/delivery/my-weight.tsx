@@ -1,27 +1,31 @@
 import { differingConfirmation, myWeight } from '@crop-pool/client';
 import { awaitsConfirmation, isUnusuallyHeavy, type PoolView } from '@crop-pool/core';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useAction, useFormat, useT } from '../../hooks';
 import { SentStamp } from '../../parts/outbox/action-status';
 import { entryOf } from '../../parts/pool/entry-rows';
-import { nameOf } from '../../parts/pool/names';
-import { Button, FieldError, Initial, Row, Section, Stamp, Text } from '../../ui';
+import { Button, FieldError, Row, Section, Stamp, Text } from '../../ui';
+import { SeenRow } from './seen-row';
+import { useNeighboursOnPhone } from './use-neighbours-on-phone';
 import { useRecord } from './use-record';
 import type { WeighingProps } from './weighing-route';
 
-/** The children follow the weights. */
-export function MyWeight({
-  pool,
-  outbox,
-  view,
-  children,
-}: WeighingProps & { children: ReactNode }): ReactElement {
+interface MyWeightProps extends WeighingProps {
+  /** Null while there is nothing to correct, and once it is too late. */
+  onCorrect: (() => void) | null;
+}
+
+export function MyWeight({ pool, outbox, view, onCorrect }: MyWeightProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const weight = myWeight(pool, outbox);
   const { recordedKg, confirmedKg, waiting } = weight;
   const promisedKg = entryOf(pool)?.qtyKg;
   const seen = differingConfirmation(pool, outbox);
+  const seenHere = useNeighboursOnPhone(view).flatMap(({ member, unsentKg }) =>
+    unsentKg === undefined ? [] : { member, kg: unsentKg },
+  );
+  const isUnseen = awaitsConfirmation(weight) && !seen && seenHere.length === 0;
   const outlook = view.stage === 'settled' ? 'notCounted' : confirmedKg === null ? 'waiting' : 'correcting';
   const amount = (kg: number): { figure: string; note?: string } => ({
     figure: format.kg(kg),
@@ -40,33 +44,38 @@ export function MyWeight({
       {recordedKg !== null && (awaitsConfirmation(weight) || waiting) && (
         <Row icon="pencil" label={t('delivery.mine.recorded')} {...amount(recordedKg)}>
           <SentStamp waiting={waiting} label={t('common.receivedByPool')} />
-          {!seen && awaitsConfirmation(weight) && <Text variant="note">{t(`delivery.mine.${outlook}`)}</Text>}
+          {isUnseen && <Text variant="note">{t(`delivery.mine.${outlook}`)}</Text>}
         </Row>
       )}
-      {seen && <SeenRow view={view} seen={seen} hasRecord={recordedKg !== null} />}
-      {children}
+      {seen && <DifferingWeight view={view} seen={seen} hasRecord={recordedKg !== null} />}
+      {seenHere.map(({ member, kg }) => (
+        <SeenRow key={member.seat} by={member} kg={kg}>
+          <Stamp kind="pencil" label={t('common.savedOnPhone')} />
+        </SeenRow>
+      ))}
+      {onCorrect && <Row icon="refresh" label={t('delivery.mine.correct')} onPress={onCorrect} />}
     </Section>
   );
 }
 
-interface SeenRowProps {
+interface DifferingWeightProps {
   view: PoolView;
   seen: PoolView['seenByOthers'][number];
   hasRecord: boolean;
 }
 
-/** A neighbour's figure for the farmer's crop. One tap records the same, unless it is so heavy that it must be typed. */
-function SeenRow({ view, seen: { seat, deliveredKg }, hasRecord }: SeenRowProps): ReactElement {
+/** One tap records the neighbour's figure, unless it is so heavy that it must be typed. */
+function DifferingWeight({
+  view,
+  seen: { seat, deliveredKg },
+  hasRecord,
+}: DifferingWeightProps): ReactElement {
   const t = useT();
   const kg = useFormat().kg(deliveredKg);
   const record = useAction(useRecord(view));
   const alias = view.members.find((member) => member.seat === seat)?.alias ?? null;
   return (
-    <Row
-      start={<Initial name={alias} size={24} />}
-      label={t('delivery.mine.seen', { alias: nameOf(t, { alias, seat }) })}
-      figure={kg}
-    >
+    <SeenRow by={{ alias, seat }} kg={deliveredKg}>
       {hasRecord && (
         <Text variant="note" color="caution">
           {t('delivery.mine.differs')}
@@ -82,6 +91,6 @@ function SeenRow({ view, seen: { seat, deliveredKg }, hasRecord }: SeenRowProps)
         />
       )}
       <FieldError error={record.error} />
-    </Row>
+    </SeenRow>
   );
 }

@@ -9,7 +9,7 @@ import { Button, Dialog, Field, Notice } from '../../ui';
 import { HeavyWarning } from './heavy-warning';
 import { TallyBags, TallySum } from './tally-rows';
 import { useRecord } from './use-record';
-import { useScaleField } from './use-scale';
+import { useScaleField, useScaleText } from './use-scale';
 import { backToDelivery, weighingRoute } from './weighing-route';
 
 const savedTally = z.object({ bagsGrams: z.array(fields.count), emptyBagGrams: fields.count });
@@ -19,6 +19,7 @@ const NO_BAGS: Tally = { bagsGrams: [], emptyBagGrams: 0 };
 export const TallyScreen = weighingRoute(function TallyPage({ pool, view }) {
   const t = useT();
   const format = useFormat();
+  const scaleText = useScaleText();
   const record = useRecord(view);
   const { value: tally, set: setTally } = useSavedDraft(
     `tally:${pool.id}:${view.round}`,
@@ -29,6 +30,9 @@ export const TallyScreen = weighingRoute(function TallyPage({ pool, view }) {
   const input = useRef<TextInput>(null);
   const [warned, setWarned] = useState(false);
   const bagCount = tally.bagsGrams.length;
+  const nameOfBag = (number: number): string => t('delivery.tally.bag', { number: format.count(number) });
+  // Shown under the field, since the keyboard covers the list.
+  const lastBag = bagCount > 0 ? `${nameOfBag(bagCount)} · ${scaleText(tally.bagsGrams.at(-1) ?? 0)}` : null;
   const { cropKg } = sumTally(tally);
   const revealedKg = entryOf(pool)?.qtyKg ?? cropKg;
   const isTooLarge = cropKg > LIMITS.qtyKg;
@@ -68,9 +72,9 @@ export const TallyScreen = weighingRoute(function TallyPage({ pool, view }) {
     <PoolPage pool={pool} title={t('delivery.tally.title')} action={action}>
       <Field
         {...bag.field}
-        {...(!bag.field.value && { error: null })}
+        {...(!bag.field.value && { error: null, echo: lastBag })}
         ref={input}
-        label={t('delivery.tally.bag', { number: format.count(bagCount + 1) })}
+        label={nameOfBag(bagCount + 1)}
         hint={bagCount === 0 ? t('delivery.tally.hint') : undefined}
         autoFocus
         enterKeyHint="next"

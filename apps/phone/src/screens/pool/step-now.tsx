@@ -1,5 +1,5 @@
 import { isWaiting, type SaleStep } from '@crop-pool/client';
-import type { MemberView, PoolView } from '@crop-pool/core';
+import { isAgreed, type MemberView, type PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useFormat, useT } from '../../hooks';
 import type { PoolProps } from '../../parts/pool/pool-route';
@@ -34,7 +34,7 @@ export function GroupProgress({
     seal: { done: entries, total: Math.max(expectedFarmers, present) },
     reveal: { done: entries - count(({ entryStatus }) => entryStatus === 'sealed'), total: entries },
     delivery: {
-      done: count(({ confirmedKg }) => confirmedKg !== null),
+      done: count(isAgreed),
       total: count(({ entryStatus }) => entryStatus === 'revealed'),
     },
   }[stage];

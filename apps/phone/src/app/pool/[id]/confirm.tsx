@@ -1,1 +1,1 @@
-export { SamePhoneScreen as default } from '../../../screens/delivery/same-phone';
+export { SamePhoneScreen as default } from '../../../screens/delivery/same-phone-screen';

@@ -1,42 +1,14 @@
-import { myMember, myWeight, neighboursOnPhone, type NeighbourOnPhone } from '@crop-pool/client';
-import type { PoolView } from '@crop-pool/core';
-import { useState, type ReactElement } from 'react';
-import { useDevice, useDeviceState, useFormat, useT } from '../../hooks';
+import { myMember, myWeight, type NeighbourOnPhone } from '@crop-pool/client';
+import { useState } from 'react';
+import { useDevice, useFormat, useT } from '../../hooks';
 import { PinCheck } from '../../parts/pin/pin-check';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { nameOf } from '../../parts/pool/names';
 import { PoolPage } from '../../parts/pool/pool-page';
-import { Initial, Row, Screen, Section, Stamp } from '../../ui';
+import { Initial, Row, Screen, Section } from '../../ui';
 import { ConfirmDialog, type SeenWeight } from './confirm-dialog';
+import { useNeighboursOnPhone } from './use-neighbours-on-phone';
 import { backToDelivery, weighingRoute } from './weighing-route';
-
-export function useNeighboursOnPhone(view: PoolView): NeighbourOnPhone[] {
-  const farmers = useDeviceState((state) => state.farmers);
-  return neighboursOnPhone(farmers, view);
-}
-
-/** What neighbours have confirmed of the farmer's weight on this phone, until the pool has it. */
-export function UnsentConfirmations({ view }: { view: PoolView }): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  return (
-    <>
-      {useNeighboursOnPhone(view).map(
-        ({ member, unsentKg }) =>
-          unsentKg !== undefined && (
-            <Row
-              key={member.seat}
-              start={<Initial name={member.alias} size={24} />}
-              label={t('delivery.mine.seen', { alias: nameOf(t, member) })}
-              figure={format.kg(unsentKg)}
-            >
-              <Stamp kind="pencil" label={t('common.savedOnPhone')} />
-            </Row>
-          ),
-      )}
-    </>
-  );
-}
 
 /**
  * A neighbour who shares this phone confirms the owner's weight. Their PIN comes last and covers that one figure, so
@@ -57,8 +29,8 @@ export const SamePhoneScreen = weighingRoute(function SamePhone({ pool, outbox, 
     const confirmation = { ...answer.seen, poolId: pool.id, round: view.round };
     return (
       <Screen
-        title={nameOf(t, answer.member)}
-        subtitle={t('delivery.samePhone.pinFor', { kg: format.kg(confirmation.deliveredKg) })}
+        title={t('delivery.samePhone.pinFor', { kg: format.kg(confirmation.deliveredKg) })}
+        subtitle={nameOf(t, answer.member)}
         onBack={() => setAnswer(undefined)}
       >
         <PinCheck
