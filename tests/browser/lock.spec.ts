@@ -46,7 +46,7 @@ test('five wrong PINs shut the keypad, and the twelve words open it with the que
   await enterPin(page, '0000', 'Unlock');
   await expect(page.getByRole('alert')).toContainText('4 more tries');
   await page.getByLabel('PIN', { exact: true }).pressSequentially('0000\n'.repeat(4));
-  await expect(page.getByText(/Try again in \d+ seconds/)).toBeVisible();
+  await expect(page.getByText(/Keep the app open for \d+ seconds/)).toBeVisible();
   await expect(button(page, '1')).toBeDisabled();
 
   await button(page, 'Forgot PIN').click();
@@ -55,6 +55,26 @@ test('five wrong PINs shut the keypad, and the twelve words open it with the que
   await typePhrase(page, phrase);
   await choosePin(page, '9753');
   await expect(poolRow(page, 'Maize')).toContainText('1 waiting to send');
+});
+
+test('with storage full, wrong PINs still count and the right one opens the app', async ({ openPhone }) => {
+  const { page } = await openPhone({ farmer: { alias: 'Amina' } });
+  await page.evaluate(() => {
+    for (let chars = 2 ** 22; chars >= 1; chars /= 2) {
+      try {
+        localStorage.setItem('filler', (localStorage.getItem('filler') ?? '') + 'x'.repeat(chars));
+      } catch {
+        // Too much: half of it is tried next.
+      }
+    }
+  });
+  for (const left of ['4 more tries', '3 more tries']) {
+    await page.reload();
+    await enterPin(page, '0000', 'Unlock');
+    await expect(page.getByRole('alert')).toContainText(left);
+  }
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('lockout');
+  await unlock(page);
 });
 
 test('a half-filled form outlasts the lock, and is not left without a question', async ({ openPhone }) => {

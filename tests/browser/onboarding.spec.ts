@@ -1,3 +1,4 @@
+import { wordNumber } from '@crop-pool/core';
 import { expect, test } from '../support/browser';
 import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
@@ -6,6 +7,7 @@ import {
   choosePin,
   confirmWords,
   enterPin,
+  readPhrase,
   screenshotBlock,
   startAsNewFarmer,
   typePhrase,
@@ -42,10 +44,7 @@ test('an invitation on a fresh install leads through onboarding to its terms', a
   await expect.poll(async () => (await sale.view()).members.at(-1)?.alias).toBe('Amina');
 });
 
-test('restoring suggests words, names a wrong one and refuses an unknown farmer', async ({
-  openPhone,
-  server,
-}) => {
+test('restoring suggests words, names a wrong one and takes numbers', async ({ openPhone, server }) => {
   const { farmers } = await saleAt(server, 'seal');
   const { page, phrase: strangers } = await openPhone({ colorScheme: 'dark' });
   await chooseLanguage(page);
@@ -60,25 +59,47 @@ test('restoring suggests words, names a wrong one and refuses an unknown farmer'
   await expect(words).toHaveValue('legal winer sausage ');
 
   await typePhrase(page, strangers);
-  await expect(page.getByRole('alert')).toContainText('No farmer is known');
+  await expect(title(page, 'These words have no pools')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(words).toHaveValue(strangers);
 
-  const numbered = farmers[0]!.phrase.split(' ').map((word, index) => `${index + 1}. ${word}`);
+  const numbered = farmers[0]!.phrase
+    .split(' ')
+    .map((word, index) => `${index + 1}. ${index % 2 ? wordNumber(word) : word}`);
   await typePhrase(page, numbered.join('\n'));
   await expect(page.getByText('Welcome back, Farmer 1')).toBeVisible();
   await choosePin(page, '2468');
   await expect(poolRow(page, 'Beans')).toContainText('Seal your entry');
 });
 
-test('a lost key is explained, and the twelve words lead back to the pools', async ({
+test('a farmer whose phone was wiped before it ever connected goes on with their words', async ({
+  openPhone,
+  server,
+}) => {
+  const { page, phrase } = await openPhone();
+  await chooseLanguage(page);
+  await button(page, 'I have my 12 words').click();
+  await typePhrase(page, phrase);
+  await button(page, 'Start afresh with them').click();
+  expect(await readPhrase(page)).toBe(phrase);
+  await button(page, 'They are the same').click();
+  await page.getByRole('textbox').fill('Amina');
+  await button(page, 'Continue').click();
+  await choosePin(page, '2468');
+  expect(await page.evaluate(() => devPhone.farmer.showPhrase('2468'))).toBe(phrase);
+  await expect.poll(() => server.rows('select alias from accounts')).toEqual([{ alias: 'Amina' }]);
+});
+
+test('a lost key is explained in the chosen language, and the twelve words lead back to the pools', async ({
   openPhone,
   server,
 }) => {
   const { alias, phrase } = (await saleAt(server, 'seal')).farmers[0]!;
-  const { page } = await openPhone({ farmer: { alias, phrase } });
+  const { page } = await openPhone({ farmer: { alias, phrase, language: 'sw' } });
   await page.evaluate(() => localStorage.removeItem('phone-1/key'));
   await page.reload();
-  await expect(title(page, 'This phone lost its key')).toBeVisible();
-  await button(page, 'I have my 12 words').click();
+  await expect(title(page, 'Simu hii imepoteza ufunguo wake')).toBeVisible();
+  await button(page, 'Nina maneno yangu 12').click();
   await typePhrase(page, phrase);
   await choosePin(page, '2468');
   await expect(poolRow(page, 'Beans')).toBeVisible();

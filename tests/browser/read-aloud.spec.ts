@@ -71,7 +71,7 @@ test('the twelve words, typed words and a PIN are never read aloud', async ({ op
   await button(page, t('common.continue')).click();
   const phrase = await readPhrase(page);
   // The words are drawn between these two sentences.
-  expect(await listen(phone)).toContain(`${t('onboarding.words.intro')} ${t('onboarding.words.secret')}`);
+  expect(await listen(phone)).toContain(`${t('onboarding.words.intro')} ${t('onboarding.words.written')}`);
 
   await button(page, t('onboarding.words.written')).click();
   const withNoWords = await listen(phone);

@@ -86,6 +86,8 @@ test('deletion warns first, needs a connection, and then clears server and phone
   await setOffline(false);
   await enterPin(page, pin, 'Delete for good');
 
+  await expect(title(page, 'Your data is deleted')).toBeVisible();
+  await button(page, 'Done').click();
   await expect(button(page, 'Start as a new farmer')).toBeVisible();
   await expect(page).toHaveURL('/');
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Farmer 1|Beans/);

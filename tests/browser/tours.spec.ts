@@ -3,7 +3,7 @@ import { expect, test } from '../support/browser';
 import { accessFaults } from '../support/screens/access';
 import { poolRow } from '../support/screens/pools';
 import { readShare } from '../support/screens/sale';
-import { lockedOut, settings } from '../support/screens/tours/lock-and-settings';
+import { lockedOut, settings, sharedPhone } from '../support/screens/tours/lock-and-settings';
 import { aPoorSignal, mistakesInAForm, sealingTooLate } from '../support/screens/tours/mishaps';
 import { PLACES } from '../support/screens/tours/places';
 import { tourOf, type Visit } from '../support/screens/tours/tour';
@@ -40,6 +40,7 @@ const TIGHTEST = 'French at 320 px, dark and with 200% text';
 for (const [name, walk] of Object.entries({
   'settings and deletion': settings,
   'a locked phone': lockedOut,
+  'a shared phone': sharedPhone,
   'mistakes in a form': mistakesInAForm,
   'a poor signal': aPoorSignal,
   'sealing too late': sealingTooLate,

@@ -44,7 +44,8 @@ function phoneOn(page: Page, farmer: PhoneOptions['farmer']) {
     shared: () => page.evaluate(() => devPhone.shared.getState()),
     spoken: () => page.evaluate(() => sessionStorage.getItem('spoken')),
     reminders: () => page.evaluate(() => devPhone.reminders.getState().scheduled),
-    tapNotification: (poolId: string) => page.evaluate((id) => devPhone.tapNotification(id), poolId),
+    tapNotification: (poolId: string, shortFarmerIds?: string[]) =>
+      page.evaluate((target) => devPhone.tapNotification(target), { poolId, shortFarmerIds }),
   };
 }
 

@@ -28,8 +28,8 @@ export function PhoneTools(): ReactElement {
           {tablet ? 'Phone size' : 'Tablet size'}
         </button>
       </div>
-      {scheduled.map(({ id, poolId, delayMs, title, body }) => (
-        <button key={id} onClick={() => tapNotification(poolId)}>
+      {scheduled.map(({ id, delayMs, title, body, ...target }) => (
+        <button key={id} onClick={() => tapNotification(target)}>
           Reminder in {Math.round(delayMs / HOUR_MS)} h: <b>{title}</b> {body}
         </button>
       ))}

@@ -1,14 +1,14 @@
-import type { NotificationPort, Reminder } from '@crop-pool/phone/src/ports';
+import type { NotificationPort, NotificationTarget, Reminder } from '@crop-pool/phone/src/ports';
 import { createStore } from 'zustand/vanilla';
 import { device } from './device';
 
 /** Reminders are hours or days away, so the panel lists them to be tapped now. */
 export const reminders = createStore<{ scheduled: Reminder[] }>(() => ({ scheduled: [] }));
 
-const listeners = new Set<(poolId: string) => void>();
+const listeners = new Set<(target: NotificationTarget) => void>();
 
-export function tapNotification(poolId: string): void {
-  for (const listener of listeners) listener(poolId);
+export function tapNotification(target: NotificationTarget): void {
+  for (const listener of listeners) listener(target);
 }
 
 export const notifications: NotificationPort = {

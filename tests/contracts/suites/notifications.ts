@@ -1,5 +1,5 @@
 import { assert } from 'chai';
-import type { NotificationPort, Reminder } from '../../../apps/phone/src/ports';
+import type { NotificationPort, NotificationTarget, Reminder } from '../../../apps/phone/src/ports';
 import type { Contract } from './contract';
 
 export interface NotificationsRig {
@@ -7,13 +7,14 @@ export interface NotificationsRig {
   /** Sets what the farmer answers when asked. */
   allow(isAllowed: boolean): void;
   scheduled(): Reminder[];
-  tap(poolId: string): void;
+  tap(target: NotificationTarget): void;
 }
 
 export const POOL_ID = '0b9d6c1e-52f4-4c6a-9a53-7d1f0e8b2a44';
+const TARGET = { poolId: POOL_ID, shortFarmerIds: ['0123abcd'] };
 export const reminder = (id: string): Reminder => ({
   id,
-  poolId: POOL_ID,
+  ...TARGET,
   delayMs: 60_000,
   title: 'Maize',
   body: id,
@@ -43,13 +44,13 @@ export const notificationsContract: Contract<NotificationsRig> = {
     assert.deepEqual(scheduled(), []);
   },
 
-  async 'reports the pool of each tap once, until unsubscribed'({ notifications, tap }) {
-    const opened: string[] = [];
-    const unsubscribe = notifications.onOpen((poolId) => opened.push(poolId));
-    tap(POOL_ID);
+  async 'reports the pool and farmers of each tap once, until unsubscribed'({ notifications, tap }) {
+    const opened: NotificationTarget[] = [];
+    const unsubscribe = notifications.onOpen((target) => opened.push(target));
+    tap(TARGET);
     unsubscribe();
-    notifications.onOpen((poolId) => opened.push(poolId))();
-    tap(POOL_ID);
-    assert.deepEqual(opened, [POOL_ID]);
+    notifications.onOpen((target) => opened.push(target))();
+    tap(TARGET);
+    assert.deepEqual(opened, [TARGET]);
   },
 };

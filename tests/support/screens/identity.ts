@@ -1,6 +1,6 @@
 import { LANGUAGE_NAMES, type Language } from '@crop-pool/core';
 import { expect, type Page } from '@playwright/test';
-import { button, field, title, wordsOf } from './words';
+import { button, field, row, title, wordsOf } from './words';
 
 export async function chooseLanguage(page: Page, language: Language = 'en') {
   await page.getByRole('radio', { name: LANGUAGE_NAMES[language] }).click();
@@ -81,6 +81,25 @@ export async function unlock(page: Page, pin = '2468') {
   const { t } = await wordsOf(page);
   await enterPin(page, pin, t('lock.unlock'));
   await expect(button(page, t('lock.forgot'))).toBeHidden();
+}
+
+/** Puts more farmers on the phone without the screens. The last one ends up unlocked. */
+export async function addFarmers(page: Page, farmers: { alias: string; phrase: string }[], pin = '2468') {
+  for (const { alias, phrase } of farmers) {
+    await page.evaluate(async (farmer) => void (await devPhone.device.createIdentity(farmer)), {
+      alias,
+      phrase,
+      pin,
+    });
+  }
+}
+
+/** From any screen of a shared phone to another farmer's pools. */
+export async function handTo(page: Page, alias: string, pin = '2468') {
+  const { t } = await wordsOf(page);
+  await button(page, t('lock.handOver')).click();
+  await row(page, alias).click();
+  await unlock(page, pin);
 }
 
 /** Present while a phone would refuse screenshots. */

@@ -1,3 +1,4 @@
+export * from './lock-reason';
 export * from './navigation';
 export * from './use-action';
 export * from './use-back-key';
@@ -11,3 +12,4 @@ export * from './use-ports';
 export * from './use-saved-draft';
 export * from './use-secret-screen';
 export * from './use-server-now';
+export * from './use-shared-phone';

@@ -4,6 +4,10 @@ import { useDevice, useFarmer } from './use-ports';
 
 const drafts = new Map<string, unknown>();
 
+export function forgetDrafts(): void {
+  drafts.clear();
+}
+
 /** A `useState` that survives locking the app, which unmounts every screen. It is kept in memory only. */
 export function useDraft<Value>(name: string, initial: Value): [Value, Dispatch<SetStateAction<Value>>] {
   const { store } = useDevice();

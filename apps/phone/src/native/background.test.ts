@@ -3,6 +3,7 @@ import { filesOnPhone, newPhone } from './testing/fake-blob-util';
 
 import { waitingActions, type Device } from '@crop-pool/client';
 import { DAY_MS, QUERIES, SERVER_TIME_HEADER } from '@crop-pool/core';
+import { waitFor } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { createNativePorts, syncInBackground } from '.';
@@ -108,6 +109,19 @@ test('the task drops a reminder that is no longer due, but not while it cannot r
   expect(system.scheduled).toHaveLength(1);
   await launchForTask('locked');
   expect(system.scheduled).toEqual([]);
+});
+
+test('a farmer who leaves a shared phone leaves no shared file on it', async () => {
+  const { sharing } = await onboardOffline();
+  const { farmerId } = await device.createIdentity({
+    phrase: device.newPhrase(),
+    alias: 'Farmer 2',
+    pin: '2468',
+  });
+  await sharing.shareFile({ name: 'payout.csv', mimeType: 'text/csv', text: 'Farmer 2,1200' });
+  expect(filesOnPhone()).toHaveLength(1);
+  await device.removeFarmer(farmerId);
+  await waitFor(() => expect(filesOnPhone()).toEqual([]));
 });
 
 test('starting over leaves no key, value or shared file', async () => {

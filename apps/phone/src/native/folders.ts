@@ -10,6 +10,8 @@ export interface Folders {
   scratchPath(): Promise<string>;
   /** Moves a file that another library made into scratch, under the given name. */
   adopt(path: string, name: string): Promise<string>;
+  /** Removes all that was adopted: the camera's photos and shared files. Transfers under way keep theirs. */
+  discardAdopted(): Promise<void>;
   emptyScratch(): Promise<void>;
 }
 
@@ -32,6 +34,7 @@ export function createFolders(): Folders {
   const scratch = `${home}/scratch`;
   let prepared: Promise<void> | undefined;
   let scratchCount = 0;
+  const adopted: string[] = [];
 
   async function prepare(): Promise<void> {
     // Keeps these files and the vault out of iOS backups. Android's manifest does that, and there the call never returns.
@@ -62,8 +65,12 @@ export function createFolders(): Folders {
     async adopt(path, name) {
       const folder = await scratchPath();
       await fs.mkdir(folder);
+      adopted.push(folder);
       await fs.cp(path, `${folder}/${name}`).finally(() => discard(path));
       return `${folder}/${name}`;
+    },
+    async discardAdopted() {
+      await Promise.all(adopted.splice(0).map(discard));
     },
     emptyScratch: () => ready().then(() => empty(scratch)),
   };

@@ -20,21 +20,26 @@ export { syncInBackground } from './background';
 export function createNativePorts(appVersion: string): PhonePorts {
   const folders = createFolders();
   const storage = createStorage();
+  const device = createDevice({
+    serverUrl: Constants.expoConfig?.extra?.serverUrl,
+    appVersion,
+    diagnostics: { report: console.error },
+    // A wiped phone keeps no unsent photo or shared statement either.
+    storage: { ...storage, destroy: () => storage.destroy().then(folders.emptyScratch) },
+    files: createFiles(folders),
+    online: createOnline(),
+    http,
+    sockets,
+    clock,
+    foreground,
+    randomBytes,
+  });
+  // Nor does a shared phone keep those of a farmer who has left it.
+  device.store.subscribe(({ farmers }, before) => {
+    if (farmers.length < before.farmers.length) folders.discardAdopted().catch(device.reportError);
+  });
   return {
-    device: createDevice({
-      serverUrl: Constants.expoConfig?.extra?.serverUrl,
-      appVersion,
-      diagnostics: { report: console.error },
-      // A wiped phone keeps no unsent photo or shared statement either.
-      storage: { ...storage, destroy: () => storage.destroy().then(folders.emptyScratch) },
-      files: createFiles(folders),
-      online: createOnline(),
-      http,
-      sockets,
-      clock,
-      foreground,
-      randomBytes,
-    }),
+    device,
     camera: createCamera(folders),
     notifications: createNotifications(),
     sharing: createSharing(folders),

@@ -15,12 +15,12 @@ testContracts(test, {
     scheduled: () =>
       system.scheduled.map(({ identifier, content, trigger }) => ({
         id: identifier!,
-        poolId: content.data!.poolId as string,
+        ...(content.data as { poolId: string }),
         delayMs: trigger.seconds * 1000,
         title: content.title!,
         body: content.body!,
       })),
-    tap: (poolId) => tap({ poolId }),
+    tap,
   }),
 });
 
@@ -30,7 +30,7 @@ test('gives a push token for the channel that the server names, and stops regist
   expect(await notifications.enable('Pools')).toEqual({ granted: true, pushToken: 'ExponentPushToken[abc]' });
   expect([...system.channels]).toEqual(['default']);
   await notifications.disable();
-  expect(system.registersByItself).toBe(false);
+  expect(system).toMatchObject({ registersByItself: false, isRegistered: false });
 });
 
 test('does not call the push service after a refusal', async () => {
@@ -60,5 +60,5 @@ test('reports the tap that launched the app, and no tap that names no pool', () 
   const listener = jest.fn();
   createNotifications().onOpen(listener);
   for (const data of [undefined, {}, { poolId: 7 }, { poolId: '../settings' }]) tap(data);
-  expect(listener.mock.calls).toEqual([[POOL_ID]]);
+  expect(listener.mock.calls).toEqual([[{ poolId: POOL_ID }]]);
 });

@@ -1,11 +1,14 @@
 import { fields, SECOND_MS } from '@crop-pool/core';
 import * as Notifications from 'expo-notifications';
+import * as z from 'zod';
 import { clock } from '../platform';
 import type { NotificationPort, Reminder } from '../ports';
 
 /** The server's push messages name this channel too. */
 const CHANNEL_ID = 'default';
 const TOKEN_WAIT_MS = 20 * SECOND_MS;
+
+const target = z.object({ poolId: fields.uuid, shortFarmerIds: z.array(z.string()).optional() });
 
 /** The library throws on a build without push credentials, and waits for ever on a dead link. */
 function pushToken(): Promise<string | null> {
@@ -22,10 +25,10 @@ function pushToken(): Promise<string | null> {
 
 async function replaceReminders(reminders: Reminder[]): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
-  for (const { id, poolId, delayMs, title, body } of reminders) {
+  for (const { id, delayMs, title, body, ...data } of reminders) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { poolId } },
+      content: { title, body, sound: true, data },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
         // iOS throws on an interval of zero.
@@ -68,6 +71,8 @@ export function createNotifications(): NotificationPort {
       await setReminders([]);
       await Notifications.dismissAllNotificationsAsync();
       await Notifications.setAutoServerRegistrationEnabledAsync(false);
+      // A wiped phone has no farmer left to tell the server. This fails offline, and on a build without push.
+      await Notifications.unregisterForNotificationsAsync().catch(() => {});
     },
     setReminders,
     onOpen(listener) {
@@ -75,8 +80,8 @@ export function createNotifications(): NotificationPort {
         if (!response) return;
         // The library would hand the same tap to every later listener.
         Notifications.clearLastNotificationResponse();
-        const poolId = fields.uuid.safeParse(response.notification.request.content.data?.poolId);
-        if (poolId.success) listener(poolId.data);
+        const { data } = target.safeParse(response.notification.request.content.data);
+        if (data) listener(data);
       }
       const subscription = Notifications.addNotificationResponseReceivedListener(report);
       report(Notifications.getLastNotificationResponse());

@@ -1,25 +1,45 @@
-import { phoneReminders, type Device } from '@crop-pool/client';
-import { MINUTE_MS } from '@crop-pool/core';
+import { isShared, namesOnPhone, phoneReminders, type Device, type PhoneReminder } from '@crop-pool/client';
+import { addressedTo, MINUTE_MS, shortFarmerId, type Language } from '@crop-pool/core';
 import { formatFor, translator } from '../i18n';
 import type { NotificationPort, Reminder } from '../ports';
 
-/** The reminders still to come, in the farmer's language. They name the crop, and no weight or money. */
+/** One line for each thing to do. On a shared phone each line starts with whom it is for. */
+function bodyOf(language: Language, { duties }: PhoneReminder, names: Record<string, string> | null): string {
+  const lines = [...new Set(duties.map(({ kind }) => kind))].map((kind) => {
+    const text = translator(language).t(`reminders.owed.${kind}`);
+    if (!names) return text;
+    return addressedTo(
+      duties.flatMap((duty) => (duty.kind === kind && names[duty.farmerId]) || []),
+      text,
+      language,
+    );
+  });
+  return lines.join('\n');
+}
+
+/** The reminders still to come, in the phone's language. They name the crop, and no weight or money. */
 export function wordedReminders(device: Device): Reminder[] {
   const state = device.store.getState();
   const nowMs = device.serverNowMs();
   const language = state.preferences.language ?? 'en';
   const { t } = translator(language);
   const format = formatFor(language);
-  return phoneReminders(state, nowMs).map(({ id, poolId, duties, atMs, deadlineMs }) => ({
-    id,
-    poolId,
-    delayMs: atMs - nowMs,
-    title: t('reminders.title', {
-      crop: state.farmers.flatMap(({ pools }) => pools[poolId] ?? [])[0]?.terms.crop ?? '',
-      duration: format.duration(deadlineMs - atMs),
-    }),
-    body: [...new Set(duties.map(({ kind }) => t(`reminders.owed.${kind}`)))].join('\n'),
-  }));
+  const names = isShared(state) ? namesOnPhone(state.farmers) : null;
+  return phoneReminders(state, nowMs).map((reminder) => {
+    const { id, poolId, atMs, deadlineMs, duties } = reminder;
+    const [pool] = state.farmers.flatMap(({ pools }) => pools[poolId] ?? []);
+    return {
+      id,
+      poolId,
+      shortFarmerIds: duties.map(({ farmerId }) => shortFarmerId(farmerId)),
+      delayMs: atMs - nowMs,
+      title: t('reminders.title', {
+        crop: pool?.terms.crop ?? '',
+        duration: format.duration(deadlineMs - atMs),
+      }),
+      body: bodyOf(language, reminder, names),
+    };
+  });
 }
 
 /** Sets the phone's reminders again whenever they change, until the returned function is called. */
@@ -34,7 +54,7 @@ export function keepRemindersSet(
     // The pools are not known yet, and the reminders set earlier still hold.
     if (phase === 'starting' || phase === 'unreadable' || phase === 'key_lost') return;
     const reminders = wordedReminders(device);
-    const words = JSON.stringify(reminders, ['id', 'title', 'body']);
+    const words = JSON.stringify(reminders, ['id', 'title', 'body', 'shortFarmerIds']);
     // The system times them by the phone's clock, so they are also set again when that is found to have moved.
     const skewMs = device.serverNowMs() - Date.now();
     if (set?.words === words && Math.abs(set.skewMs - skewMs) < MINUTE_MS) return;

@@ -1,8 +1,8 @@
 import { currentFarmerState } from '@crop-pool/client';
-import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useDeviceState, usePorts, useT } from '../hooks';
 import type { PhonePorts } from '../ports';
+import { openNotification } from './open-notification';
 import { keepRemindersSet } from './reminders';
 
 /** Says whether the phone allowed it. */
@@ -20,8 +20,8 @@ export function useNotifications(): void {
   useEffect(() => keepRemindersSet(device, notifications), [device, notifications]);
 
   useEffect(
-    () => notifications.onOpen((id) => router.navigate({ pathname: '/pool/[id]', params: { id } })),
-    [notifications],
+    () => notifications.onOpen((target) => void openNotification(device, target).catch(device.reportError)),
+    [device, notifications],
   );
 
   // Wiping the phone turns them off too, so this follows the setting and not the switch.

@@ -39,9 +39,15 @@ export interface CameraPort {
   Viewfinder: ComponentType<ViewfinderProps>;
 }
 
-export interface Reminder {
-  id: string;
+/** What a reminder or a push carries, and a tap on it gives back. */
+export interface NotificationTarget {
   poolId: string;
+  /** Whom it is for. A push to a phone with one farmer has none. */
+  shortFarmerIds?: string[];
+}
+
+export interface Reminder extends NotificationTarget {
+  id: string;
   /** From now, because the phone's own date cannot be trusted. */
   delayMs: number;
   title: string;
@@ -51,12 +57,12 @@ export interface Reminder {
 export interface NotificationPort {
   /** `pushToken` is null when the build has no push service, or it cannot be reached. */
   enable(channelName: string): Promise<{ granted: boolean; pushToken: string | null }>;
-  /** Drops all reminders, and stops the phone from registering with the push service again. */
+  /** Drops all reminders, and takes the phone off the push service if that can be reached. */
   disable(): Promise<void>;
   /** Replaces all reminders set before. */
   setReminders(reminders: Reminder[]): Promise<void>;
   /** Also reports the tap that launched the app. */
-  onOpen(listener: (poolId: string) => void): Unsubscribe;
+  onOpen(listener: (target: NotificationTarget) => void): Unsubscribe;
 }
 
 export interface SpeechPort {

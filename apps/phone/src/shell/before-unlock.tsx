@@ -1,8 +1,9 @@
 import { currentFarmerState, type DeviceState } from '@crop-pool/client';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDeviceState, useT } from '../hooks';
+import { lockReason, useDevice, useDeviceState, useT } from '../hooks';
 import { ErasedScreen, KeyLostScreen, UnreadableScreen } from '../screens/lock/cannot-open-screens';
+import { DeletedScreen } from '../screens/lock/deleted-screen';
 import { LockScreen } from '../screens/lock/lock-screen';
 import { Onboarding } from '../screens/onboarding/onboarding';
 import { makeStyles, Text } from '../ui';
@@ -13,20 +14,33 @@ export function isAdmitted(state: DeviceState): boolean {
 
 /** The screen shown while the pools cannot be: start-up, onboarding, the lock, or why the data cannot be opened. */
 export function BeforeUnlock(): ReactElement {
-  switch (useDeviceState((state) => state.phase)) {
+  const [phase, lockCount, isDeletionDone] = useDeviceState(
+    (state) => [state.phase, state.lockCount, state.isDeletionDone] as const,
+  );
+  // Each lock starts these screens afresh, so that no words wait on them for whoever picks the phone up.
+  switch (phase) {
     case 'starting':
       return <Starting />;
     case 'new':
-      return <Onboarding />;
     case 'locked':
-      return <LockScreen />;
+      return isDeletionDone ? <DeletedScreen /> : <LockOrOnboarding key={`${phase}:${lockCount}`} />;
     case 'key_lost':
-      return <KeyLostScreen />;
+      return isDeletionDone ? <DeletedScreen /> : <KeyLostScreen key={lockCount} />;
     case 'unreadable':
       return <UnreadableScreen />;
     case 'unlocked':
       return <ErasedScreen />;
   }
+}
+
+function LockOrOnboarding(): ReactElement {
+  const device = useDevice();
+  const isUnused = useDeviceState(({ phase, newcomers }) => phase === 'new' && newcomers.length === 0);
+  const [adding, setAdding] = useState<{ newcomer?: string } | null>(
+    isUnused || lockReason(device).addsFarmer ? {} : null,
+  );
+  if (adding) return <Onboarding {...adding} onCancel={isUnused ? null : () => setAdding(null)} />;
+  return <LockScreen onAdd={(newcomer) => setAdding({ newcomer })} />;
 }
 
 function Starting(): ReactElement {

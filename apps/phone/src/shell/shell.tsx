@@ -2,14 +2,17 @@ import { LocaleProvider, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDeviceState, useHomeAfterWipe } from '../hooks';
+import { useDeviceState, useIsShared } from '../hooks';
 import { useNotifications } from '../notifications/use-notifications';
 import { PoolsScreen, useListIsAside } from '../screens/pools/pools-screen';
-import { Frame, makeStyles, size, useDirection } from '../ui';
+import { CoverTopContext, Frame, makeStyles, size, useDirection } from '../ui';
 import { BeforeUnlock, isAdmitted } from './before-unlock';
+import { EmptyTurnBar, TurnBar } from './turn-bar';
+import { useOwnsRoutes, useRoutesFollowFarmer } from './use-routes-owner';
 
 function WhenAdmitted({ children }: { children: ReactNode }): ReactNode {
-  return useDeviceState(isAdmitted) ? children : null;
+  const ownsRoutes = useOwnsRoutes(useDeviceState(({ currentFarmerId }) => currentFarmerId));
+  return useDeviceState(isAdmitted) && ownsRoutes ? children : null;
 }
 
 const guarded = ({ children }: { children: ReactNode }): ReactElement => (
@@ -24,24 +27,31 @@ export function Shell(): ReactElement {
   const styles = useStyles();
   const direction = useDirection();
   const admitted = useDeviceState(isAdmitted);
+  const unlocked = useDeviceState(({ phase }) => phase === 'unlocked');
+  const showsTurn = useIsShared() && unlocked;
   useNotifications();
-  useHomeAfterWipe();
+  useRoutesFollowFarmer();
   return (
     <Frame>
       <StatusBar style="light" />
       <View style={styles.panes}>
-        {admitted && <Sidebar />}
-        {/* Without `collapsable`, Android drops this view on unlocking and moves the whole stack to its parent. */}
-        <View collapsable={false} aria-hidden={!admitted} style={styles.detail}>
-          <LocaleProvider direction={direction}>
-            <Stack screenLayout={guarded} screenOptions={{ headerShown: false, contentStyle: styles.page }} />
-          </LocaleProvider>
-        </View>
-        {!admitted && (
-          <View style={StyleSheet.absoluteFill}>
-            <BeforeUnlock />
+        <CoverTopContext value={showsTurn && <EmptyTurnBar />}>{admitted && <Sidebar />}</CoverTopContext>
+        <CoverTopContext value={showsTurn && <TurnBar />}>
+          {/* Without `collapsable`, Android drops this view on unlocking and moves the whole stack to its parent. */}
+          <View collapsable={false} aria-hidden={!admitted} style={styles.detail}>
+            <LocaleProvider direction={direction}>
+              <Stack
+                screenLayout={guarded}
+                screenOptions={{ headerShown: false, contentStyle: styles.page }}
+              />
+            </LocaleProvider>
           </View>
-        )}
+          {!admitted && (
+            <View style={StyleSheet.absoluteFill}>
+              <BeforeUnlock />
+            </View>
+          )}
+        </CoverTopContext>
       </View>
     </Frame>
   );

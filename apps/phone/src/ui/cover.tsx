@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, createContext, use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
@@ -12,6 +12,9 @@ import { Text } from './text';
 import { makeStyles, size, space, type, useColors } from './theme';
 
 const WATERMARK = rosette(100, 16, 16, 5) + rosette(62, 16, 10, 5);
+
+/** What stands above the title in every cover. */
+export const CoverTopContext = createContext<ReactNode>(null);
 
 export interface CoverProps {
   title: string;
@@ -30,6 +33,7 @@ export function Cover({ title, subtitle, onBack, tools, children, level = 1 }: C
   const styles = useStyles();
   const colors = useColors();
   const { top } = useSafeAreaInsets();
+  const above = use(CoverTopContext);
   const buttons = Children.toArray(tools).length + (onBack ? 1 : 0) + (useHasVoice() ? 1 : 0);
   const oneLineSize = (useLineWidth() - buttons * (size.target - space.xs)) / widthEm(title);
   const variant = oneLineSize >= type.title.fontSize ? 'title' : 'heading';
@@ -40,7 +44,8 @@ export function Cover({ title, subtitle, onBack, tools, children, level = 1 }: C
           <Path d={WATERMARK} fill="none" stroke={colors.gilt} strokeWidth={0.6} strokeOpacity={0.2} />
         </Svg>
       </View>
-      <View style={styles.bar}>
+      {above}
+      <View style={[styles.bar, Boolean(above) && styles.lowBar]}>
         {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} onCover />}
         <View style={[styles.titles, !onBack && styles.indented]}>
           <Text
@@ -71,6 +76,7 @@ const useStyles = makeStyles((colors) => ({
   band: { backgroundColor: colors.cover, borderBottomWidth: 3, borderColor: colors.gilt, overflow: 'hidden' },
   watermark: { position: 'absolute', top: -110, end: -80, pointerEvents: 'none' },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 76, padding: space.xs },
+  lowBar: { minHeight: size.row, paddingVertical: 0 },
   titles: { flex: 1, padding: space.xs },
   indented: { paddingStart: space.md },
   more: { paddingHorizontal: space.lg, paddingBottom: space.md },

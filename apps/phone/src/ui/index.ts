@@ -1,8 +1,10 @@
+export * from './banner';
 export * from './bar';
 export * from './button';
 export * from './choice';
 export * from './code';
 export * from './countdown';
+export { CoverTopContext } from './cover';
 export * from './deliberate-button';
 export * from './dialog';
 export * from './direction';

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useFarmerState, useFormat, useServerNow, useT } from '../hooks';
-import { Icon } from './icon';
-import { Text } from './text';
-import { makeStyles, space } from './theme';
+import { Banner } from './banner';
 
 interface LinkBannerProps {
   /** When what the screen shows was last known to be current. */
@@ -17,29 +14,10 @@ export function LinkBanner(props: LinkBannerProps): ReactElement | null {
 
 function Offline({ checkedAtMs }: LinkBannerProps): ReactElement {
   const t = useT();
-  const styles = useStyles();
   const format = useFormat();
   const nowMs = useServerNow();
-  return (
-    <View role="status" style={styles.banner}>
-      <Icon name="offline" size={20} color="caution" />
-      <Text variant="label" color="caution" style={styles.words}>
-        {checkedAtMs
-          ? t('common.offlineSince', { ago: format.ago(nowMs - checkedAtMs) })
-          : t('common.offline')}
-      </Text>
-    </View>
-  );
+  const text = checkedAtMs
+    ? t('common.offlineSince', { ago: format.ago(nowMs - checkedAtMs) })
+    : t('common.offline');
+  return <Banner icon="offline" text={text} />;
 }
-
-const useStyles = makeStyles((colors) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    backgroundColor: colors.cautionGround,
-  },
-  words: { flex: 1 },
-}));

@@ -1,5 +1,5 @@
 import { saleAt } from '../../sale';
-import { choosePin, enterPin, tapOneTwoThree, typePhrase } from '../identity';
+import { addFarmers, choosePin, enterPin, tapOneTwoThree, typePhrase } from '../identity';
 import { field } from '../words';
 import type { Tour } from './tour';
 
@@ -58,7 +58,7 @@ export async function lockedOut({ t, farmers, open }: Tour) {
   await field(page, t('onboarding.words.title')).fill('legal winer sa');
   await see('restore', 'saddle');
   await tap(t('lock.lostWords'));
-  await see('start-over', t('lock.startOver.warning'));
+  await see('start-over', t('lock.remove.wayBack'));
   await tap(t('common.cancel'));
   await typePhrase(page, phrase);
   await see('restored', t('lock.choose'));
@@ -69,4 +69,34 @@ export async function lockedOut({ t, farmers, open }: Tour) {
   await page.evaluate(() => localStorage.removeItem('phone-1/key'));
   await tap(t('common.tryAgain'));
   await see('key-lost', t('lock.keyLost.title'));
+}
+
+export async function sharedPhone({ server, t, terms, farmers, aliasOf, open }: Tour) {
+  const [first, ...others] = (await saleAt(server, 'seal', { terms, farmers: await farmers(1, 2, 3) }))
+    .farmers;
+  const { page, pin, see, tap } = await open(first);
+  await addFarmers(page, others);
+  await see('shared-pools', t('lock.handOver'));
+  const phrase = await page.evaluate(() => devPhone.device.newPhrase());
+  await page.evaluate((newcomer) => devPhone.device.saveNewcomer(newcomer), { alias: aliasOf(4), phrase });
+  await page.evaluate((typed) => devPhone.farmer.erase(typed), pin);
+  await see('deleted-one', t('lock.deletedOne.title'));
+  await tap(t('common.done'));
+  await see('who', t('lock.notFinished'));
+  await tap(aliasOf(2));
+  await see('shared-pin', t('lock.enter'));
+  await tap(t('common.back'));
+
+  await tap(aliasOf(4));
+  await see('resume', t('onboarding.resume.intro'));
+  await tap(t('onboarding.resume.newWords'));
+  await see('drop-words', t('onboarding.drop.text'));
+  await tap(t('onboarding.drop.confirm'));
+  await field(page, t('onboarding.name.label')).waitFor();
+  await tap(t('common.back'));
+
+  await tap(t('lock.addFarmer'));
+  await tap(t('onboarding.welcome.restore'));
+  await typePhrase(page, phrase);
+  await see('unknown-words', t('onboarding.unknown.title'));
 }

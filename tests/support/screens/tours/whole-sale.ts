@@ -45,7 +45,7 @@ async function firstLaunch({ open, language, t, aliasOf }: Tour) {
   await see('welcome', t('onboarding.welcome.headline'));
   await tap(t('onboarding.welcome.start'));
   await field(page, t('onboarding.name.label')).fill(aliasOf(1));
-  await see('name', t('onboarding.name.seenBy'));
+  await see('name', t('onboarding.name.hint'));
   await tap(t('common.continue'));
   const phrase = await readPhrase(page);
   await see('words', t('onboarding.words.secret'));

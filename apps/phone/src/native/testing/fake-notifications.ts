@@ -11,6 +11,7 @@ const initial = () => ({
   lastResponse: null as unknown,
   listeners: new Set<Listener>(),
   registersByItself: false,
+  isRegistered: false,
   pushService: (): Promise<string> => Promise.reject(new Error('No "projectId" found.')),
 });
 
@@ -33,13 +34,14 @@ export const requestPermissionsAsync = async () => ({
 });
 export const setAutoServerRegistrationEnabledAsync = async (isOn: boolean) =>
   (system.registersByItself = isOn);
+export const unregisterForNotificationsAsync = async () => (system.isRegistered = false);
 export const cancelAllScheduledNotificationsAsync = async () => (system.scheduled = []);
 export const getLastNotificationResponse = () => system.lastResponse;
 export const clearLastNotificationResponse = () => (system.lastResponse = null);
 
 export async function getExpoPushTokenAsync() {
   const data = await system.pushService();
-  system.registersByItself = true;
+  system.registersByItself = system.isRegistered = true;
   return { data };
 }
 

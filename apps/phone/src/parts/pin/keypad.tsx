@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useT } from '../../hooks';
-import { Directed, Icon, makeStyles, Pressable, size, space, Text, useColors } from '../../ui';
+import { Directed, Icon, makeStyles, Pressable, size, space, Text, useColors, useIsShort } from '../../ui';
 
 interface KeypadProps {
   onDigit(digit: string): void;
@@ -74,11 +74,12 @@ interface KeyProps {
 }
 
 function Key({ face, ...props }: KeyProps): ReactElement {
+  const minHeight = useIsShort() ? size.target : size.row;
   const styles = useStyles();
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [styles.key, styles[face], pressed && styles.pressed]}
+      style={({ pressed }) => [styles.key, { minHeight }, styles[face], pressed && styles.pressed]}
       {...props}
     />
   );
@@ -89,7 +90,6 @@ const useStyles = makeStyles((colors) => ({
   keys: { flexDirection: 'row', gap: space.sm },
   key: {
     flex: 1,
-    minHeight: size.row,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

@@ -20,7 +20,7 @@ export function NewPin({ save }: { save(pin: string): Promise<unknown> }): React
     <PinEntry
       icon="lock"
       prompt={t(first === null ? 'lock.choose' : 'lock.repeat')}
-      hint={t(saving.busy ? 'common.loading' : 'lock.chooseHint')}
+      hint={saving.busy ? t('common.loading') : first === null ? t('lock.chooseHint') : undefined}
       error={differed ? t('lock.differed') : saving.error}
       submitLabel={t('common.continue')}
       busy={saving.busy}

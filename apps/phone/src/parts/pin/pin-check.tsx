@@ -15,7 +15,7 @@ function roundWait(waitMs: number): number {
   return Math.ceil(waitMs / stepMs) * stepMs;
 }
 
-interface PinCheckProps extends Pick<PinEntryProps, 'icon' | 'tone' | 'hint' | 'submitLabel'> {
+interface PinCheckProps extends Pick<PinEntryProps, 'icon' | 'initialOf' | 'tone' | 'hint' | 'submitLabel'> {
   /** Whose PIN it is, if not the current farmer's. */
   farmer?: Farmer;
   /** Any of the farmer's calls that takes the PIN. */
@@ -31,9 +31,11 @@ export function PinCheck({ farmer, check, ...entry }: PinCheckProps): ReactEleme
   const attempt = useAction(check);
   const waitMs = useSyncExternalStore(everyHalfSecond, () => roundWait(lockout().waitMs));
   const triesLeft = useSyncExternalStore(everyHalfSecond, () => lockout().triesLeft);
+  const mustStayOpen = useSyncExternalStore(everyHalfSecond, () => lockout().mustStayOpen);
 
   function fault(): string | null {
-    if (waitMs > 0) return t('lock.wait', { duration: format.duration(waitMs) });
+    if (waitMs > 0)
+      return t(mustStayOpen ? 'lock.waitOpen' : 'lock.wait', { duration: format.duration(waitMs) });
     if (attempt.code === 'wrong_pin') return t('lock.wrong', { count: Math.max(triesLeft, 1) });
     return attempt.code === 'locked_out' ? null : attempt.error;
   }

@@ -2,7 +2,18 @@ import { parsePin, plainText } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { useT } from '../../hooks';
-import { Directed, makeStyles, Medallion, size, space, Text, useIsShort, type IconName } from '../../ui';
+import {
+  Directed,
+  Initial,
+  Inline,
+  makeStyles,
+  Medallion,
+  size,
+  space,
+  Text,
+  useIsShort,
+  type IconName,
+} from '../../ui';
 import { Keypad } from './keypad';
 
 /** One for each digit of the longest PIN. True where the digit may be left out. */
@@ -10,6 +21,8 @@ const SLOTS = [false, false, false, false, true, true];
 
 export interface PinEntryProps {
   icon: IconName;
+  /** The name of the farmer whose PIN it is, where it could be another's. Their initial takes the icon's place. */
+  initialOf?: string;
   tone?: 'action' | 'danger';
   prompt: string;
   hint?: string;
@@ -24,6 +37,7 @@ export interface PinEntryProps {
 export function PinEntry(props: PinEntryProps): ReactElement {
   const {
     icon,
+    initialOf,
     tone = 'action',
     prompt,
     hint,
@@ -53,12 +67,19 @@ export function PinEntry(props: PinEntryProps): ReactElement {
       <View style={styles.display}>
         {!short && (
           <View style={styles.picture}>
-            <Medallion icon={icon} tone={tone} size={112} />
+            {initialOf ? (
+              <Initial name={initialOf} size={96} />
+            ) : (
+              <Medallion icon={icon} tone={tone} size={112} />
+            )}
           </View>
         )}
-        <Text variant="heading" level={2} center>
-          {prompt}
-        </Text>
+        <Inline style={styles.prompt}>
+          {short && initialOf && <Initial name={initialOf} size={32} />}
+          <Text variant="heading" level={2} center style={styles.promptText}>
+            {prompt}
+          </Text>
+        </Inline>
         <Directed dir="ltr" style={styles.slots}>
           {SLOTS.map((optional, index) => (
             <View
@@ -118,6 +139,8 @@ const useStyles = makeStyles((colors) => ({
   optional: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inkSoft },
   filled: { borderStyle: 'solid', borderColor: colors.action, backgroundColor: colors.action },
   input: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
-  picture: { marginBottom: space.sm },
+  prompt: { justifyContent: 'center' },
+  promptText: { flexShrink: 1 },
+  picture: { alignItems: 'center', marginBottom: space.sm },
   remark: { minHeight: size.target, paddingBottom: space.sm },
 }));

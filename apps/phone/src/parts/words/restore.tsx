@@ -8,6 +8,7 @@ import { Button, Field, FieldError, Screen, space, Text, UnsavedDialog, Unspoken
 import { NewPin } from '../pin/new-pin';
 import { afterPaint } from './after-paint';
 import { followPhrase } from './phrase-typing';
+import { UnknownWords } from './unknown-words';
 import { WORD_INPUT } from './word-input';
 
 interface RestoreProps {
@@ -50,6 +51,9 @@ export function Restore({ farmer, intro, onBack, children }: RestoreProps): Reac
   }
 
   const reading = parsePhrase(typed);
+  if (reading.ok && check.code === 'unknown_farmer')
+    return <UnknownWords phrase={reading.value} onBack={check.reset} />;
+
   const typing = followPhrase(typed);
   const fault = tried && !reading.ok ? reading : typing.fault;
   const submit = (): void => (reading.ok ? check.run(reading.value) : setTried(true));

@@ -1,5 +1,6 @@
-export interface StepProps {
-  subtitle?: string;
+import type { ScreenProps } from '../../ui';
+
+export interface StepProps extends Pick<ScreenProps, 'subtitle' | 'banner'> {
   onBack(): void;
   onNext(): void;
 }

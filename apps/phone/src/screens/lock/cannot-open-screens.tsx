@@ -56,7 +56,7 @@ export function ErasedScreen(): ReactElement {
   return (
     <CannotOpen kind="erased" icon="trash">
       <Notice tone="danger" text={wipe.error} />
-      <DeliberateButton label={t('lock.erased.clear')} busy={wipe.busy} onPress={wipe.run} />
+      <DeliberateButton label={t('settings.leavePhone')} busy={wipe.busy} onPress={wipe.run} />
     </CannotOpen>
   );
 }

@@ -1,25 +1,32 @@
 import { useState, type ReactElement } from 'react';
-import { useFarmer, useT } from '../../hooks';
-import { PinCheck } from '../../parts/pin/pin-check';
+import { lockReason, useDevice, useDeviceState, useIsShared, useT } from '../../hooks';
 import { Restore } from '../../parts/words/restore';
-import { Button, Screen } from '../../ui';
-import { StartOver } from './start-over';
+import { FarmersScreen } from './farmers-screen';
+import { PinScreen } from './pin-screen';
+import { LostWords } from './start-over';
 
-export function LockScreen(): ReactElement {
+/** `onAdd` gets the alias of a newcomer who wants to finish, or nothing for a farmer who is new to the phone. */
+export function LockScreen({ onAdd }: { onAdd(newcomer?: string): void }): ReactElement {
   const t = useT();
-  const farmer = useFarmer();
-  const [forgot, setForgot] = useState(false);
-  if (forgot) {
+  const device = useDevice();
+  const shared = useIsShared();
+  const calledIds = lockReason(device).tapped?.farmerIds ?? [];
+  const [chosenId, setChosenId] = useState(calledIds.length === 1 ? calledIds[0] : undefined);
+  const farmerId = useDeviceState(({ currentFarmerId }) => (shared ? chosenId : currentFarmerId) ?? '');
+  const isReadable = useDeviceState(({ farmers }) =>
+    farmers.some(({ profile }) => profile.farmerId === farmerId),
+  );
+  const isDamaged = useDeviceState(({ damagedFarmers }) => farmerId in damagedFarmers);
+  const toList = (): void => setChosenId(undefined);
+
+  if (isReadable)
     return (
-      <Restore farmer={farmer} intro={t('lock.forgotIntro')} onBack={() => setForgot(false)}>
-        <StartOver farmer={farmer} label={t('lock.lostWords')} />
-      </Restore>
+      <PinScreen key={farmerId} farmer={device.farmer(farmerId)} onBack={toList} onAdd={() => onAdd()} />
     );
-  }
+  if (!isDamaged) return <FarmersScreen calledIds={calledIds} onChoose={setChosenId} onAdd={onAdd} />;
   return (
-    <Screen title={t('common.appName')} onBack={null}>
-      <PinCheck icon="lock" submitLabel={t('lock.unlock')} check={(pin) => farmer.unlock(pin)} />
-      <Button variant="text" label={t('lock.forgot')} onPress={() => setForgot(true)} />
-    </Screen>
+    <Restore intro={t('lock.damaged.intro')} onBack={toList}>
+      <LostWords farmerId={farmerId} />
+    </Restore>
   );
 }

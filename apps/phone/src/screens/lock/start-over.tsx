@@ -1,14 +1,14 @@
-import type { Farmer } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { useAction, useDevice, useT } from '../../hooks';
+import { RemoveFarmerDialog } from '../../parts/remove-farmer-dialog';
 import { Button, Dialog, Notice } from '../../ui';
 
-/** The last resort when the app cannot be opened: erases the data, after a warning. It removes `farmer`, or without one wipes the phone. */
-export function StartOver({ label, farmer }: { label: string; farmer?: Farmer }): ReactElement {
+/** The last resort when nobody's data can be opened: wipes the phone, after a warning. */
+export function StartOver({ label }: { label: string }): ReactElement {
   const t = useT();
   const device = useDevice();
   const [asking, setAsking] = useState(false);
-  const wipe = useAction(() => (farmer ? device.removeFarmer(farmer.farmerId) : device.startOver()));
+  const wipe = useAction(() => device.startOver());
   return (
     <>
       <Button variant="text" label={label} onPress={() => setAsking(true)} />
@@ -17,17 +17,24 @@ export function StartOver({ label, farmer }: { label: string; farmer?: Farmer })
         title={t('lock.startOver.title')}
         text={t('lock.startOver.text')}
         deliberate
-        confirm={{
-          label: t('lock.startOver.confirm'),
-          icon: 'trash',
-          busy: wipe.busy,
-          onPress: wipe.run,
-        }}
+        confirm={{ label: t('lock.startOver.confirm'), icon: 'trash', busy: wipe.busy, onPress: wipe.run }}
         onClose={() => setAsking(false)}
       >
         <Notice tone="caution" text={t('lock.startOver.warning')} />
         <Notice tone="danger" text={wipe.error} />
       </Dialog>
+    </>
+  );
+}
+
+/** The last resort for one farmer, who has neither PIN nor words. */
+export function LostWords({ farmerId }: { farmerId: string }): ReactElement {
+  const t = useT();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button variant="text" label={t('lock.lostWords')} onPress={() => setAsking(true)} />
+      {asking && <RemoveFarmerDialog farmerId={farmerId} onClose={() => setAsking(false)} />}
     </>
   );
 }

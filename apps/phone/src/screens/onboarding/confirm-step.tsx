@@ -1,4 +1,4 @@
-import { foldLetters, PHRASE_WORDS, plainText } from '@crop-pool/core';
+import { isWordAt, PHRASE_WORDS } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useSecretScreen, useT } from '../../hooks';
@@ -13,8 +13,6 @@ export function pickPositions(): number[] {
   return [0, 1, 2].map((third) => third * THIRD + Math.floor(Math.random() * THIRD));
 }
 
-const lettersOf = (typed: string): string => foldLetters(plainText(typed)).replace(/\P{L}/gu, '');
-
 interface ConfirmStepProps extends StepProps {
   phrase: string;
   positions: number[];
@@ -22,7 +20,6 @@ interface ConfirmStepProps extends StepProps {
 
 export function ConfirmStep({ phrase, positions, onNext, ...screen }: ConfirmStepProps): ReactElement {
   const t = useT();
-  const words = phrase.split(' ');
   const { control, handleSubmit, setFocus } = useForm({ defaultValues: { typed: positions.map(() => '') } });
   const submit = (): void => void handleSubmit(onNext)();
   useSecretScreen();
@@ -38,7 +35,7 @@ export function ConfirmStep({ phrase, positions, onNext, ...screen }: ConfirmSte
           key={position}
           control={control}
           name={`typed.${index}`}
-          rules={{ validate: (typed) => lettersOf(typed) === words[position] }}
+          rules={{ validate: (typed) => isWordAt(typed, phrase, position) }}
           render={({ field, fieldState }) => (
             <Field
               {...WORD_INPUT}

@@ -1,19 +1,23 @@
+import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useT } from '../../hooks';
 import { Button, Column, HarvestPicture, IconButton, Row, Screen, Text } from '../../ui';
 
-export function WelcomeScreen({
-  onChoose,
-}: {
-  onChoose(page: 'language' | 'name' | 'restore'): void;
-}): ReactElement {
+interface WelcomeScreenProps {
+  onBack: (() => void) | null;
+  onChoose(page: 'language' | 'new' | 'restore'): void;
+}
+
+export function WelcomeScreen({ onBack, onChoose }: WelcomeScreenProps): ReactElement {
   const t = useT();
+  // Whoever sent an invitation has said what the app is for.
+  const isInvited = usePathname() === '/join';
   return (
     <Screen
       title={t('onboarding.welcome.title')}
       subtitle={t('common.appName')}
-      onBack={null}
+      onBack={onBack}
       tools={
         <IconButton
           icon="globe"
@@ -24,7 +28,7 @@ export function WelcomeScreen({
       }
       action={
         <>
-          <Button label={t('onboarding.welcome.start')} onPress={() => onChoose('name')} />
+          <Button label={t('onboarding.welcome.start')} onPress={() => onChoose('new')} />
           <Button
             variant="text"
             icon="key"
@@ -39,11 +43,13 @@ export function WelcomeScreen({
         <Text variant="title" level={2} center>
           {t('onboarding.welcome.headline')}
         </Text>
-        <View>
-          <Row icon="sack" label={t('onboarding.welcome.pool')} />
-          <Row icon="tag" label={t('onboarding.welcome.bid')} />
-          <Row icon="coins" label={t('onboarding.welcome.share')} />
-        </View>
+        {!isInvited && (
+          <View>
+            <Row icon="sack" label={t('onboarding.welcome.pool')} />
+            <Row icon="tag" label={t('onboarding.welcome.bid')} />
+            <Row icon="coins" label={t('onboarding.welcome.share')} />
+          </View>
+        )}
       </Column>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { poolsInOrder, type PoolState } from '@crop-pool/client';
 import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAction, useFarmer, useFarmerState, useOpenPool, useT } from '../../hooks';
+import { useAction, useFarmer, useFarmerState, useIsShared, useOpenPool, useT } from '../../hooks';
 import { EntryForCodeBar } from '../../parts/entry/entry-for-code';
 import { AwaitingPools } from '../../parts/pool/awaiting-pools';
 import { RemindersOffer } from '../../parts/reminders-switch';
@@ -38,6 +38,7 @@ export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
   const t = useT();
   const alias = useFarmerState(({ profile }) => profile.alias);
   const pools = useFarmerState((state) => poolsInOrder(state.pools));
+  const shared = useIsShared();
   const empty = pools.length === 0;
   const join = { label: t('pools.join'), onPress: () => router.navigate('/join') };
   const create = { label: t('pools.create'), onPress: () => router.navigate('/create') };
@@ -46,7 +47,7 @@ export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
     <Screen
       aside={aside}
       title={t('pools.title')}
-      subtitle={alias}
+      subtitle={shared ? undefined : alias}
       onBack={null}
       tools={
         <IconButton

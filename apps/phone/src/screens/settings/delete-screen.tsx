@@ -1,4 +1,4 @@
-import { currentDeadlineMs, waitingActions } from '@crop-pool/client';
+import { currentDeadlineMs, unsentWork } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { useFarmer, useFarmerState, useT } from '../../hooks';
 import { PinCheck } from '../../parts/pin/pin-check';
@@ -8,10 +8,10 @@ export function DeleteScreen(): ReactElement {
   const t = useT();
   const farmer = useFarmer();
   const [decided, setDecided] = useState(false);
-  const { unsent, running, offline } = useFarmerState(({ outbox, pools, link }) => ({
-    unsent: waitingActions(outbox).length,
-    running: Object.values(pools).filter(currentDeadlineMs).length,
-    offline: link === 'offline',
+  const { unsent, running, offline } = useFarmerState((state) => ({
+    unsent: unsentWork(state).length,
+    running: Object.values(state.pools).filter(currentDeadlineMs).length,
+    offline: state.link === 'offline',
   }));
 
   if (decided) {

@@ -1,9 +1,10 @@
 import { LANGUAGE_NAMES } from '@crop-pool/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useDevice, useFarmerState, useLanguage, useT } from '../../hooks';
+import { useState, type ReactElement } from 'react';
+import { lockFor, useDevice, useFarmerState, useIsShared, useLanguage, useT } from '../../hooks';
 import { ShareLogRow } from '../../parts/error-log';
 import { RemindersSwitch } from '../../parts/reminders-switch';
+import { RemoveFarmerDialog } from '../../parts/remove-farmer-dialog';
 import { Button, Row, Screen, Section } from '../../ui';
 
 const open = (path: string) => (): void => router.navigate(path);
@@ -12,9 +13,11 @@ export function SettingsScreen(): ReactElement {
   const t = useT();
   const device = useDevice();
   const language = useLanguage();
-  const alias = useFarmerState(({ profile }) => profile.alias);
+  const { farmerId, alias } = useFarmerState(({ profile }) => profile);
+  const shared = useIsShared();
+  const [leaving, setLeaving] = useState(false);
   return (
-    <Screen title={t('settings.title')} subtitle={alias}>
+    <Screen title={t('settings.title')} subtitle={shared ? undefined : alias}>
       <Section title={t('settings.thisPhone')}>
         <Row
           icon="globe"
@@ -23,6 +26,11 @@ export function SettingsScreen(): ReactElement {
           onPress={open('/settings/language')}
         />
         <RemindersSwitch />
+        <Row
+          icon="addPerson"
+          label={t('lock.addFarmer')}
+          onPress={() => lockFor(device, { addsFarmer: true })}
+        />
         <Row icon="pencil" label={t('outbox.title')} onPress={open('/outbox')} />
         <ShareLogRow />
       </Section>
@@ -30,6 +38,7 @@ export function SettingsScreen(): ReactElement {
         <Row icon="key" label={t('settings.showWords')} onPress={open('/settings/words')} />
         <Row icon="lock" label={t('settings.changePin')} onPress={open('/settings/pin')} />
         <Row icon="block" label={t('settings.blocked.title')} onPress={open('/settings/blocked')} />
+        {shared && <Row icon="leave" label={t('settings.leavePhone')} onPress={() => setLeaving(true)} />}
         <Row
           icon="trash"
           tone="danger"
@@ -37,7 +46,10 @@ export function SettingsScreen(): ReactElement {
           onPress={open('/settings/delete')}
         />
       </Section>
-      <Button variant="outline" icon="lock" label={t('settings.lockNow')} onPress={() => device.lock()} />
+      {!shared && (
+        <Button variant="outline" icon="lock" label={t('settings.lockNow')} onPress={device.lock} />
+      )}
+      {leaving && <RemoveFarmerDialog farmerId={farmerId} onClose={() => setLeaving(false)} />}
     </Screen>
   );
 }

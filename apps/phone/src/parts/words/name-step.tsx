@@ -1,19 +1,24 @@
+import { nameKey } from '@crop-pool/client';
 import { fields } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useT } from '../../hooks';
+import { useDeviceState, useT } from '../../hooks';
 import { textFault } from '../../i18n';
-import type { StepProps } from '../../parts/words/step';
-import { Button, Field, Notice, Screen } from '../../ui';
+import { Button, Field, Screen } from '../../ui';
+import type { StepProps } from './step';
 
 interface NameStepProps extends StepProps {
   alias: string;
   onChange(alias: string): void;
+  error?: string | null;
 }
 
-export function NameStep({ alias, onChange, onNext, ...screen }: NameStepProps): ReactElement {
+export function NameStep({ alias, onChange, onNext, error, ...screen }: NameStepProps): ReactElement {
   const t = useT();
   const [tried, setTried] = useState(false);
-  const fault = textFault(t, fields.alias, alias);
+  const isTaken = useDeviceState(({ farmers }) =>
+    farmers.some(({ profile }) => nameKey(profile.alias) === nameKey(alias)),
+  );
+  const fault = textFault(t, fields.alias, alias) ?? (isTaken ? t('onboarding.name.taken') : null);
   const submit = (): void => (fault ? setTried(true) : onNext());
   return (
     <Screen
@@ -24,7 +29,7 @@ export function NameStep({ alias, onChange, onNext, ...screen }: NameStepProps):
       <Field
         label={t('onboarding.name.label')}
         hint={t('onboarding.name.hint')}
-        error={tried ? fault : null}
+        error={(tried ? fault : null) ?? error}
         figure
         autoFocus
         autoCapitalize="words"
@@ -34,7 +39,6 @@ export function NameStep({ alias, onChange, onNext, ...screen }: NameStepProps):
         onChangeText={onChange}
         onSubmitEditing={submit}
       />
-      <Notice icon="people" text={t('onboarding.name.seenBy')} />
     </Screen>
   );
 }

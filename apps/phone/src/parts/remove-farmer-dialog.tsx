@@ -1,0 +1,42 @@
+import { currentDeadlineMs, unsentWork, type FarmerState } from '@crop-pool/client';
+import type { ReactElement } from 'react';
+import { useAction, useDevice, useDeviceState, useNameOnPhone, useT } from '../hooks';
+import { Dialog, Notice, Text } from '../ui';
+
+/** A farmer whose vault is damaged has no state, and may have unsent work all the same. */
+function worstLoss(farmer: FarmerState | undefined): 'unknown' | 'unsent' | 'running' | null {
+  if (!farmer) return 'unknown';
+  if (unsentWork(farmer).length > 0) return 'unsent';
+  return Object.values(farmer.pools).some(currentDeadlineMs) ? 'running' : null;
+}
+
+/** Anyone who holds the phone can reach this, so it names the farmer and leads with what they would lose. */
+export function RemoveFarmerDialog({
+  farmerId,
+  onClose,
+}: {
+  farmerId: string;
+  onClose(): void;
+}): ReactElement {
+  const t = useT();
+  const device = useDevice();
+  const damagedAlias = useDeviceState(({ damagedFarmers }) => damagedFarmers[farmerId]);
+  const alias = useNameOnPhone(farmerId) || (damagedAlias ?? t('lock.damaged.noName'));
+  const loss = useDeviceState(({ farmers }) =>
+    worstLoss(farmers.find(({ profile }) => profile.farmerId === farmerId)),
+  );
+  const remove = useAction(() => device.removeFarmer(farmerId));
+  return (
+    <Dialog
+      open
+      title={t('lock.remove.title', { alias })}
+      deliberate
+      confirm={{ label: t('lock.remove.confirm'), icon: 'trash', busy: remove.busy, onPress: remove.run }}
+      onClose={onClose}
+    >
+      <Notice tone="danger" text={remove.error} />
+      <Notice tone="caution" text={loss && t(`lock.remove.loss.${loss}`, { alias })} />
+      <Text>{t('lock.remove.wayBack')}</Text>
+    </Dialog>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDevice, useFarmer, useNameOnPhone, useT } from '../hooks';
+import { Icon, Initial, makeStyles, Pressable, size, space, Text } from '../ui';
+
+/** Tops every cover of a shared phone: whose turn it is, and the way to end it. */
+export function TurnBar(): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const device = useDevice();
+  const name = useNameOnPhone(useFarmer().farmerId);
+  return (
+    <View style={styles.bar}>
+      <Initial name={name} size={30} />
+      <Text variant="strong" color="onCover" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+        {name}
+      </Text>
+      <Pressable
+        role="button"
+        label={t('lock.handOver')}
+        onPress={device.lock}
+        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      >
+        <Icon name="swap" size={20} color="onCover" />
+        <Text variant="label" color="onCover" spoken={null}>
+          {t('lock.handOver')}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}
+
+/** Keeps the cover of a tablet's side list level with the one beside it. */
+export function EmptyTurnBar(): ReactElement {
+  return <View style={useStyles().bar} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    height: size.target,
+    paddingStart: space.lg,
+    backgroundColor: colors.coverPressed,
+  },
+  name: { flex: 1 },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: space.sm,
+    paddingStart: space.sm,
+    paddingEnd: space.lg,
+  },
+  pressed: { backgroundColor: colors.cover },
+}));
