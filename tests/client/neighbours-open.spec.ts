@@ -1,3 +1,4 @@
+import { dueReminders } from '@crop-pool/client';
 import { OWNER_FIRST_MS, SECOND_MS } from '@crop-pool/core';
 import { expect, PIN, test, type Phone } from './phones';
 
@@ -53,6 +54,11 @@ for (const where of ['in front', 'in the background']) {
     await (await phone.createIdentity('Not in this pool')).settle();
     const absentKg = async () => (await server.rows('select qty_kg from entries where seat = 1'))[0].qty_kg;
     expect([await absentKg(), phone.requests(/\/copies/)]).toEqual([null, []]);
+    await phone.device.setNotifications(true, null);
+    expect(dueReminders(phone.state(), server.clock.nowMs())[0]).toMatchObject({
+      kind: 'reveal_for',
+      poolId,
+    });
 
     await server.jumpTo(server.clock.nowMs() + OWNER_FIRST_MS);
     if (where === 'in front') phone.clock.advance(OWNER_FIRST_MS + 5 * SECOND_MS);

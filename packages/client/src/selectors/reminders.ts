@@ -19,8 +19,11 @@ import { unansweredProposals } from './proposals';
 export interface DueReminder {
   farmerId: string;
   poolId: string;
-  /** `unsent`: the step is done on this phone, which needs a connection to hand it in. */
-  kind: OwedStep | 'unsent';
+  /**
+   * - `unsent`: the step is done on this phone, which needs a connection to hand it in.
+   * - `reveal_for`: this phone holds the opening of a neighbour's entry.
+   */
+  kind: OwedStep | 'unsent' | 'reveal_for';
   /** In server time. */
   atMs: number;
   deadlineMs: number;
@@ -64,6 +67,8 @@ function remindersOf(
     remind('decide', closesAtMs, PROPOSAL_LEADS_MS);
   }
   if (!isOpenStage(stage)) return reminders;
+
+  if (pool.view?.entriesToOpen?.seats.length) remind('reveal_for', deadlinesMs.reveal);
 
   const unsent = waitingActions(outbox, pool.id);
   if (isOwed(step)) remind(step, deadlinesMs[stage]);

@@ -9,7 +9,7 @@ import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { entryOf, EntryRows } from '../../parts/pool/entry-rows';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute, Unavailable } from '../../parts/pool/pool-route';
-import { Button, Headline, Notice, Stamp } from '../../ui';
+import { Button, Column, Headline, Notice, Stamp } from '../../ui';
 import { Restoring } from './restoring';
 
 export const RevealScreen = poolRoute(function RevealPage({ pool, outbox }) {
@@ -66,7 +66,7 @@ function Verdict({ status }: { status: Exclude<EntryStatus, 'sealed'> }): ReactE
   const t = useT();
   const verified = status === 'revealed';
   return (
-    <View>
+    <Column gap="sm">
       <Headline
         icon={verified ? 'unlock' : 'eye'}
         title={t(`pool.steps.${verified ? 'revealed' : 'watching'}.title`)}
@@ -75,6 +75,6 @@ function Verdict({ status }: { status: Exclude<EntryStatus, 'sealed'> }): ReactE
       {(verified || status === 'rejected') && (
         <Stamp large kind={verified ? 'recorded' : 'refused'} label={t(`pool.stamps.${status}`)} />
       )}
-    </View>
+    </Column>
   );
 }

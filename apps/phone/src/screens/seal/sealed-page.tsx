@@ -9,7 +9,7 @@ import { entryOf } from '../../parts/pool/entry-rows';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import type { PoolProps } from '../../parts/pool/pool-route';
 import { RemindMe } from '../../parts/reminders-switch';
-import { Fold, Headline, Notice, Row, Stamp, Toggle } from '../../ui';
+import { Column, Fold, Headline, Notice, Row, Stamp, Toggle } from '../../ui';
 
 interface SealedPageProps extends PoolProps {
   entry: OwnEntry;
@@ -33,14 +33,14 @@ export function SealedPage({ pool, outbox, entry, onChange }: SealedPageProps): 
       action={<BackToPool poolId={pool.id} />}
     >
       {entry.photoStored ? (
-        <View>
+        <Column gap="sm">
           <Headline
             icon="lock"
             title={t('pool.steps.sealed.title')}
             text={summary ?? t('pool.steps.restoring.text')}
           />
           <Stamp large label={t('pool.stamps.sealed')} />
-        </View>
+        </Column>
       ) : (
         <Headline icon="send" title={t(`pool.steps.${unsent}.title`)} text={t(`pool.steps.${unsent}.text`)} />
       )}
