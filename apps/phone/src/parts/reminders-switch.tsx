@@ -1,7 +1,7 @@
 import { currentDeadlineMs } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useDevice, useDeviceState, useFarmerState, usePorts, useT } from '../hooks';
+import { useAction, useDevice, useDeviceState, useFarmerState, useIsShared, usePorts, useT } from '../hooks';
 import { turnOn } from '../notifications/use-notifications';
 import { Button, Notice, space, Toggle } from '../ui';
 
@@ -9,6 +9,7 @@ export function RemindersSwitch({ brief }: { brief?: boolean }): ReactElement {
   const t = useT();
   const ports = usePorts();
   const on = useDeviceState(({ preferences }) => preferences.notifications);
+  const note = t(useIsShared() ? 'reminders.sharedNote' : 'reminders.switchNote');
   const [denied, setDenied] = useState(false);
   const change = useAction(async (wanted: boolean) => {
     if (wanted) setDenied(!(await turnOn(ports, t('reminders.channel'))));
@@ -20,7 +21,7 @@ export function RemindersSwitch({ brief }: { brief?: boolean }): ReactElement {
       <Toggle
         icon="bell"
         label={t(brief ? 'reminders.remindMe' : 'reminders.switch')}
-        note={brief ? undefined : t('reminders.switchNote')}
+        note={brief ? undefined : note}
         value={on}
         onChange={change.run}
       />

@@ -11,7 +11,7 @@ export function TurnBar(): ReactElement {
   const name = useNameOnPhone(useFarmer().farmerId);
   return (
     <View style={styles.bar}>
-      <Initial name={name} size={30} />
+      <Initial name={name} size={30} onCover />
       <Text variant="strong" color="onCover" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
         {name}
       </Text>

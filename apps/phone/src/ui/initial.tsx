@@ -9,13 +9,14 @@ interface InitialProps {
   /** The alias alone, with no "(you)" added. Null for a farmer who has deleted their data. */
   name: string | null;
   size?: number;
+  onCover?: boolean;
 }
 
 /** A person's first letter on a disc of their own colour. It is a picture, so show the name beside it. */
-export function Initial({ name, size = 40 }: InitialProps): ReactElement {
+export function Initial({ name, size = 40, onCover }: InitialProps): ReactElement {
   const colors = useColors();
   const { letter, hue } = initialLook(name ?? '');
-  const [ground, color] = useScheme() === 'dark' ? [hue.pale, hue.deep] : [hue.deep, hue.pale];
+  const [ground, color] = useScheme() === 'dark' || onCover ? [hue.pale, hue.deep] : [hue.deep, hue.pale];
   const backgroundColor = letter ? ground : colors.tint;
   return (
     <View

@@ -19,6 +19,8 @@ export interface RowProps {
   /** A stamp, or on a row that cannot be pressed, a button. */
   end?: ReactNode;
   tone?: 'danger';
+  /** Sets the label in bold. */
+  strong?: boolean;
   onPress?(): void;
   /** Set by `Fold`, whose row opens in place. */
   expanded?: boolean;
@@ -36,6 +38,7 @@ export function Row({
   value,
   end,
   tone,
+  strong,
   onPress,
   expanded,
   children,
@@ -53,7 +56,7 @@ export function Row({
       <View style={styles.body}>
         <View style={[styles.line, Boolean(value) && styles.fromStart]}>
           <View style={words}>
-            <Text variant={expanded ? 'strong' : 'body'} color={tone}>
+            <Text variant={strong || expanded ? 'strong' : 'body'} color={tone}>
               {label}
             </Text>
             {note ? <Text variant="note">{note}</Text> : null}

@@ -76,6 +76,7 @@ function Person({ name, mark, onPress }: PersonProps): ReactElement {
   const t = useT();
   return (
     <Row
+      strong
       start={<Initial name={name} size={48} />}
       label={name ?? t('lock.damaged.noName')}
       note={mark?.note}

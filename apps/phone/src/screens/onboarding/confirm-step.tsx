@@ -20,7 +20,9 @@ interface ConfirmStepProps extends StepProps {
 
 export function ConfirmStep({ phrase, positions, onNext, ...screen }: ConfirmStepProps): ReactElement {
   const t = useT();
-  const { control, handleSubmit, setFocus } = useForm({ defaultValues: { typed: positions.map(() => '') } });
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    defaultValues: { typed: positions.map(() => '') },
+  });
   const submit = (): void => void handleSubmit(onNext)();
   useSecretScreen();
   return (
@@ -51,7 +53,9 @@ export function ConfirmStep({ phrase, positions, onNext, ...screen }: ConfirmSte
           )}
         />
       ))}
-      <Button variant="text" icon="eye" label={t('onboarding.confirm.showAgain')} onPress={screen.onBack} />
+      {formState.isSubmitted && (
+        <Button variant="text" icon="eye" label={t('onboarding.confirm.showAgain')} onPress={screen.onBack} />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { nameKey } from '@crop-pool/client';
 import { fields } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useAction, useDevice, useT } from '../../hooks';
+import { useAction, useDevice, useIsShared, useT } from '../../hooks';
 import { NewPin } from '../../parts/pin/new-pin';
 import { afterPaint } from '../../parts/words/after-paint';
 import { NameStep } from '../../parts/words/name-step';
@@ -18,6 +18,7 @@ const STEPS = ['name', 'words', 'confirm', 'pin'] as const;
 export function NewFarmer({ newcomer, onBack }: { newcomer?: string; onBack(): void }): ReactElement {
   const t = useT();
   const device = useDevice();
+  const shared = useIsShared();
   const [page, setPage] = useState<'resume' | (typeof STEPS)[number]>(newcomer ? 'resume' : 'name');
   const [typedAlias, setTypedAlias] = useState(newcomer ?? '');
   /** The newcomer that the device holds. The phrase is empty until it has been shown. */
@@ -51,7 +52,7 @@ export function NewFarmer({ newcomer, onBack }: { newcomer?: string; onBack(): v
 
   const leave = (): void => (phrase ? setDropping(true) : onBack());
   const step = (index: number): StepProps => ({
-    subtitle: index > 0 ? alias : undefined,
+    subtitle: shared && index > 0 ? alias : undefined,
     banner: <StepMarks step={index + 1} steps={STEPS.length} />,
     onBack: () => setPage(STEPS[index - 1] ?? 'name'),
     onNext: () => setPage(STEPS[index + 1] ?? 'pin'),
@@ -78,7 +79,12 @@ export function NewFarmer({ newcomer, onBack }: { newcomer?: string; onBack(): v
         />
       )}
       {page === 'words' && (
-        <WordsScreen {...step(1)} phrase={phrase} nextLabel={t('onboarding.words.written')} />
+        <WordsScreen
+          {...step(1)}
+          subtitle={alias}
+          phrase={phrase}
+          nextLabel={t('onboarding.words.written')}
+        />
       )}
       {page === 'confirm' && <ConfirmStep {...step(2)} phrase={phrase} positions={positions} />}
       {page === 'pin' && (
