@@ -175,3 +175,17 @@ test('one member cannot fill the others’ phones with proposals', async ({ serv
   await backBy(sale, [2, 1], removal(7));
   expect((await sale.view()).proposals[0]).toEqual({ proposal: removal(7), heads: 2, mine: true });
 });
+
+test('a member who is out of the sale has no say, and sees neither proposals nor an agreed payout', async ({
+  server,
+}) => {
+  const sale = await saleAt(server, 'bidding');
+  const { poolId } = sale;
+  const watcher = sale.farmers[2]!;
+  await watcher.do('withdrawEntry', { poolId, entryId: watcher.openings.get(poolId)!.entryId });
+  await sale.advanceTo('delivery');
+  await backBy(sale, [1, 2], payout(70_000n));
+  await backBy(sale, [1], payout(80_000n));
+  expect(await watcher.view(poolId)).toMatchObject({ proposals: [], decisions: [] });
+  await expect(watcher.back(poolId, payout(80_000n))).rejects.toThrow('not_taking_part');
+});
