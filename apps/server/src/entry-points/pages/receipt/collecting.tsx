@@ -41,7 +41,7 @@ export function Collecting({ lot, bid, handover }: BidProps & { handover: Handov
       {!isFinal && <NextSteps lot={lot} bid={bid} />}
       <section class="plate">
         <h2>{t('pages.receipt.handover')}</h2>
-        <Code id="handover-code" code={handover.code} group={3} />
+        <Code id="handover-code" code={handover.code} />
         <p class="note">{t('pages.receipt.handoverNote')}</p>
       </section>
       <div id="delivered">

@@ -1,3 +1,4 @@
+import { codeGroups } from '@crop-pool/core';
 import type { ComponentChildren, VNode } from 'preact';
 import { Icon, Medallion, type IconName } from './icon';
 
@@ -75,11 +76,11 @@ export function Stamp({ kind, icon, children }: StampLook & { children: string }
 }
 
 /** Spaced in groups for the eye, yet copied as one word. */
-export function Code({ id, code, group }: { id: string; code: string; group: number }): VNode {
+export function Code({ id, code, group }: { id: string; code: string; group?: number }): VNode {
   return (
     <code id={id} dir="ltr">
-      {Array.from({ length: Math.ceil(code.length / group) }, (_, at) => (
-        <span>{code.slice(at * group, (at + 1) * group)}</span>
+      {codeGroups(code, group).map((part) => (
+        <span>{part}</span>
       ))}
     </code>
   );

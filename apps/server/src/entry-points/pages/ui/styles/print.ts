@@ -10,6 +10,8 @@ export const PRINT = /* CSS */ `
     .stack > * + * { margin-top: 12px; break-inside: avoid; }
     .tight > * + * { margin-top: 6px; }
     .row, .token code { min-height: 0; padding: 4px 0; }
+    .row small, .row p, .line small { display: inline-block; margin-inline-start: 8px; }
+    .stamp { padding: 2px 12px; }
     .bar { outline: 1px solid; }
   }
 `;
