@@ -174,7 +174,9 @@ async function deliver(
 
   await buyer.openReceipt();
   await visit(buyer.page, 'buyer-accepted');
-  await expect(page.getByRole('main')).toContainText(await buyer.handoverCode.innerText());
+  await expect(page.getByRole('main')).toContainText(
+    (await buyer.handoverCode.locator('span').allInnerTexts()).join(' '),
+  );
   await tap(t('delivery.neighbours.next', { alias: aliasOf(2) }));
   await see('confirm-weight', t('delivery.neighbours.other'));
   await tap(t('delivery.neighbours.tapYes'));

@@ -1,4 +1,4 @@
-import { isOwed, saleStep, stageOf } from '@crop-pool/client';
+import { mayBeInDelivery, isOwed, saleStep, stageOf } from '@crop-pool/client';
 import { isBefore } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useRef } from 'react';
@@ -74,6 +74,14 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       <UnreceivedActions outbox={outbox} />
       <OpeningNotice pool={pool} outbox={outbox} />
       <OpenForNeighbourNotice pool={pool} />
+      {mayBeInDelivery(pool, nowMs) && (
+        <Button
+          variant="outline"
+          icon="scale"
+          label={t('delivery.mine.record')}
+          onPress={() => openPage(id, 'delivery')}
+        />
+      )}
       {isStuck && anotherBuyer}
       {view ? (
         <>
