@@ -141,6 +141,7 @@ export const EFFECTS: { [Name in PoolCommand]: (context: CommandContext<Name>) =
   withdrawEntry() {},
   phonedBid() {},
   allocate() {},
+  markReceived() {},
   notify() {},
   erase({ model, me }) {
     const { stage, blocks, grades } = model.facts;

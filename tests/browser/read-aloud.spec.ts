@@ -48,7 +48,7 @@ test('grading, bids, delivery and payday are read aloud as they stand', async ({
 
   await sale.deliver(0);
   await openPage(page, 'payday');
-  await hear(/You keep\. KES 250\.00\..* Farmer 2\. KES 750\.00\./);
+  await hear(/You keep\. KES 250\.00\..* Farmer 2\. 300 kg\. KES 750\.00\./);
 });
 
 test('the twelve words, typed words and a PIN are never read aloud', async ({ openPhone }) => {

@@ -21,7 +21,9 @@ for (const [name, place] of Object.entries(PLACES)) {
       ({ seat }) => seat === 1,
     )!;
 
+    await me.tap(t('payday.papers'));
     await me.tap(t('payday.statement.pdf'));
+    await me.tap(t('common.close'));
     await expect
       .poll(async () => (await me.shared()).html)
       .toContain(`<html lang="${language}" dir="${directionOf(language)}">`);

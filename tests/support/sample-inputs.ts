@@ -34,6 +34,7 @@ export function sampleInputs(
     lateWeight: { poolId, deliveredKg: 1 },
     lateConfirm: { poolId, seat: 2, deliveredKg: 2, typed: true },
     allocate: { poolId },
+    markReceived: { poolId, receivedMinor: null },
     withdrawEntry: { poolId, entryId },
     back: {
       poolId,

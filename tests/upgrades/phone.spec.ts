@@ -1,3 +1,4 @@
+import { payoutSheet } from '@crop-pool/core';
 import { expectPaidExactly, finishSale } from './finish-sale';
 import { expectReadableByRelease } from './released-api';
 import { stored } from './stored-data';
@@ -56,7 +57,7 @@ test('with no signal the phone unlocks with its PIN, and shows its pools, queue,
   );
 
   await phone.farmer.sync();
-  const sheet = await phone.farmer.payout(idOf('settled'));
+  const sheet = payoutSheet(phone.pool(idOf('settled')).view!)!;
   expect(sheet.rows.map((row) => String(row.totalMinor)).sort()).toEqual(
     pools.settled!.sellers.map((seller) => seller.totalMinor).sort(),
   );

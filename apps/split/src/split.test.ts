@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { namelessRowsLine } from '@crop-pool/core';
+import { namelessRowsLine, payoutSheet } from '@crop-pool/core';
 import { SamplePool } from '../../../packages/core/src/testing/sample-pool';
 import { allocationVectors } from '../../../packages/core/src/testing/vectors';
 import { splitLine } from './split-line';
@@ -87,18 +87,23 @@ test('an endless line is refused, and the next is still split', async () => {
   });
 });
 
-test("the app's nameless rows give the totals on its payout sheet", () => {
-  const pool = Object.assign(new SamplePool(), { stage: 'delivery' });
-  for (const entry of pool.entries) entry.status = 'revealed';
+test("the app's nameless rows give the amounts on its payout sheet, with an agreed payout too", () => {
+  const pool = SamplePool.sold();
   pool.confirm(2, 0);
-  const payout = pool.payout();
-  expect(JSON.parse(splitLine(namelessRowsLine(payout))).shares).toMatchObject(
-    payout.rows.map((row, at) => ({
+  pool.agree({ kind: 'payout', receivedMinor: 70_070n, transportMinor: 65_000n, cashUnitMinor: 500n });
+  const sheet = payoutSheet(pool.view())!;
+  expect(JSON.parse(splitLine(namelessRowsLine(sheet)))).toMatchObject({
+    shares: sheet.rows.map(({ ofBid }, at) => ({
       id: `${at + 1}`,
-      transport: `${row.transportMinor}`,
-      total: `${row.totalMinor}`,
+      transport: `${ofBid.transport.amountMinor}`,
+      total: `${ofBid.totalMinor}`,
     })),
-  );
+    agreedPayout: {
+      shares: sheet.rows.map((row, at) => ({ id: `${at + 1}`, toPay: `${row.toPayMinor}` })),
+      uncoveredTransport: '1937',
+      leftOver: '7',
+    },
+  });
 });
 
 test('an amount may be a JSON number while that is exact', () => {

@@ -12,6 +12,7 @@ export * from './selectors/entries';
 export * from './selectors/grading';
 export * from './selectors/next-step';
 export * from './selectors/phone-reminders';
+export * from './selectors/payout';
 export * from './selectors/pool';
 export * from './selectors/proposals';
 export * from './selectors/reminders';

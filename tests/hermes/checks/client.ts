@@ -1,5 +1,12 @@
 import { createDevice, type DevicePorts } from '@crop-pool/client';
-import { commit, entrySalt, identityFromPhrase, SERVER_TIME_HEADER, signInMessage } from '@crop-pool/core';
+import {
+  payoutSheet,
+  commit,
+  entrySalt,
+  identityFromPhrase,
+  SERVER_TIME_HEADER,
+  signInMessage,
+} from '@crop-pool/core';
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { hexToBytes } from '@noble/hashes/utils.js';
 import { expect } from 'chai';
@@ -76,7 +83,9 @@ export const clientChecks = {
     expect(state.pools[pools.settled.id]!.view!.myShare!.totalMinor).to.equal(
       BigInt(pools.settled.sellers[0]!.totalMinor),
     );
-    expect((await farmer.payout(pools.settled.id)).bidMinor).to.equal(BigInt(pools.settled.bidMinor));
+    expect(
+      payoutSheet(state.pools[pools.settled.id]!.view!)!.rows.reduce((sum, row) => sum + row.totalMinor, 0n),
+    ).to.equal(BigInt(pools.settled.bidMinor));
     const standing = (actions: { requestId: string }[]) =>
       actions.map(({ requestId }) => requestId).filter((id) => id !== storedPhone.overruled);
     expect(standing(state.outbox)).to.eql(standing(JSON.parse(storedPhone.storage.outbox).actions));

@@ -1,7 +1,7 @@
 import { parseMoney, type MoneyTerms, type Scenario } from '@crop-pool/core';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { dialog, openPage, shown } from './in-pool';
-import { button, field, title } from './words';
+import { button, field } from './words';
 
 /** A bid, by its buyer's label. */
 export const bidRow = (page: Page, label: string) =>
@@ -64,11 +64,11 @@ export async function readShare(
     return reading.value;
   };
   return {
-    keptMinor: await amountAfter(title(page, t('share.kept'))),
+    keptMinor: await amountAfter(page.getByRole('main').getByRole('heading', { level: 2 })),
     coreMinor: await amountAfter(shown(page, t('share.parts.core.name'))),
     premiumMinor: await amountAfter(shown(page, t('share.parts.premium.name'))),
     transportMinor: await amountAfter(shown(page, t('share.parts.transport.name'))),
     totalMinor: await amountAfter(shown(page, t('share.total'))),
-    provisional: await shown(page, t('share.provisional')).isVisible(),
+    provisional: await page.getByRole('main').getByText(t('share.final'), { exact: true }).isHidden(),
   };
 }

@@ -4,7 +4,6 @@ import type {
   CommandInput,
   Grade,
   Invitation,
-  PayoutView,
   PhotoSize,
   NewPoolTerms,
 } from '@crop-pool/core';
@@ -23,6 +22,7 @@ export type PlainCommand =
   | 'lateWeight'
   | 'lateConfirm'
   | 'allocate'
+  | 'markReceived'
   | 'withdrawEntry'
   | 'back'
   | 'extend'
@@ -118,8 +118,6 @@ export interface Farmer {
   photo(poolId: string, sackId: string, size: PhotoSize): Promise<string>;
   /** Compares the server's figures with what this phone saw earlier. Needs a connection. */
   checkPool(poolId: string): Promise<AuditReport>;
-  /** With no connection, resolves with the sheet that was fetched last. */
-  payout(poolId: string): Promise<PayoutView>;
   /** Reads the farmer's blocks again, into the state too. Needs a connection. */
   blocks(): Promise<BlockView[]>;
 }

@@ -14,7 +14,6 @@ import { auditPool } from './subjects/check-pool';
 import { reveal } from './subjects/entries/reveal';
 import { seal } from './subjects/entries/seal';
 import { createPool, join, readInvitation } from './subjects/membership';
-import { readPayout } from './subjects/payout';
 import { confirmInRound } from './subjects/weights';
 
 /** What only the device can do for a farmer. */
@@ -104,7 +103,6 @@ export function createFarmer(session: Session, host: FarmerHost): Farmer {
 
       photo: (poolId, sackId, size) => session.photos.uri(poolId, sackId, size),
       checkPool: (poolId) => auditPool(session, poolId),
-      payout: (poolId) => readPayout(session, poolId),
       blocks: () => session.blocks.refresh(),
     }),
   };

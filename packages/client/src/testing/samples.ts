@@ -99,6 +99,7 @@ export function view(changes: Partial<PoolView> = {}): PoolView {
     myConfirmations: [],
     seenByOthers: [],
     myShare: null,
+    seatsInTieOrder: [],
     ...changes,
   };
 }

@@ -1,19 +1,28 @@
 import { separatorsOf, type MoneyTerms } from '../format/numbers';
 import { foldLetters, plainText } from '../text/plain-text';
 import { sumOf } from '../money/apportion';
-import type { PayoutView } from '../wire/subjects/shares';
+import { groupRows } from './rows';
+import type { PayoutSheet, SheetRow } from './sheet';
 
 export interface PayoutLabels {
   alias: string;
   deliveredKg: string;
   kept: string;
   transport: string;
-  /** Heads the last money column, and names the row of sums. */
+  /** Heads a column, and names the row of sums. */
   total: string;
-  /** This column appears only when a recorded weight went unconfirmed. */
-  unconfirmedKg: string;
+  /** Each of these five columns appears only when it has a figure. */
+  heldBack: string;
+  keptOfBid: string;
+  received: string;
+  claimedKg: string;
+  vouchedKg: string;
+  /** Names the row of what is less than one cash unit. */
+  leftOver: string;
   /** Stands in for a farmer who deleted their data. */
   noName: string;
+  /** A line each, under the table, so that the headings stay in the first row. */
+  notes: string[];
 }
 
 const BYTE_ORDER_MARK = '\ufeff';
@@ -39,34 +48,58 @@ function textCell(text: string): string {
 
 /** Where `locale` writes a decimal comma, cells are parted by semicolons, as spreadsheets there expect. */
 export function payoutCsv(
-  { rows, bidMinor }: PayoutView,
+  sheet: PayoutSheet,
   { currency, minorDigits }: MoneyTerms,
   labels: PayoutLabels,
   locale = 'en',
 ): string {
+  const { agreed, bidTerms, leftOverMinor } = sheet;
   const { decimal } = separatorsOf(locale);
   const unit = BigInt(10 ** minorDigits);
   // All amounts are text or none is, because a sum would skip the text ones in silence.
-  const guard = bidMinor / unit >= PLAIN_NUMBER_LIMIT ? TEXT_MARK : '';
-  const amountCell = (minor: bigint): string =>
-    `${guard}${minor / unit}${minorDigits ? decimal + String(minor % unit).padStart(minorDigits, '0') : ''}`;
-  const money = (label: string, key: 'keptMinor' | 'transportMinor' | 'totalMinor'): string[] => {
-    const amounts = rows.map((row) => row[key]);
-    return [textCell(`${label} (${currency})`), ...[...amounts, sumOf(amounts)].map(amountCell)];
+  const isTooLong = [bidTerms.bidMinor, agreed?.receivedMinor ?? 0n].some(
+    (minor) => minor / unit >= PLAIN_NUMBER_LIMIT,
+  );
+  const amountCell = (minor: bigint | null): string => {
+    if (minor === null) return '';
+    const fraction = minorDigits ? decimal + String(minor % unit).padStart(minorDigits, '0') : '';
+    return `${isTooLong ? TEXT_MARK : ''}${minor / unit}${fraction}`;
   };
 
-  const names = [labels.alias, ...rows.map((row) => row.alias ?? labels.noName), labels.total].map(textCell);
-  const kgs = rows.map((row) => row.deliveredKg);
+  const { payable, heldBack } = groupRows(sheet);
+  const rows = [...payable.rows, ...heldBack.rows];
+  const leftOverRow = <Cell>(cell: Cell): Cell[] => (leftOverMinor > 0n ? [cell] : []);
+  const moneyColumn = (
+    label: string,
+    amountOf: (row: SheetRow) => bigint | null,
+    leftOver: bigint | null = null,
+  ): string[] => {
+    const amounts = [...rows.map(amountOf), ...leftOverRow(leftOver)];
+    const given = amounts.filter((amount) => amount !== null);
+    return given.length
+      ? [textCell(`${label} (${currency})`), ...[...amounts, sumOf(given)].map(amountCell)]
+      : [];
+  };
+  const kgColumn = (label: string, key: 'weighedKg' | 'claimedKg' | 'vouchedKg'): string[] => {
+    if (rows.every((row) => row[key] === null)) return [];
+    const sumKg = key === 'weighedKg' ? rows.reduce((sum, row) => sum + (row[key] ?? 0), 0) : '';
+    return [textCell(label), ...rows.map((row) => row[key] ?? ''), ...leftOverRow(''), sumKg].map(String);
+  };
+
+  const aliases = rows.map((row) => row.alias ?? labels.noName);
+  const names = [labels.alias, ...aliases, ...leftOverRow(labels.leftOver), labels.total].map(textCell);
   const columns = [
     names,
-    [textCell(labels.deliveredKg), ...kgs, kgs.reduce((sum, kg) => sum + kg, 0)],
-    money(labels.kept, 'keptMinor'),
-    money(labels.transport, 'transportMinor'),
-    money(labels.total, 'totalMinor'),
-  ];
-  if (rows.some((row) => row.unconfirmedKg !== null)) {
-    columns.push([textCell(labels.unconfirmedKg), ...rows.map((row) => row.unconfirmedKg ?? ''), '']);
-  }
+    kgColumn(labels.deliveredKg, 'weighedKg'),
+    moneyColumn(labels.kept, (row) => (row.heldBack ? null : row.toPayMinor)),
+    moneyColumn(labels.heldBack, (row) => (row.heldBack ? row.toPayMinor : null)),
+    moneyColumn(labels.transport, (row) => row.transport.amountMinor),
+    moneyColumn(labels.total, (row) => row.toPayMinor + row.transport.amountMinor, leftOverMinor),
+    moneyColumn(labels.received, (row) => row.receivedMinor),
+    moneyColumn(labels.keptOfBid, (row) => agreed && row.ofBid.keptMinor),
+    kgColumn(labels.claimedKg, 'claimedKg'),
+    kgColumn(labels.vouchedKg, 'vouchedKg'),
+  ].filter((column) => column.length > 0);
   const lines = names.map((_, at) => columns.map((column) => column[at]).join(decimal === ',' ? ';' : ','));
-  return `${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`;
+  return `${BYTE_ORDER_MARK}${[...lines, '', ...labels.notes.map(textCell)].join('\r\n')}\r\n`;
 }

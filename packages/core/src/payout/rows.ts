@@ -1,29 +1,27 @@
-import { splitBid, type SplitRefusal } from '../money/split';
-import type { PayoutView } from '../wire/subjects/shares';
+import { sumOf } from '../money/apportion';
+import type { PayoutSheet, SheetRow } from './sheet';
 
-/** One line of JSON for `npm run split`. It holds no name, revealed kg or grade. */
-export function namelessRowsLine({ bidMinor, premiumRateBp, transportMinor, rows }: PayoutView): string {
-  return JSON.stringify({
-    bidMinor: String(bidMinor),
-    premiumRateBp,
-    transportMinor: String(transportMinor),
-    rows: rows.map(({ deliveredKg, premiumWeight }) => ({
-      deliveredKg,
-      premiumWeight: String(premiumWeight),
-    })),
-  });
+export interface RowGroup {
+  /** In the order of the roster. Tie order means nothing to a reader. */
+  rows: SheetRow[];
+  totalMinor: bigint;
 }
 
-/** The same sheet by the same rules, had the bid been `paidMinor`. */
-export function resplit(payout: PayoutView, paidMinor: bigint): PayoutView | SplitRefusal {
-  const paid = { ...payout, bidMinor: paidMinor };
-  const split = splitBid(paid, payout.rows);
-  if ('refused' in split) return split;
-  const rows = split.shares.map(({ row, keptMinor, transport, totalMinor }) => ({
-    ...row,
-    keptMinor,
-    transportMinor: transport.amountMinor,
-    totalMinor,
-  }));
-  return { ...paid, rows };
+/** The sheet as it is shown: who can be paid now, and apart from them whose part is held back. */
+export function groupRows(sheet: PayoutSheet): Record<'payable' | 'heldBack', RowGroup> {
+  const group = (heldBack: boolean): RowGroup => {
+    const rows = sheet.rows.filter((row) => row.heldBack === heldBack).sort((a, b) => a.seat - b.seat);
+    return { rows, totalMinor: sumOf(rows.map(({ toPayMinor }) => toPayMinor)) };
+  };
+  return { payable: group(false), heldBack: group(true) };
+}
+
+/** One line of JSON for `npm run split`. It holds no name, revealed kg or grade. */
+export function namelessRowsLine({ bidTerms, agreed, rows }: PayoutSheet): string {
+  const line = {
+    ...bidTerms,
+    agreedPayout: agreed ?? undefined,
+    rows: rows.map(({ deliveredKg, premiumWeight }) => ({ deliveredKg, premiumWeight })),
+  };
+  return JSON.stringify(line, (_, value: unknown) => (typeof value === 'bigint' ? String(value) : value));
 }

@@ -1,3 +1,4 @@
+import type { Proposal } from '../decisions/proposal';
 import { gradeMixKg } from '../grading/grade-mix';
 import { markFarmers, type Scores } from '../grading/scores';
 import { commit } from '../identity/commitment';
@@ -6,7 +7,7 @@ import { inTieOrder, weightPerKg } from '../money/split';
 import { countedKg } from '../pool/delivery';
 import { isBefore, type EntryStatus, type Stage } from '../pool/stages';
 import type { PoolView } from '../wire/pool-view';
-import type { AuditView, PayoutView, ShareView } from '../wire/subjects/shares';
+import type { AuditView, ShareView } from '../wire/subjects/shares';
 import { unrefused } from './properties';
 
 export const POOL_ID = 'ed3c3b11-2785-4cad-9158-dd2e2f340bf9';
@@ -25,6 +26,7 @@ function sealedEntry(seat: number, idDigit: string, qtyKg: number) {
     ...opening,
     seat,
     commitment,
+    sealCount: 1,
     status: 'sealed' as EntryStatus,
     confirmedKg: null as number | null,
   };
@@ -38,6 +40,8 @@ export class SamplePool {
   bids = [1_000_001n, 900_000n];
   acceptedBidId = 1;
   shareVersion = 1;
+  round = 1;
+  decisions: { proposal: Proposal; round: number; atMs: number }[] = [];
   // Tie order differs from seat order.
   entries = [120, 450, 80, 200, 35].map((qtyKg, at) => sealedEntry(at + 1, 'caebd'[at]!, qtyKg));
   grades = [1, 2, 3, 4, 5].map((seat) => ({
@@ -45,6 +49,18 @@ export class SamplePool {
     sack: (seat % 5) + 1,
     scores: [seat, 4, 3] as Scores,
   }));
+
+  /** At the start of delivery, with these seats in the sale. */
+  static sold(seats = [1, 2, 3, 4, 5]) {
+    const pool = new SamplePool();
+    pool.stage = 'delivery';
+    for (const entry of pool.entries) entry.status = seats.includes(entry.seat) ? 'revealed' : 'unrevealed';
+    return pool;
+  }
+
+  agree(proposal: Proposal) {
+    this.decisions.push({ proposal, round: this.round, atMs: 0 });
+  }
 
   seat(seat: number) {
     return this.entries[seat - 1]!;
@@ -82,32 +98,22 @@ export class SamplePool {
     } = shares[myRow]!;
     const state = { version: this.shareVersion, provisional: this.stage !== 'settled' };
     const share: ShareView = { ...state, ...lot, ...myWeights, ...amounts, bidMinor: terms.bidMinor };
-    return { terms, state, shares, myRow, share, marks: farmer.marks };
+    return { terms, shares, myRow, share, marks: farmer.marks };
   }
 
   audit(): AuditView {
     const { terms, shares, myRow, share, marks } = this.sale();
-    const rows = shares.map(({ row: { deliveredKg, premiumWeight }, totalMinor }) => ({
+    const rows = shares.map(({ row: { deliveredKg, premiumWeight }, keptMinor, totalMinor }) => ({
+      keptMinor,
       deliveredKg,
       premiumWeight,
       totalMinor,
     }));
     const openings = this.sellers().sort((a, b) => a.seat - b.seat);
-    return { ...terms, bidId: this.acceptedBidId, openings, rows, myRow, marks, share };
-  }
-
-  payout(): PayoutView {
-    const { terms, state, shares } = this.sale();
-    const rows = shares.map(({ row: { farmer, ...weights }, keptMinor, transport, totalMinor }) => ({
-      ...weights,
-      seat: farmer.seat,
-      alias: `Farmer ${farmer.seat}`,
-      unconfirmedKg: null,
-      keptMinor,
-      transportMinor: transport.amountMinor,
-      totalMinor,
-    }));
-    return { ...terms, ...state, rows };
+    const corrections = this.decisions.flatMap(({ proposal }) =>
+      proposal.kind === 'correction' ? proposal : [],
+    );
+    return { ...terms, bidId: this.acceptedBidId, openings, rows, corrections, myRow, marks, share };
   }
 
   private lot(): PoolView['lot'] {
@@ -145,13 +151,13 @@ export class SamplePool {
       stage: this.stage,
       cancelReason: null,
       graceEndsAtMs: null,
-      round: 1,
+      round: this.round,
       extensionCount: 0,
       addedDays: 0,
-      payoutCount: 0,
+      payoutCount: this.decisions.filter(({ proposal }) => proposal.kind === 'payout').length,
       endedAtMs: null,
       downtimeDeadlineMs: null,
-      decisions: [],
+      decisions: [...new Map(this.decisions.map((decision) => [decision.proposal.kind, decision])).values()],
       proposals: [],
       soleConfirmerSeat: null,
       mySeat: 1,
@@ -164,12 +170,13 @@ export class SamplePool {
         photoStored: true,
         autoReveal: null,
       },
-      members: this.entries.map(({ seat, status, commitment, qtyKg, confirmedKg }) => ({
+      members: this.entries.map(({ seat, status, commitment, sealCount, qtyKg, confirmedKg }) => ({
         seat,
         alias: `Farmer ${seat}`,
         joinedAtMs: 0,
         entryStatus: status,
         commitment: from('grading') ? null : commitment,
+        sealCount,
         wantsMoreTime: false,
         revealedKg: status === 'revealed' ? qtyKg : null,
         recordedKg: confirmedKg,
@@ -189,6 +196,7 @@ export class SamplePool {
       lot: from('bidding') ? this.lot() : null,
       sale: from('delivery') ? { bidId: this.acceptedBidId, handoverCode: '1234' } : null,
       myShare: from('delivery') ? this.sale().share : null,
+      seatsInTieOrder: from('delivery') ? this.sellers().map(({ seat }) => seat) : [],
       mySacks: [],
       assignedSackIds: [],
       hiddenSacks: [],

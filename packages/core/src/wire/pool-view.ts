@@ -16,6 +16,7 @@ const memberView = z.object({
   ...ENTRIES.memberFields,
   ...OPENING_COPIES.memberFields,
   ...DELIVERY.memberFields,
+  ...SHARES.memberFields,
   ...DECISIONS.memberFields,
 });
 export type MemberView = z.output<typeof memberView>;
@@ -34,6 +35,7 @@ const poolBase = z.object({
   ...GRADING.baseFields,
   ...BIDS.baseFields,
   ...DELIVERY.baseFields,
+  ...SHARES.baseFields,
   ...DECISIONS.baseFields,
 });
 

@@ -52,14 +52,14 @@ export async function aTroubledSale(tour: Tour) {
   await page.getByRole('main').getByText(t('proposals.new_round.title')).waitFor();
   await see('late-confirmations', t('delivery.mine.waiting'));
   await openPage(page, 'share');
-  await see('provisional-share', t('share.unconfirmedMine'));
+  await see('provisional-share', t('share.heldBackNote'));
 
   await openPage(page, 'payday');
-  await tap(t('payday.paid.open'));
-  await field(page, t('payday.paid.field')).fill(String(150_000 * pricePerKg));
-  await see('amount-paid', t('payday.paid.split'));
-  await tap(t('payday.paid.split'));
-  await see('different-amount', t('payday.paid.reset'));
+  await tap(t('payday.agree.title'));
+  await field(page, t('payday.agree.paid')).fill(String(150_000 * pricePerKg));
+  await see('amount-paid', t('payday.agree.cashUnit'));
+  await tap(t('proposals.propose'));
+  await see('payout-proposed', t('proposals.youAgree'));
 
   await setOffline(true);
   await openPage(page, 'check');

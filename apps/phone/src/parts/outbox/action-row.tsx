@@ -31,6 +31,7 @@ const ICONS: Record<QueuedAction['kind'], IconName> = {
   lateWeight: 'scale',
   lateConfirm: 'scale',
   allocate: 'coins',
+  markReceived: 'coins',
   withdrawEntry: 'leave',
   back: 'people',
   extend: 'clock',
@@ -46,6 +47,7 @@ function describe(t: TFunction, format: Format, { kind, input }: QueuedAction): 
     return t(`outbox.actions.${kind}`, { kg: format.kg(input.deliveredKg) });
   }
   if (kind === 'phonedBid' && !input.offer) return t('bids.phoned.withdraw');
+  if (kind === 'markReceived' && input.receivedMinor === null) return t('payday.received.undo');
   if (kind === 'vote' && input.bidId === null) return t('outbox.actions.unvote');
   if (kind === 'back' && !input.backed) return t('outbox.actions.takeBack');
   if (kind === 'extend' && !input.wanted) return t('outbox.actions.unextend');

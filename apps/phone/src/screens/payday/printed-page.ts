@@ -1,17 +1,14 @@
 import { directionOf, type Language } from '@crop-pool/core';
-import { formatFor, translator } from '../../i18n';
+import { translator } from '../../i18n';
+import type { PayoutProps } from '../../parts/payout/payout-route';
+import type { Line, LineSection, statusOf } from '../../parts/payout/share-lines';
 import { PALETTES } from '../../ui/theme';
 import { html, type Html } from './html';
+import { captionLines } from './sheet-lines';
 
-export interface PrintOptions {
-  language: Language;
-  nowMs: number;
-}
-
-interface PrintedPage extends PrintOptions {
+interface PrintedPage {
   title: string;
-  crop: string;
-  provisional: boolean;
+  status: ReturnType<typeof statusOf>;
   body: Html;
 }
 
@@ -20,30 +17,59 @@ const { cover, gilt, ink, inkSoft, rule, stamp } = PALETTES.light;
 // No background colours: printers drop them, and ink is expensive.
 // prettier-ignore
 const STYLE = html`<style>
-  @page { margin: 16mm }
-  body { margin: 0; color: ${ink}; font: 10.5pt/1.35 sans-serif; overflow-wrap: anywhere }
+  @page { margin: 14mm 16mm }
+  body { margin: 0; color: ${ink}; font: 10pt/1.3 sans-serif; overflow-wrap: anywhere }
   h1, h2, .lead, .figure { font-family: serif; font-weight: 700; font-variant-numeric: lining-nums tabular-nums }
-  header { display: flex; justify-content: space-between; align-items: center; gap: 12pt; border-bottom: 2pt solid ${gilt} }
-  h1 { margin: 0; color: ${cover}; font-size: 20pt }
-  h2 { margin: 12pt 0 0; border-bottom: 1.5pt solid ${cover}; font-size: 13pt; break-after: avoid }
-  p { margin: 5pt 0 }
+  header { display: flex; align-items: center; gap: 6pt }
+  h1 { flex: 1; margin: 0; color: ${cover}; font-size: 20pt }
+  h2 { margin: 10pt 0 0; border-bottom: 1.5pt solid ${cover}; font-size: 12pt; break-after: avoid }
+  p { margin: 4pt 0 }
   small { color: ${inkSoft}; font-weight: 400 }
   table { width: 100%; border-collapse: collapse }
   tr { break-inside: avoid }
-  th, td { padding: 3pt 4pt; border-bottom: 0.75pt solid ${rule}; text-align: start }
-  .sheet td, .sheet th { padding: 9pt 6pt }
+  th, td { padding: 2pt 4pt; border-bottom: 0.75pt solid ${rule}; text-align: start }
+  th { vertical-align: top }
+  .sheet td, .sheet th { padding: 9pt 4pt; font-size: 11pt }
+  .sheet small { display: block }
   .end, .figure, .number { text-align: end }
   .sheet .end, .sheet .figure, .sheet .number { text-align: right }
   .figure, .number { white-space: nowrap }
-  th { vertical-align: top }
-  .lead { font-size: 20pt }
+  .caption { padding-bottom: 4pt; border-bottom: 2pt solid ${gilt} }
+  .lead { font-size: 18pt }
   .total td { border-top: 1.5pt solid ${ink}; border-bottom: 3pt double ${ink}; font-weight: 700 }
   .stamp { padding: 4pt 10pt; border: 2pt solid; color: ${stamp}; font-weight: 700; white-space: nowrap }
   .notice { padding: 6pt; border: 1pt solid; font-weight: 700 }
+  aside { color: ${inkSoft}; font-size: 9pt }
+  aside .figure { font: inherit }
 </style>`;
 
+export function linesTable(lines: Line[]): Html {
+  const rows = lines.map(
+    ({ label, note = '', figure, total }) =>
+      html`<tr class="${total ? 'total' : ''}">
+        <td><bdi>${label}</bdi>&ensp;<small>${note}</small></td>
+        <td class="figure">${figure}</td>
+      </tr>`,
+  );
+  return html`<table>
+    ${rows}
+  </table>`;
+}
+
+export function printedSections(sections: LineSection[]): Html[] {
+  return sections.map(
+    ({ title, lines, footnote = '' }) =>
+      html`<h2>${title}</h2>
+        ${linesTable(lines)}<small>${footnote}</small>`,
+  );
+}
+
 /** A whole page for printing, with nothing to fetch. */
-export function printedPage({ title, crop, provisional, body, language, nowMs }: PrintedPage): string {
+export function printedPage(
+  sale: PayoutProps,
+  language: Language,
+  { title, status, body }: PrintedPage,
+): string {
   const { t } = translator(language);
   return html`<!doctype html>
     <html lang="${language}" dir="${directionOf(language)}">
@@ -54,13 +80,12 @@ export function printedPage({ title, crop, provisional, body, language, nowMs }:
       </head>
       <body>
         <header>
-          <div>
-            <h1>${title}</h1>
-            <p><bdi>${crop}</bdi> · ${formatFor(language).date(nowMs)}</p>
-          </div>
-          <div class="stamp">${t(provisional ? 'share.provisional' : 'share.final')}</div>
+          <h1>${title}</h1>
+          ${sale.sheet.agreed !== null && html`<div class="stamp">${t('share.agreed')}</div>`}
+          <div class="stamp">${t(`share.${status}`)}</div>
         </header>
-        ${provisional && html`<p class="notice">${t('share.provisionalNote')}</p>`} ${body}
+        <p class="caption">${captionLines(sale, language).join(' · ')}</p>
+        ${status !== 'final' && html`<p class="notice">${t(`share.${status}Note`)}</p>`} ${body}
         <p><small>${t('common.appName')} · ${t('payday.noMoney')}</small></p>
       </body>
     </html>`.markup;

@@ -1,61 +1,58 @@
 import type { Language } from '@crop-pool/core';
 import { formatFor, translator } from '../../i18n';
-import { PARTS, shareAmounts, shareSections, type Line, type Sale } from '../../parts/pool/share-lines';
-import { html, type Html } from './html';
-import { printedPage, type PrintOptions } from './printed-page';
+import type { PayoutProps } from '../../parts/payout/payout-route';
+import {
+  bidRecordSections,
+  PARTS,
+  roundingLines,
+  shareAmounts,
+  statusOf,
+} from '../../parts/payout/share-lines';
+import { inputSections, workingLines } from '../../parts/payout/working';
+import { html } from './html';
+import { linesTable, printedPage, printedSections } from './printed-page';
 
-const aliasOf = ({ view }: Sale): string =>
-  view.members.find(({ seat }) => seat === view.mySeat)?.alias ?? '';
-
-function table(lines: Line[]): Html {
-  const rows = lines.map(
-    ({ label, note = '', figure, total }) =>
-      html`<tr class="${total ? 'total' : ''}">
-        <td>${label}&ensp;<small>${note}</small></td>
-        <td class="figure">${figure}</td>
-      </tr>`,
-  );
-  return html`<table>
-    ${rows}
-  </table>`;
+function statementValues(
+  sale: PayoutProps,
+  language: Language,
+): ReturnType<typeof shareAmounts> & Record<'alias' | 'crop' | 'kg', string> {
+  const { alias, deliveredKg } = sale.own.mine;
+  const kg = formatFor(language).kg(deliveredKg);
+  return { ...shareAmounts(sale, language), alias: alias ?? '', crop: sale.view.crop, kg };
 }
 
-export function statementHtml(sale: Sale, printing: PrintOptions): string {
-  const { t } = translator(printing.language);
-  const amounts = shareAmounts(sale, printing.language);
-  const summary = table([
+export function statementHtml(sale: PayoutProps, language: Language): string {
+  const { t } = translator(language);
+  const values = statementValues(sale, language);
+  const lead = t(sale.own.mine.heldBack ? 'payday.statement.leadHeldBack' : 'payday.statement.lead', values);
+  const summary = linesTable([
     ...PARTS.map((part) => ({
       label: t(`share.parts.${part}.name`),
       note: t(`share.parts.${part}.note`),
-      figure: amounts[part],
+      figure: values[part],
     })),
-    { label: t('share.total'), note: t('share.totalNote'), figure: amounts.total, total: true },
+    ...roundingLines(sale, language),
+    { label: t('share.total'), figure: values.total, total: true },
   ]);
-  const sections = shareSections(sale, printing.language).map(
-    ({ title, lines, footnote = '' }) =>
-      html`<h2>${title}</h2>
-        ${table(lines)}<small>${footnote}</small>`,
-  );
-  const lead = t('payday.statement.lead', { alias: aliasOf(sale), kept: amounts.kept });
-  return printedPage({
-    ...printing,
+  const sections = printedSections([
+    { title: t('share.walk.title'), lines: workingLines(sale, language) },
+    ...inputSections(sale, language),
+  ]);
+  return printedPage(sale, language, {
     title: t('payday.statement.title'),
-    crop: sale.view.crop,
-    provisional: sale.share.provisional,
+    status: statusOf(sale.own),
     body: html`<p class="lead">${lead}</p>
-      ${summary}${sections}`,
+      ${summary}${sections}
+      <aside>${printedSections(bidRecordSections(sale, language))}</aside>`,
   });
 }
 
-export function statementText(sale: Sale, language: Language): string {
+export function statementText(sale: PayoutProps, language: Language): string {
   const { t } = translator(language);
-  const { view, share } = sale;
-  const message = t('payday.statement.message', {
-    ...shareAmounts(sale, language),
-    alias: aliasOf(sale),
-    crop: view.crop,
-    kg: formatFor(language).kg(share.deliveredKg),
-    status: t(share.provisional ? 'share.provisional' : 'share.final'),
+  const status = statusOf(sale.own);
+  const message = t(sale.own.agreed ? 'payday.statement.agreedMessage' : 'payday.statement.message', {
+    ...statementValues(sale, language),
+    status: t(status === 'heldBack' ? 'payday.sheet.heldBack' : `share.${status}`),
   });
   // The SMS alphabet has no non-breaking space, and one would more than double the messages paid for.
   return message.replace(/[\u00a0\u202f]/g, ' ');

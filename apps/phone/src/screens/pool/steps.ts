@@ -1,5 +1,5 @@
 import type { SaleStep } from '@crop-pool/client';
-import { CANCEL_REASONS, UNKNOWN, type PoolView } from '@crop-pool/core';
+import { CANCEL_REASONS, payoutSheet, UNKNOWN, type PoolView } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
 import type { Format } from '../../i18n';
 import type { Catalogue } from '../../locales';
@@ -51,7 +51,8 @@ export function stepText(t: TFunction, format: Format, step: SaleStep, view: Poo
   const status = view?.myEntry?.status;
   if (step === 'watching' && status && status !== 'sealed' && status !== UNKNOWN)
     return t(`reveal.status.${status}`);
+  const sheet = view && payoutSheet(view);
   return t(`pool.steps.${step}.text`, {
-    amount: view?.myShare ? format.money(view.myShare.keptMinor, view) : '',
+    amount: sheet ? format.money(sheet.mine.toPayMinor, view) : '',
   });
 }

@@ -7,7 +7,7 @@ import {
   waitingActions,
   type PoolState,
 } from '@crop-pool/client';
-import { isBefore, isOpenStage, OPEN_STAGES, type OpenStage } from '@crop-pool/core';
+import { isBefore, isOpenStage, payoutSheet, OPEN_STAGES, type OpenStage } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFarmerState, useFormat, useServerNow, useT } from '../../hooks';
@@ -42,7 +42,7 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
   const step = useFarmerState(({ outbox }) => nextStep(pool, outbox, nowMs));
   const stage = stageOf(pool);
   const deadlineMs = currentDeadlineMs(pool);
-  const share = step === 'settled' ? pool.view?.myShare : null;
+  const share = step === 'settled' && pool.view ? payoutSheet(pool.view)?.mine : null;
   const owed = isOwed(step);
 
   return (
@@ -62,7 +62,7 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
             color={owed ? 'action' : share ? 'ink' : 'inkSoft'}
           >
             {share
-              ? t('pools.kept', { amount: format.money(share.keptMinor, pool.terms) })
+              ? t('pools.kept', { amount: format.money(share.toPayMinor, pool.terms) })
               : t(`pools.steps.${step}`)}
           </Text>
         </View>

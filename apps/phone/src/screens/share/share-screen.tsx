@@ -1,34 +1,20 @@
-import { myMember } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLanguage, useT } from '../../hooks';
-import { KeptFigure } from '../../parts/pool/kept-figure';
-import { openPage, PoolPage } from '../../parts/pool/pool-page';
-import { saleRoute, type SaleProps } from '../../parts/pool/pool-route';
+import { KeptFigure } from '../../parts/payout/kept-figure';
+import { Lines, LineSections } from '../../parts/payout/lines';
+import { payoutRoute, type PayoutProps } from '../../parts/payout/payout-route';
 import {
+  bidRecordSections,
   PARTS,
+  roundingLines,
   shareAmounts,
-  shareSections,
-  type ShareSection,
   type Part,
-} from '../../parts/pool/share-lines';
-import {
-  Bar,
-  Button,
-  Footnote,
-  Icon,
-  makeStyles,
-  Notice,
-  Row,
-  Section,
-  size,
-  space,
-  Total,
-  useColors,
-  WideNote,
-  type ColorName,
-  type IconName,
-} from '../../ui';
+} from '../../parts/payout/share-lines';
+import { inputSections, workingLines } from '../../parts/payout/working';
+import { openPage, PoolPage } from '../../parts/pool/pool-page';
+import { Bar, Button, Column, Fold, Icon, makeStyles, Notice, Row, size, space, useColors } from '../../ui';
+import type { ColorName, IconName } from '../../ui';
 
 const KEYS: Record<Part, { icon: IconName; color: ColorName; ink: ColorName }> = {
   core: { icon: 'sack', color: 'action', ink: 'onAction' },
@@ -36,81 +22,67 @@ const KEYS: Record<Part, { icon: IconName; color: ColorName; ink: ColorName }> =
   transport: { icon: 'truck', color: 'rule', ink: 'ink' },
 };
 
-function MyShare(sale: SaleProps): ReactElement {
-  const { pool, share } = sale;
+function MyShare(sale: PayoutProps): ReactElement {
+  const { pool, own } = sale;
   const t = useT();
-  const styles = useStyles();
-  const colors = useColors();
   const language = useLanguage();
-  const amounts = shareAmounts(sale, language);
-  const { provisional } = share;
   return (
     <PoolPage
       pool={pool}
       title={t('share.title')}
-      action={
-        <Button icon="shieldCheck" label={t('check.title')} onPress={() => openPage(pool.id, 'check')} />
-      }
+      action={<Button icon="coins" label={t('payday.title')} onPress={() => openPage(pool.id, 'payday')} />}
     >
-      <KeptFigure amount={amounts.kept} provisional={provisional} />
-      {provisional && myMember(pool)?.confirmedKg === null && (
-        <Notice tone="caution" icon="scale" text={t('share.unconfirmedMine')} />
-      )}
-      {share.deliveredKg === 0 && <Notice text={t('share.nothingCounted')} />}
-
+      <KeptFigure {...sale} />
+      {own.mine.deliveredKg === 0 && !own.mine.heldBack && <Notice text={t('share.nothingCounted')} />}
       <View>
-        <Bar
-          height={space.xxl}
-          whole={Number(share.totalMinor)}
-          parts={PARTS.map((part) => ({ value: Number(share[part].amountMinor), color: KEYS[part].color }))}
-        />
-        {PARTS.map((part) => (
-          <Row
-            key={part}
-            start={
-              <View style={[styles.key, { backgroundColor: colors[KEYS[part].color] }]}>
-                <Icon name={KEYS[part].icon} size={20} color={KEYS[part].ink} />
-              </View>
-            }
-            label={t(`share.parts.${part}.name`)}
-            figure={amounts[part]}
-          >
-            <WideNote text={t(`share.parts.${part}.note`)} />
-          </Row>
-        ))}
-        <Total label={t('share.total')} note={t('share.totalNote')} figure={amounts.total} />
-        <Row
-          icon="file"
-          label={t('payday.title')}
-          note={t('payday.summary')}
-          onPress={() => openPage(pool.id, 'payday')}
-        />
+        <Parts {...sale} />
+        <Row icon="shieldCheck" label={t('check.title')} onPress={() => openPage(pool.id, 'check')} />
+        <Fold icon="info" label={t('share.walk.title')}>
+          <Column gap="lg">
+            <Lines lines={workingLines(sale, language)} />
+            <LineSections sections={inputSections(sale, language)} />
+          </Column>
+        </Fold>
       </View>
-      {shareSections(sale, language).map((section) => (
-        <LinesSection key={section.title} {...section} />
-      ))}
+      <LineSections sections={bidRecordSections(sale, language)} />
     </PoolPage>
   );
 }
 
-function LinesSection({ title, lines, footnote }: ShareSection): ReactElement {
+function Parts(sale: PayoutProps): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const colors = useColors();
+  const language = useLanguage();
+  const { mine } = sale.own;
+  const amounts = shareAmounts(sale, language);
+  const total = { label: t('share.total'), figure: amounts.total, total: true };
   return (
-    <Section title={title}>
-      {lines.map(({ total, note, ...line }, at) =>
-        total ? (
-          <Total key={at} {...line} />
-        ) : (
-          <Row key={at} {...line}>
-            <WideNote text={note} />
-          </Row>
-        ),
-      )}
-      {footnote ? <Footnote text={footnote} /> : null}
-    </Section>
+    <>
+      <Bar
+        height={space.lg}
+        whole={Number(mine.totalMinor)}
+        parts={PARTS.map((part) => ({ value: Number(mine[part].amountMinor), color: KEYS[part].color }))}
+      />
+      {PARTS.map((part) => (
+        <Row
+          key={part}
+          start={
+            <View style={[styles.key, { backgroundColor: colors[KEYS[part].color] }]}>
+              <Icon name={KEYS[part].icon} size={20} color={KEYS[part].ink} />
+            </View>
+          }
+          label={t(`share.parts.${part}.name`)}
+          note={part === 'transport' ? t('share.parts.transport.note') : undefined}
+          figure={amounts[part]}
+        />
+      ))}
+      <Lines lines={[...roundingLines(sale, language), total]} />
+    </>
   );
 }
 
-export const ShareScreen = saleRoute(MyShare, { title: 'share.title', notYet: 'share.notOpen' });
+export const ShareScreen = payoutRoute(MyShare, 'share.title');
 
 const useStyles = makeStyles(() => ({
   key: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: size.corner },

@@ -14,6 +14,7 @@ import { grade } from '../../subjects/grading/grade';
 import { create } from '../../subjects/membership/create';
 import { join } from '../../subjects/membership/join';
 import { publishKey } from '../../subjects/membership/opening-key';
+import { markReceived } from '../../subjects/payout/mark-received';
 import { unblock } from '../../subjects/safety/blocks';
 import { attachPhoto } from '../actions/attach-photo';
 import { back, extend } from '../actions/back';
@@ -46,6 +47,7 @@ export const HANDLERS: { [Name in CommandName]: Handler<Name, unknown> } = {
   lateWeight,
   lateConfirm,
   allocate,
+  markReceived,
   withdrawEntry,
   back,
   extend,

@@ -4,6 +4,7 @@ import { onSeat } from '../../foundation/db/joins';
 import type { Viewer } from '../../foundation/handlers/reader';
 import { saleTerms } from '../../foundation/pool/terms';
 import { acceptedBid } from '../../subjects/bids/facts';
+import { agreedCorrections } from '../../subjects/decisions/corrections';
 import { readShare } from '../../subjects/delivery/share-view';
 
 type AuditView = QueryResult<'audit'>;
@@ -16,8 +17,17 @@ export async function auditView({ db, pool, seat, entry }: Viewer): Promise<Audi
     .innerJoin('members', onSeat('members', 'shares'))
     .innerJoin('entries', onSeat('entries', 'shares'))
     .leftJoin('weights', onSeat('weights', 'shares'))
-    .select(['shares.seat', 'delivered_kg', 'premium_weight', 'total_minor', 'confirmed_kg'])
-    .select(['farmer_id', 'qty_kg', 'grade', 'salt', 'photo_hash', 'commitment'])
+    .select(['shares.seat', 'delivered_kg', 'premium_weight', 'core_minor', 'premium_minor', 'total_minor'])
+    .select([
+      'farmer_id',
+      'qty_kg',
+      'grade',
+      'salt',
+      'photo_hash',
+      'commitment',
+      'seal_count',
+      'confirmed_kg',
+    ])
     .where('shares.pool_id', '=', pool.id)
     .orderBy('tie_order')
     .$narrowType<{ farmer_id: NotNull; qty_kg: NotNull; grade: NotNull; salt: NotNull }>()
@@ -35,13 +45,16 @@ export async function auditView({ db, pool, seat, entry }: Viewer): Promise<Audi
         photoHash: row.photo_hash,
         salt: row.salt,
         commitment: row.commitment,
+        sealCount: row.seal_count,
         confirmedKg: row.confirmed_kg,
       })),
     rows: rows.map((row) => ({
       deliveredKg: row.delivered_kg,
       premiumWeight: row.premium_weight,
+      keptMinor: row.core_minor + row.premium_minor,
       totalMinor: row.total_minor,
     })),
+    corrections: await agreedCorrections(db, pool),
     myRow: rows.findIndex((row) => row.seat === seat),
     marks: entry?.marks as AuditView['marks'],
     share: await readShare(db, pool.id, seat),

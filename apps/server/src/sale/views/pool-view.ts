@@ -18,6 +18,7 @@ import { entriesToOpenView } from '../../subjects/entries/held-copies';
 import { copySeatsView } from '../../subjects/entries/leave-copies';
 import { lotView, ownEntryView } from '../../subjects/entries/view';
 import { assignedSackIds, EMPTY_GRADING_VIEW, gradingView } from '../../subjects/grading/view';
+import { seatsInTieOrder } from '../../subjects/payout/view';
 import { EMPTY_PROPOSALS_VIEW, proposalsView } from './proposals-view';
 import { rosterView } from './roster';
 import { readAsMember } from './viewer';
@@ -50,11 +51,12 @@ async function baseView(viewer: Viewer, visible: Visibility, publicUrl: string):
     myEntry: ownEntryView(viewer),
     assignedSackIds: visible.figures ? await assignedSackIds(viewer) : [],
     lot: visible.figures ? await lotView(viewer) : null,
+    seatsInTieOrder: visible.figures ? await seatsInTieOrder(viewer) : [],
     sale: visible.figures ? acceptedBidView(viewer) : null,
   };
 }
 
-async function poolUpdate(
+export async function poolUpdate(
   viewer: Viewer,
   heldVersion: number,
   { publicUrl, clock }: Services,

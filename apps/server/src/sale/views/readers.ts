@@ -2,12 +2,12 @@ import { QUERIES, type QueryName } from '@crop-pool/core';
 import type { Reader } from '../../foundation/handlers/reader';
 import { requireAccount } from '../../subjects/accounts/accounts';
 import { nonce, session } from '../../subjects/accounts/sign-in';
-import { payoutView } from '../../subjects/delivery/payout-view';
 import { heldCopiesView } from '../../subjects/entries/held-copies';
 import { listBlocks } from '../../subjects/safety/blocks';
 import { auditView } from './audit-view';
 import { invitation } from './invitation';
 import { pools } from './memberships';
+import { payoutView } from './payout-view';
 import { pool } from './pool-view';
 import { readAsMember } from './viewer';
 
@@ -24,7 +24,9 @@ export const READERS: { [Name in QueryName]: Reader<Name> } = {
   audit: (services, caller, { poolId }) =>
     readAsMember(services, { caller, poolId, rule: QUERIES.audit }, auditView),
   payout: (services, caller, { poolId }) =>
-    readAsMember(services, { caller, poolId, rule: QUERIES.payout }, payoutView),
+    readAsMember(services, { caller, poolId, rule: QUERIES.payout }, (viewer) =>
+      payoutView(viewer, services),
+    ),
   async blocks({ db }, caller) {
     await requireAccount(db.sql, caller);
     return { blocks: await listBlocks(db.sql, caller.accountId) };

@@ -7,7 +7,7 @@ import { vouchedKg } from '../../subjects/delivery/weighings';
 import type { Visibility } from './visibility';
 
 /**
- * The members whose row, entry or weight changed after `since`, or with null all of them. A backing changes only the
+ * The members whose row, entry, weight or received mark changed after `since`, or with null all of them. A backing changes only the
  * row that its own member is sent, or the rows would show who backed.
  */
 export async function rosterView(
@@ -23,11 +23,16 @@ export async function rosterView(
     .selectFrom('members')
     .leftJoin('entries', onSeat('entries', 'members'))
     .leftJoin('weights', onSeat('weights', 'members'))
+    .leftJoin('received_marks', onSeat('received_marks', 'members'))
     .select(['members.seat', 'alias', 'joined_at_ms', 'removed', 'opening_key'])
     .select(['status', 'commitment', 'seal_count', 'qty_kg'])
-    .select(['recorded_kg', 'confirmed_kg', vouchedKg.as('vouched_kg')])
+    .select(['recorded_kg', 'confirmed_kg', 'received_minor', vouchedKg.as('vouched_kg')])
     .where('members.pool_id', '=', pool.id)
-    .where(sql`greatest(members.version, entries.version, weights.version, ${ownBackings})`, '>', since ?? 0)
+    .where(
+      sql`greatest(members.version, entries.version, weights.version, received_marks.version, ${ownBackings})`,
+      '>',
+      since ?? 0,
+    )
     .$if(!visible.otherMembers, (query) => query.where('members.seat', '=', seat))
     .orderBy('members.seat')
     .execute();
@@ -47,5 +52,6 @@ export async function rosterView(
     recordedKg: visible.figures ? row.recorded_kg : null,
     confirmedKg: visible.figures ? row.confirmed_kg : null,
     vouchedKg: visible.figures ? row.vouched_kg : null,
+    ...(visible.figures && row.received_minor !== null && { receivedMinor: row.received_minor }),
   }));
 }

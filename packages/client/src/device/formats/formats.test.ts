@@ -1,3 +1,4 @@
+import { payoutSheet } from '@crop-pool/core';
 import format1 from '../../../fixtures/storage-format-1.json';
 import type { KeyValueStore } from '../../api/ports';
 import { nextStep } from '../../selectors/next-step';
@@ -26,7 +27,7 @@ test('storage of format 1 opens whole', async () => {
   expect(created!.opening).toMatchObject({ status: 'stored', qtyKg: 120, grade: 'A', autoReveal: true });
   expect(nextStep(created!, outbox, farmer.serverNowMs())).toBe('seal_saved');
   expect(sold!.view!.myShare!.bidMinor).toBe(100_001n);
-  expect((await farmer.payout(sold!.id)).rows).toHaveLength(2);
+  expect(payoutSheet(sold!.view!)!.rows).toHaveLength(2);
   const { key, schema } = witnessRecordOf(sold!.id);
   expect(schema.parse(format1[key as keyof typeof format1]).acceptedBidId).toBe(1);
   // A record that no longer fits its schema, as after a new field with no default, would be reported.

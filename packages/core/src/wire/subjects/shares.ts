@@ -1,15 +1,15 @@
 import * as z from 'zod';
 import { fields } from '../basics/fields';
-import { inPool, type WireSubject } from '../basics/rules';
+import { inPool, nothing, type WireSubject } from '../basics/rules';
 import { marksView } from './grading';
 
 const { amountMinor, count, deliveredKg, qtyKg, weight } = fields;
 
 const portion = z.object({ amountMinor, remainderRank: count, roundedUp: z.boolean() });
 
-/** The viewer's own share as stored, with every figure that leads to it. */
+/** The viewer's own share of the bid as stored, with every figure that leads to it. */
 export const shareView = z.object({
-  /** Rises with each confirmed weight, and at settlement. */
+  /** Rises each time the bid is split again. A new round starts at 1. */
   version: count,
   provisional: z.boolean(),
   bidMinor: amountMinor,
@@ -41,23 +41,44 @@ export const auditView = z.object({
       photoHash: fields.hash,
       salt: fields.hash,
       commitment: fields.hash,
+      sealCount: fields.serial.default(1),
       confirmedKg: deliveredKg.nullable(),
     }),
   ),
-  /** Nameless, in tie order, each with the total stored for it. */
-  rows: z.array(z.object({ deliveredKg, premiumWeight: weight, totalMinor: amountMinor })),
+  /** Nameless, in tie order, each with the amounts stored for it. */
+  rows: z.array(
+    z.object({
+      deliveredKg,
+      premiumWeight: weight,
+      keptMinor: amountMinor.nullable().default(null),
+      totalMinor: amountMinor,
+    }),
+  ),
+  /** The late corrections that were agreed in this round, oldest first. */
+  corrections: z.array(z.object({ seat: fields.serial, deliveredKg })).default([]),
   myRow: count,
   marks: marksView,
   share: shareView,
 });
 export type AuditView = z.output<typeof auditView>;
 
+/** For programs. The app works out the same sheet from the pool's view. */
 export const payoutView = z.object({
   version: count,
   provisional: z.boolean(),
   bidMinor: amountMinor,
   premiumRateBp: fields.premiumRateBp,
   transportMinor: amountMinor,
+  agreedPayout: z
+    .object({
+      receivedMinor: amountMinor,
+      transportMinor: amountMinor,
+      cashUnitMinor: amountMinor,
+      uncoveredTransportMinor: amountMinor,
+      leftOverMinor: amountMinor,
+    })
+    .nullable()
+    .default(null),
   /** In tie order. */
   rows: z.array(
     z.object({
@@ -68,9 +89,17 @@ export const payoutView = z.object({
       premiumWeight: weight,
       /** A weight that was recorded but that nobody confirmed. */
       unconfirmedKg: deliveredKg.nullable(),
+      /** What a neighbour saw, where no record matches it. */
+      vouchedKg: deliveredKg.nullable().default(null),
+      /** These three are the farmer's share of the bid. */
       keptMinor: amountMinor,
       transportMinor: amountMinor,
       totalMinor: amountMinor,
+      /** What the farmer is to be handed: by the agreed payout, or else by the bid. */
+      toPayMinor: amountMinor.nullable().default(null),
+      /** The weight can still change, so the farmer is not to be paid yet. */
+      heldBack: z.boolean().default(false),
+      receivedMinor: amountMinor.nullable().default(null),
     }),
   ),
 });
@@ -84,6 +113,15 @@ export const SHARES = {
       stages: ['delivery', 'settled'],
       input: inPool,
       result: z.object({ share: shareView }),
+    },
+    markReceived: {
+      summary: 'Say how much money the farmer has been handed in all, or with null take that back',
+      who: 'seller',
+      stages: ['delivery', 'settled'],
+      inRound: true,
+      question: () => 'received',
+      input: inPool.extend({ receivedMinor: amountMinor.nullable() }),
+      result: nothing,
     },
   },
   queries: {
@@ -106,5 +144,13 @@ export const SHARES = {
       result: payoutView,
     },
   },
+  baseFields: {
+    /** From acceptance: whose each of the lot's rows is. */
+    seatsInTieOrder: z.array(fields.serial).default([]),
+  },
   updateFields: { myShare: shareView.nullable() },
+  memberFields: {
+    /** Sent only to sellers, and only for a member who has marked money as received. */
+    receivedMinor: amountMinor.optional(),
+  },
 } as const satisfies WireSubject;

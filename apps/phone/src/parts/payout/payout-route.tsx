@@ -1,0 +1,25 @@
+import { ownSheet } from '@crop-pool/client';
+import { payoutSheet, type PayoutSheet } from '@crop-pool/core';
+import type { ParseKeys } from 'i18next';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { saleRoute, Unavailable, type LotProps } from '../pool/pool-route';
+
+export interface PayoutProps extends LotProps {
+  /** The same on every phone. */
+  sheet: PayoutSheet;
+  /** For the farmer's own amount. See `ownSheet`. */
+  own: PayoutSheet;
+}
+
+export function payoutRoute(Page: ComponentType<PayoutProps>, title: ParseKeys): () => ReactElement {
+  return saleRoute(
+    function PayoutRoute(props) {
+      const { pool, outbox, view } = props;
+      const sheet = payoutSheet(view);
+      const own = useMemo(() => ownSheet(pool, outbox), [pool, outbox]);
+      if (!sheet || !own) return <Unavailable pool={pool} title={title} notYet="share.noCropAtAll" />;
+      return <Page {...props} sheet={sheet} own={own} />;
+    },
+    { title, notYet: 'share.notOpen' },
+  );
+}

@@ -1,0 +1,49 @@
+import { payoutTermsOfBid, sheetIfAgreed, type PayoutTerms } from '@crop-pool/core';
+import type { ReactElement } from 'react';
+import { useFormat, useT } from '../../hooks';
+import type { PayoutProps } from '../../parts/payout/payout-route';
+import { usePropose } from '../../parts/proposals/propose';
+import { Dialog, Field, Notice, Total } from '../../ui';
+import { useMoneyField } from './use-money-field';
+
+function termsOf(amounts: (bigint | null)[]): PayoutTerms | null {
+  const [receivedMinor = null, transportMinor = null, cashUnitMinor = null] = amounts;
+  if (receivedMinor === null || transportMinor === null || cashUnitMinor === null) return null;
+  // A smallest coin of 0 means no rounding.
+  return { receivedMinor, transportMinor, cashUnitMinor: cashUnitMinor || 1n };
+}
+
+/** Proposes the money that really changed hands. Nothing changes until the group agrees. */
+export function AgreeDialog({ pool, view, sheet, onClose }: PayoutProps & { onClose(): void }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const propose = usePropose(pool, onClose);
+  const standing = sheet.agreed ?? payoutTermsOfBid(sheet.bidTerms);
+  const paid = useMoneyField('paid', view, standing.receivedMinor);
+  const transport = useMoneyField('transport', view, standing.transportMinor);
+  const cashUnit = useMoneyField('cashUnit', view, standing.cashUnitMinor);
+  const amounts = [paid, transport, cashUnit];
+  const typed = termsOf(amounts.map(({ value }) => value));
+  const mine = typed && sheetIfAgreed(view, typed)?.mine;
+
+  function submit(): void {
+    const terms = termsOf(amounts.map((amount) => amount.submit()));
+    if (terms) propose.run({ kind: 'payout', ...terms });
+  }
+  return (
+    <Dialog
+      open
+      title={t('payday.agree.title')}
+      confirm={{ label: t('proposals.propose'), busy: propose.busy, onPress: submit }}
+      onClose={onClose}
+    >
+      <Field {...paid.field} label={t('payday.agree.paid')} />
+      <Field {...transport.field} label={t('payday.agree.transport')} />
+      <Field {...cashUnit.field} label={t('payday.agree.cashUnit')} onSubmitEditing={submit} />
+      {mine && !mine.heldBack && (
+        <Total label={t('payday.agree.kept')} figure={format.money(mine.toPayMinor, view)} />
+      )}
+      <Notice tone="danger" text={propose.error} />
+    </Dialog>
+  );
+}

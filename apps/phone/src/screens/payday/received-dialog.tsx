@@ -1,0 +1,42 @@
+import { myReceived } from '@crop-pool/client';
+import type { ReactElement } from 'react';
+import { useAction, useFarmer, useT } from '../../hooks';
+import type { PayoutProps } from '../../parts/payout/payout-route';
+import { Button, Dialog, Field, Notice } from '../../ui';
+import { useMoneyField } from './use-money-field';
+
+export function ReceivedDialog({
+  pool,
+  outbox,
+  view,
+  own,
+  onClose,
+}: PayoutProps & { onClose(): void }): ReactElement {
+  const t = useT();
+  const farmer = useFarmer();
+  const amount = useMoneyField('received', view, own.mine.toPayMinor);
+  const mark = useAction(async (receivedMinor: bigint | null) => {
+    await farmer.queue('markReceived', { poolId: pool.id, receivedMinor });
+    onClose();
+  });
+
+  function submit(): void {
+    const receivedMinor = amount.submit();
+    if (receivedMinor !== null) mark.run(receivedMinor || null);
+  }
+  return (
+    <Dialog
+      open
+      title={t('payday.received.mark')}
+      text={t('payday.received.note')}
+      confirm={{ label: t('payday.received.save'), busy: mark.busy, onPress: submit }}
+      onClose={onClose}
+    >
+      <Field {...amount.field} label={t('payday.received.field')} onSubmitEditing={submit} />
+      {myReceived(pool, outbox).receivedMinor !== null && (
+        <Button variant="outline" label={t('payday.received.undo')} onPress={() => mark.run(null)} />
+      )}
+      <Notice tone="danger" text={mark.error} />
+    </Dialog>
+  );
+}
