@@ -59,6 +59,18 @@ test('a deadline moves if under an hour is left, and not for a short stop or a d
   expect(await view()).toMatchObject({ stage: 'bidding', deadlinesMs: { bidding: bidding + DAY_MS } });
 });
 
+test('the wait for weights gets its days, and delivery stays closed', async ({ server }) => {
+  const { terms, view, farmers, poolId } = await saleAt(server, 'delivery');
+  await farmers[0]!.do('delivery', { poolId, deliveredKg: 100 });
+  await server.jumpTo(terms.deadlinesMs.delivery);
+  const endsAtMs = (await view()).graceEndsAtMs!;
+  await server.downUntil(endsAtMs + 13 * HOUR_MS);
+  expect(await view()).toMatchObject({
+    deadlinesMs: terms.deadlinesMs,
+    graceEndsAtMs: endsAtMs + 2 * DAY_MS,
+  });
+});
+
 test('the days for late decisions are made up too, unless they had run out before', async ({ server }) => {
   const [early, late] = await Promise.all([saleAt(server, 'delivery'), saleAt(server, 'delivery')]);
   await early.advanceTo('settled');

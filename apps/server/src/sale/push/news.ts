@@ -10,7 +10,7 @@ import {
 import type { Row } from '../../foundation/db/tables';
 import { translator } from '../../foundation/texts/translator';
 import type { News } from '../../foundation/jobs/job-types';
-import { deadlinesOf } from '../../foundation/pool/terms';
+import { openDeadlineMs } from '../../foundation/pool/terms';
 import type { Services } from '../../foundation/services/services';
 import type { PushMessage } from '../../foundation/push/push-sender';
 import { loadOpenProposals } from '../decisions/open-proposals';
@@ -32,8 +32,7 @@ export function topicOf({ stage, round, grace_ends_at_ms }: Row<'pools'>): Topic
 }
 
 function staleAtMs(pool: Row<'pools'>, nowMs: number): number {
-  if (!isOpenStage(pool.stage)) return nowMs + ENDED_POOL_TTL_MS;
-  return pool.grace_ends_at_ms ?? deadlinesOf(pool)[pool.stage];
+  return openDeadlineMs(pool) ?? nowMs + ENDED_POOL_TTL_MS;
 }
 
 /** Whether to notify a member. Nobody is asked to do what they cannot do, or have done already. */
