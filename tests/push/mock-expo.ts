@@ -28,6 +28,18 @@ async function startMockExpo() {
       return { data: mock.receiptsReady ? Object.fromEntries(receipts) : {} };
     }
     const messages: Message[] = body;
+    const tokens = messages.map(({ to }) => to);
+    const foreign = tokens.filter((token) => token.includes('foreign'));
+    if (foreign.length === tokens.length) return { errors: [{ code: 'UNAUTHORIZED', message: 'not yours' }] };
+    if (foreign.length > 0) {
+      const details = {
+        '@other/app': foreign,
+        '@host/app': tokens.filter((token) => !foreign.includes(token)),
+      };
+      return {
+        errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', message: 'one project at a time', details }],
+      };
+    }
     if (messages.length > 100 || mock.failedRequests-- > 0) {
       return { errors: [{ code: 'INTERNAL_SERVER_ERROR', message: `no luck with ${messages[0]!.to}` }] };
     }

@@ -165,6 +165,28 @@ test('a farmer keeps five phones at most, and a phone belongs to its latest farm
   expect(await storedTokens(server)).toEqual([token(5)]);
 });
 
+test('a token of another Expo project does not stop its batch', async ({ server, expo }) => {
+  const { farmers, terms } = await saleAt(server, 'seal');
+  for (const [at, name] of ['first', 'foreign', 'last'].entries()) await notify(farmers[at]!, name);
+  expo.failedRequests = 1;
+  await server.jumpTo(terms.deadlinesMs.seal);
+  for (let tries = 0; tries < 2; tries++) await skipTheWait(server);
+  expect(expo.delivered.map(({ to }) => to).sort()).toEqual(['first', 'last'].map(token));
+});
+
+test('a push that a killed process held is sent by the next sweep', async ({ server, expo }) => {
+  const { farmers, terms } = await saleAt(server, 'seal');
+  await notify(farmers[0]!, 'a');
+  await server.stop();
+  await server.jumpTo(terms.deadlinesMs.seal);
+  await server.rows(
+    `update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now() - interval '3 minutes'`,
+  );
+  await server.start();
+  await server.rows(`select graphile_worker.add_job('sweep')`);
+  await expect.poll(() => expo.delivered).toHaveLength(1);
+});
+
 withoutPush('a server without push queues nothing', async ({ server }) => {
   const { farmers, terms } = await saleAt(server, 'seal');
   await notify(farmers[0]!, 'a');

@@ -30,6 +30,16 @@ test('nobody can come and go in a loop, under any identity, and others still joi
   await farmers[0]!.do('withdrawEntry', { poolId, entryId });
 });
 
+test('nor can a farmer change a vote without end', async ({ server }) => {
+  const { poolId, farmers, bid } = await saleAt(server, 'bidding');
+  const { bidId } = await bid();
+  for (let count = 0; count < LOAD_LIMITS.repeatsByFarmer.max; count++) {
+    await farmers[0]!.do('vote', { poolId, bidId: count % 2 ? bidId : null });
+  }
+  await expect(farmers[0]!.do('vote', { poolId, bidId })).rejects.toThrow('rate_limited');
+  expect(await farmers[1]!.do('vote', { poolId, bidId })).toEqual({ accepted: true });
+});
+
 test.describe('a request that arrives a byte at a time', () => {
   const arrivalLimitMs = 500;
   test.use({ serverOptions: { arrivalLimitMs } });

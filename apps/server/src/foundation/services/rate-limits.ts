@@ -16,6 +16,7 @@ export const LOAD_LIMITS = {
   requestsByFarmer: { max: 1200, windowMs: MINUTE_MS },
   poolsByFarmer: { max: 20, windowMs: HOUR_MS },
   poolsByAddress: { max: fullPools(1), windowMs: HOUR_MS },
+  repeatsByFarmer: { max: 100, windowMs: HOUR_MS },
   quickDeparturesByPool: { max: 6, windowMs: HOUR_MS },
   uploadsByFarmer: { max: 60, windowMs: HOUR_MS },
   uploadsByAddress: { max: fullPools(4), windowMs: HOUR_MS },

@@ -61,6 +61,10 @@ async function apply(services: Services, request: CommandRequest): Promise<unkno
     const problem = pool ? accessProblem(rule, pool.row.stage, member) : poolId && 'unknown_pool';
     if (problem) throw new Refusal(problem);
 
+    // Each change costs the other phones data, so nobody may send one command without end.
+    if (pool && farmer)
+      services.limiter.take('repeatsByFarmer', [poolId, farmer.seat, name, input.seat].join());
+
     const result = await handler.run({
       ...context,
       pool,

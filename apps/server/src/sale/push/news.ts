@@ -1,7 +1,6 @@
 import {
   addressedTo,
   DAY_MS,
-  isOpenStage,
   isTakingPart,
   SECOND_MS,
   shortFarmerId,

@@ -3,11 +3,13 @@ import { enqueue } from '../../foundation/jobs/enqueue';
 import type { PushAttempt } from '../../foundation/jobs/job-types';
 import type { JobHandlers } from '../../foundation/jobs/runner';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
+import { NOT_SENT } from '../../foundation/push/push-sender';
 import type { Services } from '../../foundation/services/services';
 import { messagesFor, topicOf } from './news';
 
 /** The most messages that the service takes in one request. */
 const BATCH_SIZE = 100;
+const WORTH_RETRYING = ['MessageRateExceeded', NOT_SENT];
 const MAX_RETRIES = 5;
 const MAX_RECEIPT_CHECKS = 4;
 const AFTER_RECEIPTS_ARE_READY = { delayMs: 15 * MINUTE_MS };
@@ -41,7 +43,7 @@ export const queueBatches: JobHandlers['push_news'] = async (services, news) => 
   });
 };
 
-/** Drops dead tokens, retries what was sent too fast, and logs the rest. Tickets and receipts use the same codes. */
+/** Drops dead tokens, retries what may yet pass, and logs the rest. Tickets and receipts use the same codes. */
 async function handleFailures(
   { db, log }: Services,
   { poolId, topic, retries, sentAtMs }: PushAttempt & { sentAtMs: number },
@@ -57,7 +59,7 @@ async function handleFailures(
         .where('token', 'in', db.sql.selectFrom('push_tokens').select('token').where('id', '=', tokenId))
         .where('registered_at_ms', '<=', sentAtMs)
         .execute();
-    } else if (error === 'MessageRateExceeded' && retries < MAX_RETRIES) tokenIds.push(tokenId);
+    } else if (WORTH_RETRYING.includes(error) && retries < MAX_RETRIES) tokenIds.push(tokenId);
     else errors.add(error);
   }
   if (errors.size > 0)
