@@ -20,6 +20,8 @@ interface ProposeDialogProps {
   pool: PoolState;
   proposal: Proposal;
   onClose(): void;
+  /** In place of the proposal's own. */
+  title?: string;
   /** Controls for its figures. */
   children?: ReactNode;
 }
@@ -30,21 +32,22 @@ export function ProposeDialog({
   proposal,
   onClose,
   children,
+  title,
 }: ProposeDialogProps): ReactElement | null {
   const t = useT();
   const format = useFormat();
   const propose = usePropose(pool, onClose);
   if (!pool.view) return null;
-  const { title, ...meaning } = proposalWords({ t, format, pool, view: pool.view }, proposal);
+  const words = proposalWords({ t, format, pool, view: pool.view }, proposal);
   return (
     <Dialog
       open
-      title={title}
+      title={title ?? t('proposals.question', { title: words.title })}
       confirm={{ label: t('proposals.propose'), busy: propose.busy, onPress: () => propose.run(proposal) }}
       onClose={onClose}
     >
       {children}
-      <Meaning {...meaning} />
+      <Meaning {...words} />
       <Text variant="note">{t('proposals.secret')}</Text>
       <Notice tone="danger" text={propose.error} />
     </Dialog>

@@ -1,6 +1,7 @@
 import { mayPropose } from '@crop-pool/client';
 import { isBefore, UNKNOWN, type MemberView, type PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useFormat, useServerNow, useT } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
 import type { PoolProps } from '../../parts/pool/pool-route';
@@ -35,8 +36,13 @@ export function MemberRow({ pool, outbox, view, member, holdsMost, choosing }: M
     return showsKg ? { figure: format.kg(revealedKg) } : note(t('pool.roster.selling'));
   }
 
+  const initial = (
+    <View style={offersRemoval && { alignSelf: 'flex-start' }}>
+      <Initial name={member.alias} />
+    </View>
+  );
   return (
-    <Row start={<Initial name={member.alias} />} label={nameOf(t, member, view.mySeat)} {...rowEnd()}>
+    <Row start={initial} label={nameOf(t, member, view.mySeat)} {...rowEnd()}>
       <WideNote text={t('pool.roster.joined', { time: format.dateTime(member.joinedAtMs) })} />
       {offersRemoval && holdsMost && (
         <Text variant="label" color="caution">

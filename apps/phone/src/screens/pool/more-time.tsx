@@ -25,7 +25,12 @@ export function MoreTime({ pool, outbox, view }: PoolProps & { view: PoolView })
         onPress={() => setDays(1)}
       />
       {days !== null && (
-        <ProposeDialog pool={pool} proposal={{ kind: 'more_time', days }} onClose={() => setDays(null)}>
+        <ProposeDialog
+          title={t('proposals.more_time.ask')}
+          pool={pool}
+          proposal={{ kind: 'more_time', days }}
+          onClose={() => setDays(null)}
+        >
           <Inline>
             <IconButton
               outlined

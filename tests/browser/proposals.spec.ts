@@ -1,0 +1,59 @@
+import { expect, test } from '../support/browser';
+import { backBy, NEW_ROUND, removal } from '../support/decisions';
+import { saleAt } from '../support/sale';
+import { expectAccessible } from '../support/screens/access';
+import { atPool } from '../support/screens/at-pool';
+import { shown } from '../support/screens/in-pool';
+import { button, title } from '../support/screens/words';
+import { sellBy } from '../seasons/sell';
+
+test('with no signal, a farmer proposes to remove the stranger who holds most of the lot', async ({
+  openPhone,
+  server,
+}) => {
+  const sale = await saleAt(server, 'bidding', { kgs: [100, 300, 100_000] });
+  const { page, setOffline } = await openPhone(atPool(sale));
+  await button(page, 'Not one of you?').click();
+  await expect(page.getByRole('dialog')).toContainText(/Your part of the lot.*0\.1%.*25%/);
+  await setOffline(true);
+  await button(page, 'Ask the others').click();
+  const card = page.getByRole('group', { name: /Remove/ });
+  await expect(card).toContainText(/1 of the 2 needed.*Saved on this phone/);
+  await expect(card).toBeInViewport();
+  await expectAccessible(page);
+
+  await setOffline(false);
+  await backBy(sale, [2], removal(3));
+  await expect(shown(page, 'The farmers agreed')).toBeInViewport();
+  await sellBy(sale, [1, 2], 40_010_00n);
+  await expect(page.getByRole('main')).toContainText('10,000.00');
+
+  const stranger = await openPhone(atPool(sale, 2));
+  await expect(title(stranger.page, 'You were removed from this pool')).toBeVisible();
+});
+
+test('a cancelled pool looks for another buyer, and a farmer agrees to the payout on its card', async ({
+  openPhone,
+  server,
+}) => {
+  const sale = await saleAt(server, 'bidding', { kgs: [100, 300, 100] });
+  await server.jumpTo(sale.terms.deadlinesMs.bidding);
+  const { page } = await openPhone(atPool(sale));
+  await button(page, 'Look for another buyer').click();
+  await button(page, 'Ask the others').click();
+  await expect(shown(page, 'You agree')).toBeVisible();
+  await backBy(sale, [2], NEW_ROUND);
+  await expect(title(page, 'Waiting for bids')).toBeVisible();
+
+  await sellBy(sale, [1, 2, 3], 50_010_00n);
+  await backBy(sale, [2], {
+    kind: 'payout',
+    receivedMinor: 36_000_00n,
+    transportMinor: 1_000_00n,
+    cashUnitMinor: 1n,
+  });
+  const card = page.getByRole('group', { name: /Share out/ });
+  await card.getByRole('button', { name: 'I agree' }).click();
+  await expect(card).toBeHidden();
+  expect((await sale.view()).decisions.at(-1)!.proposal).toMatchObject({ receivedMinor: 36_000_00n });
+});
