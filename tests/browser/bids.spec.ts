@@ -2,7 +2,7 @@ import { expect, test } from '../support/browser';
 import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { atPool } from '../support/screens/at-pool';
-import { dialog, openPage } from '../support/screens/in-pool';
+import { backToPool, dialog, openPage } from '../support/screens/in-pool';
 import { bidRow, preview, vote } from '../support/screens/sale';
 import { button, field, row, title } from '../support/screens/words';
 
@@ -87,6 +87,8 @@ test('a farmer is told that their vote has gone, and sees a bid expire on time w
     return document.body.innerText;
   }, validUntilMs);
   expect(shownAtExpiry).toMatch(/Your vote for KES\s700.00 has gone\s+This bid ran out of time/);
+  await backToPool(page);
+  await expect(page.getByRole('main')).toContainText('has gone');
 });
 
 test('a farmer passes on a phoned bid offline and corrects it, and a neighbour calls the buyer', async ({

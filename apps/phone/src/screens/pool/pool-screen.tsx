@@ -3,15 +3,17 @@ import { isBefore } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { useServerNow, useT } from '../../hooks';
+import { useT } from '../../hooks';
 import { OpenForNeighbourNotice, OpeningNotice } from '../../parts/entry/opening-notice';
 import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { DowntimeNotice } from '../../parts/pool/downtime-notice';
+import { LostVote } from '../../parts/pool/lost-vote';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute } from '../../parts/pool/pool-route';
 import { CopyCodeAndLink, SendToBuyer } from '../../parts/pool/share-buttons';
 import { Terms } from '../../parts/pool/terms';
+import { usePoolNow } from '../../parts/pool/use-pool-now';
 import { Proposals } from '../../parts/proposals/proposals';
 import { ProposeButton } from '../../parts/proposals/propose';
 import { useAfterBacking } from '../../parts/proposals/use-after-backing';
@@ -28,7 +30,7 @@ import { STEP_LOOKS } from './steps';
 export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
   const t = useT();
   const { id, view, terms } = pool;
-  const nowMs = useServerNow();
+  const nowMs = usePoolNow(pool);
   const next = saleStep(pool, outbox, nowMs);
   const step = next === 'settled' && !view?.myShare ? 'watching' : next;
   const stage = stageOf(pool);
@@ -70,6 +72,7 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
     >
       {isOwed(step) && stepNow}
       <Proposals pool={pool} outbox={outbox} />
+      <LostVote pool={pool} outbox={outbox} />
       {!isOwed(step) && stepNow}
       <UnreceivedActions outbox={outbox} />
       <OpeningNotice pool={pool} outbox={outbox} />

@@ -1,10 +1,11 @@
 import type { PoolState } from '@crop-pool/client';
 import type { PoolView } from '@crop-pool/core';
 import { useMemo, type ReactElement } from 'react';
-import { useFormat, useServerNow, useT } from '../../hooks';
+import { useFormat, useT } from '../../hooks';
 import { boardLines } from '../../parts/pool/board';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { openPage } from '../../parts/pool/pool-page';
+import { usePoolNow } from '../../parts/pool/use-pool-now';
 import { Row, Section } from '../../ui';
 import { SellAgain } from './sell-again';
 
@@ -12,7 +13,7 @@ import { SellAgain } from './sell-again';
 export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const nowMs = useServerNow();
+  const nowMs = usePoolNow(pool);
   const [top] = useMemo(() => boardLines(pool, nowMs), [pool, nowMs]);
   const { id, stage, myEntry, lot, myShare } = view;
   if (!myEntry) return <SellAgain view={view} />;

@@ -10,7 +10,8 @@ import {
 import { isBefore, isOpenStage, payoutSheet, OPEN_STAGES, type OpenStage } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFarmerState, useFormat, useServerNow, useT } from '../../hooks';
+import { useFarmerState, useFormat, useT } from '../../hooks';
+import { usePoolNow } from '../../parts/pool/use-pool-now';
 import {
   Countdown,
   Icon,
@@ -38,7 +39,7 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const large = useIsLargeText();
-  const nowMs = useServerNow();
+  const nowMs = usePoolNow(pool);
   const step = useFarmerState(({ outbox }) => nextStep(pool, outbox, nowMs));
   const stage = stageOf(pool);
   const deadlineMs = currentDeadlineMs(pool);
