@@ -32,7 +32,7 @@ test('with no signal, a farmer proposes to remove the stranger who holds most of
   await expect(title(stranger.page, 'You were removed from this pool')).toBeVisible();
 });
 
-test('a cancelled pool looks for another buyer, and a farmer agrees to the payout on its card', async ({
+test('a cancelled pool looks for another buyer, and a farmer agrees to a payout and a late weight', async ({
   openPhone,
   server,
 }) => {
@@ -53,7 +53,14 @@ test('a cancelled pool looks for another buyer, and a farmer agrees to the payou
     cashUnitMinor: 1n,
   });
   const card = page.getByRole('group', { name: /Share out/ });
+  await expect(card).toContainText(/You would keep.*10,000\.00.*7,000\.00/);
   await card.getByRole('button', { name: 'I agree' }).click();
   await expect(card).toBeHidden();
-  expect((await sale.view()).decisions.at(-1)!.proposal).toMatchObject({ receivedMinor: 36_000_00n });
+  await expect(page.getByRole('main')).toContainText(/You keep KES.7,000\.00/);
+
+  await sale.farmers[1]!.do('lateWeight', { poolId: sale.poolId, deliveredKg: 150 });
+  const correction = page.getByRole('group', { name: /Count/ });
+  await expect(correction).toContainText(/You would keep.*7,000\.00.*10,000\.00/);
+  await correction.getByRole('button', { name: 'I agree' }).click();
+  await expect(page.getByRole('main')).toContainText(/You keep KES.10,000\.00/);
 });

@@ -1,5 +1,5 @@
 import { currentDeadlineMs, type PoolState } from '@crop-pool/client';
-import { DAY_MS, isSold, membersInSale, revealedKgOf } from '@crop-pool/core';
+import { DAY_MS, isSold, membersInSale, payoutSheet, revealedKgOf, sheetIfAgreed } from '@crop-pool/core';
 import type { PoolView, Proposal, ProposalKind, ProposalOf } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
 import type { Format } from '../../i18n';
@@ -45,6 +45,19 @@ function myPartWithout({ t, format, view }: Context, seat: number): ProposalWord
   };
 }
 
+function myAmountIfAgreed(
+  { t, format, view }: Context,
+  proposal: ProposalOf<'payout' | 'correction'>,
+): ProposalWords['figure'] {
+  const [now, ifAgreed] = [payoutSheet(view), sheetIfAgreed(view, proposal)];
+  if (!now || !ifAgreed) return undefined;
+  return {
+    label: t('proposals.wouldKeep'),
+    value: format.money(ifAgreed.mine.toPayMinor, view),
+    now: format.money(now.mine.toPayMinor, view),
+  };
+}
+
 const WORDS: { [Kind in ProposalKind]: (context: Context, proposal: ProposalOf<Kind>) => ProposalWords } = {
   more_time: ({ t, format, pool }, { days }) => ({
     title: t('proposals.more_time.title', { duration: t('time.days', { count: days }) }),
@@ -61,29 +74,39 @@ const WORDS: { [Kind in ProposalKind]: (context: Context, proposal: ProposalOf<K
     return { title, text: t(`proposals.remove.${when}`), figure: myPartWithout(context, seat) };
   },
 
-  new_round: ({ t, format, view }) => ({
-    title: t('proposals.new_round.title'),
-    text: t(isSold(view) ? 'proposals.new_round.sold' : 'proposals.new_round.text'),
-    ...(view.myShare && {
-      figure: { label: t('proposals.new_round.givenUp'), value: format.money(view.myShare.keptMinor, view) },
-    }),
-  }),
+  new_round({ t, format, view }) {
+    const mine = payoutSheet(view)?.mine;
+    return {
+      title: t('proposals.new_round.title'),
+      text: t(isSold(view) ? 'proposals.new_round.sold' : 'proposals.new_round.text'),
+      figure: mine && { label: t('proposals.new_round.givenUp'), value: format.money(mine.toPayMinor, view) },
+    };
+  },
 
-  payout: ({ t, format, view }, { receivedMinor, transportMinor, cashUnitMinor }) => ({
-    title: t('proposals.payout.title', { amount: format.money(receivedMinor, view) }),
-    text: t(cashUnitMinor > 1n ? 'proposals.payout.withCash' : 'proposals.payout.text', {
-      transport: format.money(transportMinor, view),
-      unit: format.money(cashUnitMinor, view),
-    }),
-  }),
+  payout(context, proposal) {
+    const { t, format, view } = context;
+    const { receivedMinor, transportMinor, cashUnitMinor } = proposal;
+    return {
+      title: t('proposals.payout.title', { amount: format.money(receivedMinor, view) }),
+      text: t(cashUnitMinor > 1n ? 'proposals.payout.withCash' : 'proposals.payout.text', {
+        transport: format.money(transportMinor, view),
+        unit: format.money(cashUnitMinor, view),
+      }),
+      figure: myAmountIfAgreed(context, proposal),
+    };
+  },
 
-  correction: (context, { seat, deliveredKg }) => ({
-    title: context.t('proposals.correction.title', {
-      alias: nameAt(context, seat),
-      kg: context.format.kg(deliveredKg),
-    }),
-    text: context.t('proposals.correction.text'),
-  }),
+  correction(context, proposal) {
+    const { t, format } = context;
+    return {
+      title: t('proposals.correction.title', {
+        alias: nameAt(context, proposal.seat),
+        kg: format.kg(proposal.deliveredKg),
+      }),
+      text: t('proposals.correction.text'),
+      figure: myAmountIfAgreed(context, proposal),
+    };
+  },
 };
 
 export function proposalWords(context: Context, proposal: Proposal): ProposalWords {
