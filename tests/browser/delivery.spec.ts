@@ -3,10 +3,10 @@ import { expect, test } from '../support/browser';
 import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { atPool } from '../support/screens/at-pool';
-import { unlock } from '../support/screens/identity';
+import { addFarmers, unlock } from '../support/screens/identity';
 import { dialog, openPage, shown } from '../support/screens/in-pool';
 import { confirm, confirmByTyping, recordDelivery } from '../support/screens/sale';
-import { button, field, row, title } from '../support/screens/words';
+import { button, field, row } from '../support/screens/words';
 
 test('a heavy weight is warned of and typed unseen, and confirmations outlast the deadline', async ({
   openPhone,
@@ -99,21 +99,13 @@ test('with no signal, a neighbour confirms on the same phone with their own PIN'
   server,
 }) => {
   const sale = await saleAt(server, 'delivery');
-  const { page, setOffline, pin } = await openPhone({ ...atPool(sale), viewport });
-  await expect(title(page, 'Deliver your crop')).toBeVisible();
-  await page.evaluate(
-    async ([phrase, ownerPin]) => {
-      const owner = devPhone.farmer;
-      await (await devPhone.device.restore({ phrase, pin: '7777' })).sync();
-      await owner.unlock(ownerPin);
-    },
-    [sale.farmers[1]!.phrase, pin] as const,
-  );
-  await page.goto(`/pool/${sale.poolId}`);
-  await page.evaluate(
-    (ownerPin) => devPhone.device.start().then(() => devPhone.farmer.unlock(ownerPin)),
-    pin,
-  );
+  const { page, setOffline } = await openPhone({
+    farmer: { ...atPool(sale, 1).farmer!, pin: '7777' },
+    viewport,
+  });
+  await expect(row(page, sale.terms.crop)).toBeVisible();
+  await addFarmers(page, [sale.farmers[0]!], '2468');
+  await row(page, sale.terms.crop).click();
   await setOffline(true);
   await recordDelivery(page, 98);
   await button(page, 'Confirm on this phone').click();
@@ -123,7 +115,7 @@ test('with no signal, a neighbour confirms on the same phone with their own PIN'
     for (const digit of digits) await button(page, digit).click();
     await button(page, 'Confirm this weight').click();
   };
-  await enter(pin);
+  await enter('2468');
   await expect(page.getByRole('alert')).toContainText('4');
   await enter('7777');
 
@@ -134,4 +126,29 @@ test('with no signal, a neighbour confirms on the same phone with their own PIN'
   expect(await server.rows('select seat, confirmer_seat from weights')).toEqual([
     { seat: 1, confirmer_seat: 2 },
   ]);
+});
+
+test('a phone with no signal since the entries were opened takes weights at the scale', async ({
+  openPhone,
+  server,
+}) => {
+  const sale = await saleAt(server, 'reveal');
+  const { page, setOffline } = await openPhone({ ...atPool(sale), viewport });
+  await expect(button(page, 'Go to my entry')).toBeVisible();
+  await setOffline(true);
+  await sale.advanceTo('delivery');
+  // Days pass while the app is closed.
+  await page.goto('about:blank');
+  await page.clock.setSystemTime(sale.terms.deadlinesMs.bidding);
+  await page.goto(`/pool/${sale.poolId}`);
+  await unlock(page);
+
+  await button(page, 'Record my weight').click();
+  await expect(page.getByRole('main')).toContainText('no news of the sale');
+  await recordDelivery(page, 97);
+  await confirmByTyping(page, 'Farmer 2', 99);
+  await setOffline(false);
+  await expect
+    .poll(async () => (await sale.view()).members)
+    .toMatchObject([{ recordedKg: 97 }, { vouchedKg: 99 }, {}]);
 });

@@ -64,6 +64,7 @@ function Delivery(props: WeighingProps): ReactElement {
             <GraceNotice view={view} />
             {mustRecord && <Handover {...props} />}
             <MyWeight {...props} onCorrect={takesWeights && !mustRecord ? record : null} />
+            {!mustRecord && <Handover {...props} />}
             <Section title={t('delivery.neighbours.title')} />
           </Column>
         }
@@ -78,7 +79,6 @@ function Delivery(props: WeighingProps): ReactElement {
                 })}
               />
             )}
-            {!mustRecord && <Handover {...props} />}
           </Column>
         }
       />

@@ -29,7 +29,7 @@ export const NeighbourRow = memo(function NeighbourRow(props: NeighbourRowProps)
 });
 
 /** It can still be pressed, because a correction too can be confirmed before its record arrives. */
-function CountedWeight({ member, bagKg, onConfirm }: NeighbourRowProps): ReactElement {
+function CountedWeight({ member, saw, bagKg, onConfirm }: NeighbourRowProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const { confirmedKg } = member;
@@ -43,6 +43,7 @@ function CountedWeight({ member, bagKg, onConfirm }: NeighbourRowProps): ReactEl
       onPress={onConfirm ? () => onConfirm(member) : undefined}
     >
       {isAgreed(member) && <Stamp label={t('pool.stamps.confirmed')} />}
+      {saw && saw.kg !== confirmedKg && <WhatISaw member={member} saw={saw} />}
     </Row>
   );
 }
@@ -61,7 +62,6 @@ function OpenWeight({
   const kg = shownKg === null ? '' : format.kg(shownKg);
   const record = kg ? 'recorded' : recordedKg === null ? 'noRecord' : 'mustType';
   const way = saw ? 'change' : kg ? 'confirm' : 'type';
-  const differs = recordedKg !== null && saw?.kg !== recordedKg;
   return (
     <Row
       start={<Initial name={member.alias} />}
@@ -76,14 +76,27 @@ function OpenWeight({
         />
       }
     >
-      {saw && (
-        <>
-          <Text variant="note" color={differs ? 'caution' : undefined}>
-            {t(`delivery.neighbours.${differs ? 'differs' : 'youSaw'}`, { kg: format.kg(saw.kg) })}
-          </Text>
-          <SentStamp waiting={saw.waiting} label={t('common.receivedByPool')} />
-        </>
-      )}
+      {saw && <WhatISaw member={member} saw={saw} />}
     </Row>
+  );
+}
+
+function WhatISaw({
+  member: { recordedKg },
+  saw,
+}: {
+  member: MemberView;
+  saw: MyConfirmation;
+}): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const differs = recordedKg !== null && saw.kg !== recordedKg;
+  return (
+    <>
+      <Text variant="note" color={differs ? 'caution' : undefined}>
+        {t(`delivery.neighbours.${differs ? 'differs' : 'youSaw'}`, { kg: format.kg(saw.kg) })}
+      </Text>
+      <SentStamp waiting={saw.waiting} label={t('common.receivedByPool')} />
+    </>
   );
 }

@@ -5,7 +5,7 @@ import { PinCheck } from '../../parts/pin/pin-check';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { nameOf } from '../../parts/pool/names';
 import { PoolPage } from '../../parts/pool/pool-page';
-import { Initial, Row, Screen, Section } from '../../ui';
+import { CoverTopContext, Initial, Row, Screen, Section } from '../../ui';
 import { ConfirmDialog, type SeenWeight } from './confirm-dialog';
 import { useNeighboursOnPhone } from './use-neighbours-on-phone';
 import { backToDelivery, weighingRoute } from './weighing-route';
@@ -27,20 +27,24 @@ export const SamePhoneScreen = weighingRoute(function SamePhone({ pool, outbox, 
   if (answer) {
     const farmer = device.farmer(answer.farmerId);
     const confirmation = { ...answer.seen, poolId: pool.id, round: view.round };
+    // The owner's name is left off the cover, or they would type their own PIN and use up the neighbour's tries.
     return (
-      <Screen
-        title={t('delivery.samePhone.pinFor', { kg: format.kg(confirmation.deliveredKg) })}
-        subtitle={nameOf(t, answer.member)}
-        onBack={() => setAnswer(undefined)}
-      >
-        <PinCheck
-          farmer={farmer}
-          icon="scale"
-          hint={t('delivery.samePhone.handBack')}
-          submitLabel={t('delivery.neighbours.save')}
-          check={(pin) => farmer.confirmWithPin(pin, confirmation).then(() => backToDelivery(pool.id))}
-        />
-      </Screen>
+      <CoverTopContext value={null}>
+        <Screen
+          title={t('delivery.samePhone.pinFor', { kg: format.kg(confirmation.deliveredKg) })}
+          subtitle={nameOf(t, answer.member)}
+          onBack={() => setAnswer(undefined)}
+        >
+          <PinCheck
+            farmer={farmer}
+            initialOf={answer.member.alias ?? undefined}
+            icon="scale"
+            hint={t('delivery.samePhone.handBack')}
+            submitLabel={t('delivery.neighbours.save')}
+            check={(pin) => farmer.confirmWithPin(pin, confirmation).then(() => backToDelivery(pool.id))}
+          />
+        </Screen>
+      </CoverTopContext>
     );
   }
   return (
