@@ -10,10 +10,7 @@ test('from install, by an invitation, to a sealed entry takes at most 12 screens
   server,
 }) => {
   const sale = await saleAt(server, 'seal');
-  const { page } = await openPhone({
-    path: `/join?code=${sale.code}`,
-    viewport: { width: 360, height: 640 },
-  });
+  const { page } = await openPhone({ path: `/join?code=${sale.code}` });
   const { t } = await wordsOf(page);
   const wordsByScreen: number[] = [];
 
