@@ -17,6 +17,7 @@ test.beforeAll(async () => {
     bundle: true,
     write: false,
     jsx: 'automatic',
+    define: { 'process.env.EXPO_PUBLIC_SERVER_URL': 'undefined' },
     loader: { '.css': 'empty' },
   });
   script = outputFiles[0]!.text;
