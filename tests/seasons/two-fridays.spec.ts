@@ -56,4 +56,5 @@ test('a farmer who has a signal on two Fridays only is paid for her 720 kg', asy
   // which then falls into four equal parts.
   expect(absent.pool(poolId).view).toMatchObject({ stage: 'settled', myShare: { keptMinor: 3_465_000n } });
   for (const farmer of others) expect((await farmer.view(poolId)).myShare!.keptMinor).toBe(1_845_000n);
+  expect((await absent.farmer.checkPool(poolId)).ok).toBe(true);
 });

@@ -27,6 +27,7 @@ test('900 kg sealed for 90 is sealed again, and buyers bid for the crop that exi
   // 27,000.00 for 540 kg of equal quality is 50.00 a kg.
   expect(await view()).toMatchObject({ stage: 'settled', lot: { totalKg: 540 } });
   expect(await keptBy(farmers, poolId)).toEqual([450_000n, 900_000n, 1_350_000n]);
+  expect((await phone.farmer.checkPool(poolId)).ok).toBe(true);
 });
 
 test('900 kg that is noticed only during bidding is withdrawn, and the others sell theirs', async ({

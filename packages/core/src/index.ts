@@ -1,6 +1,7 @@
 export * from './audit/check-pool';
 export type { AuditInput, AuditOutcome } from './audit/finding';
 export * from './audit/witness';
+export { upgradeWitness, witnessView } from './audit/witness-view';
 export * from './constants/colors';
 export * from './constants/limits';
 export * from './constants/time';

@@ -1,64 +1,71 @@
 import { premiumFactor } from '../grading/scores';
 import { commit } from '../identity/commitment';
-import { inTieOrder, splitBid, splitRow, WEIGHT_SCALE, type Split } from '../money/split';
+import { inTieOrder, splitBid, splitRow, WEIGHT_SCALE } from '../money/split';
+import type { SaleTerms, Split, SplitRefusal } from '../money/split';
 import { countedKg } from '../pool/delivery';
-import type { AuditView } from '../wire/subjects/shares';
-import { finding, findingOfAll, type AuditInput, type Finding } from './finding';
+import type { AuditView, ShareView } from '../wire/subjects/shares';
+import { finding, findingOfAll, hasFigures, type AuditInput, type Finding } from './finding';
+
+interface AuditEntry {
+  id: string;
+  seat: number;
+  revealedKg: number;
+  confirmedKg: number | null;
+}
 
 /** The entry behind each nameless row. */
-function entriesOf({
-  openings,
-}: AuditView): { id: string; revealedKg: number; confirmedKg: number | null }[] {
+export function entriesInTieOrder({ openings }: AuditView): AuditEntry[] {
   return inTieOrder(
-    openings.map(({ farmerId, qtyKg, confirmedKg }) => ({ id: farmerId, revealedKg: qtyKg, confirmedKg })),
+    openings.map(({ farmerId, seat, qtyKg, confirmedKg }) => ({
+      id: farmerId,
+      seat,
+      revealedKg: qtyKg,
+      confirmedKg,
+    })),
   );
 }
 
-/** Whether `shown` has every figure of `worked`, at any depth. */
-function hasFigures(shown: unknown, worked: unknown): boolean {
-  if (typeof worked !== 'object' || worked === null) return shown === worked;
-  return Object.entries(worked).every(([key, value]) =>
-    hasFigures((shown as Record<string, unknown>)[key], value),
-  );
-}
-
-function isMyShareRight({ share, myRow, bidMinor }: AuditView, { shares, ...lot }: Split): boolean {
-  const mine = shares[myRow];
-  if (!mine) return false;
-  const { row, ...amounts } = mine;
-  return hasFigures(share, {
-    ...lot,
-    ...amounts,
-    bidMinor,
-    deliveredKg: row.deliveredKg,
-    premiumWeight: row.premiumWeight,
-  });
+/** Whether a stored share has every figure of one row of the split. */
+export function isShareOf(
+  stored: ShareView,
+  { bidMinor }: SaleTerms,
+  split: Split | SplitRefusal,
+  at: number,
+): boolean {
+  if ('refused' in split || !split.shares[at]) return false;
+  const { pots, totalKg, totalWeight } = split;
+  const { row, ...amounts } = split.shares[at];
+  const { deliveredKg, premiumWeight } = row;
+  return hasFigures(stored, { ...amounts, pots, totalKg, totalWeight, bidMinor, deliveredKg, premiumWeight });
 }
 
 /** What any phone can work out again, even one restored today. */
 export const ARITHMETIC_CHECKS = {
-  openings({ poolId, audit }: AuditInput): Finding {
-    return findingOfAll(
-      audit.openings.map((entry) => commit({ ...entry, poolId }, entry) === entry.commitment),
-    );
+  async openings({ view, audit, pause }: AuditInput): Promise<Finding> {
+    const matches: boolean[] = [];
+    for (const entry of audit.openings) {
+      await pause();
+      matches.push(commit({ ...entry, poolId: view.id }, entry) === entry.commitment);
+    }
+    return findingOfAll(matches);
   },
 
-  weights({ witness: { weightsPerKg, acceptedBidId }, audit }: AuditInput): Finding {
-    const entries = entriesOf(audit);
-    const missedWithdrawal = !acceptedBidId && entries.length < (weightsPerKg?.length ?? 0);
-    const seen = missedWithdrawal ? null : weightsPerKg;
-    const length = Math.max(entries.length, audit.rows.length, seen?.length ?? 0);
+  weights({ witness: { weightsPerKg }, audit }: AuditInput): Finding {
+    const entries = entriesInTieOrder(audit);
+    const length = Math.max(entries.length, audit.rows.length, weightsPerKg?.length ?? 0);
     const matches = Array.from({ length }, (_, at) => {
-      const [entry, row, weightPerKg] = [entries[at], audit.rows[at], seen?.[at]];
-      if (!entry || row?.deliveredKg !== countedKg(entry, !audit.share.provisional)) return false;
-      if (weightPerKg === undefined) return !seen;
-      return row.premiumWeight === splitRow({ ...entry, weightPerKg }, row.deliveredKg).premiumWeight;
+      const [entry, weightPerKg] = [entries[at], weightsPerKg?.[at]];
+      if (!entry || weightPerKg === undefined) return false;
+      return hasFigures(
+        audit.rows[at],
+        splitRow({ ...entry, weightPerKg }, countedKg(entry, !audit.share.provisional)),
+      );
     });
     return findingOfAll(matches);
   },
 
   my_premium({ farmerId, witness, audit }: AuditInput): Finding {
-    const [entry, row] = [entriesOf(audit)[audit.myRow], audit.rows[audit.myRow]];
+    const [entry, row] = [entriesInTieOrder(audit)[audit.myRow], audit.rows[audit.myRow]];
     if (entry?.id !== farmerId || !row) return finding(false);
     const { medianHalves } = audit.marks;
     if (witness.myMedianHalves?.some((seen, at) => seen !== medianHalves[at])) return finding(false);
@@ -73,8 +80,10 @@ export const ARITHMETIC_CHECKS = {
     if ('refused' in split) return { outcome: 'failed', count: audit.rows.length };
     return findingOfAll(
       split.shares.map(
-        ({ totalMinor, row }, at) =>
-          totalMinor === row.totalMinor && (at !== audit.myRow || isMyShareRight(audit, split)),
+        ({ keptMinor, totalMinor, row }, at) =>
+          totalMinor === row.totalMinor &&
+          keptMinor === (row.keptMinor ?? keptMinor) &&
+          (at !== audit.myRow || isShareOf(audit.share, audit, split, at)),
       ),
     );
   },

@@ -1,8 +1,8 @@
 import type { AuditOutcome, AuditReport } from '@crop-pool/core';
 import { useCallback, type ReactElement } from 'react';
 import { useFarmer, useFetched, useT } from '../../hooks';
+import { payoutRoute, type PayoutProps } from '../../parts/payout/payout-route';
 import { PoolPage } from '../../parts/pool/pool-page';
-import { saleRoute, type SaleProps } from '../../parts/pool/pool-route';
 import { Button, Empty, Failed, Loading, Row, Section, type RowProps } from '../../ui';
 
 /** Worst first. */
@@ -17,7 +17,7 @@ function outcomesIn(checks: AuditReport['checks']): AuditOutcome[] {
   return OUTCOMES.filter((outcome) => checks.some((check) => check.outcome === outcome));
 }
 
-function CheckPool({ pool }: SaleProps): ReactElement {
+function CheckPool({ pool }: PayoutProps): ReactElement {
   const t = useT();
   const farmer = useFarmer();
   const report = useFetched(useCallback(() => farmer.checkPool(pool.id), [farmer, pool.id]));
@@ -80,4 +80,4 @@ function Findings({ ok, checks }: AuditReport): ReactElement {
   );
 }
 
-export const CheckScreen = saleRoute(CheckPool, { title: 'check.title', notYet: 'share.notOpen' });
+export const CheckScreen = payoutRoute(CheckPool, 'check.title');

@@ -3,6 +3,7 @@ import {
   MINUTE_MS,
   poolView,
   SECOND_MS,
+  upgradeWitness,
   witness,
   witnessTerms,
   witnessView,
@@ -116,7 +117,8 @@ export class PoolCache {
 
   private addToWitness(view: PoolView, agreed: PoolTerms | undefined): void {
     const before = this.witness(view.id);
-    const start = before ?? witnessTerms(agreed ?? view);
+    const saved = this.view(view.id);
+    const start = before && saved ? upgradeWitness(before, saved) : (before ?? witnessTerms(agreed ?? view));
     // A misread view would stay in the record, and make the check fail an honest pool after the app is updated.
     const after = isUnderstood(view) ? witnessView(start, view) : start;
     this.witnesses.set(view.id, after);

@@ -27,6 +27,7 @@ export class PoolReader {
   private readonly jobs: JobsByKey<string>;
   private readonly announced = new Map<string, Announced>();
   private readonly inFlight = new Set<string>();
+  private readonly waiting = new Map<string, ((read: Promise<void>) => void)[]>();
   private readonly readAtMonotonicMs = new Map<string, number>();
 
   constructor(
@@ -41,13 +42,24 @@ export class PoolReader {
       this.announced.delete(poolId);
       this.inFlight.add(poolId);
       this.readAtMonotonicMs.set(poolId, lifetime.ports.clock.monotonicMs());
-      await this.read(poolId).finally(() => this.inFlight.delete(poolId));
+      const read = this.read(poolId).finally(() => this.inFlight.delete(poolId));
+      for (const resolve of this.waiting.get(poolId) ?? []) resolve(read);
+      this.waiting.delete(poolId);
+      await read;
       this.readIfAnnounced(poolId);
     });
   }
 
   job(poolId: string): Job {
     return this.jobs.of(poolId);
+  }
+
+  /** Ends, or fails, with a read that starts after this call. */
+  readNow(poolId: string): Promise<void> {
+    return new Promise((resolve) => {
+      this.waiting.set(poolId, [...(this.waiting.get(poolId) ?? []), resolve]);
+      this.job(poolId).runNow();
+    });
   }
 
   /** Reads again where a read has failed, or where an acknowledged action waits to be received. */
