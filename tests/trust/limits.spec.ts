@@ -4,6 +4,7 @@ import { CLOSE_CODES, commandPath, HOUR_MS, identityFromSeed, LIMITS } from '@cr
 import { LOAD_LIMITS, QUOTAS } from '../../apps/server/src/foundation/services/rate-limits';
 import { Actor, ApiFarmer, newFarmer, smallPhoto, type Answer } from '../support/actors';
 import { saleAt, termsFrom } from '../support/sale';
+import pMap from 'p-map';
 import { expect, startServer, test } from '../support/server';
 import { subscribe } from '../support/socket';
 
@@ -136,7 +137,8 @@ test('a full pool behind one address meets no limit, and the next farmer is told
   );
   const sale = await saleAt(server, 'seal', { farmers: farmers.slice(0, 1) });
   const { poolId, code } = sale;
-  const everyone = <Result>(act: (farmer: ApiFarmer) => Promise<Result>) => Promise.all(farmers.map(act));
+  const everyone = <Result>(act: (farmer: ApiFarmer) => Promise<Result>) =>
+    pMap(farmers, act, { concurrency: 50 });
 
   expect(
     countOf(await everyone((farmer) => farmer.ask('invitation', { code: 'AAAAAA' })), 'unknown_code'),

@@ -11,7 +11,7 @@ test('money crosses the wire as a plain decimal string within the limit', () => 
 
 test('an alias is measured after tidying, in characters', () => {
   const problem = (alias: string) => fields.alias.safeParse(alias).error?.issues[0]?.message;
-  expect([` ${'🌽'.repeat(24)} `, '🌽'.repeat(25), '\u200b'].map(problem)).toEqual([
+  expect([` ${'🌽'.repeat(40)} `, '🌽'.repeat(41), '\u200b'].map(problem)).toEqual([
     undefined,
     'too_long',
     'required',

@@ -19,7 +19,7 @@ export const newPoolTerms = z.object({
   collectionPlace: fields.collectionPlace.nullable().default(null),
   collection: z.enum(COLLECTIONS).nullable().default(null),
   /** An IANA name. One that the server does not know is stored as null, so that the pool is still created. */
-  timeZone: z.string().nullable().default(null),
+  timeZone: z.string().max(64).nullable().default(null),
 });
 export type NewPoolTerms = z.output<typeof newPoolTerms>;
 
