@@ -1,4 +1,5 @@
 import { DAY_MS, LIMITS, MINUTE_MS } from '@crop-pool/core';
+import { migrate } from '@crop-pool/server';
 import { backBy, moreTime, NEW_ROUND } from '../support/decisions';
 import { saleAt } from '../support/sale';
 import { expect, test } from '../support/server';
@@ -102,4 +103,15 @@ test('the tenth round is the last', async ({ server }) => {
   }
   await expect(backBy(sale, [1], NEW_ROUND)).rejects.toThrow('proposal_closed');
   expect(await sale.view()).toMatchObject({ round: 10, stage: 'delivery' });
+});
+
+test('after a restore, a vote queued in a round that was lost cannot land on a new bid', async ({
+  server,
+}) => {
+  const sale = await saleAt(server, 'delivery', POOL);
+  await server.rows('delete from restore_marker');
+  await migrate(server.db);
+  await backBy(sale, [1, 2, 3], NEW_ROUND);
+  await sale.bid(20_000_00n);
+  await expect(sale.farmers[0]!.do('vote', { poolId: sale.poolId, bidId: 2 })).rejects.toThrow('bid_closed');
 });

@@ -13,8 +13,7 @@ export async function renumberIfRestored(db: Sql): Promise<void> {
     do $$ declare now_ms bigint := extract(epoch from now()) * 1000; begin
       if exists (select from restore_marker where xmin = written_by) then return; end if;
       update pools set version = greatest(version + 1, now_ms), base_version = greatest(version + 1, now_ms);
-      update pools set last_bid_id = last_bid_id + 100000 + floor(random() * 100000)
-        where due_at_ms is not null and accepted_bid_id is null;
+      update pools set last_bid_id = last_bid_id + 100000 + floor(random() * 100000);
       perform setval(pg_get_serial_sequence('accounts', 'id'), greatest(max(id), now_ms)) from accounts having count(*) > 0;
       delete from restore_marker;
       insert into restore_marker default values;

@@ -1,4 +1,5 @@
 import { isBefore, type PoolUpdate, type PoolView } from '@crop-pool/core';
+import { sql } from 'kysely';
 import type { Viewer } from '../../foundation/handlers/reader';
 import { voteTotals } from './totals';
 
@@ -28,7 +29,11 @@ export async function bidsView(
     .where((where) =>
       since === null
         ? where('status', 'in', ['open', 'accepted'])
-            .or('id', '>', pool.last_bid_id - RECENT_BIDS)
+            .or(
+              'id',
+              '>',
+              sql<number>`(select max(id) from bids where pool_id = ${pool.id}) - ${RECENT_BIDS}`,
+            )
             .or('id', '=', myVote?.bidId ?? null)
         : where('version', '>', since),
     )
