@@ -64,6 +64,7 @@ test('copies of the busiest picture stay within their budgets', async ({ server 
   expect(screen.length).toBeLessThanOrEqual(100_000);
   expect((await sharp(screen).metadata()).width).toBeGreaterThan(480);
   expect((await copy('list')).length).toBeLessThanOrEqual(12_000);
+  expect((await copy('full')).length).toBeLessThanOrEqual(290_000);
 });
 
 test('a photo is seen by its owner, and from grading on by its graders alone', async ({ server }) => {

@@ -17,7 +17,7 @@ const failure = (token: string, error: string) => ({
 });
 
 /** A stand-in for Expo's push service on loopback, built from the SDK's types. */
-async function startMockExpo() {
+export async function startMockExpo() {
   function answer(path: string, body: any) {
     if (path.endsWith('/getReceipts')) {
       const receipts = (body.ids as string[]).map((id) => {
@@ -59,10 +59,12 @@ async function startMockExpo() {
     response.writeHead(body.errors ? 500 : 200).end(JSON.stringify(body));
   }).listen(0, '127.0.0.1');
   await once(listener, 'listening');
+  const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
   // A Pool connects to its own origin and no other, whichever address the SDK read when it was imported.
-  const httpAgent = new Pool(`http://127.0.0.1:${(listener.address() as AddressInfo).port}`);
+  const httpAgent = new Pool(url);
 
   const mock = {
+    url,
     push: createExpoPush({ accessToken: 'access-token', httpAgent }),
     delivered: [] as Message[],
     authorization: undefined as string | undefined,

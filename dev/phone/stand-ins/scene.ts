@@ -1,3 +1,4 @@
+import { CAMERA_JPEG_QUALITY } from '@crop-pool/core';
 import { PICTURE_SIZE, producePicture, type Produce } from '../../shared/produce-picture';
 
 /** What the stand-in camera is pointed at. */
@@ -23,5 +24,7 @@ export async function photograph(scene: Scene, video: HTMLVideoElement | null): 
 async function toJpeg(source: CanvasImageSource, size: { width: number; height: number }): Promise<string> {
   const canvas = new OffscreenCanvas(size.width, size.height);
   canvas.getContext('2d')?.drawImage(source, 0, 0);
-  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 }));
+  return URL.createObjectURL(
+    await canvas.convertToBlob({ type: 'image/jpeg', quality: CAMERA_JPEG_QUALITY / 100 }),
+  );
 }

@@ -1,3 +1,4 @@
+import { CAMERA_JPEG_QUALITY } from '@crop-pool/core';
 import { useImperativeHandle, useSyncExternalStore, type ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { Camera, CommonResolutions, usePhotoOutput, VisionCamera } from 'react-native-vision-camera';
@@ -10,8 +11,7 @@ const PHOTO = {
   containerFormat: 'jpeg',
   // The nearest size is used, so this is the sensor's largest up to about 50 MP: within the server's limits.
   targetResolution: CommonResolutions['8k_4_3'],
-  // Below the best quality, since the farmer pays for every byte uploaded.
-  quality: 0.8,
+  quality: CAMERA_JPEG_QUALITY / 100,
 } as const;
 
 export function createCamera(folders: Folders): CameraPort {

@@ -1,20 +1,6 @@
-import { LIMITS, type PhotoSize } from '@crop-pool/core';
+import { LIMITS, PHOTO_COPIES, type CopySettings, type PhotoSize } from '@crop-pool/core';
 import sharp, { type Sharp } from 'sharp';
 
-interface Budget {
-  edgePx: number;
-  maxBytes: number;
-}
-
-/** These two are fetched without being asked for, on prepaid data, so their size is bounded for any picture. */
-const BUDGETS = {
-  list: { edgePx: 320, maxBytes: 12_000 },
-  screen: { edgePx: 1280, maxBytes: 100_000 },
-} satisfies Record<string, Budget>;
-/** Below the last of these, WebP smears the blemishes that graders look for, and fewer pixels serve them better. */
-const QUALITIES = [80, 60, 40];
-/** Every pixel of a 16 MP photo. More would not fit in a cheap phone's memory. */
-const FULL_EDGE_PX = 4608;
 /** For a progressive photo stored before it had a limit of its own. Decoding it can take 720 MB, which leaves little. */
 const OVER_LIMIT_EDGE_PX = 1500;
 /** More than a phone's camera usually gives. */
@@ -35,16 +21,19 @@ function upright(original: Buffer, edgePx: number): Sharp {
     .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true });
 }
 
-async function renderWithin(original: Buffer, { edgePx, maxBytes }: Budget): Promise<Buffer> {
+async function renderWithin(
+  original: Buffer,
+  { edgePx, maxBytes, qualities }: CopySettings,
+): Promise<Buffer> {
   const { data, info } = await upright(original, edgePx).raw().toBuffer({ resolveWithObject: true });
   let fitPx = Math.max(info.width, info.height);
   for (let step = 0; ;) {
     const copy = await sharp(data, { raw: info })
       .resize(fitPx, fitPx, { fit: 'inside' })
-      .webp({ quality: QUALITIES[step] })
+      .webp({ quality: qualities[step] })
       .toBuffer();
     if (copy.length <= maxBytes) return copy;
-    if (step < QUALITIES.length - 1) step++;
+    if (step < qualities.length - 1) step++;
     else fitPx = Math.floor(fitPx * Math.min(0.9, Math.sqrt(maxBytes / copy.length)));
   }
 }
@@ -57,10 +46,9 @@ export async function isLarge(path: string): Promise<boolean> {
 
 /** An upright WebP of a JPEG, with no metadata. */
 export async function render(original: Buffer, size: PhotoSize): Promise<Buffer> {
-  if (size !== 'full') return renderWithin(original, BUDGETS[size]);
+  const settings = PHOTO_COPIES[size];
   const { width, height, isProgressive } = await sharp(original, DECODING).metadata();
   const isOverLimit = isProgressive && width * height > LIMITS.progressivePhotoPixels;
-  return upright(original, isOverLimit ? OVER_LIMIT_EDGE_PX : FULL_EDGE_PX)
-    .webp({ quality: 60, effort: 2 })
-    .toBuffer();
+  const edgePx = isOverLimit ? Math.min(settings.edgePx, OVER_LIMIT_EDGE_PX) : settings.edgePx;
+  return renderWithin(original, { ...settings, edgePx });
 }
