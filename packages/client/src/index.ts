@@ -9,6 +9,7 @@ export * from './selectors/bids';
 export * from './selectors/delivery';
 export * from './selectors/device';
 export * from './selectors/entries';
+export * from './selectors/freshness';
 export * from './selectors/grading';
 export * from './selectors/next-step';
 export * from './selectors/phone-reminders';

@@ -29,7 +29,7 @@ export type QueuedAction = {
     attempts: number;
     /**
      * - `received`: the pool has it. It stays in the list until the pool's view shows its effect.
-     * - `refused`: final. It stays on show until dismissed, and holds nothing up.
+     * - `refused`: final. It stays on show until dismissed or overtaken, and holds nothing up.
      */
     status: 'waiting' | 'sending' | 'received' | 'refused';
     /** A `ProblemCode`, a `LocalProblem`, or a newer server's code. */
@@ -69,6 +69,8 @@ export interface PoolState {
   view: PoolView | null;
   /** When the view was last known to be current. */
   checkedAtMs: number | null;
+  /** How the latest try to bring the view up to date ended. `none` until one has ended since launch. */
+  lastCheck: 'none' | 'succeeded' | 'failed';
   opening: OpeningState | null;
 }
 

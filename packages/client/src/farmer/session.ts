@@ -89,13 +89,23 @@ export class Session implements FarmerParts, Subscriber {
       () => [...entriesWithPhoto(this), ...this.draftPhotos.photoIds()],
     );
     this.uploader = new Uploader(lifetime, channel, connection.uploads);
-    this.reader = new PoolReader(lifetime, channel, cache, outbox, (poolId, view) =>
-      this.afterRead(poolId, view),
+    this.reader = new PoolReader(
+      lifetime,
+      channel,
+      cache,
+      outbox,
+      (poolId, view) => this.afterRead(poolId, view),
+      () => this.publish(),
     );
-    this.lister = new PoolLister(lifetime, channel, records, cache, this.reader, () => {
-      connection.afterList(this);
-      this.publish();
-    });
+    this.lister = new PoolLister(
+      lifetime,
+      channel,
+      records,
+      cache,
+      this.reader,
+      () => this.afterList(),
+      () => this.publish(),
+    );
     this.blocks = new Blocks(this, () => this.publish());
     const sendRules = {
       block: this.blocks.sendRule,
@@ -154,8 +164,9 @@ export class Session implements FarmerParts, Subscriber {
   }
 
   onPoolMessage(poolId: string, type: string, version: number | undefined): void {
-    if (type === 'subscribed') this.reader.compareVersion(poolId, version, this.connection.time.nowMs());
-    else this.reader.onEvent(poolId, type, version);
+    if (type !== 'subscribed') return this.reader.onEvent(poolId, type, version);
+    this.reader.compareVersion(poolId, version, this.connection.time.nowMs());
+    this.publish();
   }
 
   onHeartbeat(poolIds: Iterable<string>): void {
@@ -169,6 +180,11 @@ export class Session implements FarmerParts, Subscriber {
     if (this.lifetime.ended) return;
     this.store.setState((before) => farmerState(this, this.connection.link, before), true);
     this.photos.followState();
+  }
+
+  private afterList(): void {
+    this.connection.afterList(this);
+    this.publish();
   }
 
   /** `view` is null when the farmer turned out not to be a member. */

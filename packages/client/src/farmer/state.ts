@@ -4,28 +4,44 @@ import type { Link } from '../foundation/net/link';
 import { reuse } from '../foundation/runtime/reuse';
 import { describeSetAside } from './outbox/stored-action';
 import type { PoolLister } from './pools/lister';
+import type { PoolReader } from './pools/reader';
 import type { Blocks } from './subjects/blocks';
 import type { Deletion } from './subjects/deletion';
 import type { Openings } from './subjects/entries/openings';
 import type { FarmerParts } from './subjects/parts';
 
-type Sources = FarmerParts & { openings: Openings; lister: PoolLister; deletion: Deletion; blocks: Blocks };
+type Sources = FarmerParts & {
+  openings: Openings;
+  lister: PoolLister;
+  reader: PoolReader;
+  deletion: Deletion;
+  blocks: Blocks;
+};
 
 function termsOf(view: PoolView): PoolTerms {
   const names = Object.keys(poolTerms.shape) as (keyof PoolTerms)[];
   return Object.fromEntries(names.map((name) => [name, view[name]])) as PoolTerms;
 }
 
+function lastCheckOf({ cache, reader, lister }: Sources, link: Link, poolId: string): PoolState['lastCheck'] {
+  // A live socket vouches for a pool by itself, so the list matters only without one.
+  if (reader.failedIds.has(poolId) || (lister.hasFailed && link.socket !== 'live')) return 'failed';
+  return cache.checkedIds.has(poolId) ? 'succeeded' : 'none';
+}
+
 /** The cached pools, and those whose create or join the server has yet to answer. */
 function poolStates(
-  { cache, outbox, openings }: Sources,
+  sources: Sources,
+  link: Link,
   before: Record<string, PoolState>,
 ): Record<string, PoolState> {
+  const { cache, outbox, openings } = sources;
   const pools: Record<string, PoolState> = {};
   const add = (id: string, terms: PoolTerms, view: PoolView | null, checkedAtMs: number | null): void => {
     const old = before[id];
     const opening = reuse(old?.opening, openings.stateOf(id));
-    pools[id] = reuse(old, { id, terms: reuse(old?.terms, terms), view, checkedAtMs, opening });
+    const lastCheck = lastCheckOf(sources, link, id);
+    pools[id] = reuse(old, { id, terms: reuse(old?.terms, terms), view, checkedAtMs, lastCheck, opening });
   };
   for (const [id, terms] of Object.entries(outbox.record.terms)) add(id, terms, null, null);
   for (const [id, { view, checkedAtMs }] of cache.pools) add(id, termsOf(view), view, checkedAtMs);
@@ -43,7 +59,7 @@ export function farmerState(sources: Sources, link: Link, before?: FarmerState):
     profile: reuse(before?.profile, { farmerId, alias }),
     link: deletion.status === 'deleted_elsewhere' ? 'erased' : link.status,
     poolsKnown: lister.poolsKnown,
-    pools: poolStates(sources, before?.pools ?? {}),
+    pools: poolStates(sources, link, before?.pools ?? {}),
     outbox: outbox.actions,
     blocks: sources.blocks.saved,
     unreadableActions: reuse(before?.unreadableActions, unreadable),

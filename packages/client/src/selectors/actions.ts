@@ -17,8 +17,17 @@ export function waitingActions(outbox: Outbox, poolId?: string): QueuedAction[] 
   return outbox.filter((action) => isWaiting(action) && (!poolId || action.poolId === poolId));
 }
 
+export function isEntering({ kind }: QueuedAction): boolean {
+  return kind === 'create' || kind === 'join';
+}
+
+/** A refused create or join stands for all that was queued behind it, which could only be refused too. */
 export function refusedActions(outbox: Outbox, poolId?: string): QueuedAction[] {
-  return outbox.filter((action) => action.status === 'refused' && (!poolId || action.poolId === poolId));
+  const refused = outbox.filter(
+    (action) => action.status === 'refused' && (!poolId || action.poolId === poolId),
+  );
+  const notEnteredIds = refused.filter(isEntering).map((action) => action.poolId);
+  return refused.filter((action) => isEntering(action) || !notEnteredIds.includes(action.poolId));
 }
 
 /** What the farmer has done in a pool that its view may not show yet, oldest first. */

@@ -106,7 +106,14 @@ export function view(changes: Partial<PoolView> = {}): PoolView {
 
 export function pool(changes: Partial<PoolView> | null, opening: PoolState['opening'] = null): PoolState {
   const seen = changes && view(changes);
-  return { id: seen?.id ?? POOL_ID, terms: seen ?? TERMS, view: seen, checkedAtMs: START_MS, opening };
+  return {
+    id: seen?.id ?? POOL_ID,
+    terms: seen ?? TERMS,
+    view: seen,
+    checkedAtMs: START_MS,
+    lastCheck: 'succeeded',
+    opening,
+  };
 }
 
 export function action(kind: QueuedAction['kind'], input = {}, status: QueuedAction['status'] = 'waiting') {

@@ -45,10 +45,13 @@ export function sameAction(queued: QueuedAction[], action: QueuedAction): Queued
   return last && content(last) === content(action) ? last : undefined;
 }
 
-/** The unsent or refused answers to the question that this action answers anew. */
+/** The earlier tries at the same thing: those that were refused and, where only the latest choice is sent, the unsent. */
 export function overruledBy(queued: QueuedAction[], action: Answer): QueuedAction[] {
-  if (!ruleOf(action).question) return [];
-  return queued.filter((other) => other.status !== 'received' && questionOf(other) === questionOf(action));
+  return queued.filter(
+    (other) =>
+      questionOf(other) === questionOf(action) &&
+      (other.status === 'refused' || (isWaiting(other) && ruleOf(action).question)),
+  );
 }
 
 /** The abandoned requests of which a copy may still be on its way to the server. */

@@ -12,5 +12,8 @@ export function dismiss(outbox: Outbox, id: string): void {
   const wasEntering = poolId && poolId in outbox.record.terms;
   outbox.saveOrRetryLater(outbox.withoutActions([action]));
   // With its refused create or join gone, nothing more is shown of the pool, so an entry made for it goes too.
-  if (wasEntering && !(poolId in outbox.record.terms)) outbox.saveOrRetryLater(outbox.withoutPool(poolId));
+  if (wasEntering && !(poolId in outbox.record.terms)) {
+    const others = outbox.actions.filter((other) => other.poolId !== poolId);
+    outbox.saveOrRetryLater({ ...outbox.withoutPool(poolId), actions: others });
+  }
 }

@@ -8,6 +8,7 @@ import { newUuid } from '../../foundation/runtime/uuid';
 import type { Records } from '../../foundation/storage/records';
 import type { ActionOf } from '../../selectors/actions';
 import { deadlineOf, overruledBy, replacedRequestIds, sameAction, type Schedule } from './action-rules';
+import { isOvertaken } from './overtaken';
 import { loadOutbox, OUTBOX, termsInUse, type OutboxRecord } from './stored-outbox';
 
 type Progress = Partial<Pick<QueuedAction, 'attempts' | 'status' | 'lastError' | 'upload'>>;
@@ -120,9 +121,10 @@ export class Outbox {
     };
   }
 
-  /** Drops the received actions, whose effect this view now shows, and gives the others its deadlines. */
+  /** Drops the received and refused actions whose aim this view shows as reached, and gives the others its deadlines. */
   catchUp(view: PoolView, received: readonly QueuedAction[]): void {
-    const actions = this.withoutActions(received).actions.map((action) => {
+    const overtaken = this.actions.filter((action) => isOvertaken(action, view));
+    const actions = this.withoutActions([...received, ...overtaken]).actions.map((action) => {
       const deadlineMs = action.poolId === view.id ? deadlineOf(action, view) : action.deadlineMs;
       return deadlineMs === action.deadlineMs ? action : { ...action, deadlineMs };
     });

@@ -41,6 +41,8 @@ const SAVE_AGE_AFTER_MS = 5 * MINUTE_MS;
 /** The last view of each pool, and its witness record: what "Check this pool" remembers of earlier views. */
 export class PoolCache {
   readonly pools = new Map<string, PoolRecord>();
+  /** The pools that the server has vouched for since launch. */
+  readonly checkedIds = new Set<string>();
   private readonly witnesses = new Map<string, Witness>();
   private readonly unsaved = new Map<string, { delayMs: number; cancel: Unsubscribe }>();
 
@@ -91,6 +93,7 @@ export class PoolCache {
     this.addToWitness(view, agreed);
     const appVersion = held && !update.base ? held.appVersion : this.lifetime.ports.appVersion;
     this.pools.set(view.id, { view, answeredAtMs: serverMs, checkedAtMs: serverMs, appVersion });
+    this.checkedIds.add(view.id);
     if (update.base || view.members.length + view.bids.length <= MANY_ROWS) this.save(view.id);
     else this.saveWithin(view.id, SAVE_LARGE_AFTER_MS);
     return view;
@@ -100,6 +103,7 @@ export class PoolCache {
     const held = this.pools.get(poolId);
     if (!held) return;
     this.pools.set(poolId, { ...held, checkedAtMs });
+    this.checkedIds.add(poolId);
     this.saveWithin(poolId, SAVE_AGE_AFTER_MS);
   }
 

@@ -12,6 +12,7 @@ export const POOLS_KNOWN = defineRecord('poolsKnown', z.boolean());
 export class PoolLister {
   readonly job: Job;
   poolsKnown: boolean;
+  hasFailed = false;
   private listedIds: string[] | undefined;
 
   constructor(
@@ -21,9 +22,16 @@ export class PoolLister {
     private readonly cache: PoolCache,
     private readonly reader: PoolReader,
     private readonly onListed: () => void,
+    onFailed: () => void,
   ) {
     this.poolsKnown = records.read(POOLS_KNOWN) ?? false;
-    this.job = new Job(lifetime, 'list', () => this.list());
+    this.job = new Job(lifetime, 'list', () =>
+      this.list().catch((error: unknown) => {
+        this.hasFailed = true;
+        onFailed();
+        throw error;
+      }),
+    );
   }
 
   /** Call after each read. */
@@ -35,6 +43,7 @@ export class PoolLister {
 
   private async list(): Promise<void> {
     const { result, serverMs } = await query(this.channel, 'pools', {});
+    this.hasFailed = false;
     const versions = new Map(result.pools.map(({ id, version }) => [id, version]));
     this.listedIds = [...versions.keys()];
     for (const poolId of new Set([...this.listedIds, ...this.cache.pools.keys()])) {

@@ -24,6 +24,8 @@ interface Announced {
 
 /** Reads pools into the cache: one request at a time for each, and none for a version already held. */
 export class PoolReader {
+  /** The pools whose last read failed, and that nothing has shown to be current since. */
+  readonly failedIds = new Set<string>();
   private readonly jobs: JobsByKey<string>;
   private readonly announced = new Map<string, Announced>();
   private readonly inFlight = new Set<string>();
@@ -36,6 +38,7 @@ export class PoolReader {
     private readonly cache: PoolCache,
     private readonly outbox: Outbox,
     private readonly onRead: (poolId: string, view: PoolView | null) => void,
+    private readonly onFailed: () => void,
   ) {
     this.jobs = new JobsByKey(lifetime, 'read', async (poolId) => {
       this.announced.get(poolId)?.cancelWait?.();
@@ -90,8 +93,10 @@ export class PoolReader {
   compareVersion(poolId: string, version: number | undefined, atMs: number): void {
     const held = this.cache.pools.get(poolId);
     const heldVersion = this.cache.usableVersion(poolId) ?? -1;
-    if (version === heldVersion) this.cache.markCurrent(poolId, atMs);
-    else if (version !== undefined && version > heldVersion) this.onEvent(poolId, 'listed', version);
+    if (version === heldVersion) {
+      this.cache.markCurrent(poolId, atMs);
+      this.failedIds.delete(poolId);
+    } else if (version !== undefined && version > heldVersion) this.onEvent(poolId, 'listed', version);
     else if (!held || atMs >= held.answeredAtMs) this.job(poolId).runIfAllowed();
   }
 
@@ -118,8 +123,10 @@ export class PoolReader {
     try {
       await this.fetch(poolId, hasNewSeat ? undefined : this.cache.usableVersion(poolId), received);
     } catch (error) {
-      if (codeOf(error) !== 'unknown_pool') throw error;
-      this.drop(poolId, received);
+      if (codeOf(error) === 'unknown_pool') return this.drop(poolId, received);
+      this.failedIds.add(poolId);
+      this.onFailed();
+      throw error;
     }
   }
 
@@ -128,12 +135,14 @@ export class PoolReader {
     const view = this.cache.apply(result, serverMs, this.outbox.record.terms[poolId]);
     if (view === 'partial' && since !== undefined) return this.fetch(poolId, undefined, received);
     if (typeof view === 'string') throw new FarmerError('unavailable');
+    this.failedIds.delete(poolId);
     if (received.length) this.cache.flush();
     this.outbox.catchUp(view, received);
     this.onRead(poolId, view);
   }
 
   private drop(poolId: string, received: QueuedAction[]): void {
+    this.failedIds.delete(poolId);
     const others = this.outbox.withoutActions(received).actions.filter((action) => action.poolId === poolId);
     // A reveal would wait for ever, as its stage can no longer come.
     const isAwaited = others.some(({ kind, status }) => status !== 'refused' && kind !== 'reveal');
