@@ -124,6 +124,9 @@ test('two farmers agree a payout, and one marks her money as received with no si
   await expect(main).toContainText(/You keepKES\s2,500\.00Final/);
 
   await openPage(second.page, 'payday');
+  await button(second.page, 'Send or print').click();
+  expect(await sharedFile(second.page, '(CSV)')).toContain('has been proposed');
+  await button(second.page, 'Close').click();
   await row(second.page, t('proposals.agree')).click();
   await expect(main).toContainText(/You keepKES\s1,690\.00Agreed payout/);
   await expect(second.page.getByRole('main')).toContainText(/You keepKES\s5,065\.00Agreed payout/);

@@ -1,9 +1,9 @@
 import { namelessRowsLine } from '@crop-pool/core';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useAction, useLanguage, usePorts, useT } from '../../hooks';
 import type { PayoutProps } from '../../parts/payout/payout-route';
 import { Dialog, Notice, Row } from '../../ui';
-import { View } from 'react-native';
 import { sheetCsv, sheetHtml } from './sheet-papers';
 import { statementHtml, statementText } from './statement';
 

@@ -4,7 +4,7 @@ import type { PayoutProps } from '../../parts/payout/payout-route';
 import type { Line, LineSection, statusOf } from '../../parts/payout/share-lines';
 import { PALETTES } from '../../ui/theme';
 import { html, type Html } from './html';
-import { captionLines } from './sheet-lines';
+import { captionLines, proposedChangeNote } from './sheet-lines';
 
 interface PrintedPage {
   title: string;
@@ -71,6 +71,9 @@ export function printedPage(
   { title, status, body }: PrintedPage,
 ): string {
   const { t } = translator(language);
+  const warning = [status !== 'final' && t(`share.${status}Note`), proposedChangeNote(sale, language)]
+    .filter(Boolean)
+    .join(' ');
   return html`<!doctype html>
     <html lang="${language}" dir="${directionOf(language)}">
       <head>
@@ -85,7 +88,7 @@ export function printedPage(
           <div class="stamp">${t(`share.${status}`)}</div>
         </header>
         <p class="caption">${captionLines(sale, language).join(' · ')}</p>
-        ${status !== 'final' && html`<p class="notice">${t(`share.${status}Note`)}</p>`} ${body}
+        ${warning !== '' && html`<p class="notice">${warning}</p>`} ${body}
         <p><small>${t('common.appName')} · ${t('payday.noMoney')}</small></p>
       </body>
     </html>`.markup;

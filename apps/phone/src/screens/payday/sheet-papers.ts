@@ -5,7 +5,7 @@ import { bidLine, uncoveredTransportNote } from '../../parts/payout/share-lines'
 import { nameOf } from '../../parts/pool/names';
 import { html, type Html } from './html';
 import { linesTable, printedPage, printedSections } from './printed-page';
-import { captionLines, sumLines, weightNotes } from './sheet-lines';
+import { captionLines, proposedChangeNote, sumLines, weightNotes } from './sheet-lines';
 
 export function sheetCsv(sale: PayoutProps, language: Language): string {
   const { t } = translator(language);
@@ -14,6 +14,7 @@ export function sheetCsv(sale: PayoutProps, language: Language): string {
     ...captionLines(sale, language),
     sheet.agreed && t('share.agreed'),
     t(sheet.final ? 'share.final' : 'share.provisional'),
+    proposedChangeNote(sale, language),
     uncoveredTransportNote(sale, language),
   ];
   const labels = {
