@@ -8,7 +8,7 @@ import type { Catalogue } from './src/locales';
 
 const COVER = PALETTES.light.cover;
 
-const { APP_ID = 'org.croppool.app', EAS_PROJECT_ID, GOOGLE_SERVICES_JSON } = process.env;
+const { APP_ID = 'org.croppool.app', EAS_BUILD_PROFILE, EAS_PROJECT_ID, GOOGLE_SERVICES_JSON } = process.env;
 
 /** iOS shows this in its own prompt, in the phone's language, before any of the app's code can word it. */
 function cameraPurpose(language: Language): string {
@@ -28,6 +28,19 @@ const UNUSED_PERMISSIONS = [
   'USE_FINGERPRINT',
   'WRITE_EXTERNAL_STORAGE',
 ];
+
+/** An APK passes from phone to phone whole. A store compresses its own downloads. */
+const isPassedAround = EAS_BUILD_PROFILE !== 'production';
+
+const ANDROID_BUILD = {
+  // Only emulators need the two Intel architectures, and a debug build picks its device's by itself.
+  buildArchs: ['armeabi-v7a', 'arm64-v8a'],
+  enableMinifyInReleaseBuilds: true,
+  enableShrinkResourcesInReleaseBuilds: true,
+  // These compress the native libraries and the bytecode.
+  useLegacyPackaging: isPassedAround,
+  enableBundleCompression: isPassedAround,
+};
 
 /** Firebase would otherwise register every phone with Google at launch, notifications wanted or not. */
 const withPushOnRequest: ConfigPlugin = (config) =>
@@ -74,6 +87,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-background-task',
+    ['expo-build-properties', { android: ANDROID_BUILD }],
     // The app mirrors itself for the language that the farmer picks, whatever the phone is set to.
     ['expo-localization', { supportsRTL: false }],
     [
@@ -83,7 +97,11 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 280, backgroundColor: COVER }],
   ],
-  extra: { serverUrl: serverUrlSetting(process.env), eas: { projectId: EAS_PROJECT_ID } },
+  extra: {
+    serverUrl: serverUrlSetting(process.env),
+    builtAtMs: Date.now(),
+    eas: { projectId: EAS_PROJECT_ID },
+  },
 };
 
 export default withPushOnRequest(config);

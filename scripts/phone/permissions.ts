@@ -8,6 +8,7 @@ export interface NativeSettings {
   manifest: AndroidManifest;
   /** The manifest of each linked library that has one. Gradle merges these into the app's. */
   libraryManifests: Record<string, AndroidManifest>;
+  gradleProperties: { key?: string; value?: string }[];
   infoPlist: Record<string, unknown>;
   entitlements: Record<string, unknown>;
 }
@@ -46,6 +47,7 @@ export async function readNativeSettings(): Promise<NativeSettings> {
   return {
     manifest: android.manifest,
     libraryManifests,
+    gradleProperties: android.gradleProperties,
     infoPlist: ios.infoPlist,
     entitlements: ios.entitlements,
   };

@@ -38,7 +38,7 @@ test('reminders follow the switch and what the farmer still owes', async ({ open
   const phone = await openPhone({ farmer: { alias, phrase }, path: '/settings', notifications: 'denied' });
   const toggle = phone.page.getByRole('switch', { name: 'Reminders' });
   const reminders = async () => (await phone.reminders()).map(({ title, body }) => `${title}. ${body}`);
-  const toSeal = 'Beans: 3 hours left. Seal your entry to be in the sale.';
+  const toSeal = expect.stringMatching(/^Beans: before .*\d:\d\d.*\. Seal your entry to be in the sale\.$/);
 
   await toggle.click();
   await expect(button(phone.page, 'Open phone settings')).toBeVisible();
@@ -46,9 +46,9 @@ test('reminders follow the switch and what the farmer still owes', async ({ open
 
   await phone.setDevice({ notificationsAllowed: true });
   await toggle.click();
-  await expect.poll(reminders).toContain(toSeal);
+  await expect.poll(reminders).toContainEqual(toSeal);
   await farmers[0]!.seal(poolId, 100);
-  await expect.poll(reminders).not.toContain(toSeal);
+  await expect.poll(reminders).not.toContainEqual(toSeal);
   expect(await reminders()).not.toEqual([]);
   await toggle.click();
   await expect.poll(reminders).toEqual([]);

@@ -32,6 +32,16 @@ test('Android makes no backup and allows no plain HTTP', () => {
   expect(application).not.toHaveProperty('android:usesCleartextTraffic');
 });
 
+test('the APK is for ARM alone, shrunk and compressed', () => {
+  expect(Object.fromEntries(settings.gradleProperties.map(({ key, value }) => [key, value]))).toMatchObject({
+    reactNativeArchitectures: 'armeabi-v7a,arm64-v8a',
+    'android.enableMinifyInReleaseBuilds': 'true',
+    'android.enableShrinkResourcesInReleaseBuilds': 'true',
+    'android.enableBundleCompression': 'true',
+    'expo.useLegacyPackaging': 'true',
+  });
+});
+
 test('iOS is asked for the camera, push and background time alone, and allows no plain HTTP', () => {
   const { infoPlist, entitlements } = settings;
   expect(Object.keys(infoPlist).filter((key) => key.includes('Usage'))).toEqual(['NSCameraUsageDescription']);

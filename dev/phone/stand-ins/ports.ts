@@ -32,6 +32,8 @@ export const ports: PhonePorts = {
   sharing,
   dial,
   blockScreenshots,
+  // The dev server has no certificate that a date could spoil.
+  hasDateReset: () => false,
   deviceLanguages: () => [...navigator.languages],
   announceLanguage(language) {
     document.documentElement.lang = language;

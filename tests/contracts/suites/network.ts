@@ -24,6 +24,10 @@ export const httpContract: Contract<{ http: HttpPort; serverUrl: string }> = {
     await assertRejects(http.send(get(`${serverUrl}/drop`)).response);
   },
 
+  async 'rejects when the link is cut in mid-body'({ http, serverUrl }) {
+    await assertRejects(http.send(get(`${serverUrl}/cut-json`)).response);
+  },
+
   async 'rejects when cancelled'({ http, serverUrl }) {
     const transfer = http.send(get(`${serverUrl}/silent`));
     transfer.cancel();

@@ -17,7 +17,10 @@ export async function startContractServer() {
       const half = SAMPLE.slice(0, SAMPLE.length / 2);
       switch (route) {
         case 'echo':
-          response.writeHead(Number(status), { 'Upload-Offset': body.length });
+          response.writeHead(Number(status), {
+            'Upload-Offset': body.length,
+            'Content-Type': 'application/json',
+          });
           return response.end(
             JSON.stringify({
               method: request.method,
@@ -31,6 +34,10 @@ export async function startContractServer() {
           return sample().write(half);
         case 'cut':
           return sample().write(half, () => response.destroy());
+        case 'cut-json':
+          return response
+            .writeHead(200, { 'Content-Type': 'application/json' })
+            .write('{"pools":[', () => response.destroy());
         case 'drop':
           return response.destroy();
         case 'silent':

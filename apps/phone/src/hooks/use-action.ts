@@ -1,8 +1,7 @@
 import { useRef, useState } from 'react';
-import { problemText } from '../i18n/wording';
 import { problemCodeOf } from './problem-code';
-import { useT } from './use-language';
 import { useDevice } from './use-ports';
+import { useProblemText } from './use-problem-text';
 
 export interface Action<Args extends unknown[]> {
   /** Does nothing while an earlier run is under way, so a double tap acts once. */
@@ -15,7 +14,6 @@ export interface Action<Args extends unknown[]> {
 }
 
 export function useAction<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>): Action<Args> {
-  const t = useT();
   const device = useDevice();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
@@ -39,7 +37,7 @@ export function useAction<Args extends unknown[]>(work: (...args: Args) => Promi
     run: (...args) => void attempt(args),
     busy,
     code,
-    error: code && problemText(t, code),
+    error: useProblemText(code),
     reset: () => setCode(null),
   };
 }

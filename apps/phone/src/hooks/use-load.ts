@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
-import { problemText } from '../i18n/wording';
 import { problemCodeOf } from './problem-code';
-import { useT } from './use-language';
 import { useDevice } from './use-ports';
+import { useProblemText } from './use-problem-text';
 
 export interface Loaded<Value> {
   /** Undefined while loading and after a failure. */
@@ -22,7 +21,6 @@ interface Outcome<Value> {
 
 /** Runs `load` whenever it changes, so wrap it in `useCallback`. An earlier load's answer is never shown. */
 export function useLoad<Value>(load: () => Promise<Value>): Loaded<Value> {
-  const t = useT();
   const device = useDevice();
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState<Outcome<Value>>();
@@ -43,7 +41,7 @@ export function useLoad<Value>(load: () => Promise<Value>): Loaded<Value> {
   return {
     value: latest?.value,
     code,
-    error: code && problemText(t, code),
+    error: useProblemText(code),
     reload: () => setAttempt(attempt + 1),
   };
 }

@@ -1,21 +1,28 @@
 import { CAMERA_JPEG_QUALITY } from '@crop-pool/core';
 import { useImperativeHandle, useSyncExternalStore, type ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import { Camera, CommonResolutions, usePhotoOutput, VisionCamera } from 'react-native-vision-camera';
+import type * as CameraLibrary from 'react-native-vision-camera';
 import { foreground } from '../platform';
 import type { CameraPort, ViewfinderProps } from '../ports';
 import { toUri, type Folders } from './folders';
+
+/** Loading the library starts Android's camera service, which a launch or a background run has no use for. */
+function loadLibrary(): typeof CameraLibrary {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- React Native's way to load a module late.
+  return require('react-native-vision-camera');
+}
 
 const PHOTO = {
   // iOS would otherwise write HEIC, which the server refuses.
   containerFormat: 'jpeg',
   // The nearest size is used, so this is the sensor's largest up to about 50 MP: within the server's limits.
-  targetResolution: CommonResolutions['8k_4_3'],
+  targetResolution: { width: 6048, height: 8064 },
   quality: CAMERA_JPEG_QUALITY / 100,
 } as const;
 
 export function createCamera(folders: Folders): CameraPort {
   function Viewfinder({ ref, onReady, onError }: ViewfinderProps): ReactNode {
+    const { Camera, usePhotoOutput } = loadLibrary();
     const output = usePhotoOutput(PHOTO);
     const isActive = useSyncExternalStore(foreground.subscribe, foreground.get);
     useImperativeHandle(
@@ -44,8 +51,10 @@ export function createCamera(folders: Folders): CameraPort {
   }
 
   return {
-    requestPermission: async () =>
-      VisionCamera.cameraPermissionStatus === 'authorized' || VisionCamera.requestCameraPermission(),
+    async requestPermission() {
+      const { VisionCamera } = loadLibrary();
+      return VisionCamera.cameraPermissionStatus === 'authorized' || VisionCamera.requestCameraPermission();
+    },
     openSettings: () => Linking.openSettings(),
     Viewfinder,
   };

@@ -1,4 +1,5 @@
 import { createDevice } from '@crop-pool/client';
+import { DAY_MS } from '@crop-pool/core';
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { clock, foreground, http, sockets } from '../platform';
@@ -10,6 +11,7 @@ import { createFolders } from './folders';
 import { createNotifications } from './notifications';
 import { createOnline } from './online';
 import { randomBytes } from './random';
+import { keepScreenOnForPhotos } from './screen-on';
 import { blockScreenshots } from './screenshots';
 import { createSharing } from './sharing';
 import { speech } from './speech';
@@ -18,16 +20,18 @@ import { createStorage } from './storage';
 export { syncInBackground } from './background';
 
 export function createNativePorts(appVersion: string): PhonePorts {
+  const { serverUrl, builtAtMs } = Constants.expoConfig?.extra ?? {};
+  const online = createOnline();
   const folders = createFolders();
   const storage = createStorage();
   const device = createDevice({
-    serverUrl: Constants.expoConfig?.extra?.serverUrl,
+    serverUrl,
     appVersion,
     diagnostics: { report: console.error },
     // A wiped phone keeps no unsent photo or shared statement either.
     storage: { ...storage, destroy: () => storage.destroy().then(folders.emptyScratch) },
     files: createFiles(folders),
-    online: createOnline(),
+    online,
     http,
     sockets,
     clock,
@@ -38,6 +42,7 @@ export function createNativePorts(appVersion: string): PhonePorts {
   device.store.subscribe(({ farmers }, before) => {
     if (farmers.length < before.farmers.length) folders.discardAdopted().catch(device.reportError);
   });
+  keepScreenOnForPhotos(device, online);
   return {
     device,
     camera: createCamera(folders),
@@ -46,6 +51,8 @@ export function createNativePorts(appVersion: string): PhonePorts {
     speech,
     dial,
     blockScreenshots,
+    // A phone that has never reached the server has only the build's date to go by.
+    hasDateReset: () => online.get() && Date.now() < Math.max(builtAtMs, device.serverNowMs()) - DAY_MS,
     deviceLanguages: () => getLocales().map(({ languageTag }) => languageTag),
     // Expo has no call for this: a phone's own controls and screen reader keep the phone's language.
     announceLanguage: () => {},

@@ -33,9 +33,10 @@ export function wordedReminders(device: Device): Reminder[] {
       poolId,
       shortFarmerIds: duties.map(({ farmerId }) => shortFarmerId(farmerId)),
       delayMs: atMs - nowMs,
+      // Android may show a reminder an hour late, when a time left would be untrue.
       title: t('reminders.title', {
         crop: pool?.terms.crop ?? '',
-        duration: format.duration(deadlineMs - atMs),
+        time: format.dateTime(deadlineMs),
       }),
       body: bodyOf(language, reminder, names),
     };

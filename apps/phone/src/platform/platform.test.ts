@@ -1,9 +1,19 @@
 // Covers only where React Native's globals differ from a browser's. The ports' contract tests run in Chromium.
 import { testContracts } from '../../../../tests/contracts/suites';
+import { startContractServer, type ContractServer } from '../../../../tests/contracts/suites/server';
 import { foreground, http, sockets } from '.';
+import { androidFetch } from './testing/android-fetch';
 import { driveAppState } from './testing/app-state';
 
+let server: ContractServer;
+beforeAll(async () => (server = await startContractServer()));
+afterAll(() => server.close());
+
 testContracts(test, {
+  http() {
+    globalThis.fetch = androidFetch as never;
+    return { http, serverUrl: server.url };
+  },
   foreground() {
     const moveApp = driveAppState();
     return { signal: foreground, set: (isOn) => moveApp(isOn ? 'active' : 'background') };

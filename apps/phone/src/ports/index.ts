@@ -14,6 +14,8 @@ export interface PhonePorts {
   dial(phone: string): Promise<void>;
   /** Blocks screenshots and recording until released. */
   blockScreenshots(): Unsubscribe;
+  /** The phone has a network, but its date has gone back, so it may take the server's certificate for not yet valid. */
+  hasDateReset(): boolean;
   /** The phone's languages as BCP 47 tags, favourite first. */
   deviceLanguages(): string[];
   /** Tells the platform which language is on screen, for screen readers and its own controls. */

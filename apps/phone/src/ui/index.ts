@@ -15,6 +15,7 @@ export * from './harvest-picture';
 export * from './headline';
 export * from './icon';
 export * from './initial';
+export * from './latin-keyboard';
 export * from './layout';
 export * from './lead-figure';
 export * from './link-banner';

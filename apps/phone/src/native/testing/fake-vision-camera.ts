@@ -10,8 +10,6 @@ const HEIC = Buffer.from('\0\0\0\x18ftypheic');
 
 export const lens = { isAllowed: false, isRunning: false, outputsMade: 0 };
 
-export const CommonResolutions = { '8k_4_3': { width: 6048, height: 8064 } };
-
 export const VisionCamera = {
   // Android says this after a refusal too, as long as it may ask again.
   cameraPermissionStatus: 'not-determined',

@@ -1,5 +1,4 @@
-import { Platform } from 'react-native';
-import type { FieldProps } from '../../ui';
+import { LATIN_KEYBOARD, type FieldProps } from '../../ui';
 
 /** Latin letters whatever the language, from a keyboard that neither corrects nor remembers them. */
 export const WORD_INPUT = {
@@ -9,6 +8,6 @@ export const WORD_INPUT = {
   autoCorrect: false,
   spellCheck: false,
   importantForAutofill: 'no',
-  keyboardType: Platform.select({ android: 'visible-password', ios: 'ascii-capable' } as const),
+  keyboardType: LATIN_KEYBOARD,
   style: { writingDirection: 'ltr' },
 } as const satisfies Partial<FieldProps>;

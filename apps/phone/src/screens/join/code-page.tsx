@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useT } from '../../hooks';
-import { Button, Field, LinkBanner, Notice, Screen, type, type FieldProps } from '../../ui';
+import { Button, Field, LATIN_KEYBOARD, LinkBanner, Notice, Screen, type, type FieldProps } from '../../ui';
 
 const CODE_STYLE = {
   fontSize: type.title.fontSize,
@@ -38,7 +38,7 @@ export function CodePage({ field, busy, onFind, onPrepare, children }: CodePageP
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        keyboardType="ascii-capable"
+        keyboardType={LATIN_KEYBOARD}
         enterKeyHint="go"
         style={CODE_STYLE}
         onSubmitEditing={onFind}
