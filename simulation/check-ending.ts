@@ -1,107 +1,91 @@
-import type { FarmerState } from '@crop-pool/client';
-import { isOpenStage, queryRequest, SECOND_MS } from '@crop-pool/core';
+import { MINUTE_MS, queryRequest } from '@crop-pool/core';
 import type { HeadlessPhone } from '../dev/kit';
-import type { Person } from './people/person';
+import { Breach, requireSame, show } from './checks/breach';
+import { viewIn } from './checks/farmer-checker';
+import { checkShown } from './checks/views';
+import type { PoolModel } from './model/pool-model';
+import { phonesOf, type Person } from './people/person';
 import type { Phone } from './world/phone';
 import type { World } from './world/world';
-import type { StoredPool } from './checks/stored-pool';
-import { Breach, requireSame, show } from './checks/breach';
-import type { PoolModel } from './checks/model';
-import { viewIn } from './checks/phone-checker';
 
-/** Enough, on a sound link, to sign in and read the pool. Each queued action is given as long again. */
-const CATCH_UP_MS = 15 * SECOND_MS;
-
-const unfinished = ({ outbox }: FarmerState): string[] =>
-  outbox.flatMap(({ kind, status }) => (status === 'refused' ? [] : `${kind} (${status})`));
-
-/** Opens the app, and presses nothing. */
-async function catchUp({ timeline }: World, phone: Phone): Promise<HeadlessPhone> {
-  phone.writesUntilKill = Infinity;
-  await phone.open('in front');
-  const app = phone.app as HeadlessPhone;
-  const { farmers } = app.device.store.getState();
-  await timeline.sleep(CATCH_UP_MS * (1 + farmers.flatMap(unfinished).length));
-  return app;
+/** What is still queued can change an ended pool, or even begin a new round, so it goes before the last checks. */
+export async function sendWhatIsQueued(people: Person[]): Promise<void> {
+  for (const phone of phonesOf(people).filter(({ checker }) => checker.hasUnsent()))
+    await phone.useOnSoundLink(() => phone.catchUp());
 }
 
-async function checkPhone(
-  world: World,
-  model: PoolModel,
-  stored: StoredPool,
-  person: Person,
-  phone: Phone,
-): Promise<void> {
-  const { checker, timeline } = world;
+/** For the farmer who is unlocked, once the phone has caught up. */
+async function checkFarmer(world: World, model: PoolModel, person: Person, phone: Phone): Promise<void> {
+  const { checker, timeline, log } = world;
   const { poolId } = model.terms;
-  const app = await catchUp(world, phone);
-  if (!app.device.currentFarmer()) return;
+  const { farmerId, member } = person;
+  const app = phone.app as HeadlessPhone;
   const state = app.state();
-  const { farmerId } = state.profile;
-  if (checker.erasures.get(farmerId) === phone.name) {
-    throw new Breach('ending', `${phone.name} had its farmer's data deleted, and has not been wiped`);
-  }
-  if (state.link === 'erased' && checker.erasures.has(farmerId)) return;
+  const where = `at the end for ${person.name} on ${phone.name}`;
+  const erasedOn = checker.answers.erasures.get(farmerId);
+  if (erasedOn === phone.name) throw new Breach('ending', `${where}, deleted data is still there`);
+  if (erasedOn && state.link === 'erased') return;
 
-  requireSame('ending', state.link, 'live', `on a sound network, ${phone.name}'s link`);
-  if (unfinished(state).length)
-    throw new Breach('ending', `${phone.name} is stuck with ${unfinished(state).join(', ')}`);
+  requireSame('ending', state.link, 'live', `${where}, on a sound network, the link`);
+  const unfinished = state.outbox.flatMap(({ kind, status }) =>
+    status === 'refused' ? [] : `${kind} (${status})`,
+  );
+  if (unfinished.length) throw new Breach('ending', `${where}, ${unfinished.join(', ')} is stuck`);
   const step = app.step(poolId);
-  if (step && step !== 'not_joined')
-    requireSame('ending', step, model.facts.stage, `${phone.name}'s last step`);
+  if (step && step !== 'not_joined' && step !== 'decide')
+    requireSame('ending', step, member?.isRemoved ? 'removed' : model.facts.stage, `${where}, the step`);
+
   const view = viewIn(state);
   const whole = await timeline.withTimeStopped(() =>
     checker.views.read(farmerId, queryRequest('pool', { poolId }).path),
   );
-  requireSame('ending', view, whole, `at the end on ${phone.name}, view`);
+  requireSame('ending', view, whole, `${where}, view`);
+  requireSame('ending', !!view, !!member, `${where}, membership`);
+  if (view && member) checkShown(where, view, model, member);
+  log.count('farmers checked on a phone at the end');
 
-  const me = model.member(farmerId);
-  const { stage, cancelReason } = model.facts;
-  const totalMinor = stored.shares.find(({ id }) => id === farmerId)?.total;
-  const shown = view && {
-    stage: view.stage,
-    cancelReason: view.cancelReason,
-    totalMinor: view.myShare?.totalMinor.toString(),
-  };
-  requireSame(
-    'ending',
-    shown,
-    me ? { stage, cancelReason, totalMinor } : null,
-    `at the end on ${phone.name}, pool`,
-  );
-
-  if (me && totalMinor && !person.hasTampered) {
-    const failed = (await app.farmer.checkPool(poolId)).checks.filter(({ outcome }) => outcome === 'failed');
-    if (failed.length) throw new Breach('ending', `"Check this pool" on ${phone.name} finds ${show(failed)}`);
-  }
-  world.log.count('phones checked at the end');
+  if (model.facts.stage !== 'settled' || member?.status !== 'revealed' || person.hasTampered) return;
+  const failed = (await app.farmer.checkPool(poolId)).checks.filter(({ outcome }) => outcome === 'failed');
+  if (failed.length) throw new Breach('ending', `${where}, "Check this pool" finds ${show(failed)}`);
+  log.count('"Check this pool" passed');
 }
 
-function checkEntry(model: PoolModel, person: Person): void {
-  const { status, revealedKg } = model.member(person.farmerId) ?? {};
+async function checkPhone(world: World, model: PoolModel, people: Person[], phone: Phone): Promise<void> {
+  const app = await phone.catchUp();
+  for (const person of people) {
+    const { farmerId } = person;
+    if (!app.holds(farmerId)) continue;
+    const isCurrent = app.farmer.farmerId === farmerId;
+    await app.handTo(farmerId);
+    if (!isCurrent) await phone.catchUp();
+    if (app.holds(farmerId)) await checkFarmer(world, model, person, phone);
+  }
+
+  // Only the list of pools, which is read every five minutes, may still be asked for.
+  const { requestCount } = phone.checker;
+  await world.timeline.sleep(MINUTE_MS);
+  const idleCount = phone.checker.requestCount - requestCount;
+  if (idleCount > phone.checker.farmers.size)
+    throw new Breach('requests', `${phone.name} sent ${idleCount} in a minute with nothing left to do`);
+}
+
+function checkEntry(person: Person): void {
+  const { status, withdrawnReason, revealedKg } = person.member ?? {};
   if (status === 'rejected' && !person.hasTampered)
     throw new Breach('once', `${person.name}'s honest entry was rejected`);
-  if (revealedKg && !person.typedKg.includes(revealedKg)) {
+  if (withdrawnReason === 'photo_refused' && !person.hasSwappedPhoto)
+    throw new Breach('once', `${person.name}'s honest photo was refused`);
+  if (revealedKg && !person.typedKg.includes(revealedKg))
     throw new Breach('once', `${person.name} sells ${revealedKg} kg, and never sealed that`);
-  }
 }
 
 /** Call once the sale is over and every delayed request has arrived. It opens vanished farmers' phones too. */
 export async function checkEnding(world: World, people: Person[]): Promise<void> {
-  // What is still queued can change an ended pool, as a late report does, so it goes first.
-  for (const phone of people.flatMap(({ phones }) => phones).filter(({ checker }) => checker.hasUnsent())) {
-    await catchUp(world, phone);
-    phone.close();
-  }
-  const { model, stored } = world.checker;
-  if (!model || !stored || isOpenStage(stored.facts.stage)) {
-    throw new Breach('ending', `nothing is left to happen, and the pool is at ${stored?.facts.stage}`);
-  }
-  for (const person of people) {
-    checkEntry(model, person);
-    for (const phone of person.phones) {
-      await checkPhone(world, model, stored, person, phone);
-      phone.close();
-    }
-  }
+  const { model, weighings } = world.checker;
+  if (!model || model.openStage())
+    throw new Breach('ending', `nothing is left to happen, and the pool is at ${model?.facts.stage}`);
+  people.forEach(checkEntry);
+  weighings.checkPaid(model);
+  for (const phone of phonesOf(people))
+    await phone.useOnSoundLink(() => checkPhone(world, model, people, phone));
 }

@@ -1,11 +1,12 @@
 import { DAY_MS } from '@crop-pool/core';
 import { inspect } from 'node:util';
 import { Breach } from './checks/breach';
-import { checkEnding } from './check-ending';
+import { checkEnding, sendWhatIsQueued } from './check-ending';
 import { Checker } from './checks/checker';
 import { SeededRandom } from '../dev/kit';
 import { EventLog, type Counts } from './base/event-log';
 import { drawPlan } from './base/plan';
+import { phonesOf, type Person } from './people/person';
 import { Scheduler } from './people/scheduler';
 import { Timeline } from './base/timeline';
 import type { SimulatedServer } from './base/server';
@@ -25,12 +26,16 @@ export interface SaleResult {
   breach: string | null;
 }
 
-function countOutcomes({ checker: { model }, log }: World): void {
+function countOutcomes({ checker: { model }, log }: World, people: Person[]): void {
   if (!model) return;
-  log.count(model.facts.cancelReason ?? 'settled', 'pool');
-  for (const { status } of model.facts.members) if (status === 'rejected') log.count('entry rejected');
-  if (model.extensionCount) log.count('deadline moved');
-  if (model.hasWaitedForConfirmations) log.count('waited for confirmations');
+  const { cancelReason, members, decisions } = model.facts;
+  log.count(cancelReason ?? 'settled', 'pool');
+  for (const { status } of members) if (status === 'rejected') log.count('entry rejected');
+  for (const { proposal } of decisions) log.count(proposal.kind);
+  for (const { role, member } of people) {
+    if (role === 'absent' && !cancelReason && member?.confirmedKg) log.count('paid with a signal only twice');
+  }
+  if (model.addedForDowntimeMs) log.count('time added for downtime');
 }
 
 /** One pool from its creation to the last look at its phones. It does not depend on earlier pools. */
@@ -47,19 +52,20 @@ export async function simulateSale(
   const plan = drawPlan(random.fork('plan'));
   const log = new EventLog(timeline, isTraced);
   const checker = new Checker({ random, timeline, log, server });
-  const world: World = { random, plan, timeline, log, server, checker, faultRate: plan.faultRate };
+  const world: World = { random, plan, timeline, log, server, checker };
   const scheduler = new Scheduler(world);
+  const { people } = scheduler;
 
   let breach: string | null = null;
   try {
     await timeline.run(scheduler.runSale());
-    world.faultRate = 0;
-    await timeline.run(checkEnding(world, scheduler.people));
-    countOutcomes(world);
+    await timeline.run(sendWhatIsQueued(people));
+    await timeline.run(checkEnding(world, people));
+    countOutcomes(world, people);
   } catch (error) {
     breach = error instanceof Breach ? error.message : inspect(error);
   }
-  for (const { phones } of scheduler.people) for (const phone of phones) phone.close();
+  for (const phone of phonesOf(people)) phone.close();
   return {
     pool,
     farmerCount: plan.farmerCount,

@@ -1,12 +1,17 @@
 import {
   awaitingMyConfirmation,
+  backingInput,
   differingConfirmation,
   myVote,
   sacksToGrade,
+  unansweredProposals,
   votableBids,
+  weightCommands,
+  type Outbox,
+  type PoolState,
   type Step,
 } from '@crop-pool/client';
-import { isUnusuallyHeavy, type BidView, type MemberView, type Scores } from '@crop-pool/core';
+import { isUnusuallyHeavy, type BidView, type MemberView, type Proposal, type Scores } from '@crop-pool/core';
 import { USUAL_SCORES } from './api-farmer';
 import type { Action, Entry, HeadlessPhone } from './phone';
 
@@ -17,9 +22,12 @@ export interface Choices {
   scores(sackId: string): Scores;
   /** Null takes the vote back. */
   bidId(votable: BidView[], votedBidId: number | null): number | null | undefined;
-  deliveredKg(revealedKg: number): number;
+  deliveredKg(revealedKg: number): number | undefined;
+  /** Whether to record the other weight that a neighbour saw. */
+  acceptsSeenKg(seenKg: number): boolean;
   neighbour(awaitingConfirmation: MemberView[]): MemberView | undefined;
   seenKg(recordedKg: number): number;
+  proposalToBack(unanswered: Proposal[]): Proposal | undefined;
 }
 
 export function bestBid(bids: BidView[]): BidView | undefined {
@@ -32,9 +40,32 @@ const USUAL_CHOICES: Choices = {
   scores: () => USUAL_SCORES,
   bidId: (votable) => bestBid(votable)?.id,
   deliveredKg: (revealedKg) => revealedKg,
+  acceptsSeenKg: () => true,
   neighbour: ([first]) => first,
   seenKg: (recordedKg) => recordedKg,
+  proposalToBack: () => undefined,
 };
+
+/** Records the farmer's own weight, with the command that the delivery screen would use. */
+export function recordAction(
+  { id: poolId, view }: PoolState,
+  deliveredKg: number | undefined,
+): Action | undefined {
+  if (!view || deliveredKg === undefined) return undefined;
+  return { kind: weightCommands(view).record, input: { poolId, deliveredKg } };
+}
+
+function confirmAction(pool: PoolState, outbox: Outbox, choose: Choices): Action | undefined {
+  const awaiting = awaitingMyConfirmation(pool, outbox);
+  const neighbour = awaiting.length > 0 && choose.neighbour(awaiting);
+  if (!neighbour || !pool.view) return undefined;
+  const deliveredKg = choose.seenKg(neighbour.recordedKg ?? 0);
+  const typed = isUnusuallyHeavy(deliveredKg, neighbour.revealedKg ?? 0);
+  return {
+    kind: weightCommands(pool.view).confirm,
+    input: { poolId: pool.id, seat: neighbour.seat, deliveredKg, typed },
+  };
+}
 
 /** What a farmer with these choices does about the step that the client shows. Undefined if they wait. */
 export function nextAction(
@@ -66,20 +97,18 @@ export function nextAction(
         ? undefined
         : { kind: 'vote', input: { poolId, bidId } };
     }
-    case 'record': {
-      const deliveredKg = choose.deliveredKg(pool.view?.myEntry?.qtyKg ?? 0);
-      return { kind: 'delivery', input: { poolId, deliveredKg } };
-    }
+    case 'record':
+      return recordAction(pool, choose.deliveredKg(pool.view?.myEntry?.qtyKg ?? 0));
     case 'weights_differ': {
-      const seen = differingConfirmation(pool, outbox);
-      return seen && { kind: 'delivery', input: { poolId, deliveredKg: seen.deliveredKg } };
+      const seenKg = differingConfirmation(pool, outbox)?.deliveredKg ?? 0;
+      return choose.acceptsSeenKg(seenKg) ? recordAction(pool, seenKg) : confirmAction(pool, outbox, choose);
     }
-    case 'confirm': {
-      const neighbour = choose.neighbour(awaitingMyConfirmation(pool, outbox));
-      if (!neighbour) return undefined;
-      const deliveredKg = choose.seenKg(neighbour.recordedKg ?? 0);
-      const typed = isUnusuallyHeavy(deliveredKg, neighbour.revealedKg ?? 0);
-      return { kind: 'confirm', input: { poolId, seat: neighbour.seat, deliveredKg, typed } };
+    case 'confirm':
+      return confirmAction(pool, outbox, choose);
+    case 'decide': {
+      const unanswered = unansweredProposals(pool, outbox, phone.farmer.serverNowMs());
+      const proposal = choose.proposalToBack(unanswered.map((open) => open.proposal));
+      return proposal && pool.view ? { kind: 'back', input: backingInput(pool.view, proposal) } : undefined;
     }
     default:
       return undefined;

@@ -72,6 +72,15 @@ export class HeadlessPhone {
     return this;
   }
 
+  holds(farmerId: string): boolean {
+    return this.device.store.getState().farmers.some(({ profile }) => profile.farmerId === farmerId);
+  }
+
+  /** Unlocks one of the phone's farmers, who is then the current one. */
+  handTo(farmerId: string): Promise<void> {
+    return this.device.farmer(farmerId).unlock(PIN);
+  }
+
   state(): FarmerState {
     return this.farmer.store.getState();
   }

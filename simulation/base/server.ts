@@ -5,17 +5,9 @@ import { setImmediate as turn } from 'node:timers/promises';
 import type pg from 'pg';
 import { serve, type RunningServer } from '../../dev/kit';
 import { createNodeHttp, type Exchange } from '../../dev/node/http';
+import { PIN_DRAWS } from './pinned-draws';
 
 export type RawReply = Awaited<Exchange['response']>;
-
-// The server draws these two for itself. They decide who grades what and in which order, so a replay needs them fixed.
-const PIN_DRAWS = `
-  create function pin_shuffle() returns trigger language plpgsql as
-    'begin new.shuffle_seed = sha256(uuid_send(new.id)); return new; end';
-  create function pin_sack_id() returns trigger language plpgsql as
-    'begin new.sack_id = left(md5(new.id::text), 24); return new; end';
-  create trigger pinned before insert on pools for each row execute function pin_shuffle();
-  create trigger pinned before insert on entries for each row execute function pin_sack_id()`;
 
 /** The real server on loopback, in this process and on virtual time. */
 export class SimulatedServer {

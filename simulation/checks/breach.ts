@@ -2,8 +2,12 @@ import { inspect, isDeepStrictEqual } from 'node:util';
 
 export const INVARIANTS = {
   once: 'Every acknowledged action took effect exactly once, and every other is queued or visibly refused',
-  time: 'Nothing took effect after its deadline, and stages only move forward',
-  money: 'At most one bid is accepted, and shares sum to it and match a second implementation',
+  time: 'Nothing took effect after its deadline, and within a round stages only move forward',
+  choice: 'A choice that a farmer has changed is not sent, and never overrides the new one',
+  secrecy: 'Neither the server nor a neighbour can read a quantity before reveal',
+  money: 'Shares and payouts match a second implementation, on the server and on every phone',
+  weight: 'A weight that was recorded and witnessed on phones that reconnect within the wait is paid',
+  requests: 'No phone sends requests without bound',
   ending: 'Every pool ends settled or cancelled, and all its phones end on the same state',
 } as const;
 export type Invariant = keyof typeof INVARIANTS;
@@ -15,7 +19,7 @@ export class Breach extends Error {
 }
 
 export function show(value: unknown): string {
-  return inspect(value, { depth: 1, breakLength: Infinity });
+  return inspect(value, { depth: 3, breakLength: Infinity });
 }
 
 const isNested = (value: unknown): value is Record<string, unknown> =>

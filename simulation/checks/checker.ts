@@ -3,39 +3,40 @@ import { MINUTE_MS, SECOND_MS, type CommandInput } from '@crop-pool/core';
 import type { SeededRandom } from '../../dev/kit';
 import type { SaleContext } from '../base/context';
 import type { RawReply } from '../base/server';
-import { readStoredPool, type StoredPool } from './stored-pool';
+import { advance } from '../model/advance';
+import { PoolModel } from '../model/pool-model';
+import { Answers } from './answers';
 import { Breach, requireSame } from './breach';
-import { checkRepeat, commandAt, checkAndApply, answeredCommand, type AnsweredCommand } from './commands';
-import { addMember } from './effects';
-import { PoolModel } from './model';
+import { answeredCommand, applyCommand, checkAnswer, commandAt, type AnsweredCommand } from './commands';
+import { Secrecy } from './secrecy';
 import { shareChecker } from './shares';
-import { requireForward, ServerViews } from './views';
+import { readStoredPool, type StoredPool } from './stored-pool';
+import { ServerViews } from './views';
+import { Weighings } from './weighings';
 
 /** Passes every request to the server, checks its answer, and then compares the database with the model. */
 export class Checker {
-  /** Null, like the model, until the pool is created. */
+  /** Null, like `stored`, until the pool is created. It applies a deadline when the server does, a little late. */
+  model: PoolModel | null = null;
   stored: StoredPool | null = null;
-  /** The first final answer to each requestId. */
-  readonly answers = new Map<string, AnsweredCommand>();
-  /** The requestIds that some phone has shown as refused. */
-  readonly shownRefused = new Set<string>();
-  /** By farmerId, the phone whose request for deletion was applied. */
-  readonly erasures = new Map<string | undefined, string>();
+  readonly answers: Answers;
   readonly views: ServerViews;
-  private poolModel: PoolModel | null = null;
+  readonly secrecy: Secrecy;
+  readonly weighings: Weighings;
   private cancelTimer: (() => void) | undefined;
   private readonly random: SeededRandom;
   private readonly checkShares = shareChecker(() => this.context.log.count('allocations worked out again'));
 
   constructor(private readonly context: SaleContext) {
-    this.random = context.random.fork('referee');
-    this.views = new ServerViews(context.server, this.random);
-  }
-
-  /** With every deadline up to now applied. */
-  get model(): PoolModel | null {
-    this.poolModel?.advance(this.context.timeline.nowMs);
-    return this.poolModel;
+    const { random, log, server, timeline } = context;
+    this.random = random.fork('checker');
+    this.answers = new Answers(log);
+    this.views = new ServerViews(server, this.random);
+    this.secrecy = new Secrecy(log);
+    this.weighings = new Weighings(log, () => ({
+      atMs: timeline.nowMs,
+      isInDelivery: this.model?.facts.stage === 'delivery',
+    }));
   }
 
   /** Sends so many copies of a request at once. The answers are in order of status, whichever copy won. */
@@ -45,20 +46,22 @@ export class Checker {
     body: Uint8Array | undefined,
     copies: number,
   ): Promise<RawReply[]> {
-    const { server, log } = this.context;
-    const name = commandAt(request.url);
-    const replies = await Promise.all(Array.from({ length: copies }, () => server.send(request, body)));
-    for (const reply of replies.sort((a, b) => a.status - b.status)) {
-      log.count('requests answered');
-      log.note(who, `${request.method} ${request.url} ${reply.status}`, name && `${body} ${reply.bytes}`);
-      if (server.errorLines.length)
-        throw new Error(`The server logged ${server.errorLines.splice(0).join('')}`);
-      const answered = name && answeredCommand(who, name, request, String(body), reply);
-      if (answered) this.checkAnswer(who, answered);
-      await this.views.notice(request, reply);
+    const { replies, firstAnswers } = await this.send(who, request, body, copies);
+    if (commandAt(request.url) || this.isOverdue()) await this.checkDatabase(firstAnswers);
+    const { model } = this;
+    if (model) model.nowMs = this.context.timeline.nowMs;
+    for (const reply of replies) {
+      if (model) this.secrecy.checkReply(who, request, reply, model);
+      await this.views.notice(request, reply, model);
     }
-    if (name || this.isOverdue()) await this.checkDatabase();
     return replies;
+  }
+
+  /** Sends commands one after another, and looks at the database only after the last. */
+  async deliverInBulk(who: string, request: HttpRequest, bodies: Uint8Array[]): Promise<void> {
+    const firstAnswers = [];
+    for (const body of bodies) firstAnswers.push(...(await this.send(who, request, body, 1)).firstAnswers);
+    await this.checkDatabase(firstAnswers);
   }
 
   /** Stands in for the server's timed jobs. They go by PostgreSQL's clock, so in virtual time they never run. */
@@ -71,55 +74,79 @@ export class Checker {
       throw new Breach('ending', `the pool stays at ${this.stored?.facts.stage} past its time`);
   }
 
+  /** Call as soon as the server has started again. */
+  async noticeRestart(downSinceMs: number): Promise<void> {
+    const { timeline, log } = this.context;
+    if (!this.model || timeline.nowMs - downSinceMs <= 2 * MINUTE_MS) return;
+    log.count('server down for over 2 minutes');
+    this.model.downSinceMs ??= downSinceMs;
+    await this.checkDatabase();
+  }
+
   isOverdue(): boolean {
     return (this.stored?.dueAtMs ?? Infinity) <= this.context.timeline.nowMs;
   }
 
-  private checkAnswer(who: string, answered: AnsweredCommand): void {
-    const { log, timeline } = this.context;
-    const { name, requestId, label, farmerId, input, status, outcome } = answered;
-    const first = this.answers.get(requestId);
-    if (first) {
-      checkRepeat(first, answered);
-      return log.count('repeats answered alike');
+  private async send(
+    who: string,
+    request: HttpRequest,
+    body: Uint8Array | undefined,
+    copies: number,
+  ): Promise<{ replies: RawReply[]; firstAnswers: AnsweredCommand[] }> {
+    const { server, log } = this.context;
+    const name = commandAt(request.url);
+    if (this.model) this.secrecy.checkRequest(who, request, String(body), this.model);
+    const replies = await Promise.all(Array.from({ length: copies }, () => server.send(request, body)));
+    const firstAnswers = [];
+    for (const reply of replies.sort((a, b) => a.status - b.status)) {
+      log.count('requests answered');
+      log.note(who, `${request.method} ${request.url} ${reply.status}`, name && `${body} ${reply.bytes}`);
+      if (server.errorLines.length)
+        throw new Error(`The server logged ${server.errorLines.splice(0).join('')}`);
+      const answered = name && answeredCommand(who, name, request, String(body), reply);
+      if (!answered || !this.answers.add(answered)) continue;
+      if (name === 'create' && reply.status === 200) this.createModel(answered);
+      firstAnswers.push(answered);
     }
-    this.answers.set(requestId, answered);
-    log.count('refusal' in outcome ? `Refused: ${outcome.refusal}` : `Applied: ${name}`);
-    if (status === 409) throw new Breach('once', `${label} is "already applied" at its first arrival`);
-    if (status === 200 && this.shownRefused.has(requestId)) {
-      throw new Breach('once', `${label} was applied after its phone had shown it as refused`);
-    }
-    if (status === 200 && name === 'erase') this.erasures.set(farmerId, who);
-
-    const { model, stored } = this;
-    if (name !== 'create') return void (model && stored && checkAndApply(model, stored, name, answered));
-    if (status !== 200) return;
-    if (model) throw new Breach('once', `${label} made a second pool`);
-    this.poolModel = new PoolModel(input as CommandInput<'create'>, timeline.nowMs);
-    addMember({ model: this.poolModel, farmerId });
+    return { replies, firstAnswers };
   }
 
-  private async checkDatabase(): Promise<void> {
+  private createModel({ label, input, farmerId }: AnsweredCommand): void {
+    if (this.model) throw new Breach('once', `${label} made a second pool`);
+    this.model = new PoolModel(input as CommandInput<'create'>, this.context.timeline.nowMs);
+    this.model.addMember(farmerId);
+  }
+
+  private async checkDatabase(firstAnswers: AnsweredCommand[] = []): Promise<void> {
     const { server, log, timeline } = this.context;
-    const { poolModel: model, stored: before } = this;
+    const { model, stored: before } = this;
     if (!model) return;
     const [stored] = await Promise.all([readStoredPool(server.db, model.terms.poolId), server.announced()]);
     if (!stored) throw new Breach('once', 'the pool was created, and is not in the database');
     this.stored = stored;
-
-    const { facts, assignments, dueAtMs } = stored;
+    const { facts, dueAtMs } = stored;
     if (facts.stage !== before?.facts.stage) log.note('server', `is at ${facts.stage}`);
-    requireForward('the database', before?.facts.stage, facts.stage);
     if (dueAtMs !== before?.dueAtMs) this.setTimer(dueAtMs);
-    // The server applies a deadline when it next looks at the pool. Until then the database may be behind.
+
+    const { codeCount } = model;
+    for (const answered of firstAnswers) {
+      // The server goes by a deadline that has passed, but does not store it for a request that changes nothing.
+      const current = this.isOverdue() ? model.copy() : model;
+      advance(current, timeline.nowMs);
+      checkAnswer(current, before ?? stored, answered);
+      applyCommand(model, before ?? stored, answered);
+    }
     if (this.isOverdue()) return;
 
-    model.advance(
-      timeline.nowMs,
-      assignments.every(({ status }) => status !== 'open'),
-    );
+    advance(model, timeline.nowMs);
     requireSame('time', facts.stage, model.facts.stage, 'in the database, the stage');
     requireSame('once', facts, model.facts, 'in the database, pool');
+    requireSame(
+      'once',
+      stored.code !== (before ?? stored).code,
+      model.codeCount > codeCount,
+      'a new join code',
+    );
     this.checkShares(model, stored);
     log.count('database compared with the model');
   }

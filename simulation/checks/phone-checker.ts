@@ -1,27 +1,20 @@
-import {
-  currentFarmerState,
-  isWaiting,
-  type DeviceState,
-  type FarmerState,
-  type QueuedAction,
-} from '@crop-pool/client';
-import type { PoolView, Stage } from '@crop-pool/core';
+import { isWaiting, type DeviceState, type HttpRequest } from '@crop-pool/client';
+import { MINUTE_MS } from '@crop-pool/core';
 import type { SaleContext } from '../base/context';
-import { Breach, requireSame } from './breach';
+import { Breach } from './breach';
 import type { Checker } from './checker';
-import { requireForward } from './views';
+import { commandAt } from './commands';
+import { FarmerChecker } from './farmer-checker';
 
-export function viewIn({ pools }: FarmerState): PoolView | null {
-  return Object.values(pools).find(({ view }) => view)?.view ?? null;
-}
+/** For each farmer, to one address. A loop that waits only for its answers sends 60 or more in this time. */
+const REQUEST_BOUND = { max: 40, windowMs: 2 * MINUTE_MS };
 
-/** Checks every state that one phone shows its farmer, across kills and restarts. */
+/** Checks all that one phone shows and sends, across kills and restarts. */
 export class PhoneChecker {
-  farmerId: string | undefined;
-  /** The refusals that the farmer has tapped away. */
-  readonly dismissed = new Set<string>();
-  private actions: QueuedAction[] = [];
-  private stage: Stage | undefined;
+  /** By farmerId, everyone who is or has been on the phone. */
+  readonly farmers = new Map<string, FarmerChecker>();
+  requestCount = 0;
+  private readonly recentRequestsMs = new Map<string, number[]>();
 
   constructor(
     private readonly context: SaleContext & { checker: Checker },
@@ -29,75 +22,64 @@ export class PhoneChecker {
   ) {}
 
   hasUnsent(): boolean {
-    return this.actions.some(isWaiting);
+    const { erasures } = this.context.checker.answers;
+    return [...this.farmers].some(
+      ([farmerId, { actions }]) => !erasures.has(farmerId) && actions.some(isWaiting),
+    );
   }
 
-  check(device: DeviceState, deviceBefore: DeviceState): void {
+  checkState(device: DeviceState, before: DeviceState): void {
+    this.endRunOnBreach(() => {
+      this.checkNobodyIsLost(device);
+      for (const state of device.farmers) {
+        const { farmerId } = state.profile;
+        const farmer = this.farmers.get(farmerId) ?? new FarmerChecker(this.context, this.name, farmerId);
+        this.farmers.set(farmerId, farmer);
+        farmer.check(
+          state,
+          before.farmers.find(({ profile }) => profile.farmerId === farmerId),
+        );
+      }
+    });
+  }
+
+  /** Call as a request leaves the app, whether or not there is a signal. */
+  checkRequest({ method, url }: HttpRequest, body: Uint8Array | undefined): void {
+    this.endRunOnBreach(() => {
+      const { nowMs } = this.context.timeline;
+      const address = `${method} ${url}`;
+      const earlierMs = this.recentRequestsMs.get(address) ?? [];
+      const recentMs = [...earlierMs.filter((atMs) => nowMs - atMs < REQUEST_BOUND.windowMs), nowMs];
+      this.recentRequestsMs.set(address, recentMs);
+      this.requestCount++;
+      if (recentMs.length > REQUEST_BOUND.max * Math.max(1, this.farmers.size))
+        throw new Breach('requests', `${this.name} sent ${address} ${recentMs.length} times in two minutes`);
+
+      const name = commandAt(url);
+      const requestId = name && JSON.parse(String(body)).requestId;
+      if ([...this.farmers.values()].some(({ abandoned }) => abandoned.has(requestId)))
+        throw new Breach('choice', `${this.name} sent a ${name} that its farmer had changed`);
+    });
+  }
+
+  private checkNobodyIsLost({ phase, farmers }: DeviceState): void {
+    const isLost = (farmerId: string): boolean =>
+      !farmers.some(({ profile }) => profile.farmerId === farmerId) &&
+      !this.context.checker.answers.erasures.has(farmerId);
+    if (
+      phase === 'key_lost' ||
+      phase === 'unreadable' ||
+      (phase !== 'starting' && [...this.farmers.keys()].some(isLost))
+    )
+      throw new Breach('once', `${this.name} has lost what it had stored, and is in phase ${phase}`);
+  }
+
+  /** A breach that was thrown would land in the client, which would take it for a failed request. */
+  private endRunOnBreach(check: () => void): void {
     try {
-      this.checkIdentity(device);
-      const [state, before] = [device, deviceBefore].map(currentFarmerState);
-      if (!state) return;
-      if (state.outbox !== this.actions) this.checkOutbox(state.outbox);
-      this.checkView(state.profile.farmerId, viewIn(state), before ? viewIn(before) : null);
+      check();
     } catch (error) {
-      // Thrown from here, it would land in the client, which would take it for a failed request.
       this.context.timeline.fail(error);
     }
-  }
-
-  private checkIdentity({ phase, currentFarmerId }: DeviceState): void {
-    const isWiped = phase === 'new' && this.farmerId && !this.context.checker.erasures.has(this.farmerId);
-    if (isWiped || phase === 'key_lost' || phase === 'unreadable') {
-      throw new Breach('once', `${this.name} has lost what it had stored, and is in phase ${phase}`);
-    }
-    this.farmerId ??= currentFarmerId ?? undefined;
-  }
-
-  private checkOutbox(actions: QueuedAction[]): void {
-    const { checker, log } = this.context;
-    const gone = new Map(this.actions.map((action) => [action.requestId, action]));
-    this.actions = actions;
-    for (const action of actions) {
-      const { requestId, status } = action;
-      if (!gone.delete(requestId)) log.count('actions followed on phones');
-      if (status === 'refused') checker.shownRefused.add(requestId);
-      if (status === 'refused' && this.isApplied(action))
-        this.fail(action, 'is shown as refused, and was applied');
-      if (status === 'received' && !this.isApplied(action))
-        this.fail(action, 'is shown as received, and was not applied');
-    }
-    for (const action of gone.values()) {
-      if (this.isApplied(action) || this.dismissed.has(action.requestId) || this.isNeedless(action)) continue;
-      this.fail(action, 'left the outbox, neither applied nor dismissed');
-    }
-  }
-
-  private isApplied({ requestId }: QueuedAction): boolean {
-    return this.context.checker.answers.get(requestId)?.status === 200;
-  }
-
-  /** A reveal has nothing left to do if the farmer's other phone has opened the entry, or sealed the one that stands. */
-  private isNeedless({ kind, input }: QueuedAction): boolean {
-    const me = this.context.checker.model?.member(this.farmerId);
-    if (kind !== 'reveal') return false;
-    return me?.sealed?.entryId !== input.entryId || me.status === 'revealed' || me.status === 'rejected';
-  }
-
-  private fail({ kind, requestId }: QueuedAction, finding: string): never {
-    throw new Breach('once', `${this.name}'s ${kind} ${requestId.slice(0, 8)} ${finding}`);
-  }
-
-  private checkView(farmerId: string, view: PoolView | null, before: PoolView | null): void {
-    if (!view || view === before) return;
-    if (view.stage === 'unknown') throw new Error(`${this.name} was sent a stage that does not exist`);
-    requireForward(this.name, this.stage, view.stage);
-    this.stage = view.stage;
-    if (before && view.version < before.version) {
-      throw new Breach('time', `${this.name} went from version ${before.version} back to ${view.version}`);
-    }
-    const sample = this.context.checker.views.sample(farmerId, view.version);
-    if (!sample) return;
-    requireSame('ending', view, sample, `at version ${view.version} on ${this.name}, view`);
-    this.context.log.count('views compared with the server');
   }
 }

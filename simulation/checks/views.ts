@@ -1,21 +1,51 @@
 import type { HttpRequest } from '@crop-pool/client';
-import { isBefore, isOpenStage, poolUpdate, type PoolView, type Stage } from '@crop-pool/core';
+import { payoutSheet, poolUpdate, type PoolView } from '@crop-pool/core';
 import type { SeededRandom } from '../../dev/kit';
 import type { SimulatedServer, RawReply } from '../base/server';
-import { Breach } from './breach';
-import { senderOf, type Sender } from './commands';
+import type { Member } from '../model/facts';
+import { amountsToPay } from '../model/money';
+import type { PoolModel } from '../model/pool-model';
+import { openProposals } from '../model/proposals';
+import { isAgreed } from '../model/weights';
+import { requireSame } from './breach';
+import { sessionOf, type Session } from './commands';
 
 /** Each costs a second read. */
 const SAMPLED_SHARE = 0.1;
 
-export function requireForward(where: string, before: Stage | undefined, now: Stage): void {
-  if (!before || before === now || (isOpenStage(before) && isBefore(before, now))) return;
-  throw new Breach('time', `${where} went from ${before} to ${now}`);
+/** Checks what a farmer is shown of the stage, the proposals and everyone's money. The view must be current. */
+export function checkShown(where: string, view: PoolView, model: PoolModel, me: Member): void {
+  const position = ({
+    round,
+    stage,
+    cancelReason,
+  }: Pick<PoolView, 'round' | 'stage' | 'cancelReason'>): string => `${round} ${stage} ${cancelReason}`;
+  requireSame('ending', position(view), position(model.facts), `${where}, the pool`);
+
+  const proposals = (model.heads().includes(me) ? openProposals(model) : []).map(({ proposal, backers }) => ({
+    proposal,
+    heads: backers.length,
+    mine: backers.includes(me),
+  }));
+  requireSame('once', new Set(view.proposals), new Set(proposals), `${where}, proposals`);
+
+  const rows = (me.status === 'revealed' ? amountsToPay(model) : []).map((row) => {
+    const member = model.memberAt(row.seat) as Member;
+    const heldBack = model.facts.stage === 'delivery' && !isAgreed(member);
+    return { ...row, heldBack, receivedMinor: member.receivedMinor };
+  });
+  const shown = (payoutSheet(view)?.rows ?? []).map(({ seat, toPayMinor, heldBack, receivedMinor }) => ({
+    seat,
+    toPayMinor,
+    heldBack,
+    receivedMinor: receivedMinor?.toString() ?? null,
+  }));
+  requireSame('money', shown, rows, `${where}, the payout sheet's rows`);
 }
 
-/** Whole views read straight from the server, to compare with those that phones piece together from changes. */
+/** Whole views read straight from the server, to compare with the model and with those that phones piece together. */
 export class ServerViews {
-  private readonly senders = new Map<string, Sender>();
+  private readonly sessions = new Map<string, Session>();
   private readonly samples = new Map<string, PoolView>();
 
   constructor(
@@ -24,14 +54,17 @@ export class ServerViews {
   ) {}
 
   /** Call before anything else reaches the server, so that a sample is of the same moment as the reply. */
-  async notice(request: HttpRequest, { status }: RawReply): Promise<void> {
-    const sender = request.method === 'GET' && status === 200 && senderOf(request);
-    if (!sender) return;
-    const { farmerId } = sender;
-    this.senders.set(farmerId, sender);
+  async notice(request: HttpRequest, { status }: RawReply, model: PoolModel | null): Promise<void> {
+    const session = request.method === 'GET' && status === 200 && sessionOf(request);
+    if (!session) return;
+    const { farmerId } = session;
+    this.sessions.set(farmerId, session);
     const [path = '', since] = request.url.split('?since=');
     const view = since && this.random.chance(SAMPLED_SHARE) && (await this.read(farmerId, path));
-    if (view) this.samples.set(`${farmerId} ${view.version}`, view);
+    const me = model?.member(farmerId);
+    if (!view || !model || !me) return;
+    this.samples.set(`${farmerId} ${view.version}`, view);
+    checkShown(`in the server's view for seat ${me.seat}`, view, model, me);
   }
 
   sample(farmerId: string, version: number): PoolView | undefined {
@@ -40,9 +73,9 @@ export class ServerViews {
 
   /** Null if the server shows this farmer no such pool. */
   async read(farmerId: string, path: string): Promise<PoolView | null> {
-    const sender = this.senders.get(farmerId);
+    const session = this.sessions.get(farmerId);
     // The phone's own token may have expired since its last read.
-    const authorization = `Bearer ${sender && this.server.running?.services.tokens.issue(sender)}`;
+    const authorization = `Bearer ${session && this.server.running?.services.tokens.issue(session)}`;
     const reply = await this.server.send({ method: 'GET', url: path, headers: { authorization } });
     if (reply.status !== 200) return null;
     const { base, ...rows } = poolUpdate.parse(JSON.parse(reply.bytes.toString()));

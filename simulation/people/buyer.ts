@@ -1,10 +1,23 @@
 import { LIMITS, SECOND_MS, type BuyerCommandName, type CommandInput } from '@crop-pool/core';
 import { Actor, type SeededRandom } from '../../dev/kit';
+import type { Plan } from '../base/plan';
 import { Link } from '../world/link';
 import type { World } from '../world/world';
 
 const TRIES = 4;
 const TIMEOUT_MS = 30 * SECOND_MS;
+
+export function drawOfferMinor(
+  { pricePerKgMinor, hasRoundFigures }: Plan,
+  random: SeededRandom,
+  lotKg: number,
+): bigint {
+  if (random.chance(0.05)) return BigInt(random.int(1, 20));
+  const fairMinor = BigInt(lotKg) * BigInt(pricePerKgMinor);
+  const offerMinor =
+    (fairMinor * BigInt(random.int(8, 12))) / 10n + BigInt(hasRoundFigures ? 100 : random.int(1, 999));
+  return offerMinor < LIMITS.amountMinor ? offerMinor : LIMITS.amountMinor - BigInt(random.int(0, 9));
+}
 
 /** Bids through the buyer's API, over a link as bad as the farmers'. */
 export class RandomBuyer {
@@ -23,12 +36,12 @@ export class RandomBuyer {
   /** Sees the lot as it is now, and bids, replaces or withdraws after a while. */
   async act(afterMs: number): Promise<void> {
     const { random, receiptToken } = this;
-    const { timeline, log, checker } = this.world;
+    const { timeline, log, checker, plan } = this.world;
     const lotKg = checker.model?.lotKg() ?? 0;
     await timeline.sleep(afterMs);
     if (receiptToken && random.chance(0.3)) return void (await this.send('withdraw', { receiptToken }));
     const result = await this.send('bid', {
-      amountMinor: this.offerMinor(lotKg),
+      amountMinor: drawOfferMinor(plan, random, lotKg),
       label: this.name,
       validHours: random.pick([1, 24, 240, 240]),
       receiptToken,
@@ -36,16 +49,6 @@ export class RandomBuyer {
     });
     if (result && receiptToken) log.count('bid replaced', this.name);
     this.receiptToken ??= result?.receiptToken;
-  }
-
-  private offerMinor(lotKg: number): bigint {
-    const { random } = this;
-    const { pricePerKgMinor, hasRoundFigures } = this.world.plan;
-    if (random.chance(0.05)) return BigInt(random.int(1, 20));
-    const fairMinor = BigInt(lotKg) * BigInt(pricePerKgMinor);
-    const offerMinor =
-      (fairMinor * BigInt(random.int(8, 12))) / 10n + BigInt(hasRoundFigures ? 100 : random.int(1, 999));
-    return offerMinor < LIMITS.amountMinor ? offerMinor : LIMITS.amountMinor - BigInt(random.int(0, 9));
   }
 
   /** Resolves with the result, if the buyer ever hears one. */

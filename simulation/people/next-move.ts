@@ -2,13 +2,15 @@ import { refusedActions } from '@crop-pool/client';
 import { PIN, type HeadlessPhone } from '../../dev/kit';
 import type { Phone } from '../world/phone';
 import type { World } from '../world/world';
-import { takeNextStep, type Move, type Situation } from './next-step';
+import { mendEntry, takeNextStep } from './next-step';
 import type { Person } from './person';
-import { askForTime, UNPROMPTED_MOVES } from './unprompted';
+import { backWhatGroupWants } from './proposal-moves';
+import { situationOf, type Move } from './situation';
+import { unpromptedMove } from './unprompted';
 
 async function enrol(world: World, person: Person, phone: Phone, app: HeadlessPhone): Promise<unknown> {
   const { phrase, alias } = person;
-  if (!person.farmerId) return app.createIdentity(alias, phrase);
+  if (!person.isEnrolled) return app.createIdentity(alias, phrase);
   await app.restore(phrase);
   world.log.count('restored on another phone', phone.name);
 }
@@ -25,34 +27,30 @@ function enterPool(
 
 /** One look at the screen, and the tap that follows, if any. */
 export function nextMove(world: World, person: Person, phone: Phone, app: HeadlessPhone): ReturnType<Move> {
-  const { phase } = app.device.store.getState();
-  const { random } = person;
-  if (phase === 'new')
-    return !world.checker.erasures.has(person.farmerId) && enrol(world, person, phone, app);
-  const farmer = app.device.currentFarmer();
-  if (!farmer) return;
-  const { link, poolsKnown, pools, outbox } = app.state();
-  if (phase === 'locked') return farmer.unlock(PIN);
+  const { phase, currentFarmerId } = app.device.store.getState();
+  const { random, farmerId } = person;
+  if (!app.holds(farmerId))
+    return !world.checker.answers.erasures.has(farmerId) && enrol(world, person, phone, app);
+  if (phase === 'locked' || currentFarmerId !== farmerId) return app.handTo(farmerId);
+  const { link, poolsKnown, outbox } = app.state();
   if (link === 'erased' || !poolsKnown) return;
   if (person.isDue('delete data') && random.chance(0.4)) {
     // Some try only once.
     if (random.chance(0.5)) person.takeIfDue('delete data');
-    return farmer.erase(PIN);
+    return app.farmer.erase(PIN);
   }
 
   const [refused] = refusedActions(outbox);
   if (refused && random.chance(0.6)) {
-    phone.checker.dismissed.add(refused.requestId);
-    return farmer.dismiss(refused.requestId);
+    phone.checker.farmers.get(farmerId)?.dismissed.add(refused.requestId);
+    return app.farmer.dismiss(refused.requestId);
   }
-  const [pool] = Object.values(pools);
-  if (!pool) return enterPool(world, person, app);
-
-  const situation: Situation = { world, person, phone, random, app, farmer, pool, poolId: pool.id, outbox };
-  const isSlow = pool.view?.stage === world.plan.slowStage && pool.view.extensionCount === 0;
+  const situation = situationOf(world, person, phone, app);
+  if (!situation) return enterPool(world, person, app);
   return (
-    (isSlow && askForTime(situation, true)) ||
-    (random.chance(0.06) && random.pick(UNPROMPTED_MOVES)(situation)) ||
+    backWhatGroupWants(situation) ||
+    (random.chance(0.5) && mendEntry(situation)) ||
+    (random.chance(0.05) && unpromptedMove(situation)) ||
     takeNextStep(situation)
   );
 }

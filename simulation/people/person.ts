@@ -8,11 +8,13 @@ import {
 } from '@crop-pool/core';
 import { storeIdentity } from '../../packages/client/src/testing/store-identity';
 import { identityOf, PIN, type Range, type SeededRandom, type Weighted } from '../../dev/kit';
+import type { Member } from '../model/facts';
 import { Phone } from '../world/phone';
 import type { World } from '../world/world';
 
 /** Few, so that pools have clashes for the server to number. */
 const ALIASES = ['Hill farm', 'River farm', 'Shamba', 'खेत', 'مزرعة'];
+const MOST_ON_ONE_PHONE = 5;
 
 const ANY_STAGE = ['seal', ...OPEN_STAGES, 'settled'] as const;
 /** Things that few farmers do: each with its chance, and the stages that it can begin in. */
@@ -22,6 +24,8 @@ const QUIRKS = [
   ['delete data', 0.04, ANY_STAGE],
   ['tamper', 0.03, ['seal']],
   ['leave', 0.04, ['seal']],
+  ['notice a mistyped entry', 0.06, ['seal', 'seal', 'seal', 'reveal', 'grading', 'bidding']],
+  ['report every sack', 0.02, ['grading']],
 ] as const;
 type Quirk = (typeof QUIRKS)[number][0];
 
@@ -31,43 +35,58 @@ const HARVESTS_KG: Weighted<Range> = [
   [1, [900, LIMITS.qtyKg]],
 ];
 
-/** A farmer, with the phones that they still have. */
+/** A farmer, with the phones that they can still use. */
 export class Person {
   readonly name: string;
   readonly random: SeededRandom;
   readonly phrase: string;
   readonly alias: string;
+  readonly farmerId: string;
+  /** An absent farmer has a signal only twice. */
+  readonly role: 'neighbour' | 'absent' | 'stranger' = 'neighbour';
   phones: Phone[] = [];
   /** Every quantity that they have tried to seal, on any phone. */
   readonly typedKg: number[] = [];
   hasTampered = false;
+  hasSwappedPhoto = false;
   hasVanished = false;
   private readonly quirks = new Map<Quirk, Stage>();
   private phoneCount = 0;
-  private knownId: string | undefined;
+  private wasEnrolled = false;
 
+  /** `earlier` are the people made before this one, whose phone this one may have to use. */
   constructor(
     private readonly world: World,
-    readonly number: number,
+    earlier: Person[],
   ) {
-    this.name = `farmer ${number}`;
+    const { plan, checker } = world;
+    this.name = `farmer ${earlier.length + 1}`;
     const random = (this.random = world.random.fork(this.name));
-    this.phrase = phraseFromEntropy(random.bytes(PHRASE_ENTROPY_BYTES));
-    this.alias = random.pick(ALIASES);
-    for (const [quirk, chance, stages] of QUIRKS) {
-      if (random.chance(chance * world.plan.quirkFactor)) this.quirks.set(quirk, random.pick(stages));
+    const phrase = (this.phrase = phraseFromEntropy(random.bytes(PHRASE_ENTROPY_BYTES)));
+    const alias = (this.alias = random.pick(ALIASES));
+    const identity = identityOf(phrase);
+    this.farmerId = identity.farmerId;
+    checker.secrecy.addFarmer(identity);
+
+    if (plan.strangerNoticedIn && earlier.length === plan.farmerCount - 1) this.role = 'stranger';
+    else if (earlier.length >= 2 && random.chance(plan.absenceChance)) this.role = 'absent';
+    for (const [quirk, chance, stages] of this.role === 'neighbour' ? QUIRKS : []) {
+      if (random.chance(chance * plan.quirkFactor)) this.quirks.set(quirk, random.pick(stages));
     }
-    const phone = this.addPhone();
+    const phone = this.borrowPhone(earlier) ?? this.addPhone();
     // Most skip onboarding, because the client's key derivation would take a tenth of a run.
-    if (random.chance(0.75)) {
-      const { phrase, alias } = this;
-      storeIdentity(phone.storage.store, { ...identityOf(phrase), phrase, alias, registered: false }, PIN);
-    }
+    if (random.chance(0.75))
+      storeIdentity(phone.storage.store, { ...identity, phrase, alias, registered: false }, PIN);
   }
 
-  /** Undefined until one of their phones has shown it. */
-  get farmerId(): string | undefined {
-    return (this.knownId ??= this.phones.find(({ checker }) => checker.farmerId)?.checker.farmerId);
+  /** Whether one of their phones has shown their identity. */
+  get isEnrolled(): boolean {
+    return (this.wasEnrolled ||= this.phones.some(({ checker }) => checker.farmers.has(this.farmerId)));
+  }
+
+  /** Their place in the pool as it truly is. */
+  get member(): Member | undefined {
+    return this.world.checker.model?.member(this.farmerId);
   }
 
   addPhone(): Phone {
@@ -88,11 +107,31 @@ export class Person {
     return this.isDue(quirk) && this.quirks.delete(quirk);
   }
 
+  /** A yes or no that is the same each time that they are asked this question. */
+  thinks(question: string, chance: number): boolean {
+    return this.random.fork(question).chance(chance);
+  }
+
   typeQuantityKg(): number {
-    const qtyKg = this.world.plan.hasRoundFigures
-      ? 50 * this.random.int(1, 6)
-      : this.random.within(HARVESTS_KG);
-    this.typedKg.push(qtyKg);
+    const { random, typedKg } = this;
+    const harvestKg = this.world.plan.hasRoundFigures ? 50 * random.int(1, 6) : random.within(HARVESTS_KG);
+    const addsZero = this.quirks.has('notice a mistyped entry') && harvestKg < 1000;
+    const qtyKg = this.role === 'stranger' ? LIMITS.qtyKg : harvestKg * (addsZero ? 10 : 1);
+    typedKg.push(qtyKg);
     return qtyKg;
   }
+
+  private borrowPhone(earlier: Person[]): Phone | undefined {
+    const { plan, log } = this.world;
+    const phone = earlier.findLast(({ role }) => role === 'neighbour')?.phones[0];
+    if (!phone || this.role !== 'neighbour' || !this.random.chance(plan.sharingChance)) return;
+    if (earlier.filter(({ phones }) => phones.includes(phone)).length === MOST_ON_ONE_PHONE) return;
+    this.phones.push(phone);
+    log.count('shared a phone', this.name);
+    return phone;
+  }
+}
+
+export function phonesOf(people: Person[]): Phone[] {
+  return [...new Set(people.flatMap(({ phones }) => phones))];
 }

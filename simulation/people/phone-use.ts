@@ -11,7 +11,16 @@ const MAX_LOOKS = 14;
 const IDLE_LOOKS = 2;
 
 /** The problems that a tap may end in. Any other ends the run, unless the app was killed meanwhile. */
-const EXPECTED_PROBLEMS = ['offline', 'bad_nonce', 'unknown_farmer', 'unauthenticated', 'stage_closed'];
+const EXPECTED_PROBLEMS = [
+  'offline',
+  'bad_nonce',
+  'unknown_farmer',
+  'unauthenticated',
+  'stage_closed',
+  'unknown_code',
+  'removed_from_pool',
+  'deletion_unconfirmed',
+];
 
 /** Says whether there was anything to do. */
 async function lookAndAct(world: World, person: Person, phone: Phone): Promise<boolean> {
@@ -29,12 +38,8 @@ async function lookAndAct(world: World, person: Person, phone: Phone): Promise<b
   }
 }
 
-async function useApp(
-  world: World,
-  person: Person,
-  phone: Phone,
-  actAtMs: number | undefined,
-): Promise<void> {
+/** One farmer's turn with the app, until they find nothing more to do. */
+export async function useApp(world: World, person: Person, phone: Phone, actAtMs?: number): Promise<void> {
   const { timeline, log } = world;
   await phone.open('in front');
   await lookAndAct(world, person, phone);
@@ -48,24 +53,27 @@ async function useApp(
     );
     idleLooks = (await lookAndAct(world, person, phone)) ? 0 : idleLooks + 1;
   }
-  phone.foreground.set(false);
 }
 
-/** From picking a phone up until the system closes the app. `actAtMs` makes the farmer wait until then. */
-export async function usePhone(world: World, person: Person, phone: Phone, actAtMs?: number): Promise<void> {
+/** From picking a phone up until the system closes the app. `actAtMs` makes its first user wait until then. */
+export function usePhone(world: World, users: Person[], phone: Phone, actAtMs?: number): Promise<void> {
   const { timeline, log } = world;
-  tamper(world, person, phone);
-  drawPhoneFaults(world, phone);
-  if (phone.checker.farmerId && person.random.chance(0.08)) {
-    log.count('background task', phone.name);
-    await phone.open('in the background');
-    await Promise.race([phone.app?.device.sync(), timeline.sleep(30 * SECOND_MS)]);
-  } else {
+  const { random } = phone;
+  return phone.use(async () => {
+    for (const person of users) tamper(world, person, phone);
+    drawPhoneFaults(world, phone);
+    if (phone.checker.farmers.size > 0 && random.chance(0.08)) {
+      log.count('background task', phone.name);
+      await phone.open('in the background');
+      return void (await Promise.race([phone.app?.device.sync(), timeline.sleep(30 * SECOND_MS)]));
+    }
     do {
-      await useApp(world, person, phone, actAtMs);
-      actAtMs = undefined;
-      await timeline.sleep(person.random.int(0, 7 * MINUTE_MS));
-    } while (person.random.chance(0.05));
-  }
-  phone.close();
+      for (const person of users) {
+        await useApp(world, person, phone, actAtMs);
+        actAtMs = undefined;
+      }
+      phone.foreground.set(false);
+      await timeline.sleep(random.int(0, 7 * MINUTE_MS));
+    } while (random.chance(0.05));
+  });
 }

@@ -5,6 +5,7 @@ const tinyJpeg = (background: string): Promise<Buffer> =>
     .jpeg()
     .toBuffer();
 
-export const SACK_PHOTO = await tinyJpeg('goldenrod');
-/** What a cheat puts in its place after sealing. */
+/** Two, so that an entry that is sealed again sometimes keeps its photo and sometimes has a new one. */
+export const SACK_PHOTOS = await Promise.all(['goldenrod', 'wheat'].map(tinyJpeg));
+/** What a cheat puts in their place after sealing. */
 export const BETTER_PHOTO = await tinyJpeg('gold');

@@ -1,70 +1,130 @@
-import { MINUTE_MS, SECOND_MS } from '@crop-pool/core';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@crop-pool/core';
+import type { PoolModel } from '../model/pool-model';
 import { restartServer } from '../world/outages';
-import type { Phone } from '../world/phone';
 import type { World } from '../world/world';
 import { RandomBuyer } from './buyer';
-import { Person } from './person';
+import { sealAndGoHome, weighWithNoSignal } from './far-from-signal';
+import { floodBoard } from './flood';
+import { missedStep } from './group';
+import { isNeeded } from './is-needed';
+import { Person, phonesOf } from './person';
 import { usePhone } from './phone-use';
 
 const LAST_BURST_LEAD_MS = 20 * SECOND_MS;
 const REST_MS = 8 * MINUTE_MS;
+const MOST_BURSTS_AFTER_END = 4;
 
 /** Decides who uses a phone, and when. People act in bursts, so that their requests overlap. */
 export class Scheduler {
-  readonly people: Person[];
+  readonly people: Person[] = [];
   private readonly buyers: RandomBuyer[];
-  private readonly inUse = new Set<Phone>();
+  /** The absent farmers who have yet to come for their first signal. */
+  private readonly expectedAtMarket: Set<Person>;
+  /** Each ends when the phones that weighed with no signal have all had one again. */
+  private readonly weighings: Promise<void>[] = [];
+  private weighedRound = 0;
+  private isFloodDue: boolean;
 
   constructor(private readonly world: World) {
-    const { farmerCount, missedStep } = world.plan;
-    const buyerCount = missedStep === 'nobody bids' ? 0 : world.random.int(1, 3);
-    this.people = Array.from({ length: farmerCount }, (_, at) => new Person(world, at + 1));
-    this.buyers = Array.from({ length: buyerCount }, (_, at) => new RandomBuyer(world, `buyer ${at + 1}`));
+    const { plan, random } = world;
+    while (this.people.length < plan.farmerCount) this.people.push(new Person(world, this.people));
+    world.strangerId = this.people.find(({ role }) => role === 'stranger')?.farmerId;
+    this.buyers = Array.from(
+      { length: random.int(1, 3) },
+      (_, at) => new RandomBuyer(world, `buyer ${at + 1}`),
+    );
+    this.expectedAtMarket = new Set(this.people.filter(({ role }) => role === 'absent'));
+    this.isFloodDue = plan.hasFloodOfBids;
   }
 
   async runSale(): Promise<void> {
     const { world } = this;
-    const { timeline, checker, random } = world;
+    const { checker, random } = world;
     const initiator = this.people[0] as Person;
-    while (!checker.stored) await usePhone(world, initiator, random.pick(initiator.phones));
+    while (!checker.model) await usePhone(world, [initiator], random.pick(initiator.phones));
 
-    for (let closesAtMs; (closesAtMs = checker.model?.closesAtMs());) {
-      const leftMs = closesAtMs - timeline.nowMs;
-      const isAtDeadline = leftMs < 2 * REST_MS || random.chance(0.04);
-      await timeline.sleep(isAtDeadline ? leftMs - LAST_BURST_LEAD_MS : random.int(0, leftMs / 3));
-      this.startBurst(isAtDeadline ? closesAtMs : undefined);
-      await timeline.sleep(REST_MS);
-    }
-    this.startBurst();
-    await timeline.sleep(REST_MS);
+    const { model } = checker;
+    do {
+      while (model.openStage()) await this.runBurstInStage(model);
+      // Some groups go ahead before the last phones are back.
+      if (this.weighings.length && random.chance(0.3)) await this.runBurstsAfterEnd(model);
+      if (model.openStage()) continue;
+      await Promise.all(this.weighings.splice(0));
+      await this.runBurstsAfterEnd(model);
+    } while (model.openStage());
   }
 
-  /** With a deadline, everyone acts within moments of it. */
-  private startBurst(deadlineMs?: number): void {
+  private async runBurstInStage(model: PoolModel): Promise<void> {
     const { world } = this;
     const { timeline, checker, random } = world;
-    const spanMs = deadlineMs ? LAST_BURST_LEAD_MS / 2 : this.people.length * 8 * SECOND_MS;
+    const { stage, round } = model.facts;
+    // The server is down, or about to apply the deadline.
+    if (checker.isOverdue()) return timeline.sleep(REST_MS);
+    if (this.isFloodDue && stage === 'bidding' && (model.openBids().length > 0 || random.chance(0.5))) {
+      this.isFloodDue = false;
+      return floodBoard(world);
+    }
+    if (stage === 'delivery' && this.weighedRound < round && missedStep(world) !== 'the buyer never comes') {
+      this.weighedRound = round;
+      const weighing = weighWithNoSignal(world, this.people);
+      this.weighings.push(weighing);
+      timeline.track(weighing);
+    }
+
+    const closesAtMs = model.closesAtMs() as number;
+    const leftMs = closesAtMs - timeline.nowMs;
+    if (leftMs < 2 * REST_MS || random.chance(leftMs > 2 * DAY_MS ? 0.1 : 0.04))
+      return this.runBurstAt(closesAtMs);
+    await timeline.sleep(random.int(0, leftMs / 3));
+    await this.runBurst();
+  }
+
+  private async runBurstsAfterEnd(model: PoolModel): Promise<void> {
+    const { world } = this;
+    for (let count = 0; count < MOST_BURSTS_AFTER_END && !model.openStage(); count++) {
+      if (count > 0 && !this.people.some((person) => isNeeded(world, person))) return;
+      await (world.random.chance(0.03) ? this.runBurstAt(model.decisionsCloseAtMs) : this.runBurst());
+    }
+  }
+
+  /** Everyone acts within moments of the deadline. */
+  private async runBurstAt(deadlineMs: number): Promise<void> {
+    const { timeline } = this.world;
+    await timeline.sleep(deadlineMs - LAST_BURST_LEAD_MS - timeline.nowMs);
+    await this.runBurst(deadlineMs);
+  }
+
+  private async runBurst(deadlineMs?: number): Promise<void> {
+    const { world, people } = this;
+    const { timeline, checker, random } = world;
+    const spanMs = deadlineMs ? LAST_BURST_LEAD_MS / 2 : people.length * 8 * SECOND_MS;
     const lastSecond = (): number | undefined =>
       deadlineMs && deadlineMs + random.int(-3 * SECOND_MS, SECOND_MS);
+    const start = (task: () => Promise<void>): void =>
+      timeline.track(timeline.sleep(random.int(0, spanMs)).then(task));
 
-    for (const person of this.people) {
-      this.applyQuirks(person);
-      for (const phone of person.phones) {
-        if (this.inUse.has(phone) || !random.chance(this.chanceOfUse(person))) continue;
-        const actAtMs = lastSecond();
-        this.inUse.add(phone);
-        const used = timeline
-          .sleep(random.int(0, spanMs))
-          .then(() => usePhone(world, person, phone, actAtMs));
-        timeline.track(used.then(() => this.inUse.delete(phone)));
-      }
+    for (const person of people) this.applyQuirks(person);
+    for (const phone of phonesOf(people).filter(({ useCount }) => useCount === 0)) {
+      const chanceWithSignal = phone.link.hasSignal ? 1 : 0.1;
+      const users = people.filter(
+        (person) =>
+          person.phones.includes(phone) && random.chance(this.chanceOfUse(person) * chanceWithSignal),
+      );
+      const [first] = users;
+      if (first && this.expectedAtMarket.delete(first)) start(() => sealAndGoHome(world, first, phone));
+      else if (first) start(() => usePhone(world, users, phone, lastSecond()));
     }
-    for (const buyer of checker.model?.facts.stage === 'bidding' ? this.buyers : []) {
+    const { model } = checker;
+    for (const buyer of model?.facts.stage === 'bidding' && missedStep(world) !== 'nobody bids'
+      ? this.buyers
+      : []) {
       const atMs = lastSecond() ?? timeline.nowMs + random.int(0, spanMs);
-      if (random.chance(this.hasOpenBid() ? 0.4 : 0.9)) timeline.track(buyer.act(atMs - timeline.nowMs));
+      if (random.chance(model?.openBids().length ? 0.4 : 0.9))
+        timeline.track(buyer.act(atMs - timeline.nowMs));
     }
     if (random.chance(deadlineMs ? 0.1 : 0.01))
       timeline.after(random.int(0, spanMs + LAST_BURST_LEAD_MS), () => restartServer(world));
+    await timeline.sleep(REST_MS);
   }
 
   private applyQuirks(person: Person): void {
@@ -73,8 +133,8 @@ export class Scheduler {
       person.hasVanished = true;
       log.count('vanished', person.name);
     }
-    if (person.farmerId && person.takeIfDue('change phone')) {
-      if (person.random.chance(0.4) && !person.phones.some((phone) => this.inUse.has(phone))) {
+    if (person.isEnrolled && person.takeIfDue('change phone')) {
+      if (person.random.chance(0.4) && person.phones.every(({ useCount }) => useCount === 0)) {
         person.phones = [];
         log.count('phone lost', person.name);
       }
@@ -84,37 +144,9 @@ export class Scheduler {
 
   /** The chance that a farmer takes part in a burst. It is high when the sale waits for them. */
   private chanceOfUse(person: Person): number {
+    if (person.role === 'absent') return this.expectedAtMarket.has(person) ? 0.9 : 0;
     if (person.hasVanished) return 0;
-    if (this.world.checker.erasures.has(person.farmerId)) return 0.05;
-    return person.isDue('delete data') || this.isNeeded(person) ? 0.75 : 0.02;
-  }
-
-  private isNeeded(person: Person): boolean {
-    const { model, stored } = this.world.checker;
-    const me = model?.member(person.farmerId);
-    switch (model?.openStage()) {
-      case 'seal':
-        return !me || (!me.sealed && this.world.plan.missedStep !== 'nobody seals');
-      case 'reveal':
-        return me?.status === 'sealed';
-      case 'grading':
-        return !!stored?.assignments.some(({ grader, status }) => grader === me?.seat && status === 'open');
-      case 'bidding':
-        return me?.status === 'revealed' && this.hasOpenBid() && (!me.voteBidId || person.random.chance(0.4));
-      case 'delivery': {
-        const othersCount = model.awaitingConfirmation().filter((member) => member !== me).length;
-        const isAsked = person.random.chance((2 * othersCount) / model.sellers().length);
-        return (
-          me?.status === 'revealed' &&
-          (isAsked || (me.recordedKg === null && !model.hasWaitedForConfirmations))
-        );
-      }
-      default:
-        return false;
-    }
-  }
-
-  private hasOpenBid(): boolean {
-    return !!this.world.checker.model?.facts.bids.some(({ status }) => status === 'open');
+    if (this.world.checker.answers.erasures.has(person.farmerId)) return 0.05;
+    return person.isDue('delete data') || isNeeded(this.world, person) ? 0.75 : 0.02;
   }
 }

@@ -1,19 +1,20 @@
 import type { Phone } from '../world/phone';
 import type { World } from '../world/world';
 import type { Person } from './person';
-import { BETTER_PHOTO, SACK_PHOTO } from './photos';
+import { BETTER_PHOTO } from './photos';
 
 /** Edits the files of a closed app: the photo that waits to be sent, or else the quantity in the opening. */
 export function tamper({ log }: World, person: Person, phone: Phone): void {
   const { storage, files } = phone;
   const key = `farmer:${person.farmerId}:outbox`;
   const outbox = JSON.parse(storage.values.get(key) ?? '{}');
-  const [opening] = Object.values<{ qtyKg: number }>(outbox.openings ?? {});
+  const [opening] = Object.values<{ entryId: string; qtyKg: number }>(outbox.openings ?? {});
   if (!opening || !person.takeIfDue('tamper')) return;
   phone.close();
-  const [unsentName] = [...files.values].find(([, bytes]) => bytes === SACK_PHOTO) ?? [];
-  if (unsentName) {
-    files.values.set(unsentName, BETTER_PHOTO);
+  const photoName = [...files.values.keys()].find((name) => name.includes(opening.entryId));
+  if (photoName && !person.member?.sealed?.hasPhoto) {
+    files.values.set(photoName, BETTER_PHOTO);
+    person.hasSwappedPhoto = true;
     return log.count('swapped a photo', phone.name);
   }
   opening.qtyKg += opening.qtyKg > 1000 ? -30 : 30;

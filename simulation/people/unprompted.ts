@@ -1,21 +1,16 @@
-import { openProposals, pendingActions } from '@crop-pool/client';
-import { isOpenStage, LIMITS } from '@crop-pool/core';
-import { randomChoices, recordWeight, reportOrBlock, type Move, type Situation } from './next-step';
-
-export function askForTime({ farmer, pool, poolId, outbox }: Situation, wanted: boolean): ReturnType<Move> {
-  const { view } = pool;
-  const hasAsked = openProposals(pool, outbox, farmer.serverNowMs()).some(({ mine }) => mine);
-  const isAsking = pendingActions(outbox, poolId, 'extend').length > 0;
-  if (!view?.buyerUrl || !isOpenStage(view.stage) || isAsking || hasAsked === wanted) return;
-  return farmer.queue('extend', { poolId, stage: view.stage, extensionCount: view.extensionCount, wanted });
-}
+import { LIMITS, type PoolView } from '@crop-pool/core';
+import { passOnOffer } from './bid-moves';
+import { reportOrBlock } from './next-step';
+import { proposeAlone, takeBackingBack } from './proposal-moves';
+import type { Move } from './situation';
+import { confirmAheadOfRecord, correctWeight, markReceived } from './weight-moves';
 
 /** No screen offers these, but an altered app could send them. */
 const FORBIDDEN: Move[] = [
   ({ farmer, poolId, pool: { view } }) =>
     view && farmer.queue('confirm', { poolId, seat: view.mySeat, deliveredKg: 900, typed: true }),
-  ({ farmer, poolId }) =>
-    farmer.queue('confirm', { poolId, seat: 1, deliveredKg: LIMITS.qtyKg, typed: false }),
+  ({ farmer, poolId, pool: { view } }) =>
+    view && farmer.queue('confirm', { poolId, seat: 1, deliveredKg: LIMITS.qtyKg, typed: false }),
   ({ farmer, poolId, pool: { view } }) =>
     view?.myEntry && farmer.queue('grade', { poolId, sackId: view.myEntry.sackId, scores: [5, 5, 5] }),
   ({ farmer, poolId, pool: { view } }) => {
@@ -24,6 +19,8 @@ const FORBIDDEN: Move[] = [
   },
   ({ farmer, poolId, random }) => farmer.queue('vote', { poolId, bidId: random.int(1, 4) }),
   ({ farmer, poolId, pool: { view } }) => view?.myEntry && farmer.queue('leave', { poolId }),
+  ({ farmer, poolId, pool: { view } }) =>
+    view?.sale && view.myEntry && farmer.queue('withdrawEntry', { poolId, entryId: view.myEntry.id }),
 ];
 
 const forbidden: Move = (situation) =>
@@ -31,38 +28,42 @@ const forbidden: Move = (situation) =>
     situation.world.log.count('tried a forbidden move', situation.phone.name),
   );
 
-/** What a farmer may do at any time, whatever the app asks of them. */
-export const UNPROMPTED_MOVES: Move[] = [
-  forbidden,
-  (situation) => askForTime(situation, situation.random.chance(0.5)),
-  ({ farmer, pool, poolId }) => pool.opening?.status === 'stored' && farmer.reveal(poolId),
-  ({ farmer, pool, poolId }) => !!pool.view?.myVoteBidId && farmer.queue('vote', { poolId, bidId: null }),
-  ({ farmer, pool, poolId }) => pool.view?.myShare && farmer.queue('allocate', { poolId }),
+const reveal: Move = ({ farmer, pool, poolId }) => pool.opening?.status === 'stored' && farmer.reveal(poolId);
 
-  function correctWeight(situation) {
-    const { myShare, myEntry } = situation.pool.view ?? {};
-    if (!myShare?.provisional) return;
-    return recordWeight(situation, randomChoices(situation).deliveredKg(myEntry?.qtyKg ?? 0));
-  },
+const toggleAutoReveal: Move = ({ farmer, person, pool: { opening }, poolId }) =>
+  opening?.status === 'stored' &&
+  person.role !== 'absent' &&
+  farmer.queue('setAutoReveal', { poolId, autoReveal: !opening.autoReveal });
 
-  function confirmAheadOfRecord({ farmer, random, pool: { view }, poolId }) {
-    if (!view?.myShare?.provisional) return;
-    const { seat, revealedKg } = random.pick(view.members.filter((member) => member.seat !== view.mySeat));
-    return farmer.queue('confirm', { poolId, seat, deliveredKg: revealedKg ?? 0, typed: true });
-  },
+const reportOrBlockLater: Move = (situation) => {
+  const sackIds = situation.pool.view?.assignedSackIds ?? [];
+  return sackIds.length > 0 && reportOrBlock(situation, situation.random.pick(sackIds.toSorted()));
+};
 
-  function reportOrBlockAfterGrading(situation) {
-    const given = situation.world.checker.stored?.assignments.filter(
-      ({ grader, status }) => grader === situation.pool.view?.mySeat && status === 'graded',
-    );
-    return (
-      !!given?.length &&
-      reportOrBlock(situation, situation.random.pick(given.map(({ sackId }) => sackId).sort()))
-    );
-  },
+const unblock: Move = async ({ farmer }) => {
+  const [block] = await farmer.blocks();
+  if (block) await farmer.queue('unblock', { blockId: block.id });
+};
 
-  async function unblock({ farmer }) {
-    const [block] = await farmer.blocks();
-    if (block) await farmer.queue('unblock', { blockId: block.id });
-  },
-];
+const takeVoteBack: Move = ({ farmer, pool, poolId }) =>
+  !!pool.view?.myVoteBidId && farmer.queue('vote', { poolId, bidId: null });
+
+const allocate: Move = ({ farmer, pool, poolId }) =>
+  pool.view?.myShare && farmer.queue('allocate', { poolId });
+
+const IN_ANY_STAGE = [forbidden, proposeAlone, takeBackingBack];
+const BY_STAGE: Partial<Record<PoolView['stage'], Move[]>> = {
+  seal: [reveal, toggleAutoReveal, toggleAutoReveal],
+  reveal: [reveal],
+  grading: [reportOrBlockLater, unblock],
+  bidding: [takeVoteBack, passOnOffer, passOnOffer, reportOrBlockLater, unblock],
+  delivery: [correctWeight, correctWeight, confirmAheadOfRecord, allocate, markReceived],
+  settled: [correctWeight, confirmAheadOfRecord, markReceived, reportOrBlockLater],
+  cancelled: [correctWeight, confirmAheadOfRecord],
+};
+
+/** Something that a farmer may do whatever the app asks of them. */
+export const unpromptedMove: Move = (situation) => {
+  const moves = [...IN_ANY_STAGE, ...(BY_STAGE[situation.pool.view?.stage ?? 'seal'] ?? [])];
+  return situation.random.pick(moves)(situation);
+};

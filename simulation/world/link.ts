@@ -34,7 +34,10 @@ const PORTAL_PAGE: RawReply = { status: 200, headers: {}, bytes: Buffer.from('<h
 
 /** One phone's or buyer's connection to the server. A request still arrives if its sender is killed. */
 export class Link {
-  hasSignal = true;
+  /** How many causes keep the signal away just now. */
+  outageCount = 0;
+  /** While true, there is a signal and no fault. */
+  isSound = false;
   readonly random: SeededRandom;
   /** By address, as a careless proxy would keep them. */
   private readonly oldReplies = new Map<string, RawReply>();
@@ -42,8 +45,13 @@ export class Link {
   constructor(
     readonly world: World,
     readonly name: string,
+    private readonly onSend?: (request: HttpRequest, body: Uint8Array | undefined) => void,
   ) {
     this.random = world.random.fork(`link of ${name}`);
+  }
+
+  get hasSignal(): boolean {
+    return this.isSound || this.outageCount === 0;
   }
 
   latencyMs(): number {
@@ -51,14 +59,18 @@ export class Link {
   }
 
   /** Null when this message meets no fault. */
-  drawFault<Name extends CountedEvent>(faults: readonly Name[], rate = this.world.faultRate): Name | null {
-    if (!this.random.chance(rate)) return null;
+  drawFault<Name extends CountedEvent>(
+    faults: readonly Name[],
+    rate = this.world.plan.faultRate,
+  ): Name | null {
+    if (this.isSound || !this.random.chance(rate)) return null;
     const fault = this.random.pick(faults);
     this.world.log.count(fault, this.name);
     return fault;
   }
 
   readonly exchange: NodeHttp['exchange'] = (request, { body }) => {
+    this.onSend?.(request, body);
     let cancel = (): void => {};
     const response = new Promise<RawReply>((resolve, reject) => {
       cancel = () => reject(new Error('The connection broke'));
@@ -80,7 +92,8 @@ export class Link {
     if (body && 'tus-resumable' in headers) return this.drawFault(FAULTS.upload);
     if (!commandAt(url)) return this.drawFault(this.oldReplies.has(url) ? FAULTS.read : ANY_REQUEST);
     // Held for longer, a command would be overtaken by its own retry.
-    const isLastMinute = (checker.model?.closesAtMs() ?? Infinity) - timeline.nowMs < 30 * SECOND_MS;
+    const leftMs = (checker.model?.closesAtMs() ?? Infinity) - timeline.nowMs;
+    const isLastMinute = leftMs > 0 && leftMs < 30 * SECOND_MS;
     return (isLastMinute && this.drawFault(FAULTS.lastMinute, 0.4)) || this.drawFault(FAULTS.command);
   }
 

@@ -1,11 +1,17 @@
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@crop-pool/core';
-import { OUTAGES_MS } from './outages';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@crop-pool/core';
+import type { Range, Weighted } from '../../dev/kit';
 import type { Phone } from './phone';
 import type { World } from './world';
 
+const NO_SIGNAL_MS: Weighted<Range> = [
+  [30, [2 * SECOND_MS, MINUTE_MS]],
+  [9, [MINUTE_MS, HOUR_MS]],
+  [1, [HOUR_MS, DAY_MS]],
+];
+
 /** Draws what will go wrong with a phone while its owner next uses it. */
 export function drawPhoneFaults({ timeline, log }: World, phone: Phone): void {
-  const { random, link, online } = phone;
+  const { random } = phone;
   phone.writesUntilKill = random.chance(0.2) ? random.int(0, random.pick([6, 20])) : Infinity;
   if (random.chance(0.08)) {
     timeline.after(random.pick([0, random.int(0, 20 * SECOND_MS)]), () => {
@@ -20,11 +26,7 @@ export function drawPhoneFaults({ timeline, log }: World, phone: Phone): void {
   }
   if (random.chance(0.08)) {
     timeline.after(random.pick([0, random.int(0, 20 * SECOND_MS)]), () => {
-      link.hasSignal = false;
-      // A phone with no credit still believes that it is online.
-      online.set(random.chance(0.3));
-      log.count('phone out of signal', phone.name);
-      timeline.after(random.within(OUTAGES_MS), () => online.set((link.hasSignal = true)));
+      timeline.after(random.within(NO_SIGNAL_MS), phone.loseSignal());
     });
   }
 }

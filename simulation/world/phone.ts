@@ -1,3 +1,5 @@
+import { waitingActions } from '@crop-pool/client';
+import { SECOND_MS } from '@crop-pool/core';
 import { HeadlessPhone, type HeadlessPorts, type SeededRandom } from '../../dev/kit';
 import { createMemoryFiles, type MemoryFiles } from '../../dev/node/files';
 import { httpOver } from '../../dev/node/http';
@@ -7,6 +9,9 @@ import { PhoneChecker } from '../checks/phone-checker';
 import { Link } from './link';
 import { socketsOver } from './sockets';
 import type { World } from './world';
+
+/** Enough, on a sound link, to sign in and read the pool. Each queued action is given as long again. */
+const CATCH_UP_MS = 15 * SECOND_MS;
 
 /** A handset that runs the real client. Its store and files outlive each launch of the app. */
 export class Phone {
@@ -22,15 +27,18 @@ export class Phone {
   readonly storage = createMemoryStorage();
   readonly online = createSignal(true);
   readonly foreground = createSignal(false);
+  /** How many uses of the phone are under way or wait their turn. */
+  useCount = 0;
+  private lastUse: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly world: World,
     readonly name: string,
   ) {
     this.random = world.random.fork(name);
-    this.link = new Link(world, name);
-    this.files = createMemoryFiles(this.link);
     this.checker = new PhoneChecker(world, name);
+    this.link = new Link(world, name, (request, body) => this.checker.checkRequest(request, body));
+    this.files = createMemoryFiles(this.link);
   }
 
   /** Launches the app unless it is running. It may have been killed again by the time that this resolves. */
@@ -39,7 +47,7 @@ export class Phone {
     this.foreground.set(where === 'in front');
     if (this.app) return;
     const app: HeadlessPhone = (this.app = new HeadlessPhone(this.ports(() => this.app === app)));
-    app.device.store.subscribe((state, before) => this.app === app && this.checker.check(state, before));
+    app.device.store.subscribe((state, before) => this.app === app && this.checker.checkState(state, before));
     await app.start();
   }
 
@@ -47,6 +55,53 @@ export class Phone {
     const { app } = this;
     this.app = null;
     app?.stop();
+  }
+
+  /** Runs after every earlier use, and closes the app at its end. */
+  use<Result>(task: () => Promise<Result>): Promise<Result> {
+    const { checker } = this.world;
+    this.useCount++;
+    return (this.lastUse = this.lastUse.then(task).finally(() => {
+      this.useCount--;
+      this.close();
+      if (checker.model) checker.secrecy.checkStorage(this.name, this.storage.values, checker.model);
+    }));
+  }
+
+  /** As `use`, with a signal throughout, no fault on the link and no kill. */
+  useOnSoundLink<Result>(task: () => Promise<Result>): Promise<Result> {
+    const { link, online } = this;
+    return this.use(async () => {
+      this.writesUntilKill = Infinity;
+      online.set((link.isSound = true));
+      const result = await task();
+      this.close();
+      link.isSound = false;
+      online.set(link.hasSignal);
+      return result;
+    });
+  }
+
+  /** Opens the app, presses nothing, and gives it the time that a sound link needs to send all that waits. */
+  async catchUp(): Promise<HeadlessPhone> {
+    await this.open('in front');
+    const app = this.app as HeadlessPhone;
+    const waiting = app.device.store.getState().farmers.flatMap(({ outbox }) => waitingActions(outbox));
+    await this.world.timeline.sleep(CATCH_UP_MS * (1 + waiting.length));
+    return app;
+  }
+
+  /** Returns what brings the signal back. */
+  loseSignal(): () => void {
+    const { link, online } = this;
+    link.outageCount++;
+    // A phone with no credit still believes that it is online.
+    online.set(link.hasSignal || this.random.chance(0.3));
+    this.world.log.count('phone out of signal', this.name);
+    return () => {
+      link.outageCount--;
+      if (link.hasSignal) online.set(true);
+    };
   }
 
   private ports(isAlive: () => boolean): HeadlessPorts {

@@ -6,6 +6,6 @@ import type { Checker } from '../checks/checker';
 export interface World extends SaleContext {
   plan: Plan;
   checker: Checker;
-  /** The share of messages that meet a fault. It drops to 0 once the sale is over. */
-  faultRate: number;
+  /** The farmerId of the stranger, if the plan has one. */
+  strangerId?: string;
 }

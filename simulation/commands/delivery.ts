@@ -1,0 +1,54 @@
+import type { Member } from '../model/facts';
+import type { PoolModel } from '../model/pool-model';
+import { back, isOpen } from '../model/proposals';
+import { dropFigure, isAgreed, matchWeight, witnessSeats } from '../model/weights';
+import { during, sells, type CommandContext, type Rules, type Sender } from './rule';
+
+const takesLateWeights = ({ model }: Sender): boolean =>
+  model.facts.stage === 'delivery' || (model.hasFixedWeights() && model.nowMs < model.decisionsCloseAtMs);
+
+function mayConfirm({ model, me, input }: CommandContext<'confirm' | 'lateConfirm'>): boolean {
+  const promisedKg = input.seat !== me.seat && model.memberAt(input.seat)?.revealedKg;
+  return sells({ model, me }) && !!promisedKg && (input.typed || 100 * input.deliveredKg <= 110 * promisedKg);
+}
+
+/** In an ended pool, a figure that does not count yet makes a proposal of the owner's record. */
+function afterFigure(model: PoolModel, owner: Member, givenKg: number): void {
+  matchWeight(model, owner);
+  if (owner.recordedKg === null || givenKg === owner.confirmedKg) return;
+  const proposal = { kind: 'correction', seat: owner.seat, deliveredKg: owner.recordedKg } as const;
+  if (!isOpen(model, proposal)) return;
+  for (const seat of [owner.seat, ...witnessSeats(owner)]) back(model, seat, proposal);
+}
+
+function record({ model, me, input }: CommandContext<'delivery' | 'lateWeight'>): void {
+  me.recordedKg = input.deliveredKg;
+  afterFigure(model, me, input.deliveredKg);
+}
+
+function confirm({ model, me, input }: CommandContext<'confirm' | 'lateConfirm'>): void {
+  const owner = model.memberAt(input.seat) as Member;
+  if (isAgreed(owner) && input.deliveredKg === owner.confirmedKg) return dropFigure(owner, me.seat);
+  owner.seenKg[me.seat] = input.deliveredKg;
+  afterFigure(model, owner, input.deliveredKg);
+}
+
+export const DELIVERY: Rules<
+  'delivery' | 'confirm' | 'lateWeight' | 'lateConfirm' | 'allocate' | 'markReceived'
+> = {
+  delivery: {
+    isInTime: ({ model: { facts, nowMs } }) =>
+      facts.stage === 'delivery' && nowMs < facts.deadlinesMs.delivery,
+    isAllowed: sells,
+    apply: record,
+  },
+  confirm: { isInTime: during('delivery'), isAllowed: mayConfirm, apply: confirm },
+  lateWeight: { isInTime: takesLateWeights, isAllowed: sells, apply: record },
+  lateConfirm: { isInTime: takesLateWeights, isAllowed: mayConfirm, apply: confirm },
+  allocate: { isInTime: during('delivery', 'settled'), isAllowed: sells },
+  markReceived: {
+    isInTime: during('delivery', 'settled'),
+    isAllowed: sells,
+    apply: ({ me, input }) => (me.receivedMinor = input.receivedMinor?.toString() ?? null),
+  },
+};
