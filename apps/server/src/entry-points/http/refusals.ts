@@ -2,10 +2,10 @@ import { PROBLEMS, Refusal } from '@crop-pool/core';
 import type { FastifyBaseLogger, FastifyReply } from 'fastify';
 import { RateLimited } from '../../foundation/services/limiter';
 
-// PostgreSQL's codes for a lost connection, a deadlock, a lack of resources, a lock's timeout and a shutdown, then
-// the operating system's codes for network and disk faults.
+// PostgreSQL's codes for a lost connection, a read-only database, a deadlock, a lack of resources, a lock's timeout
+// and a shutdown, then the operating system's codes for network and disk faults.
 const TEMPORARY_CODE =
-  /^(08|25P03|40|53|55P03|57|E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN|NODEV|NOSPC|DQUOT|FBIG|MFILE|ROFS|IO))/;
+  /^(08|25P03|25006|40|53|55P03|57|E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN|NODEV|NOSPC|DQUOT|FBIG|MFILE|ROFS|IO))/;
 // pg raises these errors without a code.
 const TEMPORARY_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
