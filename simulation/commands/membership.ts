@@ -6,7 +6,7 @@ function deleteMember({ model: { facts }, me }: Sender): void {
   for (const other of facts.members) other.copyHolders = other.copyHolders.filter((seat) => seat !== me.seat);
 }
 
-export const MEMBERSHIP: Rules<'join' | 'leave' | 'notify' | 'erase'> = {
+export const MEMBERSHIP: Rules<'join' | 'leave' | 'notify' | 'rejoin' | 'caughtUp' | 'erase'> = {
   join: {
     isInTime: ({ model, me }) => me.seat > 0 || model.facts.stage === 'seal',
     isAllowed: ({ model, me, input, draws }) =>
@@ -19,6 +19,8 @@ export const MEMBERSHIP: Rules<'join' | 'leave' | 'notify' | 'erase'> = {
     apply: deleteMember,
   },
   notify: {},
+  rejoin: {},
+  caughtUp: {},
   erase: {
     apply({ model, me }) {
       const { stage, blocks } = model.facts;

@@ -48,5 +48,22 @@ export function sampleInputs(
     unblock: { blockId: randomUUID() },
     notify: { pushToken: 'ExpoPushToken[sample]', language: 'en', enabled: false },
     erase: {},
+    rejoin: {
+      poolId,
+      place: {
+        ...termsFrom(nowMs),
+        code,
+        createdAtMs: nowMs,
+        round: 1,
+        extensionCount: 0,
+        addedDays: 0,
+        seat: 9,
+        alias: 'Farmer 9',
+        joinedAtMs: nowMs,
+      },
+      placeProof: '0'.repeat(32),
+      seats: [],
+    },
+    caughtUp: { poolId, nextStage: null },
   };
 }

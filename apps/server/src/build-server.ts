@@ -9,12 +9,15 @@ import { startWorker } from './entry-points/jobs/worker';
 import { addLiveRoute } from './entry-points/socket/routes';
 import { addPages } from './entry-points/pages/routes';
 import { addPhotoRoutes } from './entry-points/photos/routes';
+import { loadRestores } from './foundation/services/restores';
+import { noticeRestore } from './sale/restore/notice-restore';
+import { repeatDeletions } from './sale/restore/repeat-deletions';
 import { advanceDuePools } from './sale/stages/deadlines';
 import type { Services } from './foundation/services/services';
 import { claimDirectory } from './foundation/photos/directory-mark';
 import { using } from './foundation/settings';
 
-export type ServerOptions = ServiceOptions & HttpOptions;
+export type ServerOptions = Omit<ServiceOptions, 'restores'> & HttpOptions;
 
 export interface Server {
   /** Closing it stops the jobs and live updates too. */
@@ -28,8 +31,17 @@ export interface Server {
 }
 
 export async function buildServer(options: ServerOptions): Promise<Server> {
-  const services = createServices(options);
+  const backupAtMs = await noticeRestore(options.db, options.clock.nowMs());
+  const services = createServices({ ...options, restores: await loadRestores(options.db.sql) });
+  if (backupAtMs !== null) {
+    const details = { event: 'restored', backupAt: new Date(backupAtMs) };
+    services.log.warn(
+      details,
+      'the database was restored from a backup. Phones will resend what came after it',
+    );
+  }
   await using('PHOTO_DIR', () => claimDirectory(services.photos.paths, services.db.sql));
+  await repeatDeletions(services);
   const app = await createApp(services, options);
   const routes = collectRoutes(app);
 

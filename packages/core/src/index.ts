@@ -67,6 +67,7 @@ export * from './wire/subjects/delivery';
 export * from './wire/subjects/entries';
 export * from './wire/subjects/grading';
 export * from './wire/subjects/membership';
+export * from './wire/subjects/resending';
 export * from './wire/subjects/safety';
 export * from './wire/subjects/shares';
 export * from './wire/subjects/terms';

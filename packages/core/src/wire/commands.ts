@@ -9,6 +9,7 @@ import { ENTRIES } from './subjects/entries';
 import { GRADING } from './subjects/grading';
 import { MEMBERSHIP } from './subjects/membership';
 import { OPENING_COPIES } from './subjects/opening-copies';
+import { RESENDING } from './subjects/resending';
 import { SAFETY } from './subjects/safety';
 import { SHARES } from './subjects/shares';
 
@@ -24,6 +25,7 @@ export const COMMANDS = {
   ...DECISIONS.commands,
   ...SAFETY.commands,
   ...ACCOUNTS.commands,
+  ...RESENDING.commands,
 };
 
 export type CommandName = keyof typeof COMMANDS;

@@ -9,6 +9,7 @@ import { ENTRIES } from './subjects/entries';
 import { GRADING } from './subjects/grading';
 import { MEMBERSHIP } from './subjects/membership';
 import { OPENING_COPIES } from './subjects/opening-copies';
+import { RESENDING } from './subjects/resending';
 import { SHARES } from './subjects/shares';
 
 const memberView = z.object({
@@ -37,6 +38,7 @@ const poolBase = z.object({
   ...DELIVERY.baseFields,
   ...SHARES.baseFields,
   ...DECISIONS.baseFields,
+  ...RESENDING.baseFields,
 });
 
 const poolChanges = z.object({
@@ -49,6 +51,7 @@ const poolChanges = z.object({
   ...DELIVERY.updateFields,
   ...SHARES.updateFields,
   ...DECISIONS.updateFields,
+  ...RESENDING.updateFields,
 });
 
 /** With `base` it is the whole view. Without, `members` and `bids` hold only the rows that changed. */

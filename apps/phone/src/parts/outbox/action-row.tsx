@@ -40,6 +40,8 @@ const ICONS: Record<QueuedAction['kind'], IconName> = {
   unblock: 'person',
   notify: 'bell',
   erase: 'trash',
+  rejoin: 'people',
+  caughtUp: 'check',
 };
 
 function describe(t: TFunction, format: Format, { kind, input }: QueuedAction): string {

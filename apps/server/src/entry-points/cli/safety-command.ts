@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { closeServices, createServices } from '../../foundation/services/create-services';
 import { openDatabase } from '../../foundation/db/database';
+import { loadRestores } from '../../foundation/services/restores';
 import type { PhotoState } from '../../subjects/entries/tables';
 import { checkMark } from '../../foundation/photos/directory-mark';
 import { createExpoPush } from '../../foundation/push/push-sender';
@@ -75,6 +76,7 @@ export async function runQueueCommand(words: string[], env: NodeJS.ProcessEnv): 
   const settings = readSettings(storageSettings, env);
   const db = openDatabase(settings.DATABASE_URL);
   const services = createServices({
+    restores: await loadRestores(db.sql),
     db,
     clock: { nowMs: Date.now },
     photoDir: settings.PHOTO_DIR,

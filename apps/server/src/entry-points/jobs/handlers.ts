@@ -1,4 +1,5 @@
 import { unlockAbandonedJobs, type JobHandlers } from '../../foundation/jobs/runner';
+import { writeDeletionMark } from '../../foundation/photos/deletion-marks';
 import { expirePhotos } from '../../sale/actions/expire-photos';
 import { advanceDuePools, onPoolDue } from '../../sale/stages/deadlines';
 import { cleanUploads, deletePhotoFiles, dropUploads } from '../../sale/photos/clean-up';
@@ -20,6 +21,7 @@ export const JOB_HANDLERS: JobHandlers = {
   },
   remove_photo: ({ photos }, key) => deletePhotoFiles(photos, key),
   drop_uploads: dropUploads,
+  mark_deletion: ({ photos }, mark) => writeDeletionMark(photos.paths, mark),
   push_news: queueBatches,
   push_batch: sendBatch,
   push_receipts: checkReceipts,

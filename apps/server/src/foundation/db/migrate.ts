@@ -2,6 +2,7 @@ import { Logger, runMigrations } from 'graphile-worker';
 import { Migrator } from 'kysely';
 import type pg from 'pg';
 import { sqlOn, type Database } from './database';
+import * as restores from './migrations/012-restores';
 import { renumberIfRestored } from './restore';
 import * as firstSchema from './migrations/001-first-schema';
 import * as factsStoredOnce from './migrations/002-facts-stored-once';
@@ -28,6 +29,7 @@ const MIGRATIONS = {
   '009-names-and-blocks': namesAndBlocks,
   '010-shared-phones': sharedPhones,
   '011-hosting': hosting,
+  '012-restores': restores,
 };
 
 const MIGRATION_LOCK = 7_274_001;

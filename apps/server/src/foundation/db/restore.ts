@@ -2,11 +2,12 @@ import { sql } from 'kysely';
 import type { Sql } from './tables';
 
 /**
- * After a restore from backup, moves versions, account ids and bid ids past any that the lost data may have used.
+ * If data may have been lost, moves versions, account ids and bid ids past any that it may have used.
  * Otherwise a vote that a phone queued for a lost bid could go to a new bid with the same id.
  *
- * A restore is detected by `restore_marker`, whose one row holds the id of the transaction that wrote it. Loading a
+ * That is detected by `restore_marker`, whose one row holds the id of the transaction that wrote it. Loading a
  * dump writes the row in another transaction. A physical copy or a replica lacks it, since the table is unlogged.
+ * So does a database that has crashed. Renumbering it is harmless, and phones are told only by `noticeRestore`.
  */
 export async function renumberIfRestored(db: Sql): Promise<void> {
   await sql`

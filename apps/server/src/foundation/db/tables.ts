@@ -36,6 +36,8 @@ interface Pools extends DeadlineColumns {
   downtime_pending: Generated<boolean>;
   /** The deadline that downtime last moved, after the move. */
   downtime_deadline_ms: number | null;
+  /** After a restore, set while the stage is kept open for phones that have yet to resend. */
+  resend_until_ms: number | null;
   /** The highest seat given out. Seats are never reused, even when a member leaves. */
   last_seat: Generated<number>;
   /** The highest bid id given out. Ids are never reused, even after a restore. */
@@ -65,7 +67,8 @@ export interface Tables {
   pools: Pools;
   requests: Requests;
   /** One row. `served_at_ms` is when a process last could serve, or null if none has. */
-  installation: { id: string; served_at_ms: number | null };
+  installation: { id: string; secret: string; served_at_ms: number | null };
+  restores: { backup_at_ms: number; restored_at_ms: number };
   rate_counts: { key: string; count: number; resets_at_ms: number };
 }
 

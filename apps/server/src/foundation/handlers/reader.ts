@@ -16,6 +16,9 @@ export interface Viewer {
   db: Sql;
   pool: Row<'pools'>;
   seat: number;
+  farmerId: string;
+  alias: string;
+  joinedAtMs: number;
   removed: boolean;
   /** The join code that this member is shown. */
   code: string;

@@ -18,6 +18,7 @@ export interface JobPayloads {
   clean_photos: object;
   remove_photo: { poolId: string; entryId: string };
   drop_uploads: { accountId: number };
+  mark_deletion: { name: string; deletedAtMs: number };
   push_news: News;
   push_batch: PushAttempt & { tokenIds: number[] };
   push_receipts: PushAttempt & {
@@ -38,6 +39,7 @@ export const JOB_PRIORITIES: Record<JobName, number> = {
   clean_photos: 0,
   remove_photo: 1,
   drop_uploads: 1,
+  mark_deletion: 1,
   push_news: 2,
   push_batch: 2,
   push_receipts: 2,

@@ -16,6 +16,8 @@ export interface UploadKey extends PhotoKey {
 export interface Layout {
   pools: string;
   uploads: string;
+  /** Inside `pools`, so that a backup of the originals carries the marks. */
+  deletions: string;
   original(key: PhotoKey): string;
   copies(key: PhotoKey): string;
   copy(key: PhotoKey, size: PhotoSize): string;
@@ -40,6 +42,7 @@ export function layoutOf(photoDir: string): Layout {
     uploads,
     copies,
     uploadsOf,
+    deletions: join(pools, 'deletions'),
     original: ({ poolId, entryId }) => join(pools, poolId, `${entryId}.jpg`),
     copy: (key, size) => join(copies(key), `${size}.webp`),
     upload: (key, ending) => join(uploadsOf(key.accountId), `${key.poolId}.${key.entryId}.${ending}`),

@@ -7,7 +7,7 @@ import { openPhotoStore } from '../photos/photo-store';
 import type { Services } from './services';
 import { createUptime } from './uptime';
 
-export interface ServiceOptions extends Pick<Services, 'db' | 'clock' | 'push' | 'publicUrl'> {
+export interface ServiceOptions extends Pick<Services, 'db' | 'clock' | 'push' | 'publicUrl' | 'restores'> {
   photoDir: string;
   jwtSecret: string;
   logger: LogOptions;
@@ -18,6 +18,7 @@ export function createServices({
   clock,
   push,
   publicUrl,
+  restores,
   photoDir,
   jwtSecret,
   logger,
@@ -29,10 +30,12 @@ export function createServices({
     clock,
     push,
     publicUrl,
+    restores,
     log,
     photos,
     uptime: createUptime(photos, clock, log),
-    tokens: createTokens(jwtSecret, clock),
+    // A restore changes the key, so every phone signs in, and hears of it, before it sends anything else.
+    tokens: createTokens(jwtSecret + (restores.latestAtMs ?? ''), clock),
     limiter: createLimiter(db.sql, clock, jwtSecret),
     announcer: createAnnouncer(db.sql, log),
     metrics: createMetrics(),

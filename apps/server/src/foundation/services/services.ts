@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from '../clock';
+import type { Restores } from './restores';
 import type { Tokens } from './tokens';
 import type { Database } from '../db/database';
 import type { Limiter } from './limiter';
@@ -14,6 +15,7 @@ export interface Services {
   db: Database;
   clock: Clock;
   uptime: Uptime;
+  restores: Restores;
   photos: PhotoStore;
   /** Null on a server that sends no notifications. */
   push: PushSender | null;

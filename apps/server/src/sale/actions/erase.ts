@@ -1,10 +1,12 @@
 import type { Handler } from '../../foundation/handlers/handler';
 import { enqueue } from '../../foundation/jobs/enqueue';
+import { deletionMarkName } from '../../foundation/photos/deletion-marks';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { deleteOutcomes } from '../../foundation/requests/outcomes';
 import { deleteAccount, lockAccount } from '../../subjects/accounts/accounts';
 import { deleteEntry, findEntry } from '../../subjects/entries/entries';
 import { anonymiseMember, deleteMember, findMember, joinedPools } from '../../subjects/membership/members';
+import { setAwaitedStage } from '../../subjects/resending/wait';
 import { eraseReportNotes } from '../../subjects/safety/reports';
 import { reviewPhoto } from '../photos/review';
 import { takeOutEntry } from '../stages/take-out-entry';
@@ -17,6 +19,7 @@ async function eraseMember(pool: LockedPool, seat: number): Promise<void> {
   // The farmerId breaks ties between remainders, and is part of the commitment that other phones check.
   await anonymiseMember(pool, seat, { keepFarmerId: hasShare });
   await eraseReportNotes(pool, seat);
+  await setAwaitedStage(pool, seat, null);
   await reviewPhoto(pool, seat);
 
   if (!status || stage === 'seal') {
@@ -34,7 +37,7 @@ export const erase: Handler<'erase'> = {
     return (await joinedPools(tx, caller.accountId)).map(({ id }) => id);
   },
 
-  async run({ tx, lockedPools, caller }) {
+  async run({ tx, nowMs, lockedPools, caller }) {
     const { accountId } = caller;
     for (const pool of lockedPools) {
       const member = await findMember(pool, { account_id: accountId });
@@ -43,6 +46,7 @@ export const erase: Handler<'erase'> = {
       await eraseMember(pool, member.seat);
     }
     await enqueue(tx, 'drop_uploads', { accountId });
+    await enqueue(tx, 'mark_deletion', { name: deletionMarkName(caller.farmerId), deletedAtMs: nowMs });
     await deleteOutcomes(tx, caller);
     await deleteAccount(tx, accountId);
     return {};

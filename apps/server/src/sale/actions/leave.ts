@@ -3,6 +3,7 @@ import type { Handler } from '../../foundation/handlers/handler';
 import { enqueue } from '../../foundation/jobs/enqueue';
 import { deleteEntry } from '../../subjects/entries/entries';
 import { deleteMember, findMember } from '../../subjects/membership/members';
+import { setAwaitedStage } from '../../subjects/resending/wait';
 import { limitDepartures } from './limit-departures';
 
 export const leave: Handler<'leave'> = {
@@ -14,6 +15,7 @@ export const leave: Handler<'leave'> = {
     }
     limitDepartures(pool, (await findMember(pool, { seat }))?.joined_at_ms ?? 0);
     await deleteMember(pool, seat);
+    await setAwaitedStage(pool, seat, null);
     return {};
   },
 };

@@ -15,6 +15,7 @@ import { create } from '../../subjects/membership/create';
 import { join } from '../../subjects/membership/join';
 import { publishKey } from '../../subjects/membership/opening-key';
 import { markReceived } from '../../subjects/payout/mark-received';
+import { caughtUp } from '../../subjects/resending/wait';
 import { unblock } from '../../subjects/safety/blocks';
 import { attachPhoto } from '../actions/attach-photo';
 import { back, extend } from '../actions/back';
@@ -22,6 +23,7 @@ import { block } from '../actions/block';
 import { erase } from '../actions/erase';
 import { lateConfirm, lateWeight } from '../actions/late-weights';
 import { leave } from '../actions/leave';
+import { rejoin } from '../actions/rejoin';
 import { report } from '../actions/report';
 import { reveal } from '../actions/reveal';
 import { withdrawEntry } from '../actions/withdraw-entry';
@@ -56,4 +58,6 @@ export const HANDLERS: { [Name in CommandName]: Handler<Name, unknown> } = {
   unblock,
   notify,
   erase,
+  rejoin,
+  caughtUp,
 };

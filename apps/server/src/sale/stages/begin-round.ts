@@ -9,13 +9,13 @@ import { beginStage } from './begin-stage';
 import { takeOutEntry } from './take-out-entry';
 
 /** Opens bidding again, with the same entries and grades and with no bids, votes, weights or payout. */
-export async function beginRound(pool: LockedPool): Promise<void> {
+export async function beginRound(pool: LockedPool, round = pool.row.round + 1): Promise<void> {
   await archiveShares(pool);
   await archiveWeights(pool);
   await endRoundOfBids(pool);
   pool.set({
     ...deadlineColumns(deadlinesOfNewRound(deadlinesOf(pool.row), pool.nowMs)),
-    round: pool.row.round + 1,
+    round,
     added_days: 0,
   });
   await beginStage(pool, { to: 'bidding' });

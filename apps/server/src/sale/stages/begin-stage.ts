@@ -9,6 +9,7 @@ import { loadLot } from '../../subjects/entries/lot';
 import { assignGraders } from '../../subjects/grading/assign';
 import { computeMarks } from '../../subjects/grading/marks';
 import { deleteOpeningKeys } from '../../subjects/membership/opening-key';
+import { beginResendWait, updateResendWait } from '../../subjects/resending/wait';
 import { loadBlocksInPool } from '../../subjects/safety/blocks';
 import { queueCopies } from '../photos/copies';
 import { excuseGradersOfMissingPhotos } from '../photos/lost';
@@ -60,6 +61,8 @@ export async function beginStage(pool: LockedPool, transition: Transition): Prom
   const ended_at_ms = isOpenStage(transition.to) ? null : pool.nowMs;
   pool.set({ stage: transition.to, cancel_reason, ended_at_ms, grace_ends_at_ms: null });
   await ON_BEGIN[transition.to](pool);
+  beginResendWait(pool);
+  await updateResendWait(pool);
   await announceStage(pool);
 }
 

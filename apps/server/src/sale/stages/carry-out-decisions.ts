@@ -14,7 +14,7 @@ type Effect<P> = (pool: LockedPool, proposal: P) => Promise<void>;
 const EFFECTS: { [Kind in ProposalKind]: Effect<ProposalOf<Kind>> } = {
   more_time: async (pool, { days }) => addDays(pool, days),
   remove: (pool, { seat }) => removeMember(pool, seat),
-  new_round: beginRound,
+  new_round: (pool) => beginRound(pool),
   // The agreed figures are read from the decision's own record.
   payout: async () => {},
   async correction(pool, { seat, deliveredKg }) {
@@ -26,6 +26,8 @@ const EFFECTS: { [Kind in ProposalKind]: Effect<ProposalOf<Kind>> } = {
 
 /** Carries out each proposal that has enough backing. A decision can change the heads, so a recount follows each. */
 export async function carryOutDecisions(pool: LockedPool): Promise<void> {
+  // While members are still returning after a restore, the first few would pass for a majority.
+  if (pool.row.stage === 'seal' && pool.row.resend_until_ms !== null) return;
   const open = await loadOpenProposals(pool.tx, pool.row, pool.nowMs);
   const proposal = open.find(({ agreed }) => agreed)?.proposal;
   if (!proposal) return;

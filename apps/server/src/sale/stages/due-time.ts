@@ -11,8 +11,9 @@ export function isDue({ due_at_ms }: Pick<Row<'pools'>, 'due_at_ms'>, nowMs: num
 
 async function nextDueAtMs(pool: LockedPool): Promise<number | null> {
   const deadlineMs = openDeadlineMs(pool.row);
-  if (deadlineMs === null || pool.row.stage !== 'bidding') return deadlineMs;
-  return Math.min(deadlineMs, (await openBidFacts(pool)).nextExpiryMs ?? Infinity);
+  if (deadlineMs === null) return null;
+  const expiryMs = pool.row.stage === 'bidding' ? (await openBidFacts(pool)).nextExpiryMs : null;
+  return Math.min(deadlineMs, expiryMs ?? Infinity, pool.row.resend_until_ms ?? Infinity);
 }
 
 /** Queues the job that runs when the pool is next due, in place of any queued before. */

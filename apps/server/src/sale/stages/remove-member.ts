@@ -4,6 +4,7 @@ import { offeredKg, voteTotals } from '../../subjects/bids/totals';
 import { updateAllocation } from '../../subjects/delivery/allocation';
 import { changeCode } from '../../subjects/membership/code';
 import { markRemoved } from '../../subjects/membership/members';
+import { setAwaitedStage } from '../../subjects/resending/wait';
 import { beginRound } from './begin-round';
 import { beginStage } from './begin-stage';
 import { takeOutEntry } from './take-out-entry';
@@ -11,6 +12,7 @@ import { takeOutEntry } from './take-out-entry';
 /** Puts a member out, as the others have agreed. An accepted bid stands only if those who remain chose it. */
 export async function removeMember(pool: LockedPool, seat: number): Promise<void> {
   await markRemoved(pool, seat);
+  await setAwaitedStage(pool, seat, null);
   if (pool.row.stage === 'seal') await changeCode(pool);
   await takeOutEntry(pool, seat, 'removed');
   if (pool.row.stage !== 'delivery') return;

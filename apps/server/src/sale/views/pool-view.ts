@@ -7,7 +7,7 @@
  * and only the members and bids that changed since. Otherwise it gets the whole view. The small `my…` fields
  * outside `base` are sent either way.
  */
-import { QUERIES, type PoolUpdate } from '@crop-pool/core';
+import { QUERIES, type Place, type PoolUpdate } from '@crop-pool/core';
 import type { Reader, Viewer } from '../../foundation/handlers/reader';
 import { buyerPagePath, joinPagePath, termsOf } from '../../foundation/pool/terms';
 import type { Services } from '../../foundation/services/services';
@@ -19,6 +19,8 @@ import { copySeatsView } from '../../subjects/entries/leave-copies';
 import { lotView, ownEntryView } from '../../subjects/entries/view';
 import { assignedSackIds, EMPTY_GRADING_VIEW, gradingView } from '../../subjects/grading/view';
 import { seatsInTieOrder } from '../../subjects/payout/view';
+import { placeProof } from '../../subjects/resending/place-proof';
+import { awaitsResendView } from '../../subjects/resending/wait';
 import { EMPTY_PROPOSALS_VIEW, proposalsView } from './proposals-view';
 import { rosterView } from './roster';
 import { readAsMember } from './viewer';
@@ -31,7 +33,16 @@ function needsWholeView({ pool, entry }: Viewer, visible: Visibility, heldVersio
   return entry !== null && entry.version > heldVersion;
 }
 
-async function baseView(viewer: Viewer, visible: Visibility, publicUrl: string): Promise<PoolUpdate['base']> {
+function placeOf({ pool, code, seat, alias, joinedAtMs }: Viewer): Place {
+  const { round, created_at_ms: createdAtMs, extension_count: extensionCount, added_days: addedDays } = pool;
+  return { ...termsOf(pool), code, createdAtMs, round, extensionCount, addedDays, seat, alias, joinedAtMs };
+}
+
+async function baseView(
+  viewer: Viewer,
+  visible: Visibility,
+  { publicUrl, restores }: Services,
+): Promise<PoolUpdate['base']> {
   const { db, pool, code } = viewer;
   return {
     ...termsOf(pool),
@@ -48,6 +59,8 @@ async function baseView(viewer: Viewer, visible: Visibility, publicUrl: string):
     ...(await decidedView(db, pool)),
     ...(!visible.proposals && { decisions: [] }),
     mySeat: viewer.seat,
+    placeProof: placeProof(restores.secret, pool.id, viewer.farmerId, placeOf(viewer)),
+    resendUntilMs: pool.resend_until_ms ?? undefined,
     myEntry: ownEntryView(viewer),
     assignedSackIds: visible.figures ? await assignedSackIds(viewer) : [],
     lot: visible.figures ? await lotView(viewer) : null,
@@ -59,24 +72,27 @@ async function baseView(viewer: Viewer, visible: Visibility, publicUrl: string):
 export async function poolUpdate(
   viewer: Viewer,
   heldVersion: number,
-  { publicUrl, clock }: Services,
+  services: Services,
 ): Promise<PoolUpdate> {
   const visible = visibilityOf(viewer.pool, {
     entryStatus: viewer.entry?.status ?? null,
     removed: viewer.removed,
   });
   const since = needsWholeView(viewer, visible, heldVersion) ? null : heldVersion;
-  const proposed = visible.proposals ? await proposalsView(viewer, clock.nowMs()) : EMPTY_PROPOSALS_VIEW;
+  const proposed = visible.proposals
+    ? await proposalsView(viewer, services.clock.nowMs())
+    : EMPTY_PROPOSALS_VIEW;
   const wantsMoreTime = proposed.proposals.some(
     ({ proposal, mine }) => mine && proposal.kind === 'more_time',
   );
   return {
     id: viewer.pool.id,
     version: visible.version,
-    base: since === null ? await baseView(viewer, visible, publicUrl) : null,
+    base: since === null ? await baseView(viewer, visible, services) : null,
     members: await rosterView(viewer, visible, since, wantsMoreTime),
     myCopySeats: await copySeatsView(viewer),
     entriesToOpen: await entriesToOpenView(viewer),
+    awaitsMyResend: await awaitsResendView(viewer),
     ...proposed,
     ...(visible.figures ? await gradingView(viewer) : EMPTY_GRADING_VIEW),
     ...(visible.figures ? await bidsView(viewer, since) : EMPTY_BIDS_VIEW),

@@ -14,7 +14,7 @@ async function loadViewer(db: Sql, session: Session, poolId: string): Promise<Vi
     .innerJoin('pools', 'pools.id', 'members.pool_id')
     .leftJoin('entries', onSeat('entries', 'members'))
     .selectAll('pools')
-    .select(['removed', 'last_seen_code'])
+    .select(['removed', 'last_seen_code', 'alias', 'joined_at_ms as joinedAtMs'])
     .select(({ fn }) => ['members.seat', fn.toJson('entries').$castTo<Viewer['entry']>().as('entry')])
     .where('members.pool_id', '=', poolId)
     .where('account_id', '=', session.accountId)
@@ -24,8 +24,18 @@ async function loadViewer(db: Sql, session: Session, poolId: string): Promise<Vi
     await requireAccount(db, session);
     throw new Refusal('unknown_pool');
   }
-  const { seat, entry, removed, last_seen_code, ...pool } = found;
-  return { db, pool, seat, entry, removed, code: last_seen_code ?? pool.code };
+  const { seat, entry, removed, last_seen_code, alias, joinedAtMs, ...pool } = found;
+  return {
+    db,
+    pool,
+    seat,
+    farmerId: session.farmerId,
+    alias: alias ?? '',
+    joinedAtMs,
+    entry,
+    removed,
+    code: last_seen_code ?? pool.code,
+  };
 }
 
 /** Runs `read` on one snapshot of the pool, with its overdue deadlines applied. Refuses anyone whom the rule shuts out. */

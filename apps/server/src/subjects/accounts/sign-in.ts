@@ -1,6 +1,7 @@
 import { verify } from 'node:crypto';
-import { MINUTE_MS, Refusal, signInMessage } from '@crop-pool/core';
+import { MINUTE_MS, Refusal, signInMessage, type QueryInput } from '@crop-pool/core';
 import type { Reader } from '../../foundation/handlers/reader';
+import { wasDeletedSince } from '../../foundation/photos/deletion-marks';
 import { randomHex } from '../../foundation/random';
 import type { Services } from '../../foundation/services/services';
 
@@ -25,8 +26,19 @@ function isSignedBy(farmerId: string, nonce: string, signature: string): boolean
   return verify(null, signInMessage(nonce), { key, format: 'jwk' }, Buffer.from(signature, 'hex'));
 }
 
-export const session: Reader<'session'> = async ({ db, clock, limiter, tokens }, { address }, input) => {
-  const { farmerId, alias } = input;
+/** A farmer who registered before the backup, and is not in it, had deleted their data by then. */
+async function aliasIfLost(
+  { restores, photos }: Services,
+  { farmerId, registration }: QueryInput<'session'>,
+): Promise<string | undefined> {
+  if (!registration || !restores.isLost(registration.registeredAtMs)) return undefined;
+  const wasDeleted = await wasDeletedSince(photos.paths, farmerId, registration.registeredAtMs);
+  return wasDeleted ? undefined : registration.alias;
+}
+
+export const session: Reader<'session'> = async (services, { address }, input) => {
+  const { db, clock, limiter, tokens, restores } = services;
+  const { farmerId } = input;
   limiter.take('signInsByAddress', address);
   const issued = await db.sql
     .deleteFrom('nonces')
@@ -36,6 +48,7 @@ export const session: Reader<'session'> = async ({ db, clock, limiter, tokens },
   if (!issued || issued.expires_at_ms <= clock.nowMs()) throw new Refusal('bad_nonce');
   if (!isSignedBy(farmerId, input.nonce, input.signature)) throw new Refusal('bad_signature');
 
+  const alias = input.alias ?? (await aliasIfLost(services, input));
   if (alias !== undefined) {
     await db.sql
       .insertInto('accounts')
@@ -45,8 +58,15 @@ export const session: Reader<'session'> = async ({ db, clock, limiter, tokens },
   }
   const account = await db.sql
     .selectFrom('accounts')
-    .select(['id', 'alias'])
+    .select(['id', 'alias', 'created_at_ms', 'resends'])
     .where('farmer_id', '=', farmerId)
     .executeTakeFirstOrThrow(() => new Refusal('unknown_farmer'));
-  return { token: tokens.issue({ farmerId, accountId: account.id }), alias: account.alias };
+  if (input.resends && !account.resends)
+    await db.sql.updateTable('accounts').set({ resends: true }).where('id', '=', account.id).execute();
+  return {
+    token: tokens.issue({ farmerId, accountId: account.id }),
+    alias: account.alias,
+    registeredAtMs: account.created_at_ms,
+    restoredAtMs: restores.latestAtMs,
+  };
 };

@@ -3,7 +3,14 @@ import type { Generated } from 'kysely';
 
 declare module '../../foundation/db/tables' {
   interface Tables {
-    accounts: { id: Generated<number>; farmer_id: string; alias: string; created_at_ms: number };
+    accounts: {
+      id: Generated<number>;
+      farmer_id: string;
+      alias: string;
+      created_at_ms: number;
+      /** The farmer has signed in with a program that sends its actions again after a restore. */
+      resends: Generated<boolean>;
+    };
     nonces: { nonce: string; expires_at_ms: number };
     /** One row for each farmer on each phone. */
     push_tokens: {

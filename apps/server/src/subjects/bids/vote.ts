@@ -2,7 +2,7 @@ import { coversCosts, hasMajority, Refusal } from '@crop-pool/core';
 import type { Handler } from '../../foundation/handlers/handler';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { saleTerms } from '../../foundation/pool/terms';
-import { randomCode } from '../../foundation/random';
+import { derivedBytes } from '../../foundation/random';
 import { offeredKg, voteTotals } from './totals';
 
 export async function deleteVote(pool: LockedPool, seat: number): Promise<void> {
@@ -27,7 +27,8 @@ async function accept(pool: LockedPool, bidId: number): Promise<void> {
     .where('id', '=', bidId)
     .execute();
   // Digits, because it is said aloud beside a lorry, by people who may not share an alphabet.
-  pool.set({ accepted_bid_id: bidId, handover_code: randomCode('0123456789', 6) });
+  const code = derivedBytes(pool.row.shuffle_seed, `handover ${bidId}`).readUIntBE(0, 6) % 1e6;
+  pool.set({ accepted_bid_id: bidId, handover_code: String(code).padStart(6, '0') });
 }
 
 export const vote: Handler<'vote'> = {

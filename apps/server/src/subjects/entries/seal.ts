@@ -5,7 +5,7 @@ import { enqueue } from '../../foundation/jobs/enqueue';
 import { shareOriginal } from '../../foundation/photos/originals';
 import type { VerifiedPhoto } from '../../foundation/photos/photo-store';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
-import { randomHex } from '../../foundation/random';
+import { derivedBytes } from '../../foundation/random';
 import { updateEntry } from './entries';
 
 /** Deletes the entry that a seal replaces. A seal that does not name it was made on a phone that never saw it. */
@@ -44,7 +44,7 @@ export const seal: Handler<'seal', VerifiedPhoto | Refusal> = {
         pool_id: pool.id,
         seat,
         id: input.entryId,
-        sack_id: randomHex(12),
+        sack_id: derivedBytes(pool.row.shuffle_seed, `sack ${input.entryId}`).toString('hex', 0, 12),
         commitment: input.commitment,
         photo_hash: input.photoHash,
         photo_stored: isUploaded,

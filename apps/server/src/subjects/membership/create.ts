@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import {
   hasContactDetails,
   JOIN_CODE_ALPHABET,
@@ -7,11 +6,11 @@ import {
   scheduleFault,
 } from '@crop-pool/core';
 import type { CommandInput } from '@crop-pool/core';
-import type { Row, Sql } from '../../foundation/db/tables';
+import type { Row } from '../../foundation/db/tables';
 import type { Handler } from '../../foundation/handlers/handler';
-import { LockedPool } from '../../foundation/pool/locked-pool';
+import { LockedPool, type TransactionContext } from '../../foundation/pool/locked-pool';
 import { deadlineColumns } from '../../foundation/pool/terms';
-import { randomCode, randomHex } from '../../foundation/random';
+import { derivedBytes, randomCode } from '../../foundation/random';
 import { addMember } from './members';
 
 /** This server's name for the zone, or null. A phone's list of zones can be newer or older than ours. */
@@ -24,14 +23,22 @@ function knownTimeZone(timeZone: string | null): string | null {
   }
 }
 
-async function insertPool(tx: Sql, input: CommandInput<'create'>, nowMs: number): Promise<Row<'pools'>> {
+/** `code` and `columns` are for a pool that is made again after a restore. */
+export async function insertPool(
+  context: TransactionContext,
+  input: CommandInput<'create'>,
+  code = randomCode(JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH),
+  columns: Partial<Row<'pools'>> = {},
+): Promise<Row<'pools'>> {
+  const { tx, nowMs, services } = context;
+  const { secret } = services.restores;
   const row = await tx
     .insertInto('pools')
     .values({
       id: input.poolId,
-      code: randomCode(JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH),
-      buyer_token: randomHex(16),
-      shuffle_seed: randomBytes(32),
+      code,
+      buyer_token: derivedBytes(secret, `buyer ${input.poolId}`).toString('hex', 0, 16),
+      shuffle_seed: derivedBytes(secret, `shuffle ${input.poolId}`),
       crop: input.crop,
       currency: input.currency,
       minor_digits: input.minorDigits,
@@ -44,6 +51,7 @@ async function insertPool(tx: Sql, input: CommandInput<'create'>, nowMs: number)
       time_zone: knownTimeZone(input.timeZone),
       created_at_ms: nowMs,
       ...deadlineColumns(input.deadlinesMs),
+      ...columns,
     })
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
@@ -52,19 +60,19 @@ async function insertPool(tx: Sql, input: CommandInput<'create'>, nowMs: number)
   const sameId = await tx.selectFrom('pools').select('id').where('id', '=', input.poolId).executeTakeFirst();
   if (sameId) throw new Refusal('pool_id_taken');
   // Another pool has the same join code, so draw a new one.
-  return insertPool(tx, input, nowMs);
+  return insertPool(context, input, undefined, columns);
 }
 
 export const create: Handler<'create'> = {
   async run(context) {
-    const { tx, nowMs, services, lockedPools, caller, alias, input } = context;
+    const { nowMs, services, lockedPools, caller, alias, input } = context;
     const fault = scheduleFault(input.deadlinesMs, nowMs);
     if (fault) throw new Refusal(fault.code);
     // Not part of the schema, which must still read the pools and queued requests of release 0.1.0.
     if ([input.crop, input.collectionPlace ?? ''].some(hasContactDetails))
       throw new Refusal('contact_details');
 
-    const pool = new LockedPool(context, await insertPool(tx, input, nowMs));
+    const pool = new LockedPool(context, await insertPool(context, input));
     // Counted after the insert, so that copies of one request that arrive together count once.
     services.limiter.take('poolsByFarmer', caller.accountId);
     services.limiter.take('poolsByAddress', caller.address);

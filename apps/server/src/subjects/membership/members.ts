@@ -1,4 +1,5 @@
-import type { Stage } from '@crop-pool/core';
+import { randomInt } from 'node:crypto';
+import { LIMITS, type Stage } from '@crop-pool/core';
 import { PoolAliases } from '../../foundation/aliases';
 import type { Row, Sql } from '../../foundation/db/tables';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
@@ -9,9 +10,9 @@ export async function addMember(
   pool: LockedPool,
   caller: FarmerCaller,
   wantedAlias: string,
+  { seat, joinedAtMs } = { seat: pool.row.last_seat + 1, joinedAtMs: pool.nowMs },
 ): Promise<string> {
-  const seat = pool.row.last_seat + 1;
-  pool.set({ last_seat: seat });
+  pool.set({ last_seat: Math.max(seat, pool.row.last_seat) });
   pool.announce();
   const others = await pool.tx.selectFrom('members').select('alias').where('pool_id', '=', pool.id).execute();
   const alias = new PoolAliases(others.flatMap((member) => member.alias ?? [])).add(wantedAlias, seat);
@@ -23,10 +24,23 @@ export async function addMember(
       account_id: caller.accountId,
       farmer_id: caller.farmerId,
       alias,
-      joined_at_ms: pool.nowMs,
+      joined_at_ms: joinedAtMs,
     })
     .execute();
   return alias;
+}
+
+/**
+ * How many seats a restored pool skips, so that no newcomer gets the seat of a member who has yet to return. It is
+ * random because the same backup can be restored twice.
+ */
+export function skippedSeats(): number {
+  return randomInt(2 * LIMITS.members, 18 * LIMITS.members);
+}
+
+export async function seatsTaken(pool: LockedPool): Promise<number[]> {
+  const members = await pool.tx.selectFrom('members').select('seat').where('pool_id', '=', pool.id).execute();
+  return members.map(({ seat }) => seat);
 }
 
 export function findMember(

@@ -48,8 +48,18 @@ export const ACCOUNTS = {
         nonce: fields.token,
         signature: fields.signature,
         alias: fields.alias.optional(),
+        /** This program sends its actions again after a restore, so pools should wait for it. */
+        resends: z.boolean().optional(),
+        /** From an earlier answer. It registers the farmer again only if a restore has lost them. */
+        registration: z.object({ alias: fields.alias, registeredAtMs: fields.timeMs }).optional(),
       }),
-      result: z.object({ token: z.string(), alias: z.string() }),
+      result: z.object({
+        token: z.string(),
+        alias: z.string(),
+        registeredAtMs: fields.timeMs.nullable().default(null),
+        /** When the server was last restored from a backup. That ends every token, so no phone can miss it. */
+        restoredAtMs: fields.timeMs.nullable().default(null),
+      }),
     },
   },
 } as const satisfies WireSubject;
