@@ -49,7 +49,7 @@ export async function auditPool(parts: Parts, poolId: string): Promise<AuditRepo
   if (!isUnderstood(view)) throw new FarmerError('update_app');
   await pause();
   const sheet = payoutSheet(view);
-  if (!sheet) throw new FarmerError('unavailable');
+  if (!sheet?.rows.length) throw new FarmerError('unavailable');
   await pause();
   return checkPool({
     farmerId: vault.record.farmerId,
