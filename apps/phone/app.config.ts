@@ -1,6 +1,13 @@
 // Lets this file import TypeScript from the workspace.
 import 'tsx/cjs';
-import { APP_SCHEME, LANGUAGES, PALETTES, type Language } from '@crop-pool/core';
+import {
+  APP_SCHEME,
+  DEFAULT_APP_ID,
+  joinPagePath,
+  LANGUAGES,
+  PALETTES,
+  type Language,
+} from '@crop-pool/core';
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 import { serverUrlSetting } from './server-url';
@@ -8,7 +15,9 @@ import type { Catalogue } from './src/locales';
 
 const COVER = PALETTES.light.cover;
 
-const { APP_ID = 'org.croppool.app', EAS_BUILD_PROFILE, EAS_PROJECT_ID, GOOGLE_SERVICES_JSON } = process.env;
+const { APP_ID = DEFAULT_APP_ID, EAS_BUILD_PROFILE, EAS_PROJECT_ID, GOOGLE_SERVICES_JSON } = process.env;
+const serverUrl = serverUrlSetting(process.env);
+const serverHost = new URL(serverUrl).hostname;
 
 /** iOS shows this in its own prompt, in the phone's language, before any of the app's code can word it. */
 function cameraPurpose(language: Language): string {
@@ -69,6 +78,15 @@ const config: ExpoConfig = {
     googleServicesFile: GOOGLE_SERVICES_JSON,
     permissions: ['android.permission.CAMERA'],
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+    // Invitations alone. A buyer's link and the other pages stay in the browser.
+    intentFilters: [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host: serverHost, pathPrefix: joinPagePath('') }],
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -78,6 +96,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    // On iOS the server's own file names the paths.
+    associatedDomains: [`applinks:${serverHost}`],
     infoPlist: {
       NSCameraUsageDescription: cameraPurpose('en'),
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -98,7 +118,7 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 280, backgroundColor: COVER }],
   ],
   extra: {
-    serverUrl: serverUrlSetting(process.env),
+    serverUrl,
     builtAtMs: Date.now(),
     eas: { projectId: EAS_PROJECT_ID },
   },

@@ -45,17 +45,28 @@ test('the APK is for ARM alone, shrunk and compressed', () => {
 test('iOS is asked for the camera, push and background time alone, and allows no plain HTTP', () => {
   const { infoPlist, entitlements } = settings;
   expect(Object.keys(infoPlist).filter((key) => key.includes('Usage'))).toEqual(['NSCameraUsageDescription']);
-  expect(Object.keys(entitlements)).toEqual(['aps-environment']);
+  expect(Object.keys(entitlements).sort()).toEqual([
+    'aps-environment',
+    'com.apple.developer.associated-domains',
+  ]);
   expect(infoPlist).toMatchObject({
     UIBackgroundModes: ['fetch', 'processing'],
     NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
   });
 });
 
-test('both platforms open invitation links, and leave mirroring to the app', () => {
+test('both platforms open invitations and no other link, and leave mirroring to the app', () => {
   const application = settings.manifest.manifest.application![0]!;
-  const links = application.activity![0]!['intent-filter']!.flatMap(({ data }) => data ?? []);
-  expect(links).toEqual([{ $: { 'android:scheme': APP_SCHEME } }]);
+  const filters = application.activity![0]!['intent-filter']!;
+  expect(filters.flatMap(({ data }) => data ?? [])).toEqual([
+    { $: { 'android:scheme': APP_SCHEME } },
+    { $: { 'android:scheme': 'https', 'android:host': 'pool.example', 'android:pathPrefix': '/j/' } },
+  ]);
+  expect(filters.at(-1)!.$).toMatchObject({ 'android:autoVerify': 'true' });
+  expect(settings.entitlements).toHaveProperty(
+    ['com.apple.developer.associated-domains'],
+    ['applinks:pool.example'],
+  );
   // Without this, Android ignores the direction that the app gives its views.
   expect(application.$['android:supportsRtl']).toBe('true');
   expect(settings.infoPlist).toMatchObject({

@@ -1,7 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { SITE_PAGES } from '@crop-pool/core';
 import type { Page } from '@playwright/test';
 import { saleAt } from '../support/sale';
 import { expect, test, type TestServer } from '../support/server';
+import { SITE } from '../support/site';
 
 /** An address for each kind of page, with long names and large figures. */
 async function everyPage(server: TestServer) {
@@ -30,6 +32,7 @@ async function everyPage(server: TestServer) {
     closed: `${sold.buyerUrl}/review`,
     trouble: `${server.url}/b/x`,
     join: `${server.url}/j/WWWMMM`,
+    ...Object.fromEntries(Object.entries(SITE_PAGES).map(([kind, path]) => [kind, server.url + path])),
   };
 }
 
@@ -68,7 +71,7 @@ for (const { name, fontPx, ...look } of [
   },
 ] as const) {
   test.describe(name, () => {
-    test.use(look);
+    test.use({ ...look, serverOptions: { site: SITE } });
 
     test('every page fits, has large targets and passes axe', async ({ page, server }) => {
       for (const [kind, url] of Object.entries(await everyPage(server))) {

@@ -8,6 +8,7 @@ import { openDatabase } from './foundation/db/database';
 import { migrate } from './foundation/db/migrate';
 import { createExpoPush } from './foundation/push/push-sender';
 import { readSettings, serverSettings, SettingError, using } from './foundation/settings';
+import { siteSettings } from './foundation/site-settings';
 
 /** Long enough for any command. An upload that is cut after it resumes on another process. */
 const DRAIN_MS = 10 * SECOND_MS;
@@ -23,6 +24,7 @@ function metricsApp(registry: Registry): FastifyInstance {
 
 async function main(): Promise<void> {
   const settings = readSettings(serverSettings, process.env);
+  const site = readSettings(siteSettings, process.env);
   await using('TRUST_PROXY', () => Fastify({ trustProxy: settings.TRUST_PROXY }).close());
   const db = openDatabase(settings.DATABASE_URL);
   await using('DATABASE_URL', () => migrate(db));
@@ -34,6 +36,7 @@ async function main(): Promise<void> {
     push: settings.EXPO_ACCESS_TOKEN ? createExpoPush({ accessToken: settings.EXPO_ACCESS_TOKEN }) : null,
     jwtSecret: settings.JWT_SECRET,
     publicUrl: settings.PUBLIC_URL,
+    site,
     trustProxy: settings.TRUST_PROXY,
     logger: { level: settings.LOG_LEVEL },
   });

@@ -31,6 +31,7 @@ export const ports: PhonePorts = {
   speech,
   sharing,
   dial,
+  openWebPage: async (path) => void window.open(serverUrl + path, '_blank', 'noopener'),
   blockScreenshots,
   // The dev server has no certificate that a date could spoil.
   hasDateReset: () => false,

@@ -60,6 +60,7 @@ export * from './wire/photos';
 export * from './wire/pool-view';
 export * from './wire/problems';
 export * from './wire/queries';
+export * from './wire/site';
 export * from './wire/subjects/accounts';
 export * from './wire/subjects/bids';
 export * from './wire/subjects/decisions';

@@ -28,6 +28,7 @@ export interface Catalogue extends RequiredTexts {
   stages: typeof import('./en/stages.json');
   terms: typeof import('./en/terms.json');
   time: typeof import('./en/time.json');
+  web: typeof import('./en/web.json');
 }
 
 /** Makes the typecheck fail when a step, a problem code or the like has no text. */

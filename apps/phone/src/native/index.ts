@@ -10,6 +10,7 @@ import { createFiles } from './files';
 import { createFolders } from './folders';
 import { createNotifications } from './notifications';
 import { createOnline } from './online';
+import { createWebPageOpener } from './open-web-page';
 import { randomBytes } from './random';
 import { keepScreenOnForPhotos } from './screen-on';
 import { blockScreenshots } from './screenshots';
@@ -50,6 +51,7 @@ export function createNativePorts(appVersion: string): PhonePorts {
     sharing: createSharing(folders),
     speech,
     dial,
+    openWebPage: createWebPageOpener(serverUrl),
     blockScreenshots,
     // A phone that has never reached the server has only the build's date to go by.
     hasDateReset: () => online.get() && Date.now() < Math.max(builtAtMs, device.serverNowMs()) - DAY_MS,

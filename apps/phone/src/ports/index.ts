@@ -12,6 +12,8 @@ export interface PhonePorts {
   sharing: SharingPort;
   /** Opens the dialler with this number. Rejects on a device that cannot call. */
   dial(phone: string): Promise<void>;
+  /** Opens a path of the server in the browser. Rejects on a phone that has none. */
+  openWebPage(path: string): Promise<void>;
   /** Blocks screenshots and recording until released. */
   blockScreenshots(): Unsubscribe;
   /** The phone has a network, but its date has gone back, so it may take the server's certificate for not yet valid. */

@@ -28,40 +28,40 @@ function isAddressList(text: string): boolean {
     .every((address) => isIP(address) || ['loopback', 'linklocal', 'uniquelocal'].includes(address));
 }
 
-function text(wanted: string, isGood: (value: string) => boolean = () => true): z.ZodString {
+export function textSetting(wanted: string, isGood: (value: string) => boolean = () => true): z.ZodString {
   return z.string(`is not set: it must be ${wanted}`).refine(isGood, `must be ${wanted}`);
 }
 
-const port = text(
+const port = textSetting(
   'a port number from 1 to 65535',
   (value) => /^[1-9]\d*$/.test(value) && Number(value) <= 65_535,
 ).transform(Number);
 
 export const storageSettings = z.object({
-  DATABASE_URL: text('an address such as postgres://user:password@host/database', (value) =>
+  DATABASE_URL: textSetting('an address such as postgres://user:password@host/database', (value) =>
     /^postgres(ql)?:\/\//.test(value),
   ),
-  PHOTO_DIR: text('the directory that holds the photos'),
+  PHOTO_DIR: textSetting('the directory that holds the photos'),
 });
 
 export const serverSettings = storageSettings.extend({
-  JWT_SECRET: text(
+  JWT_SECRET: textSetting(
     `at least ${MIN_SECRET_CHARS} random characters, as from "openssl rand -hex 32"`,
     isStrongSecret,
   ),
-  PUBLIC_URL: text(
+  PUBLIC_URL: textSetting(
     'the address that phones and buyers use, with no path, such as https://pool.example.org',
     isOrigin,
   ).transform((value) => new URL(value).origin),
   PORT: port.default(3000),
-  HOST: text('an address to listen on').default('0.0.0.0'),
-  TRUST_PROXY: text(
+  HOST: textSetting('an address to listen on').default('0.0.0.0'),
+  TRUST_PROXY: textSetting(
     "the proxy's addresses or ranges, parted by commas, such as loopback,10.0.0.0/8",
     isAddressList,
   ).default('loopback'),
   METRICS_PORT: port.optional(),
-  METRICS_HOST: text('an address to listen on').default('127.0.0.1'),
-  EXPO_ACCESS_TOKEN: text("the access token of the app's Expo project").optional(),
+  METRICS_HOST: textSetting('an address to listen on').default('127.0.0.1'),
+  EXPO_ACCESS_TOKEN: textSetting("the access token of the app's Expo project").optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug'], 'must be error, warn, info or debug').default('info'),
 });
 

@@ -84,6 +84,8 @@ export interface FarmerState {
   link: 'connecting' | 'live' | 'polling' | 'offline' | 'erased';
   /** False until this phone has a list of pools, so that "loading" is not shown as "none". */
   poolsKnown: boolean;
+  /** The server has named a later version than `DevicePorts.appVersion` since launch. */
+  isNewerAppOffered: boolean;
   pools: Record<string, PoolState>;
   /** Oldest first. */
   outbox: QueuedAction[];

@@ -8,3 +8,8 @@ export const APP_SCHEME = 'croppool';
 export function joinAppLink(code: string): string {
   return `${APP_SCHEME}://join?code=${code}`;
 }
+
+/** An invitation's path on the server. It is the only path that opens the installed app. */
+export function joinPagePath(code: string): string {
+  return `/j/${code}`;
+}

@@ -3,6 +3,7 @@ import { AppState, View } from 'react-native';
 import { useAction, useLoad, usePorts, useT } from '../../hooks';
 import type { Shutter } from '../../ports';
 import { Button, Empty, Failed, Loading, makeStyles, Notice, Pinned, Screen } from '../../ui';
+import { WebPageButton } from '../web-pages';
 
 interface CameraPageProps {
   onPhoto(photoUri: string): Promise<void>;
@@ -68,6 +69,8 @@ function TakePhoto({ onPhoto, onBack, onError }: CameraPageProps & { onError(): 
   const action = (
     <>
       <Notice tone="danger" text={capture.error} />
+      {/* Every photo comes from this shutter, whose label accepts the terms of use. */}
+      <WebPageButton page="terms" variant="text" />
       <Button
         icon="camera"
         label={t('seal.camera.shutter')}

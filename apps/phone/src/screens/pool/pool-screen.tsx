@@ -17,6 +17,7 @@ import { usePoolNow } from '../../parts/pool/use-pool-now';
 import { Proposals } from '../../parts/proposals/proposals';
 import { ProposeButton } from '../../parts/proposals/propose';
 import { useAfterBacking } from '../../parts/proposals/use-after-backing';
+import { WebPageButton } from '../../parts/web-pages';
 import { Button, Code, Column, IconButton, Notice } from '../../ui';
 import { GradeMix } from './grade-mix';
 import { LeavePool } from './leave-pool';
@@ -68,7 +69,13 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       subtitle={stage === 'cancelled' ? t('stages.cancelled') : undefined}
       tools={forSale && <IconButton onCover icon="share" label={t('pool.share')} onPress={invite} />}
       cover={stage !== 'cancelled' && <Stepper pool={pool} />}
-      action={page && <Button icon={icon} label={t(`pool.go.${page}`)} onPress={() => openPage(id, page)} />}
+      action={
+        step === 'update_app' ? (
+          <WebPageButton page="home" />
+        ) : (
+          page && <Button icon={icon} label={t(`pool.go.${page}`)} onPress={() => openPage(id, page)} />
+        )
+      }
     >
       {isOwed(step) && stepNow}
       <Proposals pool={pool} outbox={outbox} />

@@ -6,6 +6,7 @@ import { useAction, useFarmer, useFarmerState, useIsShared, useOpenPool, useT } 
 import { EntryForCodeBar } from '../../parts/entry/entry-for-code';
 import { AwaitingPools } from '../../parts/pool/awaiting-pools';
 import { RemindersOffer } from '../../parts/reminders-switch';
+import { NewerAppBar } from '../../parts/web-pages';
 import {
   Button,
   Empty,
@@ -62,6 +63,7 @@ export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
           {!aside && <PoolsLinkBanner />}
           <OutboxBar />
           <EntryForCodeBar />
+          <NewerAppBar />
         </>
       }
       scroll={empty}

@@ -2,6 +2,7 @@ import { currentDeadlineMs, unsentWork } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { useFarmer, useFarmerState, useT } from '../../hooks';
 import { PinCheck } from '../../parts/pin/pin-check';
+import { WebPageRow } from '../../parts/web-pages';
 import { DeliberateButton, Notice, Row, Screen, Section } from '../../ui';
 
 export function DeleteScreen(): ReactElement {
@@ -47,6 +48,7 @@ export function DeleteScreen(): ReactElement {
       <Section title={t('settings.delete.stays')}>
         <Row icon="table" label={t('settings.delete.staysFigures')} />
         <Row icon="flag" label={t('settings.delete.staysPhoto')} />
+        <WebPageRow page="deletion" />
       </Section>
       <Notice icon="offline" text={offline ? t('settings.delete.offline') : null} />
       {/* Not pinned: the farmer reaches it only past everything above. */}

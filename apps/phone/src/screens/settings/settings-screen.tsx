@@ -5,6 +5,7 @@ import { lockFor, useDevice, useFarmerState, useIsShared, useLanguage, useT } fr
 import { ShareLogRow } from '../../parts/error-log';
 import { RemindersSwitch } from '../../parts/reminders-switch';
 import { RemoveFarmerDialog } from '../../parts/remove-farmer-dialog';
+import { WebPageRow } from '../../parts/web-pages';
 import { Button, Row, Screen, Section } from '../../ui';
 
 const open = (path: string) => (): void => router.navigate(path);
@@ -38,6 +39,8 @@ export function SettingsScreen(): ReactElement {
         <Row icon="key" label={t('settings.showWords')} onPress={open('/settings/words')} />
         <Row icon="lock" label={t('settings.changePin')} onPress={open('/settings/pin')} />
         <Row icon="block" label={t('settings.blocked.title')} onPress={open('/settings/blocked')} />
+        <WebPageRow page="privacy" />
+        <WebPageRow page="terms" />
         {shared && <Row icon="leave" label={t('settings.leavePhone')} onPress={() => setLeaving(true)} />}
         <Row
           icon="trash"

@@ -1,15 +1,15 @@
 import cookie from '@fastify/cookie';
 import formbody from '@fastify/formbody';
-import { Refusal } from '@crop-pool/core';
+import { joinPagePath, Refusal } from '@crop-pool/core';
 import type { FastifyInstance } from 'fastify';
-import { buyerPagePath, joinPagePath } from '../../foundation/pool/terms';
+import { buyerPagePath } from '../../foundation/pool/terms';
 import type { Services } from '../../foundation/services/services';
 import { addBidRoutes } from './bid/routes';
 import { addPageHeaders } from './headers';
-import { addJoinRoute } from './join-page';
 import { addLotRoutes } from './lot/routes';
 import { addReceiptRoutes } from './receipt/routes';
 import { sendOn } from './shared/send-page';
+import { addSiteRoutes } from './site/routes';
 import { sendTrouble } from './trouble-page';
 
 async function answerStrayLinks(scope: FastifyInstance): Promise<void> {
@@ -34,6 +34,6 @@ export async function addPages(app: FastifyInstance, services: Services): Promis
     addLotRoutes(scope, services);
     addBidRoutes(scope, services);
     addReceiptRoutes(scope, services);
-    addJoinRoute(scope);
+    addSiteRoutes(scope, services.site);
   });
 }

@@ -56,7 +56,3 @@ export function saleTerms(pool: Row<'pools'>, bidMinor: bigint): SaleTerms {
 export function buyerPagePath(buyerToken: string): string {
   return `/b/${buyerToken}`;
 }
-
-export function joinPagePath(code: string): string {
-  return `/j/${code}`;
-}

@@ -3,6 +3,7 @@ import { createLimiter } from './limiter';
 import { createAnnouncer } from './announcer';
 import { createLog, type LogOptions } from '../log';
 import { createMetrics } from './metrics';
+import { siteSettings, type SiteSettings } from '../site-settings';
 import { openPhotoStore } from '../photos/photo-store';
 import type { Services } from './services';
 import { createUptime } from './uptime';
@@ -11,6 +12,7 @@ export interface ServiceOptions extends Pick<Services, 'db' | 'clock' | 'push' |
   photoDir: string;
   jwtSecret: string;
   logger: LogOptions;
+  site?: SiteSettings;
 }
 
 export function createServices({
@@ -22,6 +24,7 @@ export function createServices({
   photoDir,
   jwtSecret,
   logger,
+  site = siteSettings.parse({}),
 }: ServiceOptions): Services {
   const log = createLog(logger);
   const photos = openPhotoStore({ db, log, photoDir });
@@ -39,6 +42,7 @@ export function createServices({
     limiter: createLimiter(db.sql, clock, jwtSecret),
     announcer: createAnnouncer(db.sql, log),
     metrics: createMetrics(),
+    site,
   };
 }
 

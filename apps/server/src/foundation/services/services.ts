@@ -8,6 +8,7 @@ import type { Announcer } from './announcer';
 import type { Metrics } from './metrics';
 import type { PhotoStore } from '../photos/photo-store';
 import type { PushSender } from '../push/push-sender';
+import type { SiteSettings } from '../site-settings';
 import type { Uptime } from './uptime';
 
 /** What every route, command and job works with. */
@@ -21,6 +22,7 @@ export interface Services {
   push: PushSender | null;
   /** The origin that links are made from, with no slash at the end. */
   publicUrl: string;
+  site: SiteSettings;
   tokens: Tokens;
   limiter: Limiter;
   announcer: Announcer;

@@ -46,5 +46,6 @@ export const pools: Reader<'pools'> = async (services, caller) => {
   const rows = due.length > 0 ? await query.execute() : listed;
   return {
     pools: rows.map((row) => ({ id: row.pool_id, version: visibilityOf(row, row).version })),
+    latestAppVersion: services.site.LATEST_APP_VERSION,
   };
 };

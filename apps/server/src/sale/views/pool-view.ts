@@ -7,9 +7,9 @@
  * and only the members and bids that changed since. Otherwise it gets the whole view. The small `my…` fields
  * outside `base` are sent either way.
  */
-import { QUERIES, type Place, type PoolUpdate } from '@crop-pool/core';
+import { joinPagePath, QUERIES, type Place, type PoolUpdate } from '@crop-pool/core';
 import type { Reader, Viewer } from '../../foundation/handlers/reader';
-import { buyerPagePath, joinPagePath, termsOf } from '../../foundation/pool/terms';
+import { buyerPagePath, termsOf } from '../../foundation/pool/terms';
 import type { Services } from '../../foundation/services/services';
 import { acceptedBidView, bidsView, EMPTY_BIDS_VIEW } from '../../subjects/bids/view';
 import { decidedView } from '../../subjects/decisions/view';

@@ -1,3 +1,4 @@
+import { isNewerVersion } from '@crop-pool/core';
 import * as z from 'zod';
 import { query, type Channel } from '../../foundation/net/answers';
 import { Job } from '../../foundation/runtime/job';
@@ -12,11 +13,12 @@ export const POOLS_KNOWN = defineRecord('poolsKnown', z.boolean());
 export class PoolLister {
   readonly job: Job;
   poolsKnown: boolean;
+  isNewerAppOffered = false;
   hasFailed = false;
   private listedIds: string[] | undefined;
 
   constructor(
-    lifetime: Lifetime,
+    private readonly lifetime: Lifetime,
     private readonly channel: Channel,
     private readonly records: Records,
     private readonly cache: PoolCache,
@@ -44,6 +46,7 @@ export class PoolLister {
   private async list(): Promise<void> {
     const { result, serverMs } = await query(this.channel, 'pools', {});
     this.hasFailed = false;
+    this.isNewerAppOffered = isNewerVersion(result.latestAppVersion ?? '', this.lifetime.ports.appVersion);
     const versions = new Map(result.pools.map(({ id, version }) => [id, version]));
     this.listedIds = [...versions.keys()];
     for (const poolId of new Set([...this.listedIds, ...this.cache.pools.keys()])) {

@@ -41,7 +41,13 @@ export const MEMBERSHIP = {
       method: 'GET',
       path: '/v1/pools',
       input: z.object({}),
-      result: z.object({ pools: z.array(z.object({ id: uuid, version: count })) }),
+      result: z.object({
+        pools: z.array(z.object({ id: uuid, version: count })),
+        latestAppVersion: z
+          .string()
+          .optional()
+          .describe('The newest app that the host offers, if it names one'),
+      }),
     },
   },
   baseFields: {

@@ -4,6 +4,10 @@ interface Ruled {
   config: { rule: RouteRule };
 }
 
+export function forAnyone(summary: string): Ruled {
+  return { config: { rule: { who: 'anyone', summary } } };
+}
+
 export function forBuyer(summary: string): Ruled {
   return { config: { rule: { who: 'buyer', summary } } };
 }

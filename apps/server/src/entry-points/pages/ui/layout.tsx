@@ -1,4 +1,4 @@
-import { directionOf, LANGUAGE_NAMES, LANGUAGES, PALETTES } from '@crop-pool/core';
+import { directionOf, LANGUAGE_NAMES, LANGUAGES, PALETTES, SITE_PAGES } from '@crop-pool/core';
 import type { ComponentChildren, VNode } from 'preact';
 import { useVisit, withQuery } from '../shared/visit';
 import { Icon, TAB_ICON } from './icon';
@@ -41,7 +41,7 @@ export interface LayoutProps {
 }
 
 export function Layout({ title, context, back, url, head, wide, bare, children }: LayoutProps): VNode {
-  const { t, language, url: askedUrl } = useVisit();
+  const { t, language, link, url: askedUrl } = useVisit();
   return (
     <html lang={language} dir={directionOf(language)}>
       <head>
@@ -79,7 +79,12 @@ export function Layout({ title, context, back, url, head, wide, bare, children }
           </div>
         </header>
         <main class="sheet stack">{children}</main>
-        {!bare && <footer class="sheet note">{t('pages.footer')}</footer>}
+        {!bare && (
+          <footer class="sheet note">
+            {t('pages.footer')}
+            <a href={link(SITE_PAGES.privacy)}>{t('pages.privacy.title')}</a>
+          </footer>
+        )}
       </body>
     </html>
   );

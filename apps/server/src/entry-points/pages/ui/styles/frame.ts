@@ -26,7 +26,8 @@ export const FRAME = /* CSS */ `
   .stack > * + * { margin-top: 24px; }
   .tight > * + * { margin-top: 12px; }
   main.sheet { flex: 1; padding-top: 24px; padding-bottom: 32px; }
-  footer.sheet { padding-bottom: 24px; }
+  footer.sheet { padding-bottom: 8px; }
+  footer a { display: flex; align-items: center; width: fit-content; min-width: 48px; min-height: 48px; }
   footer::before { content: ''; display: block; margin-bottom: 16px; border-top: 3px double var(--rule); }
 
   header { padding-bottom: 16px; border-bottom: 3px solid var(--gilt); background: var(--cover); color: var(--on-cover); }

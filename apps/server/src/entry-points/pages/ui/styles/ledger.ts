@@ -1,10 +1,12 @@
 export const LEDGER = /* CSS */ `
   .lead { font-size: 2.5rem; font-size: clamp(1.25rem, 10.5vw, 2.5rem); line-height: 1.3; }
   .lead.long { font-size: clamp(1.125rem, 8.5vw, 2.5rem); }
-  dl, .chart { border-top: 1px solid var(--rule); }
-  .row, .chart li { padding: 10px 0; border-bottom: 1px solid var(--rule); }
+  dl, nav, .chart, .points { border-top: 1px solid var(--rule); }
+  .row, .chart li, .points li { padding: 10px 0; border-bottom: 1px solid var(--rule); }
   .row, .line { display: flex; flex-wrap: wrap; align-items: center; align-content: center; gap: 4px 16px; }
   .row { min-height: 56px; }
+  a.row { flex-wrap: nowrap; justify-content: space-between; font-weight: 700; text-decoration: none; }
+  a.row:hover, a.row:active { background: var(--tint); }
   .row dt, .line > :first-child { flex: 1 1 7rem; }
   .row dd, .line .figure { max-width: 100%; margin-inline-start: auto; text-align: end; }
   .row .wordy { flex: 9 1 9rem; max-width: max-content; }

@@ -4,7 +4,7 @@ export const PRINT = /* CSS */ `
   @media print {
     html { font-size: 12px; }
     body, header, header p { min-height: 0; background: none; color: var(--ink); }
-    .top, .button, form { display: none; }
+    .top, .button, form, footer a { display: none; }
     .sheet { max-width: none; }
     header, main.sheet, footer.sheet, .plate { padding-top: 8px; padding-bottom: 8px; }
     .stack > * + * { margin-top: 12px; break-inside: avoid; }
