@@ -1,5 +1,5 @@
 import type { Farmer } from '@crop-pool/client';
-import { MINUTE_MS } from '@crop-pool/core';
+import { HOUR_MS } from '@crop-pool/core';
 import { expect, PIN, test, type Phone } from './phones';
 
 /** Restores a farmer on the phone, who becomes its current one. */
@@ -57,7 +57,7 @@ test("a locked farmer's entry opens as soon as the current farmer hears of the s
   await phone.until(() => viewOf(locked, poolId).myEntry?.status === 'revealed');
 });
 
-test('only the current farmer follows a pool live; another catches up after 15 minutes or on unlocking', async ({
+test('only the current farmer follows a pool live; another catches up after two hours or on unlocking', async ({
   phoneAt,
 }) => {
   const { phone, poolId, others, bid } = await phoneAt('bidding');
@@ -66,7 +66,7 @@ test('only the current farmer follows a pool live; another catches up after 15 m
   await bid();
   await phone.until(() => bidCounts() === '0,1');
   phone.foreground.set(false);
-  phone.clock.advance(15 * MINUTE_MS);
+  phone.clock.advance(2 * HOUR_MS);
   phone.foreground.set(true);
   await phone.until(() => bidCounts() === '1,1');
 
@@ -76,6 +76,29 @@ test('only the current farmer follows a pool live; another catches up after 15 m
   await phone.until(() => bidCounts() === '2,2');
   await bid();
   await phone.until(() => bidCounts() === '3,2');
+});
+
+test('a background run checks a shared pool once, and every farmer hears of a new deadline', async ({ phoneAt }) => {
+  const { phone, poolId, farmers, others } = await phoneAt('bidding');
+  const locked = phone.farmer;
+  await handTo(phone, others[0]!);
+  phone.foreground.set(false);
+  phone.link.requests = [];
+  await phone.device.sync();
+  expect(phone.link.requests).toEqual(['GET /v1/pools']);
+
+  for (const farmer of farmers.slice(1)) await farmer.back(poolId, { kind: 'more_time', days: 3 });
+  await phone.device.sync();
+  expect(viewOf(locked, poolId).addedDays).toBe(3);
+});
+
+test('a background run checks a pool that only a locked farmer is in', async ({ phoneAt }) => {
+  const { phone, poolId, bid } = await phoneAt('bidding');
+  const locked = phone.farmer;
+  await (await phone.createIdentity('Farmer 9')).settle();
+  await bid();
+  await phone.device.sync();
+  expect(viewOf(locked, poolId).bids).toHaveLength(1);
 });
 
 test("one farmer's deletion leaves the other's pools and photos", async ({ phoneAt }) => {

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@crop-pool/core';
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { smallPhoto } from '../support/actors';
 import { expect, PIN, test } from './phones';
 
@@ -42,7 +43,8 @@ test('a cut every 256 KB costs at most 15% more, and progress shows throughout',
 test('an upload carries on after a stall, an app kill and a server restart', async ({ phoneAt, server }) => {
   const { phone, poolId } = await phoneAt('seal');
   const { link } = phone;
-  link.fault = { kind: 'stall', everyBytes: 256 * KB };
+  // A stalled proxy swallows the rest of a slice, so each stall is made to fall within a small one.
+  link.fault = { kind: 'stall', everyBytes: 24 * KB };
   await phone.seal(poolId, { photo });
   await phone.until(() => link.faultCount === 1);
 
@@ -80,6 +82,29 @@ test("a stuck upload holds up neither the pool's other actions nor another farme
     .poll(() => server.rows('select auto_reveal from entries order by seat'))
     .toEqual([{ auto_reveal: true }, { auto_reveal: false }]);
   expect([phone.step(poolId), phone.requests(/uploads/).length]).toEqual(['photo_awaited', 1]);
+});
+
+test('the next slice waits for a small action that is under way', async ({ phoneAt }) => {
+  const { phone, poolId } = await phoneAt('seal');
+  const { upload } = phone.files;
+  const slices: Promise<unknown>[] = [];
+  phone.link.fateOf = (request) => (request.includes('setAutoReveal') ? 'stall' : 'pass');
+  phone.files.upload = (...parts) => {
+    const { response, cancel } = upload(...parts);
+    if (slices.length === 0) void phone.farmer.queue('setAutoReveal', { poolId, autoReveal: false });
+    const answered = phone.until(() => phone.requests(/setAutoReveal/).length).then(() => response);
+    slices.push(answered);
+    return { response: answered, cancel };
+  };
+  await phone.seal(poolId, { photo });
+  await phone.until(() => slices.length);
+  await slices[0];
+  await setImmediate();
+  expect(slices).toHaveLength(1);
+
+  phone.link.mend();
+  phone.link.cutAll();
+  await phone.until(() => phone.pool(poolId).view!.myEntry!.photoStored);
 });
 
 test('a photo that the server has lost before it is attached is sent again', async ({ phoneAt, server }) => {

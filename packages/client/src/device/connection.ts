@@ -6,11 +6,12 @@ import type { Session, SharedConnection } from '../farmer/session';
 import { Link } from '../foundation/net/link';
 import { LiveSocket } from '../foundation/net/live-socket';
 import { ServerTime } from '../foundation/net/server-time';
+import { Uplink } from '../foundation/net/uplink';
 import type { RunMethod } from '../foundation/runtime/job';
 import type { Lifetime } from '../foundation/runtime/lifetime';
-import { OneAtATime } from '../foundation/runtime/one-at-a-time';
 import type { Records } from '../foundation/storage/records';
 import { mayStillChange } from '../selectors/pool';
+import { dueForList } from './due-for-list';
 
 const POLL_MS = 30 * SECOND_MS;
 /** A socket tells nothing of a pool joined on another phone, or of an event lost in a crash. */
@@ -23,11 +24,15 @@ interface Sessions {
   current(): Session | undefined;
 }
 
+function scheduleOf({ stage, deadlinesMs, graceEndsAtMs }: PoolView): string {
+  return JSON.stringify([stage, deadlinesMs, graceEndsAtMs]);
+}
+
 /** The device's way to the server: its link, its socket and the server's clock. */
 export class Connection implements SharedConnection {
   readonly time: ServerTime;
   readonly link: Link;
-  readonly uploads = new OneAtATime();
+  readonly uplink = new Uplink();
   private readonly socket: LiveSocket;
   private cancelPoll: Unsubscribe | undefined;
 
@@ -65,11 +70,10 @@ export class Connection implements SharedConnection {
   }
 
   async sync(): Promise<void> {
-    const hasWork = ({ cache, outbox }: Session): boolean =>
-      cache.running().length > 0 || outbox.actions.some(({ status }) => status !== 'refused');
-    const wanted = this.sessions.all().filter((session) => this.isListDue(session) || hasWork(session));
-    this.records.retryUnsaved();
-    await Promise.all(wanted.map((session) => session.sync()));
+    const hasWork = ({ outbox }: Session): boolean => outbox.actions.some(({ status }) => status !== 'refused');
+    const wanted = new Set([...this.toList(0), ...this.sessions.all().filter(hasWork)]);
+    this.retryAll('runNow');
+    await Promise.all([...wanted].map((session) => session.sync()));
     // One farmer's action can open a stage in which another has something to send.
     await this.lifetime.whenIdle();
   }
@@ -90,10 +94,10 @@ export class Connection implements SharedConnection {
   afterRead(session: Session, view: PoolView): void {
     if (session === this.sessions.current() && mayStillChange(view, this.time.nowMs()))
       this.socket.subscribe(view.id);
-    // A new stage may call for a reveal or new reminders. The others get only the version, and read their own views.
+    // A new stage or deadline may call for a reveal or new reminders. Each farmer still reads their own view.
     for (const { cache, reader } of this.sessions.all()) {
       const held = cache.view(view.id);
-      if (held && held.stage !== view.stage) reader.onEvent(view.id, 'stage-changed', view.version);
+      if (held && scheduleOf(held) !== scheduleOf(view)) reader.onEvent(view.id, 'stage-changed', view.version);
     }
   }
 
@@ -109,15 +113,14 @@ export class Connection implements SharedConnection {
     for (const session of this.sessions.all()) session.retry(run);
   }
 
-  private isListDue(session: Session): boolean {
-    if (session === this.sessions.current() || !session.lister.poolsKnown) return true;
-    return session.cache
-      .running()
-      .some(({ checkedAtMs }) => this.time.nowMs() - checkedAtMs >= OTHERS_MAX_AGE_MS);
+  private toList(maxAgeMs: number): Set<Session> {
+    const all = this.sessions.all();
+    const always = all.filter((session) => session === this.sessions.current() || !session.lister.poolsKnown);
+    return new Set([...always, ...dueForList([...always, ...all], this.time.nowMs(), maxAgeMs)]);
   }
 
   private listWhereDue(run: RunMethod): void {
-    for (const session of this.sessions.all()) if (this.isListDue(session)) session.lister.job[run]();
+    for (const session of this.toList(OTHERS_MAX_AGE_MS)) session.lister.job[run]();
   }
 
   private schedulePoll(): void {

@@ -7,7 +7,6 @@ import type { ServerTime } from '../foundation/net/server-time';
 import { Transport, type TransportListener } from '../foundation/net/transport';
 import type { RunMethod } from '../foundation/runtime/job';
 import type { Lifetime } from '../foundation/runtime/lifetime';
-import type { OneAtATime } from '../foundation/runtime/one-at-a-time';
 import type { Records } from '../foundation/storage/records';
 import { mayStillChange } from '../selectors/pool';
 import { SignedChannel } from './identity/sign-in';
@@ -36,7 +35,6 @@ import { sendOnStoredRefusals, weightSendRules } from './subjects/weights';
 export interface SharedConnection extends TransportListener {
   time: ServerTime;
   link: Link;
-  uploads: OneAtATime;
   seatsOnThisPhone(poolId: string): number[];
   afterRead(session: Session, view: PoolView): void;
   afterList(session: Session): void;
@@ -88,7 +86,7 @@ export class Session implements FarmerParts, Subscriber {
       () => this.store.getState(),
       () => [...entriesWithPhoto(this), ...this.draftPhotos.photoIds()],
     );
-    this.uploader = new Uploader(lifetime, channel, connection.uploads);
+    this.uploader = new Uploader(lifetime, channel, connection.uplink);
     this.reader = new PoolReader(
       lifetime,
       channel,

@@ -1,8 +1,8 @@
 import { LONG_TIMEOUT_MS, type Channel } from '../../foundation/net/answers';
 import type { Answer } from '../../foundation/net/transport';
+import type { Uplink } from '../../foundation/net/uplink';
 import { codeOf, FinalFailure } from '../../foundation/runtime/failure';
 import type { Lifetime } from '../../foundation/runtime/lifetime';
-import type { OneAtATime } from '../../foundation/runtime/one-at-a-time';
 import { ownPhotoName } from './names';
 import { SliceSize } from './slice-size';
 import { askOffset, offsetAfter, OffsetMismatch, sliceRequest, type Entry, type Offset } from './tus';
@@ -34,7 +34,7 @@ export class Uploader {
   constructor(
     private readonly lifetime: Lifetime,
     private readonly channel: Channel,
-    private readonly deviceUploads: OneAtATime,
+    private readonly uplink: Uplink,
   ) {}
 
   /** For a photo that the server cannot have: skips the request for its offset. */
@@ -44,7 +44,7 @@ export class Uploader {
 
   /** A phone sends one photo at a time. More would leave small requests too little of a slow link. */
   upload(entry: Entry, listener: UploadListener): Promise<void> {
-    return this.deviceUploads.run(() => this.sendSlices(entry, listener));
+    return this.uplink.uploadInTurn(() => this.sendSlices(entry, listener));
   }
 
   /** Carries on through cuts, without a wait, for as long as bytes get through between them. */
@@ -70,6 +70,7 @@ export class Uploader {
       try {
         const answer = await this.sendSlice(entry, offset, totalBytes, show);
         this.offsets.set(entryId, offsetAfter(offset, answer));
+        await this.uplink.afterSmallRequests();
       } catch (error) {
         // Whatever went wrong, the next try should risk few of the farmer's bytes.
         this.slice.cut();

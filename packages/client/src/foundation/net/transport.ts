@@ -2,6 +2,7 @@ import { SERVER_TIME_HEADER } from '@crop-pool/core';
 import { FarmerError } from '../../api/farmer-error';
 import type { HttpRequest, HttpResponse, Transfer } from '../../api/ports';
 import type { Lifetime } from '../runtime/lifetime';
+import type { Uplink } from './uplink';
 
 /** A response that carries the server's time, and so came from no captive portal or failing proxy. */
 export interface Answer extends HttpResponse {
@@ -21,6 +22,7 @@ export interface Call {
 }
 
 export interface TransportListener {
+  uplink: Uplink;
   answered(serverMs: number, roundTripMs: number): void;
   unanswered(): void;
 }
@@ -38,7 +40,9 @@ export class Transport {
     const { clock } = this.lifetime.ports;
     const sentAtMs = clock.monotonicMs();
     let cause: unknown;
-    const response = await this.exchange(call).catch((error: unknown) => {
+    const exchange = this.exchange(call);
+    if (call.body) this.listener?.uplink.addSmallRequest(exchange);
+    const response = await exchange.catch((error: unknown) => {
       // A port that names the cause, such as a full disk, is not reporting a broken link.
       if (error instanceof FarmerError) throw error;
       cause = error;
