@@ -1,4 +1,5 @@
 import type { Farmer } from '@crop-pool/client';
+import { router } from 'expo-router';
 import { Dimensions } from 'react-native';
 import { device } from './stand-ins/device';
 import { reminders, tapNotification } from './stand-ins/notifications';
@@ -13,6 +14,7 @@ export const handle = {
     if (!farmer) throw new Error('This phone has no farmer yet.');
     return farmer;
   },
+  router,
   settings: device,
   reminders,
   tapNotification,

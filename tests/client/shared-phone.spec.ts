@@ -78,7 +78,9 @@ test('only the current farmer follows a pool live; another catches up after two 
   await phone.until(() => bidCounts() === '3,2');
 });
 
-test('a background run checks a shared pool once, and every farmer hears of a new deadline', async ({ phoneAt }) => {
+test('a background run checks a shared pool once, and every farmer hears of a new deadline', async ({
+  phoneAt,
+}) => {
   const { phone, poolId, farmers, others } = await phoneAt('bidding');
   const locked = phone.farmer;
   await handTo(phone, others[0]!);

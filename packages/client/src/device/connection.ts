@@ -70,7 +70,8 @@ export class Connection implements SharedConnection {
   }
 
   async sync(): Promise<void> {
-    const hasWork = ({ outbox }: Session): boolean => outbox.actions.some(({ status }) => status !== 'refused');
+    const hasWork = ({ outbox }: Session): boolean =>
+      outbox.actions.some(({ status }) => status !== 'refused');
     const wanted = new Set([...this.toList(0), ...this.sessions.all().filter(hasWork)]);
     this.retryAll('runNow');
     await Promise.all([...wanted].map((session) => session.sync()));
@@ -97,7 +98,8 @@ export class Connection implements SharedConnection {
     // A new stage or deadline may call for a reveal or new reminders. Each farmer still reads their own view.
     for (const { cache, reader } of this.sessions.all()) {
       const held = cache.view(view.id);
-      if (held && scheduleOf(held) !== scheduleOf(view)) reader.onEvent(view.id, 'stage-changed', view.version);
+      if (held && scheduleOf(held) !== scheduleOf(view))
+        reader.onEvent(view.id, 'stage-changed', view.version);
     }
   }
 

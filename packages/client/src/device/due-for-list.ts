@@ -17,7 +17,9 @@ export function dueForList(sessions: Session[], nowMs: number, maxAgeMs: number)
   return sessions.filter((session) =>
     session.cache.running().some(({ view, checkedAtMs }) => {
       const isWatched = session !== sessions.find(({ cache }) => cache.view(view.id)?.stage === view.stage);
-      return Math.abs(nowMs - checkedAtMs) >= (isWatched && !awaitsOwnNews(view) ? WATCHED_MAX_AGE_MS : maxAgeMs);
+      return (
+        Math.abs(nowMs - checkedAtMs) >= (isWatched && !awaitsOwnNews(view) ? WATCHED_MAX_AGE_MS : maxAgeMs)
+      );
     }),
   );
 }
