@@ -36,7 +36,7 @@ test('a second farmer gets in without the first, sees nothing of theirs, and is 
   await page.getByRole('textbox').fill('Baraka');
   await button(page, 'Continue').click();
   const phrase = await readPhrase(page);
-  await expect(page.getByText('Show them to nobody')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Keep them secret')).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('listitem').last()).toBeInViewport({ ratio: 1 });
 
   // The app is killed with the words half copied.
