@@ -1,7 +1,11 @@
 import { identityFromSeed, PHRASE_ENTROPY_BYTES, phraseFromEntropy, type Identity } from '@crop-pool/core';
+import { ed25519 } from '@noble/curves/ed25519.js';
 import { pbkdf2Sync, randomBytes } from 'node:crypto';
 
 /** Every scripted farmer's. */
+// Core turns this table off for phones. A process that plays thousands of farmers gains by it.
+ed25519.Point.BASE.precompute(6);
+
 export const PIN = '2468';
 
 export function newPhrase(): string {

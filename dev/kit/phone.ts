@@ -11,7 +11,7 @@ import type {
 } from '@crop-pool/client';
 import { MINUTE_MS, type CommandInput } from '@crop-pool/core';
 import type { MemoryFiles } from '../node/files';
-import { newPhrase, PIN } from './identity';
+import { identityOf, newPhrase, PIN } from './identity';
 import { smallPhoto } from './photos';
 
 const WAIT_LIMIT_MS = MINUTE_MS;
@@ -35,7 +35,8 @@ export class HeadlessPhone {
   device: Device;
 
   constructor(ports: HeadlessPorts) {
-    this.ports = ports;
+    // The default waits on real timers, which a simulation could not replay.
+    this.ports = Object.assign(ports, { seedFromPhrase: async (phrase: string) => identityOf(phrase).seed });
     this.device = createDevice(ports);
   }
 

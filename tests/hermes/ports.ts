@@ -1,4 +1,5 @@
-import type { FilePort, HttpRequest, HttpResponse } from '@crop-pool/client';
+import { createDevice } from '@crop-pool/client';
+import type { DevicePorts, FilePort, HttpRequest, HttpResponse } from '@crop-pool/client';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { nodeClock } from '../../dev/node/clock';
@@ -12,6 +13,12 @@ export type Respond = (request: HttpRequest & { body?: string | Uint8Array }) =>
 export const noSignal: Respond = () => {
   throw new Error('No signal');
 };
+
+export async function launch(ports: DevicePorts) {
+  const device = createDevice(ports);
+  await device.start();
+  return device;
+}
 
 /** One phone, all in memory: the VM has no network or disk. A file's name is also its address. */
 export function createMemoryPorts(respond = noSignal) {

@@ -51,28 +51,32 @@ async function bundle(scriptPath: string): Promise<string> {
   return compiled!.code!;
 }
 
+function hermes(...args: string[]): { stdout: string; stderr: string } {
+  const binary = createRequire(import.meta.url).resolve(`hermes-engine-cli/${BINARIES[PLATFORM]}`);
+  const { error, ...output } = spawnSync(binary, args, { encoding: 'utf8', timeout: TIME_LIMIT_MS });
+  if (error) throw error;
+  return output;
+}
+
 /**
- * Calls a script's default export on Hermes, and resolves with its result, which must fit in JSON. What the script logs
- * is passed on. It rejects if the script throws or never finishes.
+ * Gives a function that calls a script's default export on a new VM, and returns its result, which must fit in JSON.
+ * What the script logs is passed on. The function throws if the script does, or never finishes.
  */
-export async function runOnHermes(scriptPath: string): Promise<unknown> {
+export async function compileForHermes(scriptPath: string): Promise<() => unknown> {
   const bundlePath = join(BUNDLE_DIR, `${parse(scriptPath).name}.js`);
+  const bytecodePath = `${bundlePath}.hbc`;
   mkdirSync(BUNDLE_DIR, { recursive: true });
   writeFileSync(bundlePath, await bundle(scriptPath));
-
-  const binary = createRequire(import.meta.url).resolve(`hermes-engine-cli/${BINARIES[PLATFORM]}`);
   // As in a release build: all of it optimised ahead of the run, and promises settled before the next timer.
-  const flags = ['-O', '-eager', '-Xmicrotask-queue', '-w'];
-  const { error, stdout, stderr } = spawnSync(binary, [...flags, bundlePath], {
-    encoding: 'utf8',
-    timeout: TIME_LIMIT_MS,
-  });
-  if (error) throw error;
-  const [log, result] = stdout.split(/^RESULT /m);
-  process.stdout.write(log!);
-  if (!result)
-    throw new Error(
-      `${scriptPath} failed on Hermes. ${stderr || 'It waits for something that never comes.'}`,
-    );
-  return JSON.parse(result);
+  const compiled = hermes('-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath);
+  if (compiled.stderr) throw new Error(compiled.stderr);
+
+  return () => {
+    const { stdout, stderr } = hermes('-Xmicrotask-queue', bytecodePath);
+    const [log, result] = stdout.split(/^RESULT /m);
+    process.stdout.write(log!);
+    if (!result)
+      throw new Error(`${scriptPath} failed on Hermes. ${stderr || 'It waits for something that never comes.'}`);
+    return JSON.parse(result);
+  };
 }

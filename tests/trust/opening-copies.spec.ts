@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { decryptOpening, encryptOpening, openingKeys, OWNER_FIRST_MS, SECOND_MS } from '@crop-pool/core';
+import { decryptOpening, encryptOpening, oneTimeKeys, openingKeys, OWNER_FIRST_MS, SECOND_MS } from '@crop-pool/core';
 import type { ApiFarmer } from '../../dev/kit';
 import { dumpTables } from '../support/dump';
 import { saleAt } from '../support/sale';
@@ -18,7 +18,7 @@ async function saleWithCopy(server: TestServer) {
   const opening = owner.openings.get(poolId)!;
   const { myEntry, members } = await sale.view();
   const entry = { poolId, commitment: myEntry!.commitment };
-  const copy = encryptOpening(entry, opening, members[1]!.openingKey!, randomBytes)!;
+  const copy = encryptOpening(entry, opening, members[1]!.openingKey!, oneTimeKeys(randomBytes))!;
   const leave = (keepSeats: number[] = []) =>
     owner.do('leaveCopies', { poolId, entryId: opening.entryId, keepSeats, copies: [{ seat: 2, copy }] });
   await leave();

@@ -1,4 +1,3 @@
-import { createDevice, type DevicePorts } from '@crop-pool/client';
 import {
   payoutSheet,
   commit,
@@ -13,7 +12,7 @@ import { expect } from 'chai';
 import storedPhone from '../../upgrades/fixtures/0.1.0/phone.json';
 import reads from '../../upgrades/fixtures/0.1.0/reads.json';
 import { farmers, pools, savedAtMs } from '../../upgrades/fixtures/0.1.0/sales.json';
-import { createMemoryPorts, noSignal, type Respond } from '../ports';
+import { createMemoryPorts, launch, noSignal, type Respond } from '../ports';
 
 const { phrase, farmerId, alias } = farmers[1];
 const { pin } = storedPhone;
@@ -55,12 +54,6 @@ function recordedServer() {
     };
   };
   return { received, respond };
-}
-
-async function launch(ports: DevicePorts) {
-  const device = createDevice(ports);
-  await device.start();
-  return device;
 }
 
 export const clientChecks = {

@@ -8,7 +8,7 @@ export function failScript(error: unknown) {
   });
 }
 
-/** Prints the script's result for `runOnHermes` to read, and ends the VM whatever timers are left. */
+/** Prints the script's result for `compileForHermes` to read, and ends the VM whatever timers are left. */
 export async function runScript(script: () => unknown) {
   HermesInternal.enablePromiseRejectionTracker({
     allRejections: true,

@@ -11,6 +11,8 @@ export interface DevicePorts {
   clock: ClockPort;
   diagnostics: DiagnosticsPort;
   randomBytes: (length: number) => Uint8Array;
+  /** A quicker way to the phrase's BIP-39 seed. The default pauses on the platform's timers, not on `clock`. */
+  seedFromPhrase?: (phrase: string) => Promise<Uint8Array>;
   /** Whether the device believes that it has a network: a hint to try again, never a reason not to. */
   online: Signal<boolean>;
   foreground: Signal<boolean>;

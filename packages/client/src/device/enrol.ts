@@ -1,4 +1,4 @@
-import { fields, identityFromPhrase, LIMITS } from '@crop-pool/core';
+import { fields, identityFromSeed, LIMITS, seedFromPhrase, type Identity } from '@crop-pool/core';
 import type { Device } from '../api/device';
 import type { Farmer } from '../api/farmer';
 import { FarmerError } from '../api/farmer-error';
@@ -33,6 +33,20 @@ export function enrolCalls(
     if (others.length >= LIMITS.farmersPerPhone) throw new FarmerError('too_many_farmers');
   }
 
+  async function identityOf(phrase: string): Promise<Identity> {
+    const identity = identityFromSeed(await (installation.ports.seedFromPhrase ?? seedFromPhrase)(phrase));
+    await installation.lifetime.yieldToScreen();
+    return identity;
+  }
+
+  /** Adding a farmer unlocks them. If the phone was locked while that work waited, someone else may hold it now. */
+  async function keepingLock(enrol: () => Promise<Farmer>): Promise<Farmer> {
+    const { lockCount } = installation.store.getState();
+    const farmer = await enrol();
+    if (installation.store.getState().lockCount !== lockCount) installation.lock();
+    return farmer;
+  }
+
   async function add(identity: NewVault, pin: string, token?: string): Promise<Farmer> {
     // Without its key the old store can never be opened, so it makes way for a new one.
     if (installation.phase === 'key_lost' && !installation.farmers) await installation.emptyStore();
@@ -48,7 +62,7 @@ export function enrolCalls(
 
   async function recognise(phrase: string): Promise<NonNullable<typeof recognised>> {
     if (recognised?.identity.phrase === phrase) return recognised;
-    const identity = identityFromPhrase(phrase);
+    const identity = await identityOf(phrase);
     requireRoomFor(identity.farmerId);
     const { token, alias } = await signIn(new Transport(installation.lifetime), identity);
     return (recognised = { identity: { ...identity, phrase, alias, registered: true }, token });
@@ -66,7 +80,7 @@ export function enrolCalls(
       const [phrase, pin] = [phraseOrThrow(input.phrase), pinOrThrow(input.pin)];
       const alias = aliasOrThrow(input.alias);
       return (
-        farmerWith(phrase) ?? add({ ...identityFromPhrase(phrase), phrase, alias, registered: false }, pin)
+        farmerWith(phrase) ?? keepingLock(async () => add({ ...(await identityOf(phrase)), phrase, alias, registered: false }, pin))
       );
     },
 
@@ -79,10 +93,12 @@ export function enrolCalls(
       const [phrase, pin] = [phraseOrThrow(input.phrase), pinOrThrow(input.pin)];
       const present = farmerWith(phrase);
       if (present) return present.resetPin(input).then(() => present);
+      return keepingLock(async () => {
       const { identity, token } = await recognise(phrase);
       const farmer = await add(identity, pin, token);
       recognised = undefined;
       return farmer;
+      });
     },
   };
 }

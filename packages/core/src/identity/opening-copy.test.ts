@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { openingCopyVectors } from '../testing/vectors';
 import { identityFromPhrase } from './identity';
-import { decryptOpening, encryptOpening, OPENING_COPY_BYTES, openingKeys } from './opening-copy';
+import { decryptOpening, encryptOpening, oneTimeKeys, OPENING_COPY_BYTES, openingKeys } from './opening-copy';
 
 const [entry, other] = openingCopyVectors;
 const { seed } = identityFromPhrase(entry.neighbourPhrase);
@@ -12,7 +12,7 @@ test.each(openingCopyVectors)('vector: the key and the copy for $qtyKg kg of $gr
   const { qtyKg, grade, salt, copy, openingKey } = vector;
   const neighbour = openingKeys(identityFromPhrase(vector.neighbourPhrase).seed, vector.poolId);
   expect(neighbour.openingKey).toBe(openingKey);
-  expect(encryptOpening(vector, vector, openingKey, () => Buffer.from(vector.oneTimeSecret, 'hex'))).toBe(
+  expect(encryptOpening(vector, vector, openingKey, oneTimeKeys(() => Buffer.from(vector.oneTimeSecret, 'hex')))).toBe(
     copy,
   );
   expect(copy).toHaveLength(2 * OPENING_COPY_BYTES);
@@ -36,12 +36,12 @@ test('a copy with any byte changed does not open', () => {
 });
 
 test.each([{ qtyKg: 0 }, { qtyKg: 100_001 }, { grade: 'D' }])('a copy of %j is no opening', (wrong) => {
-  const copy = encryptOpening(entry, { ...entry, ...wrong }, keys.openingKey, randomBytes)!;
+  const copy = encryptOpening(entry, { ...entry, ...wrong }, keys.openingKey, oneTimeKeys(randomBytes))!;
   expect(decryptOpening(entry, copy, keys)).toBeNull();
 });
 
 test('nothing is encrypted to a key whose shared secret anyone knows', () => {
   for (const weakKey of ['00'.repeat(32), '01'.padEnd(64, '0')]) {
-    expect(encryptOpening(entry, entry, weakKey, randomBytes)).toBeNull();
+    expect(encryptOpening(entry, entry, weakKey, oneTimeKeys(randomBytes))).toBeNull();
   }
 });

@@ -31,11 +31,19 @@ export interface SealedEntry {
   commitment: string;
 }
 
+function keysOf(secretKey: Uint8Array): OpeningKeys {
+  return { secretKey, openingKey: bytesToHex(x25519.getPublicKey(secretKey)) };
+}
+
 /** A farmer's keys in one pool. Nothing links them to the same farmer's keys in another. */
 export function openingKeys(seed: Uint8Array, poolId: string): OpeningKeys {
   const info = utf8ToBytes(`crop-pooling-bid/opening-key/v1|${poolId}`);
-  const secretKey = hkdf(sha256, seed, undefined, info, KEY_BYTES);
-  return { secretKey, openingKey: bytesToHex(x25519.getPublicKey(secretKey)) };
+  return keysOf(hkdf(sha256, seed, undefined, info, KEY_BYTES));
+}
+
+/** For one copy only. It is half of the work of encrypting, so a phone draws between this and `encryptOpening`. */
+export function oneTimeKeys(randomBytes: (length: number) => Uint8Array): OpeningKeys {
+  return keysOf(randomBytes(KEY_BYTES));
 }
 
 function cipherOf(
@@ -68,13 +76,12 @@ export function encryptOpening(
   entry: SealedEntry,
   opening: Opening,
   openingKey: string,
-  randomBytes: (length: number) => Uint8Array,
+  oneTime: OpeningKeys,
 ): string | null {
-  const oneTimeSecret = randomBytes(KEY_BYTES);
-  const oneTimeKey = x25519.getPublicKey(oneTimeSecret);
+  const oneTimeKey = hexToBytes(oneTime.openingKey);
   let sharedSecret: Uint8Array;
   try {
-    sharedSecret = x25519.getSharedSecret(oneTimeSecret, hexToBytes(openingKey));
+    sharedSecret = x25519.getSharedSecret(oneTime.secretKey, hexToBytes(openingKey));
   } catch {
     return null;
   }

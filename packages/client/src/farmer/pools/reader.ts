@@ -12,6 +12,8 @@ import type { PoolCache } from './cache';
 /** Every member causes these, so a read for each would cost the square of a pool's size. */
 const ROUTINE_EVENTS = ['pool-changed', 'vote-changed'];
 const SMALL_POOL_MEMBERS = 10;
+/** With more, parsing an answer and storing it are too much to do without drawing in between. */
+const MANY_MEMBERS = 100;
 const GAP_PER_MEMBER_MS = 30;
 const MAX_GAP_MS = 5 * SECOND_MS;
 
@@ -132,6 +134,7 @@ export class PoolReader {
 
   private async fetch(poolId: string, since: number | undefined, received: QueuedAction[]): Promise<void> {
     const { result, serverMs } = await query(this.channel, 'pool', { poolId, since });
+    if (result.members.length > MANY_MEMBERS) await this.lifetime.yieldToScreen();
     const view = this.cache.apply(result, serverMs, this.outbox.record.terms[poolId]);
     if (view === 'partial' && since !== undefined) return this.fetch(poolId, undefined, received);
     if (typeof view === 'string') throw new FarmerError('unavailable');

@@ -70,8 +70,19 @@ export class Lifetime {
     while (this.tasks.size) await Promise.all(this.tasks);
   }
 
-  yieldToScreen(): Promise<void> {
+  /** For long work, which may wait until the app is back: Android fires no timer for an app that is off screen. */
+  nextTimerTurn(): Promise<void> {
     return new Promise((resolve) => this.after(0, this.onEnd(resolve)));
+  }
+
+  /** For short work that must also finish off screen, where this does not wait. */
+  yieldToScreen(): Promise<void> {
+    const { foreground } = this.ports;
+    if (!foreground.get()) return Promise.resolve();
+    return new Promise((resolve) => {
+      const stopWatching = this.watch(foreground, () => resolve());
+      void this.nextTimerTurn().then(stopWatching).then(resolve);
+    });
   }
 
   end(): void {

@@ -1,6 +1,6 @@
 // The requests through which neighbours' phones reveal each other's entries. They are not in the outbox: the farmer
 // did not ask for them, and the pool's view always says which are still needed.
-import { decryptOpening, encryptOpening, openingKeys } from '@crop-pool/core';
+import { decryptOpening, encryptOpening, oneTimeKeys, openingKeys } from '@crop-pool/core';
 import type { CommandInput, PoolView, UnpromptedCommandName } from '@crop-pool/core';
 import { FarmerError } from '../../../api/farmer-error';
 import { query } from '../../../foundation/net/answers';
@@ -35,7 +35,9 @@ export async function leaveCopies(
   const copies = [];
   for (const { seat, openingKey } of holders.filter(({ seat }) => !keepSeats.includes(seat))) {
     await lifetime.yieldToScreen();
-    const copy = encryptOpening({ poolId, commitment }, opening, openingKey, lifetime.ports.randomBytes);
+    const oneTime = oneTimeKeys(lifetime.ports.randomBytes);
+    await lifetime.yieldToScreen();
+    const copy = encryptOpening({ poolId, commitment }, opening, openingKey, oneTime);
     if (copy) copies.push({ seat, copy });
   }
   await send(parts, 'leaveCopies', { poolId, entryId, keepSeats, copies });

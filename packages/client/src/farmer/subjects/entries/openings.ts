@@ -89,7 +89,7 @@ export class Openings {
     let shownAtMs = clock.monotonicMs();
     for (let searchedKg = 0; searchedKg < LIMITS.qtyKg; searchedKg += STEP_KG) {
       if (clock.monotonicMs() - pausedAtMs >= SLICE_MS) {
-        await lifetime.yieldToScreen();
+        await lifetime.nextTimerTurn();
         pausedAtMs = clock.monotonicMs();
       }
       if (!this.isMissing(poolId, commitment)) return;
