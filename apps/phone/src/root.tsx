@@ -9,7 +9,7 @@ import type { PhonePorts } from './ports';
 import { DirectionContext } from './ui';
 
 // One element for good: drawn again, as on a change of language, ExpoRoot would remount every screen.
-const routes = <ExpoRoot context={require.context('./app')} />;
+const routes = <ExpoRoot context={require.context('./app', true)} />;
 
 export function Root({ ports }: { ports: PhonePorts }): ReactElement {
   const chosen = useStore(ports.device.store, (state) => state.preferences.language);

@@ -1,5 +1,5 @@
 // The real client on all the adapters together, as the entry wires them.
-import { filesOnPhone, newPhone } from './testing/fake-blob-util';
+import { installApp } from './testing/fake-phone';
 
 import { waitingActions, type Device } from '@crop-pool/client';
 import { DAY_MS, QUERIES, SERVER_TIME_HEADER } from '@crop-pool/core';
@@ -9,23 +9,10 @@ import { defineTask } from 'expo-task-manager';
 import { createNativePorts, syncInBackground } from '.';
 import { reminder } from '../../../../tests/contracts/suites/notifications';
 import { driveAppState } from '../platform/testing/app-state';
+import { filesOnPhone } from './testing/fake-blob-util';
 import { disk, endProcess } from './testing/fake-mmkv';
 import { system } from './testing/fake-notifications';
 import { keystore } from './testing/fake-secure-store';
-
-jest.mock('react-native-mmkv', () => jest.requireActual('./testing/fake-mmkv'));
-jest.mock('expo-secure-store', () => jest.requireActual('./testing/fake-secure-store'));
-jest.mock('expo-notifications', () => jest.requireActual('./testing/fake-notifications'));
-jest.mock('react-native-vision-camera', () => jest.requireActual('./testing/fake-vision-camera'));
-jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
-jest.mock('expo-constants', () => ({ expoConfig: { extra: { serverUrl: 'https://pool.example' } } }));
-jest.mock('expo-sharing', () => ({ shareAsync() {} }));
-jest.mock('@react-native-community/netinfo', () => ({ configure() {}, addEventListener() {} }));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  registerTaskAsync: jest.fn(),
-  BackgroundTaskResult: { Success: 1 },
-}));
 
 const inDays = (days: number) => Date.now() + days * DAY_MS;
 const TERMS = {
@@ -71,10 +58,7 @@ async function launchForTask(phone: typeof keystore.phone) {
 }
 
 beforeEach(() => {
-  newPhone('ios');
-  endProcess();
-  disk.files.clear();
-  keystore.phone = 'unlocked';
+  installApp('ios');
   moveApp = driveAppState();
 });
 afterEach(() => device.stop());

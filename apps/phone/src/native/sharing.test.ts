@@ -1,27 +1,20 @@
-import { CACHE, filesOnPhone, newPhone, readUri } from './testing/fake-blob-util';
+import { filesOnPhone, newPhone, readUri } from './testing/fake-blob-util';
 
 import { setStringAsync } from 'expo-clipboard';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { fileURLToPath } from 'node:url';
 import { Share } from 'react-native';
 import { testContracts } from '../../../../tests/contracts/suites';
 import { createFolders } from './folders';
 import { createSharing } from './sharing';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-print', () => jest.requireActual('./testing/fake-print'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const shareSheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-
-// The library names its PDF at random, and that name is what the receiver would see.
-jest.mocked(printToFileAsync).mockImplementation(async () => {
-  writeFileSync(`${CACHE}/5f0c1e.pdf`, '%PDF');
-  return { uri: pathToFileURL(`${CACHE}/5f0c1e.pdf`).href, numberOfPages: 1 };
-});
 
 async function sharedFile() {
   const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
