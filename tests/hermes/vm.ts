@@ -76,7 +76,9 @@ export async function compileForHermes(scriptPath: string): Promise<() => unknow
     const [log, result] = stdout.split(/^RESULT /m);
     process.stdout.write(log!);
     if (!result)
-      throw new Error(`${scriptPath} failed on Hermes. ${stderr || 'It waits for something that never comes.'}`);
+      throw new Error(
+        `${scriptPath} failed on Hermes. ${stderr || 'It waits for something that never comes.'}`,
+      );
     return JSON.parse(result);
   };
 }

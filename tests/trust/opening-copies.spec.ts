@@ -1,5 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { decryptOpening, encryptOpening, oneTimeKeys, openingKeys, OWNER_FIRST_MS, SECOND_MS } from '@crop-pool/core';
+import {
+  decryptOpening,
+  encryptOpening,
+  oneTimeKeys,
+  openingKeys,
+  OWNER_FIRST_MS,
+  SECOND_MS,
+} from '@crop-pool/core';
 import type { ApiFarmer } from '../../dev/kit';
 import { dumpTables } from '../support/dump';
 import { saleAt } from '../support/sale';

@@ -35,7 +35,8 @@ export function killApp() {
   shown?.unmount();
   app?.props.ports.device.stop();
   app = shown = undefined;
-  for (const { value: store } of jest.mocked(createStore).mock.results) store.setState(store.getInitialState(), true);
+  for (const { value: store } of jest.mocked(createStore).mock.results)
+    store.setState(store.getInitialState(), true);
   endProcess();
 }
 
@@ -55,7 +56,8 @@ export async function openApp(link: string | null = null) {
   await act(() => device.start().then(device.sync));
 }
 
-export const press = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
+export const press = async (name: string | RegExp) =>
+  userEvent.press(await screen.findByRole('button', { name }));
 
 export async function unlock() {
   for (const key of [...PIN, 'Unlock']) await press(key);

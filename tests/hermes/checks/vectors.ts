@@ -31,7 +31,12 @@ export const vectorChecks = {
       const keys = core.openingKeys(core.identityFromPhrase(vector.neighbourPhrase).seed, vector.poolId);
       expect(keys.openingKey).to.equal(openingKey);
       expect(
-        core.encryptOpening(vector, vector, openingKey, core.oneTimeKeys(() => hexToBytes(vector.oneTimeSecret))),
+        core.encryptOpening(
+          vector,
+          vector,
+          openingKey,
+          core.oneTimeKeys(() => hexToBytes(vector.oneTimeSecret)),
+        ),
       ).to.equal(copy);
       expect(core.decryptOpening(vector, copy, keys)).to.eql({ qtyKg, grade, salt });
     }

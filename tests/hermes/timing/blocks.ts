@@ -3,7 +3,15 @@ import { LIMITS } from '@crop-pool/core';
 import { expect } from 'chai';
 import { createMemoryPorts, launch, type Respond } from '../ports';
 import { longestBlockMs } from './longest-block';
-import { MY_KG, PHRASE, POOL_ID, sampleServer, sealingPool, settledPool, USUAL_FARMERS } from './sample-server';
+import {
+  MY_KG,
+  PHRASE,
+  POOL_ID,
+  sampleServer,
+  sealingPool,
+  settledPool,
+  USUAL_FARMERS,
+} from './sample-server';
 
 const SECRETS = { phrase: PHRASE, pin: '2468' };
 
@@ -53,7 +61,13 @@ async function seal() {
   const { ports, device, farmer } = await restoredPhone(respond);
   ports.files.values.set('camera.jpg', ports.randomBytes(200));
   const blockMs = await longestBlockMs(async () => {
-    await farmer.seal({ poolId: POOL_ID, qtyKg: MY_KG, grade: 'A', photoUri: 'camera.jpg', autoReveal: true });
+    await farmer.seal({
+      poolId: POOL_ID,
+      qtyKg: MY_KG,
+      grade: 'A',
+      photoUri: 'camera.jpg',
+      autoReveal: true,
+    });
     await farmer.sync();
   });
   expect(received['/v1/leaveCopies'].copies).to.have.length(LIMITS.openingCopies);

@@ -37,7 +37,10 @@ export function sealingPool(farmers: number) {
   const beforeMySeal = asAnswer({ ...view, members, myEntry: null });
   /** With what the farmer's entry differs in, or null for no entry. */
   return (sealed: object | null) => ({
-    [POOL_PATH]: beforeMySeal.replace('"myEntry":null', `"myEntry":${toJson(sealed && { ...view.myEntry, ...sealed })}`),
+    [POOL_PATH]: beforeMySeal.replace(
+      '"myEntry":null',
+      `"myEntry":${toJson(sealed && { ...view.myEntry, ...sealed })}`,
+    ),
   });
 }
 

@@ -80,7 +80,8 @@ export function enrolCalls(
       const [phrase, pin] = [phraseOrThrow(input.phrase), pinOrThrow(input.pin)];
       const alias = aliasOrThrow(input.alias);
       return (
-        farmerWith(phrase) ?? keepingLock(async () => add({ ...(await identityOf(phrase)), phrase, alias, registered: false }, pin))
+        farmerWith(phrase) ??
+        keepingLock(async () => add({ ...(await identityOf(phrase)), phrase, alias, registered: false }, pin))
       );
     },
 
@@ -94,10 +95,10 @@ export function enrolCalls(
       const present = farmerWith(phrase);
       if (present) return present.resetPin(input).then(() => present);
       return keepingLock(async () => {
-      const { identity, token } = await recognise(phrase);
-      const farmer = await add(identity, pin, token);
-      recognised = undefined;
-      return farmer;
+        const { identity, token } = await recognise(phrase);
+        const farmer = await add(identity, pin, token);
+        recognised = undefined;
+        return farmer;
       });
     },
   };

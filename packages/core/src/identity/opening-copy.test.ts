@@ -12,9 +12,14 @@ test.each(openingCopyVectors)('vector: the key and the copy for $qtyKg kg of $gr
   const { qtyKg, grade, salt, copy, openingKey } = vector;
   const neighbour = openingKeys(identityFromPhrase(vector.neighbourPhrase).seed, vector.poolId);
   expect(neighbour.openingKey).toBe(openingKey);
-  expect(encryptOpening(vector, vector, openingKey, oneTimeKeys(() => Buffer.from(vector.oneTimeSecret, 'hex')))).toBe(
-    copy,
-  );
+  expect(
+    encryptOpening(
+      vector,
+      vector,
+      openingKey,
+      oneTimeKeys(() => Buffer.from(vector.oneTimeSecret, 'hex')),
+    ),
+  ).toBe(copy);
   expect(copy).toHaveLength(2 * OPENING_COPY_BYTES);
   expect(decryptOpening(vector, copy, neighbour)).toEqual({ qtyKg, grade, salt });
 });
