@@ -1,8 +1,10 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is Chromium without its windows, and runs the tests faster.
+const BROWSER_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export const chromiumPath =
   process.env.CHROMIUM_PATH ??
@@ -16,7 +18,8 @@ const phoneTests = { dependencies: ['web-build'], timeout: 180_000 };
 export default defineConfig({
   testDir: 'tests',
   fullyParallel: true,
-  workers: 2,
+  // More would use up the 100 connections that PostgreSQL allows by default.
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,
