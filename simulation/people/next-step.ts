@@ -1,4 +1,4 @@
-import { mayWithdrawEntry, myReceived } from '@crop-pool/client';
+import { standingOf, myReceived } from '@crop-pool/client';
 import { GRADES, proposalKey, REPORT_KINDS } from '@crop-pool/core';
 import { bestBid, nextAction, type Choices } from '../../dev/kit';
 import { changeVoteOffline } from './bid-moves';
@@ -52,7 +52,11 @@ export function reportOrBlock(
 /** Seals again if the phone still shows seal, though some withdraw first. Later they can only withdraw. */
 export const mendEntry: Move = (situation) => {
   const { world, person, random, app, farmer, pool, poolId, outbox } = situation;
-  if (!mayWithdrawEntry(pool, outbox) || !person.takeIfDue('notice a mistyped entry')) return;
+  if (
+    !standingOf(pool, outbox, farmer.serverNowMs()).may.withdraw ||
+    !person.takeIfDue('notice a mistyped entry')
+  )
+    return;
   const { myEntry, stage } = pool.view ?? {};
   if (myEntry && (stage !== 'seal' || random.chance(0.3)))
     return farmer.queue('withdrawEntry', { poolId, entryId: myEntry.id });

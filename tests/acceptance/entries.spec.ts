@@ -11,7 +11,7 @@ import {
   startAsNewFarmer,
   unlock,
 } from '../support/screens/identity';
-import { backToPool, expectStage, shown } from '../support/screens/in-pool';
+import { backToPool, expectStage, shown, unfold } from '../support/screens/in-pool';
 import { createPool, join, openPool, poolRow } from '../support/screens/pools';
 import { title, wordsOf } from '../support/screens/words';
 
@@ -92,6 +92,7 @@ test("check 4: during seal, farmer A cannot see farmer B's quantity", async ({ s
 
   await seal(b.page, { kg: 7319 });
   await expect(shown(a.page, /Entries sealed: \W?1\W? of \W?2/)).toBeVisible();
+  await unfold(a.page, 'Farmers');
   await expect(a.page.locator('body')).not.toContainText(quantity, { useInnerText: true });
   const answers = (await Promise.all(received)).join();
   expect(answers).toContain('"sealed"');

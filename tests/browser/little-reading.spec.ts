@@ -3,7 +3,7 @@ import type { Locator } from '@playwright/test';
 import { expect, test } from '../support/browser';
 import { saleAt } from '../support/sale';
 import { confirmWords, enterPin, readPhrase } from '../support/screens/identity';
-import { button, field, title, wordsOf } from '../support/screens/words';
+import { button, countWords, field, title, wordsOf } from '../support/screens/words';
 
 test('from install, by an invitation, to a sealed entry takes at most 12 screens and 280 words', async ({
   openPhone,
@@ -18,7 +18,7 @@ test('from install, by an invitation, to a sealed entry takes at most 12 screens
   async function count(sign: Locator) {
     await sign.waitFor();
     const text = await page.getByRole('main').or(page.getByRole('dialog')).last().innerText();
-    wordsByScreen.push(text.split(/\s+/).filter((word) => /[\p{L}\p{N}]/u.test(word)).length);
+    wordsByScreen.push(countWords(text));
     return sign;
   }
   const countAndTap = async (name: string) => (await count(button(page, name))).click();

@@ -1,10 +1,11 @@
-import { DAY_MS } from '@crop-pool/core';
+import { DAY_MS, STAGES } from '@crop-pool/core';
 import { expect, test } from '../support/browser';
 import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { atPool } from '../support/screens/at-pool';
-import { askForMoreTime, shown } from '../support/screens/in-pool';
-import { button, title } from '../support/screens/words';
+import { askForMoreTime, expectStage, shown, unfold } from '../support/screens/in-pool';
+import { createPool, poolRow } from '../support/screens/pools';
+import { button, countWords, field, title, wordsOf } from '../support/screens/words';
 
 test('a farmer hears the step, wins another day with a neighbour, and leaves', async ({
   openPhone,
@@ -42,9 +43,53 @@ test('a member with no entry watches, and is told why the pool was cancelled', a
   await sale.farmers[1]!.seal(sale.poolId, 100);
   await server.jumpTo(sale.terms.deadlinesMs.seal);
   const { page } = await openPhone(atPool(sale));
-  await expect(title(page, 'You are watching this sale')).toBeVisible();
-  await expect(button(page, 'Ask for more time')).toBeHidden();
+  await expect(title(page, 'You are not selling here')).toBeVisible();
+  await unfold(page, 'Something wrong?');
+  await expect(page.getByText('Ask for more time')).toBeHidden();
 
   await server.jumpTo(sale.terms.deadlinesMs.reveal);
   await expect(page.getByRole('main')).toContainText('Fewer than two entries were opened');
+});
+
+test('in every stage of a sale that goes well, the pool’s page names the step, in at most 50 words', async ({
+  openPhone,
+  server,
+}) => {
+  const sale = await saleAt(server, 'seal', { kgs: [450, 270, 360, 180, 240] });
+  const { page } = await openPhone({ ...atPool(sale), viewport: { width: 360, height: 640 } });
+  const steps = ['seal', 'revealed', 'grade', 'await_bids', 'record', 'settled'] as const;
+  const { t } = await wordsOf(page);
+  const words: Record<string, number> = {};
+  for (const [at, stage] of STAGES.filter((each) => each !== 'cancelled').entries()) {
+    // The phone has opened its own entry.
+    if (stage === 'grading') for (const other of sale.farmers.slice(1)) await other.reveal(sale.poolId);
+    await sale.advanceTo(stage);
+    await expectStage(page, stage);
+    await expect(title(page, t(`pool.steps.${steps[at]!}.title`))).toBeVisible();
+    words[stage] = countWords(await page.getByRole('main').innerText());
+  }
+  test.info().annotations.push({ type: 'words', description: JSON.stringify(words) });
+  expect(Math.max(...Object.values(words)), JSON.stringify(words)).toBeLessThanOrEqual(50);
+});
+
+test('a pool that was created offline and sent too late is created again with new dates', async ({
+  openPhone,
+  server,
+}) => {
+  const { page, setOffline, state } = await openPhone({ farmer: { alias: 'Amina' } });
+  await expect.poll(async () => (await state()).poolsKnown).toBe(true);
+  await setOffline(true);
+  await createPool(page, { crop: 'Maize' });
+  await server.jumpTo(server.clock.nowMs() + 5 * DAY_MS);
+  await setOffline(false);
+  await expect(title(page, 'Your pool did not start')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('That closing time has already passed');
+
+  await button(page, 'Create it again').click();
+  await expect(field(page, 'Crop')).toHaveValue('Maize');
+  await button(page, 'Create pool').click();
+  await expect(button(page, 'Copy code and buyer link')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(poolRow(page, 'Maize')).toContainText('Up to date');
+  expect((await state()).outbox).toEqual([]);
 });

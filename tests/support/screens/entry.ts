@@ -47,8 +47,8 @@ export async function seal(page: Page, entry: EntryForm) {
 export async function reveal(page: Page) {
   const { t } = await openPage(page, 'reveal');
   await button(page, t('reveal.action')).click();
-  const verified = shown(page, t('reveal.status.revealed'));
-  await verified.or(shown(page, t('reveal.status.rejected'))).waitFor();
+  const verified = shown(page, t('reveal.verified'));
+  await verified.or(shown(page, t('pool.noEntry.rejected'))).waitFor();
   return (await verified.isVisible()) ? 'verified' : 'rejected';
 }
 

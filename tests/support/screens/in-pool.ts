@@ -10,6 +10,17 @@ export const shown = (page: Page, text: string | RegExp) =>
 
 const pathOf = (page: Page) => new URL(page.url()).pathname;
 
+const fold = (page: Page, label: string) =>
+  row(page, label)
+    .and(page.locator('[aria-expanded]'))
+    .filter({ has: page.getByText(label, { exact: true }) });
+
+/** Opens a fold, unless it is open. */
+export async function unfold(page: Page, label: string) {
+  if ((await fold(page, label).getAttribute('aria-expanded')) === 'false')
+    await fold(page, label).press('Enter');
+}
+
 /** From any page of a pool to the pool itself. */
 export async function backToPool(page: Page) {
   const { t } = await wordsOf(page);
@@ -30,7 +41,7 @@ export async function openPage(
   if (name === 'check' || name === 'payday') await openPage(page, 'share');
   else await backToPool(page);
   // "My entry" leads to the seal for as long as the pool shows its code.
-  if (name === 'reveal') await expect(shown(page, t('invite.code'))).toBeHidden();
+  if (name === 'reveal') await expect(shown(page, t('join.code'))).toBeHidden();
   const label = {
     seal: t('pool.go.seal'),
     reveal: t('pool.myEntry'),
@@ -41,10 +52,13 @@ export async function openPage(
     check: t('check.title'),
     payday: t('payday.title'),
   }[name];
-  await row(page, label)
-    .filter({ has: page.getByText(label, { exact: true }) })
+  const link = row(page, label).filter({ has: page.getByText(label, { exact: true }) });
+  await link
+    .or(fold(page, t('pool.pages')))
     .first()
-    .click();
+    .waitFor();
+  if (!(await link.count())) await unfold(page, t('pool.pages'));
+  await link.first().click();
   await page.waitForURL(`**/${name}`);
   return words;
 }
@@ -64,6 +78,7 @@ export async function expectStage(page: Page, stage: Exclude<Stage, 'cancelled'>
 export async function askForMoreTime(page: Page) {
   await backToPool(page);
   const { t } = await wordsOf(page);
+  await unfold(page, t('pool.trouble'));
   await button(page, t('proposals.more_time.ask')).click();
   await button(page, t('proposals.propose')).click();
 }

@@ -15,3 +15,7 @@ export const button = (page: Page, name: string) => page.getByRole('button', { n
 export const row = (page: Page, name: string) => page.getByRole('main').getByRole('button', { name });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 export const title = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+
+/** Figures count as words. */
+export const countWords = (text: string) =>
+  text.split(/\s+/).filter((word) => /[\p{L}\p{N}]/u.test(word)).length;

@@ -1,4 +1,4 @@
-import type { LocalProblem, SaleStep, Step } from '@crop-pool/client';
+import type { LocalProblem, NoEntryReason, SaleStep } from '@crop-pool/client';
 import type { AuditCheckName, CancelReason, InputCause, ProblemCode, Stage } from '@crop-pool/core';
 
 /** The keys of every language are those of the English files. A new file needs a line here. */
@@ -35,8 +35,11 @@ export interface Catalogue extends RequiredTexts {
 interface RequiredTexts {
   check: { checks: Record<AuditCheckName, { name: string; passed: string; failed: string }> };
   input: Record<InputCause, string>;
-  pool: { steps: Record<SaleStep, { title: string; text: string }>; cancelled: Record<CancelReason, string> };
-  pools: { steps: Record<Step, string> };
+  pool: {
+    steps: Record<SaleStep, { title: string; text: string }>;
+    cancelled: Record<CancelReason, string>;
+    noEntry: Record<NoEntryReason, string>;
+  };
   problems: Record<ProblemCode | LocalProblem | 'unexpected', string>;
   stages: Record<Stage, string>;
 }

@@ -1,7 +1,16 @@
-import { currentDeadlineMs } from '@crop-pool/client';
+import { standingOf } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useDevice, useDeviceState, useFarmerState, useIsShared, usePorts, useT } from '../hooks';
+import {
+  useAction,
+  useDevice,
+  useDeviceState,
+  useFarmerState,
+  useIsShared,
+  usePorts,
+  useServerNow,
+  useT,
+} from '../hooks';
 import { turnOn } from '../notifications/use-notifications';
 import { Button, Notice, space, Toggle } from '../ui';
 
@@ -47,7 +56,12 @@ export function RemindMe(): ReactElement | null {
 /** Under the pools, for a farmer who has a deadline to miss and no reminders. */
 export function RemindersOffer(): ReactElement | null {
   const wereOff = useWereRemindersOff();
-  const running = useFarmerState(({ pools }) => Object.values(pools).some(currentDeadlineMs));
+  const nowMs = useServerNow();
+  const running = useFarmerState(({ pools, outbox }) =>
+    Object.values(pools)
+      .map((pool) => standingOf(pool, outbox, nowMs))
+      .some(({ isOut, deadlineMs }) => !isOut && deadlineMs !== null),
+  );
   if (!wereOff || !running) return null;
   return (
     <View style={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}>

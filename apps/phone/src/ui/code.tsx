@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './text';
 import { space } from './theme';
 
@@ -17,17 +17,26 @@ export function Code({ code, label, secret }: CodeProps): ReactElement {
       <Text color="inkSoft" center>
         {label}
       </Text>
-      <Text
-        variant="lead"
-        center
-        selectable
-        spoken={secret ? null : [...code].join(', ')}
-        style={styles.code}
-      >
-        {code}
-      </Text>
+      <CodeText code={code} secret={secret} large />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ code: { letterSpacing: space.sm, writingDirection: 'ltr' } });
+/** The code alone. Unless `large`, it fits the end of a `Row`. */
+export function CodeText({
+  code,
+  secret,
+  large,
+}: Omit<CodeProps, 'label'> & { large?: boolean }): ReactElement {
+  return (
+    <Text
+      variant={large ? 'lead' : 'heading'}
+      center
+      selectable={large}
+      spoken={secret ? null : [...code].join(', ')}
+      style={{ letterSpacing: large ? space.sm : 2, writingDirection: 'ltr' }}
+    >
+      {code}
+    </Text>
+  );
+}

@@ -1,23 +1,27 @@
+import { freshnessOf, type PoolState } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useFarmerState, useFormat, useServerNow, useT } from '../hooks';
+import { useFarmerState, useFormat, usePorts, useServerNow, useT } from '../hooks';
 import { Banner } from './banner';
 
-interface LinkBannerProps {
-  /** When what the screen shows was last known to be current. */
-  checkedAtMs?: number | null;
-}
+export const FRESHNESS_ICONS = {
+  current: 'synced',
+  unconfirmed: 'refresh',
+  failing: 'warning',
+  offline: 'offline',
+} as const;
 
-/** Says that the phone has no signal, as a `Screen`'s banner. It draws nothing while the server answers. */
-export function LinkBanner(props: LinkBannerProps): ReactElement | null {
-  return useFarmerState((state) => state.link === 'offline') ? <Offline {...props} /> : null;
-}
-
-function Offline({ checkedAtMs }: LinkBannerProps): ReactElement {
+/** A `Screen`'s banner. It says that there is no signal, and how old the pool's figures are unless they are current. */
+export function LinkBanner({ pool }: { pool?: PoolState }): ReactElement | null {
   const t = useT();
   const format = useFormat();
   const nowMs = useServerNow();
-  const text = checkedAtMs
-    ? t('common.offlineSince', { ago: format.ago(nowMs - checkedAtMs) })
-    : t('common.offline');
-  return <Banner icon="offline" text={text} />;
+  const link = useFarmerState((state) => state.link);
+  const { hasDateReset } = usePorts();
+  if (link === 'offline' && hasDateReset()) return <Banner icon="warning" text={t('time.dateWrong')} />;
+  if (!pool?.checkedAtMs)
+    return link === 'offline' ? <Banner icon="offline" text={t('common.offline')} /> : null;
+  const freshness = freshnessOf(pool, link, nowMs);
+  if (freshness === 'current') return null;
+  const ago = format.ago(nowMs - pool.checkedAtMs);
+  return <Banner icon={FRESHNESS_ICONS[freshness]} text={t(`common.age.${freshness}`, { ago })} />;
 }

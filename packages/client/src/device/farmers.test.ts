@@ -4,7 +4,8 @@ import type { Farmer } from '../api/farmer';
 import { namesOnPhone, unsentWork } from '../selectors/device';
 import { phoneReminders } from '../selectors/phone-reminders';
 import { dueReminders } from '../selectors/reminders';
-import { onboardedPhone, OTHER_PHRASE, PHRASE, PIN, START_MS, type Phone } from '../testing/phone';
+import { onboardedPhone, OTHER_PHRASE, PHRASE, PIN, type Phone } from '../testing/phone';
+import { START_MS } from '../testing/samples';
 import { TERMS } from '../testing/samples';
 
 const SECOND = { phrase: OTHER_PHRASE, alias: 'Farmer 2', pin: '1357' };

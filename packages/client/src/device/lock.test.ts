@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@crop-pool/core';
-import { onboardedPhone, OTHER_PHRASE, PHRASE, PIN, START_MS, type Phone } from '../testing/phone';
+import { onboardedPhone, OTHER_PHRASE, PHRASE, PIN, type Phone } from '../testing/phone';
+import { START_MS } from '../testing/samples';
 import { TERMS } from '../testing/samples';
 
 let phone: Phone;

@@ -1,7 +1,8 @@
 import { foldLetters, plainText } from '@crop-pool/core';
 import type { DeviceState, FarmerState, QueuedAction } from '../api/state';
 import { waitingActions } from './actions';
-import { isOwed, nextStep } from './next-step';
+import { nextStep } from './standing';
+import { isOwed } from './steps';
 
 export function currentFarmerState({ farmers, currentFarmerId }: DeviceState): FarmerState | undefined {
   return farmers.find(({ profile }) => profile.farmerId === currentFarmerId);

@@ -1,5 +1,6 @@
 import { action, entry, pool, TERMS } from '../testing/samples';
-import { howEntryOpens, mayWithdrawEntry } from './entries';
+import { howEntryOpens } from './entries';
+import { standingOf } from './standing';
 
 const { seal, reveal } = TERMS.deadlinesMs;
 
@@ -34,5 +35,5 @@ test('an entry that is in the sale can be withdrawn until a bid is accepted', ()
     pool({ stage: 'delivery' }),
     pool({ stage: 'grading', myEntry: entry('rejected') }),
   ];
-  expect(pools.map((state) => mayWithdrawEntry(state, []))).toEqual([true, true, false, false]);
+  expect(pools.map((state) => standingOf(state, [], 0).may.withdraw)).toEqual([true, true, false, false]);
 });

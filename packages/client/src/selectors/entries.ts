@@ -1,7 +1,6 @@
-import { isBefore, type FarmerCommandName } from '@crop-pool/core';
+import type { FarmerCommandName } from '@crop-pool/core';
 import type { PoolState } from '../api/state';
 import { isWaiting, pendingActions, type Outbox } from './actions';
-import { stageOf } from './pool';
 
 const ENTRY_COMMANDS: FarmerCommandName[] = [
   'seal',
@@ -32,13 +31,6 @@ export function ownEntry({ id, view }: Pick<PoolState, 'id' | 'view'>, outbox: O
   }
   const entry = view?.myEntry;
   return last || !entry || entry.status === 'withdrawn' ? null : { ...entry, waiting: false };
-}
-
-/** Until a bid is accepted. */
-export function mayWithdrawEntry(pool: PoolState, outbox: Outbox): boolean {
-  const status = pool.view?.myEntry?.status;
-  const isInSale = stageOf(pool) === 'seal' || status === 'sealed' || status === 'revealed';
-  return isInSale && isBefore(stageOf(pool), 'delivery') && ownEntry(pool, outbox) !== null;
 }
 
 /**

@@ -1,9 +1,9 @@
 import type { PoolView, Proposal } from '@crop-pool/core';
 import type { DeviceState } from '../api/state';
 import { action, day, member, pool, view } from '../testing/samples';
-import { nextStep } from './next-step';
 import { backingInput, majorityHolder, mayPropose, openProposals } from './proposals';
 import { dueReminders } from './reminders';
+import { nextStep } from './standing';
 
 const moreTime = (days: number) => ({ kind: 'more_time', days }) as const;
 const back = (seen: PoolView, proposal: Proposal, backed = true) =>

@@ -12,9 +12,9 @@ import {
 import type { DeviceState, FarmerState, PoolState } from '../api/state';
 import { waitingActions } from './actions';
 import { hasUnsentWeights, weightDuties } from './delivery';
-import { isOwed, saleStep, type OwedStep, type Step } from './next-step';
-import { currentDeadlineMs, stageOf } from './pool';
 import { unansweredProposals } from './proposals';
+import { standingOf } from './standing';
+import { isOwed, type OwedStep, type Step } from './steps';
 
 export interface DueReminder {
   farmerId: string;
@@ -29,7 +29,8 @@ export interface DueReminder {
   deadlineMs: number;
 }
 
-const LEADS_MS = [DAY_MS, 3 * HOUR_MS, 30 * MINUTE_MS];
+/** Android may show a reminder an hour late, so the last one leaves room for that. */
+const LEADS_MS = [DAY_MS, 3 * HOUR_MS, 90 * MINUTE_MS];
 /** Apart from the others, so that two reminders never come at once. The first is for a pool that has ended. */
 const PROPOSAL_LEADS_MS = [23 * DAY_MS, 2 * DAY_MS, 6 * HOUR_MS];
 const LATER_STAGE_LEAD_MS = 3 * HOUR_MS;
@@ -41,7 +42,6 @@ const DUTY: Record<OpenStage, OwedStep> = {
   bidding: 'vote',
   delivery: 'record',
 };
-const OUT_OF_THE_SALE: readonly Step[] = ['not_joined', 'leaving', 'watching', 'removed'];
 /** The stage's duty is still to come, though it cannot be done just now. */
 const NOT_YET_POSSIBLE: readonly Step[] = ['restoring', 'opening_not_found', 'await_bids', 'update_app'];
 
@@ -50,9 +50,8 @@ function remindersOf(
   pool: PoolState,
   nowMs: number,
 ): DueReminder[] {
-  const stage = stageOf(pool);
-  const step = saleStep(pool, outbox, nowMs);
-  if (OUT_OF_THE_SALE.includes(step)) return [];
+  const { stage, step, isOut, deadlineMs: stageEndsAtMs } = standingOf(pool, outbox, nowMs);
+  if (isOut) return [];
   const { deadlinesMs } = pool.terms;
   const reminders: DueReminder[] = [];
   const remind = (kind: DueReminder['kind'], deadlineMs: number, leadsMs = LEADS_MS): void => {
@@ -63,7 +62,7 @@ function remindersOf(
   };
 
   if (unansweredProposals(pool, outbox, nowMs).length) {
-    const closesAtMs = currentDeadlineMs(pool) ?? (pool.view ? decisionsCloseAtMs(pool.view) : 0);
+    const closesAtMs = stageEndsAtMs ?? (pool.view ? decisionsCloseAtMs(pool.view) : 0);
     remind('decide', closesAtMs, PROPOSAL_LEADS_MS);
   }
   if (!isOpenStage(stage)) return reminders;

@@ -2,9 +2,10 @@ import { HOUR_MS } from '@crop-pool/core';
 import type { PoolState, QueuedAction } from '../api/state';
 import { action, bid, day, entry, member, pool } from '../testing/samples';
 import { isDeadlineNear } from './actions';
-import { nextStep, type Step } from './next-step';
 import { poolsInOrder } from './pool';
 import { dueReminders } from './reminders';
+import { nextStep } from './standing';
+import type { Step } from './steps';
 
 const unsealed = pool({ myEntry: null });
 const atReveal = { stage: 'reveal', myEntry: entry('sealed') } as const;
@@ -19,6 +20,9 @@ describe('nextStep', () => {
   test.each<[Step, string, PoolState, QueuedAction[]]>([
     ['seal', 'the join is still queued', pool(null), [action('join')]],
     ['not_joined', 'the join was refused', pool(null), [action('join', {}, 'refused')]],
+    ['not_created', 'the create was refused', pool(null), [action('create', {}, 'refused')]],
+    ['watching', 'others have sold', pool({ stage: 'settled', myEntry: null }), []],
+    ['record', 'a withdrawal will come too late', pool({ stage: 'delivery' }), [action('withdrawEntry')]],
     ['update_app', 'the stage is a newer one', pool({ stage: 'unknown' }), []],
     [
       'update_app',
@@ -92,6 +96,10 @@ describe('nextStep', () => {
     expect(nextStep(unsealed, [], day(3))).toBe('seal');
     expect(nextStep(pool({ myEntry: entry('sealed') }), [], day(3))).toBe('closing');
   });
+
+  test('a phone with no news since sealing offers to weigh once bidding may have begun', () => {
+    expect(nextStep(pool({ myEntry: entry('sealed') }), [], day(7))).toBe('unheard');
+  });
 });
 
 test('pools stand by nearest deadline, with ended ones last and newest first', () => {
@@ -125,7 +133,7 @@ describe('dueReminders', () => {
 
   test('nag for what is owed now, and set one for each later stage', () => {
     expect(kinds(unsealed, [], day(0))).toBe('seal seal seal reveal grade vote record');
-    expect(kinds(unsealed, [], day(2) - HOUR_MS)).toBe('seal reveal grade vote record');
+    expect(kinds(unsealed, [], day(2) - 2 * HOUR_MS)).toBe('seal reveal grade vote record');
     expect(kinds(voted, [], day(0))).toBe('record');
   });
 

@@ -2,11 +2,11 @@ import { createManualClock } from '../../../../dev/node/clock';
 import { createMemoryFiles } from '../../../../dev/node/files';
 import { createNodePorts } from '../../../../dev/node/ports';
 import { createDevice } from '../device/create-device';
+import { START_MS } from './samples';
 
 export const PIN = '2468';
 export const PHRASE = 'legal winner thank year wave sausage worth useful legal winner thank yellow';
 export const OTHER_PHRASE = 'letter advice cage absurd amount doctor acoustic avoid letter advice cage above';
-export const START_MS = Date.UTC(2027, 0, 4);
 
 const noNetwork = () => ({ response: Promise.reject(new Error('No network')), cancel() {} });
 

@@ -1,7 +1,7 @@
 import { DAY_MS, type BidView, type MemberView, type NewPoolTerms, type PoolView } from '@crop-pool/core';
 import type { PoolState, QueuedAction } from '../api/state';
-import { START_MS } from './phone';
 
+export const START_MS = Date.UTC(2027, 0, 4);
 export const POOL_ID = '3f2b8c1e-5d47-4a9b-8e60-1c2d3e4f5a6b';
 export const day = (count: number) => START_MS + count * DAY_MS;
 

@@ -75,9 +75,11 @@ export async function sealingTooLate({ server, t, terms, priceMinor, farmers, op
   await tap(t('join.submit'));
   await page.waitForURL('**/seal');
   await tap(t('common.back'));
+  await tap(t('pool.roster.title'));
   await tap(t('pool.roster.all'));
   await see('farmers', t('pool.roster.note'));
   await tap(t('common.back'));
+  await tap(t('pool.trouble'));
   await tap(t('pool.leave.action'));
   await see('leave', t('pool.leave.text'));
   await tap(t('common.cancel'));

@@ -5,7 +5,7 @@ import { Actor, type ApiFarmer } from '../../actors';
 import type { BuyerPage } from '../../buyer-page';
 import { gradeAll, scoreSack } from '../entry';
 import { chooseLanguage, choosePin, confirmWords, readPhrase } from '../identity';
-import { backToPool, openPage } from '../in-pool';
+import { backToPool, openPage, unfold } from '../in-pool';
 import { fillPoolForm } from '../pools';
 import { bidRow, preview } from '../sale';
 import { field } from '../words';
@@ -59,7 +59,7 @@ async function firstLaunch({ open, language, t, aliasOf }: Tour) {
 }
 
 async function gather(
-  { t, terms, pricePerKg, farmers, visit, aliasOf, openBuyer }: Tour,
+  { t, terms, pricePerKg, farmers, visit, openBuyer }: Tour,
   me: Tourist,
 ): Promise<Group> {
   const { page, see, tap } = me;
@@ -67,25 +67,28 @@ async function gather(
   await fillPoolForm(page, { ...terms, transport: String(50 * pricePerKg), expected: '5' });
   await see('create', t('create.final'));
   await tap(t('create.submit'));
-  await tap(t('pool.invite'));
+  await tap(t('join.code'));
   await see('invite', t('invite.buyerNote'));
 
   const { id: poolId, code, buyerUrl } = Object.values((await me.state()).pools)[0]!.view!;
   const neighbours = await farmers(2, 3, 4, 5);
   for (const [at, neighbour] of neighbours.entries()) {
     await neighbour.do('join', { code });
-    await neighbour.seal(poolId, PROMISED_KG[at + 1]!, 'B', await sackPhoto(at + 2, terms.crop));
+    if (at > 0) await sealAsNeighbour(neighbour, poolId, at + 2, terms.crop);
   }
   await tap(t('common.back'));
-  await page.getByText(aliasOf(5)).waitFor();
-  await see('pool-seal', t('pool.progress.seal', { done: 4, total: 5 }));
+  await see('pool-seal', t('pool.progress.seal', { done: 3, total: 5 }));
 
   const buyer = await openBuyer(buyerUrl!);
   await visit(buyer.page, 'buyer-waiting');
   return { poolId, me, neighbours, buyer };
 }
 
-async function sealAndReveal({ t }: Tour, { poolId, me: { page, see, tap }, neighbours }: Group) {
+async function sealAsNeighbour(neighbour: ApiFarmer, poolId: string, seat: number, crop: string) {
+  await neighbour.seal(poolId, PROMISED_KG[seat - 1]!, 'B', await sackPhoto(seat, crop));
+}
+
+async function sealAndReveal({ t, terms }: Tour, { poolId, me: { page, see, tap }, neighbours }: Group) {
   await tap(t('pool.go.seal'));
   await tap(t('seal.bags.open'));
   await field(page, t('seal.bags.count')).fill('5');
@@ -103,10 +106,11 @@ async function sealAndReveal({ t }: Tour, { poolId, me: { page, see, tap }, neig
   await see('sealed', t('pool.steps.sealed.title'));
 
   await tap(t('pool.backToPool'));
+  await sealAsNeighbour(neighbours[0]!, poolId, 2, terms.crop);
   await tap(t('pool.go.reveal'));
   await see('reveal', t('reveal.ready'));
   await tap(t('reveal.action'));
-  await see('verified', t('reveal.status.revealed'));
+  await see('verified', t('reveal.verified'));
   await Promise.all(neighbours.map((neighbour) => neighbour.reveal(poolId)));
 }
 
@@ -149,6 +153,7 @@ async function bidAndVote(tour: Tour, { poolId, me: { page, see, tap }, neighbou
   await preview(page, 75);
   await see('preview', t('bids.preview.paidByKg'));
   await backToPool(page);
+  await unfold(page, t('pool.pages'));
   await see('pool-bidding', t('pool.mix.note'));
   await openPage(page, 'bids');
   await bidRow(page, 'Buyer 1').click();

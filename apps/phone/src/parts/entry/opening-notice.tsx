@@ -1,15 +1,15 @@
-import { howEntryOpens } from '@crop-pool/client';
+import type { PoolState } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { useFormat, useServerNow, useT } from '../../hooks';
 import { Notice } from '../../ui';
-import type { PoolProps } from '../pool/pool-route';
+import { useStanding } from '../pool/use-standing';
 
 /** Says whether the farmer needs a signal to open their sealed entry, and what staying away costs. */
-export function OpeningNotice({ pool, outbox }: PoolProps): ReactElement | null {
+export function OpeningNotice({ pool }: { pool: PoolState }): ReactElement | null {
   const t = useT();
   const format = useFormat();
   const nowMs = useServerNow();
-  const how = howEntryOpens(pool, outbox, nowMs);
+  const how = useStanding(pool).entry?.opens;
   const { deadlinesMs, premiumRateBp } = pool.terms;
   if (!how) return null;
   if (how === 'by_neighbour') {
@@ -22,13 +22,4 @@ export function OpeningNotice({ pool, outbox }: PoolProps): ReactElement | null 
       ? t('seal.opening.by_phone.before', { to: from })
       : t(`seal.opening.${how}.${nowMs < deadlinesMs.seal ? 'between' : 'before'}`, { from, to });
   return <Notice tone="caution" icon="clock" title={title} text={t('seal.opening.costsPlace')} />;
-}
-
-/** Cheap phones stop apps in the background, so a neighbour's entry may depend on this farmer coming back. */
-export function OpenForNeighbourNotice({ pool: { view } }: Pick<PoolProps, 'pool'>): ReactElement | null {
-  const t = useT();
-  const format = useFormat();
-  const toOpen = view?.entriesToOpen;
-  if (!toOpen?.seats.length) return null;
-  return <Notice icon="people" text={t('reveal.forNeighbour', { when: format.dateTime(toOpen.fromMs) })} />;
 }

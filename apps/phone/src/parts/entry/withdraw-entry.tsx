@@ -1,11 +1,11 @@
-import { mayWithdrawEntry, ownEntry, stageOf } from '@crop-pool/client';
+import type { PoolState } from '@crop-pool/client';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useAction, useFarmer, useServerNow, useT } from '../../hooks';
 import { Dialog, Notice, Row, Text } from '../../ui';
-import type { PoolProps } from '../pool/pool-route';
+import { useStanding } from '../pool/use-standing';
 
-export function WithdrawEntry({ pool, outbox }: PoolProps): ReactElement | null {
+export function WithdrawEntry({ pool }: { pool: PoolState }): ReactElement | null {
   const t = useT();
   const farmer = useFarmer();
   const nowMs = useServerNow();
@@ -14,9 +14,9 @@ export function WithdrawEntry({ pool, outbox }: PoolProps): ReactElement | null 
     await farmer.queue('withdrawEntry', { poolId: pool.id, entryId });
     router.dismissTo(`/pool/${pool.id}`);
   });
-  const entry = ownEntry(pool, outbox);
-  if (!entry || !mayWithdrawEntry(pool, outbox)) return null;
-  const canSealAgain = stageOf(pool) === 'seal' && nowMs < pool.terms.deadlinesMs.seal;
+  const { stage, entry, may } = useStanding(pool);
+  if (!entry || !may.withdraw) return null;
+  const canSealAgain = may.seal && nowMs < pool.terms.deadlinesMs.seal;
   return (
     <>
       <Row tone="danger" icon="leave" label={t('seal.withdraw.action')} onPress={() => setAsking(true)} />
@@ -33,7 +33,7 @@ export function WithdrawEntry({ pool, outbox }: PoolProps): ReactElement | null 
         }}
         onClose={() => setAsking(false)}
       >
-        {stageOf(pool) === 'bidding' && <Text>{t('seal.withdraw.bidsLapse')}</Text>}
+        {stage === 'bidding' && <Text>{t('seal.withdraw.bidsLapse')}</Text>}
         <Notice tone="danger" text={withdraw.error} />
       </Dialog>
     </>

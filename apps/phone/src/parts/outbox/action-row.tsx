@@ -103,21 +103,27 @@ export function UnreadableRow({ action: { id, kind, poolId } }: { action: Unread
   );
 }
 
+export function UploadProgress({ upload }: { upload: NonNullable<QueuedAction['upload']> }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const sent = upload.totalBytes ? upload.sentBytes / upload.totalBytes : 0;
+  return (
+    <Progress
+      value={sent}
+      label={t('outbox.upload', { percent: format.percentBp(Math.floor(sent * 100) * 100) })}
+    />
+  );
+}
+
 function Waiting({ action }: { action: QueuedAction }): ReactElement {
   const t = useT();
   const format = useFormat();
   const nowMs = useServerNow();
   const { upload, lastError, deadlineMs } = action;
-  const sent = upload?.totalBytes ? upload.sentBytes / upload.totalBytes : 0;
   const leftMs = (deadlineMs ?? 0) - nowMs;
   return (
     <>
-      {upload && (
-        <Progress
-          value={sent}
-          label={t('outbox.upload', { percent: format.percentBp(Math.floor(sent * 100) * 100) })}
-        />
-      )}
+      {upload && <UploadProgress upload={upload} />}
       {lastError && lastError !== 'offline' ? <Text variant="note">{problemText(t, lastError)}</Text> : null}
       {isDeadlineNear(action, nowMs) && (
         <Notice

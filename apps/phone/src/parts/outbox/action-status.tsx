@@ -1,4 +1,4 @@
-import type { Outbox } from '@crop-pool/client';
+import { refusedActions, waitingActions, type Outbox } from '@crop-pool/client';
 import type { FarmerCommandName } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { ActionRow } from './action-row';
 
 /** The actions that the pool does not have: those on their way, and those that it refused. */
 export function UnreceivedActions({ outbox }: { outbox: Outbox }): ReactElement | null {
-  const actions = outbox.filter(({ status }) => status !== 'received');
+  const actions = [...refusedActions(outbox), ...waitingActions(outbox)];
   if (actions.length === 0) return null;
   return (
     <View>

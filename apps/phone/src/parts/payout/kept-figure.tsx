@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useFarmerState, useFormat, useServerNow, useT } from '../../hooks';
+import { useFormat, useT } from '../../hooks';
 import { Column, Inline, LeadFigure, Stamp, Text } from '../../ui';
 import type { PayoutProps } from './payout-route';
 import { statusOf } from './share-lines';
 
-/** What the farmer keeps, whether that can still change, and how old the figure is. */
-export function KeptFigure({ pool, view, own }: PayoutProps): ReactElement {
+/** What the farmer keeps, and whether that can still change. */
+export function KeptFigure({ view, own }: PayoutProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const { mine, agreed } = own;
@@ -29,19 +29,6 @@ export function KeptFigure({ pool, view, own }: PayoutProps): ReactElement {
           {t(`share.${status}Note`)}
         </Text>
       )}
-      {pool.checkedAtMs !== null && <Age checkedAtMs={pool.checkedAtMs} />}
     </Column>
-  );
-}
-
-/** A link that hangs looks connected, so the age is always given. With no signal, the banner gives it. */
-function Age({ checkedAtMs }: { checkedAtMs: number }): ReactElement | null {
-  const t = useT();
-  const ago = useFormat().ago(useServerNow() - checkedAtMs);
-  if (useFarmerState(({ link }) => link === 'offline')) return null;
-  return (
-    <Text variant="note" center>
-      {t('share.updated', { ago })}
-    </Text>
   );
 }

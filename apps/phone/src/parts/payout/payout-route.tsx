@@ -2,7 +2,8 @@ import { ownSheet } from '@crop-pool/client';
 import { payoutSheet, type PayoutSheet } from '@crop-pool/core';
 import type { ParseKeys } from 'i18next';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
-import { saleRoute, Unavailable, type LotProps } from '../pool/pool-route';
+import { lotRoute, Unavailable, type LotProps } from '../pool/pool-route';
+import { useStanding } from '../pool/use-standing';
 
 export interface PayoutProps extends LotProps {
   /** The same on every phone. */
@@ -12,14 +13,14 @@ export interface PayoutProps extends LotProps {
 }
 
 export function payoutRoute(Page: ComponentType<PayoutProps>, title: ParseKeys): () => ReactElement {
-  return saleRoute(
-    function PayoutRoute(props) {
-      const { pool, outbox, view } = props;
-      const sheet = payoutSheet(view);
-      const own = useMemo(() => ownSheet(pool, outbox), [pool, outbox]);
-      if (!sheet || !own) return <Unavailable pool={pool} title={title} notYet="share.noCropAtAll" />;
-      return <Page {...props} sheet={sheet} own={own} />;
-    },
-    { title, notYet: 'share.notOpen' },
-  );
+  const wording = { title, notYet: 'share.notOpen' } as const;
+  return lotRoute(function PayoutRoute(props) {
+    const { pool, outbox, view } = props;
+    const { sees } = useStanding(pool);
+    const sheet = payoutSheet(view);
+    const own = useMemo(() => ownSheet(pool, outbox), [pool, outbox]);
+    if (!sees.share) return <Unavailable pool={pool} {...wording} />;
+    if (!sheet || !own) return <Unavailable pool={pool} title={title} notYet="share.noCropAtAll" />;
+    return <Page {...props} sheet={sheet} own={own} />;
+  }, wording);
 }

@@ -21,11 +21,13 @@ export function openPage(poolId: string, page: PageName): void {
   router.navigate(`/pool/${poolId}/${page}`);
 }
 
-/** A screen inside a pool. It names the crop and, with no connection, says how old its figures are. */
+export function openInvite(poolId: string): void {
+  router.navigate(`/invite/${poolId}`);
+}
+
+/** A screen inside a pool. It names the crop, and says how old its figures are unless they are current. */
 export function PoolPage({ pool, ...screen }: ScreenProps & { pool: PoolState }): ReactElement {
-  return (
-    <Screen subtitle={pool.terms.crop} banner={<LinkBanner checkedAtMs={pool.checkedAtMs} />} {...screen} />
-  );
+  return <Screen subtitle={pool.terms.crop} banner={<LinkBanner pool={pool} />} {...screen} />;
 }
 
 export function BackToPool({ poolId }: { poolId: string }): ReactElement {

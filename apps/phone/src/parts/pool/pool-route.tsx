@@ -1,12 +1,14 @@
-import type { Outbox, PoolState } from '@crop-pool/client';
-import { isTakingPart, type PoolView, type ShareView } from '@crop-pool/core';
+import type { Outbox, PoolState, Standing } from '@crop-pool/client';
+import type { PoolView } from '@crop-pool/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType, ReactElement } from 'react';
-import { useFarmerState, useT } from '../../hooks';
+import { useFarmerState, useFormat, useT } from '../../hooks';
 import { Button, Empty, LinkBanner, Screen } from '../../ui';
 import { AwaitingPools } from './awaiting-pools';
 import { BackToPool, PoolPage } from './pool-page';
+import { stepWords } from './steps';
+import { useStanding } from './use-standing';
 
 export interface PoolProps {
   pool: PoolState;
@@ -14,15 +16,14 @@ export interface PoolProps {
   outbox: Outbox;
 }
 
+export interface StandingProps extends PoolProps {
+  standing: Standing;
+}
+
 /** Available once grading has ended, to a farmer whose crop is in the sale. */
 export interface LotProps extends PoolProps {
   view: PoolView;
   lot: NonNullable<PoolView['lot']>;
-}
-
-/** Available once a bid is accepted. */
-export interface SaleProps extends LotProps {
-  share: ShareView;
 }
 
 /** Makes a route that hands its screen the pool named in the address. */
@@ -57,7 +58,7 @@ interface Wording {
 export function lotRoute(Page: ComponentType<LotProps>, wording: Wording): () => ReactElement {
   return poolRoute(function LotRoute(props) {
     const { view } = props.pool;
-    return view?.lot ? (
+    return useStanding(props.pool).sees.bids && view?.lot ? (
       <Page {...props} view={view} lot={view.lot} />
     ) : (
       <Unavailable pool={props.pool} {...wording} />
@@ -65,24 +66,15 @@ export function lotRoute(Page: ComponentType<LotProps>, wording: Wording): () =>
   });
 }
 
-export function saleRoute(Page: ComponentType<SaleProps>, wording: Wording): () => ReactElement {
-  return lotRoute(function SaleRoute(props) {
-    const { myShare, stage } = props.view;
-    if (!myShare || stage === 'cancelled') return <Unavailable pool={props.pool} {...wording} />;
-    return <Page {...props} share={myShare} />;
-  }, wording);
-}
-
 /** Why a page of the pool has nothing for this farmer. */
 export function Unavailable({ pool, title, notYet }: Wording & { pool: PoolState }): ReactElement {
   const t = useT();
-  const { view } = pool;
+  const format = useFormat();
+  const standing = useStanding(pool);
   return (
     <PoolPage pool={pool} title={t(title)} action={<BackToPool poolId={pool.id} />}>
-      {view?.stage === 'cancelled' ? (
-        <Empty icon="block" title={t('pool.steps.cancelled.title')} text={t('pool.steps.cancelled.text')} />
-      ) : view && !isTakingPart(view.stage, view.myEntry?.status ?? null) ? (
-        <Empty icon="eye" title={t('pool.steps.watching.title')} text={t('pool.sellersOnly')} />
+      {standing.isStopped ? (
+        <Empty {...stepWords(t, format, pool, standing)} />
       ) : (
         <Empty icon="clock" title={t('pool.notYet')} text={t(notYet)} />
       )}

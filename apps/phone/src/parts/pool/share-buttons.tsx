@@ -1,7 +1,7 @@
 import type { PoolView } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { useAction, useFormat, usePorts, useT } from '../../hooks';
-import { Button, FieldError, type ButtonProps } from '../../ui';
+import { Button, FieldError, IconButton, type ButtonProps, type IconName } from '../../ui';
 import { shareMessages } from './share-messages';
 
 interface ShareProps extends Pick<ButtonProps, 'variant'> {
@@ -11,12 +11,21 @@ interface ShareProps extends Pick<ButtonProps, 'variant'> {
 function ShareButton({
   share,
   variant = 'outline',
+  iconOnly,
   ...button
-}: Omit<ButtonProps, 'onPress'> & { share(): Promise<void> }): ReactElement {
+}: Pick<ButtonProps, 'label' | 'variant'> & {
+  icon: IconName;
+  iconOnly?: boolean;
+  share(): Promise<void>;
+}): ReactElement {
   const { run, error } = useAction(share);
   return (
     <>
-      <Button {...button} variant={variant} onPress={run} />
+      {iconOnly ? (
+        <IconButton outlined {...button} onPress={run} />
+      ) : (
+        <Button {...button} variant={variant} onPress={run} />
+      )}
       <FieldError error={error} />
     </>
   );
@@ -51,7 +60,13 @@ export function SendToBuyer({ view, variant }: ShareProps): ReactElement | null 
   );
 }
 
-export function CopyCodeAndLink({ view, variant }: ShareProps): ReactElement | null {
+export function CopyCodeAndLink({
+  view,
+  iconOnly,
+}: {
+  view: PoolView;
+  iconOnly?: boolean;
+}): ReactElement | null {
   const t = useT();
   const { sharing } = usePorts();
   const [copied, setCopied] = useState(false);
@@ -61,7 +76,7 @@ export function CopyCodeAndLink({ view, variant }: ShareProps): ReactElement | n
     <ShareButton
       icon={copied ? 'check' : 'copy'}
       label={t(copied ? 'invite.copied' : 'invite.copy')}
-      variant={variant}
+      iconOnly={iconOnly}
       share={() => sharing.copy(codeAndLink).then(() => setCopied(true))}
     />
   );

@@ -6,11 +6,20 @@ import { collectionText } from './share-messages';
 
 export function Terms({ terms }: { terms: PoolTerms }): ReactElement {
   const t = useT();
+  return (
+    <Section title={t('terms.title')}>
+      <TermRows terms={terms} />
+    </Section>
+  );
+}
+
+export function TermRows({ terms }: { terms: PoolTerms }): ReactElement {
+  const t = useT();
   const format = useFormat();
   const { bagKg, collectionPlace } = terms;
   const carrier = collectionText(t, terms);
   return (
-    <Section title={t('terms.title')}>
+    <>
       <Row icon="star" label={t('terms.premium')} figure={format.percentBp(terms.premiumRateBp)} />
       <Row
         icon="truck"
@@ -31,6 +40,6 @@ export function Terms({ terms }: { terms: PoolTerms }): ReactElement {
           />
         ))}
       </Fold>
-    </Section>
+    </>
   );
 }

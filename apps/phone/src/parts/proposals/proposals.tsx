@@ -1,5 +1,5 @@
-import { openProposals, recentDecision } from '@crop-pool/client';
-import { proposalKey, UNKNOWN, type ProposalKind } from '@crop-pool/core';
+import { openProposals, recentDecision, type PoolState } from '@crop-pool/client';
+import { proposalKey, UNKNOWN, type PoolView, type Proposal, type ProposalKind } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useFormat, useServerNow, useT } from '../../hooks';
 import { Column, Fold, Notice, space } from '../../ui';
@@ -8,6 +8,20 @@ import { ProposalCard } from './proposal-card';
 import { proposalWords } from './wording';
 
 const CARDS_SHOWN = 2;
+
+export function AgreedNotice({
+  pool,
+  view,
+  proposal,
+}: {
+  pool: PoolState;
+  view: PoolView;
+  proposal: Proposal;
+}): ReactElement {
+  const t = useT();
+  const { title } = proposalWords({ t, format: useFormat(), pool, view }, proposal);
+  return <Notice icon="check" title={t('proposals.agreed')} text={title} />;
+}
 
 /** The pool's open proposals, under word of the last one that was agreed. With `kinds`, only of those. */
 export function Proposals({
@@ -23,7 +37,7 @@ export function Proposals({
 
   const isShown = ({ kind }: { kind: ProposalKind }): boolean => kinds?.includes(kind) ?? true;
   const decided = recentDecision(view, nowMs);
-  const agreed = decided && isShown(decided) && proposalWords({ t, format, pool, view }, decided).title;
+  const agreed = decided && isShown(decided);
   const hasUnknown = view.proposals.some(({ proposal }) => proposal.kind === UNKNOWN);
   const cards = openProposals(pool, outbox, nowMs)
     .filter(({ proposal }) => isShown(proposal))
@@ -31,7 +45,7 @@ export function Proposals({
   if (!agreed && !hasUnknown && cards.length === 0) return null;
   return (
     <Column aria-live="polite">
-      {agreed ? <Notice icon="check" title={t('proposals.agreed')} text={agreed} /> : null}
+      {agreed && <AgreedNotice pool={pool} view={view} proposal={decided} />}
       {cards.slice(0, CARDS_SHOWN)}
       {cards.length > CARDS_SHOWN && (
         <Fold label={t('proposals.others')} figure={format.count(cards.length - CARDS_SHOWN)}>

@@ -54,7 +54,15 @@ export function ProposeDialog({
   );
 }
 
-/** Offers a remedy. It is drawn only while the farmer can propose it, and nobody has. */
+/** A remedy is offered while the farmer can propose it, and nobody has. */
+export function isOffered({ pool, outbox }: PoolProps, proposal: Proposal, nowMs: number): boolean {
+  const isMade = openProposals(pool, outbox, nowMs).some(
+    (open) => proposalKey(open.proposal) === proposalKey(proposal),
+  );
+  return !isMade && mayPropose(pool, proposal, nowMs);
+}
+
+/** Draws nothing unless the remedy `isOffered`. */
 export function ProposeButton({
   pool,
   outbox,
@@ -67,10 +75,7 @@ export function ProposeButton({
   const format = useFormat();
   const nowMs = useServerNow();
   const [asking, setAsking] = useState(false);
-  const isMade = openProposals(pool, outbox, nowMs).some(
-    (open) => proposalKey(open.proposal) === proposalKey(proposal),
-  );
-  if (!pool.view || isMade || !mayPropose(pool, proposal, nowMs)) return null;
+  if (!pool.view || !isOffered({ pool, outbox }, proposal, nowMs)) return null;
   return (
     <>
       <Button

@@ -1,12 +1,12 @@
-import type { Outbox } from '@crop-pool/client';
+import type { ActionOf, Outbox } from '@crop-pool/client';
 import { useEffect, useRef } from 'react';
 
 /** Runs `show` each time the farmer queues a backing, so that a screen can bring the proposal's card into view. */
-export function useAfterBacking(outbox: Outbox, show: () => void): void {
+export function useAfterBacking(outbox: Outbox, show: (backing: ActionOf<'back'>) => void): void {
   const before = useRef(outbox);
   useEffect(() => {
     const isNew = (id: string): boolean => before.current.every(({ requestId }) => requestId !== id);
-    if (outbox.some(({ kind, requestId }) => kind === 'back' && isNew(requestId))) show();
+    for (const action of outbox) if (action.kind === 'back' && isNew(action.requestId)) show(action);
     before.current = outbox;
   });
 }

@@ -1,4 +1,4 @@
-import { poolsInOrder } from '@crop-pool/client';
+import { poolsInOrder, refusedActions } from '@crop-pool/client';
 import { currencyOf, type Currency, type NewPoolTerms } from '@crop-pool/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -44,6 +44,9 @@ export function CreateScreen(): ReactElement {
 
   const create = useAction(async (terms: NewPoolTerms) => {
     const poolId = await farmer.createPool(terms);
+    const refused = refusedActions(farmer.store.getState().outbox);
+    const failedTry = refused.find((action) => action.kind === 'create' && action.poolId === earlierPoolId);
+    if (failedTry) await farmer.dismiss(failedTry.requestId);
     discard();
     guard.release();
     router.replace(`/pool/${poolId}`);

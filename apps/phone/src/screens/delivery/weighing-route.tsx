@@ -1,9 +1,8 @@
-import { mayBeInDelivery } from '@crop-pool/client';
 import type { PoolView } from '@crop-pool/core';
 import { router } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
-import { useServerNow } from '../../hooks';
 import { poolRoute, Unavailable, type PoolProps } from '../../parts/pool/pool-route';
+import { useStanding } from '../../parts/pool/use-standing';
 
 export interface WeighingProps extends PoolProps {
   view: PoolView;
@@ -12,9 +11,9 @@ export interface WeighingProps extends PoolProps {
 /** A route for sellers from delivery on. It also opens on a phone that has had no signal since an earlier stage. */
 export function weighingRoute(Page: ComponentType<WeighingProps>): () => ReactElement {
   return poolRoute(function WeighingRoute({ pool, outbox }) {
-    const nowMs = useServerNow();
+    const { sees } = useStanding(pool);
     const { view } = pool;
-    return view && (view.myShare || mayBeInDelivery(pool, nowMs)) ? (
+    return view && sees.delivery ? (
       <Page pool={pool} outbox={outbox} view={view} />
     ) : (
       <Unavailable pool={pool} title="stages.delivery" notYet="delivery.notOpen" />

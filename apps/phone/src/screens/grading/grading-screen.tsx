@@ -1,10 +1,10 @@
 import { assignedSacks, isWaiting, pendingActions } from '@crop-pool/client';
-import { isBefore } from '@crop-pool/core';
 import { useState } from 'react';
 import { useDraft, useT } from '../../hooks';
 import { SentStamp, Refusals } from '../../parts/outbox/action-status';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute, Unavailable } from '../../parts/pool/pool-route';
+import { useStanding } from '../../parts/pool/use-standing';
 import { Empty, Text } from '../../ui';
 import { SackGrader } from './sack-grader';
 import { SackList } from './sack-list';
@@ -13,6 +13,7 @@ import { SafetyDialog } from './safety-dialog';
 export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
   const t = useT();
   const { id: poolId, view } = pool;
+  const { stage, sees } = useStanding(pool);
   const sacks = assignedSacks(pool, outbox);
   const [reportingId, setReportingId] = useState<string | null>(null);
   // Only the farmer moves on to the next sack. Otherwise news from the pool could put another under their thumb.
@@ -20,9 +21,7 @@ export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
   const shown = sacks.find(({ sackId }) => sackId === shownId) ?? sacks.find(({ toGrade }) => toGrade);
   if (shown && shown.sackId !== shownId) setShownId(shown.sackId);
 
-  const neverBegan =
-    !view || isBefore(view.stage, 'grading') || (view.stage === 'cancelled' && !sacks.length);
-  if (neverBegan || view.myEntry?.status !== 'revealed') {
+  if (!view || !sees.grade) {
     return <Unavailable pool={pool} title="stages.grading" notYet="grading.notOpen" />;
   }
 
@@ -42,7 +41,7 @@ export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
       ) : (
         <PoolPage pool={pool} title={t('stages.grading')} action={<BackToPool poolId={poolId} />}>
           <Refusals outbox={outbox} kinds={['grade', 'report', 'block']} />
-          {view.stage === 'grading' ? (
+          {stage === 'grading' ? (
             <Empty icon="star" title={t('pool.steps.graded.title')} text={t('pool.steps.graded.text')}>
               <SentStamp
                 large
@@ -55,7 +54,7 @@ export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
               {t('grading.closedTitle')}
             </Text>
           )}
-          <SackList sacks={sacks} startsOpen={view.stage !== 'grading'} onReport={setReportingId} />
+          <SackList sacks={sacks} startsOpen={stage !== 'grading'} onReport={setReportingId} />
         </PoolPage>
       )}
       {reporting && <SafetyDialog sack={reporting} outbox={outbox} onClose={() => setReportingId(null)} />}

@@ -1,10 +1,12 @@
-import { isBefore, type PoolView } from '@crop-pool/core';
+import type { PoolState } from '@crop-pool/client';
+import type { PoolView } from '@crop-pool/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarmerState, useT } from '../../hooks';
 import { NotFoundScreen } from '../../parts/not-found-screen';
 import { AwaitingPools } from '../../parts/pool/awaiting-pools';
 import { CopyCodeAndLink, InviteFarmers, SendToBuyer } from '../../parts/pool/share-buttons';
+import { useStanding } from '../../parts/pool/use-standing';
 import { Code, Column, Empty, LinkBanner, Screen, Text } from '../../ui';
 import { QrCode } from './qr-code';
 
@@ -12,7 +14,7 @@ export function InviteScreen(): ReactElement {
   const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { pool, known } = useFarmerState(({ pools, poolsKnown }) => ({ pool: pools[id], known: poolsKnown }));
-  if (pool?.view) return <Invite view={pool.view} />;
+  if (pool?.view) return <Invite pool={pool} view={pool.view} />;
   if (!pool && known) return <NotFoundScreen />;
   return (
     <Screen title={t('invite.title')} subtitle={pool?.terms.crop} banner={<LinkBanner />}>
@@ -25,14 +27,14 @@ export function InviteScreen(): ReactElement {
   );
 }
 
-function Invite({ view }: { view: PoolView }): ReactElement {
+function Invite({ pool, view }: { pool: PoolState; view: PoolView }): ReactElement {
   const t = useT();
-  const joinable = view.stage === 'seal';
-  const forSale = view.buyerUrl !== null && isBefore(view.stage, 'delivery');
+  const { inviteFarmers: joinable, findBuyers: forSale } = useStanding(pool).may;
   return (
     <Screen
       title={t('invite.title')}
       subtitle={view.crop}
+      banner={<LinkBanner pool={pool} />}
       action={
         joinable ? (
           <InviteFarmers view={view} variant="solid" />

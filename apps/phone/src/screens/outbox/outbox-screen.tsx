@@ -1,32 +1,43 @@
-import { isWaiting, refusedActions, waitingActions } from '@crop-pool/client';
+import { refusedActions, waitingActions } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { useAction, useDeviceState, useFarmer, useFarmerState, useT } from '../../hooks';
 import { ShareLogRow } from '../../parts/error-log';
 import { ActionRow, UnreadableRow } from '../../parts/outbox/action-row';
-import { Button, Empty, FieldError, goBack, LinkBanner, List, Screen, space, Text } from '../../ui';
+import {
+  Button,
+  Column,
+  Empty,
+  FieldError,
+  goBack,
+  LinkBanner,
+  List,
+  Screen,
+  Section,
+  space,
+  Text,
+} from '../../ui';
 
 export function OutboxScreen(): ReactElement {
   const t = useT();
   const farmer = useFarmer();
-  const actions = useFarmerState(({ outbox, unreadableActions }) => [
-    ...unreadableActions,
-    ...refusedActions(outbox),
-    ...waitingActions(outbox),
-  ]);
+  const waiting = useFarmerState(({ outbox }) => waitingActions(outbox));
+  const refused = useFarmerState(({ outbox }) => refusedActions(outbox));
+  const unreadable = useFarmerState(({ unreadableActions }) => unreadableActions);
   const offline = useFarmerState(({ link }) => link === 'offline');
   const [tried, setTried] = useState(false);
   const send = useAction(() => farmer.sync().then(() => setTried(true)));
-  const waiting = useFarmerState(({ outbox }) => outbox.some(isWaiting));
   const hasAppError = useDeviceState((state) => state.hasAppError);
-  const empty = actions.length === 0;
+  const hasFailures = refused.length + unreadable.length > 0;
+  const isAnyWaiting = waiting.length > 0;
+  const empty = !isAnyWaiting && !hasFailures;
 
   return (
     <Screen
-      title={t('outbox.title')}
+      title={t(hasFailures && !isAnyWaiting ? 'outbox.unreadable.title' : 'outbox.title')}
       banner={<LinkBanner />}
       scroll={empty}
       action={
-        waiting ? (
+        isAnyWaiting ? (
           <>
             <FieldError error={tried && offline && !send.busy ? t('outbox.stillOffline') : null} />
             <Button icon="refresh" label={t('outbox.tryNow')} busy={send.busy} onPress={send.run} />
@@ -40,14 +51,27 @@ export function OutboxScreen(): ReactElement {
         <Empty icon="synced" title={t('outbox.emptyTitle')} text={t('outbox.emptyText')} />
       ) : (
         <List
-          data={actions}
-          keyExtractor={(action) => ('requestId' in action ? action.requestId : action.id)}
-          renderItem={({ item }) =>
-            'requestId' in item ? <ActionRow action={item} showPool /> : <UnreadableRow action={item} />
+          data={waiting}
+          keyExtractor={({ requestId }) => requestId}
+          renderItem={({ item }) => <ActionRow action={item} showPool />}
+          ListFooterComponent={
+            <>
+              {hasFailures && isAnyWaiting && (
+                <Column style={{ paddingTop: space.xl }}>
+                  <Section title={t('outbox.unreadable.title')} />
+                </Column>
+              )}
+              {unreadable.map((action) => (
+                <UnreadableRow key={action.id} action={action} />
+              ))}
+              {refused.map((action) => (
+                <ActionRow key={action.requestId} action={action} showPool />
+              ))}
+              {hasAppError && <ShareLogRow />}
+            </>
           }
-          ListFooterComponent={hasAppError ? <ShareLogRow /> : null}
           ListHeaderComponent={
-            waiting ? (
+            isAnyWaiting ? (
               <Text color="inkSoft" style={{ paddingVertical: space.lg }}>
                 {t('outbox.intro')}
               </Text>

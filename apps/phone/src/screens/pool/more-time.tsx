@@ -6,14 +6,18 @@ import type { PoolProps } from '../../parts/pool/pool-route';
 import { ProposeDialog } from '../../parts/proposals/propose';
 import { Button, IconButton, Inline, Text } from '../../ui';
 
+export function mayAskForTime({ pool, outbox }: PoolProps, nowMs: number): boolean {
+  const hasAsked = openProposals(pool, outbox, nowMs).some(
+    ({ proposal, mine }) => mine && proposal.kind === 'more_time',
+  );
+  return !hasAsked && mayPropose(pool, { kind: 'more_time', days: 1 }, nowMs);
+}
+
 export function MoreTime({ pool, outbox, view }: PoolProps & { view: PoolView }): ReactElement | null {
   const t = useT();
   const nowMs = useServerNow();
   const [days, setDays] = useState<number | null>(null);
-  const hasAsked = openProposals(pool, outbox, nowMs).some(
-    ({ proposal, mine }) => mine && proposal.kind === 'more_time',
-  );
-  if (hasAsked || !mayPropose(pool, { kind: 'more_time', days: 1 }, nowMs)) return null;
+  if (!mayAskForTime({ pool, outbox }, nowMs)) return null;
 
   const mostDays = Math.min(LIMITS.addedDaysAtOnce, LIMITS.addedDaysPerRound - view.addedDays);
   return (

@@ -3,12 +3,14 @@ import { membersInSale, type MemberView } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useServerNow, useT } from '../../hooks';
+import { nameOf } from '../../parts/pool/names';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute, type PoolProps } from '../../parts/pool/pool-route';
 import { useAfterBacking } from '../../parts/proposals/use-after-backing';
-import { Button, Column, Footnote, List, Notice, Row, Section, space, Text } from '../../ui';
+import { Button, Column, Fold, Footnote, Initial, Inline, List, Notice, Row, space } from '../../ui';
 import { MemberRow } from './member-row';
 
+const SHOWN_FOLDED = 3;
 const SHOWN_ON_POOL = 8;
 
 interface RosterParts {
@@ -54,15 +56,29 @@ function useRoster({ pool, outbox }: PoolProps): RosterParts {
 export function Roster(props: PoolProps): ReactElement {
   const t = useT();
   const { members, rowOf, chooseButton } = useRoster(props);
+  const first = members.slice(0, SHOWN_FOLDED);
+  const names = first.map((member) => nameOf(t, member)).join(' · ');
+  const initials = (
+    <Inline gap="xs">
+      {first.map(({ seat, alias }) => (
+        <Initial key={seat} name={alias} size={28} />
+      ))}
+    </Inline>
+  );
   return (
-    <Section title={t('pool.roster.title')} end={<Text variant="heading">{members.length}</Text>}>
+    <Fold
+      icon="people"
+      label={t('pool.roster.title')}
+      note={members.length > SHOWN_FOLDED ? `${names} · +${members.length - SHOWN_FOLDED}` : names}
+      end={initials}
+    >
       {members.slice(0, SHOWN_ON_POOL).map(rowOf)}
       {members.length > SHOWN_ON_POOL && (
         <Row icon="people" label={t('pool.roster.all')} onPress={() => openPage(props.pool.id, 'farmers')} />
       )}
       <Footnote text={t('pool.roster.note')} />
       {members.length <= SHOWN_ON_POOL && chooseButton}
-    </Section>
+    </Fold>
   );
 }
 

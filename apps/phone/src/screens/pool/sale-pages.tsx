@@ -1,4 +1,4 @@
-import type { PoolState } from '@crop-pool/client';
+import type { PoolState, Standing } from '@crop-pool/client';
 import type { PoolView } from '@crop-pool/core';
 import { useMemo, type ReactElement } from 'react';
 import { useFormat, useT } from '../../hooks';
@@ -6,27 +6,40 @@ import { boardLines } from '../../parts/pool/board';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { openPage } from '../../parts/pool/pool-page';
 import { usePoolNow } from '../../parts/pool/use-pool-now';
-import { Row, Section } from '../../ui';
-import { SellAgain } from './sell-again';
+import { Column, Fold, Row, space } from '../../ui';
+import { GradeMix } from './grade-mix';
+
+interface SalePagesProps {
+  pool: PoolState;
+  view: PoolView;
+  standing: Standing;
+}
 
 /** Links to the pool's pages that have something for this farmer so far. */
-export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): ReactElement {
+export function SalePages({
+  pool,
+  view,
+  standing: { stage, sees, may },
+}: SalePagesProps): ReactElement | false {
   const t = useT();
   const format = useFormat();
   const nowMs = usePoolNow(pool);
   const [top] = useMemo(() => boardLines(pool, nowMs), [pool, nowMs]);
-  const { id, stage, myEntry, lot, myShare } = view;
-  if (!myEntry) return <SellAgain view={view} />;
+  const { id, lot } = view;
   const entry = entryOf(pool);
+  const entryRow = sees.entry && (
+    <Row
+      icon="sack"
+      label={t('pool.myEntry')}
+      value={entry ? t('pool.entrySummary', { kg: format.kg(entry.qtyKg), grade: entry.grade }) : undefined}
+      onPress={() => openPage(id, may.seal ? 'seal' : 'reveal')}
+    />
+  );
+  if (!sees.grade && !sees.bids && !sees.delivery) return entryRow;
   return (
-    <Section title={t('pool.pages')}>
-      <Row
-        icon="sack"
-        label={t('pool.myEntry')}
-        value={entry ? t('pool.entrySummary', { kg: format.kg(entry.qtyKg), grade: entry.grade }) : undefined}
-        onPress={() => openPage(id, stage === 'seal' ? 'seal' : 'reveal')}
-      />
-      {(view.assignedSackIds.length > 0 || view.mySacks.length > 0) && (
+    <Fold icon="sack" label={t('pool.pages')}>
+      {entryRow}
+      {sees.grade && (
         <Row
           icon="star"
           label={t('stages.grading')}
@@ -34,7 +47,7 @@ export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): 
           onPress={() => openPage(id, 'grade')}
         />
       )}
-      {lot && (
+      {sees.bids && (
         <Row
           icon="tag"
           label={t('bids.title')}
@@ -45,13 +58,15 @@ export function SalePages({ pool, view }: { pool: PoolState; view: PoolView }): 
           onPress={() => openPage(id, 'bids')}
         />
       )}
-      {myShare && stage !== 'cancelled' && (
-        <>
-          <Row icon="truck" label={t('stages.delivery')} onPress={() => openPage(id, 'delivery')} />
-          <Row icon="coins" label={t('share.title')} onPress={() => openPage(id, 'share')} />
-        </>
+      {sees.delivery && (
+        <Row icon="truck" label={t('stages.delivery')} onPress={() => openPage(id, 'delivery')} />
       )}
-      <SellAgain view={view} />
-    </Section>
+      {sees.share && <Row icon="coins" label={t('share.title')} onPress={() => openPage(id, 'share')} />}
+      {lot && (
+        <Column style={{ paddingVertical: space.lg }}>
+          <GradeMix lot={lot} />
+        </Column>
+      )}
+    </Fold>
   );
 }

@@ -1,4 +1,4 @@
-import { currentDeadlineMs, NEAR_DEADLINE_MS, stageOf, type PoolState } from '@crop-pool/client';
+import { NEAR_DEADLINE_MS, type Standing } from '@crop-pool/client';
 import { isBefore, OPEN_STAGES } from '@crop-pool/core';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,12 +8,10 @@ import { Column, Countdown, Icon, Inline, makeStyles, STAGE_ICONS, Text } from '
 const STOPS = [...OPEN_STAGES, 'settled'] as const;
 
 /** For the cover: where the sale stands, and how long the stage has left by the server's clock. */
-export function Stepper({ pool }: { pool: PoolState }): ReactElement {
+export function Stepper({ standing: { stage, deadlineMs } }: { standing: Standing }): ReactElement {
   const t = useT();
   const styles = useStyles();
   const nowMs = useServerNow();
-  const stage = stageOf(pool);
-  const deadlineMs = currentDeadlineMs(pool);
   const name = t(`stages.${stage}`);
   const number = STOPS.findIndex((stop) => stop === stage) + 1;
   return (

@@ -1,26 +1,19 @@
-import {
-  currentDeadlineMs,
-  isOwed,
-  nextStep,
-  refusedActions,
-  stageOf,
-  waitingActions,
-  type PoolState,
-} from '@crop-pool/client';
-import { isBefore, isOpenStage, payoutSheet, OPEN_STAGES, type OpenStage } from '@crop-pool/core';
+import { freshnessOf, isOwed, refusedActions, waitingActions, type PoolState } from '@crop-pool/client';
+import { isBefore, isOpenStage, OPEN_STAGES, type OpenStage } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFarmerState, useFormat, useT } from '../../hooks';
-import { usePoolNow } from '../../parts/pool/use-pool-now';
+import { useFarmerState, useFormat, useServerNow, useT } from '../../hooks';
+import { poolDate, stepWords } from '../../parts/pool/steps';
+import { useStanding } from '../../parts/pool/use-standing';
 import {
   Countdown,
+  FRESHNESS_ICONS,
   Icon,
   Inline,
   makeStyles,
   Medallion,
   Pressable,
   space,
-  STAGE_ICONS,
   Stamp,
   Text,
   TEXT_INSIDE,
@@ -39,12 +32,11 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const large = useIsLargeText();
-  const nowMs = usePoolNow(pool);
-  const step = useFarmerState(({ outbox }) => nextStep(pool, outbox, nowMs));
-  const stage = stageOf(pool);
-  const deadlineMs = currentDeadlineMs(pool);
-  const share = step === 'settled' && pool.view ? payoutSheet(pool.view)?.mine : null;
-  const owed = isOwed(step);
+  const standing = useStanding(pool);
+  const { stage, next, deadlineMs } = standing;
+  const { icon, title, text } = stepWords(t, format, pool, standing);
+  const owed = isOwed(next);
+  const hasAmount = next === 'settled';
 
   return (
     <Pressable
@@ -55,21 +47,19 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
       style={({ pressed }) => [styles.row, (pressed || current) && styles.tinted]}
     >
       <View style={styles.head}>
-        {large ? <Icon name={STAGE_ICONS[stage]} /> : <Medallion icon={STAGE_ICONS[stage]} size={60} />}
+        {large ? <Icon name={icon} /> : <Medallion icon={icon} size={60} />}
         <View style={styles.words}>
           <Text variant="heading">{pool.terms.crop}</Text>
           <Text
-            variant={owed || share ? 'strong' : 'body'}
-            color={owed ? 'action' : share ? 'ink' : 'inkSoft'}
+            variant={owed || hasAmount ? 'strong' : 'body'}
+            color={owed ? 'action' : hasAmount ? 'ink' : 'inkSoft'}
           >
-            {share
-              ? t('pools.kept', { amount: format.money(share.toPayMinor, pool.terms) })
-              : t(`pools.steps.${step}`)}
+            {next === 'decide' ? t('pools.decide') : hasAmount ? text : title}
           </Text>
         </View>
         <Icon name="next" size={18} color="inkSoft" />
       </View>
-      {isOpenStage(stage) && <StageTrack stage={stage} />}
+      {deadlineMs !== null && isOpenStage(stage) && <StageTrack stage={stage} />}
       <View>
         {deadlineMs !== null && (
           <Inline style={styles.spread}>
@@ -78,10 +68,12 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
           </Inline>
         )}
         <Inline style={styles.spread}>
-          {deadlineMs === null ? (
-            <Stamp label={t(`stages.${stage}`)} icon={stage === 'cancelled' ? 'cross' : 'check'} />
-          ) : (
+          {deadlineMs !== null ? (
             <Text variant="note">{t('pools.closes', { when: format.dateTime(deadlineMs) })}</Text>
+          ) : (
+            pool.view && (
+              <Text variant="label">{`${t(`stages.${stage}`)} · ${poolDate(format, pool.view)}`}</Text>
+            )
           )}
           <SyncBadge pool={pool} />
         </Inline>
@@ -103,18 +95,30 @@ function StageTrack({ stage }: { stage: OpenStage }): ReactElement {
 
 function SyncBadge({ pool }: { pool: PoolState }): ReactElement {
   const t = useT();
+  const format = useFormat();
+  const nowMs = useServerNow();
   const { waiting, refused, link } = useFarmerState(({ outbox, link }) => ({
     waiting: waitingActions(outbox, pool.id).length,
     refused: refusedActions(outbox, pool.id).length,
     link,
   }));
-  if (refused) return <Stamp kind="refused" label={t('outbox.refusedCount', { count: refused })} />;
-  if (waiting) return <Stamp kind="pencil" label={t('outbox.waitingCount', { count: waiting })} />;
-  const state = link === 'offline' ? 'offline' : link === 'connecting' || !pool.view ? 'refresh' : 'synced';
+  if (refused || waiting) {
+    return (
+      <Inline style={{ flexShrink: 1 }}>
+        {waiting > 0 && <Stamp kind="pencil" label={t('outbox.waitingCount', { count: waiting })} />}
+        {refused > 0 && <Stamp kind="refused" label={t('outbox.refusedCount', { count: refused })} />}
+      </Inline>
+    );
+  }
+  const freshness = freshnessOf(pool, link, nowMs);
   return (
-    <Inline gap="xs">
-      <Icon name={state} size={18} color="inkSoft" />
-      <Text variant="note">{t(`pools.sync.${state}`)}</Text>
+    <Inline gap="xs" style={{ flexShrink: 1, flexWrap: 'nowrap' }}>
+      <Icon name={FRESHNESS_ICONS[freshness]} size={18} color="inkSoft" />
+      <Text variant="note" style={{ flexShrink: 1 }}>
+        {freshness === 'unconfirmed' && pool.checkedAtMs
+          ? t('common.age.unconfirmed', { ago: format.ago(nowMs - pool.checkedAtMs) })
+          : t(`pools.sync.${freshness}`)}
+      </Text>
     </Inline>
   );
 }

@@ -28,11 +28,12 @@ export function useListIsAside(): boolean {
   return useIsTablet() && any;
 }
 
+/** Speaks for the most urgent pool that cannot be read. While a pool is only being checked, its row gives its age. */
 export function PoolsLinkBanner(): ReactElement {
-  const checkedAtMs = useFarmerState(
-    ({ pools }) => poolsInOrder(pools).find(({ view }) => view)?.checkedAtMs,
+  const pool = useFarmerState(({ pools, link }) =>
+    poolsInOrder(pools).find(({ view, lastCheck }) => view && (link === 'offline' || lastCheck === 'failed')),
   );
-  return <LinkBanner checkedAtMs={checkedAtMs} />;
+  return <LinkBanner pool={pool} />;
 }
 
 export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
@@ -115,7 +116,7 @@ function PoolList({ pools, openId, onOpen }: PoolListProps): ReactElement {
       renderItem={({ item }) => <PoolRow pool={item} current={item.id === openId} onOpen={onOpen} />}
       refreshing={refresh.busy}
       onRefresh={refresh.run}
-      ListFooterComponent={RemindersOffer}
+      ListFooterComponent={<RemindersOffer />}
       contentContainerStyle={styles.edgeToEdge}
     />
   );

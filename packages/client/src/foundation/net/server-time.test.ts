@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@crop-pool/core';
 import { Lifetime } from '../runtime/lifetime';
 import { Records } from '../storage/records';
-import { offlinePhone, START_MS } from '../../testing/phone';
+import { offlinePhone } from '../../testing/phone';
+import { START_MS } from '../../testing/samples';
 import { ServerTime } from './server-time';
 
 const SERVER_MS = START_MS - 2 * DAY_MS;

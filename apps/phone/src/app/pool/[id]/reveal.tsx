@@ -1,1 +1,1 @@
-export { RevealScreen as default } from '../../../screens/reveal/reveal-screen';
+export { EntryScreen as default } from '../../../screens/entry/entry-screen';

@@ -1,1 +1,1 @@
-export { SealScreen as default } from '../../../screens/seal/seal-screen';
+export { EntryScreen as default } from '../../../screens/entry/entry-screen';

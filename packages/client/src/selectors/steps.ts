@@ -1,12 +1,11 @@
-import { awaitsConfirmation, isOpenStage, isTakingPart, UNKNOWN, type OpenStage } from '@crop-pool/core';
+import { awaitsConfirmation, isTakingPart, UNKNOWN, type OpenStage } from '@crop-pool/core';
 import type { PoolState } from '../api/state';
-import { pendingActions, refusedActions, type Outbox } from './actions';
+import { isEntering, pendingActions, refusedActions, type Outbox } from './actions';
 import { myVote, votableBids } from './bids';
-import { myWeight, weightDuties } from './delivery';
+import { mayBeInDelivery, myWeight, weightDuties } from './delivery';
 import { ownEntry } from './entries';
 import { sacksToGrade } from './grading';
 import { myMember, stageOf } from './pool';
-import { unansweredProposals } from './proposals';
 
 /** The steps that wait for the farmer. */
 export const OWED_STEPS = [
@@ -23,7 +22,8 @@ export type OwedStep = (typeof OWED_STEPS)[number];
 
 export const STEPS = [
   ...OWED_STEPS,
-  /** The create or join was refused. */
+  /** `not_`: the create or join was refused. */
+  'not_created',
   'not_joined',
   'leaving',
   'withdrawing',
@@ -43,7 +43,9 @@ export const STEPS = [
   'delivered',
   /** The deadline has passed, and the phone has not heard what followed. */
   'closing',
-  /** A member whose entry is not in the sale. `view.myEntry` says why. */
+  /** The phone has had no news for so long that the buyer may have come. */
+  'unheard',
+  /** A member whose entry is not in the sale. */
   'watching',
   'removed',
   /** The step depends on a stage, or on the status of an entry or a bid, that this app does not know. */
@@ -99,26 +101,23 @@ const STEP_IN_STAGE: Record<OpenStage, (pool: PoolState, outbox: Outbox, nowMs: 
 /** An owed step never gives way to `closing`: the phone's estimate may be wrong, or the deadline moved. */
 const IDLE_STEPS: readonly Step[] = ['sealed', 'revealed', 'graded', 'await_bids', 'voted'];
 
-const ENTRY_AT_RISK: readonly Step[] = ['seal_saved', 'restoring', 'opening_not_found', 'reveal_saved'];
-
-/** Where this farmer stands in the sale, going by the server's last view plus the pending actions. */
+/** Goes by the server's last view plus the pending actions. Callers read it from `standingOf`. */
 export function saleStep(pool: PoolState, outbox: Outbox, nowMs: number): SaleStep {
   const stage = stageOf(pool);
   const lastMove = pendingActions(outbox, pool.id, 'create', 'join', 'leave').at(-1);
   if (lastMove?.kind === 'leave') return 'leaving';
-  if (stage === UNKNOWN || pool.view?.myEntry?.status === UNKNOWN) return 'update_app';
+  const refusal = !pool.view && !lastMove && refusedActions(outbox, pool.id).find(isEntering);
+  if (refusal) return refusal.kind === 'create' ? 'not_created' : 'not_joined';
   if (myMember(pool)?.removed) return 'removed';
-  if (!isOpenStage(stage)) return stage;
-  if (!pool.view && !lastMove && refusedActions(outbox, pool.id).length) return 'not_joined';
+  if (stage === 'cancelled') return stage;
+  if (stage === UNKNOWN || pool.view?.myEntry?.status === UNKNOWN) return 'update_app';
   if (!isTakingPart(stage, pool.view?.myEntry?.status ?? null)) return 'watching';
-  if (stage !== 'seal' && !ownEntry(pool, outbox)) return 'withdrawing';
+  if (stage === 'settled') return stage;
+  // Once a bid is accepted a withdrawal can only be refused, and the crop is still wanted at the scale.
+  if (stage !== 'seal' && stage !== 'delivery' && !ownEntry(pool, outbox)) return 'withdrawing';
   const step = STEP_IN_STAGE[stage](pool, outbox, nowMs);
-  return IDLE_STEPS.includes(step) && nowMs >= pool.terms.deadlinesMs[stage] ? 'closing' : step;
-}
-
-/** The `saleStep`, or a proposal if the sale needs nothing of the farmer just now. */
-export function nextStep(pool: PoolState, outbox: Outbox, nowMs: number): Step {
-  const step = saleStep(pool, outbox, nowMs);
-  const isFree = !isOwed(step) && !ENTRY_AT_RISK.includes(step);
-  return isFree && unansweredProposals(pool, outbox, nowMs).length > 0 ? 'decide' : step;
+  const { deadlinesMs } = pool.terms;
+  if (nowMs < deadlinesMs[stage]) return step;
+  if (nowMs >= deadlinesMs.grading && mayBeInDelivery(pool, nowMs)) return 'unheard';
+  return IDLE_STEPS.includes(step) ? 'closing' : step;
 }

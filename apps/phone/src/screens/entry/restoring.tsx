@@ -6,10 +6,11 @@ import { PoolPage } from '../../parts/pool/pool-page';
 import { Button, Field, Notice, Progress, useKgField } from '../../ui';
 
 /** The entry was sealed on another phone, and this one is searching for its weight. */
-export function Restoring({ pool, searchedKg }: { pool: PoolState; searchedKg: number }): ReactElement {
+export function Restoring({ pool }: { pool: PoolState }): ReactElement {
   const t = useT();
   const format = useFormat();
   const farmer = useFarmer();
+  const searchedKg = pool.opening?.status === 'searching' ? pool.opening.searchedKg : 0;
   const qtyKg = useKgField('guessKg');
   const [wrongKg, setWrongKg] = useState<number>();
   const guess = useAction(async () => {

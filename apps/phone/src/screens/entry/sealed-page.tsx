@@ -1,4 +1,4 @@
-import { entryActions, stageOf, type OwnEntry } from '@crop-pool/client';
+import { entryActions } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAction, useFarmer, useFormat, useT } from '../../hooks';
@@ -8,23 +8,23 @@ import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import type { PoolProps } from '../../parts/pool/pool-route';
+import { StepHeadline } from '../../parts/pool/step-headline';
+import { useStanding } from '../../parts/pool/use-standing';
 import { RemindMe } from '../../parts/reminders-switch';
 import { Column, Fold, Headline, Notice, Row, Stamp, Toggle } from '../../ui';
 
 interface SealedPageProps extends PoolProps {
-  entry: OwnEntry;
   onChange(): void;
 }
 
-export function SealedPage({ pool, outbox, entry, onChange }: SealedPageProps): ReactElement {
+export function SealedPage({ pool, outbox, onChange }: SealedPageProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const figures = entryOf(pool);
   const summary = figures
     ? t('pool.entrySummary', { kg: format.kg(figures.qtyKg), grade: figures.grade })
     : undefined;
-  const unsent = entry.waiting ? 'seal_saved' : 'photo_awaited';
-  const canChange = stageOf(pool) === 'seal';
+  const isSealed = useStanding(pool).step === 'sealed';
   return (
     <PoolPage
       pool={pool}
@@ -32,7 +32,7 @@ export function SealedPage({ pool, outbox, entry, onChange }: SealedPageProps): 
       subtitle={undefined}
       action={<BackToPool poolId={pool.id} />}
     >
-      {entry.photoStored ? (
+      {isSealed ? (
         <Column gap="sm">
           <Headline
             icon="lock"
@@ -42,26 +42,17 @@ export function SealedPage({ pool, outbox, entry, onChange }: SealedPageProps): 
           <Stamp large label={t('pool.stamps.sealed')} />
         </Column>
       ) : (
-        <Headline icon="send" title={t(`pool.steps.${unsent}.title`)} text={t(`pool.steps.${unsent}.text`)} />
+        <StepHeadline pool={pool} />
       )}
       <UnreceivedActions outbox={entryActions(outbox)} />
-      <OpeningNotice pool={pool} outbox={outbox} />
-      <Notice text={canChange ? null : t('seal.ended')} />
+      <OpeningNotice pool={pool} />
       <View>
         <RemindMe />
-        {canChange ? (
-          <Fold
-            icon="pencil"
-            label={t('seal.changeOrWithdraw')}
-            note={entry.photoStored ? undefined : summary}
-          >
-            <Row icon="scale" label={t('seal.change')} onPress={onChange} />
-            <AutoRevealSwitch pool={pool} />
-            <WithdrawEntry pool={pool} outbox={outbox} />
-          </Fold>
-        ) : (
-          <WithdrawEntry pool={pool} outbox={outbox} />
-        )}
+        <Fold icon="pencil" label={t('seal.changeOrWithdraw')} note={isSealed ? undefined : summary}>
+          <Row icon="scale" label={t('seal.change')} onPress={onChange} />
+          <AutoRevealSwitch pool={pool} />
+          <WithdrawEntry pool={pool} />
+        </Fold>
       </View>
     </PoolPage>
   );

@@ -1,23 +1,7 @@
-import { isWaiting, type SaleStep } from '@crop-pool/client';
 import { isAgreed, type MemberView, type PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
-import type { PoolProps } from '../../parts/pool/pool-route';
-import { Column, Headline, Progress, Stamp } from '../../ui';
-import { STEP_LOOKS, stepText } from './steps';
-
-/** What to do now, in a picture and one sentence. */
-export function StepNow({ pool: { view }, outbox, step }: PoolProps & { step: SaleStep }): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const { icon, stamp } = STEP_LOOKS[step];
-  return (
-    <Column gap="sm">
-      <Headline icon={icon} title={t(`pool.steps.${step}.title`)} text={stepText(t, format, step, view)} />
-      {stamp && !outbox.some(isWaiting) && <Stamp large label={t(`pool.stamps.${stamp}`)} />}
-    </Column>
-  );
-}
+import { useT } from '../../hooks';
+import { Progress } from '../../ui';
 
 /** How far the whole group has come in this stage. */
 export function GroupProgress({

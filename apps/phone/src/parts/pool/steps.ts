@@ -1,5 +1,5 @@
-import type { SaleStep } from '@crop-pool/client';
-import { CANCEL_REASONS, payoutSheet, UNKNOWN, type PoolView } from '@crop-pool/core';
+import type { PoolState, SaleStep, Standing } from '@crop-pool/client';
+import { CANCEL_REASONS, type PoolView } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
 import type { Format } from '../../i18n';
 import type { Catalogue } from '../../locales';
@@ -25,7 +25,7 @@ export const STEP_LOOKS: Record<SaleStep, StepLook> = {
   revealed: { icon: 'unlock', stamp: 'revealed' },
   grade: { icon: 'star', page: 'grade' },
   graded: { icon: 'star', stamp: 'graded' },
-  await_bids: { icon: 'tag', page: 'bids' },
+  await_bids: { icon: 'tag' },
   vote: { icon: 'vote', page: 'bids' },
   voted: { icon: 'vote', stamp: 'voted', page: 'bids' },
   record: { icon: 'truck', page: 'delivery' },
@@ -34,25 +34,36 @@ export const STEP_LOOKS: Record<SaleStep, StepLook> = {
   await_confirmation: { icon: 'people', stamp: 'recorded', page: 'delivery' },
   delivered: { icon: 'scale', stamp: 'confirmed', page: 'share' },
   closing: { icon: 'clock' },
+  unheard: { icon: 'offline' },
   watching: { icon: 'eye' },
   removed: { icon: 'leave' },
   settled: { icon: 'coins', stamp: 'settled', page: 'share' },
   cancelled: { icon: 'block' },
   update_app: { icon: 'warning' },
+  not_created: { icon: 'calendar' },
   not_joined: { icon: 'cross' },
   leaving: { icon: 'leave' },
   withdrawing: { icon: 'leave' },
 };
 
-export function stepText(t: TFunction, format: Format, step: SaleStep, view: PoolView | null): string {
-  const reason = CANCEL_REASONS.find((known) => known === view?.cancelReason);
-  if (step === 'cancelled' && reason) return t(`pool.cancelled.${reason}`);
-  if (step === 'watching' && view?.myEntry?.withdrawnReason === 'by_owner') return t('pool.withdrewEntry');
-  const status = view?.myEntry?.status;
-  if (step === 'watching' && status && status !== 'sealed' && status !== UNKNOWN)
-    return t(`reveal.status.${status}`);
-  const sheet = view && payoutSheet(view);
-  return t(`pool.steps.${step}.text`, {
-    amount: sheet ? format.money(sheet.mine.toPayMinor, view) : '',
-  });
+/** A step is worded the same on every screen that names it. */
+export function stepWords(
+  t: TFunction,
+  format: Format,
+  { view, terms }: PoolState,
+  { step, noEntryReason, toPayMinor }: Standing,
+): { icon: IconName; title: string; text: string } {
+  function text(): string {
+    const cancelReason = CANCEL_REASONS.find((known) => known === view?.cancelReason);
+    if (step === 'cancelled' && cancelReason) return t(`pool.cancelled.${cancelReason}`);
+    if (step === 'watching' && noEntryReason) return t(`pool.noEntry.${noEntryReason}`);
+    if (toPayMinor !== null) return t('pools.kept', { amount: format.money(toPayMinor, terms) });
+    return t(`pool.steps.${step}.text`);
+  }
+  return { icon: STEP_LOOKS[step].icon, title: t(`pool.steps.${step}.title`), text: text() };
+}
+
+/** Tells one sale of a crop from another: the day it ended, or else the day it began. */
+export function poolDate(format: Format, { endedAtMs, createdAtMs }: PoolView): string {
+  return format.date(endedAtMs ?? createdAtMs);
 }

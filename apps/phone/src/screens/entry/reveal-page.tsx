@@ -1,0 +1,53 @@
+import { entryActions } from '@crop-pool/client';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAction, useFarmer, useT } from '../../hooks';
+import { OpeningNotice } from '../../parts/entry/opening-notice';
+import { WithdrawEntry } from '../../parts/entry/withdraw-entry';
+import { UnreceivedActions } from '../../parts/outbox/action-status';
+import { entryOf, EntryRows } from '../../parts/pool/entry-rows';
+import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
+import type { PoolProps } from '../../parts/pool/pool-route';
+import { StepHeadline } from '../../parts/pool/step-headline';
+import { useStanding } from '../../parts/pool/use-standing';
+import { RemindMe } from '../../parts/reminders-switch';
+import { Button, Headline, Notice, Stamp } from '../../ui';
+
+/** The entry once it can no longer be changed: its reveal, and what became of it. */
+export function RevealPage({ pool, outbox }: PoolProps): ReactElement {
+  const t = useT();
+  const farmer = useFarmer();
+  const reveal = useAction(() => farmer.reveal(pool.id));
+  const { step, entry, noEntryReason, sees, may } = useStanding(pool);
+  const action =
+    step === 'reveal' ? (
+      <Button icon="unlock" label={t('reveal.action')} busy={reveal.busy} onPress={reveal.run} />
+    ) : (
+      <BackToPool poolId={pool.id} />
+    );
+  return (
+    <PoolPage pool={pool} title={t('pool.myEntry')} action={action}>
+      {entry?.isRevealed ? (
+        <>
+          <Headline icon="unlock" title={t('pool.steps.revealed.title')} text={t('reveal.verified')} />
+          <Stamp large label={t('pool.stamps.revealed')} />
+        </>
+      ) : step === 'reveal' ? (
+        <Headline icon="unlock" title={t('pool.steps.reveal.title')} text={t('reveal.ready')} />
+      ) : (
+        <>
+          <StepHeadline pool={pool} />
+          <OpeningNotice pool={pool} />
+        </>
+      )}
+      {noEntryReason === 'rejected' && <Stamp large kind="refused" label={t('pool.stamps.rejected')} />}
+      <Notice tone="danger" text={reveal.error} />
+      <UnreceivedActions outbox={entryActions(outbox)} />
+      <View>
+        {sees.entry && <EntryRows entry={entryOf(pool)} bagKg={pool.terms.bagKg} />}
+        {may.withdraw && <RemindMe />}
+        <WithdrawEntry pool={pool} />
+      </View>
+    </PoolPage>
+  );
+}

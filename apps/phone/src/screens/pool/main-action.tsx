@@ -1,0 +1,50 @@
+import { isOwed } from '@crop-pool/client';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useServerNow, useT } from '../../hooks';
+import { openInvite, openPage } from '../../parts/pool/pool-page';
+import type { StandingProps } from '../../parts/pool/pool-route';
+import { SendToBuyer } from '../../parts/pool/share-buttons';
+import { STEP_LOOKS } from '../../parts/pool/steps';
+import { isOffered, ProposeButton } from '../../parts/proposals/propose';
+import { WebPageButton } from '../../parts/web-pages';
+import { Button } from '../../ui';
+
+export const NEW_ROUND = { kind: 'new_round' } as const;
+
+/** The pinned button. It is falsy while the farmer has only to wait, so that the screen leaves out its bar. */
+export function useMainAction({ pool, outbox, standing: { step, may } }: StandingProps): ReactNode {
+  const t = useT();
+  const nowMs = useServerNow();
+  const { id, view } = pool;
+
+  function stepButton(): ReactNode {
+    const { icon, page } = STEP_LOOKS[step];
+    if (page) return <Button icon={icon} label={t(`pool.go.${page}`)} onPress={() => openPage(id, page)} />;
+    if (step === 'update_app') return <WebPageButton page="home" />;
+    if (step === 'not_created')
+      return (
+        <Button
+          icon="plus"
+          label={t('pool.makeAgain')}
+          onPress={() => router.replace(`/create?like=${id}`)}
+        />
+      );
+    if (step === 'sealed')
+      return <Button icon="qr" label={t('invite.farmers')} onPress={() => openInvite(id)} />;
+    if (step === 'await_bids' && view) return <SendToBuyer view={view} variant="solid" />;
+    if (step === 'cancelled' && isOffered({ pool, outbox }, NEW_ROUND, nowMs))
+      return <ProposeButton pool={pool} outbox={outbox} proposal={NEW_ROUND} variant="solid" />;
+    return null;
+  }
+
+  if (isOwed(step) || !may.weighUnheard) return stepButton();
+  return (
+    <Button
+      variant={step === 'unheard' ? 'solid' : 'outline'}
+      icon="scale"
+      label={t('delivery.mine.record')}
+      onPress={() => openPage(id, 'delivery')}
+    />
+  );
+}

@@ -1,0 +1,120 @@
+import { bidOfLostVote, majorityHolder, NEAR_DEADLINE_MS, openProposals } from '@crop-pool/client';
+import { recentDecision, refusedActions, type OpenProposal, type Outbox } from '@crop-pool/client';
+import { DAY_MS, proposalKey, UNKNOWN } from '@crop-pool/core';
+import { useState, type ReactElement } from 'react';
+import { useFormat, useT } from '../../hooks';
+import { ActionRow } from '../../parts/outbox/action-row';
+import { GraceNotice } from '../../parts/pool/grace-notice';
+import { LostVote } from '../../parts/pool/lost-vote';
+import type { StandingProps } from '../../parts/pool/pool-route';
+import { usePoolNow } from '../../parts/pool/use-pool-now';
+import { MajorityHolder } from '../../parts/proposals/majority-holder';
+import { ProposalCard } from '../../parts/proposals/proposal-card';
+import { AgreedNotice } from '../../parts/proposals/proposals';
+import { isOffered, ProposeButton } from '../../parts/proposals/propose';
+import { useAfterBacking } from '../../parts/proposals/use-after-backing';
+import { Column, Fold, Notice, space } from '../../ui';
+import { NEW_ROUND } from './main-action';
+import { mayAskForTime, MoreTime } from './more-time';
+
+/** Long enough to be seen by a farmer who has a signal only on market day. */
+const DOWNTIME_IS_NEWS_MS = 7 * DAY_MS;
+
+/** All that the page has to say besides the step. What needs the farmer comes before what only informs them. */
+export function useNotices({ pool, outbox, standing }: StandingProps): ReactElement[] {
+  const t = useT();
+  const format = useFormat();
+  const nowMs = usePoolNow(pool);
+  const { view } = pool;
+  const { step, deadlineMs, isOut, isStopped, may } = standing;
+  const props = { pool, outbox };
+  const proposals = openProposals(pool, outbox, nowMs);
+  // Noted once, so that a card does not move away under the finger that agrees to it.
+  const [answeredKeys] = useState(() => proposals.filter(({ mine }) => mine).map(keyOf));
+
+  const refusals = refusedActions(outbox).map((action) => (
+    <ActionRow key={action.requestId} action={action} />
+  ));
+  if (isOut) return refusals;
+  if (!view) return [...refusals, <Notice key="unread" text={t('pool.unread')} />];
+
+  const isAnswered = (open: OpenProposal): boolean => answeredKeys.includes(keyOf(open));
+  const card = (open: OpenProposal): ReactElement => (
+    <ProposalCard key={keyOf(open)} pool={pool} view={view} open={open} />
+  );
+  const { entriesToOpen, graceEndsAtMs, downtimeDeadlineMs } = view;
+  const isRunning = !isStopped && deadlineMs !== null;
+  const decided = recentDecision(view, nowMs);
+  const holder = may.findBuyers && majorityHolder(view);
+  const isTimeShort = isRunning && nowMs < deadlineMs && deadlineMs - nowMs < NEAR_DEADLINE_MS;
+
+  return [
+    ...proposals.filter((open) => !isAnswered(open)).map(card),
+    isRunning && bidOfLostVote(pool, outbox, nowMs) && <LostVote key="lostVote" {...props} />,
+    ...refusals,
+    isRunning && entriesToOpen && entriesToOpen.seats.length > 0 && (
+      // Cheap phones stop apps in the background, so a neighbour's entry may depend on this farmer coming back.
+      <Notice
+        key="revealFor"
+        icon="people"
+        text={t('reveal.forNeighbour', { when: format.dateTime(entriesToOpen.fromMs) })}
+      />
+    ),
+    ...proposals.filter(isAnswered).map(card),
+    isRunning && graceEndsAtMs !== null && (
+      <Column key="overdue" gap="sm">
+        <GraceNotice view={view} />
+        <ProposeButton {...props} proposal={NEW_ROUND} />
+      </Column>
+    ),
+    decided && <AgreedNotice key="agreed" pool={pool} view={view} proposal={decided} />,
+    holder && isOffered(props, { kind: 'remove', seat: holder.seat }, nowMs) && (
+      <MajorityHolder key="majority" {...props} />
+    ),
+    isRunning && downtimeDeadlineMs !== null && nowMs <= downtimeDeadlineMs + DOWNTIME_IS_NEWS_MS && (
+      <Notice key="downtime" icon="clock" text={t('pool.downtime')} />
+    ),
+    isTimeShort && mayAskForTime(props, nowMs) && <MoreTime key="moreTime" {...props} view={view} />,
+    step !== 'update_app' && view.proposals.some(({ proposal }) => proposal.kind === UNKNOWN) && (
+      <Notice key="unknown" tone="caution" text={t('proposals.unknown')} />
+    ),
+  ].flatMap((notice) => notice || []);
+}
+
+function keyOf({ proposal }: Pick<OpenProposal, 'proposal'>): string {
+  return proposalKey(proposal);
+}
+
+/** Shows the first notice, and folds the others. */
+export function NoticeStack({
+  notices,
+  outbox,
+}: {
+  notices: ReactElement[];
+  outbox: Outbox;
+}): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  const [first, ...others] = notices;
+  const [unfoldedFor, setUnfoldedFor] = useState<string>();
+  useAfterBacking(outbox, ({ requestId, input }) => {
+    if (others.some(({ key }) => key === keyOf(input))) setUnfoldedFor(requestId);
+  });
+  if (!first) return null;
+  return (
+    <Column gap="xs" aria-live="polite">
+      {first}
+      {others.length > 0 && (
+        <Fold
+          key={unfoldedFor}
+          startsOpen={unfoldedFor !== undefined}
+          icon="bell"
+          label={t('pool.moreNews')}
+          figure={format.count(others.length)}
+        >
+          <Column style={{ paddingTop: space.md }}>{others}</Column>
+        </Fold>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,76 @@
+import { hasEnded, isOwed } from '@crop-pool/client';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useServerNow, useT } from '../../hooks';
+import { openInvite, openPage } from '../../parts/pool/pool-page';
+import type { StandingProps } from '../../parts/pool/pool-route';
+import { CopyCodeAndLink } from '../../parts/pool/share-buttons';
+import { TermRows } from '../../parts/pool/terms';
+import { isOffered, ProposeButton } from '../../parts/proposals/propose';
+import { CodeText, Column, Fold, Inline, Row, space } from '../../ui';
+import { LeavePool } from './leave-pool';
+import { NEW_ROUND } from './main-action';
+import { mayAskForTime, MoreTime } from './more-time';
+import { Roster } from './roster';
+import { SalePages } from './sale-pages';
+
+/** The rest of the pool's page, a row for each subject. */
+export function PoolDetails(props: StandingProps): ReactElement | null {
+  const t = useT();
+  const nowMs = useServerNow();
+  const { pool, outbox, standing } = props;
+  const { id, view, terms } = pool;
+  const { step, isOut, may } = standing;
+  if (isOut && step !== 'watching') return null;
+
+  const termsFold = (
+    <Fold icon="file" label={t('terms.title')}>
+      <TermRows terms={terms} />
+    </Fold>
+  );
+  if (!view) return termsFold;
+
+  // A cancelled pool offers another buyer as its main button.
+  const offersNewRound = step !== 'cancelled' && isOffered(props, NEW_ROUND, nowMs);
+  return (
+    <>
+      {may.inviteFarmers && (
+        <Inline style={{ flexWrap: 'nowrap' }}>
+          <View style={{ flex: 1 }}>
+            <Row
+              icon="qr"
+              label={t('join.code')}
+              end={<CodeText code={view.code} />}
+              onPress={() => openInvite(id)}
+            />
+          </View>
+          <CopyCodeAndLink view={view} iconOnly />
+        </Inline>
+      )}
+      {may.weighUnheard && isOwed(step) && (
+        <Row icon="scale" label={t('delivery.mine.record')} onPress={() => openPage(id, 'delivery')} />
+      )}
+      {hasEnded(view) && (
+        <Row
+          icon="plus"
+          label={t('create.sellAgain')}
+          note={t('create.sellAgainNote')}
+          onPress={() => router.navigate(`/create?like=${id}`)}
+        />
+      )}
+      <SalePages pool={pool} view={view} standing={standing} />
+      <Roster pool={pool} outbox={outbox} />
+      {termsFold}
+      {(mayAskForTime(props, nowMs) || offersNewRound || may.leave) && (
+        <Fold icon="flag" label={t('pool.trouble')}>
+          <Column gap="sm" style={{ paddingTop: space.md }}>
+            <MoreTime pool={pool} outbox={outbox} view={view} />
+            {offersNewRound && <ProposeButton pool={pool} outbox={outbox} proposal={NEW_ROUND} />}
+            {may.leave && <LeavePool poolId={id} />}
+          </Column>
+        </Fold>
+      )}
+    </>
+  );
+}
