@@ -1,10 +1,11 @@
 import { expect, test } from '../support/browser';
-import { backBy, NEW_ROUND, removal } from '../support/decisions';
+import { backBy, moreTime, NEW_ROUND, removal } from '../support/decisions';
 import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { atPool } from '../support/screens/at-pool';
+import { unlock } from '../support/screens/identity';
 import { shown } from '../support/screens/in-pool';
-import { button, title } from '../support/screens/words';
+import { button, row, title } from '../support/screens/words';
 import { sellBy } from '../seasons/sell';
 
 test('with no signal, a farmer proposes to remove the stranger who holds most of the lot', async ({
@@ -63,4 +64,24 @@ test('a cancelled pool looks for another buyer, and a farmer agrees to a payout 
   await expect(correction).toContainText(/You would keep.*7,000\.00.*10,000\.00/);
   await correction.getByRole('button', { name: 'I agree' }).click();
   await expect(page.getByRole('main')).toContainText(/You keep KES.10,000\.00/);
+});
+
+test('of two proposals one shows at a time, and "Not now" folds each away for good', async ({
+  openPhone,
+  server,
+}) => {
+  const sale = await saleAt(server, 'bidding', { kgs: [100, 100, 100, 100] });
+  await backBy(sale, [2], moreTime(2));
+  await backBy(sale, [2], removal(3));
+  const { page } = await openPhone(atPool(sale));
+  await expect(row(page, 'More news')).toContainText('1');
+  await row(page, 'Not now').click();
+  await row(page, 'Not now').click();
+  await expect(page.getByRole('group')).toHaveCount(0);
+
+  await page.goto('/');
+  await unlock(page);
+  await row(page, 'Waiting for bids').click();
+  await row(page, 'More news').click();
+  await expect(row(page, 'I agree')).toHaveCount(2);
 });

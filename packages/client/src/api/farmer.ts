@@ -6,6 +6,7 @@ import type {
   Invitation,
   PhotoSize,
   NewPoolTerms,
+  Proposal,
 } from '@crop-pool/core';
 import type * as z from 'zod';
 import type { FarmerState, ReadonlyStore } from './state';
@@ -111,6 +112,8 @@ export interface Farmer {
    * owner's view.
    */
   confirmWithPin(pin: string, input: CommandInput<'confirm'> & { round: number }): Promise<void>;
+  /** Stops asking the farmer about a proposal. They can still back it, and the pool is told nothing. */
+  skipProposal(poolId: string, proposal: Proposal): Promise<void>;
   /** Drops a refused action by its `requestId`, or an unreadable one by its `id`. */
   dismiss(id: string): Promise<void>;
 

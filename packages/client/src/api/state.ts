@@ -72,6 +72,8 @@ export interface PoolState {
   /** How the latest try to bring the view up to date ended. `none` until one has ended since launch. */
   lastCheck: 'none' | 'succeeded' | 'failed';
   opening: OpeningState | null;
+  /** The `skipKey` of each proposal to which the farmer has said "Not now". Only this phone knows. */
+  skippedProposals: readonly string[];
 }
 
 export interface FarmerState {

@@ -99,6 +99,10 @@ export function createFarmer(session: Session, host: FarmerHost): Farmer {
         checkPin(pin);
         confirmInRound(session, round, input);
       },
+      skipProposal(poolId, proposal) {
+        session.cache.skipProposal(poolId, proposal);
+        session.publish();
+      },
       dismiss: (id) => dismiss(outbox, id),
 
       photo: (poolId, sackId, size) => session.photos.uri(poolId, sackId, size),

@@ -41,7 +41,16 @@ function poolStates(
     const old = before[id];
     const opening = reuse(old?.opening, openings.stateOf(id));
     const lastCheck = lastCheckOf(sources, link, id);
-    pools[id] = reuse(old, { id, terms: reuse(old?.terms, terms), view, checkedAtMs, lastCheck, opening });
+    const skippedProposals = reuse(old?.skippedProposals, cache.pools.get(id)?.skippedProposals ?? []);
+    pools[id] = reuse(old, {
+      id,
+      terms: reuse(old?.terms, terms),
+      view,
+      checkedAtMs,
+      lastCheck,
+      skippedProposals,
+      opening,
+    });
   };
   for (const [id, terms] of Object.entries(outbox.record.terms)) add(id, terms, null, null);
   for (const [id, { view, checkedAtMs }] of cache.pools) add(id, termsOf(view), view, checkedAtMs);

@@ -25,14 +25,21 @@ export interface OpenProposal {
   hasSay: boolean;
   /** The pool has not received this farmer's latest choice. */
   waiting: boolean;
+  /** The farmer has said "Not now", and has not backed it since. */
+  skipped: boolean;
 }
 
-type Count = Omit<OpenProposal, 'headsNeeded' | 'hasSay'>;
+type Count = Omit<OpenProposal, 'headsNeeded' | 'hasSay' | 'skipped'>;
 
 /** The input of `back`. A pool whose stage is unknown has no open proposal, so it is never asked for one. */
 export function backingInput(view: PoolView, proposal: Proposal, backed = true): CommandInput<'back'> {
   const { id: poolId, round, stage, extensionCount, payoutCount } = view;
   return { poolId, proposal, backed, seen: { round, stage: stage as Stage, extensionCount, payoutCount } };
+}
+
+/** The same figures in a later round or stage are a new proposal. */
+export function skipKey(view: PoolView, proposal: Proposal): string {
+  return `${proposalState(view, proposal)} ${proposalKey(proposal)}`;
 }
 
 function hasSay(view: PoolView, proposal: Proposal): boolean {
@@ -58,7 +65,11 @@ function withQueued(counts: Count[], { proposal, backed }: CommandInput<'back'>,
 }
 
 /** The pool's proposals as they will stand once this farmer's queued choices have arrived. */
-export function openProposals({ view }: PoolState, outbox: Outbox, nowMs: number): OpenProposal[] {
+export function openProposals(
+  { view, skippedProposals }: PoolState,
+  outbox: Outbox,
+  nowMs: number,
+): OpenProposal[] {
   if (!view || !headsOf(view).some(({ seat }) => seat === view.mySeat)) return [];
   let counts = view.proposals.flatMap(({ proposal, ...count }): Count[] =>
     proposal.kind === UNKNOWN ? [] : [{ proposal, ...count, waiting: false }],
@@ -74,14 +85,17 @@ export function openProposals({ view }: PoolState, outbox: Outbox, nowMs: number
       ...count,
       headsNeeded: headsNeeded(view, count.proposal),
       hasSay: hasSay(view, count.proposal),
+      skipped: !count.mine && skippedProposals.includes(skipKey(view, count.proposal)),
     }));
 }
 
-/** Others' proposals on questions that this farmer has not answered. */
+/** Others' proposals on questions that this farmer has neither answered nor skipped. */
 export function unansweredProposals(pool: PoolState, outbox: Outbox, nowMs: number): OpenProposal[] {
   const open = openProposals(pool, outbox, nowMs);
   const answered = open.filter(({ mine }) => mine).map(({ proposal }) => questionOf(proposal));
-  return open.filter(({ proposal, hasSay }) => hasSay && !answered.includes(questionOf(proposal)));
+  return open.filter(
+    ({ proposal, hasSay, skipped }) => hasSay && !skipped && !answered.includes(questionOf(proposal)),
+  );
 }
 
 /** The last proposal that was agreed, for as long as it is news. */

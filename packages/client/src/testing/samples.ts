@@ -112,6 +112,7 @@ export function pool(changes: Partial<PoolView> | null, opening: PoolState['open
     view: seen,
     checkedAtMs: START_MS,
     lastCheck: 'succeeded',
+    skippedProposals: [],
     opening,
   };
 }

@@ -1,7 +1,7 @@
 import type { OpenProposal, PoolState } from '@crop-pool/client';
 import { decisionRule, type PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useAction, useFarmer, useFormat, useT } from '../../hooks';
 import { Button, Column, Icon, Inline, makeStyles, Notice, Progress, space, Text } from '../../ui';
 import { SentStamp } from '../outbox/action-status';
 import { Meaning } from './meaning';
@@ -14,13 +14,15 @@ interface ProposalCardProps {
   open: OpenProposal;
 }
 
-/** What is proposed, what it means for this farmer, how many agree, and one button. */
+/** What is proposed, what it means for this farmer, how many agree, and the farmer's answer. */
 export function ProposalCard({ pool, view, open }: ProposalCardProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const styles = useStyles();
   const back = usePropose(pool);
   const { proposal, heads, headsNeeded, mine, waiting } = open;
+  const farmer = useFarmer();
+  const skip = useAction(() => farmer.skipProposal(pool.id, proposal));
   const { title, ...meaning } = proposalWords({ t, format, pool, view }, proposal);
   const lacksKg = heads >= headsNeeded && !waiting && decisionRule(proposal).needsKg;
   const label = t(mine ? 'proposals.takeBack' : 'proposals.agree');
@@ -40,16 +42,27 @@ export function ProposalCard({ pool, view, open }: ProposalCardProps): ReactElem
       )}
       {(mine || waiting) && <SentStamp waiting={waiting} label={t('proposals.youAgree')} />}
       {open.hasSay && (
-        <Button
-          variant={mine ? 'text' : 'outline'}
-          icon={mine ? undefined : 'check'}
-          label={label}
-          spokenLabel={`${label}: ${title}`}
-          busy={back.busy}
-          onPress={() => back.run(proposal, !mine)}
-        />
+        <Inline>
+          <Button
+            style={styles.agree}
+            variant={mine ? 'text' : 'outline'}
+            icon={mine ? undefined : 'check'}
+            label={label}
+            spokenLabel={`${label}: ${title}`}
+            busy={back.busy}
+            onPress={() => back.run(proposal, !mine)}
+          />
+          {!mine && !open.skipped && (
+            <Button
+              variant="text"
+              label={t('proposals.notNow')}
+              spokenLabel={`${t('proposals.notNow')}: ${title}`}
+              onPress={() => skip.run()}
+            />
+          )}
+        </Inline>
       )}
-      <Notice tone="danger" text={back.error} />
+      <Notice tone="danger" text={back.error ?? skip.error} />
     </Column>
   );
 }
@@ -65,4 +78,5 @@ const useStyles = makeStyles((colors) => ({
   },
   head: { flexWrap: 'nowrap' },
   title: { flex: 1 },
+  agree: { flexGrow: 1 },
 }));

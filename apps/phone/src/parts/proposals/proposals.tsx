@@ -1,4 +1,4 @@
-import { openProposals, recentDecision, type PoolState } from '@crop-pool/client';
+import { openProposals, recentDecision, type OpenProposal, type PoolState } from '@crop-pool/client';
 import { proposalKey, UNKNOWN, type PoolView, type Proposal, type ProposalKind } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useFormat, useServerNow, useT } from '../../hooks';
@@ -39,17 +39,20 @@ export function Proposals({
   const decided = recentDecision(view, nowMs);
   const agreed = decided && isShown(decided);
   const hasUnknown = view.proposals.some(({ proposal }) => proposal.kind === UNKNOWN);
-  const cards = openProposals(pool, outbox, nowMs)
-    .filter(({ proposal }) => isShown(proposal))
-    .map((open) => <ProposalCard key={proposalKey(open.proposal)} pool={pool} view={view} open={open} />);
-  if (!agreed && !hasUnknown && cards.length === 0) return null;
+  const open = openProposals(pool, outbox, nowMs).filter(({ proposal }) => isShown(proposal));
+  if (!agreed && !hasUnknown && open.length === 0) return null;
+  const first = open.filter(({ skipped }) => !skipped).slice(0, CARDS_SHOWN);
+  const folded = open.filter((each) => !first.includes(each));
+  const card = (each: OpenProposal): ReactElement => (
+    <ProposalCard key={proposalKey(each.proposal)} pool={pool} view={view} open={each} />
+  );
   return (
     <Column aria-live="polite">
       {agreed && <AgreedNotice pool={pool} view={view} proposal={decided} />}
-      {cards.slice(0, CARDS_SHOWN)}
-      {cards.length > CARDS_SHOWN && (
-        <Fold label={t('proposals.others')} figure={format.count(cards.length - CARDS_SHOWN)}>
-          <Column style={{ paddingTop: space.md }}>{cards.slice(CARDS_SHOWN)}</Column>
+      {first.map(card)}
+      {folded.length > 0 && (
+        <Fold label={t('proposals.others')} figure={format.count(folded.length)}>
+          <Column style={{ paddingTop: space.md }}>{folded.map(card)}</Column>
         </Fold>
       )}
       {hasUnknown && <Notice tone="caution" text={t('proposals.unknown')} />}

@@ -1,5 +1,5 @@
 import { bidOfLostVote, majorityHolder, NEAR_DEADLINE_MS, openProposals } from '@crop-pool/client';
-import { recentDecision, refusedActions, type OpenProposal, type Outbox } from '@crop-pool/client';
+import { recentDecision, refusedActions, type OpenProposal } from '@crop-pool/client';
 import { DAY_MS, proposalKey, UNKNOWN } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { useFormat, useT } from '../../hooks';
@@ -12,16 +12,22 @@ import { MajorityHolder } from '../../parts/proposals/majority-holder';
 import { ProposalCard } from '../../parts/proposals/proposal-card';
 import { AgreedNotice } from '../../parts/proposals/proposals';
 import { isOffered, ProposeButton } from '../../parts/proposals/propose';
-import { useAfterBacking } from '../../parts/proposals/use-after-backing';
-import { Column, Fold, Notice, space } from '../../ui';
+import { Column, Notice } from '../../ui';
 import { NEW_ROUND } from './main-action';
 import { mayAskForTime, MoreTime } from './more-time';
 
 /** Long enough to be seen by a farmer who has a signal only on market day. */
 const DOWNTIME_IS_NEWS_MS = 7 * DAY_MS;
 
+export interface Notices {
+  /** In order of precedence. */
+  pressing: ReactElement[];
+  /** The proposals to which the farmer has said "Not now". */
+  skipped: ReactElement[];
+}
+
 /** All that the page has to say besides the step. What needs the farmer comes before what only informs them. */
-export function useNotices({ pool, outbox, standing }: StandingProps): ReactElement[] {
+export function useNotices({ pool, outbox, standing }: StandingProps): Notices {
   const t = useT();
   const format = useFormat();
   const nowMs = usePoolNow(pool);
@@ -35,10 +41,10 @@ export function useNotices({ pool, outbox, standing }: StandingProps): ReactElem
   const refusals = refusedActions(outbox).map((action) => (
     <ActionRow key={action.requestId} action={action} />
   ));
-  if (isOut) return refusals;
-  if (!view) return [...refusals, <Notice key="unread" text={t('pool.unread')} />];
+  if (isOut) return { pressing: refusals, skipped: [] };
+  if (!view) return { pressing: [...refusals, <Notice key="unread" text={t('pool.unread')} />], skipped: [] };
 
-  const isAnswered = (open: OpenProposal): boolean => answeredKeys.includes(keyOf(open));
+  const isAnswered = (open: OpenProposal): boolean => !open.skipped && answeredKeys.includes(keyOf(open));
   const card = (open: OpenProposal): ReactElement => (
     <ProposalCard key={keyOf(open)} pool={pool} view={view} open={open} />
   );
@@ -48,8 +54,8 @@ export function useNotices({ pool, outbox, standing }: StandingProps): ReactElem
   const holder = may.findBuyers && majorityHolder(view);
   const isTimeShort = isRunning && nowMs < deadlineMs && deadlineMs - nowMs < NEAR_DEADLINE_MS;
 
-  return [
-    ...proposals.filter((open) => !isAnswered(open)).map(card),
+  const pressing = [
+    ...proposals.filter((open) => !open.skipped && !isAnswered(open)).map(card),
     isRunning && bidOfLostVote(pool, outbox, nowMs) && <LostVote key="lostVote" {...props} />,
     ...refusals,
     isRunning && entriesToOpen && entriesToOpen.seats.length > 0 && (
@@ -79,42 +85,9 @@ export function useNotices({ pool, outbox, standing }: StandingProps): ReactElem
       <Notice key="unknown" tone="caution" text={t('proposals.unknown')} />
     ),
   ].flatMap((notice) => notice || []);
+  return { pressing, skipped: proposals.filter(({ skipped }) => skipped).map(card) };
 }
 
 function keyOf({ proposal }: Pick<OpenProposal, 'proposal'>): string {
   return proposalKey(proposal);
-}
-
-/** Shows the first notice, and folds the others. */
-export function NoticeStack({
-  notices,
-  outbox,
-}: {
-  notices: ReactElement[];
-  outbox: Outbox;
-}): ReactElement | null {
-  const t = useT();
-  const format = useFormat();
-  const [first, ...others] = notices;
-  const [unfoldedFor, setUnfoldedFor] = useState<string>();
-  useAfterBacking(outbox, ({ requestId, input }) => {
-    if (others.some(({ key }) => key === keyOf(input))) setUnfoldedFor(requestId);
-  });
-  if (!first) return null;
-  return (
-    <Column gap="xs" aria-live="polite">
-      {first}
-      {others.length > 0 && (
-        <Fold
-          key={unfoldedFor}
-          startsOpen={unfoldedFor !== undefined}
-          icon="bell"
-          label={t('pool.moreNews')}
-          figure={format.count(others.length)}
-        >
-          <Column style={{ paddingTop: space.md }}>{others}</Column>
-        </Fold>
-      )}
-    </Column>
-  );
 }

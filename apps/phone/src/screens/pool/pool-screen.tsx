@@ -14,7 +14,8 @@ import { useAfterBacking } from '../../parts/proposals/use-after-backing';
 import { IconButton, Stamp } from '../../ui';
 import { GroupProgress } from './group-progress';
 import { useMainAction } from './main-action';
-import { NoticeStack, useNotices } from './notices';
+import { NoticeStack } from './notice-stack';
+import { useNotices } from './notices';
 import { PoolDetails } from './pool-details';
 import { Stepper } from './stepper';
 
@@ -29,7 +30,8 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
   const notices = useNotices(props);
   const action = useMainAction(props);
   const waiting = waitingActions(outbox);
-  const stamp = notices.length + waiting.length === 0 && !standing.entry?.opens && STEP_LOOKS[step].stamp;
+  const stamp =
+    notices.pressing.length + waiting.length === 0 && !standing.entry?.opens && STEP_LOOKS[step].stamp;
 
   // A proposal can be made far down the page, and its card is at the top.
   const scrollRef = useRef<ScrollView>(null);
@@ -53,7 +55,7 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       {stamp && <Stamp large label={t(`pool.stamps.${stamp}`)} />}
       {waiting.map(({ requestId, upload }) => upload && <UploadProgress key={requestId} upload={upload} />)}
       {step !== 'reveal' && <OpeningNotice pool={pool} />}
-      <NoticeStack notices={notices} outbox={outbox} />
+      <NoticeStack {...notices} outbox={outbox} />
       {view && !isStopped && <GroupProgress view={view} />}
       <View>
         <WaitingRow outbox={outbox} />

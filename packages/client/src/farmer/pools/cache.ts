@@ -10,6 +10,7 @@ import {
   type PoolTerms,
   type PoolUpdate,
   type PoolView,
+  type Proposal,
   type Witness,
 } from '@crop-pool/core';
 import * as z from 'zod';
@@ -17,6 +18,7 @@ import type { Unsubscribe } from '../../api/ports';
 import type { Lifetime } from '../../foundation/runtime/lifetime';
 import { defineRecord, type RecordDefinition, type Records } from '../../foundation/storage/records';
 import { hasEnded, isUnderstood } from '../../selectors/pool';
+import { skipKey } from '../../selectors/proposals';
 
 const poolRecord = z.object({
   view: poolView,
@@ -24,6 +26,7 @@ const poolRecord = z.object({
   checkedAtMs: z.number(),
   /** The app that last read the view in full. */
   appVersion: z.string().nullable().default(null),
+  skippedProposals: z.array(z.string()).optional(),
 });
 type PoolRecord = z.output<typeof poolRecord>;
 
@@ -36,6 +39,7 @@ export const witnessRecordOf = (poolId: string): RecordDefinition<Witness> =>
 /** A view with more rows is not written out again for every vote. */
 const MANY_ROWS = 100;
 const SAVE_LARGE_AFTER_MS = 10 * SECOND_MS;
+const MAX_SKIPPED_PROPOSALS = 100;
 const SAVE_AGE_AFTER_MS = 5 * MINUTE_MS;
 
 /** The last view of each pool, and its witness record: what "Check this pool" remembers of earlier views. */
@@ -92,7 +96,7 @@ export class PoolCache {
 
     this.addToWitness(view, agreed);
     const appVersion = held && !update.base ? held.appVersion : this.lifetime.ports.appVersion;
-    this.pools.set(view.id, { view, answeredAtMs: serverMs, checkedAtMs: serverMs, appVersion });
+    this.pools.set(view.id, { ...held, view, answeredAtMs: serverMs, checkedAtMs: serverMs, appVersion });
     this.checkedIds.add(view.id);
     if (update.base || view.members.length + view.bids.length <= MANY_ROWS) this.save(view.id);
     else this.saveWithin(view.id, SAVE_LARGE_AFTER_MS);
@@ -105,6 +109,14 @@ export class PoolCache {
     this.pools.set(poolId, { ...held, checkedAtMs });
     this.checkedIds.add(poolId);
     this.saveWithin(poolId, SAVE_AGE_AFTER_MS);
+  }
+
+  skipProposal(poolId: string, proposal: Proposal): void {
+    const held = this.pools.get(poolId);
+    if (!held) return;
+    const keys = [...(held.skippedProposals ?? []), skipKey(held.view, proposal)];
+    this.pools.set(poolId, { ...held, skippedProposals: keys.slice(-MAX_SKIPPED_PROPOSALS) });
+    this.save(poolId);
   }
 
   /** Also removes every other record whose key ends in `:poolId`. */
