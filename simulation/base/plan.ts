@@ -57,6 +57,8 @@ export interface Plan {
   /** If set, the last farmer is a stranger who seals a huge entry, and the others try to remove them from this stage on. */
   strangerNoticedIn: OpenStage | null;
   hasNoSignalAtScale: boolean;
+  /** Absent farmers weigh their crop before a bid is accepted. */
+  weighsEarly: boolean;
   hasFloodOfBids: boolean;
   /** How many payouts the group agrees, one after another, and from which stage on. */
   payouts: { count: number; fromStage: 'delivery' | 'settled' };
@@ -95,6 +97,7 @@ export function drawPlan(random: SeededRandom): Plan {
       ? { days: 14, count: 5 }
       : { days: random.pick([1, random.int(1, 14)]), count: 1 }),
   };
+  const hasNoSignalAtScale = random.chance(0.2);
   return {
     farmerCount,
     pricePerKgMinor,
@@ -106,7 +109,8 @@ export function drawPlan(random: SeededRandom): Plan {
     roundsWanted: random.weighted(ROUNDS_WANTED),
     moreTime: random.chance(0.2) ? moreTime : null,
     strangerNoticedIn: farmerCount > 2 && random.chance(0.1) ? random.pick(OPEN_STAGES) : null,
-    hasNoSignalAtScale: random.chance(0.2),
+    hasNoSignalAtScale,
+    weighsEarly: !hasNoSignalAtScale && random.chance(0.3),
     hasFloodOfBids,
     payouts: {
       count: random.pick([0, 0, 0, 0, 0, 0, 1, 1, 2]),

@@ -77,8 +77,10 @@ function reconnect(world: World, phone: Phone, user: Person): Promise<void> {
   const { server, checker } = world;
   return phone.useOnSoundLink(async () => {
     const { running } = server;
+    // A weight cannot be sent before a bid is accepted.
+    const isTaken = !!checker.model?.acceptedBid();
     await phone.catchUp();
-    if (running && running === server.running) checker.weighings.noticeReconnected(phone.name);
+    if (isTaken && running && running === server.running) checker.weighings.noticeReconnected(phone.name);
     if (user.random.chance(0.3)) await useApp(world, user, phone);
   });
 }

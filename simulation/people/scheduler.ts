@@ -64,7 +64,8 @@ export class Scheduler {
       this.isFloodDue = false;
       return floodBoard(world);
     }
-    if (stage === 'delivery' && this.weighedRound < round && missedStep(world) !== 'the buyer never comes') {
+    const isWeighingTime = stage === 'delivery' || (stage === 'grading' && world.plan.weighsEarly);
+    if (isWeighingTime && this.weighedRound < round && missedStep(world) !== 'the buyer never comes') {
       this.weighedRound = round;
       const weighing = weighWithNoSignal(world, this.people);
       this.weighings.push(weighing);

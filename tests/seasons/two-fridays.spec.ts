@@ -1,7 +1,8 @@
-import { mayBeInDelivery } from '@crop-pool/client';
+import { mayBeInDelivery, weightCommands } from '@crop-pool/client';
 import { DAY_MS, OWNER_FIRST_MS } from '@crop-pool/core';
 import { deadlinesFrom } from '../../dev/kit';
 import { expect, test } from '../client/phones';
+import { backBy, moreTime } from '../support/decisions';
 
 test('a farmer who has a signal on two Fridays only is paid for her 720 kg', async ({
   phoneAt,
@@ -57,4 +58,27 @@ test('a farmer who has a signal on two Fridays only is paid for her 720 kg', asy
   expect(absent.pool(poolId).view).toMatchObject({ stage: 'settled', myShare: { keptMinor: 3_465_000n } });
   for (const farmer of others) expect((await farmer.view(poolId)).myShare!.keptMinor).toBe(1_845_000n);
   expect((await absent.farmer.checkPool(poolId)).ok).toBe(true);
+});
+
+test('weights that are saved before the sale stay on the phone, and count once delivery begins', async ({
+  phoneAt,
+  server,
+}) => {
+  const sale = await phoneAt('bidding', { kgs: [100, 200, 300] });
+  const { phone, poolId, others } = sale;
+  phone.link.sever();
+  await backBy(sale, [2, 3], moreTime(7));
+  await server.jumpTo(sale.terms.deadlinesMs.bidding + DAY_MS);
+
+  const { record, confirm } = weightCommands(phone.pool(poolId).view!);
+  await phone.farmer.queue(record, { poolId, deliveredKg: 100 });
+  await phone.farmer.queue(confirm, { poolId, seat: 2, deliveredKg: 200, typed: true });
+  phone.link.mend();
+  await phone.device.sync();
+  expect(phone.state().outbox.map(({ status }) => status)).toEqual(['waiting', 'waiting']);
+
+  const { bidId } = await sale.bid();
+  for (const farmer of others) await farmer.do('vote', { poolId, bidId });
+  await phone.device.sync();
+  expect((await sale.view()).members).toMatchObject([{ recordedKg: 100 }, { vouchedKg: 200 }, {}]);
 });

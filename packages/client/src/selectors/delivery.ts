@@ -46,7 +46,7 @@ export function weightCommands({ stage, graceEndsAtMs }: PoolView): {
   record: 'delivery' | 'lateWeight';
   confirm: 'confirm' | 'lateConfirm';
 } {
-  if (stage !== 'delivery') return { record: 'lateWeight', confirm: 'lateConfirm' };
+  if (isBefore('delivery', stage)) return { record: 'lateWeight', confirm: 'lateConfirm' };
   return { record: graceEndsAtMs === null ? 'delivery' : 'lateWeight', confirm: 'confirm' };
 }
 
