@@ -32,7 +32,8 @@ async function checkFarmer(world: World, model: PoolModel, person: Person, phone
   );
   if (unfinished.length) throw new Breach('ending', `${where}, ${unfinished.join(', ')} is stuck`);
   const step = app.step(poolId);
-  if (step && step !== 'not_joined' && step !== 'decide')
+  const isWatching = step === 'watching' && member?.status !== 'revealed';
+  if (member && step !== 'decide' && !isWatching)
     requireSame('ending', step, member?.isRemoved ? 'removed' : model.facts.stage, `${where}, the step`);
 
   const view = viewIn(state);

@@ -10,11 +10,11 @@ import type { SeededRandom, Range, Weighted } from '../../dev/kit';
 
 /** Most real pools are a handful of neighbours. */
 const FARMER_COUNTS: Weighted<Range> = [
-  [720, [2, 5]],
-  [220, [6, 10]],
-  [43, [11, 20]],
-  [14, [21, 39]],
-  [3, [40, 40]],
+  [820, [2, 5]],
+  [155, [6, 10]],
+  [20, [11, 20]],
+  [4, [21, 39]],
+  [1, [40, 40]],
 ];
 /** The longer ones outlast a session token. */
 const STAGE_LENGTHS_MS: Weighted<Range> = [
@@ -72,7 +72,7 @@ export interface Plan {
 export function drawPlan(random: SeededRandom): Plan {
   const farmerCount = random.within(FARMER_COUNTS);
   const pricePerKgMinor = random.pick([1, 40, 4500, 9200, 250_000, 10 ** 12]);
-  const hasFloodOfBids = farmerCount <= 5 && random.chance(0.01);
+  const hasFloodOfBids = farmerCount <= 5 && random.chance(0.005);
   // One address needs three hours to fill a board.
   const lengthsMs = OPEN_STAGES.map(
     (stage) =>

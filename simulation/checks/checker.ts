@@ -19,6 +19,8 @@ export class Checker {
   /** Null, like `stored`, until the pool is created. It applies a deadline when the server does, a little late. */
   model: PoolModel | null = null;
   stored: StoredPool | null = null;
+  /** Each weight that has counted at some time, as "<seat> <kg>". */
+  readonly everConfirmed = new Set<string>();
   readonly answers: Answers;
   readonly views: ServerViews;
   readonly secrecy: Secrecy;
@@ -148,6 +150,7 @@ export class Checker {
       'a new join code',
     );
     this.checkShares(model, stored);
+    for (const { seat, confirmedKg } of model.sellers()) this.everConfirmed.add(`${seat} ${confirmedKg}`);
     log.count('database compared with the model');
   }
 

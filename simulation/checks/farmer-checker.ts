@@ -64,6 +64,11 @@ export class FarmerChecker {
     for (const [requestId, action] of gone) {
       const question = questionOf(action);
       const newChoice = question && added.find((other) => questionOf(other) === question);
+      if (
+        action.status === 'refused' &&
+        (added.some(({ kind }) => kind === action.kind) || this.isSo(action))
+      )
+        continue;
       if (newChoice) answers.changedTo.set(requestId, newChoice.requestId);
       if (newChoice && action.status === 'waiting') {
         this.abandoned.add(requestId);
@@ -78,6 +83,19 @@ export class FarmerChecker {
         continue;
       this.fail(action, 'left the outbox, neither applied nor dismissed');
     }
+  }
+
+  /** Whether what a refused action asked for has come about in another way. */
+  private isSo({ kind, input }: QueuedAction): boolean {
+    const { model, everConfirmed } = this.context.checker;
+    const me = model?.member(this.farmerId);
+    if (!model || !me) return true;
+    // The phone goes by its last view, and the pool may have moved on since.
+    if ('deliveredKg' in input)
+      return everConfirmed.has(`${'seat' in input ? input.seat : me.seat} ${input.deliveredKg}`);
+    if (kind === 'vote')
+      return model.facts.bids.some(({ id, status }) => id === input.bidId && status === 'accepted');
+    return kind === 'join' || (kind === 'setAutoReveal' && me.status !== 'sealed');
   }
 
   /** An action about an entry has nothing left to do once that entry has gone, or another phone has done it. */

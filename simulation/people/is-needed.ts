@@ -47,7 +47,7 @@ export function isNeeded(world: World, person: Person): boolean {
   const { model } = world.checker;
   const me = person.member;
   if (!model || me?.isRemoved) return false;
-  if (!me) return model.facts.stage === 'seal';
+  if (!me) return model.facts.stage === 'seal' && model.heads().length > 0;
   const isAskedToBack = wantedProposals(world, person).some(
     (wanted) =>
       headsWithSay(model, wanted).includes(me) &&

@@ -45,7 +45,7 @@ export const proposeAlone: Move = (situation) => {
     { kind: 'remove', seat },
     { kind: 'new_round' },
     drawPayout(random, view.myShare?.bidMinor ?? 1000n, view.transportMinor),
-    { kind: 'correction', seat, deliveredKg: recordedKg ?? 100 },
+    ...(view.sale ? [{ kind: 'correction', seat, deliveredKg: recordedKg ?? 100 } as const] : []),
   ]);
   return (
     (mayPropose(pool, proposal, farmer.serverNowMs()) || random.chance(0.25)) &&

@@ -75,6 +75,19 @@ test('deletion wipes this phone, and another phone learns of it without undoing 
   expect(await server.rows('select from accounts')).toHaveLength(farmers.length - 1);
 });
 
+test('a phone whose farmer was deleted elsewhere stops trying to sign in', async ({ phoneAt }) => {
+  const { phone, farmers } = await phoneAt('grading');
+  await farmers[0]!.do('erase', {});
+  phone.foreground.set(false);
+  await phone.farmer.sync();
+  const signInCount = phone.requests(/nonce/).length;
+
+  phone.clock.advance(DAY_MS);
+  // A retry that the clock had started would reach the link before this is answered.
+  await farmers[1]!.read('pools', {});
+  expect([phone.state().link, phone.requests(/nonce/).length]).toEqual(['erased', signInCount]);
+});
+
 for (const then of ['itself', 'asking again', 'a restart']) {
   test(`a deletion whose answer was lost is finished by ${then}, and says so`, async ({
     openPhone,

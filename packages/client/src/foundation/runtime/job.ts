@@ -71,7 +71,8 @@ export class Job {
     this.lifetime.report(this.activity, error);
     if (this.rerun === 'always') return this.start();
     this.mustWait = codeOf(error) !== 'offline';
-    if (this.appErrors >= MAX_APP_ERRORS) return;
+    // Waiting does not bring back a farmer whose data was deleted from another phone, and each try costs data.
+    if (this.appErrors >= MAX_APP_ERRORS || codeOf(error) === 'unknown_farmer') return;
     const [byte = 0] = this.lifetime.ports.randomBytes(1);
     const askedMs = error instanceof TemporaryFailure ? Math.min(error.retryAfterMs, MAX_BACKOFF_MS) : 0;
     const waitMs = Math.max(askedMs, backoffMs(++this.failures, byte / 255));
