@@ -1,8 +1,10 @@
+import { standingOf } from '@crop-pool/client';
 import { MINUTE_MS, queryRequest } from '@crop-pool/core';
 import type { HeadlessPhone } from '../dev/kit';
 import { Breach, requireSame, show } from './checks/breach';
 import { viewIn } from './checks/farmer-checker';
 import { checkShown } from './checks/views';
+import { amountsToPay } from './model/money';
 import type { PoolModel } from './model/pool-model';
 import { phonesOf, type Person } from './people/person';
 import type { Phone } from './world/phone';
@@ -45,7 +47,16 @@ async function checkFarmer(world: World, model: PoolModel, person: Person, phone
   if (view && member) checkShown(where, view, model, member);
   log.count('farmers checked on a phone at the end');
 
-  if (model.facts.stage !== 'settled' || member?.status !== 'revealed' || person.hasTampered) return;
+  const pool = app.pool(poolId);
+  const toPayMinor = amountsToPay(model).find(({ seat }) => seat === member?.seat)?.toPayMinor;
+  if (!pool || toPayMinor === undefined) return;
+  requireSame(
+    'money',
+    standingOf(pool, state.outbox, timeline.nowMs).toPayMinor,
+    toPayMinor,
+    `${where}, their own amount`,
+  );
+  if (person.hasTampered) return;
   const failed = (await app.farmer.checkPool(poolId)).checks.filter(({ outcome }) => outcome === 'failed');
   if (failed.length) throw new Breach('ending', `${where}, "Check this pool" finds ${show(failed)}`);
   log.count('"Check this pool" passed');

@@ -34,7 +34,7 @@ async function simulate({
     if (breach) {
       const replay = `npm run simulate -- --seed ${seed} --only ${pool}`;
       breaches.push(`\nBreach in pool ${pool} (fingerprint ${fingerprint}):\n${breach}\nReplay: ${replay}`);
-      console.log(`Pool ${pool} has a breach`);
+      console.log(`Pool ${pool}: ${breach}`);
     }
     if (performance.now() - shownAtMs < PROGRESS_EVERY_MS && results.length < poolCount) return;
     shownAtMs = performance.now();

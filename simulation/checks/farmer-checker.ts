@@ -48,11 +48,15 @@ export class FarmerChecker {
   private checkOutbox(actions: QueuedAction[]): void {
     const { checker, log } = this.context;
     const { answers } = checker;
-    const gone = new Map(this.actions.map((action) => [action.requestId, action]));
+    const before = this.actions;
+    const gone = new Map(before.map((action) => [action.requestId, action]));
     const added = actions.filter(({ requestId }) => !gone.delete(requestId));
     this.actions = actions;
     checker.weighings.noticeOutbox(this.phoneName, this.farmerId, actions);
-    added.forEach(() => log.count('actions followed on phones'));
+    for (const action of added) {
+      log.count('actions followed on phones');
+      this.noticeChangedChoices(before, action);
+    }
     for (const action of actions) {
       const { requestId, status } = action;
       if (status === 'refused') answers.shownRefused.add(requestId);
@@ -62,26 +66,25 @@ export class FarmerChecker {
         this.fail(action, 'is shown as received, and was not applied');
     }
     for (const [requestId, action] of gone) {
-      const question = questionOf(action);
-      const newChoice = question && added.find((other) => questionOf(other) === question);
-      if (
-        action.status === 'refused' &&
-        (added.some(({ kind }) => kind === action.kind) || this.isSo(action))
-      )
-        continue;
-      if (newChoice) answers.changedTo.set(requestId, newChoice.requestId);
-      if (newChoice && action.status === 'waiting') {
-        this.abandoned.add(requestId);
-        log.count('changed a choice that was still queued', this.phoneName);
-      }
-      if (
-        newChoice ||
-        answers.isApplied(requestId) ||
-        this.dismissed.has(requestId) ||
-        this.isNeedless(action)
-      )
-        continue;
-      this.fail(action, 'left the outbox, neither applied nor dismissed');
+      const isDone =
+        answers.isApplied(requestId) || answers.changedTo.has(requestId) || this.dismissed.has(requestId);
+      const isTriedAgain = added.some(({ kind }) => kind === action.kind);
+      const isOldRefusal = action.status === 'refused' && (isTriedAgain || this.isSo(action));
+      if (!isDone && !isOldRefusal && !this.isNeedless(action))
+        this.fail(action, 'left the outbox, neither applied nor dismissed');
+    }
+  }
+
+  private noticeChangedChoices(before: QueuedAction[], choice: QueuedAction): void {
+    const { checker, log } = this.context;
+    const question = questionOf(choice);
+    for (const { requestId, status } of before.filter(
+      (other) => question && questionOf(other) === question,
+    )) {
+      checker.answers.changedTo.set(requestId, choice.requestId);
+      if (status !== 'waiting') continue;
+      this.abandoned.add(requestId);
+      log.count('changed a choice that was still queued', this.phoneName);
     }
   }
 

@@ -2,7 +2,7 @@ import type { HttpRequest } from '@crop-pool/client';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@crop-pool/core';
 import { replyOf, type Range, type SeededRandom, type Transport, type Weighted } from '../../dev/kit';
 import type { NodeHttp } from '../../dev/node/http';
-import { commandAt } from '../checks/commands';
+import { commandAt, sessionOf } from '../checks/commands';
 import type { CountedEvent } from '../base/event-log';
 import type { RawReply } from '../base/server';
 import { restartServer } from './outages';
@@ -32,6 +32,9 @@ const DELAYS_MS: Weighted<Range> = [
 ];
 const PORTAL_PAGE: RawReply = { status: 200, headers: {}, bytes: Buffer.from('<h1>Top up your data</h1>') };
 
+/** Farmers who share a phone read the same addresses, and even a careless cache tells their answers apart. */
+const cacheKey = (request: HttpRequest): string => `${sessionOf(request)?.farmerId} ${request.url}`;
+
 /** One phone's or buyer's connection to the server. A request still arrives if its sender is killed. */
 export class Link {
   /** How many causes keep the signal away just now. */
@@ -39,7 +42,7 @@ export class Link {
   /** While true, there is a signal and no fault. */
   isSound = false;
   readonly random: SeededRandom;
-  /** By address, as a careless proxy would keep them. */
+  /** By `cacheKey`, as a careless cache would keep them. */
   private readonly oldReplies = new Map<string, RawReply>();
 
   constructor(
@@ -87,10 +90,12 @@ export class Link {
     return replyOf(reply.status, reply.headers, reply.bytes);
   };
 
-  private faultFor({ url, headers }: HttpRequest, body: Uint8Array | undefined): Fault | null {
+  private faultFor(request: HttpRequest, body: Uint8Array | undefined): Fault | null {
+    const { url, headers } = request;
     const { checker, timeline } = this.world;
     if (body && 'tus-resumable' in headers) return this.drawFault(FAULTS.upload);
-    if (!commandAt(url)) return this.drawFault(this.oldReplies.has(url) ? FAULTS.read : ANY_REQUEST);
+    if (!commandAt(url))
+      return this.drawFault(this.oldReplies.has(cacheKey(request)) ? FAULTS.read : ANY_REQUEST);
     // Held for longer, a command would be overtaken by its own retry.
     const leftMs = (checker.model?.closesAtMs() ?? Infinity) - timeline.nowMs;
     const isLastMinute = leftMs > 0 && leftMs < 30 * SECOND_MS;
@@ -115,7 +120,7 @@ export class Link {
 
     if (fault === 'request dropped') return lose();
     if (fault === 'captive portal') return bringBack(PORTAL_PAGE);
-    if (fault === 'old reply repeated') return bringBack(this.oldReplies.get(request.url) as RawReply);
+    if (fault === 'old reply repeated') return bringBack(this.oldReplies.get(cacheKey(request)) as RawReply);
     if (fault === 'request duplicated later') {
       timeline.after(
         random.within(DELAYS_MS),
@@ -128,7 +133,7 @@ export class Link {
       const arrived = fault === 'upload cut' ? body?.subarray(0, random.int(0, body.length - 1)) : body;
       const copies = fault === 'request raced by its twin' ? 2 : 1;
       const reply = random.pick(await checker.deliver(this.name, request, arrived, copies));
-      if (request.method === 'GET' && reply.status === 200) this.oldReplies.set(request.url, reply);
+      if (request.method === 'GET' && reply.status === 200) this.oldReplies.set(cacheKey(request), reply);
       if (fault === 'reply dropped' || fault === 'upload cut' || !this.hasSignal) lose();
       else bringBack(reply);
       // The retry then meets a server that knows of the first try only from its database.
