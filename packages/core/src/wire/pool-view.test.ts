@@ -32,6 +32,11 @@ test('lists without changes keep their identity', () => {
   expect(next?.bids).toBe(held.bids);
 });
 
+test('an optional field that an update leaves out is cleared', () => {
+  const flagged = { ...held, awaitsMyResend: true, myCopySeats: [2] };
+  expect(applyPoolUpdate(flagged, noChanges)).toEqual({ ...held, version: 2 });
+});
+
 test('changes with nothing to apply them to give no view', () => {
   expect(applyPoolUpdate(undefined, noChanges)).toBeNull();
 });

@@ -79,5 +79,7 @@ export function applyPoolUpdate(
     ? mergeRows(held.members, changes.members, (row) => row.seat)
     : held.members;
   const bids = changes.bids.length ? mergeRows(held.bids, changes.bids, (row) => row.id) : held.bids;
-  return { ...held, ...changes, members, bids };
+  // Only the base is kept: an optional field that the update leaves out is no longer set.
+  const heldBase = Object.entries(held).filter(([field]) => field in poolBase.shape);
+  return { ...(Object.fromEntries(heldBase) as z.output<typeof poolBase>), ...changes, members, bids };
 }

@@ -103,7 +103,6 @@ export const payoutView = z.object({
     }),
   ),
 });
-export type PayoutView = z.output<typeof payoutView>;
 
 export const SHARES = {
   commands: {
