@@ -1,5 +1,5 @@
 import type { Farmer } from '@crop-pool/client';
-import { HOUR_MS } from '@crop-pool/core';
+import { DAY_MS, HOUR_MS } from '@crop-pool/core';
 import { expect, PIN, test, type Phone } from './phones';
 
 /** Restores a farmer on the phone, who becomes its current one. */
@@ -119,4 +119,15 @@ test("one farmer's deletion leaves the other's pools and photos", async ({ phone
   expect(await phone.files.list()).toEqual(before);
   await phone.settle();
   expect(phone.step(poolId)).toBe('grade');
+});
+
+test('a locked farmer hears that a pool which had ended has a new round', async ({ phoneAt }) => {
+  const { phone, poolId, others } = await phoneAt('settled');
+  const locked = phone.farmer;
+  await (await phone.createIdentity('Farmer 9')).settle();
+  for (const farmer of others) await farmer.back(poolId, { kind: 'new_round' });
+  phone.foreground.set(false);
+  phone.clock.advance(DAY_MS);
+  await phone.device.sync();
+  expect(viewOf(locked, poolId).stage).toBe('bidding');
 });
