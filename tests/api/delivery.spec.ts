@@ -1,3 +1,4 @@
+import { backingInput } from '@crop-pool/client';
 import { DAY_MS } from '@crop-pool/core';
 import { saleAt, type Sale } from '../support/sale';
 import { expect, test } from '../support/server';
@@ -129,4 +130,40 @@ test('a member who is not in the sale learns nothing of a disputed weight', asyn
   await record(sale, 1, 90);
   await confirm(sale, 2, 1, 80);
   expect(await farmers[2]!.view(poolId)).toEqual(before);
+});
+
+test('a late weight or confirmation does not bring back a backing that was taken back', async ({
+  server,
+}) => {
+  const { poolId, farmers, view } = await saleAt(server, 'settled', { kgs: Array(5).fill(100) });
+  const [owner, neighbour] = [farmers[0]!, farmers[1]!];
+  const correction = { kind: 'correction', seat: 1, deliveredKg: 110 } as const;
+  const lateWeight = () => owner.do('lateWeight', { poolId, deliveredKg: 110 });
+  const lateConfirm = (deliveredKg: number) =>
+    neighbour.do('lateConfirm', { poolId, seat: 1, deliveredKg, typed: true });
+  const heads = async () => (await view()).proposals[0]?.heads;
+  await lateWeight();
+  await lateConfirm(110);
+  await neighbour.do('back', backingInput(await view(), correction, false));
+  await lateWeight();
+  expect(await heads()).toBe(1);
+
+  await lateConfirm(110);
+  expect(await heads()).toBe(2);
+  await lateConfirm(100);
+  expect(await heads()).toBe(1);
+
+  await owner.do('back', backingInput(await view(), correction, false));
+  await lateConfirm(105);
+  expect(await heads()).toBeUndefined();
+});
+
+test('the one farmer left in a pool that was cancelled for want of deliveries settles it with a late weight', async ({
+  server,
+}) => {
+  const { poolId, farmers, terms, view } = await saleAt(server, 'delivery', { kgs: [100, 100] });
+  await farmers[1]!.do('erase', {});
+  await server.jumpTo(terms.deadlinesMs.delivery + 7 * DAY_MS);
+  await farmers[0]!.do('lateWeight', { poolId, deliveredKg: 90 });
+  expect(await view()).toMatchObject({ stage: 'settled', myShare: { deliveredKg: 90 } });
 });

@@ -1,4 +1,4 @@
-import { DAY_MS, type Stage } from '@crop-pool/core';
+import { DAY_MS, photoPath, type Stage } from '@crop-pool/core';
 import { backBy, NEW_ROUND, removal } from '../support/decisions';
 import { saleAt } from '../support/sale';
 import { expect, test, type TestServer } from '../support/server';
@@ -97,4 +97,45 @@ test('a bid that those who remain voted for stands, and is shared among them', a
   await sale.farmers[2]!.do('delivery', { poolId: sale.poolId, deliveredKg: 100 });
   await sale.farmers[0]!.do('confirm', { poolId: sale.poolId, seat: 3, deliveredKg: 100, typed: false });
   expect(await sale.view()).toMatchObject({ round: 1, stage: 'settled', myShare: { keptMinor: 30_000n } });
+});
+
+test('a weight that only a removed member confirmed must be confirmed again', async ({ server }) => {
+  const sale = await saleAt(server, 'delivery', { kgs: [500, 100, 100, 100] });
+  const { poolId, farmers } = sale;
+  await farmers[2]!.do('delivery', { poolId, deliveredKg: 9000 });
+  await farmers[3]!.do('confirm', { poolId, seat: 3, deliveredKg: 9000, typed: true });
+  await backBy(sale, [1, 2], removal(4));
+  expect(await sale.view()).toMatchObject({
+    round: 1,
+    myShare: { totalKg: 700 },
+    members: [{}, {}, { recordedKg: 9000, confirmedKg: null }, {}],
+  });
+});
+
+test('a weight that a second neighbour confirms too ends the time for removals', async ({ server }) => {
+  const { poolId, farmers } = await saleAt(server, 'delivery');
+  await farmers[0]!.do('delivery', { poolId, deliveredKg: 100 });
+  for (const farmer of farmers.slice(1))
+    await farmer.do('confirm', { poolId, seat: 1, deliveredKg: 100, typed: true });
+  await expect(farmers[0]!.back(poolId, removal(2))).rejects.toThrow('proposal_closed');
+});
+
+test('a removal while every other weight stands at 0 kg leaves the sheet right', async ({ server }) => {
+  const sale = await saleAt(server, 'delivery', { kgs: [500, 100, 100] });
+  const { poolId, farmers } = sale;
+  for (const [at, farmer] of farmers.slice(0, 2).entries()) {
+    await farmer.do('delivery', { poolId, deliveredKg: 0 });
+    await farmer.do('confirm', { poolId, seat: 2 - at, deliveredKg: 0, typed: true });
+  }
+  await farmers[0]!.do('delivery', { poolId, deliveredKg: 500 });
+  await backBy(sale, [1, 2], removal(3));
+  expect((await sale.view()).seatsInTieOrder.toSorted()).toEqual([1, 2]);
+});
+
+test('a removed member can no longer fetch the photos that they were given to grade', async ({ server }) => {
+  const { sale, poolId, stranger } = await saleWithStranger(server, 'grading');
+  const path = photoPath(poolId, (await stranger.view(poolId)).assignedSackIds[0]!, 'list');
+  expect((await stranger.fetch(path)).status).toBe(200);
+  await backBy(sale, [1, 2, 3, 4], removal(STRANGER));
+  expect((await stranger.fetch(path)).status).toBe(404);
 });

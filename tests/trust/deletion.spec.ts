@@ -118,3 +118,13 @@ test('the same phrase can start afresh, but its old token stays dead and its old
   await expect(oldPhone.read('pools', {})).rejects.toThrow('unauthenticated');
   await expect(leaver.view(poolId)).rejects.toThrow('unknown_pool');
 });
+
+test('deleting in a later round also deletes the figures of earlier rounds', async ({ server }) => {
+  const { poolId, leaver, rest } = await saleWithLeaver(server, 'settled');
+  await leaver.do('markReceived', { poolId, receivedMinor: 5000n });
+  for (const farmer of [leaver, rest[0]]) await farmer.back(poolId, { kind: 'new_round' });
+  await leaver.do('erase', {});
+  for (const table of ['earlier_weights', 'past_shares']) {
+    expect(await server.rows(`select seat from ${table} order by seat`)).toEqual([{ seat: 2 }, { seat: 3 }]);
+  }
+});

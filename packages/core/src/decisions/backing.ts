@@ -1,5 +1,5 @@
 import { hasMajority } from '../pool/votes';
-import { headsOf, isSold, revealedKgOf, takesDecisions } from './facts';
+import { headsOf, isDeliveryOver, isSold, revealedKgOf, takesDecisions } from './facts';
 import type { DecidingMember, DecisionFacts, SeenState } from './facts';
 import type { Proposal } from './proposal';
 import { decisionRule } from './table';
@@ -26,7 +26,7 @@ export function headsWithSay(facts: DecisionFacts, proposal: Proposal): Deciding
 
 /** A decision needs two, unless only one head is left after acceptance. */
 export function headsNeeded(facts: DecisionFacts, proposal: Proposal): number {
-  const fewest = isSold(facts) && headsOf(facts).length === 1 ? 1 : 2;
+  const fewest = (isSold(facts) || isDeliveryOver(facts)) && headsOf(facts).length === 1 ? 1 : 2;
   return Math.max(fewest, decisionRule(proposal).headsNeeded(headsWithSay(facts, proposal).length));
 }
 

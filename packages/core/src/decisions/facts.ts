@@ -64,6 +64,11 @@ export function isSold({ stage }: SeenState): boolean {
   return stage === 'delivery' || stage === 'settled';
 }
 
+/** The pool ended after a bid was accepted, so a late weight can still be agreed. */
+export function isDeliveryOver({ stage, cancelReason }: DecisionFacts): boolean {
+  return stage === 'settled' || cancelReason === 'nothing_delivered';
+}
+
 /** Cancelled with its lot still whole, for want of a bid or of deliveries. */
 export function isUnsold({ cancelReason }: DecisionFacts): boolean {
   return cancelReason === 'no_bid_accepted' || cancelReason === 'nothing_delivered';

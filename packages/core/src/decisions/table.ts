@@ -1,6 +1,14 @@
 import { LIMITS } from '../constants/limits';
 import { isOpenStage, MIN_ENTRIES } from '../pool/stages';
-import { headsOf, isSold, isUnsold, membersInSale, type DecisionFacts, type SeenState } from './facts';
+import {
+  headsOf,
+  isDeliveryOver,
+  isSold,
+  isUnsold,
+  membersInSale,
+  type DecisionFacts,
+  type SeenState,
+} from './facts';
 import { proposalKey, type Proposal, type ProposalKind, type ProposalOf } from './proposal';
 
 export interface DecisionRule<P extends Proposal> {
@@ -68,11 +76,11 @@ const RULES: { [Kind in ProposalKind]: DecisionRule<ProposalOf<Kind>> } = {
   },
 
   correction: {
-    isPossible: ({ stage, cancelReason, members }, { seat, deliveredKg }) =>
-      (stage === 'settled' || cancelReason === 'nothing_delivered') &&
-      members.some((member) => member.seat === seat && member.recordedKg === deliveredKg) &&
+    isPossible: (facts, { seat, deliveredKg }) =>
+      isDeliveryOver(facts) &&
+      facts.members.some((member) => member.seat === seat && member.recordedKg === deliveredKg) &&
       // Some kg must count afterwards, or there would be nothing to share the price by.
-      members.some((member) => (member.seat === seat ? deliveredKg : member.confirmedKg)),
+      facts.members.some((member) => (member.seat === seat ? deliveredKg : member.confirmedKg)),
     isAlreadySo: ({ members }, { seat, deliveredKg }) =>
       members.some((member) => member.seat === seat && (member.confirmedKg ?? 0) === deliveredKg),
     headsNeeded: overHalf,

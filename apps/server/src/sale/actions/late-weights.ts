@@ -2,40 +2,43 @@
  * While the pool waits, a late weight or confirmation is like any other. Once it has ended, cash may have been handed
  * out by its figures, so the owner's record becomes a proposal, backed by the neighbours who saw the same weight.
  */
-import { headsOf, isProposalOpen, Refusal, takesDecisions, type DecisionFacts } from '@crop-pool/core';
+import { headsOf, isDeliveryOver, isProposalOpen, Refusal, takesDecisions } from '@crop-pool/core';
 import type { Handler } from '../../foundation/handlers/handler';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
-import { loadWeighings } from '../../subjects/delivery/weighings';
+import { seatsThatTookBack } from '../../subjects/decisions/backings';
 import { confirmersOf, confirmWeight, recordWeight } from '../../subjects/delivery/weights';
 import { loadDecisionFacts } from '../decisions/facts';
 import { backProposal } from './back';
 
-function takesLateWeights(facts: DecisionFacts, nowMs: number): boolean {
-  return (
-    (facts.stage === 'settled' || facts.cancelReason === 'nothing_delivered') && takesDecisions(facts, nowMs)
-  );
-}
-
-/** In an ended pool, proposes the owner's record, unless the figure that was just given counts already. */
-async function proposeIfEnded(pool: LockedPool, seat: number, countsAlready: boolean): Promise<void> {
+/** In an ended pool, proposes the record of the owner at `seat`. `deliveredKg` is the figure that was just sent. */
+async function proposeIfEnded(
+  pool: LockedPool,
+  senderSeat: number,
+  { seat, deliveredKg }: { seat: number; deliveredKg: number },
+): Promise<void> {
   if (pool.row.stage === 'delivery') return;
   const facts = await loadDecisionFacts(pool.tx, pool.row);
-  if (!takesLateWeights(facts, pool.nowMs)) throw new Refusal('stage_closed');
+  if (!isDeliveryOver(facts) || !takesDecisions(facts, pool.nowMs)) throw new Refusal('stage_closed');
 
-  const owner = (await loadWeighings(pool.tx, pool.id)).find((seller) => seller.seat === seat);
-  if (countsAlready || !owner || owner.recordedKg === null) return;
+  const owner = facts.members.find((member) => member.seat === seat);
+  if (!owner || owner.recordedKg === null) return;
   const proposal = { kind: 'correction', seat, deliveredKg: owner.recordedKg } as const;
-  if (!isProposalOpen(facts, proposal, pool.nowMs)) return;
+  // A neighbour who changes their figure stops backing the one that they gave before.
+  if (deliveredKg !== owner.recordedKg) await backProposal(pool, senderSeat, proposal, { backed: false });
+  if (deliveredKg === owner.confirmedKg || !isProposalOpen(facts, proposal, pool.nowMs)) return;
+
   const headSeats = headsOf(facts).map((head) => head.seat);
+  const tookBack = await seatsThatTookBack(pool, proposal, facts);
   for (const backer of [seat, ...(await confirmersOf(pool, seat, proposal.deliveredKg))]) {
-    if (headSeats.includes(backer)) await backProposal(pool, backer, proposal);
+    const isWilling = backer === senderSeat || !tookBack.includes(backer);
+    if (isWilling && headSeats.includes(backer)) await backProposal(pool, backer, proposal);
   }
 }
 
 export const lateWeight: Handler<'lateWeight'> = {
-  async run({ pool, me, input }) {
-    const result = await recordWeight(pool, me.seat, input.deliveredKg);
-    await proposeIfEnded(pool, me.seat, result.confirmed);
+  async run({ pool, me: { seat }, input: { deliveredKg } }) {
+    const result = await recordWeight(pool, seat, deliveredKg);
+    await proposeIfEnded(pool, seat, { seat, deliveredKg });
     return result;
   },
 };
@@ -43,7 +46,7 @@ export const lateWeight: Handler<'lateWeight'> = {
 export const lateConfirm: Handler<'lateConfirm'> = {
   async run({ pool, me, input }) {
     const result = await confirmWeight(pool, me.seat, input);
-    await proposeIfEnded(pool, input.seat, result.confirmed);
+    await proposeIfEnded(pool, me.seat, input);
     return result;
   },
 };

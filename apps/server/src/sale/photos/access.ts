@@ -33,7 +33,7 @@ export async function uploadProblem(db: Sql, key: UploadKey): Promise<ProblemCod
 
 /**
  * The photo of a sack, if this farmer may see it: their own, or one given to them to grade that they have not
- * reported. Assignments exist from grading on, and only for farmers with a revealed entry.
+ * reported. For another's photo, both entries must still be in the sale.
  */
 export async function visiblePhoto(
   db: Sql,
@@ -46,7 +46,8 @@ export async function visiblePhoto(
     where e.pool_id = ${farmer.poolId} and e.sack_id = ${sackId}
       and e.photo_stored and e.photo_state in ('shown', 'hidden_from_buyers')
       and (e.seat = me.seat or e.status = 'revealed' and exists (
-        select from assignments where pool_id = e.pool_id and grader_seat = me.seat and sack_seat = e.seat))
+        select from assignments a join entries own on own.pool_id = a.pool_id and own.seat = a.grader_seat
+        where a.pool_id = e.pool_id and a.grader_seat = me.seat and a.sack_seat = e.seat and own.status = 'revealed'))
       and not exists (
         select from reports where pool_id = e.pool_id and sack_seat = e.seat and reporter_seat = me.seat)
   `.execute(db);

@@ -9,9 +9,10 @@ import { storeMarks, updateEntry } from '../../subjects/entries/entries';
 import { loadLot } from '../../subjects/entries/lot';
 import { excuse } from '../../subjects/grading/assignments';
 import { computeMarks } from '../../subjects/grading/marks';
+import { deleteShares } from '../../subjects/payout/archive-shares';
 import { beginStage } from './begin-stage';
 
-/** Takes an entry out of the sale, with its vote, its grades and the bids for it. It does not split the shares again. */
+/** Takes an entry out of the sale, with its figures, vote and grades, and lapses open bids. It splits no shares again. */
 export async function takeOutEntry(pool: LockedPool, seat: number, reason: WithdrawnReason): Promise<void> {
   const noFigures = { qty_kg: null, grade: null, salt: null, marks: null };
   await updateEntry(pool, seat, {
@@ -28,6 +29,7 @@ export async function takeOutEntry(pool: LockedPool, seat: number, reason: Withd
 
   await deleteVote(pool, seat);
   await deleteWeight(pool, seat);
+  await deleteShares(pool, seat);
   const graderSeats = await excuse(pool, { sack_seat: seat });
   // Grades that this farmer has already given stay, because other sacks' scores rest on them.
   await excuse(pool, { grader_seat: seat, status: 'open' });

@@ -66,6 +66,22 @@ export async function clearBacking(
     .execute();
 }
 
+/** The members who backed something on the proposal's question, and have taken that back. */
+export async function seatsThatTookBack(
+  pool: LockedPool,
+  proposal: Proposal,
+  facts: DecisionFacts,
+): Promise<number[]> {
+  const match = { pool_id: pool.id, question: questionOf(proposal), state: proposalState(facts, proposal) };
+  const rows = await pool.tx
+    .selectFrom('backings')
+    .select('seat')
+    .where((where) => where.and(match))
+    .where('proposal', 'is', null)
+    .execute();
+  return rows.map(({ seat }) => seat);
+}
+
 /** Puts the decision on record, and forgets who backed what on its question. */
 export async function recordDecision(pool: LockedPool, proposal: Proposal): Promise<void> {
   await pool.tx

@@ -11,9 +11,6 @@ function remainderOf({ remainderRank, roundedUp }: Portion): Remainders['core'] 
 }
 
 async function storeShares(pool: LockedPool, shares: Row<'shares'>[]): Promise<void> {
-  const seats = shares.map(({ seat }) => seat);
-  // A member can be removed after acceptance.
-  await pool.tx.deleteFrom('shares').where('pool_id', '=', pool.id).where('seat', 'not in', seats).execute();
   await pool.tx
     .insertInto('shares')
     .values(shares)
@@ -57,7 +54,7 @@ export async function storeAllocation(pool: LockedPool, bidMinor: bigint): Promi
     saleTerms(pool.row, bidMinor),
     lot.map((entry) => ({ ...entry, deliveredKg: countedKg(entry, final) })),
   );
-  // Every weight is confirmed at 0 kg, so this same transaction goes on to cancel the pool.
+  // Every weight is confirmed at 0 kg. The pool is about to be cancelled, unless a correction waits.
   if ('refused' in split) return;
 
   const allocation = {

@@ -7,7 +7,7 @@ interface Weights extends SeatKey, Versioned {
   recorded_kg: number | null;
   /** The figure that counts. It stands until a corrected record is confirmed, or the pool settles. */
   confirmed_kg: number | null;
-  /** Null if settlement or a group decision fixed the figure. */
+  /** The one neighbour who confirmed it. Null if several did, or if settlement or a group decision fixed it. */
   confirmer_seat: number | null;
   confirmed_at_ms: number | null;
 }

@@ -16,12 +16,27 @@ async function deleteConfirmations(
     .execute();
 }
 
-/** For an entry that leaves the sale. Its owner no longer vouches for anyone else's weight either. */
+/** For an entry that leaves the sale. A weight that only its owner confirmed must be confirmed again. */
 export async function deleteWeight(pool: LockedPool, seat: number): Promise<void> {
   for (const table of ['weights', 'earlier_weights'] as const) {
     await pool.tx.deleteFrom(table).where('pool_id', '=', pool.id).where('seat', '=', seat).execute();
   }
   await deleteConfirmations(pool, { confirmer_seat: seat });
+  await pool.tx
+    .updateTable('weights')
+    .set({ confirmed_kg: null, confirmer_seat: null, confirmed_at_ms: null })
+    .where((where) => where.and({ pool_id: pool.id, confirmer_seat: seat }))
+    .execute();
+}
+
+/** Once a second neighbour has given the same figure, the weight stands whatever becomes of the first. */
+async function confirmAgain(pool: LockedPool, seat: number, confirmerSeat: number): Promise<void> {
+  await pool.tx
+    .updateTable('weights')
+    .set({ confirmer_seat: null })
+    .where((where) => where.and({ pool_id: pool.id, seat }))
+    .where('confirmer_seat', '<>', confirmerSeat)
+    .execute();
 }
 
 /**
@@ -93,7 +108,8 @@ export async function confirmWeight(
   const wasConfirmed = owner.confirmed_kg === kg;
   if (owner.recorded_kg === kg && (wasConfirmed || pool.row.stage === 'delivery')) {
     await deleteConfirmations(pool, { seat, confirmer_seat: confirmerSeat });
-    if (!wasConfirmed) await confirmRecord(pool, seat, kg, confirmerSeat);
+    if (wasConfirmed) await confirmAgain(pool, seat, confirmerSeat);
+    else await confirmRecord(pool, seat, kg, confirmerSeat);
     return { confirmed: true };
   }
   await pool.tx

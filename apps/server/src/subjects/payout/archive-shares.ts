@@ -16,3 +16,10 @@ export async function archiveShares({ tx, id, row: { round } }: LockedPool): Pro
   await tx.deleteFrom('received_marks').where('pool_id', '=', id).execute();
   await tx.deleteFrom('allocations').where('pool_id', '=', id).execute();
 }
+
+/** For an entry that leaves the sale: deletes its share and its received mark, in every round. */
+export async function deleteShares({ tx, id }: LockedPool, seat: number): Promise<void> {
+  for (const table of ['shares', 'received_marks', 'past_shares'] as const) {
+    await tx.deleteFrom(table).where('pool_id', '=', id).where('seat', '=', seat).execute();
+  }
+}
