@@ -1,6 +1,6 @@
 import type { Member } from '../model/facts';
 import type { PoolModel } from '../model/pool-model';
-import { back, isOpen } from '../model/proposals';
+import { back, hasTakenBack, isOpen, takeBack } from '../model/proposals';
 import { dropFigure, isAgreed, matchWeight, witnessSeats } from '../model/weights';
 import { during, sells, type CommandContext, type Rules, type Sender } from './rule';
 
@@ -13,24 +13,30 @@ function mayConfirm({ model, me, input }: CommandContext<'confirm' | 'lateConfir
 }
 
 /** In an ended pool, a figure that does not count yet makes a proposal of the owner's record. */
-function afterFigure(model: PoolModel, owner: Member, givenKg: number): void {
+function afterFigure(model: PoolModel, sender: Member, owner: Member, givenKg: number): void {
   matchWeight(model, owner);
-  if (owner.recordedKg === null || givenKg === owner.confirmedKg) return;
+  if (owner.recordedKg === null) return;
   const proposal = { kind: 'correction', seat: owner.seat, deliveredKg: owner.recordedKg } as const;
-  if (!isOpen(model, proposal)) return;
-  for (const seat of [owner.seat, ...witnessSeats(owner)]) back(model, seat, proposal);
+  if (givenKg !== owner.recordedKg) takeBack(model, sender.seat, proposal);
+  if (givenKg === owner.confirmedKg || !isOpen(model, proposal)) return;
+  for (const seat of [owner.seat, ...witnessSeats(owner)]) {
+    if (seat === sender.seat || !hasTakenBack(model, seat, proposal)) back(model, seat, proposal);
+  }
 }
 
 function record({ model, me, input }: CommandContext<'delivery' | 'lateWeight'>): void {
   me.recordedKg = input.deliveredKg;
-  afterFigure(model, me, input.deliveredKg);
+  afterFigure(model, me, me, input.deliveredKg);
 }
 
 function confirm({ model, me, input }: CommandContext<'confirm' | 'lateConfirm'>): void {
   const owner = model.memberAt(input.seat) as Member;
-  if (isAgreed(owner) && input.deliveredKg === owner.confirmedKg) return dropFigure(owner, me.seat);
+  if (isAgreed(owner) && input.deliveredKg === owner.confirmedKg) {
+    if (owner.confirmerSeat !== me.seat) owner.confirmerSeat = null;
+    return dropFigure(owner, me.seat);
+  }
   owner.seenKg[me.seat] = input.deliveredKg;
-  afterFigure(model, owner, input.deliveredKg);
+  afterFigure(model, me, owner, input.deliveredKg);
 }
 
 export const DELIVERY: Rules<

@@ -7,6 +7,8 @@ export class PoolModel {
   readonly facts: Facts;
   /** What each member backs. The database holds this in another form, so it is compared through the views. */
   backings: { seat: number; proposal: Proposal }[] = [];
+  /** The backings that were taken back in this round, on questions that are still undecided. */
+  takenBack: PoolModel['backings'] = [];
   /** By bid id, the address or the farmer that it came from. */
   readonly bidSenders = new Map<number, string>();
   lastSeat = 0;

@@ -49,7 +49,7 @@ export function openProposals(model: PoolModel): BackedProposal[] {
 }
 
 function hasEnoughBacking(model: PoolModel, { proposal, backers }: BackedProposal): boolean {
-  const mayDecideAlone = model.isSold() && model.heads().length === 1;
+  const mayDecideAlone = (model.isSold() || model.hasFixedWeights()) && model.heads().length === 1;
   if (backers.length < 2 && !mayDecideAlone) return false;
   return decisionOf(proposal).isEnough(backers, headsWithSay(model, proposal));
 }
@@ -65,15 +65,26 @@ export function carryOutDecisions(model: PoolModel): void {
   if (!proposal) return;
   facts.decisions.push({ round: facts.round, proposal });
   model.backings = model.backings.filter((other) => !isSameQuestion(other.proposal, proposal));
+  model.takenBack = model.takenBack.filter((other) => !isSameQuestion(other.proposal, proposal));
   decisionOf(proposal).carryOut(model, proposal);
   carryOutDecisions(model);
 }
 
+const isAnswerBy =
+  (seat: number, proposal: Proposal) =>
+  (backing: PoolModel['backings'][number]): boolean =>
+    backing.seat === seat && isSameQuestion(backing.proposal, proposal);
+
 /** Takes back whatever the member backs on this proposal's question. */
 export function takeBack(model: PoolModel, seat: number, proposal: Proposal): void {
-  model.backings = model.backings.filter(
-    (other) => other.seat !== seat || !isSameQuestion(other.proposal, proposal),
-  );
+  const isTheirs = isAnswerBy(seat, proposal);
+  model.takenBack.push(...model.backings.filter(isTheirs));
+  model.backings = model.backings.filter((backing) => !isTheirs(backing));
+}
+
+export function hasTakenBack(model: PoolModel, seat: number, proposal: Proposal): boolean {
+  const isTheirs = isAnswerBy(seat, proposal);
+  return model.takenBack.some(isTheirs) && !model.backings.some(isTheirs);
 }
 
 export function back(model: PoolModel, seat: number, proposal: Proposal): void {

@@ -39,11 +39,12 @@ export function withdrawEntry(model: PoolModel, owner: Member, withdrawnReason: 
   const { members, stage, deadlinesMs } = model.facts;
   if (!owner.sealed) return;
   endSeal(owner, 'withdrawn');
-  Object.assign(owner, noWeight(), { withdrawnReason, voteBidId: null });
+  Object.assign(owner, noWeight(), { withdrawnReason, voteBidId: null, receivedMinor: null });
   for (const other of members) {
     excuse(other, owner);
     excuseIfUngraded(owner, other);
     dropFigure(other, owner.seat);
+    if (other.confirmerSeat === owner.seat) fixWeight(other, null);
   }
   if (stage !== 'grading' && stage !== 'bidding' && stage !== 'delivery') return;
   closeBids(model, 'lapsed');
@@ -56,6 +57,7 @@ export function beginRound(model: PoolModel): void {
   const { members, deadlinesMs } = facts;
   facts.round++;
   model.backings = [];
+  model.takenBack = [];
   for (const member of members) Object.assign(member, noWeight(), { voteBidId: null, receivedMinor: null });
   deadlinesMs.bidding = Math.max(deadlinesMs.bidding, nowMs + 7 * DAY_MS);
   deadlinesMs.delivery = Math.max(deadlinesMs.delivery, deadlinesMs.bidding + 7 * DAY_MS);
