@@ -26,6 +26,15 @@ export function formatWeekday(weekday: number, language: string): string {
   return dateFormat(language, { weekday: 'long', timeZone: 'UTC' }).format(sundayMs + weekday * DAY_MS);
 }
 
+/** Each month's name, in full and shortened. */
+export function monthNames(language: string): string[] {
+  return (['long', 'short'] as const).flatMap((month) =>
+    Array.from({ length: 12 }, (_, at) =>
+      dateFormat(language, { month, timeZone: 'UTC' }).format(Date.UTC(2023, at, 1)),
+    ),
+  );
+}
+
 /** Rounds down, so that a countdown never promises time that is not there. */
 export function durationParts(ms: number): { days: number; hours: number; minutes: number } {
   const leftMs = Math.max(ms, 0);

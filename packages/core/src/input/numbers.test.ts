@@ -41,7 +41,7 @@ describe('money', () => {
     Object.entries({
       empty: '| |\u200f',
       shorthand:
-        '5k|5 K|2 lakh|2 lak|1.5m|3 cr|elfu 5|5 mil|5 millones|5 हज़ार|٥ آلاف|5k€|5 M$|2 Md€|KSh 5k|2 lakh rupees|5L',
+        '5k|5 K|2 lakh|2 lak|1.5m|3 cr|elfu 5|5 mil|5 millones|5 milhoes|5 contos|5 हज़ार|٥ آلاف|5k€|5 M$|2 Md€|KSh 5k|2 lakh rupees|5L',
       wrong_unit:
         '3 bags|2 t|50 lb|500 kg|500 kgs|50¢|50 cents|50p|10%|45/kg|45 per kg|15OO|l500|1½|10²|~500|500+',
       negative: '-5|−5|– 5|5-|(500)|-$5|$-5|KSh -5',
@@ -60,6 +60,9 @@ describe('money', () => {
     ['١،٥٠٠', 2, 'ar', 150_000n],
     ['1,500', 2, 'es-MX', 150_000n],
     ['1.500', 0, 'fr', 1500n],
+    ['1.500', 2, 'pt', 150_000n],
+    ['1 500,50', 2, 'pt', 150_050n],
+    ['1,500', 2, 'pt', 'unclear_number'],
     ["1'500.000", 2, 'es', 150_000_000n],
     ['1,500', 2, 'es', 'unclear_number'],
     ['5,000', 0, 'fr', 'unclear_number'],
@@ -92,6 +95,15 @@ describe('money', () => {
     expectAll(['500 kes', 'KSh 500', '500 bob', 'Sh. 500'], inShillings, 50_000n);
   });
 
+  test.each([
+    ['MZN', '1.500,00 MT|1500 meticais|1500mts'],
+    ['AOA', 'Kz 1 500|1.500 kwanzas'],
+    ['BRL', 'R$ 1.500,00|1500 reais'],
+  ])('the local names of %s mean no other currency', (currency, texts) => {
+    expectAll(texts.split('|'), (text) => parseMoney(text, 2, 'pt', currency), 150_000n);
+    expectAll(texts.split('|'), (text) => parseMoney(text, 2, 'pt', 'USD'), 'wrong_unit');
+  });
+
   test('a refusal names the word or the bound', () => {
     expect(parseMoney('2 lakh', 2, 'hi')).toEqual({ ok: false, cause: 'shorthand', detail: 'lakh' });
     expect(parseKg('3 bags', 'en')).toEqual({ ok: false, cause: 'wrong_unit', detail: 'bags' });
@@ -119,9 +131,9 @@ describe('kg', () => {
     expect(reading.ok ? reading.value : null).toBe(kg);
   });
 
-  test('the unit may be written in any of the six languages', () => {
+  test('the unit may be written in any of the languages', () => {
     const texts =
-      '120kg|120 KGS.|120 Kilos|kilo 120|kilogramu 120|१२० किलो|120 कि.ग्रा.|120 kilogramos|120 kilogrammes|١٢٠ كغ|120 كيلو جرام|120.0';
+      '120kg|120 KGS.|120 Kilos|kilo 120|kilogramu 120|१२० किलो|120 कि.ग्रा.|120 kilogramos|120 kilogrammes|120 quilos|١٢٠ كغ|120 كيلو جرام|120.0';
     expectAll(texts.split('|'), (text) => parseKg(text, 'en'), 120);
   });
 

@@ -1,4 +1,6 @@
+import { monthNames } from '../format/dates';
 import { separatorsOf, type MoneyTerms } from '../format/numbers';
+import { LANGUAGES, SPREADSHEET_BOOLEANS } from '../text/languages';
 import { foldLetters, plainText } from '../text/plain-text';
 import { sumOf } from '../money/apportion';
 import { groupRows } from './rows';
@@ -30,17 +32,20 @@ const BYTE_ORDER_MARK = '\ufeff';
 const TEXT_MARK = '\u200e';
 /** From twelve digits a spreadsheet shows a number as 1.23E+11. */
 const PLAIN_NUMBER_LIMIT = 100_000_000_000n;
-const MONTH =
-  'jan(uary|v|vier)?|ene(ro)?|feb(ruary|rero)?|fevr(ier)?|mar(ch|s|zo)?|a[pbv]r(il)?|ma(y|yo|i)|ju[nl](e|y|io)?|' +
-  'jui(n|l|llet)|aug(ust)?|ago(sto)?|aout|(sept?|nov|d[ei]c)(i?emb(er|re))?|oct(ober|obre|ubre)?';
-const LOOKS_LIKE_A_VALUE = new RegExp(
-  `^(\\P{L}*\\d|(${MONTH})\\W*\\d|(true|false|vrai|faux|verdadero|falso)$|#)`,
-  'u',
-);
+
+/** Whether a spreadsheet in any of our languages would read it as a number, a date, a boolean or an error. */
+function looksLikeAValue(folded: string): boolean {
+  if (/^(\P{L}*\d|#)/u.test(folded) || SPREADSHEET_BOOLEANS.map(foldLetters).includes(folded)) return true;
+  const wordBeforeNumber = /^(\p{L}+)\P{L}*\d/u.exec(folded)?.[1];
+  if (!wordBeforeNumber) return false;
+  return LANGUAGES.flatMap(monthNames)
+    .map((name) => foldLetters(name).replace('.', ''))
+    .some((month) => [month, month.slice(0, 3)].includes(wordBeforeNumber));
+}
 
 function textCell(text: string): string {
   const plain = foldLetters(plainText(text));
-  const guard = /^[=+\-@]/.test(plain) ? "'" : LOOKS_LIKE_A_VALUE.test(plain) ? TEXT_MARK : '';
+  const guard = /^[=+\-@]/.test(plain) ? "'" : looksLikeAValue(plain) ? TEXT_MARK : '';
   // A spreadsheet set to the other delimiter ignores our quotes, and would start a new cell here.
   const inert = text.replace(/([,;\t\r\n][\s"]*)(?=[=+\-@])/g, "$1'");
   return /[",;\t\r\n]/.test(text) ? `"${guard}${inert.replace(/"/g, '""')}"` : guard + text;

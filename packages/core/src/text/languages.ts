@@ -16,6 +16,8 @@ interface LanguageEntry {
   name: string;
   direction: 'ltr' | 'rtl';
   units: UnitWords;
+  /** What a spreadsheet in this language reads as true and false, if it has words of its own. */
+  spreadsheetBooleans?: [string, string];
 }
 
 /** A language is one entry here and its folders of texts. See docs/translating.md. */
@@ -35,6 +37,7 @@ const ENTRIES = {
         Dollar: 'dollar dollars',
       },
     },
+    spreadsheetBooleans: ['true', 'false'],
   },
   sw: {
     name: 'Kiswahili',
@@ -71,6 +74,7 @@ const ENTRIES = {
       multipliers: 'mil millón millones',
       currencies: { Dollar: 'dólar dólares' },
     },
+    spreadsheetBooleans: ['verdadero', 'falso'],
   },
   fr: {
     name: 'Français',
@@ -83,6 +87,28 @@ const ENTRIES = {
       multipliers: 'mille milliard md mds',
       currencies: { Franc: 'franc francs francscfa' },
     },
+    spreadsheetBooleans: ['vrai', 'faux'],
+  },
+  pt: {
+    name: 'Português',
+    direction: 'ltr',
+    units: {
+      kg: 'quilo quilos quilograma quilogramas',
+      bags: 'saco sacos saca sacas',
+      per: 'por o a cada',
+      percent: 'porcento',
+      multipliers: 'cem mil mi milhão milhões bi bilhão bilhões conto contos',
+      currencies: {
+        MZN: 'mts metical meticais',
+        AOA: 'akz kzs kwanza kwanzas',
+        BRL: 'r$ real reais',
+        CVE: 'esc escudo escudos',
+        STN: 'db dobra dobras',
+        Franc: 'franco francos francoscfa',
+        Dollar: 'dólar dólares',
+      },
+    },
+    spreadsheetBooleans: ['verdadeiro', 'falso'],
   },
   ar: {
     name: 'العربية',
@@ -116,6 +142,10 @@ export const LANGUAGE_NAMES = Object.fromEntries(
 
 export const UNIT_WORDS: readonly UnitWords[] = Object.values<LanguageEntry>(ENTRIES).map(
   ({ units }) => units,
+);
+
+export const SPREADSHEET_BOOLEANS: readonly string[] = Object.values<LanguageEntry>(ENTRIES).flatMap(
+  ({ spreadsheetBooleans = [] }) => spreadsheetBooleans,
 );
 
 export function directionOf(language: Language): LanguageEntry['direction'] {

@@ -6,6 +6,7 @@ test.each([
   ['hi', 'भारत', 'INR', 'भारतीय रुपया'],
   ['es', 'colombia', 'COP', 'Peso colombiano'],
   ['fr', 'franc guineen', 'GNF', 'Franc guinéen'],
+  ['pt', 'mocambi', 'MZN', 'Metical moçambicano'],
   ['ar', 'الأردن', 'JOD', 'دينار أردني'],
   ['ar', 'egp', 'EGP', 'جنيه مصري'],
 ] as const)('in %s, "%s" finds %s', (language, typed, code, name) => {
