@@ -27,6 +27,7 @@ const SHARED_NICKNAMES = {
   PEN: 'sol soles',
   'BOB|VES': 'bs',
   PYG: 'gs',
+  XCG: 'cg',
   GTQ: 'quetzal quetzales',
   HNL: 'lps lempira lempiras',
   'Dollar|Peso|BRL|NIO|CVE|MOP|TOP|WST': '$',
