@@ -26,7 +26,7 @@ test('a heavy weight is warned of and typed unseen, and confirmations outlast th
 
   for (const [at, deliveredKg] of [1300, 444, 190].entries())
     await farmers[at + 1]!.do('delivery', { poolId, deliveredKg });
-  for (const line of [/must be typed/, /Recorded 444\skg/, /190\skgConfirmed/]) {
+  for (const line of [/type what you saw/, /Recorded 444\skg/, /190\skgConfirmed/]) {
     await expect(page.getByRole('main')).toContainText(line);
   }
   await expect(page.getByRole('main')).not.toContainText(/1,300|888\skg/);
@@ -88,7 +88,7 @@ test('a tally survives a restart, arrives late, and ends on the figure that a ne
   await setOffline(false);
   await expect(shown(page, /Stage closed/)).toBeVisible();
   await expect(shown(page, /passes it on as a late weight/)).toBeVisible();
-  await button(page, 'Dismiss').click();
+  await button(page, 'Got it').click();
   await expect(page.getByRole('main')).toContainText(/You recorded.*265\skg.*Farmer 2 saw264\skg/);
   await page.getByRole('button', { name: /Agree on 264/ }).click();
   await expect.poll(async () => (await sale.view()).members[0]!.confirmedKg).toBe(264);

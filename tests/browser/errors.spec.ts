@@ -23,7 +23,7 @@ test('a saved vote that cannot be read is shown until it is dismissed', async ({
   await row(page, 'Cannot be sent').click();
   await expect(page.getByRole('main')).toContainText(/Your vote for a bid.*Beans.*do it again/);
   await expectAccessible(page);
-  await button(page, 'Dismiss').click();
+  await button(page, 'Got it').click();
   await expect(title(page, 'Everything is sent')).toBeVisible();
 });
 

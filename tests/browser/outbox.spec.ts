@@ -34,7 +34,7 @@ test('unsent work is shown and warned of, and a refusal stays until dismissed', 
   await server.jumpTo(terms.deadlinesMs.seal);
   await setOffline(false);
   await expect(page.getByRole('alert')).toContainText('Stage closed');
-  await button(page, 'Dismiss').click();
+  await button(page, 'Got it').click();
   await expect(title(page, 'Everything is sent')).toBeVisible();
   await button(page, 'Done').click();
   await expect(poolRow(page, 'Maize')).toContainText('Up to date');

@@ -27,7 +27,7 @@ test('a denied camera and a refused photo cost nothing that was typed', async ({
   await button(page, 'Take a photo').click();
   await button(page, 'Try again').click();
   await expect(title(page, 'The camera is not allowed')).toBeVisible();
-  await button(page, 'Open Settings').click();
+  await button(page, 'Open phone settings').click();
   await button(page, 'Try again').click();
   await expect(shown(page, /No people or names/)).toBeVisible();
   await button(page, 'Back').click();

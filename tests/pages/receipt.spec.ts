@@ -52,7 +52,7 @@ test('the winner alone sees the handover code and the confirmed weight', async (
   await expect(page.getByText('delivery has ended')).toBeVisible();
 
   await page.goto(`${sale.buyerUrl}/r/${rival.receiptToken}`);
-  await expect(buyer.status).toHaveText('Passed over');
+  await expect(buyer.status).toHaveText('Not chosen');
   await expect(page.getByText('The farmers accepted another bid.')).toBeVisible();
   await expect(page.getByRole('main')).not.toContainText(/Handover|886\skg|9,000/);
   await page.context().clearCookies();
@@ -77,11 +77,11 @@ test('a receipt says why its bid ended', async ({ buyer, page, sale, server }) =
 
   await bidAgain();
   await sale.farmers[2]!.do('erase', {});
-  await ended('Lapsed', 'A farmer’s crop left the lot');
+  await ended('No longer counts', 'A farmer’s crop left the lot');
 
   await bidAgain();
   await server.jumpTo(sale.terms.deadlinesMs.bidding);
-  await ended('Passed over', 'The farmers did not choose this bid.');
+  await ended('Not chosen', 'The farmers did not choose this bid.');
   await page.context().clearCookies();
   await buyer.openLot();
   await expect(page.getByRole('heading', { level: 2 })).toHaveText('This sale was cancelled');

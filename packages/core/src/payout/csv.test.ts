@@ -104,9 +104,24 @@ test.each([
   expect(aliasCell(alias)).toBe(cell);
 });
 
-test.each(['007', '1-2', '1e5', '3/4', '(12)', '०७', 'April 2', 'mars 3', 'Sept-1', 'févr. 4', 'Março 5', 'out/6', 'TRUE', 'Verdadeiro', '#N/A'])(
-  'the alias %j is kept from turning into a number or a date',
-  (alias) => expect(aliasCell(alias)).toBe(`\u200e${alias}`),
+test.each([
+  '007',
+  '1-2',
+  '1e5',
+  '3/4',
+  '(12)',
+  '०७',
+  'April 2',
+  'mars 3',
+  'Sept-1',
+  'févr. 4',
+  'Março 5',
+  'out/6',
+  'TRUE',
+  'Verdadeiro',
+  '#N/A',
+])('the alias %j is kept from turning into a number or a date', (alias) =>
+  expect(aliasCell(alias)).toBe(`\u200e${alias}`),
 );
 
 test('amounts that a spreadsheet would shorten are all written as text', () => {
