@@ -1,7 +1,7 @@
 // The production entry with its screens, over faked native libraries, against the real server.
 import { build, installApp } from './src/native/testing/fake-phone';
 
-import { formatMoney, joinAppLink, type Stage } from '@crop-pool/core';
+import { DAY_MS, formatMoney, joinAppLink, type Stage } from '@crop-pool/core';
 import { act, configure, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { defineTask } from 'expo-task-manager';
@@ -125,6 +125,24 @@ test("the app's own link leads to Join while the app is running", async () => {
   const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall!;
   await act(async () => onLink({ url: joinAppLink(view.code) }));
   await unlockAndJoin();
+});
+
+test('Android cannot flatten the view that the lock hides, which would move the whole stack', async () => {
+  await openApp();
+  const [stack] = screen.root.findAllByType('RNSScreenStack' as never);
+  let view = stack.parent!;
+  while (!('aria-hidden' in view.props)) view = view.parent!;
+  expect(view.props.collapsable).toBe(false);
+});
+
+test('a phone whose date is before the build, and which cannot connect, is told to set its date', async () => {
+  await phoneAt('seal');
+  build.builtAtMs = Date.now() + 400 * DAY_MS;
+  globalThis.WebSocket = jest.fn(() => ({ close() {} })) as never;
+  globalThis.fetch = () => Promise.reject(new Error('fetch failed: javax.net.ssl.SSLHandshakeException'));
+  await openApp();
+  await unlock();
+  expect(await screen.findByText(/date is wrong/)).toBeOnTheScreen();
 });
 
 test("the statement is shared as a PDF that holds the farmer's share", async () => {
