@@ -1,11 +1,10 @@
-// Draws each screen of a pool in every stage, state of the entry and state of the link. What may be said in each is
-// written here from those facts alone, apart from `standingOf`.
+// Draws each screen of a pool in every stage, state of the entry and state of the link.
 import type { FarmerState } from '@crop-pool/client';
 import { act, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
-import { day } from '../../../packages/client/src/testing/samples';
+import { bid, day, member } from '../../../packages/client/src/testing/samples';
 import Pools from './app/index';
 import Invite from './app/invite/[id]';
 import Outbox from './app/outbox';
@@ -23,7 +22,8 @@ import Share from './app/pool/[id]/share';
 import Tally from './app/pool/[id]/tally';
 import { PortsContext } from './hooks';
 import { translator } from './i18n';
-import { LINKS, SCENES, type Scene } from './testing/pool-scenes';
+import { CLAIMS, DUTIES, type Facts } from './testing/pool-claims';
+import { LINKS, SCENES } from './testing/pool-scenes';
 
 const mockPoolId = SCENES[0]!.pool.id;
 jest.mock('expo-router', () => ({
@@ -62,84 +62,6 @@ const SCREENS = {
   Check,
   Payday,
 };
-type Facts = Scene & { link: keyof typeof LINKS };
-
-const is = (stages: string, entries: string) => (facts: Facts) =>
-  new RegExp(`^(${stages})$`).test(facts.stage) && new RegExp(`^(${entries})$`).test(facts.entry);
-const AFTER_SEAL = 'reveal|grading|bidding|delivery|settled';
-const NO_ENTRY = 'none|by_owner|photo_refused|newer_reason';
-const isWatching = is(AFTER_SEAL, `${NO_ENTRY}|unsent|late|rejected|unrevealed`);
-const isCancelled = is('cancelled', '(?!removed).*');
-const isRemoved = is('.*', 'removed');
-const needsUpdate = (facts: Facts) => [facts.stage, facts.entry].includes('unknown');
-
-/** Each text may show only where it is true. */
-const CLAIMS: [RegExp, (facts: Facts) => boolean][] = [
-  [/^(Seal your entry|Start my entry|How much will you bring)/m, is('seal', NO_ENTRY)],
-  [/Your entry is on its way/, is('seal', 'unsent')],
-  [/Your place is held/, is('seal|reveal', 'no_photo')],
-  [/Your entry is sealed/, is('seal', 'sealed')],
-  [/Change my entry/, is('seal', 'unsent|no_photo|sealed')],
-  [/^(Pool code|Invite farmers|Farmers join with this code)/m, is('seal', '(?!removed|unknown).*')],
-  [/^Open (your|my) entry$/m, is('reveal', 'sealed')],
-  [
-    /Or your crop is left out/,
-    (facts) => is('seal|reveal', 'sealed|no_photo')(facts) || is('seal', 'unsent')(facts),
-  ],
-  [/Your crop is in the sale/, is(AFTER_SEAL, 'revealed')],
-  [
-    /Withdraw my entry/,
-    (facts) =>
-      is('seal|reveal|grading|bidding', 'no_photo|sealed|revealed')(facts) || is('seal', 'unsent')(facts),
-  ],
-  [/Withdrawing your entry/, is('reveal|grading|bidding', 'withdrawing')],
-  [/Your grading is done/, is('grading', 'revealed')],
-  [/Vote for a bid|Waiting for bids/, is('bidding', 'revealed')],
-  [
-    /Send to a buyer/,
-    (facts) => is('seal|reveal|grading|bidding', '(?!removed).*')(facts) && !isWatching(facts),
-  ],
-  [/No bid was accepted/, isCancelled],
-  [/has accepted a bid|You keep/, is('delivery|settled', 'revealed')],
-  [/Deliver your crop/, is('delivery', 'revealed')],
-  [
-    /Record my weight/,
-    (facts) => is(facts.link === 'live' ? 'delivery' : 'grading|bidding|delivery', 'revealed')(facts),
-  ],
-  [/Your share is worked out/, is('settled', 'revealed')],
-  [/You are not selling here|your crop is not in this sale/, isWatching],
-  [/No entry of yours reached/, is(AFTER_SEAL, 'none|unsent|late')],
-  [/did not match|^Rejected/m, is('.*', 'rejected')],
-  [/was not opened in time/, is('.*', 'unrevealed')],
-  [/You withdrew/, is('.*', 'by_owner')],
-  [/could not use your photo/, is('.*', 'photo_refused')],
-  [/You were removed/, isRemoved],
-  [/was cancelled/, isCancelled],
-  [/Update the app/, needsUpdate],
-  [
-    /Nothing here yet/,
-    (facts) =>
-      ![isWatching, isCancelled, isRemoved, needsUpdate, is('settled', '.*')].some((so) => so(facts)),
-  ],
-  [/days left/, is('seal|reveal|grading|bidding|delivery', '(?!removed).*')],
-  [/Up to date/, ({ link }) => link === 'live'],
-  [/^No signal/m, ({ link }) => link === 'offline'],
-  [/not answering|Cannot update/, ({ link }) => link === 'failing'],
-];
-
-/** Each text must show wherever it is true, on all screens but the ones named. */
-const DUTIES: [RegExp, (facts: Facts) => boolean, string?][] = [
-  [/You are not selling here/, isWatching, 'Invite Farmers'],
-  [/You were removed/, isRemoved, 'Invite Farmers'],
-  [/was cancelled|No bid was accepted|Grading has ended/, isCancelled, 'Invite Farmers PhonedBid'],
-  [
-    /Update the app/,
-    (facts) => needsUpdate(facts) && !isRemoved(facts) && !isCancelled(facts),
-    'Invite Farmers',
-  ],
-  // An empty entry form holds nothing that can be old, and the list counts unsent work in place of the age.
-  [/3 hours ago|How much will you bring|\d waiting to send|\d refused/, ({ link }) => link !== 'live'],
-];
 
 // React records a call stack for every element that it draws, which would take most of the time here.
 const { stackTraceLimit } = Error;
@@ -225,4 +147,23 @@ test('a refusal hides nothing that waits, and is not promised to be sent', () =>
   const showOutbox = open(Outbox);
   expect(showOutbox(state)).toMatch(/sent as soon as.*Saved on this phone\nCannot be sent.*Refused/s);
   expect(showOutbox({ outbox: late!.outbox })).not.toMatch(/Waiting to send|sent as soon as/);
+});
+
+function stateAt(stage: string, entry: string, changes = {}) {
+  const { pool } = SCENES.find((scene) => scene.stage === stage && scene.entry === entry)!;
+  return { pools: { [mockPoolId]: { ...pool, view: { ...pool.view!, ...changes } } } };
+}
+
+test('a farmer who is out is sent no weights, and still sees how each member stands', () => {
+  const members = [member(1, { entryStatus: 'rejected', revealedKg: null }), member(2, { revealedKg: null })];
+  expect(open(Farmers)(stateAt('bidding', 'rejected', { members }))).toMatch(/\(you\)\nNot in the sale.*Farmer 2\nIn the sale/s);
+});
+
+test('My share gives the lot that the bid was made for, also after an entry has left it', () => {
+  const bids = [bid(1, { status: 'accepted', lotKg: 375 })];
+  expect(open(Share)(stateAt('settled', 'revealed', { bids }))).toMatch(/whole lot of 375\skg/);
+});
+
+test('past sales are told apart by their dates', () => {
+  expect(open(Pools)(stateAt('settled', 'revealed', { endedAtMs: day(-200) }))).toMatch(/Sums done · Jun \d+, 2026/);
 });

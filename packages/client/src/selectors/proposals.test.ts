@@ -1,7 +1,7 @@
 import type { PoolView, Proposal } from '@crop-pool/core';
 import type { DeviceState } from '../api/state';
 import { action, day, member, pool, view } from '../testing/samples';
-import { backingInput, majorityHolder, mayPropose, openProposals } from './proposals';
+import { backingInput, majorityHolder, mayPropose, openProposals, skipKey } from './proposals';
 import { dueReminders } from './reminders';
 import { nextStep } from './standing';
 
@@ -15,7 +15,7 @@ test('a queued choice moves or removes my backing, unless it was for an earlier 
   const state = asked(true);
   const shown = (...outbox: ReturnType<typeof action>[]) => openProposals(state, outbox, day(0));
   expect(shown(back(state.view!, moreTime(7)))).toEqual([
-    { proposal: moreTime(7), heads: 1, headsNeeded: 2, mine: true, hasSay: true, waiting: true },
+    { proposal: moreTime(7), heads: 1, headsNeeded: 2, mine: true, hasSay: true, waiting: true, skipped: false },
   ]);
   expect(shown(back(state.view!, moreTime(7), false))).toEqual([]);
   expect(shown(back(view({ stage: 'grading' }), moreTime(7)))).toMatchObject([{ proposal: moreTime(3) }]);
@@ -57,4 +57,10 @@ test('a farmer is said to hold most of the lot only once enough entries are reve
   const holder = (...rest: ReturnType<typeof member>[]) =>
     majorityHolder(view({ stage: 'reveal', members: [...first, ...rest] }))?.seat;
   expect([holder(sealed(3), sealed(4)), holder(member(3), sealed(4))]).toEqual([undefined, 2]);
+});
+
+test('a skipped proposal is no step, until it is made again in another round', () => {
+  const skippedProposals = [skipKey(asked(false).view!, moreTime(3))];
+  const stepIn = (round: number) => nextStep({ ...asked(false, { round }), skippedProposals }, [], day(0));
+  expect([stepIn(1), stepIn(2)]).toEqual(['await_bids', 'decide']);
 });
