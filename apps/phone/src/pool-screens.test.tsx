@@ -156,7 +156,9 @@ function stateAt(stage: string, entry: string, changes = {}) {
 
 test('a farmer who is out is sent no weights, and still sees how each member stands', () => {
   const members = [member(1, { entryStatus: 'rejected', revealedKg: null }), member(2, { revealedKg: null })];
-  expect(open(Farmers)(stateAt('bidding', 'rejected', { members }))).toMatch(/\(you\)\nNot in the sale.*Farmer 2\nIn the sale/s);
+  expect(open(Farmers)(stateAt('bidding', 'rejected', { members }))).toMatch(
+    /\(you\)\nNot in the sale.*Farmer 2\nIn the sale/s,
+  );
 });
 
 test('My share gives the lot that the bid was made for, also after an entry has left it', () => {
@@ -165,5 +167,7 @@ test('My share gives the lot that the bid was made for, also after an entry has 
 });
 
 test('past sales are told apart by their dates', () => {
-  expect(open(Pools)(stateAt('settled', 'revealed', { endedAtMs: day(-200) }))).toMatch(/Sums done · Jun \d+, 2026/);
+  expect(open(Pools)(stateAt('settled', 'revealed', { endedAtMs: day(-200) }))).toMatch(
+    /Sums done · Jun \d+, 2026/,
+  );
 });

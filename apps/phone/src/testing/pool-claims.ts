@@ -80,4 +80,3 @@ export const DUTIES: [RegExp, (facts: Facts) => boolean, string?][] = [
   // An empty entry form holds nothing that can be old, and the list counts unsent work in place of the age.
   [/3 hours ago|How much will you bring|\d waiting to send|\d refused/, ({ link }) => link !== 'live'],
 ];
-

@@ -15,7 +15,15 @@ test('a queued choice moves or removes my backing, unless it was for an earlier 
   const state = asked(true);
   const shown = (...outbox: ReturnType<typeof action>[]) => openProposals(state, outbox, day(0));
   expect(shown(back(state.view!, moreTime(7)))).toEqual([
-    { proposal: moreTime(7), heads: 1, headsNeeded: 2, mine: true, hasSay: true, waiting: true, skipped: false },
+    {
+      proposal: moreTime(7),
+      heads: 1,
+      headsNeeded: 2,
+      mine: true,
+      hasSay: true,
+      waiting: true,
+      skipped: false,
+    },
   ]);
   expect(shown(back(state.view!, moreTime(7), false))).toEqual([]);
   expect(shown(back(view({ stage: 'grading' }), moreTime(7)))).toMatchObject([{ proposal: moreTime(3) }]);

@@ -42,7 +42,7 @@ export function ProposalCard({ pool, view, open }: ProposalCardProps): ReactElem
       )}
       {(mine || waiting) && <SentStamp waiting={waiting} label={t('proposals.youAgree')} />}
       {open.hasSay && (
-        <Inline>
+        <Inline style={styles.answers}>
           <Button
             style={styles.agree}
             variant={mine ? 'text' : 'outline'}
@@ -78,5 +78,6 @@ const useStyles = makeStyles((colors) => ({
   },
   head: { flexWrap: 'nowrap' },
   title: { flex: 1 },
+  answers: { justifyContent: 'center', rowGap: 0 },
   agree: { flexGrow: 1 },
 }));
