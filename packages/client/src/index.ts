@@ -16,5 +16,6 @@ export * from './selectors/payout';
 export * from './selectors/pool';
 export * from './selectors/proposals';
 export * from './selectors/reminders';
+export * from './selectors/restore';
 export * from './selectors/standing';
 export { isOwed, STEPS, type OwedStep, type SaleStep, type Step } from './selectors/steps';

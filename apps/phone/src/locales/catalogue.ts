@@ -21,6 +21,7 @@ export interface Catalogue extends RequiredTexts {
   problems: typeof import('./en/problems.json');
   proposals: typeof import('./en/proposals.json');
   reminders: typeof import('./en/reminders.json');
+  restore: typeof import('./en/restore.json');
   reveal: typeof import('./en/reveal.json');
   seal: typeof import('./en/seal.json');
   settings: typeof import('./en/settings.json');

@@ -94,7 +94,7 @@ export interface Farmer {
   invitation(code: string): Promise<Invitation>;
   join(code: string, invitation: Invitation): Promise<void>;
   seal(input: SealInput): Promise<void>;
-  /** A local address for the photo of the farmer's entry. This phone has it during seal, if it took it. */
+  /** A local address for the photo of the farmer's entry. If this phone took it, it has it while the pool can change. */
   ownPhoto(poolId: string): Promise<string | null>;
   /** Keeps the photo of an entry that is not sealed yet, or with null deletes it. `poolId` is null before joining. */
   setDraftPhoto(poolId: string | null, photoUri: string | null): Promise<void>;

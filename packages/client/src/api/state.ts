@@ -6,6 +6,7 @@ import type {
   Language,
   PoolTerms,
   PoolView,
+  Stage,
 } from '@crop-pool/core';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -36,6 +37,12 @@ export type QueuedAction = {
     lastError: string | null;
     /** A weight that was refused as late, and that the phone has queued again as a `lateWeight`. */
     sentOn?: true;
+    /** The pool's stage as this phone knew it. */
+    madeInStage?: Stage;
+    /** When the server took it. Known only for an action that is sent as one request. */
+    receivedAtMs?: number;
+    /** Set after the server has been restored from a backup. The action waits for `stage`, and a vote for its bid. */
+    resend?: { stage: Stage; wasReceived: boolean; bidKey?: string };
     upload: { sentBytes: number; totalBytes: number } | null;
   };
 }[FarmerCommandName];
@@ -76,6 +83,11 @@ export interface PoolState {
   skippedProposals: readonly string[];
 }
 
+export interface ViewBeforeRestore {
+  view: PoolView;
+  checkedAtMs: number;
+}
+
 export interface FarmerState {
   profile: { farmerId: string; alias: string };
   /**
@@ -95,6 +107,8 @@ export interface FarmerState {
   unreadableActions: UnreadableAction[];
   /** As last read from the server. Null until this phone has read them. */
   blocks: BlockView[] | null;
+  /** By pool, from a restore of the server until that pool has everything back. See `restoreLosses`. */
+  beforeRestore: Record<string, ViewBeforeRestore>;
 }
 
 /**

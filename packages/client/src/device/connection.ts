@@ -28,6 +28,10 @@ function scheduleOf({ stage, deadlinesMs, graceEndsAtMs }: PoolView): string {
   return JSON.stringify([stage, deadlinesMs, graceEndsAtMs]);
 }
 
+function hasYetToHear({ vault, deletion }: Session, restoredAtMs: number): boolean {
+  return deletion.status === 'not_deleted' && (vault.record.restoredAtMs ?? 0) < restoredAtMs;
+}
+
 /** The device's way to the server: its link, its socket and the server's clock. */
 export class Connection implements SharedConnection {
   readonly time: ServerTime;
@@ -105,9 +109,17 @@ export class Connection implements SharedConnection {
 
   /** The server answers, so waits that a broken link caused can end. */
   afterList(session: Session): void {
+    // Only now, since between answers the time rests on the phone's date.
+    for (const each of this.sessions.all()) each.dropExpired(this.time.nowMs());
     if (session !== this.sessions.current()) return session.retry('runIfAllowed');
     this.retryAll('runIfAllowed');
     this.socket.reconnectIfAllowed();
+  }
+
+  /** The other farmers, locked or not, hear of it at their own next request. */
+  afterRestore(restoredAtMs: number): void {
+    for (const session of this.sessions.all())
+      if (hasYetToHear(session, restoredAtMs)) session.lister.job.runNow();
   }
 
   private retryAll(run: RunMethod): void {
@@ -117,7 +129,13 @@ export class Connection implements SharedConnection {
 
   private toList(maxAgeMs: number): Set<Session> {
     const all = this.sessions.all();
-    const always = all.filter((session) => session === this.sessions.current() || !session.lister.poolsKnown);
+    const restoredAtMs = Math.max(...all.map(({ vault }) => vault.record.restoredAtMs ?? 0));
+    const always = all.filter(
+      (session) =>
+        session === this.sessions.current() ||
+        !session.lister.poolsKnown ||
+        hasYetToHear(session, restoredAtMs),
+    );
     return new Set([...always, ...dueForList([...always, ...all], this.time.nowMs(), maxAgeMs)]);
   }
 

@@ -64,8 +64,8 @@ export function enrolCalls(
     if (recognised?.identity.phrase === phrase) return recognised;
     const identity = await identityOf(phrase);
     requireRoomFor(identity.farmerId);
-    const { token, alias } = await signIn(new Transport(installation.lifetime), identity);
-    return (recognised = { identity: { ...identity, phrase, alias, registered: true }, token });
+    const { token, ...account } = await signIn(new Transport(installation.lifetime), identity);
+    return (recognised = { identity: { ...identity, ...account, phrase, registered: true }, token });
   }
 
   return {

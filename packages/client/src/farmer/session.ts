@@ -29,6 +29,9 @@ import { withdrawalSendRule } from './subjects/entries/seal';
 import { entriesWithPhoto, photoSendRules } from './subjects/entries/send-photo';
 import type { FarmerParts } from './subjects/parts';
 import { queuePushSettings, type PushSettings } from './subjects/push';
+import { beginResending, dropExpiredActions, resendingSendRules } from './subjects/resending/resending';
+import { isHeldByRestore, queueCaughtUp, queueDueResends } from './subjects/resending/turns';
+import { ViewsBeforeRestore } from './subjects/resending/views-before';
 import { sendOnStoredRefusals, weightSendRules } from './subjects/weights';
 
 /** What the farmers on a device share. */
@@ -38,6 +41,7 @@ export interface SharedConnection extends TransportListener {
   seatsOnThisPhone(poolId: string): number[];
   afterRead(session: Session, view: PoolView): void;
   afterList(session: Session): void;
+  afterRestore(restoredAtMs: number): void;
 }
 
 /** One farmer's running parts, locked or not. It builds them and passes events between them. */
@@ -54,6 +58,7 @@ export class Session implements FarmerParts, Subscriber {
   readonly lister: PoolLister;
   readonly openings: Openings;
   readonly blocks: Blocks;
+  readonly viewsBefore: ViewsBeforeRestore;
   readonly deletion = new Deletion(this);
   private readonly sender: Sender;
   private readonly openingCopies: OpeningCopies;
@@ -66,10 +71,13 @@ export class Session implements FarmerParts, Subscriber {
     onDeletedHere: () => void,
   ) {
     this.transport = new Transport(lifetime, connection);
-    const channel = (this.channel = new SignedChannel(this.transport, records, vault, (isKnown) => {
-      this.deletion.afterSignIn(isKnown);
-      if (this.deletion.status === 'deleted_here') onDeletedHere();
-      else this.publish();
+    const channel = (this.channel = new SignedChannel(this.transport, records, vault, {
+      answered: (isKnown) => {
+        this.deletion.afterSignIn(isKnown);
+        if (this.deletion.status === 'deleted_here') onDeletedHere();
+        else this.publish();
+      },
+      restored: (atMs) => this.afterRestore(atMs),
     }));
     const cache = (this.cache = new PoolCache(lifetime, records));
     const outbox = (this.outbox = new Outbox(lifetime, records, {
@@ -105,6 +113,7 @@ export class Session implements FarmerParts, Subscriber {
       () => this.publish(),
     );
     this.blocks = new Blocks(this, () => this.publish());
+    this.viewsBefore = new ViewsBeforeRestore(this);
     const sendRules = {
       block: this.blocks.sendRule,
       unblock: this.blocks.sendRule,
@@ -112,9 +121,15 @@ export class Session implements FarmerParts, Subscriber {
       withdrawEntry: withdrawalSendRule(this),
       reveal: revealSendRule(this),
       ...weightSendRules(this),
+      ...resendingSendRules(this),
     };
-    this.sender = new Sender(lifetime, channel, outbox, sendRules, (poolId) =>
-      this.reader.job(poolId).runIfAllowed(),
+    this.sender = new Sender(
+      lifetime,
+      channel,
+      outbox,
+      sendRules,
+      (action) => isHeldByRestore(this, action),
+      (poolId) => this.reader.job(poolId).runIfAllowed(),
     );
     this.openingCopies = new OpeningCopies(this, {
       serverNowMs: () => connection.time.nowMs(),
@@ -148,6 +163,12 @@ export class Session implements FarmerParts, Subscriber {
     this.reader.retry(run);
     this.openingCopies.retry(run);
     this.photos.prefetch[run]();
+  }
+
+  /** Drops what was kept in case of a restore, for pools that can no longer change. */
+  dropExpired(nowMs: number): void {
+    this.viewsBefore.dropExpired(nowMs);
+    dropExpiredActions(this, nowMs);
   }
 
   setPush(push: PushSettings): void {
@@ -185,9 +206,20 @@ export class Session implements FarmerParts, Subscriber {
     this.publish();
   }
 
+  private afterRestore(restoredAtMs: number): void {
+    this.viewsBefore.keepAll();
+    beginResending(this, this.blocks.saved ?? []);
+    this.retry('runNow');
+    this.connection.afterRestore(restoredAtMs);
+  }
+
   /** `view` is null when the farmer turned out not to be a member. */
   private afterRead(poolId: string, view: PoolView | null): void {
+    // First, or the opening of an entry that a restore has lost would be dropped.
+    if (view) queueDueResends(this.outbox, view);
     this.openings.followView(poolId);
+    if (view) queueCaughtUp(this.outbox, view, this.openingCopies.neighbourCanOpen(poolId));
+    this.viewsBefore.followView(poolId, view !== null);
     this.sender.sendIfAllowed(poolId);
     this.openingCopies.followView(poolId);
     this.lister.updatePoolsKnown();

@@ -9,6 +9,7 @@ import type { Blocks } from './subjects/blocks';
 import type { Deletion } from './subjects/deletion';
 import type { Openings } from './subjects/entries/openings';
 import type { FarmerParts } from './subjects/parts';
+import type { ViewsBeforeRestore } from './subjects/resending/views-before';
 
 type Sources = FarmerParts & {
   openings: Openings;
@@ -16,6 +17,7 @@ type Sources = FarmerParts & {
   reader: PoolReader;
   deletion: Deletion;
   blocks: Blocks;
+  viewsBefore: ViewsBeforeRestore;
 };
 
 function termsOf(view: PoolView): PoolTerms {
@@ -72,6 +74,7 @@ export function farmerState(sources: Sources, link: Link, before?: FarmerState):
     pools: poolStates(sources, link, before?.pools ?? {}),
     outbox: outbox.actions,
     blocks: sources.blocks.saved,
+    beforeRestore: sources.viewsBefore.byPool,
     unreadableActions: reuse(before?.unreadableActions, unreadable),
   });
 }

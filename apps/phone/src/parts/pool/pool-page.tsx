@@ -15,7 +15,8 @@ export type PageName =
   | 'confirm'
   | 'share'
   | 'check'
-  | 'payday';
+  | 'payday'
+  | 'earlier';
 
 export function openPage(poolId: string, page: PageName): void {
   router.navigate(`/pool/${poolId}/${page}`);

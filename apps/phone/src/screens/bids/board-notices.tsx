@@ -4,6 +4,7 @@ import { useT } from '../../hooks';
 import { Refusals, UnreceivedActions } from '../../parts/outbox/action-status';
 import { LostVote } from '../../parts/pool/lost-vote';
 import type { LotProps } from '../../parts/pool/pool-route';
+import { useRestoreNotices } from '../../parts/pool/restore-notices';
 import { MajorityHolder } from '../../parts/proposals/majority-holder';
 import { Proposals } from '../../parts/proposals/proposals';
 import { Notice } from '../../ui';
@@ -18,8 +19,10 @@ export function BoardNotices({
   hasVoted,
 }: LotProps & { hasVoted: boolean }): ReactElement {
   const t = useT();
+  const restore = useRestoreNotices(view);
   return (
     <>
+      {restore.bids}
       <Refusals outbox={outbox} kinds={hasVoted ? ['phonedBid', 'vote'] : ['phonedBid']} />
       {/* A vote that is being taken back has no bid to show it. */}
       {!hasVoted && <UnreceivedActions outbox={outbox.filter(({ kind }) => kind === 'vote')} />}

@@ -7,6 +7,7 @@ import { Refusals } from '../../parts/outbox/action-status';
 import { KeptFigure } from '../../parts/payout/kept-figure';
 import { payoutRoute, type PayoutProps } from '../../parts/payout/payout-route';
 import { PoolPage } from '../../parts/pool/pool-page';
+import { useRestoreNotices } from '../../parts/pool/restore-notices';
 import { Proposals } from '../../parts/proposals/proposals';
 import { Button, Column, Row, space, Stamp } from '../../ui';
 import { AgreeDialog } from './agree-dialog';
@@ -19,6 +20,7 @@ const DIALOGS = { agree: AgreeDialog, papers: PapersDialog, received: ReceivedDi
 function Payday(sale: PayoutProps): ReactElement {
   const { pool, outbox, view, own } = sale;
   const t = useT();
+  const restore = useRestoreNotices(view);
   const format = useFormat();
   const mayAgree = takesDecisions(view, useFarmer().serverNowMs());
   const [open, setOpen] = useDraft<keyof typeof DIALOGS | null>('dialog', null);
@@ -30,6 +32,7 @@ function Payday(sale: PayoutProps): ReactElement {
   const header = (
     <Column gap="lg" style={{ paddingTop: space.lg }}>
       <KeptFigure {...sale} />
+      {restore.earlierSheet}
       <Refusals outbox={outbox} kinds={['markReceived', 'back']} />
       <Proposals pool={pool} outbox={outbox} kinds={['payout', 'correction']} />
       <View>

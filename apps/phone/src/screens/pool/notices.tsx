@@ -7,6 +7,7 @@ import { ActionRow } from '../../parts/outbox/action-row';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { LostVote } from '../../parts/pool/lost-vote';
 import type { StandingProps } from '../../parts/pool/pool-route';
+import { useRestoreNotices } from '../../parts/pool/restore-notices';
 import { usePoolNow } from '../../parts/pool/use-pool-now';
 import { MajorityHolder } from '../../parts/proposals/majority-holder';
 import { ProposalCard } from '../../parts/proposals/proposal-card';
@@ -38,10 +39,11 @@ export function useNotices({ pool, outbox, standing }: StandingProps): Notices {
   // Noted once, so that a card does not move away under the finger that agrees to it.
   const [answeredKeys] = useState(() => proposals.filter(({ mine }) => mine).map(keyOf));
 
+  const restore = useRestoreNotices(view);
   const refusals = refusedActions(outbox).map((action) => (
     <ActionRow key={action.requestId} action={action} />
   ));
-  if (isOut) return { pressing: refusals, skipped: [] };
+  if (isOut) return { pressing: refusals.concat(restore.earlierSheet ?? []), skipped: [] };
   if (!view) return { pressing: [...refusals, <Notice key="unread" text={t('pool.unread')} />], skipped: [] };
 
   const isAnswered = (open: OpenProposal): boolean => !open.skipped && answeredKeys.includes(keyOf(open));
@@ -56,6 +58,9 @@ export function useNotices({ pool, outbox, standing }: StandingProps): Notices {
 
   const pressing = [
     ...proposals.filter((open) => !open.skipped && !isAnswered(open)).map(card),
+    ...restore.bids,
+    restore.progress,
+    restore.earlierSheet,
     isRunning && bidOfLostVote(pool, outbox, nowMs) && <LostVote key="lostVote" {...props} />,
     ...refusals,
     isRunning && entriesToOpen && entriesToOpen.seats.length > 0 && (

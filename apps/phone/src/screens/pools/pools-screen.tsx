@@ -19,6 +19,7 @@ import {
   space,
   useIsTablet,
 } from '../../ui';
+import { LostPools } from './lost-pools';
 import { OutboxBar } from './outbox-bar';
 import { PoolRow } from './pool-row';
 
@@ -83,7 +84,10 @@ export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
       }
     >
       {empty ? (
-        <NoPools />
+        <>
+          <LostPools />
+          <NoPools />
+        </>
       ) : aside ? (
         <AsideList pools={pools} />
       ) : (
@@ -116,7 +120,12 @@ function PoolList({ pools, openId, onOpen }: PoolListProps): ReactElement {
       renderItem={({ item }) => <PoolRow pool={item} current={item.id === openId} onOpen={onOpen} />}
       refreshing={refresh.busy}
       onRefresh={refresh.run}
-      ListFooterComponent={<RemindersOffer />}
+      ListFooterComponent={
+        <>
+          <LostPools inset />
+          <RemindersOffer />
+        </>
+      }
       contentContainerStyle={styles.edgeToEdge}
     />
   );

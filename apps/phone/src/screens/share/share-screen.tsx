@@ -13,6 +13,7 @@ import {
 } from '../../parts/payout/share-lines';
 import { inputSections, workingLines } from '../../parts/payout/working';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
+import { useRestoreNotices } from '../../parts/pool/restore-notices';
 import { Bar, Button, Column, Fold, Icon, makeStyles, Notice, Row, size, space, useColors } from '../../ui';
 import type { ColorName, IconName } from '../../ui';
 
@@ -25,6 +26,7 @@ const KEYS: Record<Part, { icon: IconName; color: ColorName; ink: ColorName }> =
 function MyShare(sale: PayoutProps): ReactElement {
   const { pool, own } = sale;
   const t = useT();
+  const restore = useRestoreNotices(sale.view);
   const language = useLanguage();
   return (
     <PoolPage
@@ -33,6 +35,7 @@ function MyShare(sale: PayoutProps): ReactElement {
       action={<Button icon="coins" label={t('payday.title')} onPress={() => openPage(pool.id, 'payday')} />}
     >
       <KeptFigure {...sale} />
+      {restore.earlierSheet}
       {own.mine.deliveredKg === 0 && !own.mine.heldBack && <Notice text={t('share.nothingCounted')} />}
       <View>
         <Parts {...sale} />

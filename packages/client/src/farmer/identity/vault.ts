@@ -11,8 +11,12 @@ const vaultRecord = z.object({
   seed: z.hex().length(128),
   farmerId: fields.farmerId,
   alias: z.string(),
-  /** The server has known this identity, so a sign-in must never register it again. */
+  /** The server has known this identity, so a sign-in must never register it as new. */
   registered: z.boolean(),
+  /** Lets a restored server tell a lost farmer from a deleted one. Null once this phone has heard of a deletion. */
+  registeredAtMs: fields.timeMs.nullish(),
+  /** The latest restore of the server that this farmer's data here has been prepared for. */
+  restoredAtMs: fields.timeMs.nullish(),
   /** Deletion was asked for here, and its answer has not arrived. */
   erasing: z.boolean(),
   pinHash: fields.hash,
@@ -26,7 +30,8 @@ function hashPin(seed: Uint8Array, pin: string): string {
   return bytesToHex(hmac(sha256, seed, utf8ToBytes(`pin|${pin}`)));
 }
 
-export type NewVault = Identity & Pick<VaultRecord, 'phrase' | 'alias' | 'registered'>;
+export type NewVault = Identity &
+  Pick<VaultRecord, 'phrase' | 'alias' | 'registered' | 'registeredAtMs' | 'restoredAtMs'>;
 
 export function newVaultRecord({ seed, ...rest }: NewVault, pin: string): VaultRecord {
   return { ...rest, seed: bytesToHex(seed), erasing: false, pinHash: hashPin(seed, pin) };
@@ -59,7 +64,7 @@ export class Vault {
     this.record = record;
   }
 
-  update(changes: Partial<Pick<VaultRecord, 'alias' | 'registered' | 'erasing'>>): void {
+  update(changes: Partial<Omit<VaultRecord, 'phrase' | 'seed' | 'farmerId' | 'pinHash'>>): void {
     this.record = { ...this.record, ...changes };
     this.records.saveOrRetryLater(VAULT, this.record);
   }

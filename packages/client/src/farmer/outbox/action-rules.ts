@@ -34,7 +34,17 @@ function questionOf(action: Answer): string {
   ].join();
 }
 
-const envelopeOf = ({ body }: QueuedAction): RequestEnvelope => requestEnvelope.parse(JSON.parse(body));
+export function answerSameQuestion(one: Answer, other: Answer): boolean {
+  return !!ruleOf(other).question && questionOf(one) === questionOf(other);
+}
+
+export const envelopeOf = ({ body }: QueuedAction): RequestEnvelope =>
+  requestEnvelope.parse(JSON.parse(body));
+
+/** An action with other values in its envelope. */
+export function amended(action: QueuedAction, envelope: Partial<RequestEnvelope>): QueuedAction {
+  return { ...action, body: JSON.stringify({ ...JSON.parse(action.body), ...envelope }) };
+}
 
 /** The queued action that says the same as this one, as after a double tap. */
 export function sameAction(queued: QueuedAction[], action: QueuedAction): QueuedAction | undefined {

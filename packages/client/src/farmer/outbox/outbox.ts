@@ -1,4 +1,4 @@
-import { COMMANDS, type CommandInput, type FarmerCommandName, type PoolView } from '@crop-pool/core';
+import { COMMANDS, STAGES, type CommandInput, type FarmerCommandName, type PoolView } from '@crop-pool/core';
 import { FarmerError } from '../../api/farmer-error';
 import type { QueuedAction } from '../../api/state';
 import { commandBody } from '../../foundation/net/command';
@@ -8,10 +8,11 @@ import { newUuid } from '../../foundation/runtime/uuid';
 import type { Records } from '../../foundation/storage/records';
 import type { ActionOf } from '../../selectors/actions';
 import { deadlineOf, overruledBy, replacedRequestIds, sameAction, type Schedule } from './action-rules';
+import { withKept } from './kept-actions';
 import { isOvertaken } from './overtaken';
 import { loadOutbox, OUTBOX, termsInUse, type OutboxRecord } from './stored-outbox';
 
-type Progress = Partial<Pick<QueuedAction, 'attempts' | 'status' | 'lastError' | 'upload'>>;
+type Progress = Partial<Pick<QueuedAction, 'attempts' | 'status' | 'lastError' | 'upload' | 'receivedAtMs'>>;
 
 export interface OutboxHost {
   serverNowMs(): number;
@@ -53,7 +54,8 @@ export class Outbox {
     const input = fromJson(COMMANDS[kind].input, toJson(given));
     if (!input) throw new FarmerError('invalid_request');
     const requestId = newUuid(this.lifetime.ports);
-    const round = poolId && 'inRound' in COMMANDS[kind] ? this.host.view(poolId)?.round : undefined;
+    const view = poolId ? this.host.view(poolId) : undefined;
+    const round = 'inRound' in COMMANDS[kind] ? view?.round : undefined;
     const replaces = replacedRequestIds(this.actions, { kind, poolId, input });
     const body = commandBody(requestId, { ...input, round, replaces });
     const request = { requestId, kind, body, input, poolId };
@@ -62,6 +64,7 @@ export class Outbox {
       ...request,
       ...progress,
       queuedAtMs: this.host.serverNowMs(),
+      madeInStage: STAGES.find((stage) => stage === view?.stage),
     } as unknown as ActionOf<Kind>;
     return { ...action, deadlineMs: deadlineOf(action, schedule) };
   }
@@ -109,7 +112,12 @@ export class Outbox {
     return { actions, terms: termsInUse({ terms: this.record.terms, actions }) };
   }
 
-  /** Changes that leave nothing of a pool but its refusals. */
+  /** Moves acknowledged actions out of the outbox, to those that are kept. */
+  withReceivedKept(received: readonly QueuedAction[]): Pick<OutboxRecord, 'actions' | 'terms' | 'kept'> {
+    return { ...this.withoutActions(received), kept: withKept(this.record.kept, received) };
+  }
+
+  /** Changes that leave nothing of a pool but its refusals and kept actions. */
   withoutPool(poolId: string): Partial<OutboxRecord> {
     const { actions, openings, replacedOpenings, autoReveal, terms } = this.record;
     return {
@@ -130,7 +138,11 @@ export class Outbox {
     });
     const { terms } = this.record;
     if (view.id in terms || this.actions.some((action, at) => action !== actions[at])) {
-      this.saveOrRetryLater({ actions, terms: without(terms, view.id) });
+      this.saveOrRetryLater({
+        actions,
+        kept: withKept(this.record.kept, received),
+        terms: without(terms, view.id),
+      });
     }
   }
 }

@@ -16,7 +16,7 @@ export interface SendRule<Action> {
   /** It is sent beside the pool's other actions, and holds none of them up. */
   isSlow?: true;
   /** Sends it in place of `command`. `resetBackoff` is for a try that fails after making progress. */
-  send?(action: Action, resetBackoff: () => void): Promise<void>;
+  send?(action: Action, resetBackoff: () => void): Promise<unknown>;
   /** Changes to save in one write with the refusal. */
   changesOnRefusal?(action: Action, code: string): Partial<OutboxRecord>;
 }
@@ -32,6 +32,8 @@ export class Sender {
     private readonly channel: Channel,
     private readonly outbox: Outbox,
     private readonly rules: SendRules,
+    /** As a rule's `isHeld`, for actions of every kind. */
+    private readonly isHeld: (action: QueuedAction) => boolean,
     private readonly onOutcome: (poolId: string) => void,
   ) {
     this.jobsByQueue = new JobsByKey(lifetime, 'send', async (queue) => {
@@ -61,7 +63,9 @@ export class Sender {
   }
 
   private sendable(): QueuedAction[] {
-    return this.outbox.actions.filter((action) => isWaiting(action) && !this.ruleOf(action).isHeld?.(action));
+    return this.outbox.actions.filter(
+      (action) => isWaiting(action) && !this.isHeld(action) && !this.ruleOf(action).isHeld?.(action),
+    );
   }
 
   private async attempt(action: QueuedAction): Promise<void> {
@@ -72,10 +76,11 @@ export class Sender {
       outbox.withProgress(action, { status: 'sending', attempts: action.attempts + 1 }),
     );
     try {
+      let receivedAtMs: number | undefined;
       if (rule.send) await rule.send(action, () => this.jobOf(action).resetBackoff());
-      else await command(this.channel, action);
-      const received = outbox.withProgress(action, { status: 'received', lastError: null });
-      outbox.saveOrRetryLater(poolId ? received : outbox.withoutActions([action]));
+      else receivedAtMs = await command(this.channel, action);
+      const received = outbox.withProgress(action, { status: 'received', lastError: null, receivedAtMs });
+      outbox.saveOrRetryLater(poolId ? received : outbox.withReceivedKept([action]));
     } catch (error) {
       const lastError = codeOf(error);
       if (!(error instanceof FinalFailure)) {

@@ -1,4 +1,4 @@
-import { COMMAND_NAMES, COMMANDS, fields, type FarmerCommandName } from '@crop-pool/core';
+import { COMMAND_NAMES, COMMANDS, fields, STAGES, type FarmerCommandName } from '@crop-pool/core';
 import * as z from 'zod';
 import type { QueuedAction, UnreadableAction } from '../../api/state';
 
@@ -17,6 +17,11 @@ const storedAction = z.object({
   status: z.enum(['waiting', 'sending', 'received', 'refused']),
   lastError: z.string().nullable(),
   sentOn: z.literal(true).optional(),
+  receivedAtMs: z.number().optional(),
+  madeInStage: z.enum(STAGES).optional(),
+  resend: z
+    .object({ stage: z.enum(STAGES), wasReceived: z.boolean(), bidKey: z.string().optional() })
+    .optional(),
   upload: z.object({ sentBytes: count, totalBytes: count }).nullable(),
 });
 

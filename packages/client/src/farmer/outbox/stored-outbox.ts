@@ -32,6 +32,8 @@ const storedOutbox = z.object({
   /** Read one by one, so that a damaged action takes no other with it. */
   actions: z.array(z.unknown()),
   setAside: z.array(setAsideAction).catch([]),
+  /** Acknowledged actions, in case the server is restored from a backup. They are then `waiting` until their turn. */
+  kept: z.array(z.unknown()).catch([]),
   openings: byPool(storedOpening),
   replacedOpenings: byPool(z.array(storedOpening)),
   /** Counts only for an entry whose seal did not give the pool this choice. */
@@ -48,7 +50,8 @@ const storedOutbox = z.object({
 /** One record, so that one write saves an action together with all that it needs. */
 export const OUTBOX = defineRecord('outbox', storedOutbox);
 
-export type OutboxRecord = Omit<z.output<typeof storedOutbox>, 'actions'> & { actions: QueuedAction[] };
+export type OutboxRecord = Omit<z.output<typeof storedOutbox>, 'actions' | 'kept'> &
+  Record<'actions' | 'kept', QueuedAction[]>;
 
 /** Terms are kept only for as long as the create or join that brought them. */
 export function termsInUse({
@@ -78,7 +81,15 @@ export function loadOutbox(lifetime: Lifetime, records: Records): OutboxRecord {
       setAside.push({ id: newUuid(lifetime.ports), stored });
     }
   }
-  const record = { ...found, actions, setAside, terms: termsInUse({ terms: found.terms, actions }) };
+  const kept = found.kept.flatMap((stored) => {
+    try {
+      return readAction(stored);
+    } catch (error) {
+      lifetime.report('storage', error);
+      return [];
+    }
+  });
+  const record = { ...found, actions, kept, setAside, terms: termsInUse({ terms: found.terms, actions }) };
   if (actions.length < found.actions.length) records.saveOrRetryLater(OUTBOX, record);
   return record;
 }

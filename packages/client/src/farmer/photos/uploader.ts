@@ -42,6 +42,12 @@ export class Uploader {
     this.offsets.set(entryId, null);
   }
 
+  /** After a restore, the server may hold less of any photo than it said. */
+  forgetOffsets(): void {
+    this.offsets.clear();
+    this.furthestBytes.clear();
+  }
+
   /** A phone sends one photo at a time. More would leave small requests too little of a slow link. */
   upload(entry: Entry, listener: UploadListener): Promise<void> {
     return this.uplink.uploadInTurn(() => this.sendSlices(entry, listener));

@@ -103,6 +103,16 @@ export class PoolCache {
     return view;
   }
 
+  /** A restored pool can honestly go another way than it did, so only its terms are still held against it. */
+  resetWitnesses(): void {
+    for (const { view } of this.pools.values()) {
+      const seen = this.witness(view.id);
+      const terms = witnessTerms({ ...view, ...seen, ...seen?.units, bagKg: seen?.bagKg ?? view.bagKg });
+      this.witnesses.set(view.id, terms);
+      this.records.saveOrRetryLater(witnessRecordOf(view.id), terms);
+    }
+  }
+
   markCurrent(poolId: string, checkedAtMs: number): void {
     const held = this.pools.get(poolId);
     if (!held) return;

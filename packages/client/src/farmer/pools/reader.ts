@@ -151,9 +151,8 @@ export class PoolReader {
     const isAwaited = others.some(({ kind, status }) => status !== 'refused' && kind !== 'reveal');
     const showsRefusal =
       others.some(({ kind }) => kind === 'create' || kind === 'join') && !this.cache.view(poolId);
-    if (isAwaited || showsRefusal) {
-      if (received.length) this.outbox.saveOrRetryLater(this.outbox.withoutActions(received));
-    } else {
+    if (received.length) this.outbox.saveOrRetryLater(this.outbox.withReceivedKept(received));
+    if (!isAwaited && !showsRefusal) {
       this.cache.forget(poolId);
       this.outbox.saveOrRetryLater(this.outbox.withoutPool(poolId));
     }

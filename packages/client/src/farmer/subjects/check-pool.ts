@@ -4,6 +4,7 @@ import { FarmerError } from '../../api/farmer-error';
 import { query } from '../../foundation/net/answers';
 import type { Lifetime } from '../../foundation/runtime/lifetime';
 import { isUnderstood } from '../../selectors/pool';
+import { isRejoining } from '../../selectors/restore';
 import type { PoolReader } from '../pools/reader';
 import type { FarmerParts } from './parts';
 
@@ -46,6 +47,7 @@ export async function auditPool(parts: Parts, poolId: string): Promise<AuditRepo
   const audit = isOutdated(first, cache.view(poolId)) ? await readAudit(parts, poolId) : first;
   const [view, seen] = [cache.view(poolId), cache.witness(poolId)];
   if (!view?.myEntry) throw new FarmerError('unknown_pool');
+  if (isRejoining(outbox.actions, poolId)) throw new FarmerError('unavailable');
   if (!isUnderstood(view)) throw new FarmerError('update_app');
   await pause();
   const sheet = payoutSheet(view);

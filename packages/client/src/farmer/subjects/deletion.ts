@@ -29,8 +29,13 @@ export class Deletion {
   }
 
   afterSignIn(isKnown: boolean): void {
-    const { vault } = this.parts;
-    const { erasing } = vault.record;
+    const { vault, outbox } = this.parts;
+    const { erasing, registeredAtMs } = vault.record;
+    if (!isKnown && registeredAtMs) {
+      // So that no restore of the server makes this phone bring the farmer, or what they did, back.
+      vault.update({ registeredAtMs: null });
+      outbox.saveOrRetryLater({ kept: [] });
+    }
     this.status = isKnown ? 'not_deleted' : erasing ? 'deleted_here' : 'deleted_elsewhere';
     // The old token has expired, so a request that is still on its way can no longer be applied.
     if (isKnown && erasing && !this.isSending) vault.update({ erasing: false });

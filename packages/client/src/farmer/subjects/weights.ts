@@ -2,21 +2,17 @@
  * A weight or confirmation that arrives late is refused as "stage closed", like any late request. But the crop has
  * left the farm, so the phone sends the same figure on by itself, as `lateWeight` or `lateConfirm`.
  */
-import { isBefore, requestEnvelope, type CommandInput, type RequestEnvelope } from '@crop-pool/core';
+import { isBefore, type CommandInput } from '@crop-pool/core';
 import type { QueuedAction } from '../../api/state';
 import { isWaiting, pendingActions, type ActionOf } from '../../selectors/actions';
+import { amended, envelopeOf } from '../outbox/action-rules';
 import type { SendRules } from '../outbox/sender';
 import type { OutboxRecord } from '../outbox/stored-outbox';
 import type { FarmerParts } from './parts';
 
-/** A drafted action with other values in its envelope. */
-function amended(draft: QueuedAction, envelope: Partial<RequestEnvelope>): QueuedAction {
-  return { ...draft, body: JSON.stringify({ ...JSON.parse(draft.body), ...envelope }) };
-}
-
 /** A request that names no round was made by release 0.1.0, which knew only the first. */
-function roundOf({ body }: QueuedAction): number {
-  return requestEnvelope.parse(JSON.parse(body)).round ?? 1;
+function roundOf(action: QueuedAction): number {
+  return envelopeOf(action).round ?? 1;
 }
 
 function isRefusedAsLate(action: QueuedAction): action is ActionOf<'delivery' | 'confirm'> {

@@ -10,8 +10,11 @@ export function commandBody(requestId: string, input: object): string {
   return toJson({ requestId, ...input });
 }
 
-/** Resolves once the server says that it has applied the request, now or earlier. */
-export async function command(channel: Channel, request: { kind: CommandName; body: string }): Promise<void> {
+/** Resolves, with the server's time, once it says that it has applied the request, now or earlier. */
+export async function command(
+  channel: Channel,
+  request: { kind: CommandName; body: string },
+): Promise<number> {
   const answer = await channel.send({
     method: 'POST',
     path: commandPath(request.kind),
@@ -19,6 +22,7 @@ export async function command(channel: Channel, request: { kind: CommandName; bo
     idleTimeoutMs: SHORT_TIMEOUT_MS,
   });
   const body = fromJson(acknowledgement, answer.body);
-  if (body && (answer.status === 200 || (answer.status === 409 && body.code === ALREADY_APPLIED))) return;
+  if (body && (answer.status === 200 || (answer.status === 409 && body.code === ALREADY_APPLIED)))
+    return answer.serverMs;
   throw failureOf(answer);
 }

@@ -14,7 +14,7 @@ function send<Kind extends UnpromptedCommandName>(
   { channel, lifetime }: FarmerParts,
   kind: Kind,
   input: CommandInput<Kind>,
-): Promise<void> {
+): Promise<unknown> {
   return command(channel, { kind, body: commandBody(newUuid(lifetime.ports), input) });
 }
 

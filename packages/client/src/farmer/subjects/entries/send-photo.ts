@@ -28,21 +28,22 @@ export function queueAwaitedPhoto(outbox: Outbox, view: PoolView): void {
   outbox.saveOrRetryLater({ actions: [...outbox.actions, outbox.draft('attachPhoto', input, poolId)] });
 }
 
-/** The entries whose photo stays on the phone: to be sent, or to be used again if the farmer changes the entry. */
+/** The entries whose photo stays on the phone: to be sent, now or after a restore, or for a changed entry. */
 export function entriesWithPhoto({ outbox, cache }: Pick<FarmerParts, 'outbox' | 'cache'>): string[] {
-  const { openings, replacedOpenings, actions } = outbox.record;
-  const kept = Object.keys({ ...openings, ...replacedOpenings }).flatMap((poolId) => {
+  const { openings, replacedOpenings, actions, kept } = outbox.record;
+  const sealed = Object.keys({ ...openings, ...replacedOpenings }).flatMap((poolId) => {
     const view = cache.view(poolId);
     const entry = ownEntry({ id: poolId, view: view ?? null }, actions);
     const isNeeded =
       !view || view.stage === 'seal' || (view.stage === 'reveal' && entry?.photoStored === false);
-    return isNeeded ? knownOpenings(outbox, poolId) : [];
+    const isSealKept = kept.some((action) => action.kind === 'seal' && action.poolId === poolId);
+    return isNeeded || isSealKept ? knownOpenings(outbox, poolId) : [];
   });
   // An action's photo stays even if its opening has been damaged.
   const queued = actions.flatMap(({ kind, input, status }) =>
     (kind === 'seal' || kind === 'attachPhoto') && status !== 'refused' ? input : [],
   );
-  return [...kept, ...queued].map(({ entryId }) => entryId);
+  return [...sealed, ...queued].map(({ entryId }) => entryId);
 }
 
 /** True once the farmer has changed or withdrawn the entry. Its photo could end seal before that arrives. */

@@ -1,0 +1,1 @@
+export { EarlierSheetScreen as default } from '../../../screens/payday/earlier-sheet-screen';
