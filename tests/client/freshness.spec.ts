@@ -48,3 +48,12 @@ test('on a link that hangs, a saved pool is there at once and is not called up t
   await phone.restart();
   expect([freshness(phone, poolId), phone.pool(poolId).view!.stage]).toEqual(['unconfirmed', 'delivery']);
 });
+
+test('a socket alone brings word of deadlines that downtime has moved', async ({ phoneAt, server }) => {
+  const { phone, poolId, terms } = await phoneAt('bidding');
+  phone.device.stop();
+  await server.downUntil(terms.deadlinesMs.bidding);
+  phone.link.fateOf = (request) => (request === 'GET /v1/pools' ? 'stall' : 'pass');
+  await phone.restart();
+  await phone.until(({ pools }) => pools[poolId]!.terms.deadlinesMs.bidding > terms.deadlinesMs.bidding);
+});

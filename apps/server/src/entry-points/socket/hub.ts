@@ -1,6 +1,8 @@
 import type { PoolEventType, ServerMessage } from '@crop-pool/core';
 import { sql } from 'kysely';
 import type { Session } from '../../foundation/services/tokens';
+import { bringUpToDate } from '../../sale/stages/deadlines';
+import { isDue } from '../../sale/stages/due-time';
 import { memberships, membershipsOf } from '../../sale/views/memberships';
 import { visibilityOf, type Visibility } from '../../sale/views/visibility';
 import type { Services } from '../../foundation/services/services';
@@ -47,6 +49,8 @@ export class Hub {
       const visible = visibilityOf(member, member);
       channel.subscribers.set(subscriber, visible);
       subscriber.send({ type: 'subscribed', poolId, version: visible.version });
+      // After downtime a phone can get here before the pool's job. It would take an overdue pool for current.
+      if (isDue(member, this.#services.clock.nowMs())) await bringUpToDate(this.#services, poolId);
     });
   }
 
