@@ -47,6 +47,25 @@ test('sellers hear of bids, votes and stages; a watcher hears of stages alone', 
   expect(seller.messages.at(-1)).toEqual({ type: 'stage-changed', poolId, version });
 });
 
+test('a new key is announced only when some entry could use another neighbour', async ({ server }) => {
+  const { farmers, poolId, view } = await saleAt(server, 'seal');
+  const { announcer } = server.built.services;
+  await announcer.drained();
+  const socket = await subscribe(farmers[0]!, poolId);
+  const key = { poolId, openingKey: '1'.repeat(64) };
+  const { version } = await view();
+  for (const step of [
+    () => farmers[1]!.do('publishKey', key),
+    () => farmers[0]!.seal(poolId, 100),
+    () => farmers[2]!.do('publishKey', key),
+  ]) {
+    await step();
+    await announcer.drained();
+  }
+  await socket.reaches(version + 3);
+  expect(socket.messages).toMatchObject([0, 2, 3].map((gain) => ({ version: version + gain })));
+});
+
 test('a socket ends with its membership, its token or its account', async ({ server }) => {
   const { farmers, poolId, code } = await saleAt(server, 'seal');
   await server.built.services.announcer.drained();

@@ -55,7 +55,8 @@ export async function createApp(
     done();
   });
 
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  // Most of a pool's updates are under the default threshold of 1 KB, and still shrink by about a third.
+  await app.register(compress, { encodings: ['br', 'gzip'], threshold: 256, globalDecompression: false });
   if (options.corsOrigins?.length) {
     const methods = ['GET', 'HEAD', 'POST', 'PATCH'];
     await app.register(cors, {

@@ -1,12 +1,26 @@
 import { LIMITS, Refusal, type PoolView } from '@crop-pool/core';
+import { onSeat } from '../../foundation/db/joins';
 import type { Row } from '../../foundation/db/tables';
 import type { Handler } from '../../foundation/handlers/handler';
 import type { Viewer } from '../../foundation/handlers/reader';
+import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { sealedEntryOrThrow } from './entries';
 
 /** Whether copies of this entry's opening may be left. With no stored choice, the owner's phone decides. */
-export function takesCopies(entry: Row<'entries'> | null): boolean {
+export function takesCopies(entry: Pick<Row<'entries'>, 'status' | 'auto_reveal'> | null): boolean {
   return entry?.status === 'sealed' && entry.auto_reveal !== false;
+}
+
+export async function someEntryLacksCopies({ tx, id }: LockedPool): Promise<boolean> {
+  const entries = await tx
+    .selectFrom('entries')
+    .leftJoin('opening_copies', onSeat('opening_copies', 'entries'))
+    .select(['status', 'auto_reveal'])
+    .where('entries.pool_id', '=', id)
+    .groupBy(['entries.seat', 'status', 'auto_reveal'])
+    .having(tx.fn.count('holder_seat'), '<', LIMITS.openingCopies)
+    .execute();
+  return entries.some(takesCopies);
 }
 
 export const leaveCopies: Handler<'leaveCopies'> = {
