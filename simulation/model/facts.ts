@@ -20,6 +20,7 @@ export interface SealedEntry {
 export interface Weight {
   recordedKg: number | null;
   confirmedKg: number | null;
+  /** Null unless the weight rests on one neighbour alone. */
   confirmerSeat: number | null;
   /** By a neighbour's seat, the figure that they gave and that no record has matched. */
   seenKg: Record<number, number>;

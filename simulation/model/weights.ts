@@ -15,7 +15,7 @@ export function matchWeight(model: PoolModel, owner: Member): void {
   const seats = witnessSeats(owner);
   if (seats[0] && model.facts.stage === 'delivery' && !isAgreed(owner)) {
     owner.confirmedKg = owner.recordedKg;
-    owner.confirmerSeat = seats[0];
+    owner.confirmerSeat = seats.length === 1 ? seats[0] : null;
   }
   if (isAgreed(owner)) for (const seat of seats) dropFigure(owner, seat);
 }

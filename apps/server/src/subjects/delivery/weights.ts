@@ -47,7 +47,7 @@ async function confirmRecord(
   pool: LockedPool,
   seat: number,
   kg: number,
-  confirmerSeat: number,
+  confirmerSeat: number | null,
 ): Promise<void> {
   await pool.tx
     .updateTable('weights')
@@ -72,8 +72,8 @@ export async function recordWeight(pool: LockedPool, seat: number, kg: number): 
     await deleteConfirmations(pool, { seat, delivered_kg: kg });
     return { confirmed: true };
   }
-  const [confirmerSeat] = pool.row.stage === 'delivery' ? await confirmersOf(pool, seat, kg) : [];
-  if (confirmerSeat) await confirmRecord(pool, seat, kg, confirmerSeat);
+  const [confirmerSeat, secondSeat] = pool.row.stage === 'delivery' ? await confirmersOf(pool, seat, kg) : [];
+  if (confirmerSeat) await confirmRecord(pool, seat, kg, secondSeat ? null : confirmerSeat);
   return { confirmed: confirmerSeat !== undefined };
 }
 
