@@ -81,6 +81,9 @@ export class Weighings {
       if (!model.heads().some(sawIt)) continue;
       if ((owner.confirmedKg ?? 0) !== record.kg)
         throw new Breach('weight', `${record.phone}'s ${record.kg} kg count as ${owner.confirmedKg ?? 0}`);
+      // Up to the promised kg, the neighbour's figure is paid even without the record. That must not hide a lost one.
+      if (owner.recordedKg !== record.kg)
+        throw new Breach('weight', `${record.phone}'s record of ${record.kg} kg never reached the pool`);
       this.log.count('witnessed weights paid');
       if ((record.reconnected?.atMs ?? 0) >= model.facts.deadlinesMs.delivery)
         this.log.count('paid for a weight sent after the deadline');

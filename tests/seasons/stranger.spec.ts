@@ -120,7 +120,9 @@ test('a weight that a second neighbour confirms too ends the time for removals',
   await expect(farmers[0]!.back(poolId, removal(2))).rejects.toThrow('proposal_closed');
 });
 
-test('a weight that two neighbours confirmed ahead of its record ends the time for removals', async ({ server }) => {
+test('a weight that two neighbours confirmed ahead of its record ends the time for removals', async ({
+  server,
+}) => {
   const { poolId, farmers } = await saleAt(server, 'delivery');
   for (const farmer of farmers.slice(1))
     await farmer.do('confirm', { poolId, seat: 1, deliveredKg: 100, typed: true });
