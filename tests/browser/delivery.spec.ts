@@ -8,7 +8,7 @@ import { dialog, openPage, shown } from '../support/screens/in-pool';
 import { confirm, confirmByTyping, recordDelivery } from '../support/screens/sale';
 import { button, field, row } from '../support/screens/words';
 
-test('a heavy weight is warned of and typed unseen, and confirmations outlast the deadline', async ({
+test('a mistyped weight is warned of, a heavy one is typed unseen, and confirmations outlast the deadline', async ({
   openPhone,
   server,
 }) => {
@@ -21,6 +21,10 @@ test('a heavy weight is warned of and typed unseen, and confirmations outlast th
   await recordDelivery(page, '4,500');
   await expect(page.getByRole('alert')).toContainText(/much more than the 450\skg you promised/);
   await button(page, 'Cancel').click();
+  await recordDelivery(page, 44);
+  await expect(page.getByRole('alert')).toContainText(/much less than the 450\skg you promised/);
+  await dialog(page).getByRole('button', { name: 'Yes, 44' }).click();
+  await expect(page.getByRole('main')).toContainText(/You recorded44\skg/);
   await recordDelivery(page, 440);
   await confirmByTyping(page, 'Farmer 4', 190);
 
@@ -36,8 +40,10 @@ test('a heavy weight is warned of and typed unseen, and confirmations outlast th
   await expect(page.getByRole('main')).toContainText('Late weights and confirmations still count');
   await expect(button(page, 'Look for another buyer')).toBeVisible();
   await confirm(page, 'Farmer 3', 444);
+  await confirmByTyping(page, 'Farmer 2', 13_000);
+  await expect(page.getByRole('alert')).toContainText('much more than was promised');
+  await button(page, 'Cancel').click();
   await confirmByTyping(page, 'Farmer 2', 1300);
-  await dialog(page).getByRole('button', { name: 'Yes, 1,300' }).click();
   await expect.poll(weights).toEqual([
     [440, null],
     [1300, 1300],

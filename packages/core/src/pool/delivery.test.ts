@@ -1,4 +1,11 @@
-import { closeWeights, closingKg, countWeight, isAgreed, isUnusuallyHeavy } from './delivery';
+import {
+  closeWeights,
+  closingKg,
+  countWeight,
+  isAgreed,
+  isUnusuallyHeavy,
+  isUnusuallyLight,
+} from './delivery';
 
 type Kg = number | null;
 const weighing = (recordedKg: Kg, confirmedKg: Kg = null, vouchedKg: Kg = null) => ({
@@ -10,6 +17,10 @@ const weighing = (recordedKg: Kg, confirmedKg: Kg = null, vouchedKg: Kg = null) 
 
 test('a weight is unusual only above 110% of the promise', () => {
   expect([0, 495, 496, 4500].map((kg) => isUnusuallyHeavy(kg, 450))).toEqual([false, false, true, true]);
+});
+
+test('a count of bags or a lost digit is unusually light, and nothing or a short delivery is not', () => {
+  expect([0, 5, 45, 90, 91, 450].filter((kg) => isUnusuallyLight(kg, 450))).toEqual([5, 45, 90]);
 });
 
 test.each([

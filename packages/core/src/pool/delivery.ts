@@ -16,6 +16,11 @@ export function isUnusuallyHeavy(deliveredKg: number, revealedKg: number): boole
   return 10 * deliveredKg > 11 * revealedKg;
 }
 
+/** Up to a fifth of the promise, a weight may have lost a digit or be a count of bags. A 0 is typed on purpose. */
+export function isUnusuallyLight(deliveredKg: number, revealedKg: number): boolean {
+  return deliveredKg > 0 && 5 * deliveredKg <= revealedKg;
+}
+
 /** True for a first record and for a correction alike. */
 export function awaitsConfirmation({ recordedKg, confirmedKg }: OwnFigures): boolean {
   return recordedKg !== null && recordedKg !== confirmedKg;

@@ -34,12 +34,15 @@ export function ConfirmDialog({ member, bagKg, save, onClose }: ConfirmDialogPro
 
   if (shownKg === null) {
     const heavy = awaitsConfirmation(member) && tappableKg(member) === null;
+    // Two farmers who type the same number, each by themself, have not mistyped it.
+    const looksMistyped = (kg: number): boolean =>
+      kg !== member.recordedKg && isUnusuallyHeavy(kg, member.revealedKg ?? kg);
     return (
       <WeightDialog
         whose="neighbours"
         title={t('delivery.neighbours.typeTitle', { alias })}
         text={t(heavy ? 'delivery.neighbours.heavyRecord' : 'delivery.neighbours.hint')}
-        revealedKg={member.revealedKg}
+        warningFor={(kg) => (looksMistyped(kg) ? t('delivery.neighbours.heavy') : null)}
         bagKg={bagKg}
         save={confirm}
         onClose={onClose}

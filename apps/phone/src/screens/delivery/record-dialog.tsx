@@ -1,12 +1,12 @@
 import { myWeight } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { useT } from '../../hooks';
-import { entryOf } from '../../parts/pool/entry-rows';
 import { openPage } from '../../parts/pool/pool-page';
 import { Button } from '../../ui';
 import { useRecord } from './use-record';
 import type { WeighingProps } from './weighing-route';
 import { WeightDialog } from './weight-dialog';
+import { useWarningForMyWeight } from './weight-warning';
 
 /** Takes the farmer's own weight as one total, and leads to the tally for those who weigh bag by bag. */
 export function RecordDialog({
@@ -26,7 +26,7 @@ export function RecordDialog({
       whose="mine"
       title={t(isCorrection ? 'delivery.mine.correct' : 'delivery.mine.record')}
       text={t(view.stage === 'settled' ? 'delivery.mine.afterSettlement' : 'delivery.mine.hint')}
-      revealedKg={entryOf(pool)?.qtyKg ?? null}
+      warningFor={useWarningForMyWeight(pool)}
       bagKg={view.bagKg}
       save={useRecord(view)}
       onClose={onClose}

@@ -1,16 +1,15 @@
-import { fields, isUnusuallyHeavy, LIMITS, sumTally, type Tally } from '@crop-pool/core';
+import { fields, LIMITS, sumTally, type Tally } from '@crop-pool/core';
 import { useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import * as z from 'zod';
 import { useAction, useFormat, useSavedDraft, useT } from '../../hooks';
-import { entryOf } from '../../parts/pool/entry-rows';
 import { PoolPage } from '../../parts/pool/pool-page';
 import { Button, Dialog, Field, Notice } from '../../ui';
-import { HeavyWarning } from './heavy-warning';
 import { TallyBags, TallySum } from './tally-rows';
 import { useRecord } from './use-record';
 import { useScaleField, useScaleText } from './use-scale';
 import { backToDelivery, weighingRoute } from './weighing-route';
+import { useWarningForMyWeight, WeightWarning } from './weight-warning';
 
 const savedTally = z.object({ bagsGrams: z.array(fields.count), emptyBagGrams: fields.count });
 const NO_BAGS: Tally = { bagsGrams: [], emptyBagGrams: 0 };
@@ -34,7 +33,7 @@ export const TallyScreen = weighingRoute(function TallyPage({ pool, view }) {
   // Shown under the field, since the keyboard covers the list.
   const lastBag = bagCount > 0 ? `${nameOfBag(bagCount)} · ${scaleText(tally.bagsGrams.at(-1) ?? 0)}` : null;
   const { cropKg } = sumTally(tally);
-  const revealedKg = entryOf(pool)?.qtyKg ?? cropKg;
+  const warning = useWarningForMyWeight(pool)(cropKg);
   const isTooLarge = cropKg > LIMITS.qtyKg;
   const save = useAction(() => {
     setWarned(false);
@@ -51,7 +50,7 @@ export const TallyScreen = weighingRoute(function TallyPage({ pool, view }) {
 
   function finish(): void {
     Keyboard.dismiss();
-    if (isUnusuallyHeavy(cropKg, revealedKg)) setWarned(true);
+    if (warning) setWarned(true);
     else save.run();
   }
 
@@ -94,7 +93,7 @@ export const TallyScreen = weighingRoute(function TallyPage({ pool, view }) {
         closeLabel={t('delivery.retype')}
         onClose={() => setWarned(false)}
       >
-        <HeavyWarning whose="mine" kg={cropKg} revealedKg={revealedKg} busy={save.busy} onSave={save.run} />
+        <WeightWarning text={warning} kg={cropKg} busy={save.busy} onSave={save.run} />
       </Dialog>
     </PoolPage>
   );

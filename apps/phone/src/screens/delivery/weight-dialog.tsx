@@ -1,17 +1,16 @@
-import { GRAMS_PER_KG, isUnusuallyHeavy, roundToKg } from '@crop-pool/core';
+import { GRAMS_PER_KG, roundToKg } from '@crop-pool/core';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { useAction, useFormat, useT } from '../../hooks';
 import { Dialog, Field, Notice, type ButtonProps } from '../../ui';
-import { HeavyWarning } from './heavy-warning';
 import { useScaleField, useScaleText } from './use-scale';
+import { WeightWarning, type WarningFor } from './weight-warning';
 
 interface WeightDialogProps {
   whose: 'mine' | 'neighbours';
   title: string;
   text: string;
-  /** Null if this phone has not seen it. */
-  revealedKg: number | null;
+  warningFor: WarningFor;
   bagKg: number | null;
   save(deliveredKg: number): Promise<unknown>;
   onClose(): void;
@@ -19,9 +18,9 @@ interface WeightDialogProps {
   children?: ReactNode;
 }
 
-/** Takes a weight from the scale, rounded to whole kg. One far above the promise is warned of, and takes a second tap. */
+/** Takes a weight from the scale, rounded to whole kg. One that is warned of takes a second tap. */
 export function WeightDialog(props: WeightDialogProps): ReactElement {
-  const { whose, title, text, revealedKg, bagKg, save, onClose, children } = props;
+  const { whose, title, text, warningFor, bagKg, save, onClose, children } = props;
   const t = useT();
   const format = useFormat();
   const scaleText = useScaleText();
@@ -36,7 +35,7 @@ export function WeightDialog(props: WeightDialogProps): ReactElement {
   const submit = useAction(async (despiteWarning: boolean) => {
     const grams = weight.submit();
     if (grams === null) return;
-    if (revealedKg !== null && isUnusuallyHeavy(roundToKg(grams), revealedKg) && !despiteWarning) {
+    if (warningFor(roundToKg(grams)) && !despiteWarning) {
       Keyboard.dismiss();
       return setWarnedGrams(grams);
     }
@@ -68,10 +67,9 @@ export function WeightDialog(props: WeightDialogProps): ReactElement {
         onSubmitEditing={() => submit.run(false)}
       />
       {warned ? (
-        <HeavyWarning
-          whose={whose}
+        <WeightWarning
+          text={warningFor(roundToKg(warnedGrams))}
           kg={roundToKg(warnedGrams)}
-          revealedKg={revealedKg ?? 0}
           busy={submit.busy}
           onSave={() => submit.run(true)}
         />
