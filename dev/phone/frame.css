@@ -16,6 +16,11 @@ body > p {
     sans-serif;
 }
 
+/* A browser keeps its place when something is added above it, which hides the new thing. A phone does not. */
+#root * {
+  overflow-anchor: none;
+}
+
 #root {
   overflow: hidden;
 }

@@ -35,6 +35,7 @@ test('the share is shown, spoken and checked, and an altered bid is caught', asy
     ...atPool(sale),
     voices: ['en'],
     colorScheme: 'dark',
+    viewport: { width: 360, height: 640 },
   });
   expect(await readShare(page)).toEqual({
     keptMinor: 25_000n,
@@ -45,6 +46,7 @@ test('the share is shown, spoken and checked, and an altered bid is caught', asy
     provisional: false,
   });
   await row(page, 'How was this worked out?').click();
+  await expect(page.getByText('Take out transport')).toBeInViewport();
   await expect(page.getByRole('main')).toContainText(/899\.00 × your 100\skg ÷ everyone’s 400\skg/);
   await button(page, 'Read aloud').click();
   await expect.poll(spoken).toMatch(/^My share\. Beans\. You keep\. KES\s250\.00/);
@@ -55,6 +57,8 @@ test('the share is shown, spoken and checked, and an altered bid is caught', asy
   await expect(button(page, 'Try again')).toBeVisible();
   await setOffline(false);
   await expect(title(page, 'The sums add up')).toBeVisible();
+  for (const outcome of ['not_seen', 'passed'] as const)
+    await row(page, t(`check.outcomes.${outcome}`)).click();
   await expect(page.getByRole('main')).toContainText(
     /could not check.*The accepted bid.*Checked and right.*Every share/,
   );
@@ -112,6 +116,7 @@ test('two farmers agree a payout, and one marks her money as received with no si
   const { page } = first;
   const main = page.getByRole('main');
   await openPage(page, 'payday');
+  await expect(main).toContainText(/2,500\.00FinalOnly 280\skg of the lot’s 400\skg arrived/);
   await row(page, 'Agree the payout').click();
   await field(page, 'Amount the buyer paid').fill('7k');
   await button(page, t('proposals.propose')).click();
@@ -121,7 +126,7 @@ test('two farmers agree a payout, and one marks her money as received with no si
   await field(page, 'Smallest coin or note').fill('5');
   await expect(dialog(page)).toContainText(/You would keepKES\s1,690\.00/);
   await button(page, t('proposals.propose')).click();
-  await expect(main).toContainText(/You keepKES\s2,500\.00Final/);
+  await expect(main).toContainText(/You keepKES\s2,500\.00Can change.*has been proposed/);
 
   await openPage(second.page, 'payday');
   await button(second.page, 'Send or print').click();

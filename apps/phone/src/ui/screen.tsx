@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode, RefObject } from 'react';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackKey } from '../hooks';
 import { Cover, type CoverProps } from './cover';
 import { useIsKeyboardOpen, useIsShort } from './frame';
 import { Pinned } from './pinned';
+import { ScrollingPage } from './scrolling-page';
 import { SpokenGroup } from './spoken';
 import { makeStyles, size, space } from './theme';
 
@@ -25,7 +26,7 @@ export interface ScreenProps extends Pick<CoverProps, 'title' | 'subtitle' | 'to
   action?: ReactNode;
   /** With false the children fill the page with no margins: for a `List` or the camera. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   /** Marks the list that stands beside the main screen on a tablet. */
   aside?: boolean;
   children?: ReactNode;
@@ -69,14 +70,9 @@ export function Screen(props: ScreenProps): ReactElement {
           </Pinned>
         )}
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.page]}
-          >
+          <ScrollingPage scrollRef={scrollRef} style={[styles.column, styles.page]}>
             {children}
-          </ScrollView>
+          </ScrollingPage>
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}

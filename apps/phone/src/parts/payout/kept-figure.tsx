@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useFormat, useLanguage, useT } from '../../hooks';
 import { Column, Inline, LeadFigure, Stamp, Text } from '../../ui';
 import type { PayoutProps } from './payout-route';
-import { statusOf } from './share-lines';
+import { shareStatus, statusNote } from './status';
 
 /** What the farmer keeps, and whether that can still change. */
-export function KeptFigure({ view, own }: PayoutProps): ReactElement {
+export function KeptFigure(sale: PayoutProps): ReactElement {
+  const { view, own } = sale;
   const t = useT();
   const format = useFormat();
   const { mine, agreed } = own;
-  const status = statusOf(own);
+  const status = shareStatus(sale);
+  const note = statusNote(sale, status, useLanguage());
   return (
     <Column gap="xs">
       <Text variant="heading" level={2} color="inkSoft" center>
@@ -20,13 +22,13 @@ export function KeptFigure({ view, own }: PayoutProps): ReactElement {
         {agreed && <Stamp icon="people" label={t('share.agreed')} />}
         <Stamp icon={status === 'final' ? 'check' : 'clock'} label={t(`share.${status}`)} />
       </Inline>
-      {status !== 'final' && (
+      {note !== '' && (
         <Text
           variant={mine.heldBack ? 'strong' : 'note'}
           color={mine.heldBack ? 'caution' : undefined}
           center
         >
-          {t(`share.${status}Note`)}
+          {note}
         </Text>
       )}
     </Column>

@@ -1,5 +1,5 @@
 // A farmer's share in words and figures. My share and the statement both show these lines.
-import type { Language, PayoutSheet } from '@crop-pool/core';
+import type { Language } from '@crop-pool/core';
 import { formatFor, translator } from '../../i18n';
 import type { PayoutProps } from './payout-route';
 
@@ -20,11 +20,6 @@ export interface LineSection {
   title: string;
   lines: Line[];
   footnote?: string;
-}
-
-export function statusOf({ final, mine }: PayoutSheet): 'final' | 'provisional' | 'heldBack' {
-  if (final) return 'final';
-  return mine.heldBack ? 'heldBack' : 'provisional';
 }
 
 /** The share's amounts, formatted. The keys match the placeholders in the texts. */

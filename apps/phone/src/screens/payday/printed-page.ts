@@ -1,14 +1,15 @@
 import { directionOf, type Language } from '@crop-pool/core';
 import { translator } from '../../i18n';
 import type { PayoutProps } from '../../parts/payout/payout-route';
-import type { Line, LineSection, statusOf } from '../../parts/payout/share-lines';
+import type { Line, LineSection } from '../../parts/payout/share-lines';
+import { statusNote, type PayoutStatus } from '../../parts/payout/status';
 import { PALETTES } from '../../ui/theme';
 import { html, type Html } from './html';
-import { captionLines, proposedChangeNote } from './sheet-lines';
+import { captionLines } from './sheet-lines';
 
 interface PrintedPage {
   title: string;
-  status: ReturnType<typeof statusOf>;
+  status: PayoutStatus;
   body: Html;
 }
 
@@ -71,9 +72,7 @@ export function printedPage(
   { title, status, body }: PrintedPage,
 ): string {
   const { t } = translator(language);
-  const warning = [status !== 'final' && t(`share.${status}Note`), proposedChangeNote(sale, language)]
-    .filter(Boolean)
-    .join(' ');
+  const warning = statusNote(sale, status, language);
   return html`<!doctype html>
     <html lang="${language}" dir="${directionOf(language)}">
       <head>

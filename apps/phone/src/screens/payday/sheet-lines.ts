@@ -15,12 +15,6 @@ export function captionLines({ pool, view, sheet }: PayoutProps, language: Langu
   ];
 }
 
-/** Paper shows no proposal card, so it warns whoever would hand out money by it. */
-export function proposedChangeNote({ view }: PayoutProps, language: Language): string | undefined {
-  const isProposed = view.proposals.some(({ proposal }) => proposal.kind !== 'more_time');
-  return isProposed ? translator(language).t('payday.sheet.proposed') : undefined;
-}
-
 /** What was claimed or seen of a weight, where the owner and a neighbour have not given the same number. */
 export function weightNotes({ claimedKg, vouchedKg, weighedKg }: SheetRow, language: Language): string {
   const { t } = translator(language);

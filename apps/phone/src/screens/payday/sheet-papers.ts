@@ -2,19 +2,21 @@ import { formatAmount, groupRows, payoutCsv, type Language, type SheetRow } from
 import { formatFor, translator } from '../../i18n';
 import type { PayoutProps } from '../../parts/payout/payout-route';
 import { bidLine, uncoveredTransportNote } from '../../parts/payout/share-lines';
+import { sheetStatus, statusNote } from '../../parts/payout/status';
 import { nameOf } from '../../parts/pool/names';
 import { html, type Html } from './html';
 import { linesTable, printedPage, printedSections } from './printed-page';
-import { captionLines, proposedChangeNote, sumLines, weightNotes } from './sheet-lines';
+import { captionLines, sumLines, weightNotes } from './sheet-lines';
 
 export function sheetCsv(sale: PayoutProps, language: Language): string {
   const { t } = translator(language);
   const { sheet, view } = sale;
+  const status = sheetStatus(sale);
   const notes = [
     ...captionLines(sale, language),
     sheet.agreed && t('share.agreed'),
-    t(sheet.final ? 'share.final' : 'share.provisional'),
-    proposedChangeNote(sale, language),
+    t(`share.${status}`),
+    statusNote(sale, status, language),
     uncoveredTransportNote(sale, language),
   ];
   const labels = {
@@ -30,7 +32,7 @@ export function sheetCsv(sale: PayoutProps, language: Language): string {
     vouchedKg: t('payday.sheet.vouchedKg'),
     leftOver: t('payday.sheet.leftOver'),
     noName: t('pool.roster.noName'),
-    notes: notes.filter((note) => typeof note === 'string'),
+    notes: notes.flatMap((note) => note || []),
   };
   return payoutCsv(sheet, view, labels, language);
 }
@@ -101,7 +103,7 @@ export function sheetHtml(sale: PayoutProps, language: Language): string {
     </aside>`;
   return printedPage(sale, language, {
     title: t('payday.sheet.title'),
-    status: sheet.final ? 'final' : 'provisional',
+    status: sheetStatus(sale),
     body: html`${payable.rows.length > 0 && payableTable(sale, payable.rows, language)}
     ${printedSections(sections)} ${record}`,
   });

@@ -1,13 +1,8 @@
 import type { Language } from '@crop-pool/core';
 import { formatFor, translator } from '../../i18n';
 import type { PayoutProps } from '../../parts/payout/payout-route';
-import {
-  bidRecordSections,
-  PARTS,
-  roundingLines,
-  shareAmounts,
-  statusOf,
-} from '../../parts/payout/share-lines';
+import { bidRecordSections, PARTS, roundingLines, shareAmounts } from '../../parts/payout/share-lines';
+import { shareStatus } from '../../parts/payout/status';
 import { inputSections, workingLines } from '../../parts/payout/working';
 import { html } from './html';
 import { linesTable, printedPage, printedSections } from './printed-page';
@@ -40,7 +35,7 @@ export function statementHtml(sale: PayoutProps, language: Language): string {
   ]);
   return printedPage(sale, language, {
     title: t('payday.statement.title'),
-    status: statusOf(sale.own),
+    status: shareStatus(sale),
     body: html`<p class="lead">${lead}</p>
       ${summary}${sections}
       <aside>${printedSections(bidRecordSections(sale, language))}</aside>`,
@@ -49,7 +44,7 @@ export function statementHtml(sale: PayoutProps, language: Language): string {
 
 export function statementText(sale: PayoutProps, language: Language): string {
   const { t } = translator(language);
-  const status = statusOf(sale.own);
+  const status = shareStatus(sale);
   const message = t(sale.own.agreed ? 'payday.statement.agreedMessage' : 'payday.statement.message', {
     ...statementValues(sale, language),
     status: t(status === 'heldBack' ? 'payday.sheet.heldBack' : `share.${status}`),

@@ -1,9 +1,10 @@
 import type { AuditOutcome, AuditReport } from '@crop-pool/core';
 import { useCallback, type ReactElement } from 'react';
-import { useFarmer, useFetched, useT } from '../../hooks';
+import { View } from 'react-native';
+import { useFarmer, useFetched, useFormat, useT } from '../../hooks';
 import { payoutRoute, type PayoutProps } from '../../parts/payout/payout-route';
 import { PoolPage } from '../../parts/pool/pool-page';
-import { Button, Empty, Failed, Loading, Row, Section, type RowProps } from '../../ui';
+import { Button, Empty, Failed, Fold, Loading, Row, Section, type RowProps } from '../../ui';
 
 /** Worst first. */
 const OUTCOMES = ['failed', 'not_seen', 'passed'] as const;
@@ -42,6 +43,29 @@ function CheckPool({ pool }: PayoutProps): ReactElement {
   );
 }
 
+/** The checks with one outcome. Only failures need reading, so the others are folded. */
+function Checks({ outcome, checks }: { outcome: AuditOutcome; checks: AuditReport['checks'] }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const title = t(`check.outcomes.${outcome}`);
+  const rows = checks.map(({ name, count = 1 }) => (
+    <Row
+      key={name}
+      {...MARKS[outcome]}
+      label={t(`check.checks.${name}.name`)}
+      note={
+        outcome === 'not_seen' ? t('check.notSeen') : t(`check.checks.${name}.${outcome}`, { number: count })
+      }
+    />
+  ));
+  if (outcome === 'failed') return <Section title={title}>{rows}</Section>;
+  return (
+    <Fold icon={MARKS[outcome].icon} label={title} figure={format.count(checks.length)}>
+      {rows}
+    </Fold>
+  );
+}
+
 function Findings({ ok, checks }: AuditReport): ReactElement {
   const t = useT();
   const [worst = 'not_seen'] = outcomesIn(checks);
@@ -53,29 +77,20 @@ function Findings({ ok, checks }: AuditReport): ReactElement {
         title={t(`check.verdict.${worst}.title`)}
         text={t(`check.verdict.${worst}.text`)}
       />
-      {outcomesIn(checks).map((outcome) => (
-        <Section key={outcome} title={t(`check.outcomes.${outcome}`)}>
-          {checks
-            .filter((check) => check.outcome === outcome)
-            .map(({ name, count = 1 }) => (
-              <Row
-                key={name}
-                {...MARKS[outcome]}
-                label={t(`check.checks.${name}.name`)}
-                note={
-                  outcome === 'not_seen'
-                    ? t('check.notSeen')
-                    : t(`check.checks.${name}.${outcome}`, { number: count })
-                }
-              />
-            ))}
-        </Section>
-      ))}
-      <Section title={t('check.beyond.title')}>
-        <Row icon="star" label={t('check.beyond.scores')} />
-        <Row icon="scale" label={t('check.beyond.truth')} />
-        <Row icon="people" label={t('check.beyond.people')} />
-      </Section>
+      <View>
+        {outcomesIn(checks).map((outcome) => (
+          <Checks
+            key={outcome}
+            outcome={outcome}
+            checks={checks.filter((check) => check.outcome === outcome)}
+          />
+        ))}
+        <Fold icon="info" label={t('check.beyond.title')}>
+          <Row icon="star" label={t('check.beyond.scores')} />
+          <Row icon="scale" label={t('check.beyond.truth')} />
+          <Row icon="people" label={t('check.beyond.people')} />
+        </Fold>
+      </View>
     </>
   );
 }
