@@ -23,7 +23,7 @@ test('an entry sealed offline survives a restart and three cuts, and arrives exa
   await seal(page, { kg: 120, photo: { name: 'sack.jpg', mimeType: 'image/jpeg', buffer } });
   await page.reload();
   await unlock(page);
-  await expect(title(page, 'Your entry is on its way')).toBeVisible();
+  await expect(title(page, 'Your entry is not sent yet')).toBeVisible();
 
   link.fault = { kind: 'cut', everyBytes: 256 * 1024, after: () => link.faultCount === 3 && link.mend() };
   await setOffline(false);

@@ -97,9 +97,8 @@ test('a farmer passes on a phoned bid offline and corrects it, and a neighbour c
 }) => {
   const sale = await saleAt(server, 'bidding', { terms: { bagKg: 50 } });
   const { page, setOffline } = await openPhone({ ...atPool(sale), viewport: SMALL });
-  await openPage(page, 'bids');
+  await button(page, 'Add a bid by phone').click();
   await setOffline(true);
-  await button(page, 'Add a bid by phone').last().click();
   await page.getByRole('radio', { name: 'Per bag' }).check();
   await field(page, 'Price').fill('35,000');
   await expect(page.getByRole('main')).toContainText(/210,000.00 for all 300\skg/);

@@ -2,13 +2,13 @@ import { myPhonedOffer } from '@crop-pool/client';
 import { fields, formatAmount, HOUR_MS, parsePhone, parsePrice, priceUnitsOf } from '@crop-pool/core';
 import { scalePriceMinor, usualValidHours, VALIDITY_HOURS } from '@crop-pool/core';
 import type { CommandInput, PriceUnit } from '@crop-pool/core';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useAction, useDraft, useFarmer, useFormat, useLanguage, useT } from '../../hooks';
 import { inputText, textFault } from '../../i18n';
 import { PoolPage } from '../../parts/pool/pool-page';
 import { lotRoute, type LotProps } from '../../parts/pool/pool-route';
-import { Button, Choice, Field, goBack, Notice, Text, useLeaveGuard } from '../../ui';
+import { Button, Choice, Field, Notice, Text, useLeaveGuard } from '../../ui';
 import { WithdrawPhonedBid } from './phoned-bids';
 import { useUnitPrices } from './unit-prices';
 
@@ -60,7 +60,7 @@ function PhonedBidForm(props: LotProps): ReactElement {
     const input = { poolId: pool.id, offer };
     await (phonedId ? farmer.queue('phonedBid', { ...input, phonedId }) : farmer.passOnBid(input));
     guard.release();
-    goBack();
+    router.dismissTo(`/pool/${pool.id}/bids`);
   });
   function save(): void {
     setSubmitted(true);

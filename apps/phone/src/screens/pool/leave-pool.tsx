@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useAction, useFarmer, useT } from '../../hooks';
 import { Button, Dialog, Notice } from '../../ui';
 
-export function LeavePool({ poolId }: { poolId: string }): ReactElement {
+export function LeavePool({ poolId, mayRejoin }: { poolId: string; mayRejoin: boolean }): ReactElement {
   const t = useT();
   const farmer = useFarmer();
   const [asking, setAsking] = useState(false);
@@ -23,7 +23,7 @@ export function LeavePool({ poolId }: { poolId: string }): ReactElement {
       <Dialog
         open={asking}
         title={t('pool.leave.title')}
-        text={t('pool.leave.text')}
+        text={mayRejoin ? t('pool.leave.text') : undefined}
         confirm={{ label: t('pool.leave.confirm'), tone: 'danger', busy: leave.busy, onPress: leave.run }}
         onClose={() => setAsking(false)}
       >

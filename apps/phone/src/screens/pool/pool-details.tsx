@@ -1,4 +1,5 @@
 import { hasEnded, isOwed } from '@crop-pool/client';
+import { takesDecisions } from '@crop-pool/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,7 +9,7 @@ import type { StandingProps } from '../../parts/pool/pool-route';
 import { CopyCodeAndLink } from '../../parts/pool/share-buttons';
 import { TermRows } from '../../parts/pool/terms';
 import { isOffered, ProposeButton } from '../../parts/proposals/propose';
-import { CodeText, Column, Fold, Inline, Row, space } from '../../ui';
+import { Button, CodeText, Column, Fold, Inline, Row, space } from '../../ui';
 import { LeavePool } from './leave-pool';
 import { NEW_ROUND } from './main-action';
 import { mayAskForTime, MoreTime } from './more-time';
@@ -33,6 +34,7 @@ export function PoolDetails(props: StandingProps): ReactElement | null {
 
   // A cancelled pool offers another buyer as its main button.
   const offersNewRound = step !== 'cancelled' && isOffered(props, NEW_ROUND, nowMs);
+  const mayCorrectSums = step === 'settled' && takesDecisions(view, nowMs);
   return (
     <>
       {may.inviteFarmers && (
@@ -51,6 +53,13 @@ export function PoolDetails(props: StandingProps): ReactElement | null {
       {may.weighUnheard && isOwed(step) && (
         <Row icon="scale" label={t('delivery.mine.record')} onPress={() => openPage(id, 'delivery')} />
       )}
+      {step === 'await_bids' && (
+        <Row
+          icon="phone"
+          label={t('bids.phoned.add')}
+          onPress={() => router.navigate(`/pool/${id}/phoned-bid`)}
+        />
+      )}
       {hasEnded(view) && (
         <Row
           icon="plus"
@@ -62,12 +71,28 @@ export function PoolDetails(props: StandingProps): ReactElement | null {
       <SalePages pool={pool} view={view} standing={standing} />
       <Roster pool={pool} outbox={outbox} />
       {termsFold}
-      {(mayAskForTime(props, nowMs) || offersNewRound || may.leave) && (
+      {(mayAskForTime(props, nowMs) || mayCorrectSums || offersNewRound || may.leave) && (
         <Fold icon="flag" label={t('pool.trouble')}>
           <Column gap="sm" style={{ paddingTop: space.md }}>
             <MoreTime pool={pool} outbox={outbox} view={view} />
+            {mayCorrectSums && (
+              <>
+                <Button
+                  variant="outline"
+                  icon="coins"
+                  label={t('payday.agree.title')}
+                  onPress={() => openPage(id, 'payday')}
+                />
+                <Button
+                  variant="outline"
+                  icon="scale"
+                  label={t('delivery.mine.correct')}
+                  onPress={() => openPage(id, 'delivery')}
+                />
+              </>
+            )}
             {offersNewRound && <ProposeButton pool={pool} outbox={outbox} proposal={NEW_ROUND} />}
-            {may.leave && <LeavePool poolId={id} />}
+            {may.leave && <LeavePool poolId={id} mayRejoin={may.seal} />}
           </Column>
         </Fold>
       )}
