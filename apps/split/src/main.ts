@@ -9,7 +9,7 @@ or the nameless rows that the app shares:
   {"bidMinor":"100001","premiumRateBp":1000,"transportMinor":"1000","rows":[{"deliveredKg":100,"premiumWeight":"518400"},{"deliveredKg":50,"premiumWeight":"345600"}]}
 Either may also hold
   "agreedPayout":{"receivedMinor":"70000","transportMinor":"1500","cashUnitMinor":"100"}
-docs/rules.md describes them.`;
+docs/split.md describes them.`;
 
 function fail(message: string, exitCode = 1): void {
   console.error(message);
