@@ -112,7 +112,8 @@ test('two farmers agree a payout, and one marks her money as received with no si
   const sale = await saleAt(server, 'delivery', { kgs: [100, 300], bidMinor: 1_001_000n });
   await sale.deliver(0, 70);
   await sale.deliver(1, 210);
-  const [first, second] = [await openPhone(atPool(sale)), await openPhone(atPool(sale, 1))];
+  const first = await openPhone(atPool(sale));
+  const second = await openPhone({ ...atPool(sale, 1), viewport: { width: 360, height: 600 } });
   const { page } = first;
   const main = page.getByRole('main');
   await openPage(page, 'payday');
@@ -128,11 +129,14 @@ test('two farmers agree a payout, and one marks her money as received with no si
   await button(page, t('proposals.propose')).click();
   await expect(main).toContainText(/You keepKES\s2,500\.00Can change.*has been proposed/);
 
+  const agree = row(second.page, t('proposals.agree'));
+  await expect(agree).toBeInViewport({ ratio: 1 });
   await openPage(second.page, 'payday');
+  await expect(agree).toBeInViewport({ ratio: 1 });
   await button(second.page, 'Send or print').click();
   expect(await sharedFile(second.page, '(CSV)')).toContain('has been proposed');
   await button(second.page, 'Close').click();
-  await row(second.page, t('proposals.agree')).click();
+  await agree.click();
   await expect(main).toContainText(/You keepKES\s1,690\.00Agreed payout/);
   await expect(second.page.getByRole('main')).toContainText(/You keepKES\s5,065\.00Agreed payout/);
 

@@ -8,7 +8,7 @@ export type PayoutStatus = 'final' | 'provisional' | 'heldBack';
 /** A lot that is only this much short is within what two scales differ by. */
 const TOLERATED_SHORTFALL_PERCENT = 1;
 
-function isChangeProposed({ proposals }: PoolView): boolean {
+export function isChangeProposed({ proposals }: PoolView): boolean {
   return proposals.some(({ proposal }) => proposal.kind !== 'more_time');
 }
 

@@ -10,6 +10,7 @@ export type PageName =
   | 'reveal'
   | 'grade'
   | 'bids'
+  | 'phoned-bid'
   | 'delivery'
   | 'tally'
   | 'confirm'

@@ -23,7 +23,7 @@ export function AgreedNotice({
   return <Notice icon="check" title={t('proposals.agreed')} text={title} />;
 }
 
-/** The pool's open proposals, under word of the last one that was agreed. With `kinds`, only of those. */
+/** The pool's open proposals, and word of the last one that was agreed. With `kinds`, only of those. */
 export function Proposals({
   pool,
   outbox,
@@ -48,8 +48,8 @@ export function Proposals({
   );
   return (
     <Column aria-live="polite">
-      {agreed && <AgreedNotice pool={pool} view={view} proposal={decided} />}
       {first.map(card)}
+      {agreed && <AgreedNotice pool={pool} view={view} proposal={decided} />}
       {folded.length > 0 && (
         <Fold label={t('proposals.others')} figure={format.count(folded.length)}>
           <Column style={{ paddingTop: space.md }}>{folded.map(card)}</Column>

@@ -31,10 +31,10 @@ function Payday(sale: PayoutProps): ReactElement {
 
   const header = (
     <Column gap="lg" style={{ paddingTop: space.lg }}>
+      <Proposals pool={pool} outbox={outbox} kinds={['payout', 'correction']} />
       <KeptFigure {...sale} />
       {restore.earlierSheet}
       <Refusals outbox={outbox} kinds={['markReceived', 'back']} />
-      <Proposals pool={pool} outbox={outbox} kinds={['payout', 'correction']} />
       <View>
         {receivedMinor !== null && (
           <Row

@@ -54,11 +54,7 @@ export function PoolDetails(props: StandingProps): ReactElement | null {
         <Row icon="scale" label={t('delivery.mine.record')} onPress={() => openPage(id, 'delivery')} />
       )}
       {step === 'await_bids' && (
-        <Row
-          icon="phone"
-          label={t('bids.phoned.add')}
-          onPress={() => router.navigate(`/pool/${id}/phoned-bid`)}
-        />
+        <Row icon="phone" label={t('bids.phoned.add')} onPress={() => openPage(id, 'phoned-bid')} />
       )}
       {hasEnded(view) && (
         <Row

@@ -10,6 +10,7 @@ import { poolRoute } from '../../parts/pool/pool-route';
 import { StepHeadline } from '../../parts/pool/step-headline';
 import { poolDate, STEP_LOOKS } from '../../parts/pool/steps';
 import { useStanding } from '../../parts/pool/use-standing';
+import { ProposalCard } from '../../parts/proposals/proposal-card';
 import { useAfterBacking } from '../../parts/proposals/use-after-backing';
 import { IconButton, Stamp } from '../../ui';
 import { GroupProgress } from './group-progress';
@@ -28,6 +29,8 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
   const { id, view, terms } = pool;
   const props = { pool, outbox, standing };
   const notices = useNotices(props);
+  // Under the step, a card's buttons would be out of sight, and the pinned one would seem to answer it.
+  const leadsWithProposal = notices.pressing[0]?.type === ProposalCard;
   const action = useMainAction(props);
   const waiting = waitingActions(outbox);
   const stamp =
@@ -51,11 +54,12 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       cover={(deadlineMs !== null || step === 'settled') && <Stepper standing={standing} />}
       action={action}
     >
-      <StepHeadline pool={pool} />
+      {!leadsWithProposal && <StepHeadline pool={pool} />}
       {stamp && <Stamp large label={t(`pool.stamps.${stamp}`)} />}
       {waiting.map(({ requestId, upload }) => upload && <UploadProgress key={requestId} upload={upload} />)}
       {step !== 'reveal' && <OpeningNotice pool={pool} />}
       <NoticeStack {...notices} outbox={outbox} />
+      {leadsWithProposal && <StepHeadline pool={pool} />}
       {view && !isStopped && <GroupProgress view={view} />}
       <View>
         <WaitingRow outbox={outbox} />

@@ -11,6 +11,7 @@ import {
   shareAmounts,
   type Part,
 } from '../../parts/payout/share-lines';
+import { isChangeProposed } from '../../parts/payout/status';
 import { inputSections, workingLines } from '../../parts/payout/working';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
 import { useRestoreNotices } from '../../parts/pool/restore-notices';
@@ -36,7 +37,9 @@ function MyShare(sale: PayoutProps): ReactElement {
     >
       <KeptFigure {...sale} />
       {restore.earlierSheet}
-      {own.mine.deliveredKg === 0 && !own.mine.heldBack && <Notice text={t('share.nothingCounted')} />}
+      {own.mine.deliveredKg === 0 && !own.mine.heldBack && !isChangeProposed(sale.view) && (
+        <Notice text={t('share.nothingCounted')} />
+      )}
       <View>
         <Parts {...sale} />
         <Row icon="shieldCheck" label={t('check.title')} onPress={() => openPage(pool.id, 'check')} />
