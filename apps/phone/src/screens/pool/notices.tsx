@@ -58,9 +58,13 @@ export function useNotices({ pool, outbox, standing }: StandingProps): Notices {
 
   const pressing = [
     ...proposals.filter((open) => !open.skipped && !isAnswered(open)).map(card),
-    ...restore.bids,
+    (restore.earlierSheet || restore.bids.length > 0) && (
+      <Column key="restoreLosses" gap="sm">
+        {restore.bids}
+        {restore.earlierSheet}
+      </Column>
+    ),
     restore.progress,
-    restore.earlierSheet,
     isRunning && bidOfLostVote(pool, outbox, nowMs) && <LostVote key="lostVote" {...props} />,
     ...refusals,
     isRunning && entriesToOpen && entriesToOpen.seats.length > 0 && (

@@ -32,6 +32,8 @@ async function transitionFrom<S extends OpenStage>(stage: S, pool: LockedPool): 
 /** Moves the pool on for as long as its stage is complete or overdue, and sets the timer for its next deadline. */
 export async function advance(pool: LockedPool): Promise<void> {
   const { row, nowMs } = pool;
+  // No deadline passes while the pool waits for phones after a restore.
+  if (row.resend_until_ms !== null) makeUpDowntime(pool);
   await updateResendWait(pool);
   // When members drop out, which changes the whole view, the backing that a proposal has may now be enough.
   if (pool.resendsWholeView) await carryOutDecisions(pool);
@@ -42,7 +44,6 @@ export async function advance(pool: LockedPool): Promise<void> {
     await beginStage(pool, transition);
     await carryOutDecisions(pool);
   }
-  if (row.resend_until_ms !== null) makeUpDowntime(pool);
   const isPastDelivery = row.stage === 'delivery' && row.delivery_deadline_ms <= nowMs;
   if (isPastDelivery && row.grace_ends_at_ms === null) await beginConfirmationWait(pool);
   await updateDueTime(pool);
