@@ -27,7 +27,7 @@ test('after a restore the pool names the lost bid, and the final sheet can still
   await expect(screen).toContainText(/kept these figures.*Final.*Farmer 2/);
   await expectAccessible(page);
   await button(page, 'Send or print').click();
-  await row(page, 'My statement to print').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'My statement to print' }).click();
   await expect.poll(async () => JSON.stringify(await shared())).toContain('1,000.01');
 });
 
