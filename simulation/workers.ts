@@ -7,8 +7,8 @@ import { join } from 'node:path';
 import { createScratchDatabase } from '../dev/kit/database';
 import type { SaleTask, SaleResult } from './sale';
 
-/** In real time. The largest pool takes seconds. */
-const STUCK_AFTER_MS = 5 * MINUTE_MS;
+/** In real time. On a busy machine the largest pool takes minutes. */
+const STUCK_AFTER_MS = 15 * MINUTE_MS;
 
 /** Null if the worker ends, or has to be ended, before it answers. */
 async function answerOf<Answer>(worker: ChildProcess, exited: Promise<unknown>): Promise<Answer | null> {

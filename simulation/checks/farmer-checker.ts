@@ -127,7 +127,13 @@ export class FarmerChecker {
       throw new Breach('time', `${name} went from version ${before.version} back to ${view.version}`);
     const sample = this.context.checker.views.sample(this.farmerId, view.version);
     if (!sample) return;
-    requireSame('ending', view, sample, `at version ${view.version} on ${name}, view`);
+    // A whole view leaves out closed bids before the latest 50, which a phone that saw them close still holds.
+    const sampledIds = new Set(sample.bids.map(({ id }) => id));
+    const firstRecentId = (sample.bids.at(-1)?.id ?? 0) - 49;
+    const bids = view.bids.filter(
+      ({ id, status }) => sampledIds.has(id) || status === 'open' || id >= firstRecentId,
+    );
+    requireSame('ending', { ...view, bids }, sample, `at version ${view.version} on ${name}, view`);
     this.context.log.count('views compared with the server');
   }
 }

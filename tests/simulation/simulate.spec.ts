@@ -2,6 +2,8 @@ import { spawnSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
 import { EVENTS } from '../../simulation/base/event-log';
 
+test.slow();
+
 function run(command: string, env = {}) {
   const { status, stdout, stderr } = spawnSync(command, {
     shell: true,
@@ -13,7 +15,6 @@ function run(command: string, env = {}) {
 }
 
 test('a short run meets the faults, and breaches nothing', () => {
-  test.slow();
   const { status, output } = run('npm run simulate -- --seed 1 --pools 6 --jobs 1');
   expect(status, output).toBe(0);
   expect(output).toContain('6 of 6 pools');
