@@ -16,7 +16,7 @@ const needsUpdate = (facts: Facts) => [facts.stage, facts.entry].includes('unkno
 /** Each text may show only where it is true. */
 export const CLAIMS: [RegExp, (facts: Facts) => boolean][] = [
   [/^(Seal your entry|Start my entry|How much will you bring)/m, is('seal', NO_ENTRY)],
-  [/Your entry is on its way/, is('seal', 'unsent')],
+  [/Your entry is not sent yet/, is('seal', 'unsent')],
   [/Your place is held/, is('seal|reveal', 'no_photo')],
   [/Your entry is sealed/, is('seal', 'sealed')],
   [/Change my entry/, is('seal', 'unsent|no_photo|sealed')],
