@@ -5,12 +5,13 @@ import { during, sells, type CommandContext, type Rules } from './rule';
 type AboutSack = CommandContext<'grade' | 'report' | 'block'>;
 
 const ownerIn = ({ model, me, input }: AboutSack): Member => ownerOfSack(model, me, input.sackId) as Member;
-const wasGivenSack = (context: AboutSack): boolean => sells(context) && !!ownerIn(context);
+const wasGivenSack = (context: AboutSack): boolean => !!ownerIn(context);
 
 export const GRADING: Rules<'grade' | 'report' | 'block' | 'unblock'> = {
   grade: {
     isInTime: during('grading'),
-    isAllowed: (context) => wasGivenSack(context) && context.me.assignments[ownerIn(context).seat] === 'open',
+    isAllowed: (context) =>
+      sells(context) && wasGivenSack(context) && context.me.assignments[ownerIn(context).seat] === 'open',
     apply: (context) => (context.me.assignments[ownerIn(context).seat] = context.input.scores),
   },
   report: {

@@ -13,6 +13,7 @@ test('a farmer hears the step, wins another day with a neighbour, and leaves', a
 }) => {
   const sale = await saleAt(server, 'seal');
   const { page, spoken } = await openPhone({ ...atPool(sale, 1), voices: ['en'] });
+  await expect(shown(page, 'Seal your entry')).toBeVisible();
   await button(page, 'Read aloud').click();
   await expect.poll(spoken).toContain('Seal your entry. Give your crop’s weight');
 

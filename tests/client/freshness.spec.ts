@@ -25,6 +25,8 @@ for (const [status, socket] of [
     await backBy(sale, [2, 3], moreTime(2));
     await phone.until(() => freshness(phone, poolId) === 'failing');
 
+    expect(phone.state().fetchFailed).toBe(true);
+
     await phone.restart();
     expect(freshness(phone, poolId)).not.toBe('current');
     await phone.until(() => freshness(phone, poolId) === 'failing');

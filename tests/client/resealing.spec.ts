@@ -121,3 +121,21 @@ test("the photo of a half-made entry outlasts a restart, and is that farmer's al
     expect.stringContaining(owner.store.getState().pools[poolId]!.view!.myEntry!.id),
   ]);
 });
+
+test('automatic opening that is turned off, sealed on and turned off again with no signal ends up off', async ({
+  phoneAt,
+  server,
+}) => {
+  const { phone, poolId } = await phoneAt('seal', TWO);
+  await phone.seal(poolId);
+  await phone.farmer.sync();
+  phone.link.sever();
+  await phone.farmer.queue('setAutoReveal', { poolId, autoReveal: false });
+  await phone.seal(poolId, { qtyKg: 90, autoReveal: true, replace: true });
+  await phone.farmer.queue('setAutoReveal', { poolId, autoReveal: false });
+  phone.link.mend();
+  await phone.farmer.sync();
+  expect(await server.rows('select seal_count, auto_reveal from entries')).toEqual([
+    { seal_count: 2, auto_reveal: false },
+  ]);
+});

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@crop-pool/core';
+import { backBy, removal } from '../support/decisions';
 import { saleAt } from '../support/sale';
 import { expect, test } from '../support/server';
 import { expectReadableByRelease } from '../upgrades/released-api';
@@ -30,6 +31,24 @@ test('900 kg sealed for 90 is withdrawn, and buyers bid again for the crop that 
   });
   await expectReadableByRelease(mistaken, poolId);
   expect(await sellBy(sale, [1, 2, 3], 31_000_00n)).toEqual(KEPT);
+});
+
+test('a child safety report still counts if its sender has been removed by the time it arrives', async ({
+  server,
+}) => {
+  const sale = await saleAt(server, 'grading', { kgs: [...KGS, 900], terms });
+  const { poolId } = sale;
+  const reporter = sale.farmers[3]!;
+  const { sackId } = (await reporter.view(poolId)).mySacks[0]!;
+  await backBy(sale, [1, 2], removal(4));
+  await expect(reporter.do('grade', { poolId, sackId, scores: [1, 1, 1] })).rejects.toThrow(
+    'removed_from_pool',
+  );
+
+  await reporter.do('report', { poolId, sackId, kind: 'child_safety', note: '' });
+  expect(await server.rows('select photo_state from entries where sack_id = $1', sackId)).toEqual([
+    { photo_state: 'hidden' },
+  ]);
 });
 
 test('an entry withdrawn during grading is waited for by nobody, and costs its graders nothing', async ({

@@ -98,6 +98,8 @@ export interface FarmerState {
   link: 'connecting' | 'live' | 'polling' | 'offline' | 'erased';
   /** False until this phone has a list of pools, so that "loading" is not shown as "none". */
   poolsKnown: boolean;
+  /** The last try to list the pools, or to read one of them, failed. */
+  fetchFailed: boolean;
   /** The server has named a later version than `DevicePorts.appVersion` since launch. */
   isNewerAppOffered: boolean;
   pools: Record<string, PoolState>;

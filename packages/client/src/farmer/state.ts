@@ -70,6 +70,7 @@ export function farmerState(sources: Sources, link: Link, before?: FarmerState):
     profile: reuse(before?.profile, { farmerId, alias }),
     link: deletion.status === 'deleted_elsewhere' ? 'erased' : link.status,
     poolsKnown: lister.poolsKnown,
+    fetchFailed: lister.hasFailed || sources.reader.failedIds.size > 0,
     isNewerAppOffered: lister.isNewerAppOffered,
     pools: poolStates(sources, link, before?.pools ?? {}),
     outbox: outbox.actions,

@@ -2,7 +2,7 @@ import { ENTRY_STATUSES, STAGES } from '../pool/stages';
 import { accessProblem, type Who } from './access';
 import { COMMANDS } from './commands';
 
-test.each<Who>(['member', 'participant', 'seller'])(
+test.each<Who>(['member', 'participant', 'seller', 'grader'])(
   'an outsider learns nothing from a %s route in any stage',
   (who) => {
     const problems = STAGES.map((stage) => accessProblem({ who, stages: ['grading'] }, stage, null));
@@ -22,6 +22,7 @@ test.each<[Who, unknown[]]>([
   ['member', [null, ...ENTRY_STATUSES]],
   ['participant', ['sealed', 'revealed']],
   ['seller', ['revealed']],
+  ['grader', ['revealed', 'withdrawn']],
 ])('during reveal a %s route admits the entries %j', (who, admitted) => {
   const statuses = [null, ...ENTRY_STATUSES];
   expect(statuses.filter((entryStatus) => !accessProblem({ who }, 'reveal', { entryStatus }))).toEqual(

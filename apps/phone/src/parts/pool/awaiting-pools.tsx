@@ -8,6 +8,7 @@ export function AwaitingPools(): ReactElement {
   const farmer = useFarmer();
   const retry = useAction(() => farmer.sync());
   const offline = useFarmerState(({ link }) => link === 'offline');
-  if (offline && !retry.busy) return <Failed text={t('pools.unknown')} onRetry={retry.run} />;
-  return <Loading text={t('pools.loading')} />;
+  const failed = useFarmerState(({ fetchFailed }) => fetchFailed);
+  if (retry.busy || !(offline || failed)) return <Loading text={t('pools.loading')} />;
+  return <Failed text={t(offline ? 'pools.unknown' : 'problems.unavailable')} onRetry={retry.run} />;
 }

@@ -4,14 +4,14 @@ import { useT } from '../../hooks';
 import { BuyerName } from '../../parts/pool/buyer-name';
 import { CallBuyer } from '../../parts/pool/call-buyer';
 import { ProposeButton } from '../../parts/proposals/propose';
-import { Code, Column, Text } from '../../ui';
+import { Code, Column, Row, Text } from '../../ui';
 import type { WeighingProps } from './weighing-route';
 
 /** The winning buyer: the code that proves who they are, a way to call, and once they are overdue, a way out. */
 export function Handover({
   pool,
   outbox,
-  view: { sale, bids, graceEndsAtMs },
+  view: { sale, bids, graceEndsAtMs, collectionPlace },
 }: WeighingProps): ReactElement | null {
   const t = useT();
   if (!sale) return null;
@@ -28,6 +28,7 @@ export function Handover({
           {t(bid?.passedOnBySeat ? 'delivery.handover.phonedHint' : 'delivery.handover.hint')}
         </Text>
       </Column>
+      {collectionPlace && <Row icon="place" label={t('terms.place')} value={collectionPlace} />}
       <CallBuyer bid={bid} />
       {graceEndsAtMs !== null && (
         <ProposeButton pool={pool} outbox={outbox} proposal={{ kind: 'new_round' }} />

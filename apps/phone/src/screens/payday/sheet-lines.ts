@@ -3,13 +3,14 @@ import { groupRows, type Language, type SheetRow } from '@crop-pool/core';
 import { formatFor, translator } from '../../i18n';
 import type { PayoutProps } from '../../parts/payout/payout-route';
 import { splitAmountLine, uncoveredTransportNote, type Line } from '../../parts/payout/share-lines';
+import { poolDate } from '../../parts/pool/steps';
 
 /** Which pool and buyer a paper is about, and when its figures were known to be current. */
 export function captionLines({ pool, view, sheet }: PayoutProps, language: Language): string[] {
   const { t } = translator(language);
   const format = formatFor(language);
   return [
-    t('payday.sheet.pool', { crop: view.crop, date: format.date(view.createdAtMs) }),
+    t('payday.sheet.pool', { crop: view.crop, date: poolDate(format, view) }),
     t('payday.sheet.buyer', { buyer: sheet.bid.label }),
     t('payday.sheet.asOf', { time: format.dateTime(pool.checkedAtMs ?? view.createdAtMs) }),
   ];

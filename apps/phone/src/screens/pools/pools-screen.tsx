@@ -131,10 +131,13 @@ function PoolList({ pools, openId, onOpen }: PoolListProps): ReactElement {
   );
 }
 
-function NoPools(): ReactElement {
+function NoPools(): ReactElement | null {
   const t = useT();
+  const hasLostPools = useFarmerState(({ beforeRestore }) => Object.keys(beforeRestore).length > 0);
   if (!useFarmerState(({ poolsKnown }) => poolsKnown)) return <AwaitingPools />;
-  return <Empty icon="sack" title={t('pools.emptyTitle')} text={t('pools.emptyText')} />;
+  return hasLostPools ? null : (
+    <Empty icon="sack" title={t('pools.emptyTitle')} text={t('pools.emptyText')} />
+  );
 }
 
 const styles = StyleSheet.create({

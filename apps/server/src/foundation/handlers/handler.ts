@@ -15,6 +15,7 @@ interface CallerContext {
   farmer: { alias: string };
   member: MemberContext;
   participant: MemberContext;
+  grader: MemberContext<Row<'entries'>>;
   seller: MemberContext<Row<'entries'> & { qty_kg: number }>;
 }
 

@@ -55,7 +55,7 @@ async function apply(services: Services, request: CommandRequest): Promise<unkno
 
     for (const locked of lockedPools) await applyOverdue(locked);
     const pool = lockedPools.find(({ id }) => id === poolId);
-    if (farmer?.removed) throw new Refusal('removed_from_pool');
+    if (farmer?.removed && rule.who !== 'grader') throw new Refusal('removed_from_pool');
     const member = farmer?.seat ? { entryStatus: farmer.entry?.status ?? null } : null;
     if (pool && member && round && round !== pool.row.round) throw new Refusal('round_over');
     const problem = pool ? accessProblem(rule, pool.row.stage, member) : poolId && 'unknown_pool';

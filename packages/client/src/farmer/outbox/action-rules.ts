@@ -48,8 +48,11 @@ export function amended(action: QueuedAction, envelope: Partial<RequestEnvelope>
 
 /** The queued action that says the same as this one, as after a double tap. */
 export function sameAction(queued: QueuedAction[], action: QueuedAction): QueuedAction | undefined {
+  // A seal makes the choice about automatic reveal anew.
+  const resets = ({ kind, poolId }: QueuedAction): boolean =>
+    kind === 'seal' && action.kind === 'setAutoReveal' && poolId === action.poolId;
   const last = queued.findLast(
-    (other) => other.status !== 'refused' && questionOf(other) === questionOf(action),
+    (other) => other.status !== 'refused' && (questionOf(other) === questionOf(action) || resets(other)),
   );
   const content = (each: QueuedAction): string => toJson([each.input, envelopeOf(each).round]);
   return last && content(last) === content(action) ? last : undefined;

@@ -7,8 +7,9 @@ import { fields } from './fields';
  * - `buyer`: holds the pool's buyer token.
  * - `farmer`: signed in.
  * - `member`: has joined the pool. `participant`: and is still in the sale. `seller`: and has a revealed entry.
+ * - `grader`: a seller, or one who has since withdrawn or been removed, and so may have seen neighbours' photos.
  */
-export type Who = 'anyone' | 'buyer' | 'farmer' | 'member' | 'participant' | 'seller';
+export type Who = 'anyone' | 'buyer' | 'farmer' | 'member' | 'participant' | 'seller' | 'grader';
 
 export interface AccessRule {
   who: Who;

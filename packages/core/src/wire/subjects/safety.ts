@@ -21,13 +21,13 @@ export const SAFETY = {
   commands: {
     report: {
       summary: 'Report the photo of a sack that was assigned to the farmer',
-      who: 'seller',
+      who: 'grader',
       input: inPool.extend({ sackId, kind: z.enum(REPORT_KINDS), note: fields.note }),
       result: nothing,
     },
     block: {
       summary: 'Never again be assigned the sacks of the farmer who owns this one',
-      who: 'seller',
+      who: 'grader',
       input: inPool.extend({ sackId }),
       result: nothing,
     },
