@@ -1,6 +1,6 @@
 import { DAY_MS } from '@crop-pool/core';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { atPool } from '../support/screens/at-pool';
 import { fillEntry, reveal, seal, submitEntry } from '../support/screens/entry';
 import {

@@ -1,8 +1,8 @@
 import { markFarmers, type Scores } from '@crop-pool/core';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
 import { openBuyerPage } from '../support/buyer-page';
 import { dumpTables } from '../support/dump';
-import { saleAt } from '../support/sale';
 import { atPool } from '../support/screens/at-pool';
 import { gradeAll } from '../support/screens/entry';
 import { expectStage, openPage, shown } from '../support/screens/in-pool';

@@ -1,5 +1,5 @@
 import { HOUR_MS, LIMITS } from '@crop-pool/core';
-import { saleAt, type Sale } from '../support/sale';
+import { saleAt, type Sale } from '../../dev/kit';
 import { expect, test } from '../support/server';
 
 const vote = (sale: Sale, at: number, bidId: number | null) =>

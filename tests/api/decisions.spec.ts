@@ -1,8 +1,7 @@
 import { backingInput } from '@crop-pool/client';
 import { DAY_MS } from '@crop-pool/core';
-import { newFarmer } from '../support/actors';
+import { newFarmer, saleAt } from '../../dev/kit';
 import { backBy, moreTime, NEW_ROUND, removal } from '../support/decisions';
-import { saleAt } from '../support/sale';
 import { expect, test } from '../support/server';
 import { expectReadableByRelease } from '../upgrades/released-api';
 

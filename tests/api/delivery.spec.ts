@@ -1,6 +1,6 @@
 import { backingInput } from '@crop-pool/client';
 import { DAY_MS } from '@crop-pool/core';
-import { saleAt, type Sale } from '../support/sale';
+import { saleAt, type Sale } from '../../dev/kit';
 import { expect, test } from '../support/server';
 import { expectReadableByRelease } from '../upgrades/released-api';
 

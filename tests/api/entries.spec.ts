@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
-import { smallPhoto, type ApiFarmer } from '../../dev/kit';
-import { saleAt } from '../support/sale';
+import { saleAt, smallPhoto, type ApiFarmer } from '../../dev/kit';
 import { expect, test } from '../support/server';
 import { expectReadableByRelease } from '../upgrades/released-api';
 

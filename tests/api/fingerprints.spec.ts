@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import { commandPath } from '@crop-pool/core';
 import { fingerprintOf, matchesFingerprint } from '../../apps/server/src/foundation/requests/fingerprint';
-import { saleAt } from '../support/sale';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/server';
 
 const sent = { validHours: 24, label: ' Buyer  1', amountMinor: '5000' };

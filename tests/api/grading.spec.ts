@@ -1,5 +1,4 @@
-import { newFarmer, type ApiFarmer } from '../support/actors';
-import { saleAt, type Sale } from '../support/sale';
+import { newFarmer, saleAt, type ApiFarmer, type Sale } from '../../dev/kit';
 import { expect, test } from '../support/server';
 
 const sacksOf = async (farmer: ApiFarmer, { poolId }: Sale) =>

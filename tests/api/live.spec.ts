@@ -1,6 +1,5 @@
 import { applyPoolUpdate, CLOSE_CODES, HOUR_MS, type PoolView } from '@crop-pool/core';
-import { newFarmer, type ApiFarmer } from '../support/actors';
-import { saleAt } from '../support/sale';
+import { newFarmer, saleAt, type ApiFarmer } from '../../dev/kit';
 import { expect, test } from '../support/server';
 import { subscribe } from '../support/socket';
 

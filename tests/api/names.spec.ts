@@ -1,6 +1,5 @@
 import { LIMITS } from '@crop-pool/core';
-import { newFarmer } from '../support/actors';
-import { saleAt } from '../support/sale';
+import { newFarmer, saleAt } from '../../dev/kit';
 import { expect, test } from '../support/server';
 
 async function shownTogether(server: Parameters<typeof saleAt>[0], aliases: string[]) {

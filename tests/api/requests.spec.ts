@@ -7,8 +7,7 @@ import {
   SERVER_TIME_HEADER,
   signNonce,
 } from '@crop-pool/core';
-import { Actor, ApiFarmer, newFarmer } from '../support/actors';
-import { saleAt } from '../support/sale';
+import { Actor, ApiFarmer, newFarmer, saleAt } from '../../dev/kit';
 import { expect, test } from '../support/server';
 
 test('a nonce signs in once, for five minutes, and only with its own key', async ({ server }) => {

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, waitEndsAtMs } from '@crop-pool/core';
-import { newFarmer, type ApiFarmer } from '../support/actors';
-import { saleAt, termsFrom } from '../support/sale';
+import { newFarmer, saleAt, termsFrom, type ApiFarmer } from '../../dev/kit';
 import { expect, test } from '../support/server';
 
 test('deadlines must lie ahead, in order, and within 366 days', async ({ server }) => {

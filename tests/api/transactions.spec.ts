@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql, type RawBuilder } from 'kysely';
-import { newFarmer } from '../support/actors';
-import { saleAt } from '../support/sale';
+import { newFarmer, saleAt } from '../../dev/kit';
 import { expect, test, type TestServer } from '../support/server';
 
 const insert = (nonce: unknown) => sql`insert into nonces values (${nonce}, ${Number.MAX_SAFE_INTEGER})`;

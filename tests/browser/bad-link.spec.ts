@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { smallPhoto } from '../support/actors';
+import { saleAt, smallPhoto } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { atPool } from '../support/screens/at-pool';
 import { seal } from '../support/screens/entry';
 import { unlock } from '../support/screens/identity';

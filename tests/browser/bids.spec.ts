@@ -1,5 +1,5 @@
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { atPool } from '../support/screens/at-pool';
 import { backToPool, dialog, openPage } from '../support/screens/in-pool';

@@ -1,7 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@crop-pool/core';
-import { newFarmer } from '../support/actors';
+import { newFarmer, saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { atPool } from '../support/screens/at-pool';
 import { unlock } from '../support/screens/identity';

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { atPool } from '../support/screens/at-pool';
 import { chooseLanguage } from '../support/screens/identity';
 import { dialog, openPage } from '../support/screens/in-pool';

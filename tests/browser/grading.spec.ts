@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
-import { smallPhoto } from '../../dev/kit';
+import { saleAt, smallPhoto } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { atPool } from '../support/screens/at-pool';
 import { gradeAll, raiseConcern, scoreSack } from '../support/screens/entry';

@@ -1,7 +1,7 @@
 import { wordNumber } from '@crop-pool/core';
 import type { Locator } from '@playwright/test';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { confirmWords, enterPin, readPhrase } from '../support/screens/identity';
 import { button, countWords, field, title, wordsOf } from '../support/screens/words';
 

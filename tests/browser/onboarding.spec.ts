@@ -1,6 +1,6 @@
 import { wordNumber } from '@crop-pool/core';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import {
   chooseLanguage,

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@crop-pool/core';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { createPool, poolRow } from '../support/screens/pools';
 import { button, row, title } from '../support/screens/words';

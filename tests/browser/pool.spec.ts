@@ -1,6 +1,6 @@
 import { DAY_MS, STAGES } from '@crop-pool/core';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { atPool } from '../support/screens/at-pool';
 import { askForMoreTime, expectStage, shown, unfold } from '../support/screens/in-pool';

@@ -1,6 +1,6 @@
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
 import { backBy, moreTime, NEW_ROUND, removal } from '../support/decisions';
-import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { atPool } from '../support/screens/at-pool';
 import { unlock } from '../support/screens/identity';

@@ -1,5 +1,5 @@
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { atPool } from '../support/screens/at-pool';
 import { fillEntry } from '../support/screens/entry';
 import { chooseLanguage, confirmWords, readPhrase } from '../support/screens/identity';

@@ -1,6 +1,6 @@
+import { saleAt } from '../../dev/kit';
 import { backUp } from '../support/backups';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { button, row } from '../support/screens/words';
 

@@ -1,7 +1,6 @@
 import { HOUR_MS, openingKeys } from '@crop-pool/core';
-import { smallPhoto } from '../support/actors';
+import { saleAt, smallPhoto } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { atPool } from '../support/screens/at-pool';
 import { reveal, seal, submitEntry, takePhoto } from '../support/screens/entry';

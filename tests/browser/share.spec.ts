@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { newFarmer } from '../support/actors';
+import { newFarmer, saleAt } from '../../dev/kit';
 import { expect, test, type Phone } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { expectAccessible } from '../support/screens/access';
 import { atPool } from '../support/screens/at-pool';
 import { backToPool, dialog, openPage } from '../support/screens/in-pool';

@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { atPool } from '../support/screens/at-pool';
 import { button } from '../support/screens/words';
 import { SITE } from '../support/site';

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@crop-pool/core';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
-import { saleAt } from '../support/sale';
 import { addFarmers, handTo } from '../support/screens/identity';
 import { gradeAll, seal } from '../support/screens/entry';
 import { shown } from '../support/screens/in-pool';

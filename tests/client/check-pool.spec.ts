@@ -1,5 +1,5 @@
 import { commit, type Proposal } from '@crop-pool/core';
-import type { Sale } from '../support/sale';
+import type { Sale } from '../../dev/kit';
 import { expect, test as base, type Phone } from './phones';
 
 async function outcomes(phone: Phone, poolId: string, outcome: string) {

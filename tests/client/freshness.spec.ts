@@ -57,5 +57,8 @@ test('a socket alone brings word of deadlines that downtime has moved', async ({
   await server.downUntil(terms.deadlinesMs.bidding);
   phone.link.fateOf = (request) => (request === 'GET /v1/pools' ? 'stall' : 'pass');
   await phone.restart();
+  // The token has expired meanwhile, so the first socket is closed, and the next opens after a wait.
+  await phone.until(({ link }) => link === 'polling' || link === 'offline');
+  phone.clock.advance(3 * SECOND_MS);
   await phone.until(({ pools }) => pools[poolId]!.terms.deadlinesMs.bidding > terms.deadlinesMs.bidding);
 });

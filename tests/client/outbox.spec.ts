@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS, SERVER_TIME_HEADER } from '@crop-pool/core';
-import { saleAt, termsFrom } from '../support/sale';
+import { saleAt, termsFrom } from '../../dev/kit';
 import { httpReply, type Fate } from '../support/tcp-proxy';
 import { expect, PIN, test, type Phone } from './phones';
 

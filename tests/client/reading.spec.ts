@@ -1,6 +1,6 @@
 import { sacksToGrade } from '@crop-pool/client';
 import { HEARTBEAT_MS, HOUR_MS, payoutSheet, SECOND_MS } from '@crop-pool/core';
-import { saleAt } from '../support/sale';
+import { saleAt } from '../../dev/kit';
 import { httpReply } from '../support/tcp-proxy';
 import { expect, test } from './phones';
 

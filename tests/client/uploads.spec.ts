@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@crop-pool/core';
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-import { smallPhoto } from '../support/actors';
+import { smallPhoto } from '../../dev/kit';
 import { expect, PIN, test } from './phones';
 
 const KB = 1024;

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { createScratchDatabase } from '../../dev/kit';
+import { createScratchDatabase, freePort, saleAt, termsFrom } from '../../dev/kit';
 import { loadCatalogue } from '../../apps/server/src/foundation/texts/translator';
-import { saleAt, termsFrom } from '../support/sale';
-import { freePort } from '../../dev/kit';
 import { subscribe } from '../support/socket';
 import { expect, holdCommands, test } from './processes';
 

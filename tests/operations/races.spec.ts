@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { newFarmer, type Actor, type Answer } from '../support/actors';
-import { saleAt, termsFrom } from '../support/sale';
+import { newFarmer, saleAt, termsFrom, type Actor, type Answer } from '../../dev/kit';
 import { test as base, expect, startServer, type TestServer } from '../support/server';
 
 const test = base.extend<{ second: TestServer }>({

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { SITE_PAGES } from '@crop-pool/core';
 import type { Page } from '@playwright/test';
-import { saleAt } from '../support/sale';
+import { saleAt } from '../../dev/kit';
 import { expect, test, type TestServer } from '../support/server';
 import { SITE } from '../support/site';
 

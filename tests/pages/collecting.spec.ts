@@ -1,6 +1,6 @@
+import { saleAt } from '../../dev/kit';
 import { BuyerPage } from '../support/buyer-page';
 import { backBy, NEW_ROUND } from '../support/decisions';
-import { saleAt } from '../support/sale';
 import { board, expect, test } from './fixtures';
 
 const terms = {

@@ -1,5 +1,5 @@
+import { saleAt, type Sale } from '../../dev/kit';
 import { BuyerPage } from '../support/buyer-page';
-import { saleAt, type Sale } from '../support/sale';
 import { test as base } from '../support/server';
 
 export { expect } from '../support/server';

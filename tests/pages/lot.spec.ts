@@ -1,5 +1,5 @@
 import { LANGUAGES, LIMITS } from '@crop-pool/core';
-import { saleAt } from '../support/sale';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from './fixtures';
 
 test('before bidding the link shows only the crop and when to come back; then the lot', async ({

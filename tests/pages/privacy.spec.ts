@@ -1,5 +1,5 @@
+import { saleAt } from '../../dev/kit';
 import { BuyerPage } from '../support/buyer-page';
-import { saleAt } from '../support/sale';
 import { board, expect, test } from './fixtures';
 
 test('no answer tells of a farmer or a rival, and each carries the guarding headers', async ({

@@ -1,7 +1,6 @@
 import { rm, symlink } from 'node:fs/promises';
 import { join } from 'node:path';
-import { smallPhoto } from '../support/actors';
-import { saleAt } from '../support/sale';
+import { saleAt, smallPhoto } from '../../dev/kit';
 import type { TestServer } from '../support/server';
 import { bytesOnDisk, expect, filesOf, hashOnDisk, junk, test, uploadOf } from './helpers';
 

@@ -2,8 +2,7 @@ import { rm, symlink } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PHOTO_SIZES, photoPath, type PhotoSize } from '@crop-pool/core';
 import sharp from 'sharp';
-import { Actor, newFarmer, smallPhoto } from '../support/actors';
-import { saleAt } from '../support/sale';
+import { Actor, newFarmer, saleAt, smallPhoto } from '../../dev/kit';
 import type { TestServer } from '../support/server';
 import { entryOf, expect, filesOf, jobsDone, refusalOf, test } from './helpers';
 

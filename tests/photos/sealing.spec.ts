@@ -3,8 +3,7 @@ import { open, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS } from '@crop-pool/core';
 import sharp from 'sharp';
-import { smallPhoto } from '../support/actors';
-import { saleAt } from '../support/sale';
+import { saleAt, smallPhoto } from '../../dev/kit';
 import type { TestServer } from '../support/server';
 import { cleanUp, entryOf, expect, filesOf, hashOnDisk, jobsDone, junk, test, uploadOf } from './helpers';
 

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS, SERVER_TIME_HEADER } from '@crop-pool/core';
 import { LOAD_LIMITS } from '../../apps/server/src/foundation/services/rate-limits';
-import { Actor, newFarmer, smallPhoto } from '../support/actors';
-import { saleAt } from '../support/sale';
+import { Actor, newFarmer, saleAt, smallPhoto } from '../../dev/kit';
 import { expect, filesOf, hashOnDisk, junk, refusalOf, test, uploadOf } from './helpers';
 
 test('an upload goes in slices, and outlasts a restart and a repeated creation', async ({ server }) => {

@@ -1,7 +1,7 @@
 import { loadCatalogue } from '../../apps/server/src/foundation/texts/translator';
+import { saleAt } from '../../dev/kit';
 import { jobsDone } from '../photos/helpers';
 import { backBy, moreTime, NEW_ROUND } from '../support/decisions';
-import { saleAt } from '../support/sale';
 import { expect } from '../support/server';
 import { test } from './mock-expo';
 

@@ -1,8 +1,7 @@
 import { DAY_MS, LANGUAGES, SECOND_MS, type Language } from '@crop-pool/core';
 import { loadCatalogue } from '../../apps/server/src/foundation/texts/translator';
+import { newFarmer, saleAt, type ApiFarmer } from '../../dev/kit';
 import { jobsDone } from '../photos/helpers';
-import { newFarmer, type ApiFarmer } from '../support/actors';
-import { saleAt } from '../support/sale';
 import { expect, test as withoutPush, type TestServer } from '../support/server';
 import { test } from './mock-expo';
 

@@ -1,8 +1,7 @@
 import { shortFarmerId } from '@crop-pool/core';
 import { randomUUID } from 'node:crypto';
+import { newFarmer, saleAt, type ApiFarmer } from '../../dev/kit';
 import { jobsDone } from '../photos/helpers';
-import { newFarmer, type ApiFarmer } from '../support/actors';
-import { saleAt } from '../support/sale';
 import { expect, type TestServer } from '../support/server';
 import { test } from './mock-expo';
 

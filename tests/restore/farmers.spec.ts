@@ -1,9 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import { migrate } from '../../apps/server/src/foundation/db/migrate';
+import { newFarmer, termsFrom } from '../../dev/kit';
 import { PIN, QUICKLY } from '../client/phones';
-import { newFarmer } from '../support/actors';
 import { backUp } from '../support/backups';
-import { termsFrom } from '../support/sale';
 import { expect, test } from './village';
 
 const CASES = [

@@ -1,5 +1,5 @@
 import { DAY_MS, OWNER_FIRST_MS, payoutSheet } from '@crop-pool/core';
-import { newFarmer } from '../support/actors';
+import { newFarmer } from '../../dev/kit';
 import { backUp } from '../support/backups';
 import { expect, test } from './village';
 

@@ -1,7 +1,7 @@
 import { payoutSheet, type Proposal, type Scores, type Stage } from '@crop-pool/core';
+import { termsFrom } from '../../dev/kit';
 import { Buyer } from '../../dev/kit/buyer';
 import { expect, test as base, type Phone } from '../client/phones';
-import { termsFrom } from '../support/sale';
 import type { TestServer } from '../support/server';
 
 export { expect };

@@ -2,8 +2,8 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { runQueueCommand } from '../../apps/server/src/entry-points/cli/safety-command';
+import { saleAt } from '../../dev/kit';
 import { entryOf, filesOf, jobsDone } from '../photos/helpers';
-import { saleAt } from '../support/sale';
 import { expect, test, type TestServer } from '../support/server';
 
 const settingsOf = (server: TestServer) => ({ DATABASE_URL: server.databaseUrl, PHOTO_DIR: server.photoDir });

@@ -1,7 +1,7 @@
 import { DAY_MS, LIMITS, MINUTE_MS } from '@crop-pool/core';
 import { migrate } from '@crop-pool/server';
+import { saleAt } from '../../dev/kit';
 import { backBy, moreTime, NEW_ROUND } from '../support/decisions';
-import { saleAt } from '../support/sale';
 import { expect, test } from '../support/server';
 import { sellBy } from './sell';
 

@@ -1,4 +1,4 @@
-import { saleAt } from '../support/sale';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/server';
 import { expectReadableByRelease } from '../upgrades/released-api';
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '@crop-pool/core';
 import pMap from 'p-map';
-import { saleAt } from '../support/sale';
+import { saleAt } from '../../dev/kit';
 import { expect, test } from '../support/server';
 import { expectReadableByRelease } from '../upgrades/released-api';
 

@@ -1,7 +1,7 @@
 import { backingInput, myReceived, ownSheet } from '@crop-pool/client';
 import { DAY_MS, groupRows, payoutSheet, type PayoutTerms } from '@crop-pool/core';
+import { saleAt, type Sale } from '../../dev/kit';
 import { expect, test, type Phone } from '../client/phones';
-import { saleAt, type Sale } from '../support/sale';
 import { expectReadableByRelease } from '../upgrades/released-api';
 
 const terms = { transportMinor: 50_000n };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { commandPath, DAY_MS } from '@crop-pool/core';
+import { saleAt } from '../../dev/kit';
 import { dumpTables } from '../support/dump';
-import { saleAt } from '../support/sale';
 import { expectReadableByRelease } from '../upgrades/released-api';
 import { expect, test } from '../client/phones';
 

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@crop-pool/core';
+import { saleAt } from '../../dev/kit';
 import { backBy, removal } from '../support/decisions';
-import { saleAt } from '../support/sale';
 import { expect, test } from '../support/server';
 import { expectReadableByRelease } from '../upgrades/released-api';
 import { sellBy } from './sell';

@@ -1,6 +1,6 @@
 import { DAY_MS, photoPath, type Stage } from '@crop-pool/core';
+import { saleAt } from '../../dev/kit';
 import { backBy, NEW_ROUND, removal } from '../support/decisions';
-import { saleAt } from '../support/sale';
 import { expect, test, type TestServer } from '../support/server';
 import { expectReadableByRelease } from '../upgrades/released-api';
 import { sellBy } from './sell';

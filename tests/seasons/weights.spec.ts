@@ -1,7 +1,7 @@
 import { awaitingMyConfirmation, backingInput, differingConfirmation, dueReminders } from '@crop-pool/client';
 import { DAY_MS, HOUR_MS, waitEndsAtMs } from '@crop-pool/core';
+import { saleAt, type Sale } from '../../dev/kit';
 import { expect, PIN, test, type Phone } from '../client/phones';
-import { saleAt, type Sale } from '../support/sale';
 import { expectReadableByRelease } from '../upgrades/released-api';
 
 // With no premium and no transport, 1 kg of what was promised is worth 100.00.

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isOpenStage, type CommandInput, type CommandName, type Stage } from '@crop-pool/core';
-import { termsFrom } from './sale';
+import { termsFrom } from '../../dev/kit';
 
 /** A well-formed input for every command. */
 export function sampleInputs(

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { LIVE_PATH, poolChannel } from '@crop-pool/core';
 import { expect } from '@playwright/test';
 import WebSocket from 'ws';
-import type { Actor } from './actors';
+import type { Actor } from '../../dev/kit';
 
 /** Opens a socket as this actor and subscribes. It returns once the server has answered or hung up. */
 export async function subscribe(actor: Actor, poolId: string) {

@@ -9,9 +9,8 @@ import {
   UPLOADS_PATH,
 } from '@crop-pool/core';
 import fc from 'fast-check';
-import { newFarmer } from '../support/actors';
+import { newFarmer, saleAt } from '../../dev/kit';
 import { dumpTables } from '../support/dump';
-import { saleAt } from '../support/sale';
 import { sampleInputs } from '../support/sample-inputs';
 import { expect, test } from '../support/server';
 import { subscribe } from '../support/socket';

@@ -1,8 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { photoPath, type Stage } from '@crop-pool/core';
-import { newFarmer, type ApiFarmer } from '../support/actors';
+import { newFarmer, saleAt, type ApiFarmer } from '../../dev/kit';
 import { dumpTables } from '../support/dump';
-import { saleAt } from '../support/sale';
 import { expect, test, type TestServer } from '../support/server';
 
 const ALIAS = 'Marker-alias';

@@ -1,8 +1,7 @@
 import { PHOTO_SIZES, UPLOADS_PATH, LIVE_PATH } from '@crop-pool/core';
 import sharp from 'sharp';
-import { Actor, ApiFarmer, newFarmer, smallPhoto } from '../support/actors';
+import { Actor, ApiFarmer, newFarmer, saleAt, smallPhoto } from '../../dev/kit';
 import { dumpTables } from '../support/dump';
-import { saleAt } from '../support/sale';
 import { expect, JWT_SECRET, test, type TestServer } from '../support/server';
 import { subscribe } from '../support/socket';
 

@@ -7,9 +7,8 @@ import {
   OWNER_FIRST_MS,
   SECOND_MS,
 } from '@crop-pool/core';
-import type { ApiFarmer } from '../../dev/kit';
+import { saleAt, type ApiFarmer } from '../../dev/kit';
 import { dumpTables } from '../support/dump';
-import { saleAt } from '../support/sale';
 import { expect, test, type TestServer } from '../support/server';
 
 const SECRET_KG = 7319;

@@ -1,6 +1,5 @@
 import { isBefore, waitEndsAtMs, type Stage } from '@crop-pool/core';
-import { Actor, newFarmer } from '../support/actors';
-import { saleAt } from '../support/sale';
+import { Actor, newFarmer, saleAt } from '../../dev/kit';
 import type { TestServer } from '../support/server';
 
 export const CROP = 'Pigeon peas';

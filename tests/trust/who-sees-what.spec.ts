@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import * as core from '@crop-pool/core';
-import { ApiFarmer, type Actor } from '../support/actors';
+import { ApiFarmer, type Actor } from '../../dev/kit';
 import { sampleInputs } from '../support/sample-inputs';
 import { expect, test } from '../support/server';
 import { subscribe } from '../support/socket';

@@ -80,6 +80,7 @@ function open(Screen: React.ComponentType) {
   const store = createStore<Partial<FarmerState>>(() => ({
     profile,
     poolsKnown: true,
+    beforeRestore: {},
     pools: {},
     outbox: [],
     unreadableActions: [],

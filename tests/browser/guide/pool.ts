@@ -1,5 +1,5 @@
 import type { Stage } from '@crop-pool/core';
-import { saleAt } from '../../support/sale';
+import { saleAt } from '../../../dev/kit';
 import type { Tour } from '../../support/screens/tours/tour';
 
 export const BAG_KG = 90;

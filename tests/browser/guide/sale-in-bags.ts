@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, openingKeys, type Scores } from '@crop-pool/core';
+import type { Sale } from '../../../dev/kit';
 import { sackPhoto } from '../../../dev/practice/harvests';
-import type { Sale } from '../../support/sale';
 import { submitEntry, takePhoto } from '../../support/screens/entry';
 import { backToPool, expectStage, openPage } from '../../support/screens/in-pool';
 import { openPool } from '../../support/screens/pools';

@@ -1,5 +1,5 @@
+import type { Sale } from '../../../dev/kit';
 import type { PhoneOptions } from '../browser';
-import type { Sale } from '../sale';
 
 /** Opens a small phone on the sale's pool, as the farmer at this index. */
 export function atPool({ poolId, farmers }: Sale, at = 0): PhoneOptions {

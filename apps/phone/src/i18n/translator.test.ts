@@ -3,11 +3,11 @@ import { problemText } from './wording';
 
 const { t } = translator('en');
 
-test.each(['<b>&', '{{code}}', '{{link}}', '$t(common.back)', "$& $' $$"])(
+test.each(['<b>&', '{{code}}', '{{when}}', '$t(common.back)', "$& $' $$"])(
   'a crop named %s stays text',
   (crop) => {
-    expect(t('invite.copyMessage', { crop, code: 'K7MQO2', link: 'https://example.org/b' })).toBe(
-      `${crop}\nCode for farmers: K7MQO2\nLink for buyers: https://example.org/b`,
+    expect(t('invite.farmerMessage', { crop, code: 'K7MQO2', when: 'Friday' })).toBe(
+      `Let us sell our ${crop} together. Join with the code K7MQO2 before Friday.`,
     );
   },
 );
@@ -23,12 +23,11 @@ test('a language is loaded only once it is asked for', () => {
 
 test('a name that runs the other way is isolated, and a link never is', () => {
   expect(t('onboarding.restore.found', { alias: 'أمينة' })).toBe('Welcome back, \u2068أمينة\u2069');
-  const message = translator('ar').t('invite.buyerMessage', {
-    crop: 'Maize',
-    when: '',
+  const message = translator('ar').t('invite.copyMessage', {
+    code: 'K7MQO2',
     link: 'https://example.org/b',
   });
-  expect(message).toContain('\u2068Maize\u2069');
+  expect(message).toContain('\u2068K7MQO2\u2069');
   expect(message).toMatch(/\shttps:\/\/example\.org\/b$/);
 });
 

@@ -1,4 +1,4 @@
-import { saleAt } from '../../sale';
+import { saleAt } from '../../../../dev/kit';
 import { addFarmers, choosePin, enterPin, tapOneTwoThree, typePhrase } from '../identity';
 import { field } from '../words';
 import type { Tour } from './tour';

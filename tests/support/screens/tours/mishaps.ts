@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, queryRequest } from '@crop-pool/core';
-import { saleAt } from '../../sale';
+import { saleAt } from '../../../../dev/kit';
 import { submitEntry, takePhoto } from '../entry';
 import { restore, unlock } from '../identity';
 import { createPool } from '../pools';

@@ -1,6 +1,6 @@
 import type { Language, MoneyTerms } from '@crop-pool/core';
 import type { Browser, Page } from '@playwright/test';
-import { newFarmer, type ApiFarmer } from '../../actors';
+import { newFarmer, type ApiFarmer } from '../../../../dev/kit';
 import type { Phone, PhoneOptions } from '../../browser';
 import { openBuyerPage } from '../../buyer-page';
 import type { TestServer } from '../../server';

@@ -1,4 +1,4 @@
-import { saleAt } from '../../sale';
+import { saleAt } from '../../../../dev/kit';
 import { openPage } from '../in-pool';
 import { bidRow, confirmByTyping, recordDelivery } from '../sale';
 import { field, title } from '../words';

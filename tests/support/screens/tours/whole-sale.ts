@@ -1,7 +1,7 @@
 import type { Scores } from '@crop-pool/core';
 import { expect } from '@playwright/test';
+import { Actor, type ApiFarmer } from '../../../../dev/kit';
 import { sackPhoto } from '../../../../dev/practice/harvests';
-import { Actor, type ApiFarmer } from '../../actors';
 import type { BuyerPage } from '../../buyer-page';
 import { gradeAll, scoreSack } from '../entry';
 import { chooseLanguage, choosePin, confirmWords, readPhrase } from '../identity';

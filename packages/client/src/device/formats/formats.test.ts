@@ -1,7 +1,7 @@
 import { payoutSheet } from '@crop-pool/core';
 import format1 from '../../../fixtures/storage-format-1.json';
 import type { KeyValueStore } from '../../api/ports';
-import { nextStep } from '../../selectors/next-step';
+import { nextStep } from '../../selectors/standing';
 import { poolsInOrder } from '../../selectors/pool';
 import { OTHER_PHRASE, phoneHolding, PHRASE, PIN } from '../../testing/phone';
 import { witnessRecordOf } from '../../farmer/pools/cache';

@@ -58,7 +58,7 @@ test('what the server would refuse is refused before it is queued', async () => 
   expect([kinds(), files.values.size]).toEqual([['create'], 0]);
 });
 
-test('the server hears of each change to notifications once', async () => {
+test('of the changes to notifications made with no signal, only the last waits', async () => {
   const { device } = phone;
   const pushToken = 'ExponentPushToken[abc]';
   await device.setNotifications(true, pushToken);
@@ -71,11 +71,7 @@ test('the server hears of each change to notifications once', async () => {
       .state()
       .outbox.slice(1)
       .map(({ input }) => input),
-  ).toEqual([
-    { pushToken, language: 'en', enabled: true },
-    { pushToken, language: 'sw', enabled: true },
-    { pushToken, language: 'sw', enabled: false },
-  ]);
+  ).toMatchObject([{ pushToken, language: 'sw', enabled: false }]);
 });
 
 test('parts of the state that did not change keep their identity', async () => {

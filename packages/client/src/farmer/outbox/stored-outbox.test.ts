@@ -20,7 +20,9 @@ test('a vote that lacks a field is set aside until dismissed, and nothing else i
   await phone.restart();
   expect(await phone.farmer.showPhrase(PIN)).toBe(PHRASE);
   expect(phone.state().outbox.map(({ kind }) => kind)).toEqual(others.map(({ kind }) => kind));
-  expect(phone.state().pools).toEqual((await phoneWith({})).state().pools);
+  const undamaged = await phoneWith({});
+  await Promise.all([phone.farmer.sync(), undamaged.farmer.sync()]);
+  expect(phone.state().pools).toEqual(undamaged.state().pools);
   expect([phone.state().unreadableActions, phone.errors.length]).toEqual([unreadableActions, 1]);
   expect(phone.storage.values.get(KEY)).toContain(requestId);
 

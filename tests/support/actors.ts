@@ -1,1 +1,0 @@
-export { Actor, ApiFarmer, newFarmer, smallPhoto, type Answer } from '../../dev/kit';

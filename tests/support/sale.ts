@@ -1,1 +1,0 @@
-export { saleAt, termsFrom, type Sale, type SaleOptions } from '../../dev/kit';
