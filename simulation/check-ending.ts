@@ -3,7 +3,7 @@ import { MINUTE_MS, queryRequest } from '@crop-pool/core';
 import type { HeadlessPhone } from '../dev/kit';
 import { Breach, requireSame, show } from './checks/breach';
 import { viewIn } from './checks/farmer-checker';
-import { checkShown } from './checks/views';
+import { checkShown, requireSameView } from './checks/views';
 import { amountsToPay } from './model/money';
 import type { PoolModel } from './model/pool-model';
 import { phonesOf, type Person } from './people/person';
@@ -42,9 +42,9 @@ async function checkFarmer(world: World, model: PoolModel, person: Person, phone
   const whole = await timeline.withTimeStopped(() =>
     checker.views.read(farmerId, queryRequest('pool', { poolId }).path),
   );
-  requireSame('ending', view, whole, `${where}, view`);
+  requireSameView(view, whole, model, `${where}, view`);
   requireSame('ending', !!view, !!member, `${where}, membership`);
-  if (view && member) checkShown(where, view, model, member);
+  if (whole && member) checkShown(where, whole, model, member);
   log.count('farmers checked on a phone at the end');
 
   const pool = app.pool(poolId);
@@ -73,11 +73,11 @@ async function checkPhone(world: World, model: PoolModel, people: Person[], phon
     if (app.holds(farmerId)) await checkFarmer(world, model, person, phone);
   }
 
-  // Only the list of pools, which is read every five minutes, may still be asked for.
+  // The list of pools is still read every five minutes, and a token that expires costs two requests more.
   const { requestCount } = phone.checker;
   await world.timeline.sleep(MINUTE_MS);
   const idleCount = phone.checker.requestCount - requestCount;
-  if (idleCount > phone.checker.farmers.size)
+  if (idleCount > 3 * phone.checker.farmers.size)
     throw new Breach('requests', `${phone.name} sent ${idleCount} in a minute with nothing left to do`);
 }
 

@@ -1,7 +1,8 @@
 import type { FarmerState, QueuedAction } from '@crop-pool/client';
 import { STAGES, type PoolView } from '@crop-pool/core';
 import type { SaleContext } from '../base/context';
-import { Breach, requireSame } from './breach';
+import { Breach } from './breach';
+import { requireSameView } from './views';
 import type { Checker } from './checker';
 
 export function viewIn({ pools }: FarmerState): PoolView | null {
@@ -133,7 +134,12 @@ export class FarmerChecker {
     const bids = view.bids.filter(
       ({ id, status }) => sampledIds.has(id) || status === 'open' || id >= firstRecentId,
     );
-    requireSame('ending', { ...view, bids }, sample, `at version ${view.version} on ${name}, view`);
+    requireSameView(
+      { ...view, bids },
+      sample,
+      this.context.checker.model,
+      `at version ${view.version} on ${name}, view`,
+    );
     this.context.log.count('views compared with the server');
   }
 }

@@ -43,6 +43,17 @@ export function checkShown(where: string, view: PoolView, model: PoolModel, me: 
   requireSame('money', shown, rows, `${where}, the payout sheet's rows`);
 }
 
+/** Proposals lapse 30 days after a pool ends, with no new version. A phone keeps them, and stops showing them. */
+export function requireSameView(
+  held: PoolView | null,
+  served: PoolView | null,
+  model: PoolModel | null,
+  what: string,
+): void {
+  const haveLapsed = held && served && model && model.nowMs >= model.decisionsCloseAtMs;
+  requireSame('ending', haveLapsed ? { ...held, proposals: served.proposals } : held, served, what);
+}
+
 /** Whole views read straight from the server, to compare with the model and with those that phones piece together. */
 export class ServerViews {
   private readonly sessions = new Map<string, Session>();

@@ -102,7 +102,10 @@ test('a report hides a photo from its reporter, and a child safety report from e
   expect(await statusFor(...farmers)).toEqual([404, 404, 404, 404]);
 });
 
-test('deletion leaves no file, though copies are being made on two servers', async ({ server, twin }) => {
+test('deletion leaves no file but its mark, though copies are being made on two servers', async ({
+  server,
+  twin,
+}) => {
   const { poolId, owner, entry } = await sealed(server, await smallPhoto(1280, 960));
   const second = await saleAt(server, 'seal', { farmers: [owner] });
   await owner.prepareSeal(second.poolId, 1);
@@ -112,7 +115,7 @@ test('deletion leaves no file, though copies are being made on two servers', asy
   await owner.do('erase', {});
   await copying;
   await jobsDone(server);
-  expect(await filesOf(server)).toEqual([]);
+  expect(await filesOf(server)).toEqual([expect.stringMatching(/^pools\/deletions\/[0-9a-f]{64}$/)]);
 });
 
 test('a backlog of copies takes one worker, and deadlines fire meanwhile', async ({ server }) => {
