@@ -7,6 +7,6 @@ SimulatedServer.prototype.install = async function () {
   await install.call(this);
   await this.db.pool.query(`
     create function misfile() returns trigger language plpgsql as
-      'begin new.request_id = gen_random_uuid(); return new; end';
-    create trigger misfiled before insert on requests for each row execute function misfile()`);
+      'begin update requests set request_id = gen_random_uuid() where request_id = new.request_id; return null; end';
+    create trigger misfiled after insert on requests for each row execute function misfile()`);
 };
