@@ -9,7 +9,7 @@ import { keepCookie, readCookie } from '../shared/cookies';
 import { knownBid } from '../shared/known-bid';
 import { ShutPage } from './shut-page';
 import { paths, type BuyerRoute } from '../shared/paths';
-import { duringBidding } from '../shared/rules';
+import { duringBidding } from '../shared/access-rules';
 import { sendOn, sendPage, sendRefusal } from '../shared/send-page';
 import { buyerOf, nullIfRefused, submissionOf } from '../shared/submission';
 import { visitOf } from '../shared/visit';

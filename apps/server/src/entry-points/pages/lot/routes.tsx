@@ -7,7 +7,7 @@ import { newDraft } from '../bid/draft';
 import { loadGrades, openLot, shownPhotos, shownSackIds } from '../../../sale/views/buyer-view';
 import { knownBid } from '../shared/known-bid';
 import { paths, type BuyerRoute } from '../shared/paths';
-import { duringBidding, forBuyer } from '../shared/rules';
+import { duringBidding, forBuyer } from '../shared/access-rules';
 import { sendOn, sendPage, sendRefusal } from '../shared/send-page';
 import { LotPage } from './lot-page';
 import { GalleryPage, PhotoGonePage, PhotoPage } from './photo-pages';

@@ -7,7 +7,7 @@ import { openLot } from '../../../sale/views/buyer-view';
 import { loadHandover, loadOwnBid } from '../../../sale/views/receipt-view';
 import { clearCookies, readCookie } from '../shared/cookies';
 import { paths, type BuyerRoute } from '../shared/paths';
-import { duringBidding, forBuyer } from '../shared/rules';
+import { duringBidding, forBuyer } from '../shared/access-rules';
 import { sendOn, sendPage, sendRefusal } from '../shared/send-page';
 import { nullIfRefused, submissionOf } from '../shared/submission';
 import { typedText } from '../ui/field';

@@ -1,7 +1,7 @@
 import { joinPagePath, parseJoinCode, Refusal, SITE_PAGES } from '@crop-pool/core';
 import type { FastifyInstance } from 'fastify';
 import type { SiteSettings } from '../../../foundation/site-settings';
-import { forAnyone } from '../shared/rules';
+import { forAnyone } from '../shared/access-rules';
 import { sendPage } from '../shared/send-page';
 import { appleAppSiteAssociation, assetLinks } from './app-links';
 import { HomePage } from './home-page';
