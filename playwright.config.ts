@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
@@ -18,8 +17,8 @@ const phoneTests = { dependencies: ['web-build'], timeout: 180_000 };
 export default defineConfig({
   testDir: 'tests',
   fullyParallel: true,
-  // More would use up the 100 connections that PostgreSQL allows by default.
-  workers: Math.min(4, availableParallelism()),
+  // Tests often wait for timers, so it takes three to keep two cores busy.
+  workers: 3,
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,
@@ -37,7 +36,8 @@ export default defineConfig({
       testIgnore: ['acceptance/**', 'browser/**', 'operations/**'],
     },
     { name: 'server-build', testMatch: 'support/server-build.setup.ts' },
-    { name: 'operations', testMatch: 'operations/**/*.spec.ts', dependencies: ['server-build'] },
+    // Each of these starts several servers, and PostgreSQL allows 100 connections by default.
+    { name: 'operations', testMatch: 'operations/**/*.spec.ts', dependencies: ['server-build'], workers: 1 },
     { name: 'acceptance', testMatch: 'acceptance/**/*.spec.ts', ...phoneTests },
     { name: 'browser', testMatch: 'browser/**/*.spec.ts', ...phoneTests },
   ],
