@@ -25,6 +25,8 @@ export async function backUp(server: TestServer) {
       await rm(photoDir, { recursive: true });
       await cp(join(dir, 'pools'), join(photoDir, 'pools'), { recursive: true });
     }
+    // As in a new process, no connection may hold statements that were prepared for the dropped tables.
+    while (server.db.pool.idleCount > 0) (await server.db.pool.connect()).release(true);
     await migrate(server.db);
     await server.start();
   }

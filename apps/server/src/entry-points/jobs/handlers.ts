@@ -4,7 +4,7 @@ import { expirePhotos } from '../../sale/actions/expire-photos';
 import { advanceDuePools, onPoolDue } from '../../sale/stages/deadlines';
 import { cleanUploads, deletePhotoFiles, dropUploads } from '../../sale/photos/clean-up';
 import { copyPhotos } from '../../sale/photos/copies';
-import { checkReceipts, queueBatches, sendBatch } from '../../sale/push/send';
+import { checkReceipts, sendNews, sendBatch } from '../../sale/push/send';
 import { deleteExpiredNonces } from '../../subjects/accounts/sign-in';
 
 export const JOB_HANDLERS: JobHandlers = {
@@ -22,7 +22,7 @@ export const JOB_HANDLERS: JobHandlers = {
   remove_photo: ({ photos }, key) => deletePhotoFiles(photos, key),
   drop_uploads: dropUploads,
   mark_deletion: ({ photos }, mark) => writeDeletionMark(photos.paths, mark),
-  push_news: queueBatches,
+  push_news: sendNews,
   push_batch: sendBatch,
   push_receipts: checkReceipts,
   copy_photos: copyPhotos,

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@crop-pool/core';
 import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
+import { withPreparedStatements } from './prepared';
 import type { Sql, Tables } from './tables';
 
 export interface Database {
@@ -52,7 +53,7 @@ function withTimeLimit(pool: pg.Pool): PostgresPool {
     async connect() {
       const client = await pool.connect();
       timers.set(client, endAtTimeLimit(client));
-      return client;
+      return withPreparedStatements(client);
     },
     end: () => pool.end(),
   };

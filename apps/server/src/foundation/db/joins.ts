@@ -1,4 +1,4 @@
-import { sql, type JoinBuilder } from 'kysely';
+import { sql, type Expression, type JoinBuilder, type SqlBool } from 'kysely';
 import type { SeatKey, Tables } from './tables';
 
 type TableWithSeat = { [Name in keyof Tables]: Tables[Name] extends SeatKey ? Name : never }[keyof Tables];
@@ -11,6 +11,11 @@ type JoinCondition = <DB, Name extends keyof DB>(join: JoinBuilder<DB, Name>) =>
  * is small and compare every pair of its rows, which took 100 ms a query in a pool of 500.
  */
 export function onSeat(joined: TableWithSeat, from: TableWithSeat): JoinCondition {
-  const [a, b] = [sql.table(joined), sql.table(from)];
-  return (join) => join.on(sql<boolean>`${a}.pool_id = any(array[${b}.pool_id]) and ${a}.seat = ${b}.seat`);
+  const condition = `${joined}.pool_id = any(array[${from}.pool_id]) and ${joined}.seat = ${from}.seat`;
+  return (join) => join.on(sql.raw<boolean>(condition));
+}
+
+/** As `column in (values)`, but the values are read once. With `in` PostgreSQL may read them again for each row. */
+export function isAmong(column: string, values: Expression<unknown>): Expression<SqlBool> {
+  return sql`${sql.ref(column)} = any(array${values})`;
 }

@@ -2,6 +2,7 @@ import { POOL_EVENTS, type PoolEventType } from '@crop-pool/core';
 import type { Row, Sql } from '../db/tables';
 import type { Announcement } from '../services/announcer';
 import type { Services } from '../services/services';
+import { PoolTables } from './pool-tables';
 
 /** One transaction that changes pools. */
 export interface TransactionContext {
@@ -15,11 +16,9 @@ export interface TransactionContext {
 }
 
 /** A pool whose row this transaction has locked. Changes to the row are collected, and `save` writes them. */
-export class LockedPool {
+export class LockedPool extends PoolTables {
   readonly services: Services;
-  readonly tx: Sql;
   readonly nowMs: number;
-  readonly id: string;
   readonly row: Readonly<Row<'pools'>>;
   readonly #nextVersion: number;
   readonly #changes: Partial<Row<'pools'>> = {};
@@ -27,10 +26,9 @@ export class LockedPool {
   #onlyForAccountId: number | null = null;
 
   constructor({ services, tx, nowMs }: TransactionContext, row: Row<'pools'>) {
+    super(tx, row.id);
     this.services = services;
-    this.tx = tx;
     this.nowMs = nowMs;
-    this.id = row.id;
     this.row = row;
     this.#nextVersion = row.version + 1;
   }

@@ -1,4 +1,5 @@
 import type { ProblemCode, RequestEnvelope } from '@crop-pool/core';
+import { sql, type RawBuilder } from 'kysely';
 import type { Row, Sql } from '../db/tables';
 import type { Caller } from '../services/callers';
 import { fingerprintOf, type RequestContent } from './fingerprint';
@@ -13,6 +14,11 @@ export type Outcome = Pick<Row<'requests'>, 'request_id' | 'fingerprint' | 'resu
 /** Buyers have no accounts, so all buyers of a pool count as one actor. */
 function actorOf(caller: Caller): string {
   return caller.kind === 'farmer' ? `farmer:${caller.accountId}` : `buyer:${caller.poolId}`;
+}
+
+/** A column that says whether the request has been answered before. */
+export function hasOutcome({ caller, requestId }: CommandRequest): RawBuilder<boolean> {
+  return sql`exists (select from requests where actor = ${actorOf(caller)} and request_id = ${requestId})`;
 }
 
 export function findOutcomes(db: Sql, caller: Caller, requestIds: string[]): Promise<Outcome[]> {

@@ -7,11 +7,7 @@ import { changePool } from '../stages/change-pools';
 
 async function excuseGradersOf(services: Services, { poolId, entryId }: PhotoKey): Promise<void> {
   await changePool(services, poolId, async (pool) => {
-    const entry = await pool.tx
-      .selectFrom('entries')
-      .select('seat')
-      .where('id', '=', entryId)
-      .executeTakeFirst();
+    const entry = await pool.selectFrom('entries', { id: entryId }).select('seat').executeTakeFirst();
     if (entry) await excuseGraders(pool, entry.seat);
   });
 }

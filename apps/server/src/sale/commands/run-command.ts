@@ -18,7 +18,7 @@ import type { Services } from '../../foundation/services/services';
 import { applyOverdue } from '../stages/advance';
 import { changePools } from '../stages/change-pools';
 import { HANDLERS } from './handlers';
-import { loadFarmer } from './load-farmer';
+import { loadSender } from './load-sender';
 
 /** `Handler` without its command's types. The context that each one gets follows from its rule in the catalogue. */
 interface AnyHandler {
@@ -37,7 +37,7 @@ function namedPoolId({ name, caller, input }: CommandRequest): string | null {
 }
 
 async function apply(services: Services, request: CommandRequest): Promise<unknown> {
-  const { name, caller, requestId, round, input } = request;
+  const { name, caller, round, input } = request;
   const rule: CommandRule = COMMANDS[name];
   const handler: AnyHandler = HANDLERS[name];
   const poolId = namedPoolId(request);
@@ -49,9 +49,9 @@ async function apply(services: Services, request: CommandRequest): Promise<unkno
 
   return changePools(services, poolIdsToLock, async (context) => {
     const { tx, nowMs, lockedPools } = context;
-    const farmer = caller.kind === 'farmer' ? await loadFarmer(tx, caller, poolId) : null;
+    const { isRepeat, farmer } = await loadSender(tx, request, poolId);
     // Checked before the stage, so that a late repeat of a request that arrived in time is not "stage closed".
-    if ((await findOutcomes(tx, caller, [requestId])).length > 0) throw new AlreadyAnswered();
+    if (isRepeat) throw new AlreadyAnswered();
 
     for (const locked of lockedPools) await applyOverdue(locked);
     const pool = lockedPools.find(({ id }) => id === poolId);

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
+import { isAmong } from '../../foundation/db/joins';
 import { checkMark } from '../../foundation/photos/directory-mark';
 import { ifPresent } from '../../foundation/photos/disk';
 import type { PhotoKey } from '../../foundation/photos/layout';
@@ -38,16 +39,11 @@ export async function checkOriginal(
 export async function excuseGradersOfMissingPhotos(pool: LockedPool): Promise<void> {
   const { id: poolId, tx, services } = pool;
   const { paths } = services.photos;
-  const ungradedSeats = tx
-    .selectFrom('assignments')
-    .select('sack_seat')
-    .where('pool_id', '=', poolId)
-    .where('status', '=', 'open');
-  const ungraded = await tx
+  const ungradedSeats = pool.selectFrom('assignments', { status: 'open' }).select('sack_seat');
+  const ungraded = await pool
     .selectFrom('entries')
     .select(['seat', 'id as entryId'])
-    .where('pool_id', '=', poolId)
-    .where('seat', 'in', ungradedSeats)
+    .where(isAmong('seat', ungradedSeats))
     .execute();
   for (const { seat, entryId } of ungraded) {
     if (await ifPresent(stat(paths.original({ poolId, entryId })))) continue;

@@ -5,7 +5,7 @@ import type { JobHandlers } from '../../foundation/jobs/runner';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { NOT_SENT } from '../../foundation/push/push-sender';
 import type { Services } from '../../foundation/services/services';
-import { messagesFor, topicOf } from './news';
+import { messagesFor, topicOf, type AddressedMessage } from './news';
 
 /** The most messages that the service takes in one request. */
 const BATCH_SIZE = 100;
@@ -31,17 +31,6 @@ export async function queueProposalNews(pool: LockedPool): Promise<void> {
   pool.set({ proposal_news_at_ms: nowMs + delayMs });
   await enqueue(tx, 'push_news', { poolId, topic: 'proposal' }, { delayMs, key: `proposal:${poolId}` });
 }
-
-/** Queues a job for each batch, so that retrying a failed batch does not repeat those that went through. */
-export const queueBatches: JobHandlers['push_news'] = async (services, news) => {
-  const ids = (await messagesFor(services, news)).map(({ tokenId }) => tokenId);
-  if (ids.length === 0) return;
-  await services.db.sql.transaction().execute(async (tx) => {
-    while (ids.length > 0) {
-      await enqueue(tx, 'push_batch', { ...news, tokenIds: ids.splice(0, BATCH_SIZE), retries: 0 });
-    }
-  });
-};
 
 /** Drops dead tokens, retries what may yet pass, and logs the rest. Tickets and receipts use the same codes. */
 async function handleFailures(
@@ -69,9 +58,8 @@ async function handleFailures(
   await enqueue(db.sql, 'push_batch', { poolId, topic, tokenIds, retries: retries + 1 }, backoff);
 }
 
-export const sendBatch: JobHandlers['push_batch'] = async (services, { tokenIds, ...attempt }) => {
+async function send(services: Services, attempt: PushAttempt, messages: AddressedMessage[]): Promise<void> {
   const { db, clock, push } = services;
-  const messages = (await messagesFor(services, attempt)).filter(({ tokenId }) => tokenIds.includes(tokenId));
   if (!push || messages.length === 0) return;
   const sent = { ...attempt, sentAtMs: clock.nowMs() };
   const answers = await push.send(messages);
@@ -83,6 +71,23 @@ export const sendBatch: JobHandlers['push_batch'] = async (services, { tokenIds,
     await enqueue(db.sql, 'push_receipts', { ...sent, tickets, looks: 1 }, AFTER_RECEIPTS_ARE_READY);
   }
   await handleFailures(services, sent, failures);
+}
+
+/** Several batches get a job each, so that retrying a failed one does not repeat those that went through. */
+export const sendNews: JobHandlers['push_news'] = async (services, news) => {
+  const attempt = { ...news, retries: 0 };
+  const messages = await messagesFor(services, news);
+  if (messages.length <= BATCH_SIZE) return send(services, attempt, messages);
+  const ids = messages.map(({ tokenId }) => tokenId);
+  await services.db.sql.transaction().execute(async (tx) => {
+    while (ids.length > 0)
+      await enqueue(tx, 'push_batch', { ...attempt, tokenIds: ids.splice(0, BATCH_SIZE) });
+  });
+};
+
+export const sendBatch: JobHandlers['push_batch'] = async (services, { tokenIds, ...attempt }) => {
+  const messages = (await messagesFor(services, attempt)).filter(({ tokenId }) => tokenIds.includes(tokenId));
+  await send(services, attempt, messages);
 };
 
 export const checkReceipts: JobHandlers['push_receipts'] = async (services, { tickets, looks, ...sent }) => {

@@ -1,7 +1,6 @@
 import { CONFIRMATION_GRACE_MS, isOpenStage, type Stage, type Transition } from '@crop-pool/core';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { closeBids } from '../../subjects/bids/close-bids';
-import { acceptedBid } from '../../subjects/bids/facts';
 import { deleteAllocation, storeAllocation } from '../../subjects/delivery/allocation';
 import { settleWeights } from '../../subjects/delivery/settle-weights';
 import { closeUnrevealed, storeMarks } from '../../subjects/entries/entries';
@@ -16,10 +15,6 @@ import { excuseGradersOfMissingPhotos } from '../photos/lost';
 import { queueNews } from '../push/send';
 
 type Step = (pool: LockedPool) => Promise<void>;
-
-async function splitAcceptedBid(pool: LockedPool): Promise<void> {
-  await storeAllocation(pool, (await acceptedBid(pool.tx, pool.row)).amount_minor);
-}
 
 const ON_END: Partial<Record<Stage, Step>> = {
   seal: deleteOpeningKeys,
@@ -42,10 +37,10 @@ const ON_BEGIN: Record<Transition['to'], Step> = {
     const seats = (await loadLot(pool.tx, pool.id)).map(({ seat }) => seat);
     await storeMarks(pool, await computeMarks(pool, seats));
   },
-  delivery: splitAcceptedBid,
+  delivery: storeAllocation,
   async settled(pool) {
     await settleWeights(pool);
-    await splitAcceptedBid(pool);
+    await storeAllocation(pool);
   },
   cancelled: deleteAllocation,
 };

@@ -2,7 +2,7 @@ import type { Proposal, ProposalKind, ProposalOf } from '@crop-pool/core';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { recordDecision } from '../../subjects/decisions/backings';
 import { addDays } from '../../subjects/decisions/more-time';
-import { updateAllocation } from '../../subjects/delivery/allocation';
+import { storeAllocation } from '../../subjects/delivery/allocation';
 import { countLateWeight } from '../../subjects/delivery/settle-weights';
 import { loadOpenProposals } from '../decisions/open-proposals';
 import { beginRound } from './begin-round';
@@ -19,7 +19,7 @@ const EFFECTS: { [Kind in ProposalKind]: Effect<ProposalOf<Kind>> } = {
   payout: async () => {},
   async correction(pool, { seat, deliveredKg }) {
     await countLateWeight(pool, seat, deliveredKg);
-    if (pool.row.stage === 'settled') await updateAllocation(pool);
+    if (pool.row.stage === 'settled') await storeAllocation(pool);
     else await beginStage(pool, { to: 'settled' });
   },
 };

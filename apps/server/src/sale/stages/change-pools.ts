@@ -1,18 +1,14 @@
 import type { Row, Sql } from '../../foundation/db/tables';
 import { LockedPool, type TransactionContext } from '../../foundation/pool/locked-pool';
+import { parsePoolRow, wholePool } from '../../foundation/pool/pool-row';
 import type { Services } from '../../foundation/services/services';
 import { advance, applyOverdue } from './advance';
 
 /** Always in the order of their ids, so that two transactions cannot wait for each other. */
 async function lockRows(tx: Sql, poolIds: string[]): Promise<Row<'pools'>[]> {
   if (poolIds.length === 0) return [];
-  return tx
-    .selectFrom('pools')
-    .selectAll()
-    .where('id', 'in', poolIds)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  const query = tx.selectFrom('pools').select(wholePool).where('id', 'in', poolIds);
+  return (await query.orderBy('id').forNoKeyUpdate().execute()).map(parsePoolRow);
 }
 
 /**

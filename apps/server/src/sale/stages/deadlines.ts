@@ -1,4 +1,5 @@
 import type { Row } from '../../foundation/db/tables';
+import { parsePoolRow, wholePool } from '../../foundation/pool/pool-row';
 import type { Services } from '../../foundation/services/services';
 import { changePool } from './change-pools';
 import { isDue, setTimer } from './due-time';
@@ -15,12 +16,13 @@ export async function readCurrentPool(
 ): Promise<Row<'pools'> | undefined> {
   const query = services.db.sql
     .selectFrom('pools')
-    .selectAll()
+    .select(wholePool)
     .where((where) => where.and(match));
-  const pool = await query.executeTakeFirst();
+  const read = async (): Promise<Row<'pools'> | undefined> => (await query.execute()).map(parsePoolRow)[0];
+  const pool = await read();
   if (!pool || !isDue(pool, services.clock.nowMs())) return pool;
   await bringUpToDate(services, pool.id);
-  return query.executeTakeFirst();
+  return read();
 }
 
 /** The job that runs at a pool's deadline, so that it advances with nobody connected. */

@@ -1,7 +1,7 @@
 import { hasMajority, LIMITS } from '@crop-pool/core';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { offeredKg, voteTotals } from '../../subjects/bids/totals';
-import { updateAllocation } from '../../subjects/delivery/allocation';
+import { storeAllocation } from '../../subjects/delivery/allocation';
 import { changeCode } from '../../subjects/membership/code';
 import { markRemoved } from '../../subjects/membership/members';
 import { setAwaitedStage } from '../../subjects/resending/wait';
@@ -19,7 +19,7 @@ export async function removeMember(pool: LockedPool, seat: number): Promise<void
 
   // Only the accepted bid still has votes.
   const [accepted] = await voteTotals(pool.tx, pool.id, seat);
-  if (hasMajority(accepted?.votedKg ?? 0, await offeredKg(pool.tx, pool.id))) await updateAllocation(pool);
+  if (hasMajority(accepted?.votedKg ?? 0, await offeredKg(pool.tx, pool.id))) await storeAllocation(pool);
   else if (pool.row.round < LIMITS.rounds) await beginRound(pool);
   else await beginStage(pool, { to: 'cancelled', reason: 'no_bid_accepted' });
 }

@@ -2,9 +2,11 @@ import { accessProblem, Refusal, type AccessRule } from '@crop-pool/core';
 import { onSeat } from '../../foundation/db/joins';
 import type { Sql } from '../../foundation/db/tables';
 import type { Viewer } from '../../foundation/handlers/reader';
+import { parsePoolRow, wholePool } from '../../foundation/pool/pool-row';
 import type { Services } from '../../foundation/services/services';
 import type { Session } from '../../foundation/services/tokens';
 import { requireAccount } from '../../subjects/accounts/accounts';
+import { wholeEntry } from '../../subjects/entries/entries';
 import { bringUpToDate } from '../stages/deadlines';
 import { isDue } from '../stages/due-time';
 
@@ -13,9 +15,8 @@ async function loadViewer(db: Sql, session: Session, poolId: string): Promise<Vi
     .selectFrom('members')
     .innerJoin('pools', 'pools.id', 'members.pool_id')
     .leftJoin('entries', onSeat('entries', 'members'))
-    .selectAll('pools')
-    .select(['removed', 'last_seen_code', 'alias', 'joined_at_ms as joinedAtMs'])
-    .select(({ fn }) => ['members.seat', fn.toJson('entries').$castTo<Viewer['entry']>().as('entry')])
+    .select([wholePool, wholeEntry, 'members.seat', 'removed', 'last_seen_code', 'alias'])
+    .select('joined_at_ms as joinedAtMs')
     .where('members.pool_id', '=', poolId)
     .where('account_id', '=', session.accountId)
     .where('farmer_id', '=', session.farmerId)
@@ -24,18 +25,9 @@ async function loadViewer(db: Sql, session: Session, poolId: string): Promise<Vi
     await requireAccount(db, session);
     throw new Refusal('unknown_pool');
   }
-  const { seat, entry, removed, last_seen_code, alias, joinedAtMs, ...pool } = found;
-  return {
-    db,
-    pool,
-    seat,
-    farmerId: session.farmerId,
-    alias: alias ?? '',
-    joinedAtMs,
-    entry,
-    removed,
-    code: last_seen_code ?? pool.code,
-  };
+  const pool = parsePoolRow(found);
+  const code = found.last_seen_code ?? pool.code;
+  return { db, farmerId: session.farmerId, code, ...found, pool, alias: found.alias ?? '' };
 }
 
 /** Runs `read` on one snapshot of the pool, with its overdue deadlines applied. Refuses anyone whom the rule shuts out. */

@@ -35,6 +35,6 @@ export async function expireBids(pool: LockedPool): Promise<void> {
 
 /** Before a new round: releases the accepted bid and clears the votes. The bids stay on record under their round. */
 export async function endRoundOfBids(pool: LockedPool): Promise<void> {
-  await pool.tx.deleteFrom('votes').where('pool_id', '=', pool.id).execute();
+  await pool.delete('votes');
   pool.set({ accepted_bid_id: null, handover_code: null });
 }

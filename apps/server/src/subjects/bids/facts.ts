@@ -6,15 +6,10 @@ export async function biddingFacts({ row }: LockedPool): Promise<StageFacts['bid
   return { accepted: row.accepted_bid_id !== null };
 }
 
-export function openBidFacts({
-  tx,
-  id,
-}: LockedPool): Promise<{ count: number; nextExpiryMs: number | null }> {
-  return tx
-    .selectFrom('bids')
+export function openBidFacts(pool: LockedPool): Promise<{ count: number; nextExpiryMs: number | null }> {
+  return pool
+    .selectFrom('bids', { status: 'open' })
     .select(({ fn }) => [fn.countAll<number>().as('count'), fn.min('valid_until_ms').as('nextExpiryMs')])
-    .where('pool_id', '=', id)
-    .where('status', '=', 'open')
     .executeTakeFirstOrThrow();
 }
 

@@ -25,12 +25,10 @@ function tagOf(senderInPool: string): number {
 
 async function makeRoom(pool: LockedPool): Promise<void> {
   if ((await openBidFacts(pool)).count < LIMITS.openBids) return;
-  const unvoted = await pool.tx
-    .selectFrom('bids')
+  const unvoted = await pool
+    .selectFrom('bids', { status: 'open' })
     .select(['id', 'amount_minor as amountMinor', 'sender_tag as sender'])
-    .where('pool_id', '=', pool.id)
-    .where('status', '=', 'open')
-    .where('id', 'not in', pool.tx.selectFrom('votes').select('bid_id').where('pool_id', '=', pool.id))
+    .where('id', 'not in', pool.selectFrom('votes').select('bid_id'))
     .execute();
   const { id } = bidToPushOut(unvoted, termsOf(pool.row));
   await closeBids(pool, 'pushed_out', (where) => where('id', '=', id));
@@ -51,11 +49,9 @@ export async function placeBid(
   await makeRoom(pool);
 
   const id = pool.row.last_bid_id + 1;
-  await pool.tx
-    .insertInto('bids')
-    .values({
+  await pool
+    .insert('bids', {
       ...owner,
-      pool_id: pool.id,
       id,
       round: pool.row.round,
       amount_minor: bid.amountMinor,

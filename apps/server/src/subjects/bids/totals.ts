@@ -1,4 +1,4 @@
-import { onSeat } from '../../foundation/db/joins';
+import { isAmong, onSeat } from '../../foundation/db/joins';
 import type { Sql } from '../../foundation/db/tables';
 
 /** The weight that buyers bid for. It is 0 until grading ends and the entries have their marks. */
@@ -36,7 +36,7 @@ export function voteTotals(db: Sql, poolId: string, mySeat: number): Promise<Vot
       fn.agg<boolean>('bool_or', [eb('votes.seat', '=', mySeat)]).as('hasMyVote'),
     ])
     .where('votes.pool_id', '=', poolId)
-    .where('bid_id', 'in', standing)
+    .where(isAmong('bid_id', standing))
     .groupBy('bid_id')
     .execute();
 }

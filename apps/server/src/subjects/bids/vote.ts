@@ -6,26 +6,20 @@ import { derivedBytes } from '../../foundation/random';
 import { offeredKg, voteTotals } from './totals';
 
 export async function deleteVote(pool: LockedPool, seat: number): Promise<void> {
-  await pool.tx.deleteFrom('votes').where('pool_id', '=', pool.id).where('seat', '=', seat).execute();
+  await pool.delete('votes', { seat });
 }
 
 async function checkTakesVotes(pool: LockedPool, bidId: number): Promise<void> {
   if (bidId > pool.row.last_bid_id) throw new Refusal('unknown_bid');
-  const bid = await pool.tx
-    .selectFrom('bids')
+  const bid = await pool
+    .selectFrom('bids', { id: bidId, status: 'open' })
     .select('amount_minor')
-    .where((where) => where.and({ pool_id: pool.id, id: bidId, status: 'open' }))
     .executeTakeFirstOrThrow(() => new Refusal('bid_closed'));
   if (!coversCosts(saleTerms(pool.row, bid.amount_minor))) throw new Refusal('bid_too_low');
 }
 
 async function accept(pool: LockedPool, bidId: number): Promise<void> {
-  await pool.tx
-    .updateTable('bids')
-    .set({ status: 'accepted' })
-    .where('pool_id', '=', pool.id)
-    .where('id', '=', bidId)
-    .execute();
+  await pool.update('bids', { id: bidId }, { status: 'accepted' });
   // Digits, because it is said aloud beside a lorry, by people who may not share an alphabet.
   const code = derivedBytes(pool.row.shuffle_seed, `handover ${bidId}`).readUIntBE(0, 6) % 1e6;
   pool.set({ accepted_bid_id: bidId, handover_code: String(code).padStart(6, '0') });
@@ -39,9 +33,8 @@ export const vote: Handler<'vote'> = {
       return { accepted: false };
     }
     await checkTakesVotes(pool, bidId);
-    await pool.tx
-      .insertInto('votes')
-      .values({ pool_id: pool.id, seat, bid_id: bidId })
+    await pool
+      .insert('votes', { seat, bid_id: bidId })
       .onConflict((conflict) => conflict.constraint('votes_pkey').doUpdateSet({ bid_id: bidId }))
       .execute();
 

@@ -45,9 +45,8 @@ export async function storeBacking(
   state: string,
 ): Promise<void> {
   const backing = { state, proposal: proposalSchema.encode(proposal) };
-  await pool.tx
-    .insertInto('backings')
-    .values({ pool_id: pool.id, seat, question: questionOf(proposal), ...backing })
+  await pool
+    .insert('backings', { seat, question: questionOf(proposal), ...backing })
     .onConflict((conflict) => conflict.constraint('backings_pkey').doUpdateSet(backing))
     .execute();
 }
@@ -59,11 +58,7 @@ export async function clearBacking(
   proposal: Proposal,
   state: string,
 ): Promise<void> {
-  await pool.tx
-    .updateTable('backings')
-    .set({ proposal: null })
-    .where((where) => where.and({ pool_id: pool.id, seat, question: questionOf(proposal), state }))
-    .execute();
+  await pool.update('backings', { seat, question: questionOf(proposal), state }, { proposal: null });
 }
 
 /** The members who backed something on the proposal's question, and have taken that back. */
@@ -72,11 +67,9 @@ export async function seatsThatTookBack(
   proposal: Proposal,
   facts: DecisionFacts,
 ): Promise<number[]> {
-  const match = { pool_id: pool.id, question: questionOf(proposal), state: proposalState(facts, proposal) };
-  const rows = await pool.tx
-    .selectFrom('backings')
+  const rows = await pool
+    .selectFrom('backings', { question: questionOf(proposal), state: proposalState(facts, proposal) })
     .select('seat')
-    .where((where) => where.and(match))
     .where('proposal', 'is', null)
     .execute();
   return rows.map(({ seat }) => seat);
@@ -84,18 +77,8 @@ export async function seatsThatTookBack(
 
 /** Puts the decision on record, and forgets who backed what on its question. */
 export async function recordDecision(pool: LockedPool, proposal: Proposal): Promise<void> {
-  await pool.tx
-    .insertInto('decisions')
-    .values({
-      pool_id: pool.id,
-      round: pool.row.round,
-      proposal: proposalSchema.encode(proposal),
-      decided_at_ms: pool.nowMs,
-    })
-    .execute();
-  await pool.tx
-    .deleteFrom('backings')
-    .where((where) => where.and({ pool_id: pool.id, question: questionOf(proposal) }))
-    .execute();
+  const decision = { round: pool.row.round, proposal: proposalSchema.encode(proposal) };
+  await pool.insert('decisions', { ...decision, decided_at_ms: pool.nowMs }).execute();
+  await pool.delete('backings', { question: questionOf(proposal) });
   pool.resendWholeView();
 }

@@ -10,10 +10,9 @@ function remainderOf({ remainderRank, roundedUp }: Portion): Remainders['core'] 
   return { remainderRank, roundedUp };
 }
 
-async function storeShares(pool: LockedPool, shares: Row<'shares'>[]): Promise<void> {
-  await pool.tx
-    .insertInto('shares')
-    .values(shares)
+async function storeShares(pool: LockedPool, shares: Omit<Row<'shares'>, 'pool_id'>[]): Promise<void> {
+  await pool
+    .insertMany('shares', shares)
     .onConflict((conflict) =>
       conflict
         .constraint('shares_pkey')
@@ -32,27 +31,23 @@ async function storeShares(pool: LockedPool, shares: Row<'shares'>[]): Promise<v
     .execute();
 }
 
-/** Splits the bid by the pool's own records, and stores the shares as the allocation's next version. */
-export async function storeAllocation(pool: LockedPool, bidMinor: bigint): Promise<void> {
+/** Splits the accepted bid by the pool's own records, and stores the shares as the allocation's next version. */
+export async function storeAllocation(pool: LockedPool): Promise<void> {
   const final = pool.row.stage === 'settled';
-  const lot = await pool.tx
-    .selectFrom('entries')
+  const bid = pool.selectFrom('bids').select('amount_minor').where('bids.id', '=', pool.row.accepted_bid_id);
+  const lot = await pool
+    .selectFrom('entries', { status: 'revealed' })
     .innerJoin('members', onSeat('members', 'entries'))
     .leftJoin('weights', onSeat('weights', 'entries'))
-    .select([
-      'entries.seat',
-      'farmer_id as id',
-      'qty_kg as revealedKg',
-      'confirmed_kg as confirmedKg',
-      'marks',
-    ])
-    .where('entries.pool_id', '=', pool.id)
-    .where('status', '=', 'revealed')
+    .select(['entries.seat', 'farmer_id as id', 'marks', bid.as('bidMinor')])
+    .select(['qty_kg as revealedKg', 'confirmed_kg as confirmedKg'])
     .$narrowType<{ id: NotNull; revealedKg: NotNull; marks: NotNull }>()
     .execute();
+  const bidMinor = lot[0]?.bidMinor;
+  if (!bidMinor) throw new Error('there is no accepted bid to split');
   const split = allocateMarked(
     saleTerms(pool.row, bidMinor),
-    lot.map((entry) => ({ ...entry, deliveredKg: countedKg(entry, final) })),
+    lot.map((entry) => ({ deliveredKg: countedKg(entry, final), ...entry })),
   );
   // Every weight is confirmed at 0 kg. The pool is about to be cancelled, unless a correction waits.
   if ('refused' in split) return;
@@ -66,9 +61,8 @@ export async function storeAllocation(pool: LockedPool, bidMinor: bigint): Promi
     total_kg: split.totalKg,
     total_weight: split.totalWeight,
   };
-  await pool.tx
-    .insertInto('allocations')
-    .values({ pool_id: pool.id, ...allocation })
+  await pool
+    .insert('allocations', allocation)
     .onConflict((conflict) =>
       conflict
         .constraint('allocations_pkey')
@@ -78,7 +72,6 @@ export async function storeAllocation(pool: LockedPool, bidMinor: bigint): Promi
   await storeShares(
     pool,
     split.shares.map(({ row, core, premium, transport, totalMinor }, tieOrder) => ({
-      pool_id: pool.id,
       seat: row.farmer.seat,
       tie_order: tieOrder,
       delivered_kg: row.deliveredKg,
@@ -96,17 +89,7 @@ export async function storeAllocation(pool: LockedPool, bidMinor: bigint): Promi
   );
 }
 
-/** Splits the same bid again, after a weight is confirmed, a member is removed or the pool settles. */
-export async function updateAllocation(pool: LockedPool): Promise<void> {
-  const { bid_minor } = await pool.tx
-    .selectFrom('allocations')
-    .select('bid_minor')
-    .where('pool_id', '=', pool.id)
-    .executeTakeFirstOrThrow();
-  await storeAllocation(pool, bid_minor);
-}
-
 /** The schema deletes the shares with it. */
 export async function deleteAllocation(pool: LockedPool): Promise<void> {
-  await pool.tx.deleteFrom('allocations').where('pool_id', '=', pool.id).execute();
+  await pool.delete('allocations');
 }

@@ -1,15 +1,13 @@
 import { closeWeights } from '@crop-pool/core';
-import { sql } from 'kysely';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { loadWeighings } from './weighings';
 
 /** Makes these figures count, though no neighbour has matched them. */
 async function fixWeights(pool: LockedPool, weights: { seat: number; kg: number | null }[]): Promise<void> {
-  if (weights.length === 0) return;
   const fixed = { confirmer_seat: null, confirmed_at_ms: pool.nowMs };
-  await pool.tx
-    .insertInto('weights')
-    .values(weights.map(({ seat, kg }) => ({ pool_id: pool.id, seat, confirmed_kg: kg, ...fixed })))
+  const rows = weights.map(({ seat, kg }) => ({ seat, confirmed_kg: kg, ...fixed }));
+  await pool
+    .insertMany('weights', rows)
     .onConflict((conflict) =>
       conflict
         .constraint('weights_pkey')
@@ -34,16 +32,9 @@ export async function countLateWeight(pool: LockedPool, seat: number, kg: number
 
 /** Puts this round's weights on record, and clears them and their confirmations for the next. */
 export async function archiveWeights(pool: LockedPool): Promise<void> {
-  const columns = ['pool_id', 'seat', 'recorded_kg', 'confirmed_kg'] as const;
-  await pool.tx
-    .insertInto('earlier_weights')
-    .columns([...columns, 'round'])
-    .expression(({ selectFrom }) =>
-      selectFrom('weights')
-        .select([...columns, sql.lit(pool.row.round).as('round')])
-        .where('pool_id', '=', pool.id),
-    )
-    .execute();
-  await pool.tx.deleteFrom('weights').where('pool_id', '=', pool.id).execute();
+  const weights = await pool.selectFrom('weights').select(['seat', 'recorded_kg', 'confirmed_kg']).execute();
+  const earlier = weights.map((weight) => ({ ...weight, round: pool.row.round }));
+  await pool.insertMany('earlier_weights', earlier).execute();
+  await pool.delete('weights');
   pool.resendWholeView();
 }

@@ -3,13 +3,11 @@ import { sql, type Updateable } from 'kysely';
 import type { Row, Tables } from '../../foundation/db/tables';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 
+/** An entry's row as one column, for a query that joins `entries`. Null where the member has none. */
+export const wholeEntry = sql<Row<'entries'> | null>`to_json(entries)`.as('entry');
+
 export function findEntry(pool: LockedPool, seat: number): Promise<Row<'entries'> | undefined> {
-  return pool.tx
-    .selectFrom('entries')
-    .selectAll()
-    .where('pool_id', '=', pool.id)
-    .where('seat', '=', seat)
-    .executeTakeFirst();
+  return pool.selectFrom('entries', { seat }).selectAll().executeTakeFirst();
 }
 
 /** A request about an entry that has since been replaced or withdrawn is refused. */
@@ -23,28 +21,18 @@ export async function updateEntry(
   seat: number,
   columns: Updateable<Tables['entries']>,
 ): Promise<void> {
-  await pool.tx
-    .updateTable('entries')
-    .set(columns)
-    .where('pool_id', '=', pool.id)
-    .where('seat', '=', seat)
-    .execute();
+  await pool.update('entries', { seat }, columns);
 }
 
 /** Only during seal, when no other row refers to the entry. */
 export async function deleteEntry(pool: LockedPool, seat: number): Promise<void> {
-  await pool.tx.deleteFrom('entries').where('pool_id', '=', pool.id).where('seat', '=', seat).execute();
+  await pool.delete('entries', { seat });
   pool.resendWholeView();
 }
 
 /** Takes the entries that are still sealed out of the sale. */
 export async function closeUnrevealed(pool: LockedPool): Promise<void> {
-  await pool.tx
-    .updateTable('entries')
-    .set({ status: 'unrevealed' })
-    .where('pool_id', '=', pool.id)
-    .where('status', '=', 'sealed')
-    .execute();
+  await pool.update('entries', { status: 'sealed' }, { status: 'unrevealed' });
 }
 
 export async function storeMarks(pool: LockedPool, marksBySeat: Record<number, Marks>): Promise<void> {

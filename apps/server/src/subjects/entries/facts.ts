@@ -1,30 +1,22 @@
 import type { StageFacts } from '@crop-pool/core';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 
-export async function sealFacts({ tx, id, row }: LockedPool): Promise<StageFacts['seal']> {
-  const count = tx.fn.countAll<number>();
-  const members = tx
-    .selectFrom('members')
-    .select(count.as('count'))
-    .where('pool_id', '=', id)
-    .where('removed', '=', false);
-  const counts = await tx
-    .selectFrom('entries')
+export async function sealFacts(pool: LockedPool): Promise<StageFacts['seal']> {
+  const count = pool.tx.fn.countAll<number>();
+  const members = pool.selectFrom('members', { removed: false }).select(count.as('count'));
+  const counts = await pool
+    .selectFrom('entries', { status: 'sealed' })
     .select([count.as('entryCount'), members.$asScalar().$notNull().as('memberCount')])
     .select(count.filterWhere('photo_stored', '=', true).as('photoCount'))
-    .where('pool_id', '=', id)
-    .where('status', '=', 'sealed')
     .executeTakeFirstOrThrow();
-  return { ...counts, expectedCount: row.expected_farmers };
+  return { ...counts, expectedCount: pool.row.expected_farmers };
 }
 
-export function revealFacts({ tx, id }: LockedPool): Promise<StageFacts['reveal']> {
-  return tx
+export function revealFacts(pool: LockedPool): Promise<StageFacts['reveal']> {
+  const count = pool.tx.fn.countAll<number>();
+  return pool
     .selectFrom('entries')
-    .select(({ fn }) => [
-      fn.countAll<number>().filterWhere('status', '=', 'sealed').as('sealedCount'),
-      fn.countAll<number>().filterWhere('status', '=', 'revealed').as('revealedCount'),
-    ])
-    .where('pool_id', '=', id)
+    .select(count.filterWhere('status', '=', 'sealed').as('sealedCount'))
+    .select(count.filterWhere('status', '=', 'revealed').as('revealedCount'))
     .executeTakeFirstOrThrow();
 }

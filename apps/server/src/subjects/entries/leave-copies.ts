@@ -1,4 +1,5 @@
 import { LIMITS, Refusal, type PoolView } from '@crop-pool/core';
+import { sql } from 'kysely';
 import { onSeat } from '../../foundation/db/joins';
 import type { Row } from '../../foundation/db/tables';
 import type { Handler } from '../../foundation/handlers/handler';
@@ -11,43 +12,42 @@ export function takesCopies(entry: Pick<Row<'entries'>, 'status' | 'auto_reveal'
   return entry?.status === 'sealed' && entry.auto_reveal !== false;
 }
 
-export async function someEntryLacksCopies({ tx, id }: LockedPool): Promise<boolean> {
-  const entries = await tx
+export async function someEntryLacksCopies(pool: LockedPool): Promise<boolean> {
+  const entries = await pool
     .selectFrom('entries')
     .leftJoin('opening_copies', onSeat('opening_copies', 'entries'))
     .select(['status', 'auto_reveal'])
-    .where('entries.pool_id', '=', id)
+
     .groupBy(['entries.seat', 'status', 'auto_reveal'])
-    .having(tx.fn.count('holder_seat'), '<', LIMITS.openingCopies)
+    .having(pool.tx.fn.count('holder_seat'), '<', LIMITS.openingCopies)
     .execute();
   return entries.some(takesCopies);
 }
 
 export const leaveCopies: Handler<'leaveCopies'> = {
   seenByActorAlone: true,
-  async run({ pool: { tx, id: poolId }, me: { seat, entry }, input: { entryId, keepSeats, copies } }) {
+  async run({ pool, me: { seat, entry }, input: { entryId, keepSeats, copies } }) {
     if (keepSeats.length + copies.length > LIMITS.openingCopies) throw new Refusal('invalid_request');
     // The farmer may have turned the choice off while this request was on its way.
     if (!takesCopies(sealedEntryOrThrow(entry, entryId))) return {};
-    await tx
+    await pool.tx
       .deleteFrom('opening_copies')
-      .where((where) => where.and({ pool_id: poolId, seat }))
-      .$if(keepSeats.length > 0, (query) => query.where('holder_seat', 'not in', keepSeats))
+      .where((where) => where.and({ pool_id: pool.id, seat }))
+      .where(sql<boolean>`holder_seat <> all(${keepSeats})`)
       .execute();
-    for (const { seat: holderSeat, copy } of copies) {
-      // Selects no row for a member who has just left, so the other copies are still stored.
-      const holder = tx
-        .selectFrom('members')
-        .select(({ lit, val }) => ['pool_id', lit(seat).as('owner'), 'seat', val(copy).as('copy')])
-        .where((where) => where.and({ pool_id: poolId, seat: holderSeat, removed: false }))
-        .where('seat', '<>', seat);
-      await tx
-        .insertInto('opening_copies')
-        .columns(['pool_id', 'seat', 'holder_seat', 'copy'])
-        .expression(holder)
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    }
+    // A member who has just left is passed over, so that the other copies are still stored.
+    const holders = await pool
+      .selectFrom('members', { removed: false })
+      .select('seat')
+      .where(sql<boolean>`seat = any(${copies.map((copy) => copy.seat)}) and seat <> ${seat}`)
+      .execute();
+    const rows = copies
+      .filter((copy) => holders.some((holder) => holder.seat === copy.seat))
+      .map(({ seat: holder_seat, copy }) => ({ seat, holder_seat, copy }));
+    await pool
+      .insertMany('opening_copies', rows)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
     return {};
   },
 };

@@ -17,7 +17,7 @@ async function deleteReplaced(
   if (old.status !== 'withdrawn' && !input.replacesEntryIds?.includes(old.id))
     throw new Refusal('already_sealed');
   if (old.id === input.entryId) throw new Refusal('entry_id_taken');
-  await pool.tx.deleteFrom('entries').where('id', '=', old.id).execute();
+  await pool.delete('entries', { seat: old.seat });
   await enqueue(pool.tx, 'remove_photo', { poolId: pool.id, entryId: old.id });
 }
 
@@ -38,10 +38,8 @@ export const seal: Handler<'seal', VerifiedPhoto | Refusal> = {
   async run({ pool, me: { seat, entry: old }, input, prepared: photo, afterCommit }) {
     if (old) await deleteReplaced(pool, old, input);
     const isUploaded = !(photo instanceof Refusal);
-    const { numInsertedOrUpdatedRows } = await pool.tx
-      .insertInto('entries')
-      .values({
-        pool_id: pool.id,
+    const { numInsertedOrUpdatedRows } = await pool
+      .insert('entries', {
         seat,
         id: input.entryId,
         sack_id: derivedBytes(pool.row.shuffle_seed, `sack ${input.entryId}`).toString('hex', 0, 12),

@@ -14,8 +14,7 @@ export async function assignGraders(
   const seatOf = (farmerId: string): number => seats.get(farmerId) as number;
   const ring = shuffleRing([...seats.keys()], pool.row.shuffle_seed);
   const rows = assignSacks(ring, (grader, owner) => isBlocked(seatOf(grader), seatOf(owner))).map(
-    ({ grader, sack }) => ({ pool_id: pool.id, grader_seat: seatOf(grader), sack_seat: seatOf(sack) }),
+    ({ grader, sack }) => ({ grader_seat: seatOf(grader), sack_seat: seatOf(sack) }),
   );
-  // There are none if everyone has blocked everyone else.
-  if (rows.length > 0) await pool.tx.insertInto('assignments').values(rows).execute();
+  await pool.insertMany('assignments', rows).execute();
 }

@@ -1,11 +1,9 @@
 import type { StageFacts } from '@crop-pool/core';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 
-export function gradingFacts({ tx, id }: LockedPool): Promise<StageFacts['grading']> {
-  return tx
-    .selectFrom('assignments')
-    .select(tx.fn.countAll<number>().as('gradesOwed'))
-    .where('pool_id', '=', id)
-    .where('status', '=', 'open')
+export function gradingFacts(pool: LockedPool): Promise<StageFacts['grading']> {
+  return pool
+    .selectFrom('assignments', { status: 'open' })
+    .select(pool.tx.fn.countAll<number>().as('gradesOwed'))
     .executeTakeFirstOrThrow();
 }

@@ -3,10 +3,10 @@ import type { LockedPool } from '../../foundation/pool/locked-pool';
 
 /** Works out, for each of these seats, the consensus on its sack and its agreement with other graders. */
 export async function computeMarks(pool: LockedPool, seats: number[]): Promise<Record<number, Marks>> {
-  const grades = await pool.tx
+  const grades = await pool
     .selectFrom('assignments')
     .select(['grader_seat as grader', 'sack_seat as sack', 'scores'])
-    .where('pool_id', '=', pool.id)
+
     .where('status', '<>', 'excused')
     .execute();
   const marksOf = markFarmers(grades);

@@ -14,19 +14,10 @@ export async function addMember(
 ): Promise<string> {
   pool.set({ last_seat: Math.max(seat, pool.row.last_seat) });
   pool.announce();
-  const others = await pool.tx.selectFrom('members').select('alias').where('pool_id', '=', pool.id).execute();
+  const others = await pool.selectFrom('members').select('alias').execute();
   const alias = new PoolAliases(others.flatMap((member) => member.alias ?? [])).add(wantedAlias, seat);
-  await pool.tx
-    .insertInto('members')
-    .values({
-      pool_id: pool.id,
-      seat,
-      account_id: caller.accountId,
-      farmer_id: caller.farmerId,
-      alias,
-      joined_at_ms: joinedAtMs,
-    })
-    .execute();
+  const { accountId: account_id, farmerId: farmer_id } = caller;
+  await pool.insert('members', { seat, account_id, farmer_id, alias, joined_at_ms: joinedAtMs }).execute();
   return alias;
 }
 
@@ -39,7 +30,7 @@ export function skippedSeats(): number {
 }
 
 export async function seatsTaken(pool: LockedPool): Promise<number[]> {
-  const members = await pool.tx.selectFrom('members').select('seat').where('pool_id', '=', pool.id).execute();
+  const members = await pool.selectFrom('members').select('seat').execute();
   return members.map(({ seat }) => seat);
 }
 
@@ -47,11 +38,7 @@ export function findMember(
   pool: LockedPool,
   match: { seat: number } | { account_id: number } | { farmer_id: string },
 ): Promise<Row<'members'> | undefined> {
-  return pool.tx
-    .selectFrom('members')
-    .selectAll()
-    .where((where) => where.and({ pool_id: pool.id, ...match }))
-    .executeTakeFirst();
+  return pool.selectFrom('members', match).selectAll().executeTakeFirst();
 }
 
 /** Every pool that the account is a member of. */
@@ -66,17 +53,12 @@ export function joinedPools(db: Sql, accountId: number): Promise<{ id: string; s
 
 /** The member must have no entry. */
 export async function deleteMember(pool: LockedPool, seat: number): Promise<void> {
-  await pool.tx.deleteFrom('members').where('pool_id', '=', pool.id).where('seat', '=', seat).execute();
+  await pool.delete('members', { seat });
   pool.resendWholeView();
 }
 
 export async function markRemoved(pool: LockedPool, seat: number): Promise<void> {
-  await pool.tx
-    .updateTable('members')
-    .set({ removed: true, last_seen_code: pool.row.code })
-    .where('pool_id', '=', pool.id)
-    .where('seat', '=', seat)
-    .execute();
+  await pool.update('members', { seat }, { removed: true, last_seen_code: pool.row.code });
   pool.resendWholeView();
 }
 
@@ -99,12 +81,7 @@ export async function anonymiseMember(
   seat: number,
   { keepFarmerId }: { keepFarmerId: boolean },
 ): Promise<void> {
-  await pool.tx
-    .updateTable('members')
-    .set({ account_id: null, alias: null })
-    .$if(!keepFarmerId, (update) => update.set({ farmer_id: null }))
-    .where('pool_id', '=', pool.id)
-    .where('seat', '=', seat)
-    .execute();
+  const erased = { account_id: null, alias: null, ...(!keepFarmerId && { farmer_id: null }) };
+  await pool.update('members', { seat }, erased);
   pool.resendWholeView();
 }

@@ -1,12 +1,7 @@
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 
 export async function storeOpeningKey(pool: LockedPool, seat: number, openingKey: string): Promise<void> {
-  await pool.tx
-    .updateTable('members')
-    .set({ opening_key: openingKey })
-    .where('pool_id', '=', pool.id)
-    .where('seat', '=', seat)
-    .execute();
+  await pool.update('members', { seat }, { opening_key: openingKey });
 }
 
 /** Copies are left only during seal, so the keys are of no use after it. */

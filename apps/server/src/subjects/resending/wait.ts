@@ -17,10 +17,9 @@ const stagesUpTo = (stage: Stage): OpenStage[] => OPEN_STAGES.filter((each) => !
 
 /** Returns the seats that had never been waited for. */
 export async function awaitSeats(pool: LockedPool, seats: number[]): Promise<number[]> {
-  if (seats.length === 0) return [];
-  const added = await pool.tx
-    .insertInto('awaited_resends')
-    .values(seats.map((seat) => ({ pool_id: pool.id, seat })))
+  const rows = seats.map((seat) => ({ seat }));
+  const added = await pool
+    .insertMany('awaited_resends', rows)
     .onConflict((conflict) => conflict.doNothing())
     .returning('seat')
     .execute();
@@ -50,12 +49,11 @@ export function beginResendWait(pool: LockedPool): void {
 
 /** Ends the wait once every phone has caught up, or its time has run out. */
 export async function updateResendWait(pool: LockedPool): Promise<void> {
-  const { tx, row, nowMs } = pool;
+  const { row, nowMs } = pool;
   if (row.resend_until_ms === null) return;
-  const awaited = await tx
+  const awaited = await pool
     .selectFrom('awaited_resends')
     .select('seat')
-    .where('pool_id', '=', pool.id)
     .where('stage', 'in', stagesUpTo(row.stage))
     .execute();
   if (awaited.length > 0 && nowMs < row.resend_until_ms) return;

@@ -24,10 +24,10 @@ export async function loadBlocksInPool(
 ): Promise<(seat: number, blockedSeat: number) => boolean> {
   const blockedIds = sql<string[]>`array(
     select blocked_farmer_id::text from blocks where account_id = members.account_id)`;
-  const members = await pool.tx
+  const members = await pool
     .selectFrom('members')
     .select(['seat', 'farmer_id', blockedIds.as('blockedIds')])
-    .where('pool_id', '=', pool.id)
+
     .execute();
   const farmerIds = new Map(members.map((member) => [member.seat, member.farmer_id]));
   const blocked = new Map(members.map((member) => [member.seat, new Set(member.blockedIds)]));

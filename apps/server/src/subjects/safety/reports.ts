@@ -8,9 +8,8 @@ export async function addReport(
   pool: LockedPool,
   report: Pick<Row<'reports'>, 'sack_seat' | 'reporter_seat' | 'kind' | 'note'>,
 ): Promise<number | undefined> {
-  const added = await pool.tx
-    .insertInto('reports')
-    .values({ ...report, pool_id: pool.id, created_at_ms: pool.nowMs })
+  const added = await pool
+    .insert('reports', { ...report, created_at_ms: pool.nowMs })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -18,12 +17,7 @@ export async function addReport(
 }
 
 export async function eraseReportNotes(pool: LockedPool, reporterSeat: number): Promise<void> {
-  await pool.tx
-    .updateTable('reports')
-    .set({ note: '' })
-    .where('pool_id', '=', pool.id)
-    .where('reporter_seat', '=', reporterSeat)
-    .execute();
+  await pool.update('reports', { reporter_seat: reporterSeat }, { note: '' });
 }
 
 /** Returns the seat of the reported sack, or nothing if the report was no longer open. */
@@ -49,11 +43,9 @@ export async function photoVerdict(
   sackSeat: number,
   { ownerErased }: { ownerErased: boolean },
 ): Promise<Row<'entries'>['photo_state']> {
-  const reports = await pool.tx
-    .selectFrom('reports')
+  const reports = await pool
+    .selectFrom('reports', { sack_seat: sackSeat })
     .select(['kind', 'status', 'reporter_seat'])
-    .where('pool_id', '=', pool.id)
-    .where('sack_seat', '=', sackSeat)
     .where('status', '<>', 'cleared')
     .execute();
   if (reports.some(({ status }) => status === 'upheld')) return 'removed';
