@@ -2,6 +2,7 @@ import type { QUERIES, QueryInput, QueryName, QueryResult } from '@crop-pool/cor
 import type { Row, Sql } from '../db/tables';
 import type { FarmerCaller } from '../services/callers';
 import type { Services } from '../services/services';
+import type { SharedTasks } from '../shared-tasks';
 
 /** Answers one of `QUERIES`. */
 export type Reader<Name extends QueryName> = (
@@ -14,6 +15,11 @@ export type Reader<Name extends QueryName> = (
 export interface Viewer {
   /** A read-only transaction. Every query on it sees the same moment as `pool` and `entry`. */
   db: Sql;
+  /**
+   * For a read that does not depend on who is asking. A change makes every phone ask at once, and those that see the
+   * same version of the pool then share one read. Filter its result for the viewer afterwards.
+   */
+  shared: SharedTasks;
   pool: Row<'pools'>;
   seat: number;
   farmerId: string;

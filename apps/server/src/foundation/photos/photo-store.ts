@@ -3,6 +3,7 @@ import { Refusal, type PhotoSize } from '@crop-pool/core';
 import type { FastifyBaseLogger } from 'fastify';
 import pLimit from 'p-limit';
 import type { Database } from '../db/database';
+import { createSharedTasks } from '../shared-tasks';
 import { makeCopy } from './copies';
 import { ifPresent } from './disk';
 import { layoutOf, type PhotoKey, type PhotoStorage } from './layout';
@@ -31,21 +32,10 @@ export interface PhotoStoreOptions {
   photoDir: string;
 }
 
-/** Callers that name a task already under way share its result. */
-function sharedTasks<Result>(): (name: string, task: () => Promise<Result>) => Promise<Result> {
-  const underWay = new Map<string, Promise<Result>>();
-  return (name, task) => {
-    const result = underWay.get(name) ?? task().finally(() => underWay.delete(name));
-    underWay.set(name, result);
-    return result;
-  };
-}
-
 export function openPhotoStore({ db, log, photoDir }: PhotoStoreOptions): PhotoStore {
   const paths = layoutOf(photoDir);
-  const checking = sharedTasks<CheckedUpload | Refusal | null>();
+  const shared = createSharedTasks();
   const checkLimit = pLimit(8);
-  const copying = sharedTasks<Buffer>();
   const copier = { paths, log, queue: createRenderQueue() };
   let deletions: Promise<unknown> = Promise.resolve();
 
@@ -61,7 +51,7 @@ export function openPhotoStore({ db, log, photoDir }: PhotoStoreOptions): PhotoS
     paths,
     async verify({ accountId, poolId, entryId, photoHash }) {
       const claim = { accountId, poolId, entryId, photoHash };
-      const checked = await checking(JSON.stringify(claim), () =>
+      const checked = await shared(JSON.stringify(claim), () =>
         ifPresent(checkLimit(checkUpload, paths, claim)),
       );
       if (!checked || checked instanceof Refusal) return checked ?? new Refusal('photo_missing');
@@ -75,7 +65,7 @@ export function openPhotoStore({ db, log, photoDir }: PhotoStoreOptions): PhotoS
     },
     async copy(key, size) {
       const path = paths.copy(key, size);
-      return (await ifPresent(readFile(path))) ?? copying(path, () => makeCopy(copier, key, size));
+      return (await ifPresent(readFile(path))) ?? shared(path, () => makeCopy(copier, key, size));
     },
     close: async () => void (await deletions),
   };

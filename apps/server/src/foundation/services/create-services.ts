@@ -3,6 +3,7 @@ import { createLimiter } from './limiter';
 import { createAnnouncer } from './announcer';
 import { createLog, type LogOptions } from '../log';
 import { createMetrics } from './metrics';
+import { createSharedTasks } from '../shared-tasks';
 import { siteSettings, type SiteSettings } from '../site-settings';
 import { openPhotoStore } from '../photos/photo-store';
 import type { Services } from './services';
@@ -41,6 +42,7 @@ export function createServices({
     tokens: createTokens(jwtSecret + (restores.latestAtMs ?? ''), clock),
     limiter: createLimiter(db.sql, clock, jwtSecret),
     announcer: createAnnouncer(db.sql, log),
+    sharedReads: createSharedTasks(),
     metrics: createMetrics(),
     site,
   };

@@ -8,6 +8,7 @@ import type { Announcer } from './announcer';
 import type { Metrics } from './metrics';
 import type { PhotoStore } from '../photos/photo-store';
 import type { PushSender } from '../push/push-sender';
+import type { SharedTasks } from '../shared-tasks';
 import type { SiteSettings } from '../site-settings';
 import type { Uptime } from './uptime';
 
@@ -26,6 +27,7 @@ export interface Services {
   tokens: Tokens;
   limiter: Limiter;
   announcer: Announcer;
+  sharedReads: SharedTasks;
   metrics: Metrics;
   log: FastifyBaseLogger;
 }

@@ -1,6 +1,6 @@
-import { hasMajority, LIMITS } from '@crop-pool/core';
+import { LIMITS } from '@crop-pool/core';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
-import { offeredKg, voteTotals } from '../../subjects/bids/totals';
+import { hasEnoughVotes } from '../../subjects/bids/totals';
 import { storeAllocation } from '../../subjects/delivery/allocation';
 import { changeCode } from '../../subjects/membership/code';
 import { markRemoved } from '../../subjects/membership/members';
@@ -17,9 +17,7 @@ export async function removeMember(pool: LockedPool, seat: number): Promise<void
   await takeOutEntry(pool, seat, 'removed');
   if (pool.row.stage !== 'delivery') return;
 
-  // Only the accepted bid still has votes.
-  const [accepted] = await voteTotals(pool.tx, pool.id, seat);
-  if (hasMajority(accepted?.votedKg ?? 0, await offeredKg(pool.tx, pool.id))) await storeAllocation(pool);
+  if (await hasEnoughVotes(pool, pool.row.accepted_bid_id)) await storeAllocation(pool);
   else if (pool.row.round < LIMITS.rounds) await beginRound(pool);
   else await beginStage(pool, { to: 'cancelled', reason: 'no_bid_accepted' });
 }

@@ -10,16 +10,16 @@ export const EMPTY_PROPOSALS_VIEW: Pick<PoolUpdate, 'proposals' | 'soleConfirmer
 
 /** How many back each proposal, and never who. */
 export async function proposalsView(
-  { db, pool, seat }: Viewer,
+  { db, shared, pool, seat }: Viewer,
   nowMs: number,
 ): Promise<typeof EMPTY_PROPOSALS_VIEW> {
-  const open = await loadOpenProposals(db, pool, nowMs);
+  const open = await shared('proposals', () => loadOpenProposals(db, pool, nowMs));
   return {
     proposals: open.map(({ proposal, backerSeats }) => ({
       proposal,
       heads: backerSeats.length,
       mine: backerSeats.includes(seat),
     })),
-    soleConfirmerSeat: await soleConfirmerSeat(db, pool),
+    soleConfirmerSeat: await shared('sole confirmer', () => soleConfirmerSeat(db, pool)),
   };
 }

@@ -1,41 +1,53 @@
 import type { MemberView } from '@crop-pool/core';
-import { sql } from 'kysely';
-import { onSeat } from '../../foundation/db/joins';
+import { sql, type Nullable } from 'kysely';
+import { isAmong, onSeat } from '../../foundation/db/joins';
+import type { Row, Sql } from '../../foundation/db/tables';
 import type { Viewer } from '../../foundation/handlers/reader';
 import { takesCopies } from '../../subjects/entries/leave-copies';
 import { vouchedKg } from '../../subjects/delivery/weighings';
 import type { Visibility } from './visibility';
 
-/**
- * The members whose row, entry, weight or received mark changed after `since`, or with null all of them. A backing changes only the
- * row that its own member is sent, or the rows would show who backed.
- */
+interface RosterRow
+  extends
+    Pick<Row<'members'>, 'seat' | 'alias' | 'joined_at_ms' | 'removed' | 'opening_key'>,
+    Nullable<Pick<Row<'entries'>, 'status' | 'commitment' | 'seal_count' | 'qty_kg'>>,
+    Pick<Row<'weights'>, 'recorded_kg' | 'confirmed_kg'> {
+  vouched_kg: number | null;
+  received_minor: bigint | null;
+  /** False if only a backing of theirs has changed. */
+  changed: boolean;
+}
+
+/** The members whose row, entry, weight, received mark or backing changed after `since`. */
+function loadRoster(db: Sql, poolId: string, since: number): Promise<RosterRow[]> {
+  const changed = sql<boolean>`
+    greatest(members.version, entries.version, weights.version, received_marks.version) > ${since}`;
+  const backers = sql`(select seat from backings where pool_id = ${poolId} and version > ${since})`;
+  return db
+    .selectFrom('members')
+    .leftJoin('entries', onSeat('entries', 'members'))
+    .leftJoin('weights', onSeat('weights', 'members'))
+    .leftJoin('received_marks', onSeat('received_marks', 'members'))
+    .select(['members.seat', 'alias', 'joined_at_ms', 'removed', 'opening_key', changed.as('changed')])
+    .select(['status', 'commitment', 'seal_count', 'qty_kg'])
+    .select(['recorded_kg', 'confirmed_kg', 'received_minor', vouchedKg.as('vouched_kg')])
+    .where('members.pool_id', '=', poolId)
+    .where(sql<boolean>`(${changed} or ${isAmong('members.seat', backers)})`)
+    .orderBy('members.seat')
+    .execute();
+}
+
+/** The members who changed after `since`, or with null all of them. */
 export async function rosterView(
-  { db, pool, seat, entry }: Viewer,
+  { db, shared, pool, seat, entry }: Viewer,
   visible: Visibility,
   since: number | null,
   viewerWantsMoreTime: boolean,
 ): Promise<MemberView[]> {
   if (since !== null && !visible.followsChanges) return [];
-  const ownBackings = sql`case when members.seat = ${seat}
-    then (select max(version) from backings where pool_id = ${pool.id} and seat = ${seat}) end`;
-  const rows = await db
-    .selectFrom('members')
-    .leftJoin('entries', onSeat('entries', 'members'))
-    .leftJoin('weights', onSeat('weights', 'members'))
-    .leftJoin('received_marks', onSeat('received_marks', 'members'))
-    .select(['members.seat', 'alias', 'joined_at_ms', 'removed', 'opening_key'])
-    .select(['status', 'commitment', 'seal_count', 'qty_kg'])
-    .select(['recorded_kg', 'confirmed_kg', 'received_minor', vouchedKg.as('vouched_kg')])
-    .where('members.pool_id', '=', pool.id)
-    .where(
-      sql`greatest(members.version, entries.version, weights.version, received_marks.version, ${ownBackings})`,
-      '>',
-      since ?? 0,
-    )
-    .$if(!visible.otherMembers, (query) => query.where('members.seat', '=', seat))
-    .orderBy('members.seat')
-    .execute();
+  const roster = await shared(`roster ${since}`, () => loadRoster(db, pool.id, since ?? 0));
+  // A backing changes only the row that its own member is sent, or the rows would show who backed.
+  const rows = roster.filter((row) => row.seat === seat || (row.changed && visible.otherMembers));
   return rows.map((row) => ({
     seat: row.seat,
     alias: row.alias,

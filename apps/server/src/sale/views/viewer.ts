@@ -10,7 +10,12 @@ import { wholeEntry } from '../../subjects/entries/entries';
 import { bringUpToDate } from '../stages/deadlines';
 import { isDue } from '../stages/due-time';
 
-async function loadViewer(db: Sql, session: Session, poolId: string): Promise<Viewer> {
+async function loadViewer(
+  { sharedReads }: Services,
+  db: Sql,
+  session: Session,
+  poolId: string,
+): Promise<Viewer> {
   const found = await db
     .selectFrom('members')
     .innerJoin('pools', 'pools.id', 'members.pool_id')
@@ -27,7 +32,8 @@ async function loadViewer(db: Sql, session: Session, poolId: string): Promise<Vi
   }
   const pool = parsePoolRow(found);
   const code = found.last_seen_code ?? pool.code;
-  return { db, farmerId: session.farmerId, code, ...found, pool, alias: found.alias ?? '' };
+  const shared: Viewer['shared'] = (name, read) => sharedReads(`${pool.id} ${pool.version} ${name}`, read);
+  return { db, shared, farmerId: session.farmerId, code, ...found, pool, alias: found.alias ?? '' };
 }
 
 /** Runs `read` on one snapshot of the pool, with its overdue deadlines applied. Refuses anyone whom the rule shuts out. */
@@ -47,10 +53,10 @@ export async function readAsMember<Result extends object>(
   };
 
   const result = await snapshot.execute(async (db) => {
-    const viewer = await loadViewer(db, caller, poolId);
+    const viewer = await loadViewer(services, db, caller, poolId);
     return isDue(viewer.pool, services.clock.nowMs()) ? null : readIfAllowed(viewer);
   });
   if (result) return result;
   await bringUpToDate(services, poolId);
-  return snapshot.execute(async (db) => readIfAllowed(await loadViewer(db, caller, poolId)));
+  return snapshot.execute(async (db) => readIfAllowed(await loadViewer(services, db, caller, poolId)));
 }

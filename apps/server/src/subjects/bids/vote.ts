@@ -1,9 +1,9 @@
-import { coversCosts, hasMajority, Refusal } from '@crop-pool/core';
+import { coversCosts, Refusal } from '@crop-pool/core';
 import type { Handler } from '../../foundation/handlers/handler';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { saleTerms } from '../../foundation/pool/terms';
 import { derivedBytes } from '../../foundation/random';
-import { offeredKg, voteTotals } from './totals';
+import { hasEnoughVotes } from './totals';
 
 export async function deleteVote(pool: LockedPool, seat: number): Promise<void> {
   await pool.delete('votes', { seat });
@@ -38,8 +38,7 @@ export const vote: Handler<'vote'> = {
       .onConflict((conflict) => conflict.constraint('votes_pkey').doUpdateSet({ bid_id: bidId }))
       .execute();
 
-    const total = (await voteTotals(pool.tx, pool.id, seat)).find(({ hasMyVote }) => hasMyVote);
-    const accepted = hasMajority(total?.votedKg ?? 0, await offeredKg(pool.tx, pool.id));
+    const accepted = await hasEnoughVotes(pool, bidId);
     if (accepted) await accept(pool, bidId);
     return { accepted };
   },
