@@ -66,8 +66,8 @@ export function markFarmers<Id>(records: readonly GradeRecord<Id>[]): (farmer: I
 
   const marksByFarmer = new Map<Id, Marks>();
   const marksOf = (farmer: Id): Marks => {
-    const marks = marksByFarmer.get(farmer) ?? marksOfSack(gradesBySack.get(farmer) ?? []);
-    marksByFarmer.set(farmer, marks);
+    let marks = marksByFarmer.get(farmer);
+    if (!marks) marksByFarmer.set(farmer, (marks = marksOfSack(gradesBySack.get(farmer) ?? [])));
     return marks;
   };
   for (const { grader, sack, scores } of records) {

@@ -24,12 +24,12 @@ export function allocateMarked<Farmer extends DeliveredEntry & { marks: Marks }>
   const scale = [...denominators]
     .map(BigInt)
     .reduce((lcm, next) => (lcm * next) / gcd(lcm, next), WEIGHT_SCALE);
-  const rows = farmers.map((farmer) => {
+  const rows = inTieOrder(farmers).map((farmer) => {
     const entry = { revealedKg: farmer.revealedKg, weightPerKg: weightPerKg(farmer.marks, scale) };
     const { deliveredKg, premiumWeight } = splitRow(entry, farmer.deliveredKg);
-    return { id: farmer.id, deliveredKg, premiumWeight, farmer };
+    return { deliveredKg, premiumWeight, farmer };
   });
-  return splitBid(terms, inTieOrder(rows));
+  return splitBid(terms, rows);
 }
 
 export interface AllocationInput extends SaleTerms {

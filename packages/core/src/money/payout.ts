@@ -1,4 +1,4 @@
-import { sumOf } from './apportion';
+import { roundByLargestRemainder, sumOf } from './apportion';
 import { potsOf, splitBid } from './split';
 import type { SaleTerms, Share, Split, SplitRefusal, SplitRow } from './split';
 
@@ -28,21 +28,9 @@ export function payoutTermsOfBid({ bidMinor, transportMinor }: SaleTerms): Payou
   return { receivedMinor: bidMinor, transportMinor, cashUnitMinor: 1n };
 }
 
-/** Rounds each amount down to the unit, and gives the whole units left to the largest remainders, earliest first. */
-function roundToCash(amountsMinor: readonly bigint[], unitMinor: bigint): bigint[] {
-  const remainders = amountsMinor.map((amountMinor) => amountMinor % unitMinor);
-  const spareUnitCount = Number(sumOf(remainders) / unitMinor);
-  const roundedUp = new Set(
-    remainders
-      .map((remainder, at) => ({ remainder, at }))
-      .filter(({ remainder }) => remainder > 0n)
-      .sort((a, b) => Number(b.remainder - a.remainder) || a.at - b.at)
-      .slice(0, spareUnitCount)
-      .map(({ at }) => at),
-  );
-  return amountsMinor.map(
-    (amountMinor, at) => (amountMinor / unitMinor + (roundedUp.has(at) ? 1n : 0n)) * unitMinor,
-  );
+function roundToCash(amountsMinor: readonly bigint[], unitMinor: bigint): readonly bigint[] {
+  if (unitMinor === 1n) return amountsMinor;
+  return roundByLargestRemainder(amountsMinor, unitMinor).map((units) => units.amountMinor * unitMinor);
 }
 
 /** Splits the amount received as a bid would be split. The amounts to pay, transport and what is left over sum to it. */
