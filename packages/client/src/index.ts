@@ -2,6 +2,7 @@ export * from './api/device';
 export * from './api/farmer';
 export * from './api/farmer-error';
 export * from './api/ports';
+export type { QueuedAction, UnreadableAction } from './api/queued-action';
 export * from './api/state';
 export * from './device/create-device';
 export * from './selectors/actions';

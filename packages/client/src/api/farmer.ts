@@ -2,6 +2,7 @@ import type {
   AuditReport,
   BlockView,
   CommandInput,
+  FarmerCommandName,
   Grade,
   Invitation,
   PhotoSize,
@@ -12,24 +13,10 @@ import type * as z from 'zod';
 import type { FarmerState, ReadonlyStore } from './state';
 
 /** The commands that need nothing from the phone but their input. */
-export type PlainCommand =
-  | 'leave'
-  | 'setAutoReveal'
-  | 'grade'
-  | 'phonedBid'
-  | 'vote'
-  | 'delivery'
-  | 'confirm'
-  | 'lateWeight'
-  | 'lateConfirm'
-  | 'allocate'
-  | 'markReceived'
-  | 'withdrawEntry'
-  | 'back'
-  | 'extend'
-  | 'report'
-  | 'block'
-  | 'unblock';
+export type PlainCommand = Exclude<
+  FarmerCommandName,
+  'create' | 'join' | 'seal' | 'attachPhoto' | 'reveal' | 'notify' | 'erase' | 'rejoin' | 'caughtUp'
+>;
 
 export interface SealInput {
   poolId: string;

@@ -1,59 +1,9 @@
-import type {
-  BlockView,
-  CommandInput,
-  FarmerCommandName,
-  Grade,
-  Language,
-  PoolTerms,
-  PoolView,
-  Stage,
-} from '@crop-pool/core';
+import type { BlockView, Grade, Language, PoolTerms, PoolView } from '@crop-pool/core';
 import type { StoreApi } from 'zustand/vanilla';
+import type { QueuedAction, UnreadableAction } from './queued-action';
 
 /** The state is immutable, and a part that has not changed keeps its identity. */
 export type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
-
-export type QueuedAction = {
-  [Name in FarmerCommandName]: {
-    requestId: string;
-    kind: Name;
-    /** The request as it was first made. Every try sends exactly this, and no migration changes it. */
-    body: string;
-    /** What the request means in this version of the app, for screens and selectors. */
-    input: CommandInput<Name>;
-    /** Null for what belongs to no pool. */
-    poolId: string | null;
-    /** In server time, as all times in the state are. */
-    queuedAtMs: number;
-    /** When the server stops taking it, if ever. */
-    deadlineMs: number | null;
-    attempts: number;
-    /**
-     * - `received`: the pool has it. It stays in the list until the pool's view shows its effect.
-     * - `refused`: final. It stays on show until dismissed or overtaken, and holds nothing up.
-     */
-    status: 'waiting' | 'sending' | 'received' | 'refused';
-    /** A `ProblemCode`, a `LocalProblem`, or a newer server's code. */
-    lastError: string | null;
-    /** A weight that was refused as late, and that the phone has queued again as a `lateWeight`. */
-    sentOn?: true;
-    /** The pool's stage as this phone knew it. */
-    madeInStage?: Stage;
-    /** When the server took it. Known only for an action that is sent as one request. */
-    receivedAtMs?: number;
-    /** Set after the server has been restored from a backup. The action waits for `stage`, and a vote for its bid. */
-    resend?: { stage: Stage; wasReceived: boolean; bidKey?: string };
-    upload: { sentBytes: number; totalBytes: number } | null;
-  };
-}[FarmerCommandName];
-
-/** A stored action that this app cannot read, and never sends. A part that cannot be read is null. */
-export interface UnreadableAction {
-  id: string;
-  kind: FarmerCommandName | null;
-  poolId: string | null;
-  queuedAtMs: number | null;
-}
 
 export type OpeningState =
   | {

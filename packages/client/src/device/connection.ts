@@ -28,7 +28,7 @@ function scheduleOf({ stage, deadlinesMs, graceEndsAtMs }: PoolView): string {
   return JSON.stringify([stage, deadlinesMs, graceEndsAtMs]);
 }
 
-function hasYetToHear({ vault, deletion }: Session, restoredAtMs: number): boolean {
+function isUnawareOfRestore({ vault, deletion }: Session, restoredAtMs: number): boolean {
   return deletion.status === 'not_deleted' && (vault.record.restoredAtMs ?? 0) < restoredAtMs;
 }
 
@@ -76,7 +76,7 @@ export class Connection implements SharedConnection {
   async sync(): Promise<void> {
     const hasWork = ({ outbox }: Session): boolean =>
       outbox.actions.some(({ status }) => status !== 'refused');
-    const wanted = new Set([...this.toList(0), ...this.sessions.all().filter(hasWork)]);
+    const wanted = new Set([...this.sessionsToList(0), ...this.sessions.all().filter(hasWork)]);
     this.retryAll('runNow');
     await Promise.all([...wanted].map((session) => session.sync()));
     // One farmer's action can open a stage in which another has something to send.
@@ -119,7 +119,7 @@ export class Connection implements SharedConnection {
   /** The other farmers, locked or not, hear of it at their own next request. */
   afterRestore(restoredAtMs: number): void {
     for (const session of this.sessions.all())
-      if (hasYetToHear(session, restoredAtMs)) session.lister.job.runNow();
+      if (isUnawareOfRestore(session, restoredAtMs)) session.lister.job.runNow();
   }
 
   private retryAll(run: RunMethod): void {
@@ -127,31 +127,29 @@ export class Connection implements SharedConnection {
     for (const session of this.sessions.all()) session.retry(run);
   }
 
-  private toList(maxAgeMs: number): Set<Session> {
+  private sessionsToList(maxAgeMs: number): Set<Session> {
     const all = this.sessions.all();
     const restoredAtMs = Math.max(...all.map(({ vault }) => vault.record.restoredAtMs ?? 0));
     const always = all.filter(
       (session) =>
         session === this.sessions.current() ||
         !session.lister.poolsKnown ||
-        hasYetToHear(session, restoredAtMs),
+        isUnawareOfRestore(session, restoredAtMs),
     );
     return new Set([...always, ...dueForList([...always, ...all], this.time.nowMs(), maxAgeMs)]);
   }
 
   private listWhereDue(run: RunMethod): void {
-    for (const session of this.toList(OTHERS_MAX_AGE_MS)) session.lister.job[run]();
+    for (const session of this.sessionsToList(OTHERS_MAX_AGE_MS)) session.lister.job[run]();
   }
 
   private schedulePoll(): void {
     this.cancelPoll?.();
     if (!this.lifetime.ports.foreground.get()) return;
-    this.cancelPoll = this.lifetime.after(
-      this.link.socket === 'live' ? POLL_BESIDE_SOCKET_MS : POLL_MS,
-      () => {
-        this.listWhereDue('runIfAllowed');
-        this.schedulePoll();
-      },
-    );
+    const delayMs = this.link.socket === 'live' ? POLL_BESIDE_SOCKET_MS : POLL_MS;
+    this.cancelPoll = this.lifetime.after(delayMs, () => {
+      this.listWhereDue('runIfAllowed');
+      this.schedulePoll();
+    });
   }
 }

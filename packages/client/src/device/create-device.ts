@@ -1,8 +1,8 @@
 import { COMMANDS, PHRASE_ENTROPY_BYTES, phraseFromEntropy } from '@crop-pool/core';
 import type { Device } from '../api/device';
-import { FarmerError } from '../api/farmer-error';
 import type { DevicePorts } from '../api/ports';
 import { publicCalls } from '../foundation/runtime/public-calls';
+import { validOrThrow } from '../foundation/runtime/valid-input';
 import { enrolCalls } from './enrol';
 import { Installation } from './installation';
 
@@ -33,9 +33,7 @@ export function createDevice(ports: DevicePorts): Device {
       startOver: () => installation.wipe(),
       setLanguage: (language) => installation.preferences.saveOrThrow({ language }),
       setNotifications(notifications, pushToken) {
-        if (pushToken && !COMMANDS.notify.input.shape.pushToken.safeParse(pushToken).success) {
-          throw new FarmerError('invalid_request');
-        }
+        if (pushToken) validOrThrow(COMMANDS.notify.input.shape.pushToken, pushToken);
         installation.preferences.saveOrThrow(pushToken ? { notifications, pushToken } : { notifications });
       },
     }),

@@ -3,17 +3,11 @@ import type { Device } from '../api/device';
 import type { Farmer } from '../api/farmer';
 import { FarmerError } from '../api/farmer-error';
 import { signIn } from '../farmer/identity/sign-in';
-import { phraseOrThrow, pinOrThrow } from '../farmer/identity/typed-secrets';
 import type { NewVault } from '../farmer/identity/vault';
 import { Transport } from '../foundation/net/transport';
+import { phraseOrThrow, pinOrThrow, validOrThrow } from '../foundation/runtime/valid-input';
 import type { Installation } from './installation';
 import type { Newcomers } from './newcomers';
-
-function aliasOrThrow(typed: string): string {
-  const alias = fields.alias.safeParse(typed).data;
-  if (!alias) throw new FarmerError('invalid_request');
-  return alias;
-}
 
 /** The ways to put a farmer on the phone. */
 export function enrolCalls(
@@ -40,7 +34,7 @@ export function enrolCalls(
   }
 
   /** Adding a farmer unlocks them. If the phone was locked while that work waited, someone else may hold it now. */
-  async function keepingLock(enrol: () => Promise<Farmer>): Promise<Farmer> {
+  async function lockAgainIfLockedDuring(enrol: () => Promise<Farmer>): Promise<Farmer> {
     const { lockCount } = installation.store.getState();
     const farmer = await enrol();
     if (installation.store.getState().lockCount !== lockCount) installation.lock();
@@ -71,17 +65,19 @@ export function enrolCalls(
   return {
     async saveNewcomer({ alias, phrase }) {
       requireRoomFor();
-      newcomers().save(aliasOrThrow(alias), phraseOrThrow(phrase));
+      newcomers().save(validOrThrow(fields.alias, alias), phraseOrThrow(phrase));
     },
     resumeNewcomer: async (alias, firstWord) => newcomers().phraseOf(alias, firstWord),
     discardNewcomer: async (alias) => newcomers().discard((each) => each.alias === alias),
 
     async createIdentity(input) {
       const [phrase, pin] = [phraseOrThrow(input.phrase), pinOrThrow(input.pin)];
-      const alias = aliasOrThrow(input.alias);
+      const alias = validOrThrow(fields.alias, input.alias);
       return (
         farmerWith(phrase) ??
-        keepingLock(async () => add({ ...(await identityOf(phrase)), phrase, alias, registered: false }, pin))
+        lockAgainIfLockedDuring(async () =>
+          add({ ...(await identityOf(phrase)), phrase, alias, registered: false }, pin),
+        )
       );
     },
 
@@ -94,7 +90,7 @@ export function enrolCalls(
       const [phrase, pin] = [phraseOrThrow(input.phrase), pinOrThrow(input.pin)];
       const present = farmerWith(phrase);
       if (present) return present.resetPin(input).then(() => present);
-      return keepingLock(async () => {
+      return lockAgainIfLockedDuring(async () => {
         const { identity, token } = await recognise(phrase);
         const farmer = await add(identity, pin, token);
         recognised = undefined;

@@ -21,7 +21,7 @@ export function newEnrolment(farmerId: string, position: number): Enrolment {
   return { position, filePrefix: `${farmerId.slice(0, 16)}_`, alias: null };
 }
 
-export function filePrefixOf(name: string): string {
+function filePrefixOf(name: string): string {
   return /^[0-9a-f]{16}_/.exec(name)?.[0] ?? '';
 }
 

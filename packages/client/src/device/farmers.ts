@@ -24,9 +24,9 @@ import {
 } from './farmer-storage';
 import { Newcomers } from './newcomers';
 
-export const CURRENT_FARMER = defineRecord('currentFarmer', fields.farmerId);
+const CURRENT_FARMER = defineRecord('currentFarmer', fields.farmerId);
 
-export interface FarmersHost {
+interface FarmersHost {
   push(): PushSettings;
   changed(): void;
   unlocked(): void;
@@ -137,16 +137,17 @@ export class Farmers {
     const { ports } = this.lifetime;
     const lifetime = this.lifetime.child({ ...ports, files: farmerFiles(ports.files, enrolment.filePrefix) });
     const records = new Records(lifetime, farmerStore(this.store, farmerId));
-    const vault = Vault.open(records);
+    // The vault depends on no other record, so no other damage can lock the farmer out.
+    const vault = records.read(VAULT);
     if (!vault) return lifetime.end();
-    const { alias } = vault.record;
+    const { alias } = vault;
     if (enrolment.alias !== alias) records.saveOrRetryLater(ENROLMENT, { ...enrolment, alias });
 
     const removeDeleted = (): Promise<void> => {
       if (!lifetime.ended) this.host.deleted();
       return this.host.remove(farmerId);
     };
-    const session = new Session(lifetime, records, vault, this.connection, () => {
+    const session = new Session(lifetime, records, new Vault(records, vault), this.connection, () => {
       // If this fails the vault still says `erasing`, so the next sign-in tries again.
       removeDeleted().catch((error: unknown) => lifetime.report('storage', error));
     });

@@ -143,8 +143,8 @@ export class Installation {
       if (!migrate(opened)) return 'unreadable';
       const store = withFormatStamp(opened);
       const records = new Records(lifetime, store);
-      this.log.keepIn(records);
-      preferences.keepIn(records);
+      this.log.attachStore(records);
+      preferences.attachStore(records);
       const farmers = (this.farmers = new Farmers(lifetime, store, records, {
         push: () => preferences.push,
         changed: () => this.publish(this.phase),

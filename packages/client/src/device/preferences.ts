@@ -47,7 +47,7 @@ export class DevicePreferences {
   }
 
   /** Call once the store is open. */
-  keepIn(records: Records): void {
+  attachStore(records: Records): void {
     this.records = records;
     this.apply(records.read(PREFERENCES) ?? this.record);
   }

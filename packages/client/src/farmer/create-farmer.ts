@@ -1,23 +1,24 @@
 import { parsePin } from '@crop-pool/core';
 import type { Farmer } from '../api/farmer';
 import { FarmerError } from '../api/farmer-error';
+import { query } from '../foundation/net/answers';
 import { publicCalls } from '../foundation/runtime/public-calls';
+import { newUuid } from '../foundation/runtime/uuid';
+import { phraseOrThrow, pinOrThrow } from '../foundation/runtime/valid-input';
 import type { Records } from '../foundation/storage/records';
 import { createDrafts } from './drafts';
 import { Lockout } from './identity/lockout';
-import { phraseOrThrow, pinOrThrow } from './identity/typed-secrets';
 import { WrongTriesRecord } from './identity/wrong-tries';
+import { withEnvelope } from './outbox/action-rules';
 import { dismiss } from './outbox/dismiss';
 import type { Session } from './session';
-import { passOnBid } from './subjects/bids';
 import { auditPool } from './subjects/check-pool';
 import { reveal } from './subjects/entries/reveal';
 import { seal } from './subjects/entries/seal';
-import { createPool, join, readInvitation } from './subjects/membership';
-import { confirmInRound } from './subjects/weights';
+import { createPool, join } from './subjects/membership';
 
 /** What only the device can do for a farmer. */
-export interface FarmerHost {
+interface FarmerHost {
   /** The farmer's part of the storage port's reserve. */
   reserve: Records;
   unlock(): void;
@@ -82,7 +83,7 @@ export function createFarmer(session: Session, host: FarmerHost): Farmer {
       },
 
       createPool: (terms) => createPool(session, terms),
-      invitation: (code) => readInvitation(session, code),
+      invitation: async (code) => (await query(session.channel, 'invitation', { code })).result,
       join: (code, invitation) => join(session, code, invitation),
 
       seal: (input) => seal(session, input),
@@ -92,17 +93,15 @@ export function createFarmer(session: Session, host: FarmerHost): Farmer {
       reveal: (poolId) => reveal(session, poolId),
       guessQuantity: (poolId, qtyKg) => session.openings.guess(poolId, qtyKg),
 
-      passOnBid: (input) => passOnBid(session, input),
-      queue: (kind, input) =>
-        outbox.queueOrThrow(outbox.draft(kind, input, 'poolId' in input ? input.poolId : null)),
+      passOnBid: (input) =>
+        outbox.queueOrThrow(outbox.draft('phonedBid', { ...input, phonedId: newUuid(lifetime.ports) })),
+      queue: (kind, input) => outbox.queueOrThrow(outbox.draft(kind, input)),
       confirmWithPin(pin, { round, ...input }) {
         checkPin(pin);
-        confirmInRound(session, round, input);
+        // The owner's view of the round may be newer than this farmer's.
+        outbox.queueOrThrow(withEnvelope(outbox.draft('confirm', input), { round }));
       },
-      skipProposal(poolId, proposal) {
-        session.cache.skipProposal(poolId, proposal);
-        session.publish();
-      },
+      skipProposal: (poolId, proposal) => session.cache.skipProposal(poolId, proposal),
       dismiss: (id) => dismiss(outbox, id),
 
       photo: (poolId, sackId, size) => session.photos.uri(poolId, sackId, size),

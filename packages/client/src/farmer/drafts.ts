@@ -1,18 +1,11 @@
 import * as z from 'zod';
 import type { Drafts } from '../api/farmer';
-import { defineRecord, type RecordDefinition, type Records } from '../foundation/storage/records';
-
-function draftRecord<Value>(name: string, schema: z.ZodType<Value>): RecordDefinition<Value> {
-  return defineRecord(`draft:${name}`, schema);
-}
+import { defineRecord, type Records } from '../foundation/storage/records';
 
 export function createDrafts(records: Records): Drafts {
+  const read: Drafts['read'] = (name, schema) => records.read(defineRecord(`draft:${name}`, schema));
   // Full storage must not stop a farmer typing.
   const save: Drafts['save'] = (name, value) =>
-    records.saveOrRetryLater(draftRecord(name, z.unknown()), value);
-  return {
-    read: (name, schema) => records.read(draftRecord(name, schema)),
-    save,
-    discard: (name) => save(name, undefined),
-  };
+    records.saveOrRetryLater(defineRecord(`draft:${name}`, z.unknown()), value);
+  return { read, save, discard: (name) => save(name, undefined) };
 }

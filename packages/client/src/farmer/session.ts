@@ -8,7 +8,6 @@ import { Transport, type TransportListener } from '../foundation/net/transport';
 import type { RunMethod } from '../foundation/runtime/job';
 import type { Lifetime } from '../foundation/runtime/lifetime';
 import type { Records } from '../foundation/storage/records';
-import { mayStillChange } from '../selectors/pool';
 import { SignedChannel } from './identity/sign-in';
 import type { Vault } from './identity/vault';
 import { Outbox } from './outbox/outbox';
@@ -30,7 +29,7 @@ import { entriesWithPhoto, photoSendRules } from './subjects/entries/send-photo'
 import type { FarmerParts } from './subjects/parts';
 import { queuePushSettings, type PushSettings } from './subjects/push';
 import { beginResending, dropExpiredActions, resendingSendRules } from './subjects/resending/resending';
-import { isHeldByRestore, queueCaughtUp, queueDueResends } from './subjects/resending/turns';
+import { isHeldByRestore, queueCaughtUp, queueDueResends } from './subjects/resending/timing';
 import { ViewsBeforeRestore } from './subjects/resending/views-before';
 import { sendOnStoredRefusals, weightSendRules } from './subjects/weights';
 
@@ -60,7 +59,7 @@ export class Session implements FarmerParts, Subscriber {
   readonly blocks: Blocks;
   readonly viewsBefore: ViewsBeforeRestore;
   readonly deletion = new Deletion(this);
-  private readonly sender: Sender;
+  readonly sender: Sender;
   private readonly openingCopies: OpeningCopies;
 
   constructor(
@@ -71,48 +70,26 @@ export class Session implements FarmerParts, Subscriber {
     onDeletedHere: () => void,
   ) {
     this.transport = new Transport(lifetime, connection);
-    const channel = (this.channel = new SignedChannel(this.transport, records, vault, {
+    this.channel = new SignedChannel(this.transport, records, vault, {
       answered: (isKnown) => {
         this.deletion.afterSignIn(isKnown);
         if (this.deletion.status === 'deleted_here') onDeletedHere();
         else this.publish();
       },
       restored: (atMs) => this.afterRestore(atMs),
-    }));
-    const cache = (this.cache = new PoolCache(lifetime, records));
-    const outbox = (this.outbox = new Outbox(lifetime, records, {
-      serverNowMs: () => connection.time.nowMs(),
-      view: (poolId) => cache.view(poolId),
-      changed: () => this.publish(),
-      queued: (poolId) => this.sender.sendIfAllowed(poolId),
-    }));
+    });
+    this.cache = new PoolCache(this);
+    this.outbox = new Outbox(
+      this,
+      (poolId) => this.cache.view(poolId),
+      (poolId) => this.sender.sendIfAllowed(poolId),
+    );
     this.draftPhotos = new DraftPhotos(this);
-    this.photos = new PhotoStore(
-      lifetime,
-      channel,
-      records,
-      () => this.store.getState(),
-      () => [...entriesWithPhoto(this), ...this.draftPhotos.photoIds()],
-    );
-    this.uploader = new Uploader(lifetime, channel, connection.uplink);
-    this.reader = new PoolReader(
-      lifetime,
-      channel,
-      cache,
-      outbox,
-      (poolId, view) => this.afterRead(poolId, view),
-      () => this.publish(),
-    );
-    this.lister = new PoolLister(
-      lifetime,
-      channel,
-      records,
-      cache,
-      this.reader,
-      () => this.afterList(),
-      () => this.publish(),
-    );
-    this.blocks = new Blocks(this, () => this.publish());
+    this.photos = new PhotoStore(this, () => [...entriesWithPhoto(this), ...this.draftPhotos.photoIds()]);
+    this.uploader = new Uploader(this, connection.uplink);
+    this.reader = new PoolReader(this, this.cache, this.outbox, (id, view) => this.afterRead(id, view));
+    this.lister = new PoolLister(this, this.cache, this.reader, () => connection.afterList(this));
+    this.blocks = new Blocks(this);
     this.viewsBefore = new ViewsBeforeRestore(this);
     const sendRules = {
       block: this.blocks.sendRule,
@@ -124,23 +101,19 @@ export class Session implements FarmerParts, Subscriber {
       ...resendingSendRules(this),
     };
     this.sender = new Sender(
-      lifetime,
-      channel,
-      outbox,
+      this,
+      this.outbox,
       sendRules,
       (action) => isHeldByRestore(this, action),
       (poolId) => this.reader.job(poolId).runIfAllowed(),
     );
-    this.openingCopies = new OpeningCopies(this, {
-      serverNowMs: () => connection.time.nowMs(),
-      seatsOnThisPhone: (poolId) => connection.seatsOnThisPhone(poolId),
-      read: (poolId) => this.reader.job(poolId).runIfAllowed(),
-    });
-    this.openings = new Openings(this, this.openingCopies, {
-      progress: () => this.publish(),
-      found: (poolId) => this.sender.sendIfAllowed(poolId),
-    });
-    this.store = createStore(() => farmerState(this, connection.link));
+    this.openingCopies = new OpeningCopies(this, (poolId) => connection.seatsOnThisPhone(poolId));
+    this.openings = new Openings(this, this.openingCopies);
+    this.store = createStore(() => farmerState(this));
+  }
+
+  serverNowMs(): number {
+    return this.connection.time.nowMs();
   }
 
   start(): void {
@@ -177,19 +150,17 @@ export class Session implements FarmerParts, Subscriber {
   }
 
   followedPoolIds(): string[] {
-    return [...this.cache.pools.values()]
-      .filter(({ view, checkedAtMs }) => mayStillChange(view, checkedAtMs))
-      .map(({ view }) => view.id);
+    return this.cache.changeableViews().map(({ id }) => id);
   }
 
   onPoolMessage(poolId: string, type: string, version: number | undefined): void {
     if (type !== 'subscribed') return this.reader.onEvent(poolId, type, version);
-    this.reader.compareVersion(poolId, version, this.connection.time.nowMs());
+    this.reader.compareVersion(poolId, version, this.serverNowMs());
     this.publish();
   }
 
   onHeartbeat(poolIds: Iterable<string>): void {
-    const nowMs = this.connection.time.nowMs();
+    const nowMs = this.serverNowMs();
     for (const poolId of poolIds) if (!this.reader.isBehind(poolId)) this.cache.markCurrent(poolId, nowMs);
     this.publish();
   }
@@ -197,13 +168,8 @@ export class Session implements FarmerParts, Subscriber {
   /** Brings the store up to date with the parts. */
   publish(): void {
     if (this.lifetime.ended) return;
-    this.store.setState((before) => farmerState(this, this.connection.link, before), true);
+    this.store.setState((before) => farmerState(this, before), true);
     this.photos.followState();
-  }
-
-  private afterList(): void {
-    this.connection.afterList(this);
-    this.publish();
   }
 
   private afterRestore(restoredAtMs: number): void {

@@ -1,8 +1,8 @@
 import { poolTerms, type PoolTerms, type PoolView } from '@crop-pool/core';
+import { readableActionFields } from '../api/queued-action';
 import type { FarmerState, PoolState } from '../api/state';
 import type { Link } from '../foundation/net/link';
 import { reuse } from '../foundation/runtime/reuse';
-import { describeSetAside } from './outbox/stored-action';
 import type { PoolLister } from './pools/lister';
 import type { PoolReader } from './pools/reader';
 import type { Blocks } from './subjects/blocks';
@@ -12,6 +12,7 @@ import type { FarmerParts } from './subjects/parts';
 import type { ViewsBeforeRestore } from './subjects/resending/views-before';
 
 type Sources = FarmerParts & {
+  connection: { link: Link };
   openings: Openings;
   lister: PoolLister;
   reader: PoolReader;
@@ -25,24 +26,21 @@ function termsOf(view: PoolView): PoolTerms {
   return Object.fromEntries(names.map((name) => [name, view[name]])) as PoolTerms;
 }
 
-function lastCheckOf({ cache, reader, lister }: Sources, link: Link, poolId: string): PoolState['lastCheck'] {
+function lastCheckOf({ cache, reader, lister, connection }: Sources, poolId: string): PoolState['lastCheck'] {
   // A live socket vouches for a pool by itself, so the list matters only without one.
-  if (reader.failedIds.has(poolId) || (lister.hasFailed && link.socket !== 'live')) return 'failed';
+  if (reader.failedIds.has(poolId) || (lister.hasFailed && connection.link.socket !== 'live'))
+    return 'failed';
   return cache.checkedIds.has(poolId) ? 'succeeded' : 'none';
 }
 
 /** The cached pools, and those whose create or join the server has yet to answer. */
-function poolStates(
-  sources: Sources,
-  link: Link,
-  before: Record<string, PoolState>,
-): Record<string, PoolState> {
+function poolStates(sources: Sources, before: Record<string, PoolState>): Record<string, PoolState> {
   const { cache, outbox, openings } = sources;
   const pools: Record<string, PoolState> = {};
   const add = (id: string, terms: PoolTerms, view: PoolView | null, checkedAtMs: number | null): void => {
     const old = before[id];
     const opening = reuse(old?.opening, openings.stateOf(id));
-    const lastCheck = lastCheckOf(sources, link, id);
+    const lastCheck = lastCheckOf(sources, id);
     const skippedProposals = reuse(old?.skippedProposals, cache.pools.get(id)?.skippedProposals ?? []);
     pools[id] = reuse(old, {
       id,
@@ -60,19 +58,20 @@ function poolStates(
 }
 
 /** What screens see of a farmer. Parts that are the same as in `before` keep their identity. */
-export function farmerState(sources: Sources, link: Link, before?: FarmerState): FarmerState {
-  const { vault, outbox, lister, deletion } = sources;
+export function farmerState(sources: Sources, before?: FarmerState): FarmerState {
+  const { vault, outbox, lister, deletion, connection } = sources;
   const { farmerId, alias } = vault.record;
   const unreadable = outbox.record.setAside.map(
-    (action) => before?.unreadableActions.find(({ id }) => id === action.id) ?? describeSetAside(action),
+    ({ id, stored }) =>
+      before?.unreadableActions.find((old) => old.id === id) ?? { id, ...readableActionFields.parse(stored) },
   );
   return reuse(before, {
     profile: reuse(before?.profile, { farmerId, alias }),
-    link: deletion.status === 'deleted_elsewhere' ? 'erased' : link.status,
+    link: deletion.status === 'deleted_elsewhere' ? 'erased' : connection.link.status,
     poolsKnown: lister.poolsKnown,
     fetchFailed: lister.hasFailed || sources.reader.failedIds.size > 0,
     isNewerAppOffered: lister.isNewerAppOffered,
-    pools: poolStates(sources, link, before?.pools ?? {}),
+    pools: poolStates(sources, before?.pools ?? {}),
     outbox: outbox.actions,
     blocks: sources.blocks.saved,
     beforeRestore: sources.viewsBefore.byPool,

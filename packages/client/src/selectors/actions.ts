@@ -1,5 +1,5 @@
 import { HOUR_MS, type FarmerCommandName } from '@crop-pool/core';
-import type { QueuedAction } from '../api/state';
+import type { QueuedAction } from '../api/queued-action';
 
 export type Outbox = readonly QueuedAction[];
 export type ActionOf<Kind extends FarmerCommandName> = Extract<QueuedAction, { kind: Kind }>;

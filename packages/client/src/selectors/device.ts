@@ -1,5 +1,6 @@
 import { foldLetters, plainText } from '@crop-pool/core';
-import type { DeviceState, FarmerState, QueuedAction } from '../api/state';
+import type { QueuedAction } from '../api/queued-action';
+import type { DeviceState, FarmerState } from '../api/state';
 import { waitingActions } from './actions';
 import { nextStep } from './standing';
 import { isOwed } from './steps';

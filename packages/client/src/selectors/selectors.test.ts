@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@crop-pool/core';
-import type { PoolState, QueuedAction } from '../api/state';
+import type { QueuedAction } from '../api/queued-action';
+import type { PoolState } from '../api/state';
 import { action, bid, day, entry, member, pool } from '../testing/samples';
 import { isDeadlineNear } from './actions';
 import { poolsInOrder } from './pool';

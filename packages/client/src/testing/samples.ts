@@ -1,5 +1,6 @@
 import { DAY_MS, type BidView, type MemberView, type NewPoolTerms, type PoolView } from '@crop-pool/core';
-import type { PoolState, QueuedAction } from '../api/state';
+import type { QueuedAction } from '../api/queued-action';
+import type { PoolState } from '../api/state';
 
 export const START_MS = Date.UTC(2027, 0, 4);
 export const POOL_ID = '3f2b8c1e-5d47-4a9b-8e60-1c2d3e4f5a6b';

@@ -16,18 +16,13 @@ export const errorSummary = z.object({
   /** Where the last cause was thrown, and its callers, as line and column in the bundle. */
   positions: z.array(z.string().regex(/^\d+:\d+$/)),
 });
-export type ErrorSummary = z.output<typeof errorSummary>;
+type ErrorSummary = z.output<typeof errorSummary>;
 
 function positionsOf({ stack = '', message }: Error): string[] {
   // The stack starts with the message, which could itself look like a frame.
   const messageAt = stack.indexOf(message);
-  const lines =
-    messageAt < 0
-      ? []
-      : stack
-          .slice(messageAt + message.length)
-          .split('\n')
-          .slice(1);
+  if (messageAt < 0) return [];
+  const [, ...lines] = stack.slice(messageAt + message.length).split('\n');
   return lines.flatMap((line) => /^\s+at .*:(\d+:\d+)\)?$/.exec(line)?.[1] ?? []).slice(0, MAX_POSITIONS);
 }
 

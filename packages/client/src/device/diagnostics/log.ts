@@ -17,7 +17,7 @@ const logEntry = errorSummary.extend({
 });
 type LogEntry = z.output<typeof logEntry>;
 
-export const LOG = defineRecord('log', z.array(logEntry));
+const LOG = defineRecord('log', z.array(logEntry));
 
 function describe({ activity, causes, positions }: LogEntry): string {
   return [`${activity}:`, causes.join(' < '), ...positions].join(' ');
@@ -43,7 +43,7 @@ export class Log {
   };
 
   /** Until the store is open, the log is in memory only. */
-  keepIn(records: Records): void {
+  attachStore(records: Records): void {
     const unsaved = this.records ? [] : this.entries;
     this.records = records;
     this.entries = records.read(LOG) ?? [];

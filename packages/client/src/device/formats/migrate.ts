@@ -4,7 +4,7 @@ import { toFormat2 } from './to-format-2';
 const FORMAT_KEY = 'format';
 
 /** Turns one format into the next. It must be safe to run twice, since the app can be killed halfway. */
-export type Migration = (store: KeyValueStore) => void;
+type Migration = (store: KeyValueStore) => void;
 
 /** The first leads from format 1 to 2. */
 const MIGRATIONS: readonly Migration[] = [toFormat2];

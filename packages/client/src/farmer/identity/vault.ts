@@ -41,17 +41,11 @@ export function newVaultRecord({ seed, ...rest }: NewVault, pin: string): VaultR
 export class Vault {
   readonly seed: Uint8Array;
 
-  private constructor(
+  constructor(
     private readonly records: Records,
     public record: VaultRecord,
   ) {
     this.seed = hexToBytes(record.seed);
-  }
-
-  /** Undefined if the vault is missing or damaged. It depends on no other record. */
-  static open(records: Records): Vault | undefined {
-    const record = records.read(VAULT);
-    return record && new Vault(records, record);
   }
 
   hasPin(pin: string): boolean {

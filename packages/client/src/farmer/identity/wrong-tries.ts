@@ -13,7 +13,7 @@ export type WrongTries = z.output<typeof wrongTries>;
 
 export const NO_WRONG_TRIES: WrongTries = { failures: 0, waitMs: 0, endsAtServerMs: null };
 
-export const LOCKOUT = defineRecord('lockout', wrongTries);
+const LOCKOUT = defineRecord('lockout', wrongTries);
 
 /** Keeps a farmer's wrong tries among their records, or in the reserve while storage is full. */
 export class WrongTriesRecord {

@@ -1,6 +1,6 @@
 import { COMMANDS, isOpenStage, LIMITS, requestEnvelope, waitEndsAtMs } from '@crop-pool/core';
 import type { CommandRule, PoolTerms, PoolView, RequestEnvelope } from '@crop-pool/core';
-import type { QueuedAction } from '../../api/state';
+import type { QueuedAction } from '../../api/queued-action';
 import { toJson } from '../../foundation/runtime/json';
 import { isWaiting } from '../../selectors/actions';
 
@@ -22,11 +22,11 @@ export function deadlineOf(action: QueuedAction, schedule: Schedule | undefined)
   return lastStage && isOpenStage(lastStage) ? deadlinesMs[lastStage] : null;
 }
 
-type Answer = Pick<QueuedAction, 'kind' | 'poolId'> & { input: Record<string, unknown> };
+type ActionContent = Pick<QueuedAction, 'kind' | 'poolId'> & { input: Record<string, unknown> };
 
-const ruleOf = ({ kind }: Answer): CommandRule => COMMANDS[kind];
+const ruleOf = ({ kind }: ActionContent): CommandRule => COMMANDS[kind];
 
-function questionOf(action: Answer): string {
+function questionOf(action: ActionContent): string {
   const { kind, poolId, input } = action;
   return [
     poolId,
@@ -34,7 +34,7 @@ function questionOf(action: Answer): string {
   ].join();
 }
 
-export function answerSameQuestion(one: Answer, other: Answer): boolean {
+export function answerSameQuestion(one: ActionContent, other: ActionContent): boolean {
   return !!ruleOf(other).question && questionOf(one) === questionOf(other);
 }
 
@@ -42,7 +42,7 @@ export const envelopeOf = ({ body }: QueuedAction): RequestEnvelope =>
   requestEnvelope.parse(JSON.parse(body));
 
 /** An action with other values in its envelope. */
-export function amended(action: QueuedAction, envelope: Partial<RequestEnvelope>): QueuedAction {
+export function withEnvelope(action: QueuedAction, envelope: Partial<RequestEnvelope>): QueuedAction {
   return { ...action, body: JSON.stringify({ ...JSON.parse(action.body), ...envelope }) };
 }
 
@@ -59,7 +59,7 @@ export function sameAction(queued: QueuedAction[], action: QueuedAction): Queued
 }
 
 /** The earlier tries at the same thing: those that were refused and, where only the latest choice is sent, the unsent. */
-export function overruledBy(queued: QueuedAction[], action: Answer): QueuedAction[] {
+export function overruledBy(queued: QueuedAction[], action: ActionContent): QueuedAction[] {
   return queued.filter(
     (other) =>
       questionOf(other) === questionOf(action) &&
@@ -68,7 +68,7 @@ export function overruledBy(queued: QueuedAction[], action: Answer): QueuedActio
 }
 
 /** The abandoned requests of which a copy may still be on its way to the server. */
-export function replacedRequestIds(queued: QueuedAction[], action: Answer): string[] | undefined {
+export function replacedRequestIds(queued: QueuedAction[], action: ActionContent): string[] | undefined {
   const ids = overruledBy(queued, action)
     .filter(isWaiting)
     .flatMap((other) => [...(envelopeOf(other).replaces ?? []), other.requestId]);

@@ -1,5 +1,5 @@
 import type { FarmerCommandName } from '@crop-pool/core';
-import type { QueuedAction } from '../../api/state';
+import type { QueuedAction } from '../../api/queued-action';
 import { answerSameQuestion } from './action-rules';
 
 /** Twice what a farmer needs who confirms every weight of a full pool. Past it, the oldest go. */

@@ -1,25 +1,16 @@
 import { COMMANDS, STAGES, type CommandInput, type FarmerCommandName, type PoolView } from '@crop-pool/core';
-import { FarmerError } from '../../api/farmer-error';
-import type { QueuedAction } from '../../api/state';
-import { commandBody } from '../../foundation/net/command';
-import { fromJson, toJson } from '../../foundation/runtime/json';
-import type { Lifetime } from '../../foundation/runtime/lifetime';
+import type { QueuedAction } from '../../api/queued-action';
+import type { Context } from '../../foundation/context';
+import { toJson } from '../../foundation/runtime/json';
 import { newUuid } from '../../foundation/runtime/uuid';
-import type { Records } from '../../foundation/storage/records';
+import { validOrThrow } from '../../foundation/runtime/valid-input';
 import type { ActionOf } from '../../selectors/actions';
 import { deadlineOf, overruledBy, replacedRequestIds, sameAction, type Schedule } from './action-rules';
 import { withKept } from './kept-actions';
-import { isOvertaken } from './overtaken';
+import { isObsoleteRefusal } from './obsolete-refusals';
 import { loadOutbox, OUTBOX, termsInUse, type OutboxRecord } from './stored-outbox';
 
 type Progress = Partial<Pick<QueuedAction, 'attempts' | 'status' | 'lastError' | 'upload' | 'receivedAtMs'>>;
-
-export interface OutboxHost {
-  serverNowMs(): number;
-  view(poolId: string): PoolView | undefined;
-  changed(): void;
-  queued(poolId: string | null): void;
-}
 
 export function without<Value>(byPool: Record<string, Value>, poolId: string): Record<string, Value> {
   const { [poolId]: _, ...rest } = byPool;
@@ -31,42 +22,47 @@ export class Outbox {
   record: OutboxRecord;
 
   constructor(
-    private readonly lifetime: Lifetime,
-    private readonly records: Records,
-    private readonly host: OutboxHost,
+    private readonly context: Context,
+    private readonly viewOf: (poolId: string) => PoolView | undefined,
+    private readonly onQueued: (poolId: string | null) => void,
   ) {
-    this.record = loadOutbox(lifetime, records);
+    this.record = loadOutbox(context);
   }
 
   get actions(): QueuedAction[] {
     return this.record.actions;
   }
 
-  /** Makes an action without queueing it. Input that the server would refuse fails with `invalid_request`. */
+  /**
+   * Makes an action without queueing it. Input that the server would refuse fails with `invalid_request`.
+   * `entering` is for a create or join, whose pool the phone does not hold yet.
+   */
   draft<Kind extends FarmerCommandName>(
     kind: Kind,
     given: CommandInput<Kind>,
-    poolId: string | null,
-    schedule: Schedule | undefined = poolId
-      ? (this.host.view(poolId) ?? this.record.terms[poolId])
-      : undefined,
+    entering?: Schedule & { poolId: string },
   ): ActionOf<Kind> {
-    const input = fromJson(COMMANDS[kind].input, toJson(given));
-    if (!input) throw new FarmerError('invalid_request');
-    const requestId = newUuid(this.lifetime.ports);
-    const view = poolId ? this.host.view(poolId) : undefined;
+    const input = validOrThrow<Record<string, unknown>>(COMMANDS[kind].input, JSON.parse(toJson(given)));
+    const poolId = entering?.poolId ?? (input.poolId as string | undefined) ?? null;
+    const requestId = newUuid(this.context.lifetime.ports);
+    const view = this.viewOf(poolId ?? '');
     const round = 'inRound' in COMMANDS[kind] ? view?.round : undefined;
     const replaces = replacedRequestIds(this.actions, { kind, poolId, input });
-    const body = commandBody(requestId, { ...input, round, replaces });
-    const request = { requestId, kind, body, input, poolId };
+    const request = {
+      requestId,
+      kind,
+      input,
+      poolId,
+      body: toJson({ requestId, ...input, round, replaces }),
+    };
     const progress = { attempts: 0, status: 'waiting', lastError: null, upload: null };
     const action = {
       ...request,
       ...progress,
-      queuedAtMs: this.host.serverNowMs(),
+      queuedAtMs: this.context.serverNowMs(),
       madeInStage: STAGES.find((stage) => stage === view?.stage),
     } as unknown as ActionOf<Kind>;
-    return { ...action, deadlineMs: deadlineOf(action, schedule) };
+    return { ...action, deadlineMs: deadlineOf(action, entering ?? view ?? this.record.terms[poolId ?? '']) };
   }
 
   /**
@@ -79,22 +75,27 @@ export class Outbox {
     if (same) return same.requestId;
     const { actions: kept } = this.withoutActions(overruledBy(this.actions, action));
     const changes = { ...alongside, actions: [...kept, action] };
-    this.records.saveOrThrow(OUTBOX, { ...this.record, ...changes });
+    this.context.records.saveOrThrow(OUTBOX, { ...this.record, ...changes });
     this.setWithoutSaving(changes);
-    this.host.queued(action.poolId);
+    this.onQueued(action.poolId);
     return action.requestId;
+  }
+
+  /** For what the phone does by itself, and would queue again from the pool's view. */
+  queueOrRetryLater(action: QueuedAction): void {
+    this.saveOrRetryLater({ actions: [...this.actions, action] });
   }
 
   /** For changes that the phone can work out again, such as an answer's outcome. They apply even with storage full. */
   saveOrRetryLater(changes: Partial<OutboxRecord>): void {
-    this.records.saveOrRetryLater(OUTBOX, { ...this.record, ...changes });
+    this.context.records.saveOrRetryLater(OUTBOX, { ...this.record, ...changes });
     this.setWithoutSaving(changes);
   }
 
   /** For what matters only while the app runs, such as an upload's progress. */
   setWithoutSaving(changes: Partial<OutboxRecord>): void {
     this.record = { ...this.record, ...changes };
-    this.host.changed();
+    this.context.publish();
   }
 
   withProgress({ requestId }: QueuedAction, progress: Progress): Pick<OutboxRecord, 'actions'> {
@@ -106,10 +107,9 @@ export class Outbox {
   }
 
   withoutActions(gone: readonly QueuedAction[]): Pick<OutboxRecord, 'actions' | 'terms'> {
-    const actions = this.actions.filter(
-      (action) => !gone.some(({ requestId }) => requestId === action.requestId),
-    );
-    return { actions, terms: termsInUse({ terms: this.record.terms, actions }) };
+    const goneIds = gone.map(({ requestId }) => requestId);
+    const actions = this.actions.filter(({ requestId }) => !goneIds.includes(requestId));
+    return { actions, terms: termsInUse(this.record.terms, actions) };
   }
 
   /** Moves acknowledged actions out of the outbox, to those that are kept. */
@@ -130,9 +130,9 @@ export class Outbox {
   }
 
   /** Drops the received and refused actions whose aim this view shows as reached, and gives the others its deadlines. */
-  catchUp(view: PoolView, received: readonly QueuedAction[]): void {
-    const overtaken = this.actions.filter((action) => isOvertaken(action, view));
-    const actions = this.withoutActions([...received, ...overtaken]).actions.map((action) => {
+  followView(view: PoolView, received: readonly QueuedAction[]): void {
+    const obsolete = this.actions.filter((action) => isObsoleteRefusal(action, view));
+    const actions = this.withoutActions([...received, ...obsolete]).actions.map((action) => {
       const deadlineMs = action.poolId === view.id ? deadlineOf(action, view) : action.deadlineMs;
       return deadlineMs === action.deadlineMs ? action : { ...action, deadlineMs };
     });

@@ -1,10 +1,9 @@
 import type { FarmerCommandName } from '@crop-pool/core';
-import type { QueuedAction } from '../../api/state';
-import type { Channel } from '../../foundation/net/answers';
+import type { QueuedAction } from '../../api/queued-action';
+import type { Context } from '../../foundation/context';
 import { command } from '../../foundation/net/command';
 import { codeOf, FinalFailure } from '../../foundation/runtime/failure';
 import { JobsByKey, type Job, type RunMethod } from '../../foundation/runtime/job';
-import type { Lifetime } from '../../foundation/runtime/lifetime';
 import { isWaiting, waitingActions, type ActionOf } from '../../selectors/actions';
 import type { Outbox } from './outbox';
 import type { OutboxRecord } from './stored-outbox';
@@ -25,18 +24,17 @@ export type SendRules = { [Kind in FarmerCommandName]?: SendRule<ActionOf<Kind>>
 
 /** Empties the outbox: in order within a pool, and each pool without regard to the others. */
 export class Sender {
-  private readonly jobsByQueue: JobsByKey<string>;
+  private readonly jobsByQueue: JobsByKey;
 
   constructor(
-    private readonly lifetime: Lifetime,
-    private readonly channel: Channel,
+    private readonly context: Context,
     private readonly outbox: Outbox,
     private readonly rules: SendRules,
     /** As a rule's `isHeld`, for actions of every kind. */
     private readonly isHeld: (action: QueuedAction) => boolean,
     private readonly onOutcome: (poolId: string) => void,
   ) {
-    this.jobsByQueue = new JobsByKey(lifetime, 'send', async (queue) => {
+    this.jobsByQueue = new JobsByKey(context.lifetime, 'send', async (queue) => {
       for (let action; (action = this.sendable().find((each) => this.queueOf(each) === queue));)
         await this.attempt(action);
     });
@@ -78,7 +76,7 @@ export class Sender {
     try {
       let receivedAtMs: number | undefined;
       if (rule.send) await rule.send(action, () => this.jobOf(action).resetBackoff());
-      else receivedAtMs = await command(this.channel, action);
+      else receivedAtMs = await command(this.context.channel, action);
       const received = outbox.withProgress(action, { status: 'received', lastError: null, receivedAtMs });
       outbox.saveOrRetryLater(poolId ? received : outbox.withReceivedKept([action]));
     } catch (error) {
@@ -91,7 +89,7 @@ export class Sender {
         ...outbox.withProgress(action, { status: 'refused', lastError, upload: null }),
         ...rule.changesOnRefusal?.(action, lastError),
       });
-      this.lifetime.report('send', error);
+      this.context.lifetime.report('send', error);
     }
     if (poolId) this.onOutcome(poolId);
   }

@@ -1,24 +1,26 @@
 import { LIMITS, PHOTO_SIZES, photoPath, type PhotoSize } from '@crop-pool/core';
 import * as z from 'zod';
 import { FarmerError } from '../../api/farmer-error';
-import { failureOf, LONG_TIMEOUT_MS, type Channel } from '../../foundation/net/answers';
+import type { FilePort } from '../../api/ports';
+import type { FarmerState, PoolState, ReadonlyStore } from '../../api/state';
+import type { Context } from '../../foundation/context';
+import { failureOf, LONG_TIMEOUT_MS } from '../../foundation/net/answers';
 import { FinalFailure } from '../../foundation/runtime/failure';
-import { InFlight } from '../../foundation/runtime/in-flight';
 import { Job } from '../../foundation/runtime/job';
-import type { Lifetime } from '../../foundation/runtime/lifetime';
 import { assignedSacks, sacksToGrade } from '../../selectors/grading';
-import type { FarmerState, PoolState } from '../../api/state';
-import { defineRecord, type Records } from '../../foundation/storage/records';
+import { defineRecord } from '../../foundation/storage/records';
 import { isPhotoName, ownPhotoName, sackPhotoName } from './names';
 
 /** The downloads that are known to have come from the server. */
-export const VERIFIED_PHOTOS = defineRecord('photos', z.array(z.string()));
+const VERIFIED_PHOTOS = defineRecord('photos', z.array(z.string()));
 
 /** Keeps the photos that the farmer needs offline, and no others. */
 export class PhotoStore {
   readonly prefetch: Job;
   private readonly cleanup: Job;
-  private readonly downloads = new InFlight<string>();
+  private readonly files: FilePort;
+  /** By file name, so that callers who want the same photo share one download. */
+  private readonly loading = new Map<string, Promise<string>>();
   /** A captive portal's page is saved just as a photo is, so a file alone proves nothing. */
   private readonly verified: Set<string>;
   private readonly refused = new Set<string>();
@@ -26,15 +28,13 @@ export class PhotoStore {
   private lastNeeded: string | undefined;
 
   constructor(
-    private readonly lifetime: Lifetime,
-    private readonly channel: Channel,
-    private readonly records: Records,
-    private readonly state: () => Pick<FarmerState, 'pools' | 'outbox'>,
+    private readonly context: Context & { store: ReadonlyStore<FarmerState> },
     private readonly ownPhotoIds: () => string[],
   ) {
-    this.verified = new Set(records.read(VERIFIED_PHOTOS));
-    this.prefetch = new Job(lifetime, 'photos', () => this.fetchAssigned());
-    this.cleanup = new Job(lifetime, 'photos', () => this.removeUnneeded());
+    this.files = context.lifetime.ports.files;
+    this.verified = new Set(context.records.read(VERIFIED_PHOTOS));
+    this.prefetch = new Job(context.lifetime, 'photos', () => this.fetchAssigned());
+    this.cleanup = new Job(context.lifetime, 'photos', () => this.removeUnneeded());
   }
 
   /** Call after any change to the pools or the outbox. */
@@ -48,17 +48,16 @@ export class PhotoStore {
 
   /** Moves a new photo to lasting storage. It stays only if `onKept`, given its hash, adds its id to `ownPhotoIds`. */
   async keepOwn(photoId: string, photoUri: string, onKept: (photoHash: string) => void): Promise<void> {
-    const { files } = this.lifetime.ports;
     const name = ownPhotoName(photoId);
     this.beingCopied.add(name);
     try {
-      await files.keep(photoUri, name).catch((cause: unknown) => {
+      await this.files.keep(photoUri, name).catch((cause: unknown) => {
         throw cause instanceof FarmerError ? cause : new FarmerError('storage_full', { cause });
       });
-      const sizeBytes = await files.sizeBytes(name);
+      const sizeBytes = await this.files.sizeBytes(name);
       if (!sizeBytes) throw new FarmerError('photo_file_lost');
       if (sizeBytes > LIMITS.photoBytes) throw new FarmerError('photo_too_large');
-      onKept(await files.sha256(name));
+      onKept(await this.files.sha256(name));
     } finally {
       this.beingCopied.delete(name);
       this.cleanup.runIfAllowed();
@@ -67,36 +66,35 @@ export class PhotoStore {
 
   /** Null if there is no such photo on this phone. */
   async ownUri(photoId: string | undefined): Promise<string | null> {
-    const { files } = this.lifetime.ports;
-    return photoId && (await files.sizeBytes(ownPhotoName(photoId)))
-      ? files.uri(ownPhotoName(photoId))
-      : null;
+    const name = photoId && ownPhotoName(photoId);
+    return name && (await this.files.sizeBytes(name)) ? this.files.uri(name) : null;
   }
 
   uri(poolId: string, sackId: string, size: PhotoSize): Promise<string> {
-    const { files } = this.lifetime.ports;
     // The photo that was graded serves as its own thumbnail, offline and at no cost in data.
     if (size === 'list' && this.verified.has(sackPhotoName(poolId, sackId, 'screen'))) {
       return this.uri(poolId, sackId, 'screen');
     }
     const name = sackPhotoName(poolId, sackId, size);
-    return this.downloads.share(name, async () => {
+    const load = async (): Promise<string> => {
       if (this.isHidden(poolId, sackId)) throw new FinalFailure('not_assigned');
-      if (!this.verified.has(name) || !(await files.sizeBytes(name))) {
-        await this.download(photoPath(poolId, sackId, size), name);
-      }
-      return files.uri(name);
-    });
+      const isStored = this.verified.has(name) && (await this.files.sizeBytes(name));
+      if (!isStored) await this.download(photoPath(poolId, sackId, size), name);
+      return this.files.uri(name);
+    };
+    const loading = this.loading.get(name) ?? load().finally(() => this.loading.delete(name));
+    this.loading.set(name, loading);
+    return loading;
   }
 
   private async download(path: string, name: string): Promise<void> {
     this.setVerified(name, false);
     const neededBefore = this.lastNeeded;
-    const answer = await this.channel.send({
+    const answer = await this.context.channel.send({
       method: 'GET',
       path,
       idleTimeoutMs: LONG_TIMEOUT_MS,
-      via: (request, alive) => this.lifetime.ports.files.download(request, name, alive),
+      via: (request, onBytesMoved) => this.files.download(request, name, onBytesMoved),
     });
     if (answer.status !== 200) throw failureOf(answer);
     this.setVerified(name, true);
@@ -107,17 +105,17 @@ export class PhotoStore {
   private setVerified(name: string, isVerified: boolean): void {
     if (this.verified.has(name) === isVerified) return;
     this.verified[isVerified ? 'add' : 'delete'](name);
-    this.records.saveOrRetryLater(VERIFIED_PHOTOS, [...this.verified]);
+    this.context.records.saveOrRetryLater(VERIFIED_PHOTOS, [...this.verified]);
   }
 
   private isHidden(poolId: string, sackId: string): boolean {
-    const { pools, outbox } = this.state();
+    const { pools, outbox } = this.context.store.getState();
     const pool = pools[poolId];
     return !!pool && assignedSacks(pool, outbox).some((sack) => sack.sackId === sackId && sack.photoHidden);
   }
 
   private needed(): string[] {
-    const { pools, outbox } = this.state();
+    const { pools, outbox } = this.context.store.getState();
     const ofPool = (pool: PoolState): string[] => {
       const names = (sackId: string, sizes: readonly PhotoSize[]): string[] =>
         sizes.map((size) => sackPhotoName(pool.id, sackId, size));
@@ -135,8 +133,8 @@ export class PhotoStore {
   /** One at a time, so that on a slow link the first sack can be graded sooner. */
   private async fetchAssigned(): Promise<void> {
     let failure: unknown;
-    for (const pool of Object.values(this.state().pools)) {
-      for (const sackId of sacksToGrade(pool, this.state().outbox)) {
+    for (const pool of Object.values(this.context.store.getState().pools)) {
+      for (const sackId of sacksToGrade(pool, this.context.store.getState().outbox)) {
         if (this.refused.has(sackId)) continue;
         await this.uri(pool.id, sackId, 'screen').catch((error: unknown) => {
           if (error instanceof FinalFailure) this.refused.add(sackId);
@@ -148,11 +146,10 @@ export class PhotoStore {
   }
 
   private async removeUnneeded(): Promise<void> {
-    const { files } = this.lifetime.ports;
-    for (const name of (await files.list()).filter(isPhotoName)) {
-      if (this.lifetime.ended || this.beingCopied.has(name) || this.needed().includes(name)) continue;
+    for (const name of (await this.files.list()).filter(isPhotoName)) {
+      if (this.context.lifetime.ended || this.beingCopied.has(name) || this.needed().includes(name)) continue;
       this.setVerified(name, false);
-      await files.remove(name);
+      await this.files.remove(name);
     }
   }
 }

@@ -1,13 +1,13 @@
-import { LONG_TIMEOUT_MS, type Channel } from '../../foundation/net/answers';
+import type { Context } from '../../foundation/context';
+import { LONG_TIMEOUT_MS } from '../../foundation/net/answers';
 import type { Answer } from '../../foundation/net/transport';
 import type { Uplink } from '../../foundation/net/uplink';
 import { codeOf, FinalFailure } from '../../foundation/runtime/failure';
-import type { Lifetime } from '../../foundation/runtime/lifetime';
 import { ownPhotoName } from './names';
 import { SliceSize } from './slice-size';
 import { askOffset, offsetAfter, OffsetMismatch, sliceRequest, type Entry, type Offset } from './tus';
 
-export interface UploadListener {
+interface UploadListener {
   progress(upload: { sentBytes: number; totalBytes: number }): void;
   /** The server holds more of the photo than it ever did. */
   advanced(): void;
@@ -32,8 +32,7 @@ export class Uploader {
   private readonly furthestBytes = new Map<string, number>();
 
   constructor(
-    private readonly lifetime: Lifetime,
-    private readonly channel: Channel,
+    private readonly context: Context,
     private readonly uplink: Uplink,
   ) {}
 
@@ -56,14 +55,14 @@ export class Uploader {
   /** Carries on through cuts, without a wait, for as long as bytes get through between them. */
   private async sendSlices(entry: Entry, listener: UploadListener): Promise<void> {
     const { entryId } = entry;
-    const totalBytes = await this.lifetime.ports.files.sizeBytes(ownPhotoName(entryId));
+    const totalBytes = await this.context.lifetime.ports.files.sizeBytes(ownPhotoName(entryId));
     if (!totalBytes) throw new FinalFailure('photo_file_lost');
     const show = byWholePercent(totalBytes, listener);
 
     let lastFailedAtByte = -1;
     while (listener.isWanted()) {
       const known = this.offsets.get(entryId);
-      const offset = known === undefined ? await askOffset(this.channel, entry) : known;
+      const offset = known === undefined ? await askOffset(this.context.channel, entry) : known;
       const startByte = Math.min(offset ?? 0, totalBytes);
       show(startByte);
       if (startByte > (this.furthestBytes.get(entryId) ?? 0)) {
@@ -93,16 +92,16 @@ export class Uploader {
     totalBytes: number,
     show: (sentBytes: number) => void,
   ): Promise<Answer> {
-    const { clock, files } = this.lifetime.ports;
+    const { clock, files } = this.context.lifetime.ports;
     const startByte = offset ?? 0;
     const endByte = Math.min(totalBytes, startByte + this.slice.bytes);
     const startedAtMs = clock.monotonicMs();
-    const answer = await this.channel.send({
+    const answer = await this.context.channel.send({
       ...sliceRequest(entry, offset, totalBytes),
       idleTimeoutMs: LONG_TIMEOUT_MS,
-      via: (request, alive) =>
+      via: (request, onBytesMoved) =>
         files.upload(request, { name: ownPhotoName(entry.entryId), startByte, endByte }, (doneBytes) => {
-          alive();
+          onBytesMoved();
           if (doneBytes > 0) show(Math.min(endByte, startByte + Math.floor(doneBytes)));
         }),
     });

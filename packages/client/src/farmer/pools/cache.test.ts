@@ -15,7 +15,7 @@ async function cacheAtVersion5(changes = {}) {
   const phone = offlinePhone();
   const lifetime = new Lifetime(phone, phone.diagnostics.report);
   const records = new Records(lifetime, phone.storage.store);
-  const reopen = () => new PoolCache(lifetime, records);
+  const reopen = () => new PoolCache({ lifetime, records, publish() {} });
   const cache = reopen();
   cache.apply(whole(5, changes), 1000, { ...TERMS, premiumRateBp: 500 });
   return { cache, reopen, clock: phone.clock };

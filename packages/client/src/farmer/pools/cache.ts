@@ -15,9 +15,9 @@ import {
 } from '@crop-pool/core';
 import * as z from 'zod';
 import type { Unsubscribe } from '../../api/ports';
-import type { Lifetime } from '../../foundation/runtime/lifetime';
-import { defineRecord, type RecordDefinition, type Records } from '../../foundation/storage/records';
-import { hasEnded, isUnderstood } from '../../selectors/pool';
+import type { Context } from '../../foundation/context';
+import { defineRecord, type RecordDefinition } from '../../foundation/storage/records';
+import { isUnderstood, mayStillChange } from '../../selectors/pool';
 import { skipKey } from '../../selectors/proposals';
 
 const poolRecord = z.object({
@@ -31,8 +31,6 @@ const poolRecord = z.object({
 type PoolRecord = z.output<typeof poolRecord>;
 
 const POOL_PREFIX = 'pool:';
-export const poolRecordOf = (poolId: string): RecordDefinition<PoolRecord> =>
-  defineRecord(POOL_PREFIX + poolId, poolRecord);
 export const witnessRecordOf = (poolId: string): RecordDefinition<Witness> =>
   defineRecord(`witness:${poolId}`, witness);
 
@@ -50,22 +48,20 @@ export class PoolCache {
   private readonly witnesses = new Map<string, Witness>();
   private readonly unsaved = new Map<string, { delayMs: number; cancel: Unsubscribe }>();
 
-  constructor(
-    private readonly lifetime: Lifetime,
-    private readonly records: Records,
-  ) {
-    for (const key of records.keys().filter((key) => key.startsWith(POOL_PREFIX))) {
-      const record = records.read(poolRecordOf(key.slice(POOL_PREFIX.length)));
-      if (record) this.pools.set(record.view.id, record);
-    }
+  constructor(private readonly context: Pick<Context, 'lifetime' | 'records' | 'publish'>) {
+    for (const record of context.records.readAll(POOL_PREFIX, poolRecord))
+      this.pools.set(record.view.id, record);
   }
 
   view(poolId: string): PoolView | undefined {
     return this.pools.get(poolId)?.view;
   }
 
-  running(): PoolRecord[] {
-    return [...this.pools.values()].filter(({ view }) => !hasEnded(view));
+  /** The views of the pools that could still change when they were last checked. */
+  changeableViews(): PoolView[] {
+    return [...this.pools.values()].flatMap(({ view, checkedAtMs }) =>
+      mayStillChange(view, checkedAtMs) ? view : [],
+    );
   }
 
   /**
@@ -74,11 +70,11 @@ export class PoolCache {
    */
   usableVersion(poolId: string): number | undefined {
     const held = this.pools.get(poolId);
-    return held && held.appVersion === this.lifetime.ports.appVersion ? held.view.version : undefined;
+    return held?.appVersion === this.context.lifetime.ports.appVersion ? held.view.version : undefined;
   }
 
   witness(poolId: string): Witness | undefined {
-    return this.witnesses.get(poolId) ?? this.records.read(witnessRecordOf(poolId));
+    return this.witnesses.get(poolId) ?? this.context.records.read(witnessRecordOf(poolId));
   }
 
   /**
@@ -95,7 +91,7 @@ export class PoolCache {
     if (!view) return 'partial';
 
     this.addToWitness(view, agreed);
-    const appVersion = held && !update.base ? held.appVersion : this.lifetime.ports.appVersion;
+    const appVersion = held && !update.base ? held.appVersion : this.context.lifetime.ports.appVersion;
     this.pools.set(view.id, { ...held, view, answeredAtMs: serverMs, checkedAtMs: serverMs, appVersion });
     this.checkedIds.add(view.id);
     if (update.base || view.members.length + view.bids.length <= MANY_ROWS) this.save(view.id);
@@ -109,7 +105,7 @@ export class PoolCache {
       const seen = this.witness(view.id);
       const terms = witnessTerms({ ...view, ...seen, ...seen?.units, bagKg: seen?.bagKg ?? view.bagKg });
       this.witnesses.set(view.id, terms);
-      this.records.saveOrRetryLater(witnessRecordOf(view.id), terms);
+      this.context.records.saveOrRetryLater(witnessRecordOf(view.id), terms);
     }
   }
 
@@ -127,13 +123,14 @@ export class PoolCache {
     const keys = [...(held.skippedProposals ?? []), skipKey(held.view, proposal)];
     this.pools.set(poolId, { ...held, skippedProposals: keys.slice(-MAX_SKIPPED_PROPOSALS) });
     this.save(poolId);
+    this.context.publish();
   }
 
   /** Also removes every other record whose key ends in `:poolId`. */
   forget(poolId: string): void {
     this.pools.delete(poolId);
     this.witnesses.delete(poolId);
-    this.records.removeWhere((key) => key.endsWith(`:${poolId}`));
+    this.context.records.removeWhere((key) => key.endsWith(`:${poolId}`));
   }
 
   /** Makes the writes that were put off. */
@@ -148,19 +145,25 @@ export class PoolCache {
     // A misread view would stay in the record, and make the check fail an honest pool after the app is updated.
     const after = isUnderstood(view) ? witnessView(start, view) : start;
     this.witnesses.set(view.id, after);
-    if (after !== before) this.records.saveOrRetryLater(witnessRecordOf(view.id), after);
+    if (after !== before) this.context.records.saveOrRetryLater(witnessRecordOf(view.id), after);
   }
 
   private saveWithin(poolId: string, delayMs: number): void {
     const planned = this.unsaved.get(poolId);
     if (planned && planned.delayMs <= delayMs) return;
     planned?.cancel();
-    this.unsaved.set(poolId, { delayMs, cancel: this.lifetime.after(delayMs, () => this.save(poolId)) });
+    this.unsaved.set(poolId, {
+      delayMs,
+      cancel: this.context.lifetime.after(delayMs, () => this.save(poolId)),
+    });
   }
 
   private save(poolId: string): void {
     this.unsaved.get(poolId)?.cancel();
     this.unsaved.delete(poolId);
-    this.records.saveOrRetryLater(poolRecordOf(poolId), this.pools.get(poolId));
+    this.context.records.saveOrRetryLater(
+      defineRecord(POOL_PREFIX + poolId, poolRecord),
+      this.pools.get(poolId),
+    );
   }
 }

@@ -1,9 +1,9 @@
 import { isNewerVersion } from '@crop-pool/core';
 import * as z from 'zod';
-import { query, type Channel } from '../../foundation/net/answers';
+import type { Context } from '../../foundation/context';
+import { query } from '../../foundation/net/answers';
 import { Job } from '../../foundation/runtime/job';
-import type { Lifetime } from '../../foundation/runtime/lifetime';
-import { defineRecord, type Records } from '../../foundation/storage/records';
+import { defineRecord } from '../../foundation/storage/records';
 import type { PoolCache } from './cache';
 import type { PoolReader } from './reader';
 
@@ -18,19 +18,16 @@ export class PoolLister {
   private listedIds: string[] | undefined;
 
   constructor(
-    private readonly lifetime: Lifetime,
-    private readonly channel: Channel,
-    private readonly records: Records,
+    private readonly context: Context,
     private readonly cache: PoolCache,
     private readonly reader: PoolReader,
     private readonly onListed: () => void,
-    onFailed: () => void,
   ) {
-    this.poolsKnown = records.read(POOLS_KNOWN) ?? false;
-    this.job = new Job(lifetime, 'list', () =>
+    this.poolsKnown = context.records.read(POOLS_KNOWN) ?? false;
+    this.job = new Job(context.lifetime, 'list', () =>
       this.list().catch((error: unknown) => {
         this.hasFailed = true;
-        onFailed();
+        context.publish();
         throw error;
       }),
     );
@@ -40,13 +37,14 @@ export class PoolLister {
   updatePoolsKnown(): void {
     if (this.poolsKnown || !this.listedIds?.every((poolId) => this.cache.view(poolId))) return;
     this.poolsKnown = true;
-    this.records.saveOrRetryLater(POOLS_KNOWN, true);
+    this.context.records.saveOrRetryLater(POOLS_KNOWN, true);
   }
 
   private async list(): Promise<void> {
-    const { result, serverMs } = await query(this.channel, 'pools', {});
+    const { channel, lifetime } = this.context;
+    const { result, serverMs } = await query(channel, 'pools', {});
     this.hasFailed = false;
-    this.isNewerAppOffered = isNewerVersion(result.latestAppVersion ?? '', this.lifetime.ports.appVersion);
+    this.isNewerAppOffered = isNewerVersion(result.latestAppVersion ?? '', lifetime.ports.appVersion);
     const versions = new Map(result.pools.map(({ id, version }) => [id, version]));
     this.listedIds = [...versions.keys()];
     for (const poolId of new Set([...this.listedIds, ...this.cache.pools.keys()])) {
@@ -55,5 +53,6 @@ export class PoolLister {
     }
     this.updatePoolsKnown();
     this.onListed();
+    this.context.publish();
   }
 }

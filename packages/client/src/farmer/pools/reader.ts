@@ -1,12 +1,13 @@
 import { SECOND_MS, type PoolView } from '@crop-pool/core';
 import { FarmerError } from '../../api/farmer-error';
-import { query, type Channel } from '../../foundation/net/answers';
-import type { Outbox } from '../outbox/outbox';
 import type { Unsubscribe } from '../../api/ports';
+import type { QueuedAction } from '../../api/queued-action';
+import type { Context } from '../../foundation/context';
+import { query } from '../../foundation/net/answers';
 import { codeOf } from '../../foundation/runtime/failure';
 import { JobsByKey, type Job, type RunMethod } from '../../foundation/runtime/job';
-import type { Lifetime } from '../../foundation/runtime/lifetime';
-import type { QueuedAction } from '../../api/state';
+import { isEntering } from '../../selectors/actions';
+import type { Outbox } from '../outbox/outbox';
 import type { PoolCache } from './cache';
 
 /** Every member causes these, so a read for each would cost the square of a pool's size. */
@@ -28,25 +29,23 @@ interface Announced {
 export class PoolReader {
   /** The pools whose last read failed, and that nothing has shown to be current since. */
   readonly failedIds = new Set<string>();
-  private readonly jobs: JobsByKey<string>;
+  private readonly jobs: JobsByKey;
   private readonly announced = new Map<string, Announced>();
   private readonly inFlight = new Set<string>();
   private readonly waiting = new Map<string, ((read: Promise<void>) => void)[]>();
   private readonly readAtMonotonicMs = new Map<string, number>();
 
   constructor(
-    private readonly lifetime: Lifetime,
-    private readonly channel: Channel,
+    private readonly context: Context,
     private readonly cache: PoolCache,
     private readonly outbox: Outbox,
     private readonly onRead: (poolId: string, view: PoolView | null) => void,
-    private readonly onFailed: () => void,
   ) {
-    this.jobs = new JobsByKey(lifetime, 'read', async (poolId) => {
+    this.jobs = new JobsByKey(context.lifetime, 'read', async (poolId) => {
       this.announced.get(poolId)?.cancelWait?.();
       this.announced.delete(poolId);
       this.inFlight.add(poolId);
-      this.readAtMonotonicMs.set(poolId, lifetime.ports.clock.monotonicMs());
+      this.readAtMonotonicMs.set(poolId, context.lifetime.ports.clock.monotonicMs());
       const read = this.read(poolId).finally(() => this.inFlight.delete(poolId));
       for (const resolve of this.waiting.get(poolId) ?? []) resolve(read);
       this.waiting.delete(poolId);
@@ -67,7 +66,7 @@ export class PoolReader {
     });
   }
 
-  /** Reads again where a read has failed, or where an acknowledged action waits to be received. */
+  /** Reads again where a read has failed, or where the view has yet to show an action that the server has received. */
   retry(run: RunMethod): void {
     const acknowledged = this.outbox.actions.flatMap(
       ({ status, poolId }) => (status === 'received' && poolId) || [],
@@ -110,10 +109,10 @@ export class PoolReader {
     const members = this.cache.view(poolId)?.members ?? [];
     if (announced.version <= version) return void this.announced.delete(poolId);
     const gapMs = Math.min(MAX_GAP_MS, (members.length - SMALL_POOL_MEMBERS) * GAP_PER_MEMBER_MS);
-    const waitMs =
-      (this.readAtMonotonicMs.get(poolId) ?? -Infinity) + gapMs - this.lifetime.ports.clock.monotonicMs();
+    const dueAtMs = (this.readAtMonotonicMs.get(poolId) ?? -Infinity) + gapMs;
+    const waitMs = dueAtMs - this.context.lifetime.ports.clock.monotonicMs();
     if (announced.urgentVersion > version || waitMs <= 0) this.job(poolId).runIfAllowed();
-    else announced.cancelWait ??= this.lifetime.after(waitMs, () => this.job(poolId).runIfAllowed());
+    else announced.cancelWait ??= this.context.lifetime.after(waitMs, () => this.job(poolId).runIfAllowed());
   }
 
   private async read(poolId: string): Promise<void> {
@@ -127,20 +126,20 @@ export class PoolReader {
     } catch (error) {
       if (codeOf(error) === 'unknown_pool') return this.drop(poolId, received);
       this.failedIds.add(poolId);
-      this.onFailed();
+      this.context.publish();
       throw error;
     }
   }
 
   private async fetch(poolId: string, since: number | undefined, received: QueuedAction[]): Promise<void> {
-    const { result, serverMs } = await query(this.channel, 'pool', { poolId, since });
-    if (result.members.length > MANY_MEMBERS) await this.lifetime.yieldToScreen();
+    const { result, serverMs } = await query(this.context.channel, 'pool', { poolId, since });
+    if (result.members.length > MANY_MEMBERS) await this.context.lifetime.yieldToScreen();
     const view = this.cache.apply(result, serverMs, this.outbox.record.terms[poolId]);
     if (view === 'partial' && since !== undefined) return this.fetch(poolId, undefined, received);
     if (typeof view === 'string') throw new FarmerError('unavailable');
     this.failedIds.delete(poolId);
     if (received.length) this.cache.flush();
-    this.outbox.catchUp(view, received);
+    this.outbox.followView(view, received);
     this.onRead(poolId, view);
   }
 
@@ -149,8 +148,7 @@ export class PoolReader {
     const others = this.outbox.withoutActions(received).actions.filter((action) => action.poolId === poolId);
     // A reveal would wait for ever, as its stage can no longer come.
     const isAwaited = others.some(({ kind, status }) => status !== 'refused' && kind !== 'reveal');
-    const showsRefusal =
-      others.some(({ kind }) => kind === 'create' || kind === 'join') && !this.cache.view(poolId);
+    const showsRefusal = others.some(isEntering) && !this.cache.view(poolId);
     if (received.length) this.outbox.saveOrRetryLater(this.outbox.withReceivedKept(received));
     if (!isAwaited && !showsRefusal) {
       this.cache.forget(poolId);

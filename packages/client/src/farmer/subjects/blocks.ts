@@ -1,5 +1,5 @@
 import { QUERIES, type BlockView } from '@crop-pool/core';
-import type { QueuedAction } from '../../api/state';
+import type { QueuedAction } from '../../api/queued-action';
 import { query } from '../../foundation/net/answers';
 import { command } from '../../foundation/net/command';
 import { defineRecord } from '../../foundation/storage/records';
@@ -15,10 +15,7 @@ export class Blocks {
   private readsBegun = 0;
   private savedRead = 0;
 
-  constructor(
-    private readonly parts: Pick<FarmerParts, 'channel' | 'records'>,
-    private readonly onChange: () => void,
-  ) {
+  constructor(private readonly parts: FarmerParts) {
     this.saved = parts.records.read(BLOCKS) ?? null;
   }
 
@@ -30,7 +27,7 @@ export class Blocks {
     this.savedRead = read;
     this.saved = blocks;
     this.parts.records.saveOrRetryLater(BLOCKS, blocks);
-    this.onChange();
+    this.parts.publish();
     return blocks;
   }
 

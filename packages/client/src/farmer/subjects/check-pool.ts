@@ -5,10 +5,7 @@ import { query } from '../../foundation/net/answers';
 import type { Lifetime } from '../../foundation/runtime/lifetime';
 import { isUnderstood } from '../../selectors/pool';
 import { isRejoining } from '../../selectors/restore';
-import type { PoolReader } from '../pools/reader';
 import type { FarmerParts } from './parts';
-
-type Parts = FarmerParts & { reader: PoolReader };
 
 const SLICE_MS = 12;
 
@@ -27,7 +24,7 @@ const splitVersionOf = (view: PoolView | undefined): string =>
   `${view?.sale?.bidId} ${view?.myShare?.version}`;
 
 /** Fetches the server's records, and brings the view up to them, so that a pool that has just changed raises no alarm. */
-async function readAudit({ channel, cache, reader }: Parts, poolId: string): Promise<AuditView> {
+async function readAudit({ channel, cache, reader }: FarmerParts, poolId: string): Promise<AuditView> {
   const { result: audit } = await query(channel, 'audit', { poolId });
   const isCurrent = splitVersionOf(cache.view(poolId)) === `${audit.bidId} ${audit.share.version}`;
   if (!isCurrent || cache.usableVersion(poolId) === undefined) await reader.readNow(poolId);
@@ -40,7 +37,7 @@ function isOutdated({ bidId, rows, share }: AuditView, view: PoolView | undefine
   return view.stage === 'settled' && view.myShare?.version !== share.version;
 }
 
-export async function auditPool(parts: Parts, poolId: string): Promise<AuditReport> {
+export async function auditPool(parts: FarmerParts, poolId: string): Promise<AuditReport> {
   const { cache, outbox, vault, lifetime } = parts;
   const pause = pauseAfterSlices(lifetime);
   const first = await readAudit(parts, poolId);

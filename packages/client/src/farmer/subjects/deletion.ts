@@ -1,7 +1,6 @@
 import { FarmerError } from '../../api/farmer-error';
 import { query } from '../../foundation/net/answers';
-import { command, commandBody } from '../../foundation/net/command';
-import { newUuid } from '../../foundation/runtime/uuid';
+import { unqueuedCommand } from '../../foundation/net/command';
 import type { FarmerParts } from './parts';
 
 /** Deletes the farmer's data on the server, and learns from each sign-in whether it is gone. */
@@ -14,13 +13,12 @@ export class Deletion {
 
   /** Fails with `deletion_unconfirmed` if the data may be gone. After any other failure it is still there. */
   async request(): Promise<void> {
-    const { vault, channel, lifetime } = this.parts;
     if (await this.isDone()) return;
     // Marked first, so that a deletion whose answer is lost is still finished.
-    vault.update({ erasing: true });
+    this.parts.vault.update({ erasing: true });
     this.isSending = true;
     try {
-      await command(channel, { kind: 'erase', body: commandBody(newUuid(lifetime.ports), {}) });
+      await unqueuedCommand(this.parts, 'erase', {});
     } catch (error) {
       if (!(await this.isDone())) throw error;
     } finally {

@@ -1,5 +1,4 @@
 import type { Invitation, NewPoolTerms } from '@crop-pool/core';
-import { query } from '../../foundation/net/answers';
 import { toJson } from '../../foundation/runtime/json';
 import { newUuid } from '../../foundation/runtime/uuid';
 import { pendingActions } from '../../selectors/actions';
@@ -8,7 +7,7 @@ import type { FarmerParts } from './parts';
 /** Returns the pool's id. A double tap gets the id of the pool that the first tap queued. */
 export function createPool({ outbox, lifetime }: FarmerParts, given: NewPoolTerms): string {
   const poolId = newUuid(lifetime.ports);
-  const action = outbox.draft('create', { ...given, poolId }, poolId, given);
+  const action = outbox.draft('create', { ...given, poolId }, { ...given, poolId });
   const duplicate = outbox.actions.find(
     ({ kind, status, input }) =>
       kind === 'create' && status !== 'refused' && toJson({ ...input, poolId }) === toJson(action.input),
@@ -19,14 +18,9 @@ export function createPool({ outbox, lifetime }: FarmerParts, given: NewPoolTerm
   return poolId;
 }
 
-export async function readInvitation({ channel }: FarmerParts, code: string): Promise<Invitation> {
-  return (await query(channel, 'invitation', { code })).result;
-}
-
 export function join({ outbox, cache }: FarmerParts, code: string, invitation: Invitation): void {
   const { poolId, joined, memberCount: _, ...terms } = invitation;
   if (joined && cache.view(poolId) && !pendingActions(outbox.actions, poolId, 'leave').length) return;
-  outbox.queueOrThrow(outbox.draft('join', { code }, poolId, terms), {
-    terms: { ...outbox.record.terms, [poolId]: terms },
-  });
+  const action = outbox.draft('join', { code }, invitation);
+  outbox.queueOrThrow(action, { terms: { ...outbox.record.terms, [poolId]: terms } });
 }

@@ -14,7 +14,7 @@ export function queuePushSettings({ outbox }: FarmerParts, push: PushSettings): 
     ({ kind, status, input }) => !(kind === 'notify' && status !== 'received' && input.enabled),
   );
   if (held && held.pushToken !== push?.pushToken)
-    actions.push(outbox.draft('notify', { ...held, enabled: false }, null));
-  if (push) actions.push(outbox.draft('notify', { ...push, enabled: true }, null));
+    actions.push(outbox.draft('notify', { ...held, enabled: false }));
+  if (push) actions.push(outbox.draft('notify', { ...push, enabled: true }));
   outbox.saveOrRetryLater({ actions, push });
 }

@@ -2,10 +2,10 @@
  * A weight or confirmation that arrives late is refused as "stage closed", like any late request. But the crop has
  * left the farm, so the phone sends the same figure on by itself, as `lateWeight` or `lateConfirm`.
  */
-import { isBefore, type CommandInput } from '@crop-pool/core';
-import type { QueuedAction } from '../../api/state';
+import { isBefore } from '@crop-pool/core';
+import type { QueuedAction } from '../../api/queued-action';
 import { isWaiting, pendingActions, type ActionOf } from '../../selectors/actions';
-import { amended, envelopeOf } from '../outbox/action-rules';
+import { withEnvelope, envelopeOf } from '../outbox/action-rules';
 import type { SendRules } from '../outbox/sender';
 import type { OutboxRecord } from '../outbox/stored-outbox';
 import type { FarmerParts } from './parts';
@@ -17,30 +17,20 @@ function roundOf(action: QueuedAction): number {
 
 function isRefusedAsLate(action: QueuedAction): action is ActionOf<'delivery' | 'confirm'> {
   const { kind, status, lastError, sentOn } = action;
-  return (
-    (kind === 'delivery' || kind === 'confirm') &&
-    status === 'refused' &&
-    lastError === 'stage_closed' &&
-    !sentOn
-  );
+  const isWeight = kind === 'delivery' || kind === 'confirm';
+  return isWeight && status === 'refused' && lastError === 'stage_closed' && !sentOn;
 }
 
 /** Each late copy takes its original's place in the queue, so that the order of the farmer's actions holds. */
-function withLateCopies({ outbox }: FarmerParts, actions: QueuedAction[]): Pick<OutboxRecord, 'actions'> {
-  return {
-    actions: actions.flatMap((action): QueuedAction[] => {
-      if (!isRefusedAsLate(action)) return [action];
-      const { poolId } = action.input;
-      // It is an old choice, so it must replace nothing that the farmer has queued since.
-      const envelope = { round: roundOf(action), replaces: undefined };
-      if (action.kind === 'confirm')
-        return [amended(outbox.draft('lateConfirm', action.input, poolId), envelope)];
-      return [
-        { ...action, sentOn: true },
-        amended(outbox.draft('lateWeight', action.input, poolId), envelope),
-      ];
-    }),
-  };
+function withLateCopies({ outbox }: FarmerParts, queued: QueuedAction[]): Pick<OutboxRecord, 'actions'> {
+  const actions = queued.flatMap((action): QueuedAction[] => {
+    if (!isRefusedAsLate(action)) return [action];
+    const draft = outbox.draft(action.kind === 'confirm' ? 'lateConfirm' : 'lateWeight', action.input);
+    // It is an old choice, so it must replace nothing that the farmer has queued since.
+    const late = withEnvelope(draft, { round: roundOf(action), replaces: undefined });
+    return action.kind === 'confirm' ? [late] : [{ ...action, sentOn: true }, late];
+  });
+  return { actions };
 }
 
 export function weightSendRules(parts: FarmerParts): SendRules {
@@ -69,9 +59,4 @@ export function weightSendRules(parts: FarmerParts): SendRules {
 export function sendOnStoredRefusals(parts: FarmerParts): void {
   const { outbox } = parts;
   if (outbox.actions.some(isRefusedAsLate)) outbox.saveOrRetryLater(withLateCopies(parts, outbox.actions));
-}
-
-/** For a confirmation made on the owner's screen, whose view of the round may be newer than this farmer's. */
-export function confirmInRound({ outbox }: FarmerParts, round: number, input: CommandInput<'confirm'>): void {
-  outbox.queueOrThrow(amended(outbox.draft('confirm', input, input.poolId), { round }));
 }

@@ -78,6 +78,7 @@ export class LiveSocket {
   /** Resolves when this phone closes the socket, and rejects when anything else ends it. */
   private listen(subscriber: Subscriber, token: string): Promise<void> {
     const { lifetime, onStatus } = this;
+    const url = lifetime.ports.serverUrl.replace(/^http/, 'ws') + LIVE_PATH;
     const asked = new Set<string>();
     const granted = new Set<string>();
     let heardSinceBeat = false;
@@ -100,32 +101,29 @@ export class LiveSocket {
         stopBeat = lifetime.after(HEARTBEAT_MS, beat);
       };
 
-      const socket = lifetime.ports.sockets.open(
-        lifetime.ports.serverUrl.replace(/^http/, 'ws') + LIVE_PATH,
-        {
-          open: () => {
-            send({ type: 'hello', token });
-            this.open = { subscribe, close };
-            subscriber.followedPoolIds().forEach(subscribe);
-            if (!asked.size) send({ type: 'ping' });
-          },
-          message(text) {
-            const { type, poolId, version } = fromJson(serverMessage, text) ?? {};
-            if (!type) return;
-            heardSinceBeat = true;
-            onStatus('live');
-            if (type === 'pong') subscriber.onHeartbeat(granted);
-            if (!poolId) return;
-            if (type === 'subscribed') granted.add(poolId);
-            if (type === 'unsubscribed') for (const pools of [asked, granted]) pools.delete(poolId);
-            subscriber.onPoolMessage(poolId, type, version);
-          },
-          close: (code) => {
-            if (code === CLOSE_CODES.unauthenticated) subscriber.channel.expire(token);
-            fail(code === CLOSE_CODES.rateLimited ? 'rate_limited' : 'offline');
-          },
+      const socket = lifetime.ports.sockets.open(url, {
+        open: () => {
+          send({ type: 'hello', token });
+          this.open = { subscribe, close };
+          subscriber.followedPoolIds().forEach(subscribe);
+          if (!asked.size) send({ type: 'ping' });
         },
-      );
+        message(text) {
+          const { type, poolId, version } = fromJson(serverMessage, text) ?? {};
+          if (!type) return;
+          heardSinceBeat = true;
+          onStatus('live');
+          if (type === 'pong') subscriber.onHeartbeat(granted);
+          if (!poolId) return;
+          if (type === 'subscribed') granted.add(poolId);
+          if (type === 'unsubscribed') for (const pools of [asked, granted]) pools.delete(poolId);
+          subscriber.onPoolMessage(poolId, type, version);
+        },
+        close: (code) => {
+          if (code === CLOSE_CODES.unauthenticated) subscriber.channel.expire(token);
+          fail(code === CLOSE_CODES.rateLimited ? 'rate_limited' : 'offline');
+        },
+      });
       let stopBeat = lifetime.after(HEARTBEAT_MS, beat);
       const close = lifetime.onEnd(() => {
         this.open = undefined;

@@ -4,7 +4,7 @@ import type { ClockPort, Unsubscribe } from '../../api/ports';
 import type { Lifetime } from '../runtime/lifetime';
 import { defineRecord, type Records } from '../storage/records';
 
-export const CLOCK = defineRecord('clock', z.object({ serverMs: z.number(), wallMs: z.number() }));
+const CLOCK = defineRecord('clock', z.object({ serverMs: z.number(), wallMs: z.number() }));
 
 const SAVE_ON_DRIFT_MS = 5 * SECOND_MS;
 const SAVE_EVERY_MS = 10 * MINUTE_MS;

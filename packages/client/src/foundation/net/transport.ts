@@ -17,8 +17,8 @@ export interface Call {
   body?: string;
   /** How long it may go with no bytes moving. */
   idleTimeoutMs: number;
-  /** Carries the request in place of the HTTP port, and calls `alive` whenever bytes move. */
-  via?(request: HttpRequest, alive: () => void): Transfer;
+  /** Carries the request in place of the HTTP port, and calls `onBytesMoved` whenever bytes move. */
+  via?(request: HttpRequest, onBytesMoved: () => void): Transfer;
 }
 
 export interface TransportListener {

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@crop-pool/core';
 
-export const MIN_BACKOFF_MS = 2 * SECOND_MS;
+const MIN_BACKOFF_MS = 2 * SECOND_MS;
 export const MAX_BACKOFF_MS = 5 * MINUTE_MS;
 /** Keeps a village whose mast has come back from retrying in step, at the longest wait too. */
 const JITTER = 0.5;

@@ -81,16 +81,16 @@ export class Job {
 }
 
 /** One job for each key, made on first use. */
-export class JobsByKey<Key> {
-  private readonly jobs = new Map<Key, Job>();
+export class JobsByKey {
+  private readonly jobs = new Map<string, Job>();
 
   constructor(
     private readonly lifetime: Lifetime,
     private readonly activity: Activity,
-    private readonly work: (key: Key) => Promise<void>,
+    private readonly work: (key: string) => Promise<void>,
   ) {}
 
-  of(key: Key): Job {
+  of(key: string): Job {
     const job = this.jobs.get(key) ?? new Job(this.lifetime, this.activity, () => this.work(key));
     this.jobs.set(key, job);
     return job;

@@ -4,7 +4,7 @@ import type { ReportError } from './lifetime';
 type Calls = Record<string, (...inputs: never[]) => unknown>;
 
 /** The async methods of `Api`, written as functions that may also return at once or throw anything. */
-export type CallsOf<Api> = {
+type CallsOf<Api> = {
   [
     Name in keyof Api as Api[Name] extends (...inputs: never[]) => Promise<unknown> ? Name : never
   ]: Api[Name] extends (...inputs: infer Inputs) => Promise<infer Result>

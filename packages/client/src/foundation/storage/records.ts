@@ -24,10 +24,6 @@ export class Records {
     private readonly store: KeyValueStore,
   ) {}
 
-  keys(): string[] {
-    return this.store.keys();
-  }
-
   /** The record as it is stored, damaged or not. */
   text({ key }: RecordDefinition<unknown>): string | undefined {
     return this.store.get(key);
@@ -42,6 +38,12 @@ export class Records {
       this.lifetime.report('storage', error);
       return undefined;
     }
+  }
+
+  /** The readable records whose keys start this way. */
+  readAll<Value>(prefix: string, schema: z.ZodType<Value>): Value[] {
+    const keys = this.store.keys().filter((key) => key.startsWith(prefix));
+    return keys.flatMap((key) => this.read({ key, schema }) ?? []);
   }
 
   /** Throws `storage_full` if the record cannot be written. */
@@ -59,7 +61,7 @@ export class Records {
   }
 
   removeWhere(isUnwanted: (key: string) => boolean): void {
-    for (const key of [...this.keys(), ...this.unsaved.keys()].filter(isUnwanted))
+    for (const key of [...this.store.keys(), ...this.unsaved.keys()].filter(isUnwanted))
       this.writeOrKeep(key, undefined);
   }
 

@@ -1,27 +1,17 @@
 // The requests through which neighbours' phones reveal each other's entries. They are not in the outbox: the farmer
 // did not ask for them, and the pool's view always says which are still needed.
-import { decryptOpening, encryptOpening, oneTimeKeys, openingKeys } from '@crop-pool/core';
-import type { CommandInput, PoolView, UnpromptedCommandName } from '@crop-pool/core';
+import { decryptOpening, encryptOpening, oneTimeKeys, openingKeys, type PoolView } from '@crop-pool/core';
 import { FarmerError } from '../../../api/farmer-error';
 import { query } from '../../../foundation/net/answers';
-import { command, commandBody } from '../../../foundation/net/command';
-import { newUuid } from '../../../foundation/runtime/uuid';
+import { unqueuedCommand } from '../../../foundation/net/command';
 import type { StoredOpening } from '../../outbox/stored-outbox';
 import type { FarmerParts } from '../parts';
 import type { Holder } from './copy-holders';
 
-function send<Kind extends UnpromptedCommandName>(
-  { channel, lifetime }: FarmerParts,
-  kind: Kind,
-  input: CommandInput<Kind>,
-): Promise<unknown> {
-  return command(channel, { kind, body: commandBody(newUuid(lifetime.ports), input) });
-}
-
 export async function publishKey(parts: FarmerParts, poolId: string): Promise<void> {
   await parts.lifetime.yieldToScreen();
   const { openingKey } = openingKeys(parts.vault.seed, poolId);
-  await send(parts, 'publishKey', { poolId, openingKey });
+  await unqueuedCommand(parts, 'publishKey', { poolId, openingKey });
 }
 
 export async function leaveCopies(
@@ -40,7 +30,7 @@ export async function leaveCopies(
     const copy = encryptOpening({ poolId, commitment }, opening, openingKey, oneTime);
     if (copy) copies.push({ seat, copy });
   }
-  await send(parts, 'leaveCopies', { poolId, entryId, keepSeats, copies });
+  await unqueuedCommand(parts, 'leaveCopies', { poolId, entryId, keepSeats, copies });
 }
 
 export async function revealForNeighbours(parts: FarmerParts, poolId: string): Promise<void> {
@@ -51,6 +41,6 @@ export async function revealForNeighbours(parts: FarmerParts, poolId: string): P
   for (const { seat, commitment, copy } of copies) {
     await parts.lifetime.yieldToScreen();
     const opening = decryptOpening({ poolId, commitment }, copy, keys);
-    if (opening) await send(parts, 'revealFor', { poolId, seat, ...opening });
+    if (opening) await unqueuedCommand(parts, 'revealFor', { poolId, seat, ...opening });
   }
 }

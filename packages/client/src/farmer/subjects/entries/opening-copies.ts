@@ -14,30 +14,24 @@ interface Task {
   run(): Promise<void>;
 }
 
-interface Host {
-  serverNowMs(): number;
-  /** Known only here: nothing that the server or a neighbour gets says which farmers share a phone. */
-  seatsOnThisPhone(poolId: string): number[];
-  read(poolId: string): void;
-}
-
 /** Does what each view asks for: publishes the farmer's key, leaves copies of their opening, and opens neighbours' entries. */
 export class OpeningCopies {
-  private readonly jobs: JobsByKey<string>;
+  private readonly jobs: JobsByKey;
   /** By pool, the task that the server answered last. It is not repeated, even if it had no effect. */
   private readonly answered = new Map<string, string>();
   private readonly timers = new Map<string, Unsubscribe>();
 
   constructor(
     private readonly parts: FarmerParts,
-    private readonly host: Host,
+    /** Known only here: nothing that the server or a neighbour gets says which farmers share a phone. */
+    private readonly seatsOnThisPhone: (poolId: string) => number[],
   ) {
     this.jobs = new JobsByKey(parts.lifetime, 'send', (poolId) => this.runTask(poolId));
   }
 
   neighbourCanOpen(poolId: string): boolean {
     const view = this.parts.cache.view(poolId);
-    return !!view && this.wantsCopies(view) && hasUsableCopy(view, this.host.seatsOnThisPhone(poolId));
+    return !!view && this.wantsCopies(view) && hasUsableCopy(view, this.seatsOnThisPhone(poolId));
   }
 
   /** Call after each read. */
@@ -45,19 +39,16 @@ export class OpeningCopies {
     const { cache, lifetime } = this.parts;
     this.timers.get(poolId)?.();
     const toOpen = cache.view(poolId)?.entriesToOpen;
-    const waitMs = toOpen?.seats.length ? toOpen.fromMs - this.host.serverNowMs() : 0;
-    if (waitMs > 0)
-      this.timers.set(
-        poolId,
-        lifetime.after(waitMs, () => this.followView(poolId)),
-      );
+    const waitMs = toOpen?.seats.length ? toOpen.fromMs - this.parts.serverNowMs() : 0;
+    const followAgain = (): void => this.followView(poolId);
+    if (waitMs > 0) this.timers.set(poolId, lifetime.after(waitMs, followAgain));
     if (this.nextTask(poolId)) this.jobs.of(poolId)[run]();
     else this.answered.delete(poolId);
   }
 
   /** Also makes up for a timer that stood still while the phone slept. */
   retry(run: RunMethod): void {
-    for (const { view } of this.parts.cache.running()) this.followView(view.id, run);
+    for (const { id } of this.parts.cache.changeableViews()) this.followView(id, run);
   }
 
   private async runTask(poolId: string): Promise<void> {
@@ -67,7 +58,7 @@ export class OpeningCopies {
       if (!(error instanceof FinalFailure)) throw error;
     });
     this.answered.set(poolId, task.name);
-    this.host.read(poolId);
+    this.parts.reader.job(poolId).runIfAllowed();
   }
 
   private wantsCopies(view: PoolView): boolean {
@@ -78,10 +69,10 @@ export class OpeningCopies {
   }
 
   private nextTask(poolId: string): Task | null {
-    const { parts, host } = this;
+    const { parts } = this;
     const view = parts.cache.view(poolId);
     const toOpen = view?.entriesToOpen;
-    if (toOpen?.seats.length && host.serverNowMs() >= toOpen.fromMs) {
+    if (toOpen?.seats.length && parts.serverNowMs() >= toOpen.fromMs) {
       return { name: `open ${toOpen.seats}`, run: () => revealForNeighbours(parts, poolId) };
     }
     if (view?.stage !== 'seal') return null;
@@ -92,7 +83,7 @@ export class OpeningCopies {
     const opening = parts.outbox.record.openings[poolId];
     if (!opening || opening.entryId !== view.myEntry?.id || !this.wantsCopies(view)) return null;
     const { commitment } = view.myEntry;
-    const holders = chooseHolders(view, commitment, host.seatsOnThisPhone(poolId));
+    const holders = chooseHolders(view, commitment, this.seatsOnThisPhone(poolId));
     const newSeats = holders.map(({ seat }) => seat).filter((seat) => !view.myCopySeats?.includes(seat));
     if (!newSeats.length) return null;
     return {

@@ -22,7 +22,6 @@ export class Openings {
   constructor(
     private readonly parts: FarmerParts,
     private readonly copies: OpeningCopies,
-    private readonly listener: { progress(): void; found(poolId: string): void },
   ) {}
 
   stateOf(poolId: string): OpeningState | null {
@@ -70,7 +69,7 @@ export class Openings {
       .then(() => {
         if (this.isMissing(poolId, commitment)) this.searches.set(commitment, { status: 'not_found' });
         else this.searches.delete(commitment);
-        this.listener.progress();
+        this.parts.publish();
       });
     lifetime.track(finished);
   }
@@ -96,7 +95,7 @@ export class Openings {
       if (pausedAtMs - shownAtMs >= SHOW_EVERY_MS) {
         shownAtMs = pausedAtMs;
         this.searches.set(commitment, { status: 'searching', searchedKg });
-        this.listener.progress();
+        this.parts.publish();
       }
       this.tryRange(poolId, searchedKg + 1, searchedKg + STEP_KG);
     }
@@ -118,6 +117,6 @@ export class Openings {
       autoReveal: { [poolId]: view.stage === 'seal', ...autoReveal },
     });
     this.followView(poolId);
-    this.listener.found(poolId);
+    this.parts.sender.sendIfAllowed(poolId);
   }
 }

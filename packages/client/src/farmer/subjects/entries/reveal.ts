@@ -9,7 +9,7 @@ import type { FarmerParts } from '../parts';
 function draftReveal(outbox: Outbox, poolId: string): ActionOf<'reveal'> {
   const opening = outbox.record.openings[poolId];
   if (!opening) throw new FarmerError('opening_not_found');
-  return outbox.draft('reveal', { poolId, ...opening }, poolId);
+  return outbox.draft('reveal', { poolId, ...opening });
 }
 
 export function reveal({ outbox, cache }: FarmerParts, poolId: string): void {
@@ -32,14 +32,9 @@ export function revealAutomatically(parts: FarmerParts, view: PoolView): void {
   const { actions } = outbox;
   const { id, stage, myEntry } = view;
   const wasTried = actions.some((action) => action.kind === 'reveal' && action.input.entryId === myEntry?.id);
-  if (
-    stage === 'reveal' &&
-    ownEntry({ id, view }, actions)?.photoStored &&
-    revealsAutomatically(parts, id) &&
-    !wasTried
-  ) {
-    outbox.saveOrRetryLater({ actions: [...actions, draftReveal(outbox, id)] });
-  }
+  const isPossible = stage === 'reveal' && ownEntry({ id, view }, actions)?.photoStored;
+  if (isPossible && !wasTried && revealsAutomatically(parts, id))
+    outbox.queueOrRetryLater(draftReveal(outbox, id));
 }
 
 /** Drops the queued reveals that the view shows to be done, and refuses those that are too late. Sends nothing. */

@@ -2,6 +2,7 @@ import { commit, entrySalt, fields, LIMITS } from '@crop-pool/core';
 import type { SealInput } from '../../../api/farmer';
 import { FarmerError } from '../../../api/farmer-error';
 import { newUuid } from '../../../foundation/runtime/uuid';
+import { validOrThrow } from '../../../foundation/runtime/valid-input';
 import { pendingActions, type ActionOf } from '../../../selectors/actions';
 import { ownEntry } from '../../../selectors/entries';
 import type { SendRule } from '../../outbox/sender';
@@ -20,12 +21,11 @@ function isRepeat(parts: FarmerParts, input: SealInput, photoHash?: string): boo
   if (!entry) return false;
   const stored = outbox.record.openings[poolId];
   const hasSameFigures = stored?.qtyKg === qtyKg && stored.grade === grade;
-  if (replace)
-    return (
-      hasSameFigures && entry.photoHash === photoHash && revealsAutomatically(parts, poolId) === autoReveal
-    );
-  if (hasSameFigures) return true;
-  throw new FarmerError('already_sealed');
+  if (!replace && !hasSameFigures) throw new FarmerError('already_sealed');
+  if (!replace) return true;
+  return (
+    hasSameFigures && entry.photoHash === photoHash && revealsAutomatically(parts, poolId) === autoReveal
+  );
 }
 
 /** The entry that the pool was last known to hold, and each sealed here since, since any of those may have arrived. */
@@ -41,9 +41,8 @@ function entriesToReplace({ outbox, cache }: FarmerParts, poolId: string): strin
 export async function seal(parts: FarmerParts, input: SealInput): Promise<void> {
   const { poolId, qtyKg, grade, photoUri, autoReveal } = input;
   const { outbox, photos, lifetime, uploader, vault } = parts;
-  if (!fields.qtyKg.safeParse(qtyKg).success || !fields.grade.safeParse(grade).success) {
-    throw new FarmerError('invalid_request');
-  }
+  validOrThrow(fields.qtyKg, qtyKg);
+  validOrThrow(fields.grade, grade);
   if (isRepeat(parts, input)) return;
   const entryId = newUuid(lifetime.ports);
   await photos.keepOwn(entryId, photoUri, (photoHash) => {
@@ -51,19 +50,10 @@ export async function seal(parts: FarmerParts, input: SealInput): Promise<void> 
     if (isRepeat(parts, input, photoHash)) return;
     const opening = { entryId, qtyKg, grade, salt: entrySalt(vault.seed, poolId, entryId), sealedHere: true };
     const commitment = commit({ poolId, farmerId: vault.record.farmerId, photoHash }, opening);
-    const replacesEntryIds = entriesToReplace(parts, poolId);
-    const request = {
-      poolId,
-      entryId,
-      commitment,
-      photoHash,
-      photoFollows: true,
-      autoReveal,
-      replacesEntryIds,
-    };
+    const request = { poolId, entryId, commitment, photoHash, photoFollows: true, autoReveal };
     uploader.startFromZero(entryId);
     outbox.queueOrThrow(
-      outbox.draft('seal', request, poolId),
+      outbox.draft('seal', { ...request, replacesEntryIds: entriesToReplace(parts, poolId) }),
       withOpenings(outbox, poolId, opening, knownOpenings(outbox, poolId)),
     );
   });

@@ -25,11 +25,11 @@ export function queueAwaitedPhoto(outbox: Outbox, view: PoolView): void {
   if (!awaited || queued.length > needless.length) return;
   if (view.myEntry?.status !== 'sealed' || !outbox.record.openings[poolId]?.sealedHere) return;
   const input = { poolId, entryId: awaited.id, photoHash: awaited.photoHash };
-  outbox.saveOrRetryLater({ actions: [...outbox.actions, outbox.draft('attachPhoto', input, poolId)] });
+  outbox.queueOrRetryLater(outbox.draft('attachPhoto', input));
 }
 
 /** The entries whose photo stays on the phone: to be sent, now or after a restore, or for a changed entry. */
-export function entriesWithPhoto({ outbox, cache }: Pick<FarmerParts, 'outbox' | 'cache'>): string[] {
+export function entriesWithPhoto({ outbox, cache }: FarmerParts): string[] {
   const { openings, replacedOpenings, actions, kept } = outbox.record;
   const sealed = Object.keys({ ...openings, ...replacedOpenings }).flatMap((poolId) => {
     const view = cache.view(poolId);

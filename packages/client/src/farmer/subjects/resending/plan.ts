@@ -1,10 +1,10 @@
 // Works out what to send again to a pool after a restore. `view` is always the last one read before it.
 import { COMMANDS, isBefore } from '@crop-pool/core';
 import type { CommandInput, CommandRule, PoolView, Stage } from '@crop-pool/core';
-import type { QueuedAction } from '../../../api/state';
+import type { QueuedAction } from '../../../api/queued-action';
 import type { ActionOf } from '../../../selectors/actions';
 import { bidKey } from '../../../selectors/restore';
-import { amended } from '../../outbox/action-rules';
+import { withEnvelope } from '../../outbox/action-rules';
 import type { Outbox } from '../../outbox/outbox';
 
 /** Empty for a view that the server did not sign, or that this app cannot hand back as it was signed. */
@@ -15,7 +15,7 @@ export function draftRejoin(outbox: Outbox, view: PoolView): QueuedAction[] {
   const place = { ...view, seat: me.seat, alias: me.alias, joinedAtMs: me.joinedAtMs };
   const seats = members.filter(({ alias, removed }) => alias !== null && !removed).map(({ seat }) => seat);
   const input = { poolId, place, placeProof, seats } as CommandInput<'rejoin'>;
-  return COMMANDS.rejoin.input.safeEncode(input).success ? [outbox.draft('rejoin', input, poolId)] : [];
+  return COMMANDS.rejoin.input.safeEncode(input).success ? [outbox.draft('rejoin', input)] : [];
 }
 
 /** The vote and the backings that stood, on whichever of the farmer's phones they were made. */
@@ -24,12 +24,12 @@ export function draftStandingChoices(outbox: Outbox, view: PoolView): QueuedActi
   if (stage === 'unknown') return [];
   const backings = view.proposals.flatMap(({ proposal, mine }) =>
     mine && proposal.kind !== 'unknown'
-      ? outbox.draft('back', { poolId, proposal, backed: true, seen: { ...view, stage } }, poolId)
+      ? outbox.draft('back', { poolId, proposal, backed: true, seen: { ...view, stage } })
       : [],
   );
-  const choices = bidId ? [outbox.draft('vote', { poolId, bidId }, poolId), ...backings] : backings;
+  const choices = bidId ? [outbox.draft('vote', { poolId, bidId }), ...backings] : backings;
   // They are old choices, so they must replace nothing that the farmer has queued since.
-  return choices.map((choice) => ({ ...amended(choice, { replaces: undefined }), status: 'received' }));
+  return choices.map((choice) => ({ ...withEnvelope(choice, { replaces: undefined }), status: 'received' }));
 }
 
 /** Whether a decision rests on this backing. Any other has lapsed, or is among the standing choices. */
@@ -43,13 +43,13 @@ export function wasAgreed({ input: { proposal, backed, seen } }: ActionOf<'back'
 }
 
 /** A restored pool goes straight to its latest round, so what took an entry out in an earlier one must count there. */
-export function inLatestRound(outbox: Outbox, action: QueuedAction, { id, round }: PoolView): QueuedAction {
-  if (action.kind === 'withdrawEntry') return amended(action, { round: undefined });
+export function inLatestRound(outbox: Outbox, action: QueuedAction, { round }: PoolView): QueuedAction {
+  if (action.kind === 'withdrawEntry') return withEnvelope(action, { round: undefined });
   if (action.kind !== 'back' || action.input.proposal.kind !== 'remove') return action;
   if (action.input.seen.round === round) return action;
   const seen = { ...action.input.seen, round, stage: noLaterThanBidding(action.input.seen.stage) };
-  const moved = outbox.draft('back', { ...action.input, seen }, id);
-  return { ...amended(moved, { replaces: undefined }), status: action.status };
+  const moved = outbox.draft('back', { ...action.input, seen });
+  return { ...withEnvelope(moved, { replaces: undefined }), status: action.status };
 }
 
 function noLaterThanBidding(stage: Stage): Stage {

@@ -4,11 +4,11 @@
  * stage is open go back into the outbox. The server answers any that it still has as repeats.
  */
 import { DAY_MS, type BlockView, type FarmerCommandName } from '@crop-pool/core';
-import type { QueuedAction } from '../../../api/state';
+import type { QueuedAction } from '../../../api/queued-action';
 import { newUuid } from '../../../foundation/runtime/uuid';
 import { isWaiting } from '../../../selectors/actions';
 import { mayStillChange } from '../../../selectors/pool';
-import { amended } from '../../outbox/action-rules';
+import { withEnvelope } from '../../outbox/action-rules';
 import { isOutdatedBy } from '../../outbox/kept-actions';
 import type { SendRule, SendRules } from '../../outbox/sender';
 import type { FarmerParts } from '../parts';
@@ -26,7 +26,7 @@ function waitsOutsideOutbox({ kind, madeInStage = 'seal' }: QueuedAction): boole
 const QUEUED_FROM_VIEW: FarmerCommandName[] = ['attachPhoto', 'caughtUp'];
 
 /** The kept actions, less those that the farmer has undone or that have lapsed. */
-function keptThatStand({ outbox, cache }: FarmerParts, blocks: BlockView[]): QueuedAction[] {
+function keptActionsStillValid({ outbox, cache }: FarmerParts, blocks: BlockView[]): QueuedAction[] {
   return outbox.record.kept.flatMap((action) => {
     const view = cache.view(action.poolId ?? '');
     if (isWaiting(action) || !view) return action;
@@ -35,21 +35,19 @@ function keptThatStand({ outbox, cache }: FarmerParts, blocks: BlockView[]): Que
   });
 }
 
-function planned({ cache, lifetime }: FarmerParts, action: QueuedAction): QueuedAction {
+function markedForResend({ cache, lifetime }: FarmerParts, action: QueuedAction): QueuedAction {
   if (action.status === 'refused') return action;
   const waiting = toResend(action, cache.view(action.poolId ?? ''));
   if (action.kind !== 'back') return waiting;
   // The restored server drops its backings, and would answer the old requestId without storing one.
   const requestId = newUuid(lifetime.ports);
-  return { ...amended(waiting, { requestId }), requestId };
+  return { ...withEnvelope(waiting, { requestId }), requestId };
 }
 
 /** Call before anything is read from the restored server. */
 export function beginResending(parts: FarmerParts, blocks: BlockView[]): void {
   const { outbox, cache, uploader } = parts;
-  const views = [...cache.pools.values()]
-    .filter(({ view, checkedAtMs }) => mayStillChange(view, checkedAtMs))
-    .map(({ view }) => view);
+  const views = cache.changeableViews();
   const moved = outbox.actions.filter(
     (action) => waitsOutsideOutbox(action) && action.status !== 'refused' && cache.view(action.poolId ?? ''),
   );
@@ -57,7 +55,7 @@ export function beginResending(parts: FarmerParts, blocks: BlockView[]): void {
     (action) => !moved.includes(action) && !QUEUED_FROM_VIEW.includes(action.kind),
   );
   const acknowledged = [
-    ...keptThatStand(parts, blocks),
+    ...keptActionsStillValid(parts, blocks),
     ...views.flatMap((view) => draftStandingChoices(outbox, view)),
   ];
   const lost = moved
@@ -65,7 +63,7 @@ export function beginResending(parts: FarmerParts, blocks: BlockView[]): void {
       (earlier, later) => [...earlier.filter((each) => !isOutdatedBy(each, later)), later],
       acknowledged,
     )
-    .map((action) => planned(parts, action));
+    .map((action) => markedForResend(parts, action));
 
   cache.resetWitnesses();
   uploader.forgetOffsets();
@@ -74,18 +72,18 @@ export function beginResending(parts: FarmerParts, blocks: BlockView[]): void {
     actions: [
       ...views.flatMap((view) => draftRejoin(outbox, view)),
       ...lost.filter(({ poolId }) => !poolId),
-      ...staying.map((action) => planned(parts, action)),
+      ...staying.map((action) => markedForResend(parts, action)),
     ],
   });
 }
 
 /** The farmer did not ask for these just now, and the pool's page says what was lost, so no refusal is shown. */
 export function resendingSendRules({ outbox }: FarmerParts): SendRules {
-  const quiet: SendRule<QueuedAction> = {
+  const hideRefusal: SendRule<QueuedAction> = {
     changesOnRefusal: (action) =>
       action.kind !== 'back' || action.resend?.wasReceived ? outbox.withoutActions([action]) : {},
   };
-  return { rejoin: quiet, caughtUp: quiet, back: quiet };
+  return { rejoin: hideRefusal, caughtUp: hideRefusal, back: hideRefusal };
 }
 
 /** Drops the actions that were kept for pools that can no longer change. Their photos go with them. */

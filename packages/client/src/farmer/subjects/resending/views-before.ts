@@ -1,7 +1,7 @@
 import { DECISIONS_AFTER_END_MS, poolView } from '@crop-pool/core';
 import * as z from 'zod';
 import type { FarmerState, ViewBeforeRestore } from '../../../api/state';
-import { defineRecord, type RecordDefinition } from '../../../foundation/storage/records';
+import { defineRecord } from '../../../foundation/storage/records';
 import { waitingActions } from '../../../selectors/actions';
 import { mayStillChange } from '../../../selectors/pool';
 import { restoreLosses } from '../../../selectors/restore';
@@ -11,18 +11,13 @@ import type { FarmerParts } from '../parts';
 // The key does not end in `:POOL`, because the record must outlast a pool that the server has lost.
 const PREFIX = 'beforeRestore-';
 const stored = z.object({ view: poolView, checkedAtMs: z.number() });
-const recordOf = (poolId: string): RecordDefinition<ViewBeforeRestore> =>
-  defineRecord(PREFIX + poolId, stored);
 
 /** Each pool's last view from before a restore, for as long as it shows something that the pool has not got back. */
 export class ViewsBeforeRestore {
   byPool: FarmerState['beforeRestore'] = {};
 
   constructor(private readonly parts: FarmerParts) {
-    for (const key of parts.records.keys().filter((key) => key.startsWith(PREFIX))) {
-      const record = parts.records.read(recordOf(key.slice(PREFIX.length)));
-      if (record) this.byPool[record.view.id] = record;
-    }
+    for (const record of parts.records.readAll(PREFIX, stored)) this.byPool[record.view.id] = record;
   }
 
   /** Call on hearing of a restore. A view from an earlier one stays if the pool has yet to catch up with it. */
@@ -63,6 +58,6 @@ export class ViewsBeforeRestore {
 
   private set(poolId: string, before: ViewBeforeRestore | undefined): void {
     this.byPool = before ? { ...this.byPool, [poolId]: before } : without(this.byPool, poolId);
-    this.parts.records.saveOrRetryLater(recordOf(poolId), before);
+    this.parts.records.saveOrRetryLater(defineRecord(PREFIX + poolId, stored), before);
   }
 }

@@ -1,6 +1,6 @@
 // Decides when each action that a restore has lost goes back into the outbox.
 import { isBefore, OPEN_STAGES, type PoolView } from '@crop-pool/core';
-import type { QueuedAction } from '../../../api/state';
+import type { QueuedAction } from '../../../api/queued-action';
 import { isWaiting, pendingActions } from '../../../selectors/actions';
 import { hasEnded } from '../../../selectors/pool';
 import { bidKey, isRejoining } from '../../../selectors/restore';
@@ -37,7 +37,7 @@ function turnOf(outbox: Outbox, action: QueuedAction, view: PoolView): QueuedAct
     if (view.stage !== 'bidding') return 'drop';
     const bid = view.bids.find((each) => each.status === 'open' && bidKey(each) === resend?.bidKey);
     if (!bid) return 'wait';
-    return { ...outbox.draft('vote', { ...input, bidId: bid.id }, view.id), resend };
+    return { ...outbox.draft('vote', { ...input, bidId: bid.id }), resend };
   }
   if (kind === 'phonedBid' && input.offer && view.stage === 'bidding') {
     // A withdrawal or removal that came before it has yet to be sent again.
@@ -82,7 +82,5 @@ export function queueCaughtUp(outbox: Outbox, view: PoolView, neighbourCanOpen: 
   // The copies from which a neighbour was to open the entry may have been lost.
   if (myEntry?.status === 'sealed' && !neighbourCanOpen) stages.push('reveal');
   const nextStage = OPEN_STAGES.find((each) => isBefore(stage, each) && stages.includes(each)) ?? null;
-  outbox.saveOrRetryLater({
-    actions: [...outbox.actions, outbox.draft('caughtUp', { poolId, nextStage }, poolId)],
-  });
+  outbox.queueOrRetryLater(outbox.draft('caughtUp', { poolId, nextStage }));
 }

@@ -1,8 +1,8 @@
 import type { PoolView } from '@crop-pool/core';
-import type { QueuedAction } from '../../api/state';
+import type { QueuedAction } from '../../api/queued-action';
 
 /** Whether a refusal no longer matters, because what it asked for has come about some other way. */
-export function isOvertaken({ status, poolId, kind, input }: QueuedAction, view: PoolView): boolean {
+export function isObsoleteRefusal({ status, poolId, kind, input }: QueuedAction, view: PoolView): boolean {
   if (status !== 'refused' || poolId !== view.id) return false;
   const { myEntry, mySeat, members } = view;
   const counts = (seat: number, kg: number): boolean =>
