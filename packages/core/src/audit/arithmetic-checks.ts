@@ -1,5 +1,4 @@
 import { premiumFactor } from '../grading/scores';
-import { commit } from '../identity/commitment';
 import { inTieOrder, splitBid, splitRow, WEIGHT_SCALE } from '../money/split';
 import type { SaleTerms, Split, SplitRefusal } from '../money/split';
 import { countedKg } from '../pool/delivery';
@@ -41,25 +40,14 @@ export function isShareOf(
 
 /** What any phone can work out again, even one restored today. */
 export const ARITHMETIC_CHECKS = {
-  async openings({ view, audit, pause }: AuditInput): Promise<Finding> {
-    const matches: boolean[] = [];
-    for (const entry of audit.openings) {
-      await pause();
-      matches.push(commit({ ...entry, poolId: view.id }, entry) === entry.commitment);
-    }
-    return findingOfAll(matches);
-  },
-
   weights({ witness: { weightsPerKg }, audit }: AuditInput): Finding {
     const entries = entriesInTieOrder(audit);
     const length = Math.max(entries.length, audit.rows.length, weightsPerKg?.length ?? 0);
     const matches = Array.from({ length }, (_, at) => {
       const [entry, weightPerKg] = [entries[at], weightsPerKg?.[at]];
       if (!entry || weightPerKg === undefined) return false;
-      return hasFigures(
-        audit.rows[at],
-        splitRow({ ...entry, weightPerKg }, countedKg(entry, !audit.share.provisional)),
-      );
+      const deliveredKg = countedKg(entry, !audit.share.provisional);
+      return hasFigures(audit.rows[at], splitRow({ ...entry, weightPerKg }, deliveredKg));
     });
     return findingOfAll(matches);
   },

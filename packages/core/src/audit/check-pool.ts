@@ -1,29 +1,13 @@
 import { ARITHMETIC_CHECKS } from './arithmetic-checks';
 import { ENTRY_CHECKS } from './entry-checks';
-import type { AuditInput, Check, Finding } from './finding';
+import type { AuditInput, Finding } from './finding';
 import { SALE_CHECKS } from './sale-checks';
 import { shownFigures } from './shown-figures';
 
-/** In the order of the sale. */
-export const AUDIT_CHECKS = [
-  'units',
-  'premium_rate',
-  'transport',
-  'names',
-  'my_entry',
-  'seals',
-  'openings',
-  'quantities',
-  'bid',
-  'my_weight',
-  'final_weights',
-  'decisions',
-  'weights',
-  'my_premium',
-  'shares',
-  'shown',
-] as const;
-export type AuditCheckName = (typeof AUDIT_CHECKS)[number];
+/** They run, and are shown, in the order in which they are written here and in their files. */
+const CHECKS = { ...ENTRY_CHECKS, ...SALE_CHECKS, ...ARITHMETIC_CHECKS, shown: shownFigures };
+export type AuditCheckName = keyof typeof CHECKS;
+export const AUDIT_CHECKS = Object.keys(CHECKS) as AuditCheckName[];
 
 export interface AuditCheck extends Finding {
   name: AuditCheckName;
@@ -36,19 +20,13 @@ export interface AuditReport {
   checks: AuditCheck[];
 }
 
-const CHECKS: Record<AuditCheckName, Check> = {
-  ...ENTRY_CHECKS,
-  ...SALE_CHECKS,
-  ...ARITHMETIC_CHECKS,
-  shown: shownFigures,
-};
-
-/** Holds what the phone shows, and the server's records, against the rules and against what the phone saw earlier. */
+/** Compares what the phone shows, and the server's records, with the rules and with what the phone saw earlier. */
 export async function checkPool(input: AuditInput): Promise<AuditReport> {
   const checks: AuditCheck[] = [];
   for (const name of AUDIT_CHECKS) {
     await input.pause();
     const found = await CHECKS[name](input);
+    // A check gives null when the pool has nothing of its kind.
     if (found) checks.push({ name, ...found });
   }
   return { ok: checks.every(({ outcome }) => outcome !== 'failed'), checks };

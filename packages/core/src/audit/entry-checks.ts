@@ -1,13 +1,12 @@
-import {
-  finding,
-  findingOfAll,
-  hasFigures,
-  sawAny,
-  sawBeforeSale,
-  type AuditInput,
-  type Finding,
-} from './finding';
+import { commit } from '../identity/commitment';
+import { isBefore } from '../pool/stages';
+import { finding, findingOfAll, hasFigures, sawAny, type AuditInput, type Finding } from './finding';
+import type { Witness } from './witness';
 import { isResealed } from './witness-view';
+
+function sawBeforeSale({ stagesSeen }: Witness): boolean {
+  return stagesSeen.some((stage) => isBefore(stage, 'delivery'));
+}
 
 /**
  * The terms, the members and their entries. A change since first sight always fails. A match passes only if that sight
@@ -59,10 +58,17 @@ export const ENTRY_CHECKS = {
         (entrySeats?.includes(seat) ?? true) &&
         (commitment === (commitmentBySeat[seat] ?? commitment) || isResealed(witness, { seat, sealCount })),
     );
-    return findingOfAll(
-      matches,
-      openings.every(({ seat, commitment }) => commitmentBySeat[seat] === commitment),
-    );
+    const sawAll = openings.every(({ seat, commitment }) => commitmentBySeat[seat] === commitment);
+    return findingOfAll(matches, sawAll);
+  },
+
+  async openings({ view, audit, pause }: AuditInput): Promise<Finding> {
+    const matches: boolean[] = [];
+    for (const entry of audit.openings) {
+      await pause();
+      matches.push(commit({ ...entry, poolId: view.id }, entry) === entry.commitment);
+    }
+    return findingOfAll(matches);
   },
 
   quantities({ witness, audit }: AuditInput): Finding {

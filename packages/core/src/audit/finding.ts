@@ -1,6 +1,6 @@
 import type { Opening } from '../identity/commitment';
 import type { PayoutSheet } from '../payout/sheet';
-import { isBefore, type Stage } from '../pool/stages';
+import type { Stage } from '../pool/stages';
 import type { PoolView } from '../wire/pool-view';
 import type { AuditView } from '../wire/subjects/shares';
 import type { Witness } from './witness';
@@ -31,9 +31,6 @@ export interface Finding {
   count?: number;
 }
 
-/** Null when the pool has nothing of this kind to check. */
-export type Check = (input: AuditInput) => Finding | Promise<Finding> | null;
-
 /** Whether `shown` has every figure of `expected`, at any depth. */
 export function hasFigures(shown: unknown, expected: unknown): boolean {
   if (typeof expected !== 'object' || expected === null) return shown === expected;
@@ -44,10 +41,6 @@ export function hasFigures(shown: unknown, expected: unknown): boolean {
 
 export function sawAny({ stagesSeen }: Witness, ...stages: Stage[]): boolean {
   return stages.some((stage) => stagesSeen.includes(stage));
-}
-
-export function sawBeforeSale({ stagesSeen }: Witness): boolean {
-  return stagesSeen.some((stage) => isBefore(stage, 'delivery'));
 }
 
 export function finding(matches: boolean, seenInTime = true): Finding {

@@ -13,7 +13,7 @@ function areMyFiguresRight({ view: { lot, myShare }, sheet, audit }: AuditInput)
 
 /**
  * Screens and papers take their figures from the pool's view, and the other checks mostly read the server's records.
- * This one holds the two against each other, row by row.
+ * This one compares the two, row by row.
  */
 export function shownFigures(input: AuditInput): Finding {
   const { witness, view, sheet, audit } = input;

@@ -2,6 +2,7 @@ import { proposalKey } from '../decisions/proposal';
 import { agreedPayoutOf } from '../payout/sheet';
 import { countedKg } from '../pool/delivery';
 import { isBefore } from '../pool/stages';
+import { isTakingPart } from '../pool/taking-part';
 import type { PoolView } from '../wire/pool-view';
 import { unitsOf, witnessTerms, type Witness } from './witness';
 
@@ -42,10 +43,7 @@ function sealFacts(held: Witness, { stage, members, myEntry }: PoolView): Partia
   }
   if (stage === 'seal') return { commitmentBySeat, sealCountBySeat };
 
-  const inRunning = members.filter(
-    ({ entryStatus }) => entryStatus === 'sealed' || entryStatus === 'revealed',
-  );
-  const seats = new Set(inRunning.map(({ seat }) => seat));
+  const seats = new Set(members.flatMap((row) => (isTakingPart(stage, row.entryStatus) ? row.seat : [])));
   return {
     commitmentBySeat,
     sealCountBySeat,

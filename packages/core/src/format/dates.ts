@@ -3,16 +3,11 @@ import { dateFormat } from './intl';
 
 // The month is always a word, because 01/02 is read both ways.
 const DAY = { day: 'numeric', month: 'short' } as const;
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
 /** Weekday, day, month and time, for deadlines. Without `timeZone` it is the device's own time. */
 export function formatDateTime(atMs: number, language: string, timeZone?: string): string {
-  return dateFormat(language, {
-    ...DAY,
-    weekday: 'short',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone,
-  }).format(atMs);
+  return dateFormat(language, { ...DAY, ...TIME, weekday: 'short', timeZone }).format(atMs);
 }
 
 /** Day, month and year, for records. */

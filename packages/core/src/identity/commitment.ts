@@ -1,6 +1,6 @@
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { GRADES, type Grade } from '../grading/grade-mix';
 
 export interface Opening {
@@ -30,11 +30,8 @@ function tail({ photoHash }: SealContext, grade: Grade, salt: string): Uint8Arra
 
 /** SHA-256 of `poolId|farmerId|qty|grade|photoHash|salt`. */
 export function commit(context: SealContext, { qtyKg, grade, salt }: Opening): string {
-  const hash = sha256
-    .create()
-    .update(head(context))
-    .update(utf8ToBytes(String(qtyKg)));
-  return bytesToHex(hash.update(tail(context, grade, salt)).digest());
+  const bytes = concatBytes(head(context), utf8ToBytes(String(qtyKg)), tail(context, grade, salt));
+  return bytesToHex(sha256(bytes));
 }
 
 /** Looks for the quantity and grade behind a commitment, both ends of the range included. */

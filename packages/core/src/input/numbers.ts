@@ -105,12 +105,8 @@ export function parseScaleGrams(text: string, locale: string): Reading<number> {
 
 /** Whole or half bags: "3", "2.5", "2,5", "2½" or "2 1/2". */
 export function parseBags(text: string, locale: string): Reading<number> {
-  const tenths = readSmallNumber(withHalfAsDecimal(text), locale, {
-    decimals: 1,
-    min: 5,
-    max: 10 * LIMITS.qtyKg,
-    isUnit: isBags,
-  });
+  const rule = { decimals: 1, min: 5, max: 10 * LIMITS.qtyKg, isUnit: isBags };
+  const tenths = readSmallNumber(withHalfAsDecimal(text), locale, rule);
   if (tenths.ok ? tenths.value % 5 !== 0 : tenths.cause === 'too_many_decimals' || /[¼¾⅓⅔]/.test(text)) {
     return unreadable('not_half_bags');
   }

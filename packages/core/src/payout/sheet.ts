@@ -41,12 +41,9 @@ export interface PayoutSheet extends Figures {
 }
 
 /** The payout that stands. One agreed in an earlier round is void. */
-export function agreedPayoutOf({
-  decisions,
-  round,
-}: Pick<PoolView, 'decisions' | 'round'>): PayoutTerms | null {
-  for (const { proposal, round: agreedInRound } of decisions) {
-    if (proposal.kind !== 'payout' || agreedInRound !== round) continue;
+export function agreedPayoutOf(pool: Pick<PoolView, 'decisions' | 'round'>): PayoutTerms | null {
+  for (const { proposal, round } of pool.decisions) {
+    if (proposal.kind !== 'payout' || round !== pool.round) continue;
     const { receivedMinor, transportMinor, cashUnitMinor } = proposal;
     return { receivedMinor, transportMinor, cashUnitMinor };
   }

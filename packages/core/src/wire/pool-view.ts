@@ -62,7 +62,9 @@ export type PoolUpdate = z.output<typeof poolUpdate>;
 export const poolView = poolBase.extend(poolChanges.shape);
 export type PoolView = z.output<typeof poolView>;
 
-function mergeRows<Row>(held: readonly Row[], changed: readonly Row[], key: (row: Row) => number): Row[] {
+function mergeRows<Row>(held: Row[], changed: Row[], key: (row: Row) => number): Row[] {
+  // An untouched list keeps its identity, so screens need not draw it again.
+  if (changed.length === 0) return held;
   const rows = new Map([...held, ...changed].map((row) => [key(row), row]));
   return [...rows.values()].sort((a, b) => key(a) - key(b));
 }
@@ -74,11 +76,8 @@ export function applyPoolUpdate(
 ): PoolView | null {
   if (base) return { ...base, ...changes };
   if (!held) return null;
-  // Untouched lists keep their identity, so screens need not draw them again.
-  const members = changes.members.length
-    ? mergeRows(held.members, changes.members, (row) => row.seat)
-    : held.members;
-  const bids = changes.bids.length ? mergeRows(held.bids, changes.bids, (row) => row.id) : held.bids;
+  const members = mergeRows(held.members, changes.members, ({ seat }) => seat);
+  const bids = mergeRows(held.bids, changes.bids, ({ id }) => id);
   // Only the base is kept: an optional field that the update leaves out is no longer set.
   const heldBase = Object.entries(held).filter(([field]) => field in poolBase.shape);
   return { ...(Object.fromEntries(heldBase) as z.output<typeof poolBase>), ...changes, members, bids };

@@ -10,7 +10,7 @@ interface ProblemRule {
 }
 
 const final = (status: number, message: string): ProblemRule => ({ status, retry: false, message });
-const passing = (status: number, message: string): ProblemRule => ({ status, retry: true, message });
+const temporary = (status: number, message: string): ProblemRule => ({ status, retry: true, message });
 
 /** Every refusal. None has status 409, which on a command means "already applied" and nothing else. */
 export const PROBLEMS = {
@@ -19,12 +19,12 @@ export const PROBLEMS = {
   not_found: final(404, 'nothing is at this address'),
   request_id_reused: final(422, 'this requestId was used for another request'),
   request_replaced: final(422, 'a later request has replaced this one'),
-  rate_limited: passing(429, 'too many requests'),
-  unavailable: passing(503, 'the server cannot do this just now'),
-  internal: passing(500, 'the server failed'),
+  rate_limited: temporary(429, 'too many requests'),
+  unavailable: temporary(503, 'the server cannot do this just now'),
+  internal: temporary(500, 'the server failed'),
 
-  unauthenticated: passing(401, 'sign in first'),
-  bad_nonce: passing(401, 'the nonce is unknown, used or expired'),
+  unauthenticated: temporary(401, 'sign in first'),
+  bad_nonce: temporary(401, 'the nonce is unknown, used or expired'),
   bad_signature: final(403, 'the signature does not match'),
   unknown_farmer: final(404, 'the server does not know this identity'),
 
@@ -53,7 +53,7 @@ export const PROBLEMS = {
   already_sealed: final(422, 'this farmer already has an entry'),
   entry_id_taken: final(422, 'an entry with this id exists'),
   no_entry: final(422, 'this farmer has no entry'),
-  photo_missing: passing(422, 'the photo has not been uploaded in full'),
+  photo_missing: temporary(422, 'the photo has not been uploaded in full'),
   photo_mismatch: final(422, 'the uploaded photo does not match its hash'),
   photo_not_jpeg: final(415, 'the photo must be a JPEG'),
   photo_damaged: final(422, 'the photo is cut short or damaged'),
@@ -86,7 +86,7 @@ export function isProblemCode(code: string): code is ProblemCode {
 
 /** `code` is any string, because installed apps meet newer servers. */
 export const problemBody = z.object({ code: z.string(), message: z.string(), retry: z.boolean() });
-export type ProblemBody = z.output<typeof problemBody>;
+type ProblemBody = z.output<typeof problemBody>;
 
 export class Refusal extends Error {
   readonly code: ProblemCode;

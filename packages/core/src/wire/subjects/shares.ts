@@ -5,10 +5,11 @@ import { marksView } from './grading';
 
 const { amountMinor, count, deliveredKg, qtyKg, weight } = fields;
 
+const saleTerms = { bidMinor: amountMinor, premiumRateBp: fields.premiumRateBp, transportMinor: amountMinor };
 const portion = z.object({ amountMinor, remainderRank: count, roundedUp: z.boolean() });
 
 /** The viewer's own share of the bid as stored, with every figure that leads to it. */
-export const shareView = z.object({
+const shareView = z.object({
   /** Rises each time the bid is split again. A new round starts at 1. */
   version: count,
   provisional: z.boolean(),
@@ -29,9 +30,7 @@ export type ShareView = z.output<typeof shareView>;
 /** The pool's figures as they stand now, for a phone to compare with what it saw earlier. */
 export const auditView = z.object({
   bidId: fields.serial,
-  bidMinor: amountMinor,
-  premiumRateBp: fields.premiumRateBp,
-  transportMinor: amountMinor,
+  ...saleTerms,
   openings: z.array(
     z.object({
       seat: fields.serial,
@@ -66,9 +65,7 @@ export type AuditView = z.output<typeof auditView>;
 export const payoutView = z.object({
   version: count,
   provisional: z.boolean(),
-  bidMinor: amountMinor,
-  premiumRateBp: fields.premiumRateBp,
-  transportMinor: amountMinor,
+  ...saleTerms,
   agreedPayout: z
     .object({
       receivedMinor: amountMinor,
