@@ -4,20 +4,18 @@ import { joinPagePath, Refusal } from '@crop-pool/core';
 import type { FastifyInstance } from 'fastify';
 import { buyerPagePath } from '../../foundation/pool/terms';
 import type { Services } from '../../foundation/services/services';
-import { addBidRoutes } from './bid/routes';
+import { sendErrorPage } from './error-page';
 import { addPageHeaders } from './headers';
-import { addLotRoutes } from './lot/routes';
-import { addReceiptRoutes } from './receipt/routes';
-import { sendOn } from './shared/send-page';
+import { addLotRoutes } from './lot-routes';
+import { redirectTo } from './shared/send-page';
 import { addSiteRoutes } from './site/routes';
-import { sendTrouble } from './trouble-page';
 
 async function answerStrayLinks(scope: FastifyInstance): Promise<void> {
   scope.setNotFoundHandler(({ url }, reply) => {
     const withoutEndSlash = url.replace(/^([^?]*\w)\/(?=\?|$)/, '$1');
     return withoutEndSlash === url
-      ? sendTrouble(reply, new Refusal('not_found'))
-      : sendOn(reply, withoutEndSlash);
+      ? sendErrorPage(reply, new Refusal('not_found'))
+      : redirectTo(reply, withoutEndSlash);
   });
 }
 
@@ -27,13 +25,11 @@ export async function addPages(app: FastifyInstance, services: Services): Promis
     await addPageHeaders(scope);
     await scope.register(cookie);
     await scope.register(formbody);
-    scope.setErrorHandler((error, _request, reply) => sendTrouble(reply, error));
+    scope.setErrorHandler((error, _request, reply) => sendErrorPage(reply, error));
     for (const path of [buyerPagePath, joinPagePath]) {
       await scope.register(answerStrayLinks, { prefix: path('').slice(0, -1) });
     }
     addLotRoutes(scope, services);
-    addBidRoutes(scope, services);
-    addReceiptRoutes(scope, services);
     addSiteRoutes(scope, services.site);
   });
 }

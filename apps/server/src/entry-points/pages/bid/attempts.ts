@@ -8,10 +8,8 @@ import type { Sql } from '../../../foundation/db/tables';
 const NUMBERED_ATTEMPTS = 16;
 
 function requestIdOf(draftSecret: string, attempt: number): string {
-  return hash('sha256', `${draftSecret} ${attempt}`).replace(
-    /^(.{8})(.{4})(.{4})(.{4})(.{12}).*/,
-    '$1-$2-$3-$4-$5',
-  );
+  const hex = hash('sha256', `${draftSecret} ${attempt}`);
+  return hex.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
 }
 
 export interface Attempts {

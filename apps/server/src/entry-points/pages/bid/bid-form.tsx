@@ -14,7 +14,7 @@ import type { Catalogue } from '../../../foundation/texts/catalogue';
 import type { Lot } from '../../../sale/views/buyer-view';
 import { useFormat } from '../shared/format';
 import { paths } from '../shared/paths';
-import { Carried, Choices, Field } from '../ui/field';
+import { Choices, Field, HiddenFields } from '../ui/field';
 import { LotLayout, type LotProps } from '../ui/lot-parts';
 import { Notice } from '../ui/parts';
 import { useVisit, withQuery } from '../shared/visit';
@@ -25,10 +25,7 @@ type AmountCause = InputCause & keyof Catalogue['pages']['faults'];
 
 function amountFault(t: Translate, { price }: Draft, { currency }: Lot): string | undefined {
   if (price.ok) return undefined;
-  return t(`pages.faults.${price.cause as AmountCause}`, {
-    detail: price.detail ?? '',
-    currency,
-  });
+  return t(`pages.faults.${price.cause as AmountCause}`, { detail: price.detail ?? '', currency });
 }
 
 function labelFault(t: Translate, { label }: Draft): string | undefined {
@@ -96,7 +93,7 @@ export function BidForm({ lot, draft, sent }: FormProps): VNode {
         </button>
         <p class="note centred">{t('pages.form.submitNote')}</p>
       </div>
-      <Carried query={{ kg: lot.totalKg, draft: draft.id, receipt: draft.receiptToken }} />
+      <HiddenFields query={{ kg: lot.totalKg, draft: draft.id, receipt: draft.receiptToken }} />
     </form>
   );
 }

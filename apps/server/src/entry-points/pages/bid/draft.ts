@@ -42,11 +42,8 @@ const draftQuery = z.object({
 
 /** It has no price yet. A buyer who has bid before keeps their receipt, name and number. */
 export function newDraft(lot: Lot, earlier: OwnBid | null): Draft {
-  return readDraft(
-    { receipt: earlier?.receiptToken, label: earlier?.label, phone: earlier?.phone },
-    lot,
-    'en',
-  );
+  const query = { receipt: earlier?.receiptToken, label: earlier?.label, phone: earlier?.phone };
+  return readDraft(query, lot, 'en');
 }
 
 export function readDraft(query: object, lot: Lot, locale: string): Draft {

@@ -52,7 +52,7 @@ interface OfferProps extends LotProps {
   children?: ComponentChildren;
 }
 
-export function OfferLedger({ lot, offer, label, children }: OfferProps): VNode {
+export function OfferTable({ lot, offer, label, children }: OfferProps): VNode {
   const { t } = useVisit();
   const format = useFormat();
   return (

@@ -24,7 +24,7 @@ const STAMPS: Record<BidState, StampLook> = {
 };
 
 /** The stamp, and a sentence on what has become of the bid. */
-export function BidStory({ lot, bid }: BidProps): VNode {
+export function BidOutcome({ lot, bid }: BidProps): VNode {
   const { t } = useVisit();
   const { state } = bid;
   const word = state === 'settled' ? 'accepted' : state === 'not_chosen' ? 'passed_over' : state;
@@ -43,28 +43,21 @@ export function BidStory({ lot, bid }: BidProps): VNode {
   );
 }
 
-export function ForgetLink({ lot, bid }: BidProps): VNode {
-  const { t, link } = useVisit();
-  return (
-    <a class="button plain" href={link(paths.forget(lot.token, bid.receiptToken))}>
-      {t('pages.forget.link')}
-    </a>
-  );
-}
-
 /** Leads the lot's page for a reader who has bid. */
 export function YourBid({ lot, bid }: BidProps): VNode {
   const { t, link, carriesReceipt } = useVisit();
   return (
     <section class="tight own" id="own-bid">
       <Lead label={t('pages.receipt.amount')} figure={useFormat().money(bid.amountMinor, lot)} />
-      <BidStory lot={lot} bid={bid} />
+      <BidOutcome lot={lot} bid={bid} />
       {carriesReceipt && <Notice tone="caution">{t('pages.receipt.privateAddress')}</Notice>}
       <div class="pair">
         <a class="button solid" href={link(paths.receipt(lot.token, bid.receiptToken))}>
           {t('pages.toReceipt')}
         </a>
-        <ForgetLink lot={lot} bid={bid} />
+        <a class="button plain" href={link(paths.forget(lot.token, bid.receiptToken))}>
+          {t('pages.forget.link')}
+        </a>
       </div>
     </section>
   );

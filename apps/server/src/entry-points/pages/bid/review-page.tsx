@@ -6,7 +6,7 @@ import { FindLink, LotLayout, TimeRow, type LotProps } from '../ui/lot-parts';
 import { Notice, Stamp } from '../ui/parts';
 import { useVisit } from '../shared/visit';
 import { queryOf, type Draft } from './draft';
-import { isTooLow, OfferLedger } from './offer';
+import { isTooLow, OfferTable } from './offer';
 
 interface ReviewProps extends LotProps {
   draft: Draft;
@@ -51,9 +51,9 @@ export function ReviewPage({ lot, draft, offer, requestId, earlier, hasCookies }
             {t('pages.review.replaces', { amount: format.money(earlier.amountMinor, lot) })}
           </Notice>
         )}
-        <OfferLedger lot={lot} offer={offer} label={t('pages.review.offer')}>
+        <OfferTable lot={lot} offer={offer} label={t('pages.review.offer')}>
           <TimeRow lot={lot} label={t('pages.review.validUntil')} atMs={offer.validUntilMs} />
-        </OfferLedger>
+        </OfferTable>
         {!offer.phone && <Notice tone="caution">{t('pages.review.noPhone')}</Notice>}
         <p class="note">
           {offer.validUntilMs < lot.deadlinesMs.bidding && `${t('pages.review.endsEarly')} `}
@@ -91,7 +91,7 @@ export function AlreadyPlacedPage({ lot, draft, bid }: LotProps & { draft: Draft
         </Stamp>
         <p>{t('pages.review.placedText')}</p>
       </div>
-      <OfferLedger lot={lot} offer={bid} label={t('pages.receipt.amount')} />
+      <OfferTable lot={lot} offer={bid} label={t('pages.receipt.amount')} />
       <a class="button solid" href={receiptUrl}>
         {t('pages.toReceipt')}
       </a>

@@ -112,7 +112,7 @@ export function PhotoGonePage({ lot }: LotProps): VNode {
   const { t, link } = useVisit();
   return (
     <LotLayout lot={lot} title={t('pages.photos.goneTitle')} back={undefined}>
-      <Message icon="search">{t('pages.photos.goneText')}</Message>
+      <Message icon="search" text={t('pages.photos.goneText')} />
       <a class="button solid" href={link(paths.lot(lot.token))}>
         {t('pages.toLot')}
       </a>

@@ -1,6 +1,6 @@
 import type { VNode } from 'preact';
 import { paths } from '../shared/paths';
-import { Carried, Field } from '../ui/field';
+import { Field, HiddenFields } from '../ui/field';
 import { LotLayout, type LotProps } from '../ui/lot-parts';
 import { useVisit } from '../shared/visit';
 
@@ -25,7 +25,7 @@ export function FindPage({ lot, typed = '', fault }: FindProps): VNode {
         <button class="button solid" type="submit">
           {t('pages.find.submit')}
         </button>
-        <Carried />
+        <HiddenFields />
       </form>
     </LotLayout>
   );

@@ -1,7 +1,7 @@
 import type { VNode } from 'preact';
 import type { Handover, OwnBid } from '../../../sale/views/receipt-view';
-import { OfferLedger } from '../bid/offer';
-import { BidStory, type BidProps } from '../bid/own-bid';
+import { OfferTable } from '../bid/offer';
+import { BidOutcome, type BidProps } from '../bid/own-bid';
 import { useFormat } from '../shared/format';
 import { paths } from '../shared/paths';
 import { useVisit } from '../shared/visit';
@@ -69,18 +69,18 @@ export function ReceiptPage({ lot, bid, handover, tooLate }: ReceiptProps): VNod
     <LotLayout lot={lot} title={t('pages.receipt.title')}>
       {tooLate && <Notice tone="danger">{t('pages.withdraw.tooLate')}</Notice>}
       <div class="tight">
-        <BidStory lot={lot} bid={bid} />
+        <BidOutcome lot={lot} bid={bid} />
       </div>
       {/* It stands first while the bid is open, so that nobody leaves without having seen it. */}
       {state === 'open' && <Token bid={bid} />}
       {handover && <Collecting lot={lot} bid={bid} handover={handover} />}
       {mayRenew && <BidAgain lot={lot} bid={bid} />}
-      <OfferLedger lot={lot} offer={bid} label={t(mayRenew ? 'pages.receipt.ended' : 'pages.receipt.amount')}>
+      <OfferTable lot={lot} offer={bid} label={t(mayRenew ? 'pages.receipt.ended' : 'pages.receipt.amount')}>
         <TimeRow lot={lot} label={t('pages.receipt.placed')} atMs={Math.min(bid.placedAtMs, lot.nowMs)} />
         {(state === 'open' || state === 'expired') && (
           <TimeRow lot={lot} label={t('pages.review.validUntil')} atMs={bid.validUntilMs} />
         )}
-      </OfferLedger>
+      </OfferTable>
       {state !== 'open' && <Token bid={bid} />}
       <Actions lot={lot} bid={bid} />
     </LotLayout>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { VNode } from 'preact';
-import { OfferLedger } from '../bid/offer';
+import { OfferTable } from '../bid/offer';
 import type { BidProps } from '../bid/own-bid';
 import { paths } from '../shared/paths';
 import { LotLayout } from '../ui/lot-parts';
@@ -18,7 +18,7 @@ export function WithdrawPage({ lot, bid, isNewer }: WithdrawProps): VNode {
   return (
     <LotLayout lot={lot} title={t('pages.withdraw.title')} back={back}>
       {isNewer && <Notice tone="danger">{t('pages.withdraw.newer')}</Notice>}
-      <OfferLedger lot={lot} offer={bid} label={t('pages.receipt.amount')} />
+      <OfferTable lot={lot} offer={bid} label={t('pages.receipt.amount')} />
       <p>{t('pages.withdraw.text')}</p>
       <form
         class="tight"

@@ -15,8 +15,3 @@ export const paths = {
   withdraw: (token: string, receipt: string): string => `${paths.receipt(token, receipt)}/withdraw`,
   forget: (token: string, receipt: string): string => `${paths.receipt(token, receipt)}/forget`,
 };
-
-export interface BuyerRoute<Param extends string = never> {
-  Params: Record<'token' | Param, string>;
-  Querystring: Record<string, unknown>;
-}

@@ -17,6 +17,6 @@ export function sendRefusal(reply: FastifyReply, page: VNode): FastifyReply {
 }
 
 /** A POST that took effect ends here, so that a reload or Back repeats a GET. */
-export function sendOn(reply: FastifyReply, url: string, query?: Query): FastifyReply {
+export function redirectTo(reply: FastifyReply, url: string, query?: Query): FastifyReply {
   return reply.redirect(visitOf(reply.request).link(url, query), 303);
 }

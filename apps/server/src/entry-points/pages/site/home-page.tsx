@@ -12,7 +12,7 @@ export function HomePage({ site }: SiteProps): VNode {
   const version = site.LATEST_APP_VERSION;
   return (
     <Layout title={t('pages.home.title')} bare>
-      <Message icon="sack">{t('pages.home.text')}</Message>
+      <Message icon="sack" text={t('pages.home.text')} />
       <section class="tight">
         <h2>{t('pages.home.get.title')}</h2>
         {offersApp(site) ? <GetApp site={site} isMainAction /> : <p>{t('pages.home.get.none')}</p>}

@@ -88,13 +88,8 @@ export function Choices({ name, legend, options, chosen }: ChoicesProps): VNode 
 }
 
 /** A GET form drops the query of its address, so what must carry over goes in as fields. */
-export function Carried({ query }: { query?: Query }): VNode {
-  const carried = Object.entries({ ...query, lang: useVisit().chosenLanguage });
-  return (
-    <>
-      {carried.map(
-        ([name, value]) => value !== undefined && <input type="hidden" name={name} value={String(value)} />,
-      )}
-    </>
-  );
+export function HiddenFields({ query }: { query?: Query }): VNode[] {
+  return Object.entries({ ...query, lang: useVisit().chosenLanguage })
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => <input type="hidden" name={name} value={String(value)} />);
 }

@@ -86,20 +86,12 @@ export function Code({ id, code, group }: { id: string; code: string; group?: nu
   );
 }
 
-export function Message({
-  icon,
-  title,
-  children,
-}: {
-  icon: IconName;
-  title?: string;
-  children: string;
-}): VNode {
+export function Message({ icon, title, text }: { icon: IconName; title?: string; text: string }): VNode {
   return (
     <div class="message">
       <Medallion icon={icon} />
       {title && <h2>{title}</h2>}
-      <p>{children}</p>
+      <p>{text}</p>
     </div>
   );
 }

@@ -17,7 +17,7 @@ function kindOf({ code }: Refusal): keyof typeof ICONS {
   return PROBLEMS[code].status >= 500 ? 'server' : 'link';
 }
 
-function TroublePage({ refusal }: { refusal: Refusal }): VNode {
+function ErrorPage({ refusal }: { refusal: Refusal }): VNode {
   const { t, link, url } = useVisit();
   const format = useFormat();
   const kind = kindOf(refusal);
@@ -25,7 +25,7 @@ function TroublePage({ refusal }: { refusal: Refusal }): VNode {
   const figures = { duration: format.duration(waitMinutes * MINUTE_MS) };
   return (
     <Layout title={t(`pages.trouble.${kind}.title`)} bare>
-      <Message icon={ICONS[kind]}>{t(`pages.trouble.${kind}.text`, figures)}</Message>
+      <Message icon={ICONS[kind]} text={t(`pages.trouble.${kind}.text`, figures)} />
       {/* Each form posts to the address of its own page, so this leads back to it with nothing lost. */}
       {kind !== 'link' && (
         <a class="button solid" href={link(url)}>
@@ -36,7 +36,7 @@ function TroublePage({ refusal }: { refusal: Refusal }): VNode {
   );
 }
 
-export function sendTrouble(reply: FastifyReply, error: unknown): FastifyReply {
+export function sendErrorPage(reply: FastifyReply, error: unknown): FastifyReply {
   const refusal = asRefusal(error, reply.log);
-  return sendPage(setRefusalStatus(reply, refusal), <TroublePage refusal={refusal} />);
+  return sendPage(setRefusalStatus(reply, refusal), <ErrorPage refusal={refusal} />);
 }

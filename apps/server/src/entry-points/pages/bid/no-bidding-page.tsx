@@ -23,9 +23,7 @@ function Waiting({ lot }: LotProps): VNode {
   const { t, link } = useVisit();
   return (
     <>
-      <Message icon="clock" title={t('pages.waiting.title')}>
-        {t('pages.waiting.text')}
-      </Message>
+      <Message icon="clock" title={t('pages.waiting.title')} text={t('pages.waiting.text')} />
       <dl>
         <TimeRow lot={lot} label={t('pages.waiting.opens')} atMs={lot.deadlinesMs.grading} />
         <TimeRow lot={lot} label={t('pages.lot.closes')} atMs={lot.deadlinesMs.bidding} />
@@ -39,7 +37,7 @@ function Waiting({ lot }: LotProps): VNode {
   );
 }
 
-interface ShutProps extends LotProps {
+interface NoBiddingProps extends LotProps {
   /** The buyer came with a bid, and must hear that it does not count. */
   refusedBid?: boolean;
   bid?: OwnBid | null;
@@ -51,13 +49,9 @@ function Ended({ lot }: LotProps): VNode {
   return (
     <>
       {lot.cancelReason ? (
-        <Message icon="block" title={t('pages.cancelled.title')}>
-          {t(CANCEL_TEXTS[lot.cancelReason])}
-        </Message>
+        <Message icon="block" title={t('pages.cancelled.title')} text={t(CANCEL_TEXTS[lot.cancelReason])} />
       ) : (
-        <Message icon="lock" title={t('pages.closed.title')}>
-          {t('pages.closed.sold')}
-        </Message>
+        <Message icon="lock" title={t('pages.closed.title')} text={t('pages.closed.sold')} />
       )}
       {hadBidding && <FindLink lot={lot} look="solid" />}
     </>
@@ -65,7 +59,7 @@ function Ended({ lot }: LotProps): VNode {
 }
 
 /** What the link shows at any stage but bidding: the crop and the reader's own bid, and no figure of the lot. */
-export function ShutPage({ lot, refusedBid, bid }: ShutProps): VNode {
+export function NoBiddingPage({ lot, refusedBid, bid }: NoBiddingProps): VNode {
   const { t } = useVisit();
   return (
     <Layout title={lot.crop} context={t('pages.lot.context')} head={<LinkPreview lot={lot} />}>

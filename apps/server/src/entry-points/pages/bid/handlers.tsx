@@ -1,0 +1,81 @@
+import { HOUR_MS, type CommandInput } from '@crop-pool/core';
+import type { FastifyReply } from 'fastify';
+import { findOutcomes } from '../../../foundation/requests/outcomes';
+import { runCommand } from '../../../sale/commands/run-command';
+import { loadOwnBid, type OwnBid } from '../../../sale/views/receipt-view';
+import { keepCookie, readCookie } from '../shared/cookies';
+import { knownBid, type LotRequest } from '../shared/lot-request';
+import { paths } from '../shared/paths';
+import { redirectTo, sendPage, sendRefusal } from '../shared/send-page';
+import { nullIfRefused, submittedRequestId } from '../shared/submission';
+import { visitOf } from '../shared/visit';
+import { loadAttempts } from './attempts';
+import { FormPage } from './bid-form';
+import { draftForForm, draftSecret } from './browser-key';
+import { bidOf, readDraft } from './draft';
+import { NoBiddingPage } from './no-bidding-page';
+import { AlreadyPlacedPage, ReviewPage } from './review-page';
+
+function isSameBid(placed: OwnBid, bid: CommandInput<'bid'>): boolean {
+  return (
+    placed.amountMinor === bid.amountMinor &&
+    placed.label === bid.label &&
+    placed.phone === bid.phone &&
+    placed.lotKg === bid.lotKg &&
+    placed.validUntilMs === placed.placedAtMs + bid.validHours * HOUR_MS
+  );
+}
+
+export async function showForm(call: LotRequest): Promise<FastifyReply> {
+  const { lot, request, reply } = call;
+  const typed = readDraft(request.query, lot, visitOf(request).locale);
+  const earlier = await knownBid(call);
+  if (lot.stage !== 'bidding') return sendRefusal(reply, <NoBiddingPage lot={lot} bid={earlier} />);
+  const receiptToken = typed.receiptToken ?? earlier?.receiptToken;
+  const draft = draftForForm(reply, lot, { ...typed, receiptToken });
+  return sendPage(reply, <FormPage lot={lot} draft={draft} replaces={earlier?.state === 'open'} />);
+}
+
+/** Says where a draft stands now, whatever has happened since it was typed. It changes nothing. */
+export async function showReview(call: LotRequest): Promise<FastifyReply> {
+  const { sql, lot, caller, request, reply } = call;
+  const typed = readDraft(request.query, lot, visitOf(request).locale);
+  const attempts = await loadAttempts(sql, caller, draftSecret(request, typed));
+  const receiptToken = typed.receiptToken ?? attempts.receiptToken;
+  const earlier = await (receiptToken ? loadOwnBid(sql, lot, receiptToken) : knownBid(call));
+  const replaces = earlier?.state === 'open';
+  const draft = { ...typed, receiptToken: earlier?.receiptToken };
+  const bid = bidOf(draft);
+  const isBidding = lot.stage === 'bidding';
+
+  if (attempts.receiptToken && earlier && bid && isSameBid(earlier, bid) && (!isBidding || replaces)) {
+    return sendPage(reply, <AlreadyPlacedPage lot={lot} draft={draft} bid={earlier} />);
+  }
+  if (!isBidding) return sendRefusal(reply, <NoBiddingPage lot={lot} bid={earlier} refusedBid />);
+  if (!bid || draft.lotKg !== lot.totalKg) {
+    const toMend = draftForForm(reply, lot, draft);
+    return sendRefusal(reply, <FormPage lot={lot} draft={toMend} replaces={replaces} sent />);
+  }
+
+  const offer = { ...bid, lotKg: lot.totalKg, validUntilMs: lot.nowMs + bid.validHours * HOUR_MS };
+  const review = { lot, draft, offer, earlier, requestId: attempts.nextRequestId };
+  return sendPage(reply, <ReviewPage {...review} hasCookies={readCookie(request, 'form') !== undefined} />);
+}
+
+export async function placeBid(call: LotRequest): Promise<FastifyReply> {
+  const { services, sql, lot, caller, request, reply } = call;
+  const input = bidOf(readDraft(request.query, lot, visitOf(request).locale));
+  if (!input) return showReview(call);
+  const requestId = submittedRequestId(request);
+  // This review was drawn before the browser placed its bid, so it did not say that it would replace that one.
+  if (!input.receiptToken && (await knownBid(call))) {
+    const isRepeat = (await findOutcomes(sql, caller, [requestId])).length > 0;
+    if (!isRepeat) return showReview(call);
+  }
+  const placed = await runCommand(services, 'bid', { caller, requestId, input }).catch(
+    nullIfRefused('lot_changed', 'stage_closed', 'stage_not_open', 'request_id_reused'),
+  );
+  if (!placed) return showReview(call);
+  const { receiptToken } = placed.result;
+  return redirectTo(keepCookie(reply, lot, 'receipt', receiptToken), paths.receipt(lot.token, receiptToken));
+}
