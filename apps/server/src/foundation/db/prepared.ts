@@ -17,7 +17,7 @@ function nameOf(text: string): string | undefined {
 
 /**
  * Names each statement, which has pg prepare it once on a connection. PostgreSQL takes longer to plan most of them
- * than to run them. So a statement's text should not depend on its values: see `PoolTables.insertMany`.
+ * than to run them. So a statement's text should not depend on its values: see `PoolTables.insertInto`.
  */
 export function withPreparedStatements(client: pg.PoolClient): PostgresPoolClient {
   let hasFailed = false;

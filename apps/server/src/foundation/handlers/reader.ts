@@ -1,5 +1,6 @@
 import type { QUERIES, QueryInput, QueryName, QueryResult } from '@crop-pool/core';
-import type { Row, Sql } from '../db/tables';
+import type { Row } from '../db/tables';
+import type { PoolTables } from '../pool/pool-tables';
 import type { FarmerCaller } from '../services/callers';
 import type { Services } from '../services/services';
 import type { SharedTasks } from '../shared-tasks';
@@ -13,8 +14,8 @@ export type Reader<Name extends QueryName> = (
 
 /** A member who is reading a pool. */
 export interface Viewer {
-  /** A read-only transaction. Every query on it sees the same moment as `pool` and `entry`. */
-  db: Sql;
+  /** In a read-only transaction. Every query on it sees the same moment as `pool` and `entry`. */
+  tables: PoolTables;
   /**
    * For a read that does not depend on who is asking. A change makes every phone ask at once, and those that see the
    * same version of the pool then share one read. Filter its result for the viewer afterwards.

@@ -15,7 +15,7 @@ export interface PushMessage {
 }
 
 /** `error` is the service's code alone, since its messages quote the token. */
-export type PushTicket = { receiptId: string } | { error: string };
+type PushTicket = { receiptId: string } | { error: string };
 
 /** The ticket's error for a message whose request failed, while others of its batch were sent. */
 export const NOT_SENT = 'NotSent';
@@ -35,14 +35,8 @@ export interface ExpoPushOptions {
 /** The default of five minutes would let a silent service hold the workers that deadlines need. */
 const PATIENCE_MS = 10 * SECOND_MS;
 
-function expoMessage({
-  token,
-  poolId,
-  shortFarmerIds,
-  title,
-  body,
-  ttlSeconds,
-}: PushMessage): ExpoPushMessage {
+function expoMessage(message: PushMessage): ExpoPushMessage {
+  const { token, poolId, shortFarmerIds, title, body, ttlSeconds } = message;
   return {
     to: token,
     title,

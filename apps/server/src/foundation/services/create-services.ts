@@ -16,25 +16,12 @@ export interface ServiceOptions extends Pick<Services, 'db' | 'clock' | 'push' |
   site?: SiteSettings;
 }
 
-export function createServices({
-  db,
-  clock,
-  push,
-  publicUrl,
-  restores,
-  photoDir,
-  jwtSecret,
-  logger,
-  site = siteSettings.parse({}),
-}: ServiceOptions): Services {
+export function createServices({ photoDir, jwtSecret, logger, site, ...given }: ServiceOptions): Services {
+  const { db, clock, restores } = given;
   const log = createLog(logger);
   const photos = openPhotoStore({ db, log, photoDir });
   return {
-    db,
-    clock,
-    push,
-    publicUrl,
-    restores,
+    ...given,
     log,
     photos,
     uptime: createUptime(photos, clock, log),
@@ -44,7 +31,7 @@ export function createServices({
     announcer: createAnnouncer(db.sql, log),
     sharedReads: createSharedTasks(),
     metrics: createMetrics(),
-    site,
+    site: site ?? siteSettings.parse({}),
   };
 }
 

@@ -1,7 +1,7 @@
 import { PROBLEMS, Refusal } from '@crop-pool/core';
 import type { Handler } from '../../foundation/handlers/handler';
 import type { VerifiedPhoto } from '../../foundation/photos/photo-store';
-import { sealedEntryOrThrow, updateEntry } from '../../subjects/entries/entries';
+import { sealedEntryOrThrow } from '../../subjects/entries/entries';
 import { queueCopies } from '../photos/copies';
 import { takeOutEntry } from '../stages/take-out-entry';
 
@@ -18,7 +18,7 @@ export const attachPhoto: Handler<'attachPhoto', VerifiedPhoto | Refusal> = {
       await takeOutEntry(pool, seat, 'photo_refused');
       return { problem: photo.code };
     }
-    await updateEntry(pool, seat, { photo_stored: true });
+    await pool.update('entries', { seat }, { photo_stored: true });
     await photo.storeOriginal();
     afterCommit(photo.deleteUpload);
     if (pool.row.stage === 'reveal') await queueCopies(pool.tx, pool.id, seat);

@@ -43,7 +43,7 @@ export async function backProposal(
   proposal: Proposal,
   { backed = true, seen: given }: { backed?: boolean; seen?: Partial<SeenState> } = {},
 ): Promise<void> {
-  const facts = await loadDecisionFacts(pool.tx, pool.row);
+  const facts = await loadDecisionFacts(pool, pool.row);
   const seen = { ...facts, ...given };
   const state = proposalState(seen, proposal);
   // A farmer whose wish the others have already won has not been refused anything.
@@ -55,7 +55,7 @@ export async function backProposal(
   }
   if (!headsWithSay(facts, proposal).some((head) => head.seat === seat)) throw new Refusal('proposal_closed');
 
-  const open = stillOpen(await loadBackedProposals(pool.tx, pool.id), facts, pool.nowMs);
+  const open = stillOpen(await loadBackedProposals(pool), facts, pool.nowMs);
   const isNew = !open.some((other) => proposalKey(other.proposal) === proposalKey(proposal));
   if (isNew) {
     checkMayMake(proposal, seat, open);

@@ -17,7 +17,7 @@ async function proposeIfEnded(
   { seat, deliveredKg }: { seat: number; deliveredKg: number },
 ): Promise<void> {
   if (pool.row.stage === 'delivery') return;
-  const facts = await loadDecisionFacts(pool.tx, pool.row);
+  const facts = await loadDecisionFacts(pool, pool.row);
   if (!isDeliveryOver(facts) || !takesDecisions(facts, pool.nowMs)) throw new Refusal('stage_closed');
 
   const owner = facts.members.find((member) => member.seat === seat);

@@ -50,7 +50,7 @@ async function takeRound(pool: LockedPool, { round }: Place): Promise<void> {
   const { stage } = pool.row;
   if (round <= pool.row.round) return;
   if (isBefore(stage, 'bidding')) pool.set({ round, added_days: 0 });
-  else if (stage !== 'cancelled' || isUnsold(await loadDecisionFacts(pool.tx, pool.row)))
+  else if (stage !== 'cancelled' || isUnsold(await loadDecisionFacts(pool, pool.row)))
     await beginRound(pool, round);
 }
 

@@ -1,6 +1,5 @@
 import { Refusal } from '@crop-pool/core';
 import type { Handler } from '../../foundation/handlers/handler';
-import { updateEntry } from '../../subjects/entries/entries';
 import { revealIfMatching } from '../../subjects/entries/reveal';
 import { carryOutDecisions } from '../stages/carry-out-decisions';
 
@@ -12,7 +11,7 @@ export const reveal: Handler<'reveal'> = {
     if (!entry.photo_stored) throw new Refusal('photo_missing');
 
     if (await revealIfMatching(pool, entry, caller.farmerId, input)) return { status: 'revealed' };
-    await updateEntry(pool, entry.seat, { status: 'rejected' });
+    await pool.update('entries', { seat: entry.seat }, { status: 'rejected' });
     await carryOutDecisions(pool);
     return { status: 'rejected' };
   },

@@ -1,14 +1,14 @@
 import type { Row } from '../../foundation/db/tables';
 import { enqueue } from '../../foundation/jobs/enqueue';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
-import { findEntry, updateEntry } from '../../subjects/entries/entries';
+import { findEntry } from '../../subjects/entries/entries';
 import type { PhotoState } from '../../subjects/entries/tables';
 import { excuseGraders } from '../../subjects/grading/assignments';
 import { findMember } from '../../subjects/membership/members';
 import { photoVerdict } from '../../subjects/safety/reports';
 
 export async function removePhoto(pool: LockedPool, { seat, id }: Row<'entries'>): Promise<void> {
-  await updateEntry(pool, seat, { photo_state: 'removed' });
+  await pool.update('entries', { seat }, { photo_state: 'removed' });
   await enqueue(pool.tx, 'remove_photo', { poolId: pool.id, entryId: id });
 }
 
@@ -25,7 +25,7 @@ export async function reviewPhoto(pool: LockedPool, seat: number): Promise<Photo
   if (state === entry.photo_state) return state;
 
   if (state === 'removed') await removePhoto(pool, entry);
-  else await updateEntry(pool, seat, { photo_state: state });
+  else await pool.update('entries', { seat }, { photo_state: state });
   if (state === 'hidden' || state === 'removed') await excuseGraders(pool, seat);
   return state;
 }

@@ -6,9 +6,12 @@ import {
   shortFarmerId,
   type EntryStatus,
 } from '@crop-pool/core';
+import { sql } from 'kysely';
+import { onSeat } from '../../foundation/db/joins';
 import type { Row } from '../../foundation/db/tables';
 import { translator } from '../../foundation/texts/translator';
 import type { News } from '../../foundation/jobs/job-types';
+import { PoolTables } from '../../foundation/pool/pool-tables';
 import { openDeadlineMs } from '../../foundation/pool/terms';
 import type { Services } from '../../foundation/services/services';
 import type { PushMessage } from '../../foundation/push/push-sender';
@@ -48,43 +51,26 @@ export async function messagesFor(
 ): Promise<AddressedMessage[]> {
   const pool = await db.sql.selectFrom('pools').selectAll().where('id', '=', poolId).executeTakeFirst();
   if (!pool) return [];
+  const tables = new PoolTables(db.sql, poolId);
   const nowMs = clock.nowMs();
   const isCurrent =
     topic === 'proposal'
-      ? (await loadOpenProposals(db.sql, pool, nowMs)).length > 0
+      ? (await loadOpenProposals(tables, pool, nowMs)).length > 0
       : topicOf(pool) === topic;
   if (!isCurrent) return [];
   const ttlSeconds = Math.ceil((staleAtMs(pool, nowMs) - nowMs) / SECOND_MS);
   if (ttlSeconds <= 0) return [];
 
-  const holders = await db.sql
-    .selectFrom('members as m')
-    .innerJoin('push_tokens as t', 't.account_id', 'm.account_id')
-    .leftJoin('entries as e', (join) =>
-      join.onRef('e.pool_id', '=', 'm.pool_id').onRef('e.seat', '=', 'm.seat'),
-    )
-    .innerJoin('accounts as a', 'a.id', 'm.account_id')
-    .innerJoinLateral(
-      (eb) =>
-        eb
-          .selectFrom('push_tokens as sharing')
-          .select(({ fn }) => [fn.min('sharing.id').as('tokenId'), fn.countAll<number>().as('farmerCount')])
-          .whereRef('sharing.token', '=', 't.token')
-          .as('phone'),
-      (join) => join.onTrue(),
-    )
-    .select([
-      'phone.tokenId',
-      'phone.farmerCount',
-      't.token',
-      't.language',
-      'a.farmer_id',
-      'a.alias',
-      'e.status',
-    ])
-    .where('m.pool_id', '=', poolId)
-    .where('m.removed', '=', false)
-    .orderBy('m.seat')
+  const sameToken = sql`from push_tokens sharing where sharing.token = push_tokens.token`;
+  const holders = await tables
+    .selectFrom('members', { removed: false })
+    .innerJoin('push_tokens', 'push_tokens.account_id', 'members.account_id')
+    .innerJoin('accounts', 'accounts.id', 'members.account_id')
+    .leftJoin('entries', onSeat('entries', 'members'))
+    .select(['token', 'language', 'accounts.farmer_id', 'accounts.alias', 'status'])
+    .select(sql<number>`(select min(id) ${sameToken})`.as('tokenId'))
+    .select(sql<number>`(select count(*) ${sameToken})`.as('farmerCount'))
+    .orderBy('members.seat')
     .execute();
   const concerned = holders.filter(({ status }) => concerns(topic, pool, status));
   const phones = new Map(concerned.map((holder) => [holder.token, holder]));

@@ -19,10 +19,7 @@ const FACTS: { [S in OpenStage]: (pool: LockedPool) => Promise<StageFacts[S]> } 
   reveal: revealFacts,
   grading: gradingFacts,
   bidding: biddingFacts,
-  delivery: async ({ tx, id, row }) => ({
-    ...(await deliveryFacts(tx, id)),
-    graceEndsAtMs: row.grace_ends_at_ms,
-  }),
+  delivery: async (pool) => ({ ...(await deliveryFacts(pool)), graceEndsAtMs: pool.row.grace_ends_at_ms }),
 };
 
 async function transitionFrom<S extends OpenStage>(stage: S, pool: LockedPool): Promise<Transition | null> {

@@ -30,11 +30,11 @@ const ON_BEGIN: Record<Transition['to'], Step> = {
     await queueCopies(pool.tx, pool.id);
   },
   async grading(pool) {
-    const lot = await loadLot(pool.tx, pool.id);
+    const lot = await loadLot(pool);
     await assignGraders(pool, lot, await loadBlocksInPool(pool));
   },
   async bidding(pool) {
-    const seats = (await loadLot(pool.tx, pool.id)).map(({ seat }) => seat);
+    const seats = (await loadLot(pool)).map(({ seat }) => seat);
     await storeMarks(pool, await computeMarks(pool, seats));
   },
   delivery: storeAllocation,

@@ -28,7 +28,7 @@ const EFFECTS: { [Kind in ProposalKind]: Effect<ProposalOf<Kind>> } = {
 export async function carryOutDecisions(pool: LockedPool): Promise<void> {
   // While members are still returning after a restore, the first few would pass for a majority.
   if (pool.row.stage === 'seal' && pool.row.resend_until_ms !== null) return;
-  const open = await loadOpenProposals(pool.tx, pool.row, pool.nowMs);
+  const open = await loadOpenProposals(pool, pool.row, pool.nowMs);
   const proposal = open.find(({ agreed }) => agreed)?.proposal;
   if (!proposal) return;
   await recordDecision(pool, proposal);

@@ -5,7 +5,7 @@ import { deadlineColumns, deadlinesOf } from '../../foundation/pool/terms';
 import { closeBids } from '../../subjects/bids/close-bids';
 import { deleteVote } from '../../subjects/bids/vote';
 import { deleteWeight } from '../../subjects/delivery/weights';
-import { storeMarks, updateEntry } from '../../subjects/entries/entries';
+import { storeMarks } from '../../subjects/entries/entries';
 import { loadLot } from '../../subjects/entries/lot';
 import { excuse } from '../../subjects/grading/assignments';
 import { computeMarks } from '../../subjects/grading/marks';
@@ -15,12 +15,16 @@ import { beginStage } from './begin-stage';
 /** Takes an entry out of the sale, with its figures, vote and grades, and lapses open bids. It splits no shares again. */
 export async function takeOutEntry(pool: LockedPool, seat: number, reason: WithdrawnReason): Promise<void> {
   const noFigures = { qty_kg: null, grade: null, salt: null, marks: null };
-  await updateEntry(pool, seat, {
-    status: 'withdrawn',
-    withdrawn_reason: reason,
-    withdrawn_at_ms: pool.nowMs,
-    ...noFigures,
-  });
+  await pool.update(
+    'entries',
+    { seat },
+    {
+      status: 'withdrawn',
+      withdrawn_reason: reason,
+      withdrawn_at_ms: pool.nowMs,
+      ...noFigures,
+    },
+  );
   const { stage } = pool.row;
   // A member can seal and withdraw any number of times, so that must not cost every phone the whole view.
   if (stage === 'seal') return pool.announce();
@@ -39,7 +43,7 @@ export async function takeOutEntry(pool: LockedPool, seat: number, reason: Withd
   if (!isOpenStage(stage)) return;
 
   await closeBids(pool, 'lapsed');
-  if ((await loadLot(pool.tx, pool.id)).length < MIN_ENTRIES) {
+  if ((await loadLot(pool)).length < MIN_ENTRIES) {
     return beginStage(pool, { to: 'cancelled', reason: 'too_few_left' });
   }
   if (stage === 'bidding')

@@ -10,25 +10,17 @@ import { readShare } from '../../subjects/delivery/share-view';
 type AuditView = QueryResult<'audit'>;
 
 /** What a phone needs for "Check this pool". The amount comes from the bid, so that the shares can be checked against it. */
-export async function auditView({ db, pool, seat, entry }: Viewer): Promise<AuditView> {
-  const bid = await acceptedBid(db, pool);
-  const rows = await db
+export async function auditView(viewer: Viewer): Promise<AuditView> {
+  const { tables, pool, seat, entry } = viewer;
+  const bid = await acceptedBid(viewer);
+  const rows = await tables
     .selectFrom('shares')
     .innerJoin('members', onSeat('members', 'shares'))
     .innerJoin('entries', onSeat('entries', 'shares'))
     .leftJoin('weights', onSeat('weights', 'shares'))
     .select(['shares.seat', 'delivered_kg', 'premium_weight', 'core_minor', 'premium_minor', 'total_minor'])
-    .select([
-      'farmer_id',
-      'qty_kg',
-      'grade',
-      'salt',
-      'photo_hash',
-      'commitment',
-      'seal_count',
-      'confirmed_kg',
-    ])
-    .where('shares.pool_id', '=', pool.id)
+    .select(['farmer_id', 'qty_kg', 'grade', 'salt', 'photo_hash', 'commitment'])
+    .select(['seal_count', 'confirmed_kg'])
     .orderBy('tie_order')
     .$narrowType<{ farmer_id: NotNull; qty_kg: NotNull; grade: NotNull; salt: NotNull }>()
     .execute();
@@ -54,9 +46,9 @@ export async function auditView({ db, pool, seat, entry }: Viewer): Promise<Audi
       keptMinor: row.core_minor + row.premium_minor,
       totalMinor: row.total_minor,
     })),
-    corrections: await agreedCorrections(db, pool),
+    corrections: await agreedCorrections(viewer),
     myRow: rows.findIndex((row) => row.seat === seat),
     marks: entry?.marks as AuditView['marks'],
-    share: await readShare(db, pool.id, seat),
+    share: await readShare(tables, seat),
   };
 }

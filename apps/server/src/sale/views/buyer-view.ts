@@ -3,6 +3,7 @@ import type { CancelReason, GradeMixKg, NewPoolTerms, Stage } from '@crop-pool/c
 import type { Sql } from '../../foundation/db/tables';
 import { offeredKg } from '../../subjects/bids/totals';
 import { loadMarkedLot } from '../../subjects/entries/lot';
+import { PoolTables } from '../../foundation/pool/pool-tables';
 import { termsOf } from '../../foundation/pool/terms';
 import { readCurrentPool } from '../stages/deadlines';
 import type { Services } from '../../foundation/services/services';
@@ -34,7 +35,7 @@ export async function openLot(services: Services, linkEnd: string): Promise<Lot>
     round: pool.round,
     hasAcceptedBid: pool.accepted_bid_id !== null,
     cancelReason: pool.cancel_reason,
-    totalKg: await offeredKg(services.db.sql, pool.id),
+    totalKg: await offeredKg(new PoolTables(services.db.sql, pool.id)),
     nowMs: services.clock.nowMs(),
   };
 }
@@ -45,7 +46,7 @@ export interface Grades {
 }
 
 export async function loadGrades(db: Sql, { poolId }: Lot): Promise<Grades> {
-  const sacks = await loadMarkedLot(db, poolId);
+  const sacks = await loadMarkedLot(new PoolTables(db, poolId));
   return { farmerCount: sacks.length, mixKg: gradeMixKg(sacks) };
 }
 
@@ -55,12 +56,9 @@ export function shownPhotos(
   { poolId }: Lot,
   onlySackId?: string,
 ): Promise<{ sackId: string; entryId: string }[]> {
-  const shown = db
-    .selectFrom('entries')
-    .select(['sack_id as sackId', 'id as entryId'])
-    .where('pool_id', '=', poolId)
-    .where('status', '=', 'revealed')
-    .where('photo_state', '=', 'shown');
+  const shown = new PoolTables(db, poolId)
+    .selectFrom('entries', { status: 'revealed', photo_state: 'shown' })
+    .select(['sack_id as sackId', 'id as entryId']);
   return (onlySackId ? shown.where('sack_id', '=', onlySackId) : shown.orderBy('sack_id')).execute();
 }
 

@@ -43,7 +43,7 @@ async function baseView(
   visible: Visibility,
   { publicUrl, restores }: Services,
 ): Promise<PoolUpdate['base']> {
-  const { db, pool, code } = viewer;
+  const { tables, pool, code } = viewer;
   return {
     ...termsOf(pool),
     code,
@@ -56,7 +56,7 @@ async function baseView(
     graceEndsAtMs: pool.grace_ends_at_ms,
     endedAtMs: pool.ended_at_ms,
     downtimeDeadlineMs: pool.downtime_deadline_ms,
-    ...(await decidedView(db, pool)),
+    ...(await decidedView(tables, pool)),
     ...(!visible.proposals && { decisions: [] }),
     mySeat: viewer.seat,
     placeProof: placeProof(restores.secret, pool.id, viewer.farmerId, placeOf(viewer)),

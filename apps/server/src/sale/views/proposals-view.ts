@@ -10,16 +10,16 @@ export const EMPTY_PROPOSALS_VIEW: Pick<PoolUpdate, 'proposals' | 'soleConfirmer
 
 /** How many back each proposal, and never who. */
 export async function proposalsView(
-  { db, shared, pool, seat }: Viewer,
+  { tables, shared, pool, seat }: Viewer,
   nowMs: number,
 ): Promise<typeof EMPTY_PROPOSALS_VIEW> {
-  const open = await shared('proposals', () => loadOpenProposals(db, pool, nowMs));
+  const open = await shared('proposals', () => loadOpenProposals(tables, pool, nowMs));
   return {
     proposals: open.map(({ proposal, backerSeats }) => ({
       proposal,
       heads: backerSeats.length,
       mine: backerSeats.includes(seat),
     })),
-    soleConfirmerSeat: await shared('sole confirmer', () => soleConfirmerSeat(db, pool)),
+    soleConfirmerSeat: await shared('sole confirmer', () => soleConfirmerSeat(tables, pool)),
   };
 }

@@ -1,5 +1,6 @@
 import { fields, Refusal, type BidStatus } from '@crop-pool/core';
 import type { Row, Sql } from '../../foundation/db/tables';
+import { PoolTables } from '../../foundation/pool/pool-tables';
 import { latestBid } from '../../subjects/bids/bid';
 import { deliveryFacts } from '../../subjects/delivery/facts';
 import type { Lot } from './buyer-view';
@@ -65,7 +66,7 @@ export async function loadHandover(db: Sql, lot: Lot, { state, lotKg }: OwnBid):
     .where((where) => where.and({ id: lot.poolId, round: lot.round }))
     .executeTakeFirst();
   if (!pool?.code) return null;
-  const { confirmedKg } = await deliveryFacts(db, lot.poolId);
+  const { confirmedKg } = await deliveryFacts(new PoolTables(db, lot.poolId));
   // An exact running total would give away each farmer's weight, as the step between two readings.
   const tenths = Math.floor((10 * confirmedKg) / lotKg);
   return {

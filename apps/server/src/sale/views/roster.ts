@@ -1,8 +1,9 @@
 import type { MemberView } from '@crop-pool/core';
 import { sql, type Nullable } from 'kysely';
 import { isAmong, onSeat } from '../../foundation/db/joins';
-import type { Row, Sql } from '../../foundation/db/tables';
+import type { Row } from '../../foundation/db/tables';
 import type { Viewer } from '../../foundation/handlers/reader';
+import type { PoolTables } from '../../foundation/pool/pool-tables';
 import { takesCopies } from '../../subjects/entries/leave-copies';
 import { vouchedKg } from '../../subjects/delivery/weighings';
 import type { Visibility } from './visibility';
@@ -19,11 +20,11 @@ interface RosterRow
 }
 
 /** The members whose row, entry, weight, received mark or backing changed after `since`. */
-function loadRoster(db: Sql, poolId: string, since: number): Promise<RosterRow[]> {
+function loadRoster(pool: PoolTables, since: number): Promise<RosterRow[]> {
   const changed = sql<boolean>`
     greatest(members.version, entries.version, weights.version, received_marks.version) > ${since}`;
-  const backers = sql`(select seat from backings where pool_id = ${poolId} and version > ${since})`;
-  return db
+  const backers = sql`(select seat from backings where pool_id = ${pool.id} and version > ${since})`;
+  return pool
     .selectFrom('members')
     .leftJoin('entries', onSeat('entries', 'members'))
     .leftJoin('weights', onSeat('weights', 'members'))
@@ -31,7 +32,6 @@ function loadRoster(db: Sql, poolId: string, since: number): Promise<RosterRow[]
     .select(['members.seat', 'alias', 'joined_at_ms', 'removed', 'opening_key', changed.as('changed')])
     .select(['status', 'commitment', 'seal_count', 'qty_kg'])
     .select(['recorded_kg', 'confirmed_kg', 'received_minor', vouchedKg.as('vouched_kg')])
-    .where('members.pool_id', '=', poolId)
     .where(sql<boolean>`(${changed} or ${isAmong('members.seat', backers)})`)
     .orderBy('members.seat')
     .execute();
@@ -39,13 +39,13 @@ function loadRoster(db: Sql, poolId: string, since: number): Promise<RosterRow[]
 
 /** The members who changed after `since`, or with null all of them. */
 export async function rosterView(
-  { db, shared, pool, seat, entry }: Viewer,
+  { tables, shared, seat, entry }: Viewer,
   visible: Visibility,
   since: number | null,
   viewerWantsMoreTime: boolean,
 ): Promise<MemberView[]> {
   if (since !== null && !visible.followsChanges) return [];
-  const roster = await shared(`roster ${since}`, () => loadRoster(db, pool.id, since ?? 0));
+  const roster = await shared(`roster ${since}`, () => loadRoster(tables, since ?? 0));
   // A backing changes only the row that its own member is sent, or the rows would show who backed.
   const rows = roster.filter((row) => row.seat === seat || (row.changed && visible.otherMembers));
   return rows.map((row) => ({

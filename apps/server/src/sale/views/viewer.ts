@@ -3,6 +3,7 @@ import { onSeat } from '../../foundation/db/joins';
 import type { Sql } from '../../foundation/db/tables';
 import type { Viewer } from '../../foundation/handlers/reader';
 import { parsePoolRow, wholePool } from '../../foundation/pool/pool-row';
+import { PoolTables } from '../../foundation/pool/pool-tables';
 import type { Services } from '../../foundation/services/services';
 import type { Session } from '../../foundation/services/tokens';
 import { requireAccount } from '../../subjects/accounts/accounts';
@@ -33,7 +34,8 @@ async function loadViewer(
   const pool = parsePoolRow(found);
   const code = found.last_seen_code ?? pool.code;
   const shared: Viewer['shared'] = (name, read) => sharedReads(`${pool.id} ${pool.version} ${name}`, read);
-  return { db, shared, farmerId: session.farmerId, code, ...found, pool, alias: found.alias ?? '' };
+  const tables = new PoolTables(db, poolId);
+  return { tables, shared, farmerId: session.farmerId, code, ...found, pool, alias: found.alias ?? '' };
 }
 
 /** Runs `read` on one snapshot of the pool, with its overdue deadlines applied. Refuses anyone whom the rule shuts out. */

@@ -17,11 +17,9 @@ export async function closeBids(
   ending: keyof typeof ENDINGS,
   match: ExpressionOrFactory<Tables, 'bids', SqlBool> = (where) => where.lit(true),
 ): Promise<void> {
-  const { numUpdatedRows } = await pool.tx
-    .updateTable('bids')
+  const { numUpdatedRows } = await pool
+    .updateTable('bids', { status: 'open' })
     .set(ENDINGS[ending])
-    .where('pool_id', '=', pool.id)
-    .where('status', '=', 'open')
     .where(match)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows > 0n) pool.announce();

@@ -1,5 +1,6 @@
 import type { StageFacts } from '@crop-pool/core';
-import type { Row, Sql } from '../../foundation/db/tables';
+import type { Row } from '../../foundation/db/tables';
+import type { Viewer } from '../../foundation/handlers/reader';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 
 export async function biddingFacts({ row }: LockedPool): Promise<StageFacts['bidding']> {
@@ -14,11 +15,9 @@ export function openBidFacts(pool: LockedPool): Promise<{ count: number; nextExp
 }
 
 /** Throws if the pool has accepted no bid. */
-export function acceptedBid(db: Sql, pool: Row<'pools'>): Promise<Row<'bids'>> {
-  return db
-    .selectFrom('bids')
+export function acceptedBid({ tables, pool }: Viewer): Promise<Row<'bids'>> {
+  return tables
+    .selectFrom('bids', { round: pool.round, status: 'accepted' })
     .selectAll()
-    .where('pool_id', '=', pool.id)
-    .where('id', '=', pool.accepted_bid_id)
     .executeTakeFirstOrThrow();
 }

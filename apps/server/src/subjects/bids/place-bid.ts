@@ -41,7 +41,7 @@ export async function placeBid(
   sender: string,
   bid: NewBid,
 ): Promise<void> {
-  const lotKg = await offeredKg(pool.tx, pool.id);
+  const lotKg = await offeredKg(pool);
   if (bid.lotKg !== undefined && bid.lotKg !== lotKg) throw new Refusal('lot_changed');
   const senderInPool = `${sender} ${pool.id}`;
   pool.services.limiter.take('bidsByAddressAndPool', senderInPool);
@@ -50,7 +50,7 @@ export async function placeBid(
 
   const id = pool.row.last_bid_id + 1;
   await pool
-    .insert('bids', {
+    .insertInto('bids', {
       ...owner,
       id,
       round: pool.row.round,

@@ -1,7 +1,8 @@
 import { isBefore, type PoolUpdate, type PoolView } from '@crop-pool/core';
 import { sql } from 'kysely';
-import type { Row, Sql } from '../../foundation/db/tables';
+import type { Row } from '../../foundation/db/tables';
 import type { Viewer } from '../../foundation/handlers/reader';
+import type { PoolTables } from '../../foundation/pool/pool-tables';
 import { voteTotals, type VoteTotal } from './totals';
 
 /** A whole view has every open bid, but a closed one only if it is among this many most recent bids. */
@@ -26,18 +27,16 @@ const BOARD_COLUMNS = [
 /** `isListed` is false for a bid that is read only for its votes. */
 type BoardBid = Pick<Row<'bids'>, (typeof BOARD_COLUMNS)[number]> & VoteTotal & { isListed: boolean };
 
-async function loadBoard(db: Sql, pool: Row<'pools'>, since: number | null): Promise<BoardBid[]> {
-  const totals = await voteTotals(db, pool.id);
+async function loadBoard(pool: PoolTables, round: number, since: number | null): Promise<BoardBid[]> {
+  const totals = await voteTotals(pool);
   const isListed =
     since === null
       ? sql<boolean>`(status in ('open', 'accepted')
           or id > (select max(id) from bids where pool_id = ${pool.id}) - ${RECENT_BIDS})`
       : sql<boolean>`version > ${since}`;
-  const bids = await db
-    .selectFrom('bids')
+  const bids = await pool
+    .selectFrom('bids', { round })
     .select([...BOARD_COLUMNS, isListed.as('isListed')])
-    .where('pool_id', '=', pool.id)
-    .where('round', '=', pool.round)
     .where(sql<boolean>`(${isListed} or id = any(${[...totals.keys()]}))`)
     .orderBy('id')
     .execute();
@@ -48,11 +47,11 @@ const isStanding = ({ status }: BoardBid): boolean => status === 'open' || statu
 
 /** `since` is the version that the phone holds, or null for a whole view. */
 export async function bidsView(
-  { db, shared, pool, seat }: Viewer,
+  { tables, shared, pool, seat }: Viewer,
   since: number | null,
 ): Promise<typeof EMPTY_BIDS_VIEW> {
   if (isBefore(pool.stage, 'bidding')) return EMPTY_BIDS_VIEW;
-  const board = await shared(`board ${since}`, () => loadBoard(db, pool, since));
+  const board = await shared(`board ${since}`, () => loadBoard(tables, pool.round, since));
   const myChoice = board.find(({ voterSeats }) => voterSeats.includes(seat));
   const bids = board.filter((bid) => bid.isListed || (since === null && bid === myChoice));
   return {

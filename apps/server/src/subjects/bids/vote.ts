@@ -33,10 +33,7 @@ export const vote: Handler<'vote'> = {
       return { accepted: false };
     }
     await checkTakesVotes(pool, bidId);
-    await pool
-      .insert('votes', { seat, bid_id: bidId })
-      .onConflict((conflict) => conflict.constraint('votes_pkey').doUpdateSet({ bid_id: bidId }))
-      .execute();
+    await pool.upsert('votes', { seat, bid_id: bidId });
 
     const accepted = await hasEnoughVotes(pool, bidId);
     if (accepted) await accept(pool, bidId);

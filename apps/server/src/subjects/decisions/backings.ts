@@ -1,8 +1,8 @@
 import { headsOf, isProposalOpen, proposalSchema, proposalState, questionOf } from '@crop-pool/core';
 import type { DecisionFacts, Proposal } from '@crop-pool/core';
 import { sql } from 'kysely';
-import type { Sql } from '../../foundation/db/tables';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
+import type { PoolTables } from '../../foundation/pool/pool-tables';
 
 export interface BackedProposal {
   proposal: Proposal;
@@ -11,11 +11,10 @@ export interface BackedProposal {
 }
 
 /** Every proposal that has been backed, lapsed ones included. The most backed come first. */
-export async function loadBackedProposals(db: Sql, poolId: string): Promise<BackedProposal[]> {
-  const rows = await db
+export async function loadBackedProposals(pool: PoolTables): Promise<BackedProposal[]> {
+  const rows = await pool
     .selectFrom('backings')
     .select(['proposal', 'state', sql<number[]>`array_agg(seat)`.as('backerSeats')])
-    .where('pool_id', '=', poolId)
     .where('proposal', 'is not', null)
     .groupBy(['proposal', 'state'])
     .orderBy(({ fn }) => fn.countAll(), 'desc')
@@ -44,11 +43,8 @@ export async function storeBacking(
   proposal: Proposal,
   state: string,
 ): Promise<void> {
-  const backing = { state, proposal: proposalSchema.encode(proposal) };
-  await pool
-    .insert('backings', { seat, question: questionOf(proposal), ...backing })
-    .onConflict((conflict) => conflict.constraint('backings_pkey').doUpdateSet(backing))
-    .execute();
+  const question = questionOf(proposal);
+  await pool.upsert('backings', { seat, question, state, proposal: proposalSchema.encode(proposal) });
 }
 
 /** Clears any figure on the proposal's question, since an offline phone may have dropped a change of figure. */
@@ -78,7 +74,7 @@ export async function seatsThatTookBack(
 /** Puts the decision on record, and forgets who backed what on its question. */
 export async function recordDecision(pool: LockedPool, proposal: Proposal): Promise<void> {
   const decision = { round: pool.row.round, proposal: proposalSchema.encode(proposal) };
-  await pool.insert('decisions', { ...decision, decided_at_ms: pool.nowMs }).execute();
+  await pool.insertInto('decisions', { ...decision, decided_at_ms: pool.nowMs }).execute();
   await pool.delete('backings', { question: questionOf(proposal) });
   pool.resendWholeView();
 }

@@ -1,13 +1,11 @@
 import { proposalSchema, type ProposalOf } from '@crop-pool/core';
-import type { Row, Sql } from '../../foundation/db/tables';
+import type { Viewer } from '../../foundation/handlers/reader';
 
 /** The late corrections that were agreed in this round, oldest first. */
-export async function agreedCorrections(db: Sql, pool: Row<'pools'>): Promise<ProposalOf<'correction'>[]> {
-  const rows = await db
-    .selectFrom('decisions')
+export async function agreedCorrections({ tables, pool }: Viewer): Promise<ProposalOf<'correction'>[]> {
+  const rows = await tables
+    .selectFrom('decisions', { round: pool.round })
     .select('proposal')
-    .where('pool_id', '=', pool.id)
-    .where('round', '=', pool.round)
     .orderBy('id')
     .execute();
   return rows

@@ -1,18 +1,18 @@
 import { proposalSchema, type PoolView } from '@crop-pool/core';
 import { sql } from 'kysely';
-import type { Row, Sql } from '../../foundation/db/tables';
+import type { Row } from '../../foundation/db/tables';
+import type { PoolTables } from '../../foundation/pool/pool-tables';
 
 type DecidedView = Pick<PoolView, 'extensionCount' | 'addedDays' | 'payoutCount' | 'decisions'>;
 
 /** What the pool has agreed so far. */
-export async function decidedView(db: Sql, pool: Row<'pools'>): Promise<DecidedView> {
+export async function decidedView(tables: PoolTables, pool: Row<'pools'>): Promise<DecidedView> {
   const kind = sql`proposal ->> 'kind'`;
-  const latest = await db
+  const latest = await tables
     .selectFrom('decisions')
     .distinctOn(kind)
     .select(['id', 'proposal', 'round', 'decided_at_ms as atMs'])
     .select(sql<number>`count(*) over (partition by ${kind})`.as('countOfKind'))
-    .where('pool_id', '=', pool.id)
     .orderBy(kind)
     .orderBy('id', 'desc')
     .execute();

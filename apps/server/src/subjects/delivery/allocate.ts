@@ -4,5 +4,5 @@ import { readShare } from './share-view';
 /** It only reads: the allocation is stored in the same transaction as each change of a weight, so it is current. */
 export const allocate: Handler<'allocate'> = {
   seenByActorAlone: true,
-  run: async ({ pool, me }) => ({ share: await readShare(pool.tx, pool.id, me.seat) }),
+  run: async ({ pool, me }) => ({ share: await readShare(pool, me.seat) }),
 };

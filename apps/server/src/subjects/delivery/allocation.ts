@@ -1,34 +1,12 @@
 import { allocateMarked, countedKg, type Portion } from '@crop-pool/core';
 import { sql, type NotNull } from 'kysely';
 import { onSeat } from '../../foundation/db/joins';
-import type { Row } from '../../foundation/db/tables';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { saleTerms } from '../../foundation/pool/terms';
 import type { Remainders } from './tables';
 
 function remainderOf({ remainderRank, roundedUp }: Portion): Remainders['core'] {
   return { remainderRank, roundedUp };
-}
-
-async function storeShares(pool: LockedPool, shares: Omit<Row<'shares'>, 'pool_id'>[]): Promise<void> {
-  await pool
-    .insertMany('shares', shares)
-    .onConflict((conflict) =>
-      conflict
-        .constraint('shares_pkey')
-        .doUpdateSet(({ ref }) => ({
-          tie_order: ref('excluded.tie_order'),
-          delivered_kg: ref('excluded.delivered_kg'),
-          premium_weight: ref('excluded.premium_weight'),
-          core_minor: ref('excluded.core_minor'),
-          premium_minor: ref('excluded.premium_minor'),
-          transport_minor: ref('excluded.transport_minor'),
-          total_minor: ref('excluded.total_minor'),
-          remainders: ref('excluded.remainders'),
-        }))
-        .where(sql<boolean>`shares is distinct from excluded`),
-    )
-    .execute();
 }
 
 /** Splits the accepted bid by the pool's own records, and stores the shares as the allocation's next version. */
@@ -62,15 +40,15 @@ export async function storeAllocation(pool: LockedPool): Promise<void> {
     total_weight: split.totalWeight,
   };
   await pool
-    .insert('allocations', allocation)
+    .insertInto('allocations', allocation)
     .onConflict((conflict) =>
       conflict
         .constraint('allocations_pkey')
         .doUpdateSet({ ...allocation, version: sql`allocations.version + 1` }),
     )
     .execute();
-  await storeShares(
-    pool,
+  await pool.upsert(
+    'shares',
     split.shares.map(({ row, core, premium, transport, totalMinor }, tieOrder) => ({
       seat: row.farmer.seat,
       tie_order: tieOrder,

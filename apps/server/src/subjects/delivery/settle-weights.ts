@@ -6,19 +6,12 @@ import { loadWeighings } from './weighings';
 async function fixWeights(pool: LockedPool, weights: { seat: number; kg: number | null }[]): Promise<void> {
   const fixed = { confirmer_seat: null, confirmed_at_ms: pool.nowMs };
   const rows = weights.map(({ seat, kg }) => ({ seat, confirmed_kg: kg, ...fixed }));
-  await pool
-    .insertMany('weights', rows)
-    .onConflict((conflict) =>
-      conflict
-        .constraint('weights_pkey')
-        .doUpdateSet(({ ref }) => ({ confirmed_kg: ref('excluded.confirmed_kg'), ...fixed })),
-    )
-    .execute();
+  await pool.upsert('weights', rows);
 }
 
 /** At settlement, gives each weight that is still open the figure that it ends with. */
 export async function settleWeights(pool: LockedPool): Promise<void> {
-  const changed = closeWeights(await loadWeighings(pool.tx, pool.id))
+  const changed = closeWeights(await loadWeighings(pool))
     .filter(({ closingKg, confirmedKg }) => closingKg !== confirmedKg)
     .map(({ seat, closingKg }) => ({ seat, kg: closingKg }));
   await fixWeights(pool, changed);
@@ -34,7 +27,7 @@ export async function countLateWeight(pool: LockedPool, seat: number, kg: number
 export async function archiveWeights(pool: LockedPool): Promise<void> {
   const weights = await pool.selectFrom('weights').select(['seat', 'recorded_kg', 'confirmed_kg']).execute();
   const earlier = weights.map((weight) => ({ ...weight, round: pool.row.round }));
-  await pool.insertMany('earlier_weights', earlier).execute();
+  await pool.insertInto('earlier_weights', earlier).execute();
   await pool.delete('weights');
   pool.resendWholeView();
 }

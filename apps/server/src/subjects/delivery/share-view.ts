@@ -1,15 +1,13 @@
 import { shareOf, type Portion, type ShareView } from '@crop-pool/core';
-import type { Sql } from '../../foundation/db/tables';
+import type { PoolTables } from '../../foundation/pool/pool-tables';
 import type { Remainders } from './tables';
 
 /** A seller's stored share. There is one during delivery and after settlement. */
-export async function readShare(db: Sql, poolId: string, seat: number): Promise<ShareView> {
-  const stored = await db
-    .selectFrom('shares')
+export async function readShare(pool: PoolTables, seat: number): Promise<ShareView> {
+  const stored = await pool
+    .selectFrom('shares', { seat })
     .innerJoin('allocations', 'allocations.pool_id', 'shares.pool_id')
     .selectAll()
-    .where('shares.pool_id', '=', poolId)
-    .where('seat', '=', seat)
     .executeTakeFirstOrThrow();
   const portion = (part: keyof Remainders): Portion => ({
     amountMinor: stored[`${part}_minor`],

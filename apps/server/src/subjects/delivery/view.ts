@@ -8,16 +8,12 @@ export const EMPTY_DELIVERY_VIEW: Pick<PoolUpdate, 'myConfirmations' | 'seenByOt
   myShare: null,
 };
 
-/** The unmatched confirmations that the viewer gave or got. Nobody else learns who gave one. */
-async function unmatchedConfirmations({
-  db,
-  pool,
-  seat,
-}: Viewer): Promise<Pick<PoolUpdate, 'myConfirmations' | 'seenByOthers'>> {
-  const rows = await db
+export async function deliveryView({ tables, pool, seat }: Viewer): Promise<typeof EMPTY_DELIVERY_VIEW> {
+  if (pool.stage !== 'delivery' && pool.stage !== 'settled') return EMPTY_DELIVERY_VIEW;
+  // The unmatched confirmations that the viewer gave or got. Nobody else learns who gave one.
+  const rows = await tables
     .selectFrom('confirmations')
     .select(['seat as owner', 'confirmer_seat as confirmer', 'delivered_kg as deliveredKg'])
-    .where('pool_id', '=', pool.id)
     .where((where) => where.or({ seat, confirmer_seat: seat }))
     .orderBy('seat')
     .orderBy('confirmer_seat')
@@ -29,14 +25,6 @@ async function unmatchedConfirmations({
     seenByOthers: rows
       .filter(({ owner }) => owner === seat)
       .map(({ confirmer, deliveredKg }) => ({ seat: confirmer, deliveredKg })),
-  };
-}
-
-export async function deliveryView(viewer: Viewer): Promise<typeof EMPTY_DELIVERY_VIEW> {
-  const { db, pool, seat } = viewer;
-  if (pool.stage !== 'delivery' && pool.stage !== 'settled') return EMPTY_DELIVERY_VIEW;
-  return {
-    ...(await unmatchedConfirmations(viewer)),
-    myShare: await readShare(db, pool.id, seat),
+    myShare: await readShare(tables, seat),
   };
 }

@@ -41,7 +41,7 @@ export async function confirmersOf(pool: LockedPool, seat: number, kg: number): 
 /** Stores the owner's figure. Until the pool ends, it counts at once if a neighbour has given the same one. */
 export async function recordWeight(pool: LockedPool, seat: number, kg: number): Promise<Weighed> {
   const { confirmed_kg, seats } = await pool
-    .insert('weights', { seat, recorded_kg: kg })
+    .insertInto('weights', { seat, recorded_kg: kg })
     .onConflict((conflict) => conflict.constraint('weights_pkey').doUpdateSet({ recorded_kg: kg }))
     .returning(['confirmed_kg', confirmerSeats(pool, seat, kg)])
     .executeTakeFirstOrThrow();
@@ -80,14 +80,8 @@ export async function confirmWeight(
       await pool.update('weights', { seat }, { confirmer_seat: null });
     return { confirmed: true };
   }
-  await pool
-    .insert('weights', { seat })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  await pool
-    .insert('confirmations', { seat, confirmer_seat: confirmerSeat, delivered_kg: kg })
-    .onConflict((conflict) => conflict.constraint('confirmations_pkey').doUpdateSet({ delivered_kg: kg }))
-    .execute();
+  await pool.upsert('weights', { seat });
+  await pool.upsert('confirmations', { seat, confirmer_seat: confirmerSeat, delivered_kg: kg });
   return { confirmed: wasConfirmed };
 }
 

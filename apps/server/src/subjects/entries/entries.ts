@@ -1,6 +1,6 @@
 import { Refusal, type Marks } from '@crop-pool/core';
-import { sql, type Updateable } from 'kysely';
-import type { Row, Tables } from '../../foundation/db/tables';
+import { sql } from 'kysely';
+import type { Row } from '../../foundation/db/tables';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 
 /** An entry's row as one column, for a query that joins `entries`. Null where the member has none. */
@@ -16,14 +16,6 @@ export function sealedEntryOrThrow(entry: Row<'entries'> | null, entryId: string
   return entry;
 }
 
-export async function updateEntry(
-  pool: LockedPool,
-  seat: number,
-  columns: Updateable<Tables['entries']>,
-): Promise<void> {
-  await pool.update('entries', { seat }, columns);
-}
-
 /** Only during seal, when no other row refers to the entry. */
 export async function deleteEntry(pool: LockedPool, seat: number): Promise<void> {
   await pool.delete('entries', { seat });
@@ -36,11 +28,9 @@ export async function closeUnrevealed(pool: LockedPool): Promise<void> {
 }
 
 export async function storeMarks(pool: LockedPool, marksBySeat: Record<number, Marks>): Promise<void> {
-  await pool.tx
-    .updateTable('entries')
+  await pool
+    .updateTable('entries', { status: 'revealed' })
     .set({ marks: sql`${marksBySeat}::jsonb -> seat::text` })
-    .where('pool_id', '=', pool.id)
-    .where('status', '=', 'revealed')
     .where(sql<boolean>`seat = any(${Object.keys(marksBySeat)})`)
     .execute();
 }

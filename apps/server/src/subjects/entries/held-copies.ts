@@ -1,9 +1,10 @@
 import { OWNER_FIRST_MS, type PoolView, type QueryResult } from '@crop-pool/core';
 import type { NotNull } from 'kysely';
 import { onSeat } from '../../foundation/db/joins';
-import type { Row, Sql } from '../../foundation/db/tables';
+import type { Row } from '../../foundation/db/tables';
 import type { Handler } from '../../foundation/handlers/handler';
 import type { Viewer } from '../../foundation/handlers/reader';
+import type { PoolTables } from '../../foundation/pool/pool-tables';
 import { revealIfMatching } from './reveal';
 
 interface HeldCopy extends Pick<Row<'entries'>, 'seat' | 'commitment' | 'photo_hash'> {
@@ -22,15 +23,11 @@ function usableFromMs(
 
 /** An entry without its photo cannot be revealed, so its quantity stays secret and its copy is left out. */
 function loadHeldCopies(
-  db: Sql,
-  match: { pool_id: string; holder_seat: number; seat?: number },
+  pool: PoolTables,
+  match: { holder_seat: number; seat?: number },
 ): Promise<HeldCopy[]> {
-  const copies = db
-    .selectFrom('opening_copies')
-    .selectAll()
-    .where((where) => where.and(match));
-  return db
-    .selectFrom(copies.as('opening_copies'))
+  return pool
+    .selectFrom('opening_copies', match)
     .innerJoin('entries', onSeat('entries', 'opening_copies'))
     .innerJoin('members', onSeat('members', 'opening_copies'))
     .select(['entries.seat', 'commitment', 'photo_hash', 'farmer_id', 'copy'])
@@ -40,22 +37,16 @@ function loadHeldCopies(
     .execute();
 }
 
-export async function entriesToOpenView({
-  db,
-  pool,
-  seat,
-  entry,
-}: Viewer): Promise<PoolView['entriesToOpen']> {
-  const fromMs = usableFromMs(pool, entry);
+export async function entriesToOpenView(viewer: Viewer): Promise<PoolView['entriesToOpen']> {
+  const fromMs = usableFromMs(viewer.pool, viewer.entry);
   if (fromMs === null) return undefined;
-  const held = await loadHeldCopies(db, { pool_id: pool.id, holder_seat: seat });
+  const held = await loadHeldCopies(viewer.tables, { holder_seat: viewer.seat });
   return { seats: held.map((copy) => copy.seat), fromMs };
 }
 
 export async function heldCopiesView(viewer: Viewer, nowMs: number): Promise<QueryResult<'heldCopies'>> {
-  const { db, pool, entry } = viewer;
-  if (nowMs < (usableFromMs(pool, entry) ?? Infinity)) return { copies: null };
-  const held = await loadHeldCopies(db, { pool_id: pool.id, holder_seat: viewer.seat });
+  if (nowMs < (usableFromMs(viewer.pool, viewer.entry) ?? Infinity)) return { copies: null };
+  const held = await loadHeldCopies(viewer.tables, { holder_seat: viewer.seat });
   return { copies: held.map(({ seat, commitment, copy }) => ({ seat, commitment, copy })) };
 }
 
@@ -63,11 +54,7 @@ export const revealFor: Handler<'revealFor'> = {
   seenByActorAlone: true,
   async run({ pool, me, input }) {
     if (pool.nowMs < (usableFromMs(pool.row, me.entry) ?? Infinity)) return { revealed: false };
-    const [held] = await loadHeldCopies(pool.tx, {
-      pool_id: pool.id,
-      holder_seat: me.seat,
-      seat: input.seat,
-    });
+    const [held] = await loadHeldCopies(pool, { holder_seat: me.seat, seat: input.seat });
     const revealed = held !== undefined && (await revealIfMatching(pool, held, held.farmer_id, input));
     if (revealed) pool.announce();
     return { revealed };

@@ -17,7 +17,6 @@ export async function someEntryLacksCopies(pool: LockedPool): Promise<boolean> {
     .selectFrom('entries')
     .leftJoin('opening_copies', onSeat('opening_copies', 'entries'))
     .select(['status', 'auto_reveal'])
-
     .groupBy(['entries.seat', 'status', 'auto_reveal'])
     .having(pool.tx.fn.count('holder_seat'), '<', LIMITS.openingCopies)
     .execute();
@@ -45,19 +44,18 @@ export const leaveCopies: Handler<'leaveCopies'> = {
       .filter((copy) => holders.some((holder) => holder.seat === copy.seat))
       .map(({ seat: holder_seat, copy }) => ({ seat, holder_seat, copy }));
     await pool
-      .insertMany('opening_copies', rows)
+      .insertInto('opening_copies', rows)
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     return {};
   },
 };
 
-export async function copySeatsView({ db, pool, seat, entry }: Viewer): Promise<PoolView['myCopySeats']> {
+export async function copySeatsView({ tables, seat, entry }: Viewer): Promise<PoolView['myCopySeats']> {
   if (!takesCopies(entry)) return undefined;
-  const rows = await db
-    .selectFrom('opening_copies')
+  const rows = await tables
+    .selectFrom('opening_copies', { seat })
     .select('holder_seat')
-    .where((where) => where.and({ pool_id: pool.id, seat }))
     .orderBy('holder_seat')
     .execute();
   return rows.map((row) => row.holder_seat);

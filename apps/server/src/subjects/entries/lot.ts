@@ -1,7 +1,7 @@
 import type { Marks } from '@crop-pool/core';
 import type { NotNull } from 'kysely';
 import { onSeat } from '../../foundation/db/joins';
-import type { Sql } from '../../foundation/db/tables';
+import type { PoolTables } from '../../foundation/pool/pool-tables';
 
 export interface LotEntry {
   seat: number;
@@ -12,18 +12,16 @@ export interface LotEntry {
 }
 
 /** The revealed entries. */
-export function loadLot(db: Sql, poolId: string): Promise<LotEntry[]> {
-  return db
-    .selectFrom('entries')
+export function loadLot(pool: PoolTables): Promise<LotEntry[]> {
+  return pool
+    .selectFrom('entries', { status: 'revealed' })
     .innerJoin('members', onSeat('members', 'entries'))
     .select(['entries.seat', 'farmer_id as id', 'qty_kg as revealedKg', 'marks'])
-    .where('entries.pool_id', '=', poolId)
-    .where('status', '=', 'revealed')
     .$narrowType<{ id: NotNull; revealedKg: NotNull }>()
     .execute();
 }
 
 /** The revealed entries with their marks. Empty until grading ends. */
-export async function loadMarkedLot(db: Sql, poolId: string): Promise<(LotEntry & { marks: Marks })[]> {
-  return (await loadLot(db, poolId)).flatMap(({ marks, ...entry }) => (marks ? { ...entry, marks } : []));
+export async function loadMarkedLot(pool: PoolTables): Promise<(LotEntry & { marks: Marks })[]> {
+  return (await loadLot(pool)).flatMap(({ marks, ...entry }) => (marks ? { ...entry, marks } : []));
 }

@@ -2,7 +2,6 @@ import { commit, type Opening } from '@crop-pool/core';
 import type { Row } from '../../foundation/db/tables';
 import type { Handler } from '../../foundation/handlers/handler';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
-import { updateEntry } from './entries';
 
 /** Reveals a sealed entry if the opening matches its commitment, and returns whether it did. */
 export async function revealIfMatching(
@@ -14,14 +13,14 @@ export async function revealIfMatching(
   if (commit({ poolId: pool.id, farmerId, photoHash: entry.photo_hash }, opening) !== entry.commitment)
     return false;
   const { qtyKg, grade, salt } = opening;
-  await updateEntry(pool, entry.seat, { status: 'revealed', qty_kg: qtyKg, grade, salt });
+  await pool.update('entries', { seat: entry.seat }, { status: 'revealed', qty_kg: qtyKg, grade, salt });
   return true;
 }
 
 export const setAutoReveal: Handler<'setAutoReveal'> = {
   seenByActorAlone: true,
   async run({ pool, me, input }) {
-    await updateEntry(pool, me.seat, { auto_reveal: input.autoReveal });
+    await pool.update('entries', { seat: me.seat }, { auto_reveal: input.autoReveal });
     return {};
   },
 };

@@ -6,7 +6,6 @@ import { shareOriginal } from '../../foundation/photos/originals';
 import type { VerifiedPhoto } from '../../foundation/photos/photo-store';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
 import { derivedBytes } from '../../foundation/random';
-import { updateEntry } from './entries';
 
 /** Deletes the entry that a seal replaces. A seal that does not name it was made on a phone that never saw it. */
 async function deleteReplaced(
@@ -39,7 +38,7 @@ export const seal: Handler<'seal', VerifiedPhoto | Refusal> = {
     if (old) await deleteReplaced(pool, old, input);
     const isUploaded = !(photo instanceof Refusal);
     const { numInsertedOrUpdatedRows } = await pool
-      .insert('entries', {
+      .insertInto('entries', {
         seat,
         id: input.entryId,
         sack_id: derivedBytes(pool.row.shuffle_seed, `sack ${input.entryId}`).toString('hex', 0, 12),
@@ -58,7 +57,7 @@ export const seal: Handler<'seal', VerifiedPhoto | Refusal> = {
       await photo.storeOriginal();
       afterCommit(photo.deleteUpload);
     } else if (old && (await keepPhoto(pool, old, input))) {
-      await updateEntry(pool, seat, { photo_stored: true });
+      await pool.update('entries', { seat }, { photo_stored: true });
     } else if (!input.photoFollows || photo.code !== 'photo_missing') {
       throw photo;
     }

@@ -20,9 +20,9 @@ export function ownEntryView({ entry }: Viewer): PoolView['myEntry'] {
 }
 
 /** Null until grading ends and the entries have their marks. */
-export async function lotView({ db, shared, pool, seat, entry }: Viewer): Promise<PoolView['lot']> {
+export async function lotView({ tables, shared, pool, seat, entry }: Viewer): Promise<PoolView['lot']> {
   if (!entry?.marks || pool.stage === 'cancelled') return null;
-  const lot = await shared('lot', async () => inTieOrder(await loadMarkedLot(db, pool.id)));
+  const lot = await shared('lot', async () => inTieOrder(await loadMarkedLot(tables)));
   return {
     totalKg: lot.reduce((sum, { revealedKg }) => sum + revealedKg, 0),
     gradeMixKg: gradeMixKg(lot),

@@ -16,5 +16,5 @@ export async function assignGraders(
   const rows = assignSacks(ring, (grader, owner) => isBlocked(seatOf(grader), seatOf(owner))).map(
     ({ grader, sack }) => ({ grader_seat: seatOf(grader), sack_seat: seatOf(sack) }),
   );
-  await pool.insertMany('assignments', rows).execute();
+  await pool.insertInto('assignments', rows).execute();
 }

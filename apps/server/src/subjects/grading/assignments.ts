@@ -2,6 +2,7 @@ import { Refusal } from '@crop-pool/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Row } from '../../foundation/db/tables';
 import type { LockedPool } from '../../foundation/pool/locked-pool';
+import type { Match } from '../../foundation/pool/pool-tables';
 
 /** A condition on `assignments` that picks out one grader's assignment of one sack. */
 export function isAssignment(pool: LockedPool, graderSeat: number, sackId: string): RawBuilder<boolean> {
@@ -23,14 +24,10 @@ export function findAssignment(
 }
 
 /** Excuses the assignments that match, dropping any grades among them. Returns their graders' seats. */
-export async function excuse(
-  pool: LockedPool,
-  match: Partial<Pick<Row<'assignments'>, 'grader_seat' | 'sack_seat' | 'status'>>,
-): Promise<number[]> {
-  const excused = await pool.tx
-    .updateTable('assignments')
+export async function excuse(pool: LockedPool, match: Match<'assignments'>): Promise<number[]> {
+  const excused = await pool
+    .updateTable('assignments', match)
     .set({ status: 'excused', scores: null, graded_at_ms: null })
-    .where((where) => where.and({ pool_id: pool.id, ...match }))
     .returning('grader_seat')
     .execute();
   return excused.map((row) => row.grader_seat);

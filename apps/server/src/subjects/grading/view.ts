@@ -15,25 +15,21 @@ interface AssignedSack extends Pick<Row<'assignments'>, 'status'> {
 }
 
 /** Sack ids are random, so their order gives no hint of the owners. */
-function assignedSacks({ db, pool, seat }: Viewer): Promise<AssignedSack[]> {
-  return db
-    .selectFrom('assignments')
+function assignedSacks({ tables, seat }: Viewer): Promise<AssignedSack[]> {
+  const isShown = sql<boolean>`entries.status = 'revealed' and photo_state in ('shown', 'hidden_from_buyers')`;
+  const reports = sql<ReportKind[]>`array(select kind from reports
+    where pool_id = entries.pool_id and sack_seat = entries.seat and reporter_seat = grader_seat)`;
+  return tables
+    .selectFrom('assignments', { grader_seat: seat })
     .innerJoin('entries', (join) =>
       join.onRef('entries.pool_id', '=', 'assignments.pool_id').onRef('entries.seat', '=', 'sack_seat'),
     )
     .select([
       'sack_id as sackId',
       'assignments.status',
-      sql<boolean>`entries.status = 'revealed' and photo_state in ('shown', 'hidden_from_buyers')`.as(
-        'shownToGraders',
-      ),
-      sql<ReportKind[]>`array(select kind from reports
-        where pool_id = entries.pool_id and sack_seat = entries.seat and reporter_seat = grader_seat)`.as(
-        'myReports',
-      ),
+      isShown.as('shownToGraders'),
+      reports.as('myReports'),
     ])
-    .where('assignments.pool_id', '=', pool.id)
-    .where('grader_seat', '=', seat)
     .orderBy('sack_id')
     .execute();
 }

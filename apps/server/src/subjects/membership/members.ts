@@ -17,7 +17,9 @@ export async function addMember(
   const others = await pool.selectFrom('members').select('alias').execute();
   const alias = new PoolAliases(others.flatMap((member) => member.alias ?? [])).add(wantedAlias, seat);
   const { accountId: account_id, farmerId: farmer_id } = caller;
-  await pool.insert('members', { seat, account_id, farmer_id, alias, joined_at_ms: joinedAtMs }).execute();
+  await pool
+    .insertInto('members', { seat, account_id, farmer_id, alias, joined_at_ms: joinedAtMs })
+    .execute();
   return alias;
 }
 
@@ -64,10 +66,9 @@ export async function markRemoved(pool: LockedPool, seat: number): Promise<void>
 
 /** Drops the farmerIds that were kept for deleted farmers' shares, and returns those farmers' seats. */
 export async function forgetDeletedFarmers(pool: LockedPool): Promise<number[]> {
-  const forgotten = await pool.tx
+  const forgotten = await pool
     .updateTable('members')
     .set({ farmer_id: null })
-    .where('pool_id', '=', pool.id)
     .where('account_id', 'is', null)
     .where('farmer_id', 'is not', null)
     .returning('seat')

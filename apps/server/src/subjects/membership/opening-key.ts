@@ -6,10 +6,5 @@ export async function storeOpeningKey(pool: LockedPool, seat: number, openingKey
 
 /** Copies are left only during seal, so the keys are of no use after it. */
 export async function deleteOpeningKeys(pool: LockedPool): Promise<void> {
-  await pool.tx
-    .updateTable('members')
-    .set({ opening_key: null })
-    .where('pool_id', '=', pool.id)
-    .where('opening_key', 'is not', null)
-    .execute();
+  await pool.updateTable('members').set({ opening_key: null }).where('opening_key', 'is not', null).execute();
 }

@@ -9,10 +9,9 @@ export async function archiveShares(pool: LockedPool): Promise<void> {
     .leftJoin('received_marks', onSeat('received_marks', 'shares'))
     .select(['shares.seat', 'provisional', 'delivered_kg', 'premium_weight'])
     .select(['core_minor', 'premium_minor', 'transport_minor', 'received_minor'])
-
     .execute();
   const past = shares.map((share) => ({ ...share, round: pool.row.round }));
-  await pool.insertMany('past_shares', past).execute();
+  await pool.insertInto('past_shares', past).execute();
   await pool.delete('received_marks');
   await pool.delete('allocations');
 }

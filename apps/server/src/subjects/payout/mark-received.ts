@@ -3,10 +3,7 @@ import type { Handler } from '../../foundation/handlers/handler';
 /** The amount is taken as given: the farmer may have been paid in part, or by a sheet that has since changed. */
 export const markReceived: Handler<'markReceived'> = {
   async run({ pool, me: { seat }, input: { receivedMinor: received_minor } }) {
-    await pool
-      .insert('received_marks', { seat, received_minor })
-      .onConflict((conflict) => conflict.constraint('received_marks_pkey').doUpdateSet({ received_minor }))
-      .execute();
+    await pool.upsert('received_marks', { seat, received_minor });
     return {};
   },
 };

@@ -1,13 +1,8 @@
 import type { Viewer } from '../../foundation/handlers/reader';
 
 /** Empty until a bid is accepted. */
-export async function seatsInTieOrder({ db, pool }: Viewer): Promise<number[]> {
+export async function seatsInTieOrder({ tables, pool }: Viewer): Promise<number[]> {
   if (pool.accepted_bid_id === null) return [];
-  const rows = await db
-    .selectFrom('shares')
-    .select('seat')
-    .where('pool_id', '=', pool.id)
-    .orderBy('tie_order')
-    .execute();
+  const rows = await tables.selectFrom('shares').select('seat').orderBy('tie_order').execute();
   return rows.map(({ seat }) => seat);
 }

@@ -19,7 +19,7 @@ const stagesUpTo = (stage: Stage): OpenStage[] => OPEN_STAGES.filter((each) => !
 export async function awaitSeats(pool: LockedPool, seats: number[]): Promise<number[]> {
   const rows = seats.map((seat) => ({ seat }));
   const added = await pool
-    .insertMany('awaited_resends', rows)
+    .insertInto('awaited_resends', rows)
     .onConflict((conflict) => conflict.doNothing())
     .returning('seat')
     .execute();
@@ -32,12 +32,7 @@ export async function setAwaitedStage(
   seat: number,
   stage: OpenStage | null,
 ): Promise<void> {
-  await pool.tx
-    .updateTable('awaited_resends')
-    .set({ stage })
-    .where((where) => where.and({ pool_id: pool.id, seat }))
-    .where('stage', 'is not', null)
-    .execute();
+  await pool.updateTable('awaited_resends', { seat }).set({ stage }).where('stage', 'is not', null).execute();
 }
 
 /** The next `updateResendWait` ends it at once if nobody is awaited in this stage. */
@@ -70,12 +65,11 @@ export function makeUpResendWait(pool: LockedPool): void {
   pool.resendWholeView();
 }
 
-export async function awaitsResendView({ db, pool, seat }: Viewer): Promise<true | undefined> {
+export async function awaitsResendView({ tables, pool, seat }: Viewer): Promise<true | undefined> {
   if (pool.resend_until_ms === null) return undefined;
-  const awaited = await db
-    .selectFrom('awaited_resends')
+  const awaited = await tables
+    .selectFrom('awaited_resends', { seat })
     .select('seat')
-    .where((where) => where.and({ pool_id: pool.id, seat }))
     .where('stage', 'in', stagesUpTo(pool.stage))
     .executeTakeFirst();
   return awaited && true;

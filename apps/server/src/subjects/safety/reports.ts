@@ -9,7 +9,7 @@ export async function addReport(
   report: Pick<Row<'reports'>, 'sack_seat' | 'reporter_seat' | 'kind' | 'note'>,
 ): Promise<number | undefined> {
   const added = await pool
-    .insert('reports', { ...report, created_at_ms: pool.nowMs })
+    .insertInto('reports', { ...report, created_at_ms: pool.nowMs })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -26,11 +26,7 @@ export async function closeReport(
   reportId: number,
   status: 'upheld' | 'cleared',
 ): Promise<number | undefined> {
-  const close = pool.tx
-    .updateTable('reports')
-    .set({ status })
-    .where('pool_id', '=', pool.id)
-    .where('status', '=', 'open');
+  const close = pool.updateTable('reports', { status: 'open' }).set({ status });
   const report = await close.where('id', '=', reportId).returning('sack_seat').executeTakeFirst();
   // Upholding removes the photo, so its other reports leave nothing to decide.
   if (report && status === 'upheld') await close.where('sack_seat', '=', report.sack_seat).execute();
