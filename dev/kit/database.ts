@@ -5,6 +5,7 @@ import pg from 'pg';
 
 const SOCKET_DIRS = ['/var/run/postgresql', '/tmp'];
 const NO_SUCH_DATABASE = '3D000';
+const NOT_PERMITTED = '42501';
 
 /** `DATABASE_URL`, or else this database on the local server, as the current user. A socket usually asks for no password. */
 export function devDatabaseUrl(name = 'crop_pool'): string {
@@ -36,6 +37,17 @@ function createDatabase(url: string, templateUrl?: string): Promise<void> {
   return runOn(sibling(url, 'postgres'), `create database ${nameOf(url)} template ${from}`);
 }
 
+async function dropDatabase(url: string): Promise<void> {
+  const statement = `drop database ${nameOf(url)}`;
+  try {
+    await runOn(sibling(url, 'postgres'), `${statement} with (force)`);
+  } catch (error) {
+    // Only a superuser may force autovacuum out of a database, but a plain drop stops it for anyone.
+    if (!(error instanceof pg.DatabaseError && error.code === NOT_PERMITTED)) throw error;
+    await runOn(sibling(url, 'postgres'), statement);
+  }
+}
+
 export async function ensureDatabase(url: string): Promise<void> {
   try {
     await runOn(url, 'select');
@@ -43,6 +55,11 @@ export async function ensureDatabase(url: string): Promise<void> {
     if (!(error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE)) throw error;
     await createDatabase(url);
   }
+}
+
+/** From now on, commits in this database do not wait for the disk. Only a crash of PostgreSQL itself could show it. */
+export function commitWithoutWaiting(url: string): Promise<void> {
+  return runOn(url, `alter database ${nameOf(url)} set synchronous_commit = off`);
 }
 
 export interface ScratchDatabase {
@@ -54,5 +71,5 @@ export interface ScratchDatabase {
 export async function createScratchDatabase(templateUrl?: string): Promise<ScratchDatabase> {
   const url = sibling(devDatabaseUrl(), `crop_pool_scratch_${randomBytes(6).toString('hex')}`);
   await createDatabase(url, templateUrl);
-  return { url, drop: () => runOn(sibling(url, 'postgres'), `drop database ${nameOf(url)} with (force)`) };
+  return { url, drop: () => dropDatabase(url) };
 }

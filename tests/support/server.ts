@@ -1,9 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { migrate, openDatabase, type ServerOptions } from '@crop-pool/server';
-import { test as base } from '@playwright/test';
-import { createMovableClock, createScratchDatabase, freePort, serve } from '../../dev/kit';
+import { openDatabase, type ServerOptions } from '@crop-pool/server';
+import { createMovableClock, freePort, serve } from '../../dev/kit';
+import { test as base } from './database';
 
 export { expect } from '@playwright/test';
 export { JWT_SECRET } from '../../dev/kit';
@@ -69,29 +69,12 @@ export async function startServer(
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
 interface Fixtures {
-  databaseUrl: string;
   photoDir: string;
   serverOptions: Partial<ServerOptions>;
   server: TestServer;
 }
 
-export const test = base.extend<Fixtures, { templateUrl: string }>({
-  templateUrl: [
-    async ({}, use) => {
-      const template = await createScratchDatabase();
-      const db = openDatabase(template.url);
-      await migrate(db);
-      await db.close();
-      await use(template.url);
-      await template.drop();
-    },
-    { scope: 'worker' },
-  ],
-  async databaseUrl({ templateUrl }, use) {
-    const database = await createScratchDatabase(templateUrl);
-    await use(database.url);
-    await database.drop();
-  },
+export const test = base.extend<Fixtures>({
   async photoDir({}, use) {
     const dir = await mkdtemp(join(tmpdir(), 'crop-pool-photos-'));
     await use(dir);
