@@ -1,13 +1,18 @@
 // These ship ES modules or untranspiled source, which Jest must transform.
 const TRANSFORMED =
   '@noble|@scure|uqr|(jest-)?react-native|@react-native|expo|@expo|@shopify|standard-navigation';
+const COMPILED_RENDERER = '/react-native/Libraries/Renderer/implementations/';
 
-// The plugin gives Jest Metro's `require.context`, by which the phone finds its texts.
-const babel = { presets: ['babel-preset-expo'], plugins: ['require-context-hook'] };
+const babel = {
+  // The profile is the one that Metro picks for a phone. Without it, Babel also rewrites what only old engines lack.
+  presets: [['babel-preset-expo', { unstable_transformProfile: 'hermes-stable', reanimated: false }]],
+  // Gives Jest Metro's `require.context`, by which the phone finds its texts.
+  plugins: ['require-context-hook'],
+};
 
 const shared = {
   transform: { '\\.m?[jt]sx?$': ['babel-jest', babel] },
-  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED})`],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED})`, COMPILED_RENDERER],
   modulePathIgnorePatterns: ['<rootDir>/.data'],
 };
 
