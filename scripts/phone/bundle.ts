@@ -1,12 +1,15 @@
 import { relative } from 'node:path';
 import { bundleFaults } from './bundle-contents';
-import { exportBundle } from './export-bundle';
+import { exportFor, readBundle } from './export-bundle';
 
 const MAX_BYTECODE_BYTES = 5_800_000;
+const PLATFORMS = ['android', 'ios'] as const;
 
-for (const platform of ['android', 'ios'] as const) {
-  console.log(`Exporting for ${platform}…`);
-  const { file, sizeBytes, isBytecode, sources } = await exportBundle(platform);
+console.log('Exporting for Android and iOS…');
+await exportFor(PLATFORMS);
+
+for (const platform of PLATFORMS) {
+  const { file, sizeBytes, isBytecode, sources } = await readBundle(platform);
   const form = isBytecode ? 'Hermes bytecode' : 'JavaScript (there is no Hermes compiler for this processor)';
   console.log(`  ${relative('.', file)}: ${sizeBytes.toLocaleString('en')} bytes of ${form}`);
 

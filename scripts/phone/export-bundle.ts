@@ -2,6 +2,8 @@ import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PHONE_DIR, runInPhone } from './expo';
 
+type Platform = 'android' | 'ios';
+
 export interface Bundle {
   file: string;
   sizeBytes: number;
@@ -13,13 +15,26 @@ export interface Bundle {
 // React Native's Hermes compiler for Linux is built for x86-64 alone.
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
+const OUTPUT_DIR = join(PHONE_DIR, 'dist');
+
 /** Exports the production entry. As in a store build, debugging data goes to the source map. */
-export async function exportBundle(platform: 'android' | 'ios'): Promise<Bundle> {
-  const dir = join(PHONE_DIR, 'dist', platform);
-  const options = ['--platform', platform, '--output-dir', dir, '--source-maps', '--max-workers', '2'];
-  await runInPhone(['expo', 'export', ...options, ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode'])]);
-  const metadata = JSON.parse(await readFile(join(dir, 'metadata.json'), 'utf8'));
-  const file = join(dir, metadata.fileMetadata[platform].bundle);
+export async function exportFor(platforms: readonly Platform[]): Promise<void> {
+  await runInPhone([
+    ...['expo', 'export', '--output-dir', OUTPUT_DIR, '--source-maps'],
+    ...platforms.flatMap((platform) => ['--platform', platform]),
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
+  ]);
+}
+
+/** Reads what the last `exportFor` wrote. */
+export async function readBundle(platform: Platform): Promise<Bundle> {
+  const metadata = JSON.parse(await readFile(join(OUTPUT_DIR, 'metadata.json'), 'utf8'));
+  const file = join(OUTPUT_DIR, metadata.fileMetadata[platform].bundle);
   const { sources } = JSON.parse(await readFile(`${file}.map`, 'utf8'));
   return { file, sources, sizeBytes: (await stat(file)).size, isBytecode: HAS_HERMES_COMPILER };
+}
+
+export async function exportBundle(platform: Platform): Promise<Bundle> {
+  await exportFor([platform]);
+  return readBundle(platform);
 }
