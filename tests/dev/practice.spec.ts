@@ -22,6 +22,9 @@ const test = base.extend<{ begin(): Promise<Practice>; newPerson(alias: string):
     }),
 });
 
+// In one worker, so that the neighbours' sacks are drawn once.
+test.describe.configure({ mode: 'default' });
+
 function inPool(phone: Phone, poolId: string) {
   const { farmer } = phone;
   const pool = () => phone.pool(poolId);

@@ -1,6 +1,7 @@
 import type { Grade, Scores } from '@crop-pool/core';
 import { CRITERIA, GRADES } from '@crop-pool/core';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { smallPhoto } from '../../../dev/kit';
 import { openPage, shown } from './in-pool';
 import { button, field, title, wordsOf } from './words';
 
@@ -10,7 +11,7 @@ export interface EntryForm {
   /** As it is typed. */
   kg: number | string;
   grade?: Grade;
-  /** A file to point the camera at, in place of its drawn picture. */
+  /** A file to point the camera at. The default is small, since the server makes three copies of it. */
   photo?: Photo;
   autoReveal?: boolean;
 }
@@ -27,7 +28,7 @@ export async function fillEntry(page: Page, { kg, grade = 'A', photo, autoReveal
   const { t } = await openPage(page, 'seal');
   await field(page, t('seal.quantity')).fill(String(kg));
   await page.getByRole('radio').nth(GRADES.indexOf(grade)).click();
-  await takePhoto(page, photo);
+  await takePhoto(page, photo ?? { name: 'sack.jpg', mimeType: 'image/jpeg', buffer: await smallPhoto() });
   await page.getByRole('switch', { name: t('seal.autoReveal') }).setChecked(autoReveal);
 }
 

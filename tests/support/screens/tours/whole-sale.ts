@@ -1,7 +1,8 @@
 import type { Scores } from '@crop-pool/core';
 import { expect } from '@playwright/test';
+import sharp from 'sharp';
 import { Actor, type ApiFarmer } from '../../../../dev/kit';
-import { sackPhoto } from '../../../../dev/practice/harvests';
+import { PICTURE_SIZE } from '../../../../dev/shared/produce-picture';
 import type { BuyerPage } from '../../buyer-page';
 import { gradeAll, scoreSack } from '../entry';
 import { chooseLanguage, choosePin, confirmWords, readPhrase } from '../identity';
@@ -74,7 +75,7 @@ async function gather(
   const neighbours = await farmers(2, 3, 4, 5);
   for (const [at, neighbour] of neighbours.entries()) {
     await neighbour.do('join', { code });
-    if (at > 0) await sealAsNeighbour(neighbour, poolId, at + 2, terms.crop);
+    if (at > 0) await sealAsNeighbour(neighbour, poolId, at + 2);
   }
   await tap(t('common.back'));
   await see('pool-seal', t('pool.progress.seal', { done: 3, total: 5 }));
@@ -84,11 +85,13 @@ async function gather(
   return { poolId, me, neighbours, buyer };
 }
 
-async function sealAsNeighbour(neighbour: ApiFarmer, poolId: string, seat: number, crop: string) {
-  await neighbour.seal(poolId, PROMISED_KG[seat - 1]!, 'B', await sackPhoto(seat, crop));
+async function sealAsNeighbour(neighbour: ApiFarmer, poolId: string, seat: number) {
+  // Wider than a phone, to test the layout, and of one colour, which is quick to draw and to copy.
+  const photo = sharp({ create: { ...PICTURE_SIZE, channels: 3, background: 'brown' } }).jpeg();
+  await neighbour.seal(poolId, PROMISED_KG[seat - 1]!, 'B', await photo.toBuffer());
 }
 
-async function sealAndReveal({ t, terms }: Tour, { poolId, me: { page, see, tap }, neighbours }: Group) {
+async function sealAndReveal({ t }: Tour, { poolId, me: { page, see, tap }, neighbours }: Group) {
   await tap(t('pool.go.seal'));
   await tap(t('seal.bags.open'));
   await field(page, t('seal.bags.count')).fill('5');
@@ -106,7 +109,7 @@ async function sealAndReveal({ t, terms }: Tour, { poolId, me: { page, see, tap 
   await see('sealed', t('pool.steps.sealed.title'));
 
   await tap(t('pool.backToPool'));
-  await sealAsNeighbour(neighbours[0]!, poolId, 2, terms.crop);
+  await sealAsNeighbour(neighbours[0]!, poolId, 2);
   await tap(t('pool.go.reveal'));
   await see('reveal', t('reveal.ready'));
   await tap(t('reveal.action'));
