@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { SITE_PAGES } from '@crop-pool/core';
 import type { Page } from '@playwright/test';
 import { saleAt } from '../../dev/kit';
+import { runAxe } from '../support/screens/access';
 import { expect, test, type TestServer } from '../support/server';
 import { SITE } from '../support/site';
 
@@ -81,7 +81,7 @@ for (const { name, fontPx, ...look } of [
         // It holds only if the security policy let the styles through.
         await expect(page.locator('body')).toHaveCSS('font-size', `${(17 * fontPx) / 16}px`);
         expect.soft(await layoutFaults(page), kind).toEqual([]);
-        expect.soft((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations, kind).toEqual([]);
+        expect.soft((await runAxe(page)).violations, kind).toEqual([]);
       }
     });
   });

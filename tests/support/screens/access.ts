@@ -47,7 +47,7 @@ type AxeResults = Awaited<ReturnType<AxeBuilder['analyze']>>;
 declare const axe: { run(options: object): Promise<AxeResults> } | undefined;
 
 /** Putting axe into a page takes longer than running it, so that is done once. */
-async function runAxe(page: Page) {
+export async function runAxe(page: Page) {
   const options = { reporter: 'no-passes' };
   const again = await page.evaluate((given) => (typeof axe === 'undefined' ? null : axe.run(given)), options);
   // The default mode opens a second page for each run, to gather frames that the app does not have.
