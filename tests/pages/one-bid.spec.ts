@@ -30,6 +30,34 @@ for (const cookies of ['on', 'off']) {
   });
 }
 
+test('with cookies off, no other copy of a changed form places a second bid', async ({
+  buyer,
+  page,
+  sale,
+  server,
+}) => {
+  server.built.app.server.prependListener('request', ({ headers }) => delete headers.cookie);
+  await buyer.review({ amount: '9000', label: 'Mill' });
+  await sale.farmers[2]!.do('erase', {});
+  await buyer.press((words) => words.review.place);
+  await expect(page.getByRole('alert'), 'a refused bid does not use the form up').toContainText('786 kg');
+
+  await buyer.review();
+  const [olderUrl, requestId] = [page.url(), await page.locator('[name=requestId]').inputValue()];
+  await buyer.press((words) => words.review.change);
+  const formUrl = page.url();
+  await buyer.review();
+  const receiptToken = await buyer.confirm();
+
+  const resent = await (await page.request.post(olderUrl, { form: { requestId } })).text();
+  expect(resent).toContain('already been placed from this form');
+  expect(resent).not.toContain(receiptToken);
+  await page.goto(formUrl);
+  await buyer.review();
+  await expect(page.getByRole('main')).toContainText('already been placed from this form');
+  expect(await board(sale)).toEqual(['900000 open']);
+});
+
 test('a review left open in another tab asks before it replaces the bid', async ({
   buyer,
   context,

@@ -93,7 +93,9 @@ export function BidForm({ lot, draft, sent }: FormProps): VNode {
         </button>
         <p class="note centred">{t('pages.form.submitNote')}</p>
       </div>
-      <HiddenFields query={{ kg: lot.totalKg, draft: draft.id, receipt: draft.receiptToken }} />
+      <HiddenFields
+        query={{ kg: lot.totalKg, draft: draft.id, first: draft.firstId, receipt: draft.receiptToken }}
+      />
     </form>
   );
 }

@@ -17,5 +17,5 @@ export function draftForForm(reply: FastifyReply, lot: Lot, draft: Draft): Draft
   if (readCookie(reply.request, 'form')) return draft;
   keepCookie(reply, lot, 'form', randomHex(16));
   // The browser may refuse the cookie, and then the id alone has to be secret.
-  return { ...draft, id: randomHex(16) };
+  return { ...draft, id: randomHex(16), firstId: draft.firstId ?? draft.id };
 }

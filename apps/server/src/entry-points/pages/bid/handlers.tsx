@@ -9,12 +9,12 @@ import { paths } from '../shared/paths';
 import { redirectTo, sendPage, sendRefusal } from '../shared/send-page';
 import { nullIfRefused, submittedRequestId } from '../shared/submission';
 import { visitOf } from '../shared/visit';
-import { loadAttempts } from './attempts';
+import { loadAttempts, placedMarkOf } from './attempts';
 import { FormPage } from './bid-form';
 import { draftForForm, draftSecret } from './browser-key';
 import { bidOf, readDraft } from './draft';
 import { NoBiddingPage } from './no-bidding-page';
-import { AlreadyPlacedPage, ReviewPage } from './review-page';
+import { AlreadyPlacedPage, FormUsedPage, ReviewPage } from './review-page';
 
 function isSameBid(placed: OwnBid, bid: CommandInput<'bid'>): boolean {
   return (
@@ -24,6 +24,10 @@ function isSameBid(placed: OwnBid, bid: CommandInput<'bid'>): boolean {
     placed.lotKg === bid.lotKg &&
     placed.validUntilMs === placed.placedAtMs + bid.validHours * HOUR_MS
   );
+}
+
+async function hasOutcome({ sql, caller }: LotRequest, requestId: string): Promise<boolean> {
+  return (await findOutcomes(sql, caller, [requestId])).length > 0;
 }
 
 export async function showForm(call: LotRequest): Promise<FastifyReply> {
@@ -52,6 +56,9 @@ export async function showReview(call: LotRequest): Promise<FastifyReply> {
     return sendPage(reply, <AlreadyPlacedPage lot={lot} draft={draft} bid={earlier} />);
   }
   if (!isBidding) return sendRefusal(reply, <NoBiddingPage lot={lot} bid={earlier} refusedBid />);
+  if (!earlier && (await hasOutcome(call, placedMarkOf({ ...draft, lotKg: lot.totalKg }, lot)))) {
+    return sendRefusal(reply, <FormUsedPage lot={lot} />);
+  }
   if (!bid || draft.lotKg !== lot.totalKg) {
     const toMend = draftForForm(reply, lot, draft);
     return sendRefusal(reply, <FormPage lot={lot} draft={toMend} replaces={replaces} sent />);
@@ -64,15 +71,16 @@ export async function showReview(call: LotRequest): Promise<FastifyReply> {
 
 export async function placeBid(call: LotRequest): Promise<FastifyReply> {
   const { services, sql, lot, caller, request, reply } = call;
-  const input = bidOf(readDraft(request.query, lot, visitOf(request).locale));
+  const draft = readDraft(request.query, lot, visitOf(request).locale);
+  const input = bidOf(draft);
   if (!input) return showReview(call);
   const requestId = submittedRequestId(request);
+  const mark = input.receiptToken ? null : placedMarkOf(draft, lot);
   // This review was drawn before the browser placed its bid, so it did not say that it would replace that one.
-  if (!input.receiptToken && (await knownBid(call))) {
-    const isRepeat = (await findOutcomes(sql, caller, [requestId])).length > 0;
-    if (!isRepeat) return showReview(call);
-  }
-  const placed = await runCommand(services, 'bid', { caller, requestId, input }).catch(
+  const hasBidSince = mark && ((await knownBid(call)) || (await hasOutcome(call, mark)));
+  if (hasBidSince && !(await hasOutcome(call, requestId))) return showReview(call);
+  const replaces = mark ? [mark] : [];
+  const placed = await runCommand(services, 'bid', { caller, requestId, input, replaces }).catch(
     nullIfRefused('lot_changed', 'stage_closed', 'stage_not_open', 'request_id_reused'),
   );
   if (!placed) return showReview(call);

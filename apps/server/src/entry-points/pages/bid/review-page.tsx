@@ -98,3 +98,14 @@ export function AlreadyPlacedPage({ lot, draft, bid }: LotProps & { draft: Draft
     </LotLayout>
   );
 }
+
+/** With cookies off, another copy of this form has placed a bid. Its address is no proof of whose that bid is. */
+export function FormUsedPage({ lot }: LotProps): VNode {
+  const { t } = useVisit();
+  return (
+    <LotLayout lot={lot} title={t('pages.review.placed')}>
+      <Notice tone="caution">{t('pages.review.formUsed')}</Notice>
+      <FindLink lot={lot} look="solid" />
+    </LotLayout>
+  );
+}
