@@ -110,6 +110,17 @@ test('the address of a form or review does not lead anyone else to the receipt',
   expect(await (await fetch(passedOn)).text(), 'with cookies off').not.toContain('a'.repeat(32));
 });
 
+test('a review that was passed on does not lead its sender to the receipt', async ({ buyer, page, sale }) => {
+  const passedOn = `${buyer.lotUrl}/review?amount=9000&label=Mill&draft=${'a'.repeat(32)}`;
+  await page.context().clearCookies();
+  await page.goto(passedOn);
+  const resend = await keepReview(page);
+  const receiptToken = await buyer.confirm();
+  expect((await resend()).url()).toBe(buyer.receiptUrl);
+  expect(await (await fetch(passedOn)).text()).not.toContain(receiptToken);
+  expect(await board(sale)).toEqual(['900000 open']);
+});
+
 test('a lot that changes or closes under a review takes no bid, and says why', async ({
   buyer,
   page,

@@ -1,17 +1,30 @@
 import { hash, randomUUID } from 'node:crypto';
 import { COMMANDS } from '@crop-pool/core';
-import type { BuyerCaller } from '../../../foundation/services/callers';
 import { findOutcomes } from '../../../foundation/requests/outcomes';
-import type { Sql } from '../../../foundation/db/tables';
-import type { Lot } from '../../../sale/views/buyer-view';
+import { readCookie } from '../shared/cookies';
+import type { LotRequest } from '../shared/lot-request';
+import { draftSecret } from './browser-key';
 import type { Draft } from './draft';
 
 /** Past this many from one form, a bid still replaces the one before. Only its requestId is random. */
 const NUMBERED_ATTEMPTS = 16;
 
-function requestIdOf(draftSecret: string, attempt: number): string {
-  const hex = hash('sha256', `${draftSecret} ${attempt}`);
+function requestIdOf(secret: string, attempt: number): string {
+  const hex = hash('sha256', `${secret} ${attempt}`);
   return hex.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+}
+
+function requestIdsOf(secret: string): string[] {
+  return Array.from({ length: NUMBERED_ATTEMPTS }, (_, attempt) => requestIdOf(secret, attempt));
+}
+
+/**
+ * A review that was a browser's first page had no cookie yet, so its requestId follows from the address alone.
+ * This gives the same attempt's id under the cookie, and leaves any other id as it is.
+ */
+export function requestIdUnderCookie({ request }: LotRequest, { id }: Draft, requestId: string): string {
+  const attempt = requestIdsOf(draftSecret(id)).indexOf(requestId);
+  return requestIdsOf(draftSecret(id, readCookie(request, 'form')))[attempt] ?? requestId;
 }
 
 /**
@@ -19,8 +32,8 @@ function requestIdOf(draftSecret: string, attempt: number): string {
  * so its stored outcome tells the form's other copies that a bid has been placed, and does not lead to the receipt.
  * No bid outlasts its round or the lot's weight, so neither does this.
  */
-export function placedMarkOf({ id, firstId, lotKg }: Draft, { round }: Lot): string {
-  return requestIdOf(`placed ${firstId ?? id} ${lotKg}`, round);
+export function placedMarkOf({ lot, request }: LotRequest, { id, firstId, lotKg }: Draft): string {
+  return requestIdOf(`placed ${draftSecret(firstId ?? id, readCookie(request, 'form'))} ${lotKg}`, lot.round);
 }
 
 interface Attempts {
@@ -33,11 +46,9 @@ interface Attempts {
  * A draft's requestIds follow from its secret, so the stored outcomes tell what has been placed from it. That is
  * how a buyer who goes Back and changes the amount replaces their bid and makes no second one.
  */
-export async function loadAttempts(db: Sql, caller: BuyerCaller, draftSecret: string): Promise<Attempts> {
-  const requestIds = Array.from({ length: NUMBERED_ATTEMPTS }, (_, attempt) =>
-    requestIdOf(draftSecret, attempt),
-  );
-  const outcomes = await findOutcomes(db, caller, requestIds);
+export async function loadAttempts({ sql, caller, request }: LotRequest, { id }: Draft): Promise<Attempts> {
+  const requestIds = requestIdsOf(draftSecret(id, readCookie(request, 'form')));
+  const outcomes = await findOutcomes(sql, caller, requestIds);
   const used = new Set(outcomes.map((outcome) => outcome.request_id));
   const applied = outcomes.find(({ result }) => result);
   return {

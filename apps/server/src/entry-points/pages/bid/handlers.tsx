@@ -9,9 +9,9 @@ import { paths } from '../shared/paths';
 import { redirectTo, sendPage, sendRefusal } from '../shared/send-page';
 import { nullIfRefused, submittedRequestId } from '../shared/submission';
 import { visitOf } from '../shared/visit';
-import { loadAttempts, placedMarkOf } from './attempts';
+import { loadAttempts, placedMarkOf, requestIdUnderCookie } from './attempts';
 import { FormPage } from './bid-form';
-import { draftForForm, draftSecret } from './browser-key';
+import { draftForForm, draftSecret, ensureFormCookie } from './browser-key';
 import { bidOf, readDraft } from './draft';
 import { NoBiddingPage } from './no-bidding-page';
 import { AlreadyPlacedPage, FormUsedPage, ReviewPage } from './review-page';
@@ -42,9 +42,9 @@ export async function showForm(call: LotRequest): Promise<FastifyReply> {
 
 /** Says where a draft stands now, whatever has happened since it was typed. It changes nothing. */
 export async function showReview(call: LotRequest): Promise<FastifyReply> {
-  const { sql, lot, caller, request, reply } = call;
+  const { sql, lot, request, reply } = call;
   const typed = readDraft(request.query, lot, visitOf(request).locale);
-  const attempts = await loadAttempts(sql, caller, draftSecret(request, typed));
+  const attempts = await loadAttempts(call, typed);
   const receiptToken = typed.receiptToken ?? attempts.receiptToken;
   const earlier = await (receiptToken ? loadOwnBid(sql, lot, receiptToken) : knownBid(call));
   const replaces = earlier?.state === 'open';
@@ -56,7 +56,7 @@ export async function showReview(call: LotRequest): Promise<FastifyReply> {
     return sendPage(reply, <AlreadyPlacedPage lot={lot} draft={draft} bid={earlier} />);
   }
   if (!isBidding) return sendRefusal(reply, <NoBiddingPage lot={lot} bid={earlier} refusedBid />);
-  if (!earlier && (await hasOutcome(call, placedMarkOf({ ...draft, lotKg: lot.totalKg }, lot)))) {
+  if (!earlier && (await hasOutcome(call, placedMarkOf(call, { ...draft, lotKg: lot.totalKg })))) {
     return sendRefusal(reply, <FormUsedPage lot={lot} />);
   }
   if (!bid || draft.lotKg !== lot.totalKg) {
@@ -66,7 +66,7 @@ export async function showReview(call: LotRequest): Promise<FastifyReply> {
 
   const offer = { ...bid, lotKg: lot.totalKg, validUntilMs: lot.nowMs + bid.validHours * HOUR_MS };
   const review = { lot, draft, offer, earlier, requestId: attempts.nextRequestId };
-  return sendPage(reply, <ReviewPage {...review} hasCookies={readCookie(request, 'form') !== undefined} />);
+  return sendPage(reply, <ReviewPage {...review} hasCookies={ensureFormCookie(reply, lot)} />);
 }
 
 export async function placeBid(call: LotRequest): Promise<FastifyReply> {
@@ -74,8 +74,8 @@ export async function placeBid(call: LotRequest): Promise<FastifyReply> {
   const draft = readDraft(request.query, lot, visitOf(request).locale);
   const input = bidOf(draft);
   if (!input) return showReview(call);
-  const requestId = submittedRequestId(request);
-  const mark = input.receiptToken ? null : placedMarkOf(draft, lot);
+  const requestId = requestIdUnderCookie(call, draft, submittedRequestId(request));
+  const mark = input.receiptToken ? null : placedMarkOf(call, draft);
   // This review was drawn before the browser placed its bid, so it did not say that it would replace that one.
   const hasBidSince = mark && ((await knownBid(call)) || (await hasOutcome(call, mark)));
   if (hasBidSince && !(await hasOutcome(call, requestId))) return showReview(call);
