@@ -79,9 +79,10 @@ export class FarmerChecker {
   private noticeChangedChoices(before: QueuedAction[], choice: QueuedAction): void {
     const { checker, log } = this.context;
     const question = questionOf(choice);
-    for (const { requestId, status } of before.filter(
-      (other) => question && questionOf(other) === question,
-    )) {
+    const isChanged = (other: QueuedAction): boolean =>
+      (!!question && questionOf(other) === question) ||
+      (question === 'seal' && other.kind === 'setAutoReveal');
+    for (const { requestId, status } of before.filter(isChanged)) {
       checker.answers.changedTo.set(requestId, choice.requestId);
       if (status !== 'waiting') continue;
       this.abandoned.add(requestId);

@@ -26,16 +26,20 @@ type ActionContent = Pick<QueuedAction, 'kind' | 'poolId'> & { input: Record<str
 
 const ruleOf = ({ kind }: ActionContent): CommandRule => COMMANDS[kind];
 
-function questionOf(action: ActionContent): string {
+/** A command that names no questions has one of its own, so that a repeat of it is recognised. */
+function questionsOf(action: ActionContent): string[] {
   const { kind, poolId, input } = action;
-  return [
-    poolId,
-    ruleOf(action).question?.(input) ?? [kind === 'leave' ? 'join' : kind, input.sackId ?? input.blockId],
-  ].join();
+  const ownQuestion = `${kind === 'leave' ? 'join' : kind} ${input.sackId ?? input.blockId}`;
+  return (ruleOf(action).questions?.(input) ?? [ownQuestion]).map((question) => `${poolId} ${question}`);
 }
 
-export function answerSameQuestion(one: ActionContent, other: ActionContent): boolean {
-  return !!ruleOf(other).question && questionOf(one) === questionOf(other);
+function isAnsweredAgain(earlier: ActionContent, later: ActionContent): boolean {
+  return questionsOf(earlier).every((question) => questionsOf(later).includes(question));
+}
+
+/** Whether `later` is a new choice that leaves nothing of `earlier`. */
+export function isReplacedBy(earlier: ActionContent, later: ActionContent): boolean {
+  return !!ruleOf(later).questions && isAnsweredAgain(earlier, later);
 }
 
 export const envelopeOf = ({ body }: QueuedAction): RequestEnvelope =>
@@ -48,11 +52,9 @@ export function withEnvelope(action: QueuedAction, envelope: Partial<RequestEnve
 
 /** The queued action that says the same as this one, as after a double tap. */
 export function sameAction(queued: QueuedAction[], action: QueuedAction): QueuedAction | undefined {
-  // A seal makes the choice about automatic reveal anew.
-  const resets = ({ kind, poolId }: QueuedAction): boolean =>
-    kind === 'seal' && action.kind === 'setAutoReveal' && poolId === action.poolId;
+  const questions = questionsOf(action);
   const last = queued.findLast(
-    (other) => other.status !== 'refused' && (questionOf(other) === questionOf(action) || resets(other)),
+    (other) => other.status !== 'refused' && questionsOf(other).some((each) => questions.includes(each)),
   );
   const content = (each: QueuedAction): string => toJson([each.input, envelopeOf(each).round]);
   return last && content(last) === content(action) ? last : undefined;
@@ -60,10 +62,10 @@ export function sameAction(queued: QueuedAction[], action: QueuedAction): Queued
 
 /** The earlier tries at the same thing: those that were refused and, where only the latest choice is sent, the unsent. */
 export function overruledBy(queued: QueuedAction[], action: ActionContent): QueuedAction[] {
-  return queued.filter(
-    (other) =>
-      questionOf(other) === questionOf(action) &&
-      (other.status === 'refused' || (isWaiting(other) && ruleOf(action).question)),
+  return queued.filter((other) =>
+    other.status === 'refused'
+      ? isAnsweredAgain(other, action)
+      : isWaiting(other) && isReplacedBy(other, action),
   );
 }
 

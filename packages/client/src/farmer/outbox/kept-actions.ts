@@ -1,6 +1,6 @@
 import type { FarmerCommandName } from '@crop-pool/core';
 import type { QueuedAction } from '../../api/queued-action';
-import { answerSameQuestion } from './action-rules';
+import { isReplacedBy } from './action-rules';
 
 /** Twice what a farmer needs who confirms every weight of a full pool. Past it, the oldest go. */
 const MAX_KEPT_ACTIONS = 1000;
@@ -31,7 +31,7 @@ export function isOutdatedBy(earlier: QueuedAction, later: QueuedAction): boolea
   }
   // A late weight may be only a proposal, while the weight before it is the one that counts.
   const isLate = later.kind === 'lateWeight' || later.kind === 'lateConfirm';
-  return answerSameQuestion(earlier, later) && (!isLate || earlier.kind === later.kind);
+  return isReplacedBy(earlier, later) && (!isLate || earlier.kind === later.kind);
 }
 
 /** Adds actions that the server has acknowledged to those that are kept in case it is restored from a backup. */

@@ -42,6 +42,17 @@ test('after a change of mind and a change back, one vote waits, and it names the
   });
 });
 
+test('a new seal replaces a waiting choice about automatic reveal, and such a choice leaves the seal', async () => {
+  const turnOff = () => phone.farmer.queue('setAutoReveal', { poolId, autoReveal: false });
+  await phone.farmer.seal(seal);
+  const firstId = await turnOff();
+  await phone.farmer.seal({ ...seal, qtyKg: 90, replace: true });
+  expect(kinds()).toEqual(['create', 'seal']);
+  expect(JSON.parse(phone.state().outbox[1]!.body).replaces).toContain(firstId);
+  await Promise.all([turnOff(), turnOff()]);
+  expect(kinds()).toEqual(['create', 'seal', 'setAutoReveal']);
+});
+
 test('a second, different seal leaves the first opening alone', async () => {
   await phone.farmer.seal(seal);
   await expect(phone.farmer.seal({ ...seal, qtyKg: 150 })).rejects.toThrow('already_sealed');

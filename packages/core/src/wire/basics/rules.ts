@@ -21,8 +21,8 @@ export interface CommandRule extends AccessRule {
   summary: string;
   /** A phone sends it with the round that it was made in. */
   inRound?: true;
-  /** Names the question that an input answers. Of a farmer's unsent answers to one question, only the latest is sent. */
-  question?(input: Record<string, unknown>): string;
+  /** Names the questions that an input answers. An unsent action is dropped once a later one answers all of them. */
+  questions?(input: Record<string, unknown>): string[];
   /** The body, less the fields of `requestEnvelope`. */
   input: z.ZodObject;
   result: z.ZodObject;

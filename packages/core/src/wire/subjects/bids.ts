@@ -68,7 +68,7 @@ export const BIDS = {
       who: 'seller',
       stages: ['bidding'],
       inRound: true,
-      question: ({ phonedId }) => `phonedBid ${phonedId}`,
+      questions: ({ phonedId }) => [`phonedBid ${phonedId}`],
       input: inPool.extend({
         /** Made by the phone, so that the bid can be changed before the server has seen it. */
         phonedId: fields.uuid,
@@ -82,7 +82,7 @@ export const BIDS = {
       who: 'seller',
       stages: ['bidding'],
       inRound: true,
-      question: () => 'vote',
+      questions: () => ['vote'],
       input: inPool.extend({ bidId: serial.nullable() }),
       result: z.object({ accepted: z.boolean() }),
     },

@@ -32,7 +32,7 @@ export const DECISIONS = {
     back: {
       summary: 'Make or back a proposal, or take back whatever the farmer backs on its question',
       who: 'participant',
-      question: ({ proposal }) => questionOf(proposal as Proposal),
+      questions: ({ proposal }) => [questionOf(proposal as Proposal)],
       input: inPool.extend({
         proposal: proposalSchema,
         backed: z.boolean(),
@@ -45,7 +45,7 @@ export const DECISIONS = {
       summary: 'Back one more day in this stage, or take that back',
       who: 'participant',
       stages: OPEN_STAGES,
-      question: () => questionOf({ kind: 'more_time', days: 1 }),
+      questions: () => [questionOf({ kind: 'more_time', days: 1 })],
       // The stage and count name the deadline meant, so that a request queued offline moves no other.
       input: inPool.extend({ stage: z.enum(OPEN_STAGES), extensionCount: count, wanted: z.boolean() }),
       result: nothing,

@@ -12,7 +12,7 @@ const delivery = {
   who: 'seller',
   stages: ['delivery'],
   inRound: true,
-  question: () => 'weight',
+  questions: () => ['weight'],
   input: inPool.extend({ deliveredKg }),
   result: weighed,
 } as const satisfies CommandRule;
@@ -20,7 +20,7 @@ const delivery = {
 const confirm = {
   ...delivery,
   summary: "Confirm a neighbour's weight, before or after it is recorded",
-  question: ({ seat }) => `weight of ${seat}`,
+  questions: ({ seat }) => [`weight of ${seat}`],
   input: inPool.extend({ seat: serial, deliveredKg, typed: z.boolean() }),
 } as const satisfies CommandRule;
 

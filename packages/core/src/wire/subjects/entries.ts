@@ -19,7 +19,7 @@ export const ENTRIES = {
       summary: 'Seal an entry, or seal again in place of an earlier one',
       who: 'member',
       stages: ['seal'],
-      question: () => 'entry',
+      questions: () => ['entry', 'automatic reveal'],
       input: inPool.extend({
         entryId: uuid,
         commitment: hash,
@@ -44,7 +44,7 @@ export const ENTRIES = {
       summary: "Choose whether the farmer's phones, and neighbours' phones, open the entry unprompted",
       who: 'member',
       stages: ['seal'],
-      question: () => 'automatic reveal',
+      questions: () => ['automatic reveal'],
       input: inPool.extend({ autoReveal: z.boolean() }),
       result: nothing,
     },

@@ -115,7 +115,7 @@ export const SHARES = {
       who: 'seller',
       stages: ['delivery', 'settled'],
       inRound: true,
-      question: () => 'received',
+      questions: () => ['received'],
       input: inPool.extend({ receivedMinor: amountMinor.nullable() }),
       result: nothing,
     },
