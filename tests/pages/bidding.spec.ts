@@ -25,6 +25,13 @@ test('a bid is echoed before it counts, and then reaches the farmers', async ({ 
   expect(bid!.validUntilMs - bid!.createdAtMs).toBe(3 * DAY_MS);
 });
 
+test('a small phone shows the amount, the warning and the button with no scroll', async ({ buyer, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await buyer.review({ amount: '9000', label: 'Mill' });
+  for (const part of ['.lead', '.notice', 'form button'])
+    await expect(page.locator(part), part).toBeInViewport({ ratio: 1 });
+});
+
 test('each fault is named beside its field, and nothing typed is lost', async ({ buyer, page }) => {
   await buyer.review({ validDays: 1 });
   await expect(buyer.amountField).toHaveAccessibleDescription(/^Type the amount/);

@@ -23,15 +23,11 @@ export function ReviewPage({ lot, draft, offer, requestId, earlier, hasCookies }
   const url = link(paths.review(lot.token), queryOf(draft));
   const formUrl = link(paths.form(lot.token), queryOf(draft));
   const tooLow = isTooLow(lot, offer);
+  const mayHaveBid = !earlier && !hasCookies;
   const change = (
     <a class={tooLow ? 'button solid' : 'button'} href={formUrl}>
       {t('pages.review.change')}
     </a>
-  );
-  const place = (
-    <button class={tooLow ? 'button' : 'button solid'} type="submit">
-      {t(tooLow ? 'pages.review.placeAnyway' : 'pages.review.place')}
-    </button>
   );
 
   return (
@@ -41,35 +37,40 @@ export function ReviewPage({ lot, draft, offer, requestId, earlier, hasCookies }
       url={url}
       back={{ href: formUrl, label: t('pages.form.title') }}
     >
-      <div class="tight">
+      <div class="tight review">
         <Stamp kind="pencil" icon="pencil">
           {t('pages.review.draft')}
         </Stamp>
+        {/* Warnings come first, since the button can be pressed with no scroll unless one is grave. */}
         {tooLow && <Notice tone="danger">{t('pages.review.tooLow')}</Notice>}
         {earlier?.state === 'open' && (
           <Notice tone="caution">
             {t('pages.review.replaces', { amount: format.money(earlier.amountMinor, lot) })}
           </Notice>
         )}
+        {!offer.phone && <Notice tone="caution">{t('pages.review.noPhone')}</Notice>}
+        {mayHaveBid && (
+          <div>
+            <Notice tone="caution">{t('pages.review.noCookies')}</Notice>
+            <FindLink lot={lot} look="plain" />
+          </div>
+        )}
         <OfferTable lot={lot} offer={offer} label={t('pages.review.offer')}>
           <TimeRow lot={lot} label={t('pages.review.validUntil')} atMs={offer.validUntilMs} />
         </OfferTable>
-        {!offer.phone && <Notice tone="caution">{t('pages.review.noPhone')}</Notice>}
-        <p class="note">
-          {offer.validUntilMs < lot.deadlinesMs.bidding && `${t('pages.review.endsEarly')} `}
-          {t('pages.review.terms')}
-        </p>
+        {tooLow && change}
+        <form class={tooLow || mayHaveBid ? 'tight' : 'tight pinned'} method="post" action={url}>
+          <p class="note">
+            {offer.validUntilMs < lot.deadlinesMs.bidding && `${t('pages.review.endsEarly')} `}
+            {t('pages.review.terms')}
+          </p>
+          <button class={tooLow ? 'button' : 'button solid'} type="submit">
+            {t(tooLow ? 'pages.review.placeAnyway' : 'pages.review.place')}
+          </button>
+          <input type="hidden" name="requestId" value={requestId} />
+        </form>
+        {!tooLow && change}
       </div>
-      {!earlier && !hasCookies && (
-        <div>
-          <Notice tone="caution">{t('pages.review.noCookies')}</Notice>
-          <FindLink lot={lot} look="plain" />
-        </div>
-      )}
-      <form class="tight" method="post" action={url}>
-        {tooLow ? [change, place] : [place, change]}
-        <input type="hidden" name="requestId" value={requestId} />
-      </form>
     </LotLayout>
   );
 }
