@@ -3,7 +3,7 @@ import { COMMANDS } from '@crop-pool/core';
 import { findOutcomes } from '../../../foundation/requests/outcomes';
 import { readCookie } from '../shared/cookies';
 import type { LotRequest } from '../shared/lot-request';
-import { draftSecret } from './browser-key';
+import { draftSecret, formIdOf } from './browser-key';
 import type { Draft } from './draft';
 
 /** Past this many from one form, a bid still replaces the one before. Only its requestId is random. */
@@ -32,8 +32,9 @@ export function requestIdUnderCookie({ request }: LotRequest, { id }: Draft, req
  * so its stored outcome tells the form's other copies that a bid has been placed, and does not lead to the receipt.
  * No bid outlasts its round or the lot's weight, so neither does this.
  */
-export function placedMarkOf({ lot, request }: LotRequest, { id, firstId, lotKg }: Draft): string {
-  return requestIdOf(`placed ${draftSecret(firstId ?? id, readCookie(request, 'form'))} ${lotKg}`, lot.round);
+export function placedMarkOf({ lot, request }: LotRequest, draft: Draft): string {
+  const secret = draftSecret(formIdOf(draft), readCookie(request, 'form'));
+  return requestIdOf(`placed ${secret} ${draft.lotKg}`, lot.round);
 }
 
 interface Attempts {

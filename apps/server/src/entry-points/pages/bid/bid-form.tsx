@@ -94,7 +94,7 @@ export function BidForm({ lot, draft, sent }: FormProps): VNode {
         <p class="note centred">{t('pages.form.submitNote')}</p>
       </div>
       <HiddenFields
-        query={{ kg: lot.totalKg, draft: draft.id, first: draft.firstId, receipt: draft.receiptToken }}
+        query={{ kg: lot.totalKg, draft: draft.id, form: draft.formId, receipt: draft.receiptToken }}
       />
     </form>
   );

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
 import { randomHex } from '../../../foundation/random';
 import type { Lot } from '../../../sale/views/buyer-view';
@@ -8,6 +9,10 @@ import type { Draft } from './draft';
 // it. So a draft counts only together with the random `form` cookie, which by itself leads to nothing.
 export function draftSecret(draftId: string, formCookie = ''): string {
   return `${draftId} ${formCookie}`;
+}
+
+export function formIdOf({ id, formId }: Draft): string {
+  return formId ?? hash('sha256', id).slice(0, 32);
 }
 
 /** Returns whether the browser had the cookie already. */
@@ -23,5 +28,5 @@ export function draftForForm(reply: FastifyReply, lot: Lot, draft: Draft): Draft
   reply.header('cache-control', 'private, max-age=0');
   if (ensureFormCookie(reply, lot)) return draft;
   // The browser may refuse the cookie, and then the id alone has to be secret.
-  return { ...draft, id: randomHex(16), firstId: draft.firstId ?? draft.id };
+  return { ...draft, id: randomHex(16), formId: formIdOf(draft) };
 }

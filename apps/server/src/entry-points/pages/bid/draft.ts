@@ -12,8 +12,8 @@ import { typedText } from '../ui/field';
 export interface Draft {
   /** New with each visit to the lot. It ties together whatever is placed from that form. */
   id: string;
-  /** With cookies off, `id` changes each time that the form is drawn again. This is then the one that it began with. */
-  firstId?: string;
+  /** With cookies off, `id` changes each time that the form is drawn again. This stays the same, and is no secret. */
+  formId?: string;
   unit: PriceUnit;
   typedAmount: string;
   price: Reading<Price>;
@@ -30,7 +30,7 @@ const digits = z.string().regex(/^\d+$/).transform(Number);
 
 const draftQuery = z.object({
   draft: fields.token.catch(() => randomHex(16)),
-  first: fields.token.optional().catch(undefined),
+  form: fields.token.optional().catch(undefined),
   per: z.enum(PRICE_UNITS).catch('lot'),
   amount: typedText,
   // An amount that has been read once travels in minor units, so that a change of language cannot change it.
@@ -52,10 +52,10 @@ export function newDraft(lot: Lot, earlier: OwnBid | null): Draft {
 export function readDraft(query: object, lot: Lot, locale: string): Draft {
   const { data } = draftQuery.safeParse(query);
   if (!data) throw new Refusal('unknown_receipt');
-  const { draft, first, per, amount, minor, label, phone, hours, kg, receipt } = data;
+  const { draft, form, per, amount, minor, label, phone, hours, kg, receipt } = data;
   return {
     id: draft,
-    firstId: first,
+    formId: form,
     unit: per,
     typedAmount: minor ? formatAmount(minor, lot.minorDigits, locale) : amount,
     price: minor ? priceOf(minor, per, lot, locale) : parsePrice(amount, per, lot, locale),
@@ -77,7 +77,7 @@ export function queryOf(draft: Draft): Query {
     hours: draft.validHours,
     kg: draft.lotKg,
     draft: draft.id,
-    first: draft.firstId,
+    form: draft.formId,
     receipt: draft.receiptToken,
   };
 }

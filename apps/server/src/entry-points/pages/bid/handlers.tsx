@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import { findOutcomes } from '../../../foundation/requests/outcomes';
 import { runCommand } from '../../../sale/commands/run-command';
 import { loadOwnBid, type OwnBid } from '../../../sale/views/receipt-view';
-import { keepCookie, readCookie } from '../shared/cookies';
+import { keepCookie } from '../shared/cookies';
 import { knownBid, type LotRequest } from '../shared/lot-request';
 import { paths } from '../shared/paths';
 import { redirectTo, sendPage, sendRefusal } from '../shared/send-page';
@@ -11,7 +11,7 @@ import { nullIfRefused, submittedRequestId } from '../shared/submission';
 import { visitOf } from '../shared/visit';
 import { loadAttempts, placedMarkOf, requestIdUnderCookie } from './attempts';
 import { FormPage } from './bid-form';
-import { draftForForm, draftSecret, ensureFormCookie } from './browser-key';
+import { draftForForm, ensureFormCookie } from './browser-key';
 import { bidOf, readDraft } from './draft';
 import { NoBiddingPage } from './no-bidding-page';
 import { AlreadyPlacedPage, FormUsedPage, ReviewPage } from './review-page';
@@ -70,7 +70,7 @@ export async function showReview(call: LotRequest): Promise<FastifyReply> {
 }
 
 export async function placeBid(call: LotRequest): Promise<FastifyReply> {
-  const { services, sql, lot, caller, request, reply } = call;
+  const { services, lot, caller, request, reply } = call;
   const draft = readDraft(request.query, lot, visitOf(request).locale);
   const input = bidOf(draft);
   if (!input) return showReview(call);

@@ -41,7 +41,7 @@ export function ReviewPage({ lot, draft, offer, requestId, earlier, hasCookies }
         <Stamp kind="pencil" icon="pencil">
           {t('pages.review.draft')}
         </Stamp>
-        {/* Warnings come first, since the button can be pressed with no scroll unless one is grave. */}
+        {/* Warnings come first, since a pinned button can be pressed with no scroll. */}
         {tooLow && <Notice tone="danger">{t('pages.review.tooLow')}</Notice>}
         {earlier?.state === 'open' && (
           <Notice tone="caution">
