@@ -1,8 +1,8 @@
 import type { Language } from '@crop-pool/core';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { useLanguage } from './use-language';
 import { usePorts } from './use-ports';
+import { useTexts } from './use-texts';
 
 const HasVoiceContext = createContext(false);
 
@@ -14,7 +14,7 @@ export function useHasVoice(): boolean {
 /** Asks the phone once for all screens, and again when the farmer returns, perhaps from installing a voice. */
 export function HasVoiceProvider({ children }: { children: ReactNode }): ReactElement {
   const { speech } = usePorts();
-  const language = useLanguage();
+  const { language } = useTexts();
   const [voices, setVoices] = useState<Partial<Record<Language, boolean>>>({});
   useEffect(() => {
     const ask = (): void =>

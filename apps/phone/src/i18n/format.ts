@@ -13,7 +13,6 @@ import {
   type MoneyTerms,
 } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
-import { translator } from './translator';
 
 export interface Format {
   money(amountMinor: bigint, terms: MoneyTerms): string;
@@ -29,10 +28,6 @@ export interface Format {
   duration(ms: number): string;
   timeLeft(ms: number): string;
   ago(ms: number): string;
-}
-
-export function formatFor(language: Language): Format {
-  return createFormat(language, translator(language).t);
 }
 
 export function createFormat(language: Language, t: TFunction): Format {

@@ -1,3 +1,4 @@
 export * from './format';
+export * from './texts';
 export * from './translator';
 export * from './wording';

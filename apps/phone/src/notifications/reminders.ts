@@ -1,12 +1,12 @@
 import { isShared, namesOnPhone, phoneReminders, type Device, type PhoneReminder } from '@crop-pool/client';
-import { addressedTo, MINUTE_MS, shortFarmerId, type Language } from '@crop-pool/core';
-import { formatFor, translator } from '../i18n';
+import { addressedTo, MINUTE_MS, shortFarmerId } from '@crop-pool/core';
+import { textsFor, type Texts } from '../i18n';
 import type { NotificationPort, Reminder } from '../ports';
 
 /** One line for each thing to do. On a shared phone each line starts with whom it is for. */
-function bodyOf(language: Language, { duties }: PhoneReminder, names: Record<string, string> | null): string {
+function bodyOf({ t, language }: Texts, { duties }: PhoneReminder, names?: Record<string, string>): string {
   const lines = [...new Set(duties.map(({ kind }) => kind))].map((kind) => {
-    const text = translator(language).t(`reminders.owed.${kind}`);
+    const text = t(`reminders.owed.${kind}`);
     if (!names) return text;
     return addressedTo(
       duties.flatMap((duty) => (duty.kind === kind && names[duty.farmerId]) || []),
@@ -21,10 +21,9 @@ function bodyOf(language: Language, { duties }: PhoneReminder, names: Record<str
 export function wordedReminders(device: Device): Reminder[] {
   const state = device.store.getState();
   const nowMs = device.serverNowMs();
-  const language = state.preferences.language ?? 'en';
-  const { t } = translator(language);
-  const format = formatFor(language);
-  const names = isShared(state) ? namesOnPhone(state.farmers) : null;
+  const texts = textsFor(state.preferences.language ?? 'en');
+  const { t, format } = texts;
+  const names = isShared(state) ? namesOnPhone(state.farmers) : undefined;
   return phoneReminders(state, nowMs).map((reminder) => {
     const { id, poolId, atMs, deadlineMs, duties } = reminder;
     const [pool] = state.farmers.flatMap(({ pools }) => pools[poolId] ?? []);
@@ -38,7 +37,7 @@ export function wordedReminders(device: Device): Reminder[] {
         crop: pool?.terms.crop ?? '',
         time: format.dateTime(deadlineMs),
       }),
-      body: bodyOf(language, reminder, names),
+      body: bodyOf(texts, reminder, names),
     };
   });
 }

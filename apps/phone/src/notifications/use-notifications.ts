@@ -1,6 +1,6 @@
 import { currentFarmerState } from '@crop-pool/client';
 import { useEffect, useRef } from 'react';
-import { useDeviceState, usePorts, useT } from '../hooks';
+import { useDeviceState, usePorts, useTexts } from '../hooks';
 import type { PhonePorts } from '../ports';
 import { openNotification } from './open-notification';
 import { keepRemindersSet } from './reminders';
@@ -13,7 +13,7 @@ export async function turnOn({ device, notifications }: PhonePorts, channelName:
 }
 
 export function useNotifications(): void {
-  const t = useT();
+  const { t } = useTexts();
   const ports = usePorts();
   const { device, notifications } = ports;
 

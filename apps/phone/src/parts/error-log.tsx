@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAction, useDeviceState, usePorts, useT, type Action } from '../hooks';
+import { useAction, useDeviceState, usePorts, useTexts, type Action } from '../hooks';
 import { Button, FieldError, Row } from '../ui';
 
 function useShareLog(): Action<[]> {
@@ -8,7 +8,7 @@ function useShareLog(): Action<[]> {
 }
 
 export function ShareLogRow(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const share = useShareLog();
   const failed = useDeviceState(({ hasAppError }) => hasAppError);
   return (
@@ -26,7 +26,7 @@ export function ShareLogRow(): ReactElement {
 
 /** For screens from which Settings cannot be reached. */
 export function ShareLogButton(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const share = useShareLog();
   return (
     <>

@@ -1,6 +1,6 @@
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useAction, useDevice, useLanguage, useT } from '../hooks';
+import { useAction, useDevice, useTexts } from '../hooks';
 import { Button, Choice, Medallion, Notice, Screen, useIsShort } from '../ui';
 
 const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
@@ -13,9 +13,8 @@ interface LanguageScreenProps {
 
 /** A tap changes the language at once, so the screen itself shows whether the choice was right. */
 export function LanguageScreen({ onBack, doneLabel, onDone }: LanguageScreenProps): ReactElement {
-  const t = useT();
+  const { t, language } = useTexts();
   const device = useDevice();
-  const language = useLanguage();
   const short = useIsShort();
   const choose = useAction((chosen: Language) => device.setLanguage(chosen));
   const finish = useAction(() => device.setLanguage(language).then(onDone));

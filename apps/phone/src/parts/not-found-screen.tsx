@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useT } from '../hooks';
+import { useTexts } from '../hooks';
 import { Button, Empty, Screen } from '../ui';
 
 export function NotFoundScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return (
     <Screen
       title={t('common.notFound.title')}

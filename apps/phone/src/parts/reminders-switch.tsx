@@ -9,13 +9,13 @@ import {
   useIsShared,
   usePorts,
   useServerNow,
-  useT,
+  useTexts,
 } from '../hooks';
 import { turnOn } from '../notifications/use-notifications';
 import { Button, Notice, space, Toggle } from '../ui';
 
 export function RemindersSwitch({ brief }: { brief?: boolean }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const ports = usePorts();
   const on = useDeviceState(({ preferences }) => preferences.notifications);
   const note = t(useIsShared() ? 'reminders.sharedNote' : 'reminders.switchNote');

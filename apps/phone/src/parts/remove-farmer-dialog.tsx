@@ -1,6 +1,6 @@
 import { currentDeadlineMs, unsentWork, type FarmerState } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useAction, useDevice, useDeviceState, useNameOnPhone, useT } from '../hooks';
+import { useAction, useDevice, useDeviceState, useNameOnPhone, useTexts } from '../hooks';
 import { Dialog, Notice, Text } from '../ui';
 
 /** A farmer whose vault is damaged has no state, and may have unsent work all the same. */
@@ -18,7 +18,7 @@ export function RemoveFarmerDialog({
   farmerId: string;
   onClose(): void;
 }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const device = useDevice();
   const damagedAlias = useDeviceState(({ damagedFarmers }) => damagedFarmers[farmerId]);
   const alias = useNameOnPhone(farmerId) || (damagedAlias ?? t('lock.damaged.noName'));

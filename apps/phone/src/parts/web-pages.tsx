@@ -2,7 +2,7 @@
 import { SITE_PAGES, type SitePage } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useFarmerState, useLanguage, usePorts, useT } from '../hooks';
+import { useAction, useFarmerState, usePorts, useTexts } from '../hooks';
 import { Button, FieldError, Row, space, useColors, type ButtonProps, type IconName } from '../ui';
 
 const ICONS: Record<SitePage, IconName> = {
@@ -20,8 +20,7 @@ interface WebPageLink {
 }
 
 function useWebPageLink(page: SitePage): WebPageLink {
-  const t = useT();
-  const language = useLanguage();
+  const { t, language } = useTexts();
   const open = useAction(usePorts().openWebPage);
   return {
     icon: ICONS[page],
@@ -55,7 +54,7 @@ export function WebPageRow({ page, note }: { page: SitePage; note?: string }): R
 }
 
 export function NewerAppBar(): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const { tint } = useColors();
   if (!useFarmerState(({ isNewerAppOffered }) => isNewerAppOffered)) return null;
   return (

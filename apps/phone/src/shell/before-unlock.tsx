@@ -1,7 +1,7 @@
 import { currentFarmerState, type DeviceState } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { lockReason, useDevice, useDeviceState, useT } from '../hooks';
+import { lockReason, useDevice, useDeviceState, useTexts } from '../hooks';
 import { ErasedScreen, KeyLostScreen, UnreadableScreen } from '../screens/lock/cannot-open-screens';
 import { DeletedScreen } from '../screens/lock/deleted-screen';
 import { LockScreen } from '../screens/lock/lock-screen';
@@ -44,7 +44,7 @@ function LockOrOnboarding(): ReactElement {
 }
 
 function Starting(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return (
     <View aria-busy style={useStyles().cover}>
       <Text variant="title" color="onCover" center>

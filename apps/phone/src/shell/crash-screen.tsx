@@ -1,11 +1,11 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { useDevice, useT } from '../hooks';
+import { useDevice, useTexts } from '../hooks';
 import { ShareLogButton } from '../parts/error-log';
 import { Failed, Frame, Screen } from '../ui';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const device = useDevice();
   useEffect(() => device.reportError(error), [device, error]);
   return (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDevice, useFarmer, useNameOnPhone, useT } from '../hooks';
+import { useDevice, useFarmer, useNameOnPhone, useTexts } from '../hooks';
 import { Icon, Initial, makeStyles, Pressable, size, space, Text } from '../ui';
 
 /** Tops every cover of a shared phone: whose turn it is, and the way to end it. */
 export function TurnBar(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   const device = useDevice();
   const name = useNameOnPhone(useFarmer().farmerId);

@@ -2,7 +2,7 @@ import { Children, createContext, use, type ReactElement, type ReactNode } from 
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
-import { useHasVoice, useT } from '../hooks';
+import { useHasVoice, useTexts } from '../hooks';
 import { IconButton } from './button';
 import { widthEm } from './fit';
 import { useLineWidth } from './frame';
@@ -29,7 +29,7 @@ export interface CoverProps {
 
 /** The green header band of every screen. */
 export function Cover({ title, subtitle, onBack, tools, children, level = 1 }: CoverProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   const colors = useColors();
   const { top } = useSafeAreaInsets();

@@ -1,5 +1,5 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { useT } from '../hooks';
+import { useTexts } from '../hooks';
 import { Button, type ButtonProps } from './button';
 import { Directed } from './direction';
 import { Icon } from './icon';
@@ -15,7 +15,7 @@ const STEPS = [1, 2, 3];
  * thumb cannot do. That takes no reading, dragging or timing, so it suits screen readers and keyboards too.
  */
 export function DeliberateButton(button: Omit<ButtonProps, 'tone'>): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   const [stepsDone, setStepsDone] = useState(0);
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useT } from '../hooks';
+import { useTexts } from '../hooks';
 import { Button, type ButtonProps } from './button';
 import { DeliberateButton } from './deliberate-button';
 import { Directed } from './direction';
@@ -38,7 +38,7 @@ export function Dialog({
   onClose,
   children,
 }: DialogProps): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const tablet = useIsTablet();

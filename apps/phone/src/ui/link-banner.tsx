@@ -1,6 +1,6 @@
 import { freshnessOf, type PoolState } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useFarmerState, useFormat, usePorts, useServerNow, useT } from '../hooks';
+import { useFarmerState, usePorts, useServerNow, useTexts } from '../hooks';
 import { Banner } from './banner';
 
 export const FRESHNESS_ICONS = {
@@ -12,8 +12,7 @@ export const FRESHNESS_ICONS = {
 
 /** A `Screen`'s banner. It says that there is no signal, and how old the pool's figures are unless they are current. */
 export function LinkBanner({ pool }: { pool?: PoolState }): ReactElement | null {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const nowMs = useServerNow();
   const link = useFarmerState((state) => state.link);
   const { hasDateReset } = usePorts();

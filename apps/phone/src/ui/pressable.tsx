@@ -5,7 +5,7 @@ import {
   type PressableProps as NativePressableProps,
   type View,
 } from 'react-native';
-import { useT } from '../hooks';
+import { useTexts } from '../hooks';
 import { useSpoken } from './spoken';
 import { guardIfUnderLastTap, guardSpot, isGuarded } from './tap-guard';
 
@@ -26,7 +26,7 @@ interface PressableProps extends Pick<NativePressableProps, PassedOn> {
 
 /** Every control is built on this, so each has a label and is safe from double taps. */
 export function Pressable({ label, onPress, repeatable, ...props }: PressableProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const state = spokenState(props);
   const ref = useSpoken<View>(state && t(`common.spokenState.${state}`));
 

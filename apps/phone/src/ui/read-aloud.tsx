@@ -1,13 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { useHasVoice, useLanguage, usePorts, useT } from '../hooks';
+import { useHasVoice, usePorts, useTexts } from '../hooks';
 import { IconButton } from './button';
 import { useGroupText } from './spoken';
 
 /** Reads out the screen or dialog that it is in. It draws nothing on a phone with no voice for the language. */
 export function ReadAloud({ onCover }: { onCover?: boolean }): ReactElement | null {
-  const t = useT();
-  const language = useLanguage();
+  const { t, language } = useTexts();
   const { speech } = usePorts();
   const groupText = useGroupText();
   const [speaking, setSpeaking] = useState(false);

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useT } from '../hooks';
+import { useTexts } from '../hooks';
 import { Button } from './button';
 import { useIsLargeText } from './frame';
 import type { IconName } from './icon';
@@ -35,7 +35,7 @@ export function Empty({ icon, title, text, tone, children }: EmptyProps): ReactE
 }
 
 export function Loading({ text }: { text?: string }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return (
     <View role="status" style={styles.state}>
       <ActivityIndicator aria-hidden size="large" color={useColors().action} />
@@ -47,7 +47,7 @@ export function Loading({ text }: { text?: string }): ReactElement {
 }
 
 export function Failed({ text, onRetry }: { text: string; onRetry(): void }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return (
     <Empty icon="warning" tone="danger" title={t('common.failed')} text={text}>
       <Button variant="outline" icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useT } from '../hooks';
+import { useTexts } from '../hooks';
 import { Dialog } from './dialog';
 
 interface UnsavedDialogProps {
@@ -9,7 +9,7 @@ interface UnsavedDialogProps {
 }
 
 export function UnsavedDialog({ open, onLeave, onStay }: UnsavedDialogProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return (
     <Dialog
       open={open}

@@ -1,6 +1,6 @@
 import { parseKg, type Language, type Reading } from '@crop-pool/core';
 import { useState } from 'react';
-import { useDraft, useFormat, useLanguage, useT } from '../hooks';
+import { useDraft, useTexts } from '../hooks';
 import { inputText } from '../i18n';
 import type { FieldProps } from './field';
 
@@ -25,10 +25,10 @@ export function useNumberField<Value>(
   name: string,
   { read, echo, unit, initial = '' }: Reader<Value>,
 ): NumberField<Value> {
-  const t = useT();
+  const { t, language } = useTexts();
   const [text, setText] = useDraft(name, initial);
   const [submitted, setSubmitted] = useState(false);
-  const reading = read(text, useLanguage());
+  const reading = read(text, language);
   const value = reading.ok ? reading.value : null;
   return {
     value,
@@ -51,10 +51,10 @@ export function useNumberField<Value>(
 }
 
 export function useKgField(name: string, { initialKg }: { initialKg?: number } = {}): NumberField<number> {
-  const t = useT();
+  const { t, format } = useTexts();
   return useNumberField(name, {
     read: parseKg,
-    echo: useFormat().kg,
+    echo: format.kg,
     unit: t('common.kgUnit'),
     initial: initialKg?.toString(),
   });

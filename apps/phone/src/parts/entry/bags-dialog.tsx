@@ -1,6 +1,6 @@
 import { bagsToKg, parseBags } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { inputText } from '../../i18n';
 import { Dialog, Field, FieldError, Total, useNumberField, useKgField } from '../../ui';
 
@@ -12,8 +12,7 @@ interface BagsDialogProps {
 }
 
 export function BagsDialog({ bagKg, onTotal, onClose }: BagsDialogProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const bags = useNumberField('bags', { read: parseBags });
   const eachKg = useKgField('bagKg', { initialKg: bagKg ?? undefined });
   const total = bags.value !== null && eachKg.value !== null ? bagsToKg(bags.value, eachKg.value) : null;

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { AppState, View } from 'react-native';
-import { useAction, useLoad, usePorts, useT } from '../../hooks';
+import { useAction, useLoad, usePorts, useTexts } from '../../hooks';
 import type { Shutter } from '../../ports';
 import { Button, Empty, Failed, Loading, makeStyles, Notice, Pinned, Screen } from '../../ui';
 import { WebPageButton } from '../web-pages';
@@ -11,7 +11,7 @@ interface CameraPageProps {
 }
 
 export function CameraPage({ onPhoto, onBack }: CameraPageProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const { camera } = usePorts();
   const permission = useLoad(useCallback(() => camera.requestPermission(), [camera]));
   const [broken, setBroken] = useState(false);
@@ -31,7 +31,7 @@ export function CameraPage({ onPhoto, onBack }: CameraPageProps): ReactElement {
 }
 
 function Denied({ onRetry, onBack }: { onRetry(): void; onBack(): void }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const { camera } = usePorts();
   const [inSettings, setInSettings] = useState(false);
   const settings = useAction(() => {
@@ -60,7 +60,7 @@ function Denied({ onRetry, onBack }: { onRetry(): void; onBack(): void }): React
 }
 
 function TakePhoto({ onPhoto, onBack, onError }: CameraPageProps & { onError(): void }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   const { Viewfinder } = usePorts().camera;
   const shutter = useRef<Shutter>(null);

@@ -2,7 +2,7 @@ import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import * as z from 'zod';
-import { useFarmer, useT } from '../../hooks';
+import { useFarmer, useTexts } from '../../hooks';
 import { Row, space, useColors } from '../../ui';
 
 /** The draft that holds the code of the pool for which an entry is being made ready with no signal. */
@@ -10,7 +10,7 @@ export const ENTRY_CODE = { name: 'entryCode', schema: z.string().nullable() };
 
 /** Leads back to an entry that still needs its pool to be joined. */
 export function EntryForCodeBar(): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const { drafts } = useFarmer();
   const { cautionGround } = useColors();
   // Only the join screen changes the draft, so it is read again whenever that closes.

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useDraft, useT } from '../../hooks';
+import { useDraft, useTexts } from '../../hooks';
 import { Loading, Screen, type ButtonProps, type ScreenProps } from '../../ui';
 import { CameraPage } from './camera-page';
 import { ReviewPage } from './review-page';
@@ -26,7 +26,7 @@ export function EntryForm({
   onBack,
   ...props
 }: EntryFormProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const [page, setPage] = useDraft<'weight' | 'camera' | 'review'>('entryPage', 'weight');
   const { complete, photoUri, typed } = draft;
   const bagKg = typed.bagKg ?? props.bagKg;

@@ -1,13 +1,12 @@
 import type { PoolState } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useFormat, useServerNow, useT } from '../../hooks';
+import { useServerNow, useTexts } from '../../hooks';
 import { Notice } from '../../ui';
 import { useStanding } from '../pool/use-standing';
 
 /** Says whether the farmer needs a signal to open their sealed entry, and what staying away costs. */
 export function OpeningNotice({ pool }: { pool: PoolState }): ReactElement | null {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const nowMs = useServerNow();
   const how = useStanding(pool).entry?.opens;
   const { deadlinesMs, premiumRateBp } = pool.terms;

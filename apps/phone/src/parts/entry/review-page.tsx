@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
-import { useAction, useFormat, useT } from '../../hooks';
+import { useAction, useTexts } from '../../hooks';
 import {
   Button,
   Inline,
@@ -37,8 +37,7 @@ export function ReviewPage({
   onRetake,
   onBack,
 }: ReviewPageProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const styles = useStyles();
   const submission = useAction(onSubmit);
   const { qtyKg, grade, photoUri, autoReveal } = entry;

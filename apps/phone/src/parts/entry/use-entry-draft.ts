@@ -2,7 +2,7 @@ import type { SealInput } from '@crop-pool/client';
 import { fields, parseKg, type Reading } from '@crop-pool/core';
 import { useCallback } from 'react';
 import * as z from 'zod';
-import { useFarmer, useLanguage, useLoad, useSavedDraft } from '../../hooks';
+import { useFarmer, useLoad, useSavedDraft, useTexts } from '../../hooks';
 
 const typedEntry = z.object({
   kgText: z.string(),
@@ -35,6 +35,7 @@ const draftName = (poolId: string | null): string => (poolId ? `entry:${poolId}`
 
 /** An entry in the making, which survives the app being killed. `poolId` is null before the farmer has joined. */
 export function useEntryDraft(poolId: string | null, earlier?: EarlierEntry): EntryDraft {
+  const { language } = useTexts();
   const farmer = useFarmer();
   const saved = useSavedDraft(draftName(poolId), typedEntry, {
     kgText: earlier?.qtyKg.toString() ?? '',
@@ -53,7 +54,7 @@ export function useEntryDraft(poolId: string | null, earlier?: EarlierEntry): En
   const { value: typed } = saved;
   const { grade, autoReveal } = typed;
   const photoUri = photo.error ? null : photo.value;
-  const weight = parseKg(typed.kgText, useLanguage());
+  const weight = parseKg(typed.kgText, language);
 
   async function discard(): Promise<void> {
     saved.discard();

@@ -1,7 +1,7 @@
 import { GRADES, type Grade } from '@crop-pool/core';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { inputText } from '../../i18n';
 import { Button, Choice, Column, Field, Inline, Screen, type ScreenProps } from '../../ui';
 import { BagsDialog } from './bags-dialog';
@@ -21,8 +21,7 @@ export function WeightAndGradePage({
   onDone,
   ...screen
 }: WeightAndGradeProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const scroll = useRef<ScrollView>(null);
   const [isCountingBags, setCountingBags] = useState(false);
   const [submitted, setSubmitted] = useState(false);

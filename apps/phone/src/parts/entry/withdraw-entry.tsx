@@ -1,12 +1,12 @@
 import type { PoolState } from '@crop-pool/client';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useAction, useFarmer, useServerNow, useT } from '../../hooks';
+import { useAction, useFarmer, useServerNow, useTexts } from '../../hooks';
 import { Dialog, Notice, Row, Text } from '../../ui';
 import { useStanding } from '../pool/use-standing';
 
 export function WithdrawEntry({ pool }: { pool: PoolState }): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const nowMs = useServerNow();
   const [asking, setAsking] = useState(false);

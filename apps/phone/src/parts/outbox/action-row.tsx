@@ -1,8 +1,7 @@
 import { isDeadlineNear, isWaiting, type QueuedAction, type UnreadableAction } from '@crop-pool/client';
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useAction, useFarmer, useFarmerState, useFormat, useServerNow, useT } from '../../hooks';
-import { problemText, type Format } from '../../i18n';
+import { useAction, useFarmer, useFarmerState, useServerNow, useTexts } from '../../hooks';
+import { problemText, type Texts } from '../../i18n';
 import {
   Button,
   FieldError,
@@ -44,7 +43,7 @@ const ICONS: Record<QueuedAction['kind'], IconName> = {
   caughtUp: 'check',
 };
 
-function describe(t: TFunction, format: Format, { kind, input }: QueuedAction): string {
+function describe({ t, format }: Texts, { kind, input }: QueuedAction): string {
   if (kind === 'delivery' || kind === 'confirm' || kind === 'lateWeight' || kind === 'lateConfirm') {
     return t(`outbox.actions.${kind}`, { kg: format.kg(input.deliveredKg) });
   }
@@ -56,7 +55,7 @@ function describe(t: TFunction, format: Format, { kind, input }: QueuedAction): 
   return t(`outbox.actions.${kind}`);
 }
 
-function stampOf(t: TFunction, { status }: QueuedAction): StampProps {
+function stampOf({ t }: Texts, { status }: QueuedAction): StampProps {
   if (status === 'refused') return { kind: 'refused', label: t('outbox.refused') };
   if (status === 'received') return { label: t('common.receivedByPool') };
   if (status === 'sending') return { kind: 'pencil', icon: 'send', label: t('outbox.sending') };
@@ -70,13 +69,13 @@ interface ActionRowProps {
 }
 
 export function ActionRow({ action, showPool }: ActionRowProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const texts = useTexts();
+  const { t } = texts;
   const heldCrop = useFarmerState(({ pools }) => pools[action.poolId ?? '']?.terms.crop);
   const crop = action.kind === 'create' ? action.input.crop : heldCrop;
   return (
-    <Row icon={ICONS[action.kind]} label={describe(t, format, action)} note={showPool ? crop : undefined}>
-      <Stamp {...stampOf(t, action)} />
+    <Row icon={ICONS[action.kind]} label={describe(texts, action)} note={showPool ? crop : undefined}>
+      <Stamp {...stampOf(texts, action)} />
       {isWaiting(action) && <Waiting action={action} />}
       {action.status === 'refused' && (
         <Failure
@@ -92,7 +91,7 @@ export function ActionRow({ action, showPool }: ActionRowProps): ReactElement {
 
 /** A saved action that this app cannot read. It shows as much as is known, so that the farmer can do it again. */
 export function UnreadableRow({ action: { id, kind, poolId } }: { action: UnreadableAction }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const crop = useFarmerState(({ pools }) => pools[poolId ?? '']?.terms.crop);
   const label = kind ? t(`outbox.actions.${kind}`, { kg: '?' }) : t('outbox.unreadable.something');
   return (
@@ -104,8 +103,7 @@ export function UnreadableRow({ action: { id, kind, poolId } }: { action: Unread
 }
 
 export function UploadProgress({ upload }: { upload: NonNullable<QueuedAction['upload']> }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const sent = upload.totalBytes ? upload.sentBytes / upload.totalBytes : 0;
   return (
     <Progress
@@ -116,8 +114,7 @@ export function UploadProgress({ upload }: { upload: NonNullable<QueuedAction['u
 }
 
 function Waiting({ action }: { action: QueuedAction }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const nowMs = useServerNow();
   const { upload, lastError, deadlineMs } = action;
   const leftMs = (deadlineMs ?? 0) - nowMs;
@@ -141,7 +138,7 @@ function Waiting({ action }: { action: QueuedAction }): ReactElement {
 }
 
 function Failure({ id, reason, remedy }: { id: string; reason: string; remedy?: string }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const dismiss = useAction(() => farmer.dismiss(id));
   return (

@@ -2,7 +2,7 @@ import { refusedActions, waitingActions, type Outbox } from '@crop-pool/client';
 import type { FarmerCommandName } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Stamp, type StampProps } from '../../ui';
 import { ActionRow } from './action-row';
 
@@ -29,7 +29,7 @@ export function Refusals({ outbox, kinds }: { outbox: Outbox; kinds: FarmerComma
 
 /** Shows "Saved on this phone" until the pool has the action, and then the given stamp. */
 export function SentStamp({ waiting, ...stamp }: StampProps & { waiting: boolean }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return waiting ? (
     <Stamp kind="pencil" label={t('common.savedOnPhone')} large={stamp.large} />
   ) : (

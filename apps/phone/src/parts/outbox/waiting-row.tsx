@@ -2,13 +2,12 @@ import { isDeadlineNear, waitingActions, type Outbox } from '@crop-pool/client';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormat, useServerNow, useT } from '../../hooks';
+import { useServerNow, useTexts } from '../../hooks';
 import { Row, space, useColors } from '../../ui';
 
 /** Counts what is unsent, and leads to it. It reaches past the page's margins to the screen's edges. */
 export function WaitingRow({ outbox }: { outbox: Outbox }): ReactElement | null {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const colors = useColors();
   const nowMs = useServerNow();
   const waiting = waitingActions(outbox);

@@ -1,26 +1,22 @@
 import { ownSheet } from '@crop-pool/client';
-import { payoutSheet, type PayoutSheet } from '@crop-pool/core';
 import type { ParseKeys } from 'i18next';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useTexts } from '../../hooks';
 import { lotRoute, Unavailable, type LotProps } from '../pool/pool-route';
 import { useStanding } from '../pool/use-standing';
+import { payoutOf, type Payout } from './payout';
 
-export interface PayoutProps extends LotProps {
-  /** The same on every phone. */
-  sheet: PayoutSheet;
-  /** For the farmer's own amount. See `ownSheet`. */
-  own: PayoutSheet;
-}
+export type PayoutProps = LotProps & Payout;
 
 export function payoutRoute(Page: ComponentType<PayoutProps>, title: ParseKeys): () => ReactElement {
   const wording = { title, notYet: 'share.notOpen' } as const;
   return lotRoute(function PayoutRoute(props) {
     const { pool, outbox, view } = props;
     const { sees } = useStanding(pool);
-    const sheet = payoutSheet(view);
+    const payout = payoutOf(useTexts(), view, pool.checkedAtMs);
     const own = useMemo(() => ownSheet(pool, outbox), [pool, outbox]);
     if (!sees.share) return <Unavailable pool={pool} {...wording} />;
-    if (!sheet || !own) return <Unavailable pool={pool} title={title} notYet="share.noCropAtAll" />;
-    return <Page {...props} sheet={sheet} own={own} />;
+    if (!payout || !own) return <Unavailable pool={pool} title={title} notYet="share.noCropAtAll" />;
+    return <Page {...props} {...payout} own={own} />;
   }, wording);
 }

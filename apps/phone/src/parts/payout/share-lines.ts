@@ -1,12 +1,8 @@
 // A farmer's share in words and figures. My share and the statement both show these lines.
-import type { Language } from '@crop-pool/core';
-import { formatFor, translator } from '../../i18n';
-import type { PayoutProps } from './payout-route';
+import type { Payout } from './payout';
 
 export const PARTS = ['core', 'premium', 'transport'] as const;
 export type Part = (typeof PARTS)[number];
-
-export type Sale = Pick<PayoutProps, 'view' | 'lot' | 'own'>;
 
 export interface Line {
   label: string;
@@ -22,12 +18,11 @@ export interface LineSection {
   footnote?: string;
 }
 
-/** The share's amounts, formatted. The keys match the placeholders in the texts. */
-export function shareAmounts(
-  { view, own: { mine, bid, agreed } }: Sale,
-  language: Language,
-): Record<Part | 'kept' | 'total' | 'bid' | 'paid', string> {
-  const money = (amountMinor: bigint): string => formatFor(language).money(amountMinor, view);
+/** The keys match the placeholders in the texts. */
+export type ShareAmounts = Record<Part | 'kept' | 'total' | 'bid' | 'paid', string>;
+
+export function shareAmounts({ money, own }: Payout): ShareAmounts {
+  const { mine, bid, agreed } = own;
   return {
     core: money(mine.core.amountMinor),
     premium: money(mine.premium.amountMinor),
@@ -40,48 +35,40 @@ export function shareAmounts(
 }
 
 /** What rounding to cash adds or takes away. Empty when it changes nothing. */
-export function roundingLines({ view, own: { mine, agreed } }: Sale, language: Language): Line[] {
+export function roundingLines({ t, money, own: { mine, agreed } }: Payout): Line[] {
   const changeMinor = mine.toPayMinor - mine.keptMinor;
   if (!agreed || changeMinor === 0n) return [];
-  const { t } = translator(language);
-  const { money } = formatFor(language);
   const figure =
     changeMinor > 0n
-      ? t('share.walk.more', { amount: money(changeMinor, view) })
-      : t('share.walk.less', { amount: money(-changeMinor, view) });
-  return [{ label: t('share.rounding', { unit: money(agreed.cashUnitMinor, view) }), figure }];
+      ? t('share.walk.more', { amount: money(changeMinor) })
+      : t('share.walk.less', { amount: money(-changeMinor) });
+  return [{ label: t('share.rounding', { unit: money(agreed.cashUnitMinor) }), figure }];
 }
 
-export function bidLine({ view, lot, own: { bid } }: Sale, language: Language): Line {
-  const { t } = translator(language);
-  const format = formatFor(language);
+export function bidLine({ t, format, money, lot, own: { bid } }: Payout): Line {
   return {
     label: t('share.walk.bid'),
     note: t('share.walk.bidNote', { kg: format.kg(bid.lotKg ?? lot.totalKg) }),
-    figure: format.money(bid.amountMinor, view),
+    figure: money(bid.amountMinor),
   };
 }
 
 /** The amount that is being split: what the buyer paid, or else the bid. */
-export function splitAmountLine(sale: Sale, language: Language): Line {
-  if (!sale.own.agreed) return bidLine(sale, language);
-  return { label: translator(language).t('share.walk.paid'), figure: shareAmounts(sale, language).paid };
+export function splitAmountLine(payout: Payout): Line {
+  if (!payout.own.agreed) return bidLine(payout);
+  return { label: payout.t('share.walk.paid'), figure: shareAmounts(payout).paid };
 }
 
-export function uncoveredTransportNote({ view, own }: Sale, language: Language): string | undefined {
+export function uncoveredTransportNote({ t, money, own }: Payout): string | undefined {
   if (own.uncoveredTransportMinor === 0n) return undefined;
-  const amount = formatFor(language).money(own.uncoveredTransportMinor, view);
-  return translator(language).t('share.uncovered', { amount });
+  const amount = money(own.uncoveredTransportMinor);
+  return t('share.uncovered', { amount });
 }
 
 /** The farmer's share of the bid. Empty unless an agreed payout has taken its place. */
-export function bidRecordSections(sale: Sale, language: Language): LineSection[] {
-  const { t } = translator(language);
-  const { view, own } = sale;
+export function bidRecordSections(payout: Payout): LineSection[] {
+  const { t, money, own } = payout;
   if (!own.agreed) return [];
-  const kept = {
-    label: t('share.record.kept'),
-    figure: formatFor(language).money(own.mine.ofBid.keptMinor, view),
-  };
-  return [{ title: t('share.record.title'), lines: [bidLine(sale, language), kept] }];
+  const kept = { label: t('share.record.kept'), figure: money(own.mine.ofBid.keptMinor) };
+  return [{ title: t('share.record.title'), lines: [bidLine(payout), kept] }];
 }

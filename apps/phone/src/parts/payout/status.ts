@@ -1,7 +1,6 @@
 // Whether amounts can be paid as they stand. Screens and papers both read it, so they never disagree.
-import type { Language, PoolView } from '@crop-pool/core';
-import { formatFor, translator } from '../../i18n';
-import type { PayoutProps } from './payout-route';
+import type { PoolView } from '@crop-pool/core';
+import type { Payout } from './payout';
 
 export type PayoutStatus = 'final' | 'provisional' | 'heldBack';
 
@@ -12,22 +11,17 @@ export function isChangeProposed({ proposals }: PoolView): boolean {
   return proposals.some(({ proposal }) => proposal.kind !== 'more_time');
 }
 
-export function sheetStatus({ view, sheet }: PayoutProps): PayoutStatus {
+export function sheetStatus({ view, sheet }: Payout): PayoutStatus {
   return sheet.final && !isChangeProposed(view) ? 'final' : 'provisional';
 }
 
-export function shareStatus(sale: PayoutProps): PayoutStatus {
-  return sale.own.mine.heldBack ? 'heldBack' : sheetStatus(sale);
+export function shareStatus(payout: Payout): PayoutStatus {
+  return payout.own.mine.heldBack ? 'heldBack' : sheetStatus(payout);
 }
 
 /** What to know before money is handed out by these amounts. Empty when there is nothing. */
-export function statusNote(
-  { view, lot, sheet }: PayoutProps,
-  status: PayoutStatus,
-  language: Language,
-): string {
-  const { t } = translator(language);
-  const { kg } = formatFor(language);
+export function statusNote({ t, format, view, lot, sheet }: Payout, status: PayoutStatus): string {
+  const { kg } = format;
   const deliveredKg = sheet.rows.reduce((sum, row) => sum + row.deliveredKg, 0);
   const isShort = 100 * (lot.totalKg - deliveredKg) > TOLERATED_SHORTFALL_PERCENT * lot.totalKg;
   // The whole bid is split until a payout is agreed, though a buyer may pay only for what arrived.

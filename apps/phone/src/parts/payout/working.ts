@@ -1,8 +1,15 @@
-import { agreement, CRITERIA, formatDecimal, formatPercent, quality, WEIGHT_SCALE } from '@crop-pool/core';
-import type { Language } from '@crop-pool/core';
-import { formatFor, translator } from '../../i18n';
+import {
+  agreement,
+  CRITERIA,
+  formatDecimal,
+  formatPercent,
+  quality,
+  WEIGHT_SCALE,
+  type Language,
+} from '@crop-pool/core';
+import type { Payout } from './payout';
 import { PARTS, roundingLines, splitAmountLine, uncoveredTransportNote } from './share-lines';
-import type { Line, LineSection, Sale } from './share-lines';
+import type { Line, LineSection } from './share-lines';
 
 /** One point is one perfect kg. Four decimals keep a sum redone on a calculator close to ours. */
 function points(weight: bigint, language: Language): string {
@@ -10,21 +17,19 @@ function points(weight: bigint, language: Language): string {
 }
 
 /** From the buyer's money to what the farmer keeps, in the farmer's own numbers. */
-export function workingLines(sale: Sale, language: Language): Line[] {
-  const { t } = translator(language);
-  const format = formatFor(language);
-  const money = (amountMinor: bigint): string => format.money(amountMinor, sale.view);
-  const { pots, mine, totalKg, totalWeight } = sale.own;
+export function workingLines(payout: Payout): Line[] {
+  const { t, format, language, money, view, own } = payout;
+  const { pots, mine, totalKg, totalWeight } = own;
   return [
-    splitAmountLine(sale, language),
+    splitAmountLine(payout),
     {
       label: t('share.walk.transport'),
-      note: uncoveredTransportNote(sale, language) ?? t('share.walk.transportNote'),
+      note: uncoveredTransportNote(payout) ?? t('share.walk.transportNote'),
       figure: t('share.walk.less', { amount: money(pots.transportMinor) }),
     },
     {
       label: t('share.walk.premium'),
-      note: t('share.walk.premiumNote', { rate: format.percentBp(sale.view.premiumRateBp) }),
+      note: t('share.walk.premiumNote', { rate: format.percentBp(view.premiumRateBp) }),
       figure: t('share.walk.less', { amount: money(pots.premiumMinor) }),
     },
     { label: t('share.walk.core'), figure: money(pots.coreMinor), total: true },
@@ -46,24 +51,21 @@ export function workingLines(sale: Sale, language: Language): Line[] {
       }),
       figure: money(mine.premium.amountMinor),
     },
-    ...roundingLines(sale, language),
+    ...roundingLines(payout),
     { label: t('share.walk.sum'), figure: money(mine.toPayMinor), total: true },
   ];
 }
 
 /** The figures that the working starts from. */
-export function inputSections(
-  { view, lot: { myMarks, rows }, own: { mine } }: Sale,
-  language: Language,
-): LineSection[] {
-  const { t } = translator(language);
-  const format = formatFor(language);
+export function inputSections({ t, format, language, money, view, lot, own }: Payout): LineSection[] {
+  const { myMarks, rows } = lot;
+  const { mine } = own;
   const revealedKg = view.myEntry?.qtyKg ?? 0;
   const percents = {
     quality: formatPercent(quality(myMarks), language),
     agreement: formatPercent(agreement(myMarks), language),
   };
-  const unit = format.money(1n, view);
+  const unit = money(1n);
   const inputs: Line[] = [
     { label: t('share.inputs.promised'), figure: format.kg(revealedKg) },
     { label: t('share.inputs.counted'), figure: format.kg(mine.deliveredKg) },

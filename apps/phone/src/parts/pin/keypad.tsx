@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Directed, Icon, makeStyles, Pressable, size, space, Text, useColors, useIsShort } from '../../ui';
 
 interface KeypadProps {
@@ -25,7 +25,7 @@ export function Keypad({
   busy,
   disabled,
 }: KeypadProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   const colors = useColors();
   const digitKey = (digit: string): ReactElement => (

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useAction, useT } from '../../hooks';
+import { useAction, useTexts } from '../../hooks';
 import { PinEntry } from './pin-entry';
 
 /** Asks for a PIN twice. */
 export function NewPin({ save }: { save(pin: string): Promise<unknown> }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const saving = useAction(save);
   const [first, setFirst] = useState<string | null>(null);
   const [differed, setDiffered] = useState(false);

@@ -1,7 +1,7 @@
 import type { Farmer } from '@crop-pool/client';
 import { MINUTE_MS, SECOND_MS } from '@crop-pool/core';
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { useAction, useFarmer, useFormat, useT } from '../../hooks';
+import { useAction, useFarmer, useTexts } from '../../hooks';
 import { PinEntry, type PinEntryProps } from './pin-entry';
 
 function everyHalfSecond(onTick: () => void): () => void {
@@ -24,8 +24,7 @@ interface PinCheckProps extends Pick<PinEntryProps, 'icon' | 'initialOf' | 'tone
 
 /** Asks for the present PIN, with the tries left and the wait after too many. */
 export function PinCheck({ farmer, check, ...entry }: PinCheckProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const current = useFarmer();
   const { lockout } = farmer ?? current;
   const attempt = useAction(check);

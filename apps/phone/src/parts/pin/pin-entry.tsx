@@ -1,7 +1,7 @@
 import { parsePin, plainText } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import {
   Directed,
   Initial,
@@ -47,7 +47,7 @@ export function PinEntry(props: PinEntryProps): ReactElement {
     busy = false,
     disabled = false,
   } = props;
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   const short = useIsShort();
   const [pin, setPin] = useState('');

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useAction, useFarmer, useFarmerState, useT } from '../../hooks';
+import { useAction, useFarmer, useFarmerState, useTexts } from '../../hooks';
 import { Failed, Loading } from '../../ui';
 
 /** For a restored phone that has not yet heard which pools are its farmer's. */
 export function AwaitingPools(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const retry = useAction(() => farmer.sync());
   const offline = useFarmerState(({ link }) => link === 'offline');

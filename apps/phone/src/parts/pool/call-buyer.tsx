@@ -1,11 +1,11 @@
 import type { BidView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useAction, usePorts, useT } from '../../hooks';
+import { useAction, usePorts, useTexts } from '../../hooks';
 import { Button, Column, FieldError, Text } from '../../ui';
 
 /** Draws nothing for a buyer who left no number. The number shows too, for a tablet or a phone with no airtime. */
 export function CallBuyer({ bid }: { bid: Pick<BidView, 'phone'> | undefined }): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const call = useAction(usePorts().dial);
   const phone = bid?.phone;
   if (!phone) return null;

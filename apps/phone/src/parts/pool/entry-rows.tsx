@@ -2,7 +2,7 @@ import type { PoolState } from '@crop-pool/client';
 import { UNKNOWN, type Grade } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Row } from '../../ui';
 
 interface Entry {
@@ -24,8 +24,7 @@ export function EntryRows({
   entry: Entry | null;
   bagKg: number | null;
 }): ReactElement | null {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   if (!entry) return null;
   return (
     <View>

@@ -1,6 +1,6 @@
 import { bidOfLostVote } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Notice } from '../../ui';
 import { endingOf } from './board';
 import type { PoolProps } from './pool-route';
@@ -8,8 +8,7 @@ import { usePoolNow } from './use-pool-now';
 
 /** Says that the farmer's vote ended with its bid, until they vote again. */
 export function LostVote({ pool, outbox }: PoolProps): ReactElement | null {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const bid = bidOfLostVote(pool, outbox, usePoolNow(pool));
   if (!bid) return null;
   return (

@@ -1,7 +1,7 @@
 import type { PoolState } from '@crop-pool/client';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Button, LinkBanner, Screen, type ScreenProps } from '../../ui';
 
 export type PageName =
@@ -33,6 +33,6 @@ export function PoolPage({ pool, ...screen }: ScreenProps & { pool: PoolState })
 }
 
 export function BackToPool({ poolId }: { poolId: string }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return <Button label={t('pool.backToPool')} onPress={() => router.dismissTo(`/pool/${poolId}`)} />;
 }

@@ -3,7 +3,7 @@ import type { PoolView } from '@crop-pool/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType, ReactElement } from 'react';
-import { useFarmerState, useFormat, useT } from '../../hooks';
+import { useFarmerState, useTexts } from '../../hooks';
 import { Button, Empty, LinkBanner, Screen } from '../../ui';
 import { AwaitingPools } from './awaiting-pools';
 import { BackToPool, PoolPage } from './pool-page';
@@ -29,7 +29,7 @@ export interface LotProps extends PoolProps {
 /** Makes a route that hands its screen the pool named in the address. */
 export function poolRoute(Page: ComponentType<PoolProps>): () => ReactElement {
   return function PoolRoute() {
-    const t = useT();
+    const { t } = useTexts();
     const { id } = useLocalSearchParams<{ id: string }>();
     const pool = useFarmerState(({ pools }) => (Object.hasOwn(pools, id) ? pools[id] : undefined));
     const outbox = useFarmerState((state) => state.outbox.filter(({ poolId }) => poolId === id));
@@ -68,13 +68,13 @@ export function lotRoute(Page: ComponentType<LotProps>, wording: Wording): () =>
 
 /** Why a page of the pool has nothing for this farmer. */
 export function Unavailable({ pool, title, notYet }: Wording & { pool: PoolState }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const texts = useTexts();
+  const { t } = texts;
   const standing = useStanding(pool);
   return (
     <PoolPage pool={pool} title={t(title)} action={<BackToPool poolId={pool.id} />}>
       {standing.isStopped ? (
-        <Empty {...stepWords(t, format, pool, standing)} />
+        <Empty {...stepWords(texts, pool, standing)} />
       ) : (
         <Empty icon="clock" title={t('pool.notYet')} text={t(notYet)} />
       )}

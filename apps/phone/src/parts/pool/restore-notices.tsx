@@ -2,7 +2,7 @@ import { hasEnded, restoreLosses } from '@crop-pool/client';
 import type { BidView, PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFarmerState, useFormat, useT } from '../../hooks';
+import { useFarmerState, useTexts } from '../../hooks';
 import { Button, Column, Notice, Text } from '../../ui';
 import { useBuyerLabel } from './buyer-name';
 import { openPage } from './pool-page';
@@ -19,8 +19,7 @@ interface RestoreNotices {
 
 /** What to say of a pool while a restore of the server has left it short of something. */
 export function useRestoreNotices(view: PoolView | null): RestoreNotices {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const before = useFarmerState(({ beforeRestore }) => beforeRestore[view?.id ?? '']);
   if (!view || !(before || view.resendUntilMs)) return { bids: [], earlierSheet: null, progress: null };
 
@@ -70,7 +69,7 @@ function mostWanted(bids: BidView[]): BidView[] {
 }
 
 function BidLines({ bid, view }: { bid: BidView; view: PoolView }): ReactElement {
-  const format = useFormat();
+  const { format } = useTexts();
   const buyer = useBuyerLabel(bid.phone ? `${bid.label} · ${bid.phone}` : bid.label);
   return (
     <View>

@@ -1,6 +1,6 @@
 import type { PoolView } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useAction, useFormat, usePorts, useT } from '../../hooks';
+import { useAction, usePorts, useTexts } from '../../hooks';
 import { Button, FieldError, IconButton, type ButtonProps, type IconName } from '../../ui';
 import { shareMessages } from './share-messages';
 
@@ -32,9 +32,9 @@ function ShareButton({
 }
 
 export function InviteFarmers({ view, variant }: ShareProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const { sharing } = usePorts();
-  const { forFarmers } = shareMessages(t, useFormat(), view);
+  const { forFarmers } = shareMessages(useTexts(), view);
   return (
     <ShareButton
       icon="share"
@@ -46,9 +46,9 @@ export function InviteFarmers({ view, variant }: ShareProps): ReactElement {
 }
 
 export function SendToBuyer({ view, variant }: ShareProps): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const { sharing } = usePorts();
-  const { forBuyer } = shareMessages(t, useFormat(), view);
+  const { forBuyer } = shareMessages(useTexts(), view);
   if (!forBuyer) return null;
   return (
     <ShareButton
@@ -67,10 +67,10 @@ export function CopyCodeAndLink({
   view: PoolView;
   iconOnly?: boolean;
 }): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const { sharing } = usePorts();
   const [copied, setCopied] = useState(false);
-  const { codeAndLink } = shareMessages(t, useFormat(), view);
+  const { codeAndLink } = shareMessages(useTexts(), view);
   if (!codeAndLink) return null;
   return (
     <ShareButton

@@ -1,10 +1,10 @@
 import { LANGUAGES, parseJoinCode, plainText, type Language, type PoolView } from '@crop-pool/core';
-import { formatFor, translator } from '../../i18n';
+import { textsFor } from '../../i18n';
 import { shareMessages } from './share-messages';
 
 const BUYER_URL = `https://pool42.example/b/${'0a'.repeat(16)}`;
 const messages = (language: Language, changes: object = {}) =>
-  shareMessages(translator(language).t, formatFor(language), {
+  shareMessages(textsFor(language), {
     crop: 'COFFEE',
     code: 'KWMQOZ',
     joinUrl: 'https://pool42.example/j/KWMQOZ',

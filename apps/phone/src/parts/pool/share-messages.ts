@@ -1,6 +1,6 @@
 import { UNKNOWN, type PoolTerms, type PoolView } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
-import type { Format } from '../../i18n';
+import type { Format, Texts } from '../../i18n';
 
 export interface ShareMessages {
   forFarmers: string;
@@ -23,7 +23,7 @@ function quantityText(t: TFunction, format: Format, { lot, bagKg }: PoolView): s
 
 const lines = (...all: (string | null | undefined)[]): string => all.filter(Boolean).join('\n');
 
-export function shareMessages(t: TFunction, format: Format, view: PoolView): ShareMessages {
+export function shareMessages({ t, format }: Texts, view: PoolView): ShareMessages {
   const { crop, code, joinUrl, buyerUrl, collectionPlace, deadlinesMs } = view;
   const place = collectionPlace && t('invite.place', { place: collectionPlace });
   const aboutLot = lines(

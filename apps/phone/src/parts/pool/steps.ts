@@ -1,7 +1,6 @@
 import type { PoolState, SaleStep, Standing } from '@crop-pool/client';
 import { CANCEL_REASONS, type PoolView } from '@crop-pool/core';
-import type { TFunction } from 'i18next';
-import type { Format } from '../../i18n';
+import type { Format, Texts } from '../../i18n';
 import type { Catalogue } from '../../locales';
 import type { IconName } from '../../ui';
 
@@ -48,8 +47,7 @@ export const STEP_LOOKS: Record<SaleStep, StepLook> = {
 
 /** A step is worded the same on every screen that names it. */
 export function stepWords(
-  t: TFunction,
-  format: Format,
+  { t, format }: Texts,
   { view, terms }: PoolState,
   { step, noEntryReason, toPayMinor }: Standing,
 ): { icon: IconName; title: string; text: string } {

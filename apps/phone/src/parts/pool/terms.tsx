@@ -1,11 +1,11 @@
 import { OPEN_STAGES, type PoolTerms } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Fold, Row, Section, STAGE_ICONS } from '../../ui';
 import { collectionText } from './share-messages';
 
 export function Terms({ terms }: { terms: PoolTerms }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return (
     <Section title={t('terms.title')}>
       <TermRows terms={terms} />
@@ -14,8 +14,7 @@ export function Terms({ terms }: { terms: PoolTerms }): ReactElement {
 }
 
 export function TermRows({ terms }: { terms: PoolTerms }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const { bagKg, collectionPlace } = terms;
   const carrier = collectionText(t, terms);
   return (

@@ -1,7 +1,7 @@
 import { majorityHolder } from '@crop-pool/client';
 import { isBefore } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Notice } from '../../ui';
 import { nameOf } from '../pool/names';
 import type { PoolProps } from '../pool/pool-route';
@@ -9,7 +9,7 @@ import { ProposeButton } from './propose';
 
 /** Until a bid is accepted, names another farmer whose one vote decides, and offers the remedy for a stranger. */
 export function MajorityHolder({ pool, outbox }: PoolProps): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const holder = pool.view && isBefore(pool.view.stage, 'delivery') && majorityHolder(pool.view);
   if (!holder) return null;
   return (

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Inline, Text } from '../../ui';
 import type { ProposalWords } from './wording';
 
 /** What a proposal would mean for this farmer: a sentence, and their own figure if it has one. */
 export function Meaning({ text, figure }: Omit<ProposalWords, 'title'>): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return (
     <>
       <Text>{text}</Text>

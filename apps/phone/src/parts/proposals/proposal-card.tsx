@@ -1,7 +1,7 @@
 import type { OpenProposal, PoolState } from '@crop-pool/client';
 import { decisionRule, type PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useAction, useFarmer, useFormat, useT } from '../../hooks';
+import { useAction, useFarmer, useTexts } from '../../hooks';
 import { Button, Column, Icon, Inline, makeStyles, Notice, Progress, space, Text } from '../../ui';
 import { SentStamp } from '../outbox/action-status';
 import { Meaning } from './meaning';
@@ -16,8 +16,7 @@ interface ProposalCardProps {
 
 /** What is proposed, what it means for this farmer, how many agree, and the farmer's answer. */
 export function ProposalCard({ pool, view, open }: ProposalCardProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const styles = useStyles();
   const back = usePropose(pool);
   const { proposal, heads, headsNeeded, mine, waiting } = open;

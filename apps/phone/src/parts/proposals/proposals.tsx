@@ -1,7 +1,7 @@
 import { openProposals, recentDecision, type OpenProposal, type PoolState } from '@crop-pool/client';
 import { proposalKey, UNKNOWN, type PoolView, type Proposal, type ProposalKind } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useFormat, useServerNow, useT } from '../../hooks';
+import { useServerNow, useTexts } from '../../hooks';
 import { Column, Fold, Notice, space } from '../../ui';
 import type { PoolProps } from '../pool/pool-route';
 import { ProposalCard } from './proposal-card';
@@ -18,8 +18,8 @@ export function AgreedNotice({
   view: PoolView;
   proposal: Proposal;
 }): ReactElement {
-  const t = useT();
-  const { title } = proposalWords({ t, format: useFormat(), pool, view }, proposal);
+  const { t, format } = useTexts();
+  const { title } = proposalWords({ t, format, pool, view }, proposal);
   return <Notice icon="check" title={t('proposals.agreed')} text={title} />;
 }
 
@@ -29,8 +29,7 @@ export function Proposals({
   outbox,
   kinds,
 }: PoolProps & { kinds?: ProposalKind[] }): ReactElement | null {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const nowMs = useServerNow();
   const { view } = pool;
   if (!view) return null;

@@ -1,7 +1,7 @@
 import { backingInput, mayPropose, openProposals, type PoolState } from '@crop-pool/client';
 import { proposalKey, type Proposal } from '@crop-pool/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useAction, useFarmer, useFormat, useServerNow, useT, type Action } from '../../hooks';
+import { useAction, useFarmer, useServerNow, useTexts, type Action } from '../../hooks';
 import { Button, Dialog, Notice, Text, type ButtonProps } from '../../ui';
 import type { PoolProps } from '../pool/pool-route';
 import { Meaning } from './meaning';
@@ -34,8 +34,7 @@ export function ProposeDialog({
   children,
   title,
 }: ProposeDialogProps): ReactElement | null {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const propose = usePropose(pool, onClose);
   if (!pool.view) return null;
   const words = proposalWords({ t, format, pool, view: pool.view }, proposal);
@@ -71,8 +70,7 @@ export function ProposeButton({
 }: PoolProps & { proposal: Proposal } & Partial<
     Pick<ButtonProps, 'label' | 'variant'>
   >): ReactElement | null {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const nowMs = useServerNow();
   const [asking, setAsking] = useState(false);
   if (!pool.view || !isOffered({ pool, outbox }, proposal, nowMs)) return null;

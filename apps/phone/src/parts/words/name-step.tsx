@@ -1,7 +1,7 @@
 import { nameKey } from '@crop-pool/client';
 import { fields } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useDeviceState, useT } from '../../hooks';
+import { useDeviceState, useTexts } from '../../hooks';
 import { textFault } from '../../i18n';
 import { Button, Field, Screen } from '../../ui';
 import type { StepProps } from './step';
@@ -13,7 +13,7 @@ interface NameStepProps extends StepProps {
 }
 
 export function NameStep({ alias, onChange, onNext, error, ...screen }: NameStepProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const [tried, setTried] = useState(false);
   const isTaken = useDeviceState(({ farmers }) =>
     farmers.some(({ profile }) => nameKey(profile.alias) === nameKey(alias)),

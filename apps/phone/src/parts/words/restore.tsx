@@ -2,7 +2,7 @@ import type { Farmer } from '@crop-pool/client';
 import { parsePhrase } from '@crop-pool/core';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, type TextInput } from 'react-native';
-import { useAction, useDevice, useSecretScreen, useT } from '../../hooks';
+import { useAction, useDevice, useSecretScreen, useTexts } from '../../hooks';
 import { inputText } from '../../i18n';
 import { Button, Field, FieldError, Screen, space, Text, UnsavedDialog, Unspoken } from '../../ui';
 import { NewPin } from '../pin/new-pin';
@@ -22,7 +22,7 @@ interface RestoreProps {
 
 /** The twelve words, then a new PIN. Nothing on the phone changes until both are in. */
 export function Restore({ farmer, intro, onBack, children }: RestoreProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const device = useDevice();
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');

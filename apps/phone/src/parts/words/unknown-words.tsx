@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useDevice, useT } from '../../hooks';
+import { useDevice, useTexts } from '../../hooks';
 import { Button, Empty, Screen } from '../../ui';
 import { NewPin } from '../pin/new-pin';
 import { afterPaint } from './after-paint';
@@ -11,7 +11,7 @@ import { WordsScreen } from './words-screen';
  * shown back first: one mistyped word in sixteen still makes a phrase, and it would not be the one on the paper.
  */
 export function UnknownWords({ phrase, onBack }: { phrase: string; onBack(): void }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const device = useDevice();
   const [page, setPage] = useState<'why' | 'words' | 'name' | 'pin'>('why');
   const [alias, setAlias] = useState('');

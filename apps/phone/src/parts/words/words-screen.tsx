@@ -1,7 +1,7 @@
 import { PHRASE_WORDS, wordNumber } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSecretScreen, useT } from '../../hooks';
+import { useSecretScreen, useTexts } from '../../hooks';
 import { Banner, Button, Directed, makeStyles, Screen, space, Text, Unspoken, useIsShort } from '../../ui';
 import type { StepProps } from './step';
 
@@ -15,7 +15,7 @@ interface WordsScreenProps extends StepProps {
 }
 
 export function WordsScreen({ phrase, intro, nextLabel, onNext, ...screen }: WordsScreenProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   const words = phrase.split(' ');
   useSecretScreen();

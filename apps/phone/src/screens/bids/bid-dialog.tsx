@@ -1,6 +1,6 @@
 import { hasMajority } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useAction, useFarmer, useFormat, useT } from '../../hooks';
+import { useAction, useFarmer, useTexts } from '../../hooks';
 import type { BoardLine } from '../../parts/pool/board';
 import { BuyerName } from '../../parts/pool/buyer-name';
 import { CallBuyer } from '../../parts/pool/call-buyer';
@@ -15,8 +15,7 @@ interface BidDialogProps extends BoardLine, Pick<LotProps, 'view' | 'lot'> {
 
 /** One bid, and the only way to vote. Others may vote at the same moment, so every vote comes with a warning. */
 export function BidDialog({ bid, status, view, lot, hasMyVote, onClose }: BidDialogProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const farmer = useFarmer();
   const vote = useAction(async () => {
     await farmer.queue('vote', { poolId: view.id, bidId: hasMyVote ? null : bid.id });

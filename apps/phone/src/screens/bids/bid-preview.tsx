@@ -2,7 +2,7 @@ import { formatAmount, previewShare } from '@crop-pool/core';
 import type { LotRows, PoolTerms, PreviewOutcome, Scenario } from '@crop-pool/core';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormat, useLanguage, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Inline, makeStyles, space, Text, useIsLargeText } from '../../ui';
 
 interface BidPreviewProps {
@@ -14,8 +14,7 @@ interface BidPreviewProps {
 
 /** What one bid would mean for this farmer. */
 export function BidPreview({ amountMinor, lot, terms, scenario }: BidPreviewProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const styles = useStyles();
   const stacked = useIsLargeText();
   const { premiumRateBp, transportMinor } = terms;
@@ -42,8 +41,7 @@ interface OutcomeProps {
 }
 
 function Outcome({ title, outcome, terms }: OutcomeProps): ReactElement {
-  const t = useT();
-  const language = useLanguage();
+  const { t, language } = useTexts();
   const styles = useStyles();
   // The currency stands just above, and would not fit beside each figure in half a phone's width.
   const amount = (minor: bigint): string => formatAmount(minor, terms.minorDigits, language);

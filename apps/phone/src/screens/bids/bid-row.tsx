@@ -1,7 +1,7 @@
 import type { BidView, PoolTerms, Scenario } from '@crop-pool/core';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import type { BoardLine } from '../../parts/pool/board';
 import { useBuyerLabel } from '../../parts/pool/buyer-name';
 import type { LotProps } from '../../parts/pool/pool-route';
@@ -21,8 +21,7 @@ interface BidRowProps extends BoardLine, Pick<LotProps, 'lot'> {
 
 export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
   const { bid, status, lot, terms, scenario, vote, passedOnBy, onOpen } = props;
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const styles = useStyles();
   const label = useBuyerLabel(bid.label);
   const unitPrices = useUnitPrices(terms);
@@ -77,8 +76,7 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
 });
 
 function Votes({ bid: { votedKg, votedHeads }, totalKg }: { bid: BidView; totalKg: number }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const styles = useStyles();
   return (
     <Inline style={styles.line}>

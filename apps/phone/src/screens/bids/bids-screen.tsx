@@ -2,7 +2,7 @@ import { myVote } from '@crop-pool/client';
 import { majorityKg, type BidView, type Scenario } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { boardLines } from '../../parts/pool/board';
 import { nameOf } from '../../parts/pool/names';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
@@ -18,8 +18,7 @@ import { PreviewSwitch } from './preview-switch';
 
 function BidBoard(props: LotProps): ReactElement {
   const { pool, outbox, view, lot } = props;
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const styles = useStyles();
   const nowMs = usePoolNow(pool);
   const [scenario, setScenario] = useState<Scenario>({ percent: 100, who: 'everyone' });

@@ -1,6 +1,6 @@
 import { hasMajority } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Refusals, UnreceivedActions } from '../../parts/outbox/action-status';
 import { LostVote } from '../../parts/pool/lost-vote';
 import type { LotProps } from '../../parts/pool/pool-route';
@@ -18,7 +18,7 @@ export function BoardNotices({
   lot,
   hasVoted,
 }: LotProps & { hasVoted: boolean }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const restore = useRestoreNotices(view);
   return (
     <>

@@ -4,7 +4,7 @@ import { scalePriceMinor, usualValidHours, VALIDITY_HOURS } from '@crop-pool/cor
 import type { CommandInput, PriceUnit } from '@crop-pool/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useAction, useDraft, useFarmer, useFormat, useLanguage, useT } from '../../hooks';
+import { useAction, useDraft, useFarmer, useTexts } from '../../hooks';
 import { inputText, textFault } from '../../i18n';
 import { PoolPage } from '../../parts/pool/pool-page';
 import { lotRoute, type LotProps } from '../../parts/pool/pool-route';
@@ -22,7 +22,7 @@ interface Typed {
 
 /** An earlier offer comes back at the same price per kg, since the lot may have changed. */
 function useInitial({ pool, outbox, view, lot: { totalKg } }: LotProps, phonedId?: string): Typed {
-  const language = useLanguage();
+  const { language } = useTexts();
   const farmer = useFarmer();
   const [initial] = useState((): Typed => {
     const offer = phonedId ? myPhonedOffer(pool, outbox, phonedId) : undefined;
@@ -40,8 +40,7 @@ function useInitial({ pool, outbox, view, lot: { totalKg } }: LotProps, phonedId
 
 function PhonedBidForm(props: LotProps): ReactElement {
   const { pool, view, lot } = props;
-  const t = useT();
-  const format = useFormat();
+  const { t, format, language } = useTexts();
   const farmer = useFarmer();
   const unitPrices = useUnitPrices(view);
   const { phonedId } = useLocalSearchParams<{ phonedId?: string }>();
@@ -52,7 +51,7 @@ function PhonedBidForm(props: LotProps): ReactElement {
   const typed = { ...initial, ...changes };
   const change = (more: Partial<Typed>): void => setChanges((held) => ({ ...held, ...more }));
 
-  const price = parsePrice(typed.price, typed.unit, { ...pool.terms, totalKg: lot.totalKg }, useLanguage());
+  const price = parsePrice(typed.price, typed.unit, { ...pool.terms, totalKg: lot.totalKg }, language);
   const phone = parsePhone(typed.phone);
   const labelFault = textFault(t, fields.buyerLabel, typed.label);
 

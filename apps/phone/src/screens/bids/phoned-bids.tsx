@@ -1,7 +1,7 @@
 import { isWaiting, pendingActions } from '@crop-pool/client';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { ActionRow } from '../../parts/outbox/action-row';
 import { SentStamp } from '../../parts/outbox/action-status';
 import type { PoolProps } from '../../parts/pool/pool-route';
@@ -17,8 +17,7 @@ export function openPhonedBid(poolId: string, phonedId?: string): void {
 
 /** The farmer's phoned bids that the board does not show yet. They can still be changed. */
 export function PendingPhonedBids({ pool, outbox }: PoolProps): ReactElement[] {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   return pendingActions(outbox, pool.id, 'phonedBid').map((action) => {
     const { phonedId, offer } = action.input;
     if (!offer) return <ActionRow key={action.requestId} action={action} />;
@@ -38,7 +37,7 @@ export function PendingPhonedBids({ pool, outbox }: PoolProps): ReactElement[] {
 
 /** Asks first, since the bid's votes go with it. */
 export function WithdrawPhonedBid({ onWithdraw }: { onWithdraw(): void }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const [asking, setAsking] = useState(false);
   const label = t('bids.phoned.withdraw');
   const withdraw = (): void => {

@@ -1,6 +1,6 @@
 import { PREVIEW_PERCENTS, previewShare, type LotRows, type Scenario } from '@crop-pool/core';
 import { useMemo, type ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Choice, Column, Text, Toggle } from '../../ui';
 
 const NO_MONEY = { bidMinor: 0n, premiumRateBp: 0, transportMinor: 0n };
@@ -13,8 +13,7 @@ interface PreviewSwitchProps {
 
 /** Chooses a short delivery. It stands right above the bids, each of which shows the result. */
 export function PreviewSwitch({ lot, scenario, onChange }: PreviewSwitchProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const { totalKg, myKg } = useMemo(() => previewShare(NO_MONEY, lot, scenario), [lot, scenario]);
   return (
     <Column gap="xs">

@@ -1,7 +1,7 @@
 import { COLLECTIONS, isolate, tidyText } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useFormat, useLanguage, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Choice } from '../../ui';
 import { FormField, FormFold } from './form-parts';
 import { readFigures, type PoolForm } from './pool-form';
@@ -9,9 +9,7 @@ import { readFigures, type PoolForm } from './pool-form';
 const UNDECIDED = 'undecided';
 
 export function CollectionFields({ form }: { form: PoolForm }): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const language = useLanguage();
+  const { t, format, language } = useTexts();
   const { onChange } = useController<PoolForm, 'collection'>({ name: 'collection' }).field;
   const { bagKg } = readFigures(form, language);
   const place = tidyText(form.place);

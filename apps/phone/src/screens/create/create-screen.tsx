@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { useAction, useFarmer, useLanguage, useSavedDraft, useServerNow, useT } from '../../hooks';
+import { useAction, useFarmer, useSavedDraft, useServerNow, useTexts } from '../../hooks';
 import { Button, FieldError, LinkBanner, Row, Screen, space, Text, useLeaveGuard } from '../../ui';
 import { CollectionFields } from './collection-fields';
 import { currencyName } from './currency-names';
@@ -16,8 +16,7 @@ import { ScheduleFields } from './schedule-fields';
 
 /** Asks for what only the farmer can know. The other terms have defaults, and are folded under a summary. */
 export function CreateScreen(): ReactElement {
-  const t = useT();
-  const language = useLanguage();
+  const { t, language } = useTexts();
   const farmer = useFarmer();
   const nowMs = useServerNow();
   const { like: earlierPoolId = '' } = useLocalSearchParams<{ like?: string }>();

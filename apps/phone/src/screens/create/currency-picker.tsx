@@ -1,7 +1,7 @@
 import type { Currency } from '@crop-pool/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLanguage, usePorts, useT } from '../../hooks';
+import { usePorts, useTexts } from '../../hooks';
 import { Empty, Field, List, Row, Screen, space } from '../../ui';
 import { currencyName, findCurrencies } from './currency-names';
 
@@ -11,8 +11,7 @@ interface CurrencyPickerProps {
 }
 
 export function CurrencyPicker({ onPick, onBack }: CurrencyPickerProps): ReactElement {
-  const t = useT();
-  const language = useLanguage();
+  const { t, language } = useTexts();
   const ports = usePorts();
   const [search, setSearch] = useState('');
   const found = useMemo(() => {

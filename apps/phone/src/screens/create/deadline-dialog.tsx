@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, scheduleFault, type DeadlinesMs, type OpenStage } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { problemText } from '../../i18n';
 import { Column, Dialog, FieldError, IconButton, Inline, Text } from '../../ui';
 import { addDays, moveDeadline } from './schedule';
@@ -22,8 +22,7 @@ export function DeadlineDialog({
   onSave,
   onClose,
 }: DeadlineDialogProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const [atMs, setAtMs] = useState(deadlinesMs[stage]);
   const moved = moveDeadline(deadlinesMs, stage, atMs);
   const fault = scheduleFault(moved, nowMs);

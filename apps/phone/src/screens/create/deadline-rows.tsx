@@ -1,7 +1,7 @@
 import { OPEN_STAGES, scheduleFault, type DeadlinesMs, type OpenStage } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { problemText } from '../../i18n';
 import { FieldError, Row, STAGE_ICONS } from '../../ui';
 import { DeadlineDialog } from './deadline-dialog';
@@ -13,8 +13,7 @@ interface DeadlineRowsProps {
 }
 
 export function DeadlineRows({ deadlinesMs, nowMs, onChange }: DeadlineRowsProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const [editing, setEditing] = useState<OpenStage | null>(null);
   const fault = scheduleFault(deadlinesMs, nowMs);
   const edit = (stage: OpenStage): void => {

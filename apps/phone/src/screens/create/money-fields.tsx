@@ -1,14 +1,13 @@
 import { currencyOf } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useFormat, useLanguage, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { FormField, FormFold } from './form-parts';
 import { readFigures, type PoolForm } from './pool-form';
 
 export function MoneyFields({ form }: { form: PoolForm }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format, language } = useTexts();
   const currency = currencyOf(form.currency);
-  const { premium, transport } = readFigures(form, useLanguage());
+  const { premium, transport } = readFigures(form, language);
   const rate = premium.ok ? format.percentBp(premium.value) : null;
   const cost =
     currency && transport.ok && transport.value > 0n

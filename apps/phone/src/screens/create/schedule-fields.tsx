@@ -1,7 +1,7 @@
 import { DAY_MS, formatWeekday } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useFormat, useLanguage, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Choice } from '../../ui';
 import { DeadlineRows } from './deadline-rows';
 import { FormFold } from './form-parts';
@@ -11,9 +11,7 @@ import { deadlinesOf, SALE_DAYS, type Schedule } from './schedule';
 const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 export function ScheduleFields({ nowMs }: { nowMs: number }): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const language = useLanguage();
+  const { t, format, language } = useTexts();
   const {
     field: { value: schedule, onChange },
     fieldState: { error },

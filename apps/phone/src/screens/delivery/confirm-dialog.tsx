@@ -1,6 +1,6 @@
 import { awaitsConfirmation, isUnusuallyHeavy, type CommandInput, type MemberView } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useAction, useFormat, useT } from '../../hooks';
+import { useAction, useTexts } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
 import { Button, Dialog, LeadFigure, Notice, Text } from '../../ui';
 import { WeightDialog } from './weight-dialog';
@@ -24,8 +24,7 @@ interface ConfirmDialogProps {
 }
 
 export function ConfirmDialog({ member, bagKg, save, onClose }: ConfirmDialogProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const [shownKg, setShownKg] = useState(tappableKg(member));
   const alias = nameOf(t, member);
   const confirm = (deliveredKg: number): Promise<unknown> =>

@@ -1,7 +1,7 @@
 import { myConfirmations, myWeight, weightCommands } from '@crop-pool/client';
 import { awaitsConfirmation, isBefore, isTakingPart, takesDecisions, type MemberView } from '@crop-pool/core';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useFarmer, useFormat, useServerNow, useT } from '../../hooks';
+import { useFarmer, useServerNow, useTexts } from '../../hooks';
 import { Refusals } from '../../parts/outbox/action-status';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { PoolPage } from '../../parts/pool/pool-page';
@@ -21,8 +21,7 @@ const listRankOf = (member: MemberView): number =>
 
 function Delivery(props: WeighingProps): ReactElement {
   const { pool, outbox, view } = props;
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const farmer = useFarmer();
   const [recording, setRecording] = useState(false);
   const [confirming, setConfirming] = useState<MemberView | null>(null);

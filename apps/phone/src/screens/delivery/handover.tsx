@@ -1,6 +1,6 @@
 import { codeGroups } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { BuyerName } from '../../parts/pool/buyer-name';
 import { CallBuyer } from '../../parts/pool/call-buyer';
 import { ProposeButton } from '../../parts/proposals/propose';
@@ -13,7 +13,7 @@ export function Handover({
   outbox,
   view: { sale, bids, graceEndsAtMs, collectionPlace },
 }: WeighingProps): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   if (!sale) return null;
   const bid = bids.find(({ id }) => id === sale.bidId);
   // A no-break space, because with a plain one an Arabic page would show the second group first.

@@ -1,7 +1,7 @@
 import { awaitingMyConfirmation, myWeight } from '@crop-pool/client';
 import { awaitsConfirmation, type MemberView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
 import { BackToPool, openPage } from '../../parts/pool/pool-page';
 import { Button } from '../../ui';
@@ -15,7 +15,7 @@ interface MainActionProps extends WeighingProps {
 
 /** The next thing to do at the scale: record, have that confirmed, and confirm for the neighbours. */
 export function MainAction({ pool, outbox, view, onRecord, onConfirm }: MainActionProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const onPhone = useNeighboursOnPhone(view);
   const weight = myWeight(pool, outbox);
   const [awaiting] = awaitingMyConfirmation(pool, outbox);

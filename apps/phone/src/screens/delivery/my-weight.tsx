@@ -1,7 +1,7 @@
 import { differingConfirmation, myWeight } from '@crop-pool/client';
 import { awaitsConfirmation, isUnusuallyHeavy, type PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useAction, useFormat, useT } from '../../hooks';
+import { useAction, useTexts } from '../../hooks';
 import { SentStamp } from '../../parts/outbox/action-status';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { Button, FieldError, Row, Section, Stamp, Text } from '../../ui';
@@ -16,8 +16,7 @@ interface MyWeightProps extends WeighingProps {
 }
 
 export function MyWeight({ pool, outbox, view, onCorrect }: MyWeightProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const weight = myWeight(pool, outbox);
   const { recordedKg, confirmedKg, waiting } = weight;
   const promisedKg = entryOf(pool)?.qtyKg;
@@ -70,8 +69,8 @@ function DifferingWeight({
   seen: { seat, deliveredKg },
   hasRecord,
 }: DifferingWeightProps): ReactElement {
-  const t = useT();
-  const kg = useFormat().kg(deliveredKg);
+  const { t, format } = useTexts();
+  const kg = format.kg(deliveredKg);
   const record = useAction(useRecord(view));
   const alias = view.members.find((member) => member.seat === seat)?.alias ?? null;
   return (

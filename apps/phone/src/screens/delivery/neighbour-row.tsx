@@ -1,7 +1,7 @@
 import type { MyConfirmation } from '@crop-pool/client';
 import { awaitsConfirmation, isAgreed, type MemberView } from '@crop-pool/core';
 import { memo, type ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { SentStamp } from '../../parts/outbox/action-status';
 import { nameOf } from '../../parts/pool/names';
 import { Button, Initial, Row, Stamp, Text } from '../../ui';
@@ -30,8 +30,7 @@ export const NeighbourRow = memo(function NeighbourRow(props: NeighbourRowProps)
 
 /** It can still be pressed, because a correction too can be confirmed before its record arrives. */
 function CountedWeight({ member, saw, bagKg, onConfirm }: NeighbourRowProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const { confirmedKg } = member;
   const bags = bagKg && confirmedKg ? format.bags(confirmedKg, bagKg) : undefined;
   return (
@@ -53,8 +52,7 @@ function OpenWeight({
   saw,
   onConfirm,
 }: Pick<NeighbourRowProps, 'member' | 'saw'> & { onConfirm(member: MemberView): void }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const alias = nameOf(t, member);
   const { recordedKg } = member;
   // A heavy record shows only after this farmer has given a figure of their own.
@@ -88,8 +86,7 @@ function WhatISaw({
   member: MemberView;
   saw: MyConfirmation;
 }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const differs = recordedKg !== null && saw.kg !== recordedKg;
   return (
     <>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Button, Dialog, Field } from '../../ui';
 import { useScaleField, useScaleText } from './use-scale';
 
@@ -13,7 +13,7 @@ interface ReadingDialogProps {
 
 /** Changes one reading of a tally: a bag, or the empty bag. */
 export function ReadingDialog({ title, onChange, removable, onClose }: ReadingDialogProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const reading = useScaleField(title, useScaleText());
   const change = (grams: number | null): void => {
     if (grams === null) return;

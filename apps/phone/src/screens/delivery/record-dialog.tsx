@@ -1,6 +1,6 @@
 import { myWeight } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { openPage } from '../../parts/pool/pool-page';
 import { Button } from '../../ui';
 import { useRecord } from './use-record';
@@ -15,7 +15,7 @@ export function RecordDialog({
   view,
   onClose,
 }: WeighingProps & { onClose(): void }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const isCorrection = myWeight(pool, outbox).recordedKg !== null;
   const openTally = (): void => {
     onClose();

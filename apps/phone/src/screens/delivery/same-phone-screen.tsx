@@ -1,6 +1,6 @@
 import { myMember, myWeight, type NeighbourOnPhone } from '@crop-pool/client';
 import { useState } from 'react';
-import { useDevice, useFormat, useT } from '../../hooks';
+import { useDevice, useTexts } from '../../hooks';
 import { PinCheck } from '../../parts/pin/pin-check';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { nameOf } from '../../parts/pool/names';
@@ -15,8 +15,7 @@ import { backToDelivery, weighingRoute } from './weighing-route';
  * nothing else of theirs is ever open, and the owner stays unlocked.
  */
 export const SamePhoneScreen = weighingRoute(function SamePhone({ pool, outbox, view }) {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const device = useDevice();
   const neighbours = useNeighboursOnPhone(view);
   const [asked, setAsked] = useState<NeighbourOnPhone>();

@@ -1,7 +1,7 @@
 import type { MemberView } from '@crop-pool/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
 import { Initial, Row } from '../../ui';
 
@@ -13,8 +13,7 @@ interface SeenRowProps {
 
 /** What a neighbour saw of the farmer's own crop. */
 export function SeenRow({ by, kg, children }: SeenRowProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const initial = (
     <View style={{ alignSelf: 'flex-start' }}>
       <Initial name={by.alias} size={24} />

@@ -1,7 +1,7 @@
 import { doubtfulBags, GRAMS_PER_KG, sumTally, type Tally } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Row, Total } from '../../ui';
 import { ReadingDialog } from './reading-dialog';
 import { useScaleText } from './use-scale';
@@ -13,8 +13,7 @@ interface TallyRowsProps {
 
 /** The sum, worked out line by line. */
 export function TallySum({ tally, onChange }: TallyRowsProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const scaleText = useScaleText();
   const [weighingEmpty, setWeighingEmpty] = useState(false);
   const { scaleGrams, emptyBagsGrams, cropGrams, cropKg } = sumTally(tally);
@@ -52,8 +51,7 @@ export function TallySum({ tally, onChange }: TallyRowsProps): ReactElement {
 
 /** Each bag, the latest first. A tap mends one or takes it out. */
 export function TallyBags({ tally, onChange }: TallyRowsProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const scaleText = useScaleText();
   const [mendingAt, setMendingAt] = useState<number>();
   const isDoubtful = doubtfulBags(tally);

@@ -2,7 +2,7 @@ import { fields, LIMITS, sumTally, type Tally } from '@crop-pool/core';
 import { useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import * as z from 'zod';
-import { useAction, useFormat, useSavedDraft, useT } from '../../hooks';
+import { useAction, useSavedDraft, useTexts } from '../../hooks';
 import { PoolPage } from '../../parts/pool/pool-page';
 import { Button, Dialog, Field, Notice } from '../../ui';
 import { TallyBags, TallySum } from './tally-rows';
@@ -16,8 +16,7 @@ const NO_BAGS: Tally = { bagsGrams: [], emptyBagGrams: 0 };
 
 /** Adds up bags as they come off the scale. The list stays after saving, so that a correction need mend only one bag. */
 export const TallyScreen = weighingRoute(function TallyPage({ pool, view }) {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const scaleText = useScaleText();
   const record = useRecord(view);
   const { value: tally, set: setTally } = useSavedDraft(

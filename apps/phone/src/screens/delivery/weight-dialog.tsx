@@ -1,7 +1,7 @@
 import { GRAMS_PER_KG, roundToKg } from '@crop-pool/core';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
-import { useAction, useFormat, useT } from '../../hooks';
+import { useAction, useTexts } from '../../hooks';
 import { Dialog, Field, Notice, type ButtonProps } from '../../ui';
 import { useScaleField, useScaleText } from './use-scale';
 import { WeightWarning, type WarningFor } from './weight-warning';
@@ -21,8 +21,7 @@ interface WeightDialogProps {
 /** Takes a weight from the scale, rounded to whole kg. One that is warned of takes a second tap. */
 export function WeightDialog(props: WeightDialogProps): ReactElement {
   const { whose, title, text, warningFor, bagKg, save, onClose, children } = props;
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const scaleText = useScaleText();
   const weight = useScaleField(title, (grams) => {
     const kg = format.kg(roundToKg(grams));

@@ -1,7 +1,7 @@
 import type { PoolState } from '@crop-pool/client';
 import { isUnusuallyHeavy, isUnusuallyLight } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { Button, Notice } from '../../ui';
 
@@ -9,8 +9,7 @@ import { Button, Notice } from '../../ui';
 export type WarningFor = (kg: number) => string | null;
 
 export function useWarningForMyWeight(pool: PoolState): WarningFor {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const revealedKg = entryOf(pool)?.qtyKg;
   return (kg) => {
     if (revealedKg === undefined) return null;
@@ -28,8 +27,7 @@ interface WeightWarningProps {
 }
 
 export function WeightWarning({ text, kg, busy, onSave }: WeightWarningProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   return (
     <>
       <Notice tone="danger" text={text} />

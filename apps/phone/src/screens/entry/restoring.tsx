@@ -1,14 +1,13 @@
 import type { PoolState } from '@crop-pool/client';
 import { LIMITS } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useAction, useFarmer, useFormat, useT } from '../../hooks';
+import { useAction, useFarmer, useTexts } from '../../hooks';
 import { PoolPage } from '../../parts/pool/pool-page';
 import { Button, Field, Notice, Progress, useKgField } from '../../ui';
 
 /** The entry was sealed on another phone, and this one is searching for its weight. */
 export function Restoring({ pool }: { pool: PoolState }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const farmer = useFarmer();
   const searchedKg = pool.opening?.status === 'searching' ? pool.opening.searchedKg : 0;
   const qtyKg = useKgField('guessKg');

@@ -1,7 +1,7 @@
 import { entryActions } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useFarmer, useT } from '../../hooks';
+import { useAction, useFarmer, useTexts } from '../../hooks';
 import { OpeningNotice } from '../../parts/entry/opening-notice';
 import { WithdrawEntry } from '../../parts/entry/withdraw-entry';
 import { UnreceivedActions } from '../../parts/outbox/action-status';
@@ -15,7 +15,7 @@ import { Button, Headline, Notice, Stamp } from '../../ui';
 
 /** The entry once it can no longer be changed: its reveal, and what became of it. */
 export function RevealPage({ pool, outbox }: PoolProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const reveal = useAction(() => farmer.reveal(pool.id));
   const { step, entry, noEntryReason, sees, may } = useStanding(pool);

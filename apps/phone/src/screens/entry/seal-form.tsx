@@ -1,6 +1,6 @@
 import { refusedActions } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useAction, useFarmer, useT } from '../../hooks';
+import { useAction, useFarmer, useTexts } from '../../hooks';
 import { problemText } from '../../i18n';
 import { EntryForm } from '../../parts/entry/entry-form';
 import { useEntryDraft, type CompleteEntry } from '../../parts/entry/use-entry-draft';
@@ -15,7 +15,7 @@ interface SealFormProps extends PoolProps {
 }
 
 export function SealForm({ pool, outbox, replace, onClose }: SealFormProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const { id, terms, opening } = pool;
   const refusalCode = refusedActions(outbox).findLast(({ kind }) => kind === 'seal')?.lastError;

@@ -1,7 +1,7 @@
 import { entryActions } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useFarmer, useFormat, useT } from '../../hooks';
+import { useAction, useFarmer, useTexts } from '../../hooks';
 import { OpeningNotice } from '../../parts/entry/opening-notice';
 import { WithdrawEntry } from '../../parts/entry/withdraw-entry';
 import { UnreceivedActions } from '../../parts/outbox/action-status';
@@ -18,8 +18,7 @@ interface SealedPageProps extends PoolProps {
 }
 
 export function SealedPage({ pool, outbox, onChange }: SealedPageProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const figures = entryOf(pool);
   const summary = figures
     ? t('pool.entrySummary', { kg: format.kg(figures.qtyKg), grade: figures.grade })
@@ -59,7 +58,7 @@ export function SealedPage({ pool, outbox, onChange }: SealedPageProps): ReactEl
 }
 
 function AutoRevealSwitch({ pool: { id, opening } }: Pick<PoolProps, 'pool'>): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const choose = useAction((autoReveal: boolean) =>
     farmer.queue('setAutoReveal', { poolId: id, autoReveal }),

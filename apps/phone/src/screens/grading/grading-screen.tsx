@@ -1,6 +1,6 @@
 import { assignedSacks, isWaiting, pendingActions } from '@crop-pool/client';
 import { useState } from 'react';
-import { useDraft, useT } from '../../hooks';
+import { useDraft, useTexts } from '../../hooks';
 import { SentStamp, Refusals } from '../../parts/outbox/action-status';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute, Unavailable } from '../../parts/pool/pool-route';
@@ -11,7 +11,7 @@ import { SackList } from './sack-list';
 import { SafetyDialog } from './safety-dialog';
 
 export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
-  const t = useT();
+  const { t } = useTexts();
   const { id: poolId, view } = pool;
   const { stage, sees } = useStanding(pool);
   const sacks = assignedSacks(pool, outbox);

@@ -1,7 +1,7 @@
 import { CRITERIA, type Criterion } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { makeStyles, Pressable, size, space, Text } from '../../ui';
 import { ScalePicture } from './scale-pictures';
 
@@ -15,7 +15,7 @@ interface QuestionTabsProps {
 
 /** The three questions, each with its score so far. A tap goes back to one. */
 export function QuestionTabs({ scores, asked, onPress }: QuestionTabsProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   return (
     <View style={styles.tabs}>

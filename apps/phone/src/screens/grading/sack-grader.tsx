@@ -2,7 +2,7 @@ import type { AssignedSack } from '@crop-pool/client';
 import { canGuessGraders, CRITERIA, type Criterion, type PoolView } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useDraft, useFarmer, useT } from '../../hooks';
+import { useAction, useDraft, useFarmer, useTexts } from '../../hooks';
 import { PoolPage } from '../../parts/pool/pool-page';
 import type { PoolProps } from '../../parts/pool/pool-route';
 import { useSackPhoto } from '../../parts/pool/sack-thumbnail';
@@ -21,7 +21,7 @@ interface SackGraderProps extends Pick<PoolProps, 'pool'> {
 
 /** Asks one question at a time, so that the photo gets the rest of the screen. Saving comes only after the last. */
 export function SackGrader({ pool, view, sack, title, onReport, onDone }: SackGraderProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   const farmer = useFarmer();
   const { poolId, sackId } = sack;

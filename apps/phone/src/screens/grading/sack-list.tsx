@@ -1,6 +1,6 @@
 import type { AssignedSack } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { SackThumbnail } from '../../parts/pool/sack-thumbnail';
 import { Fold, Row } from '../../ui';
 
@@ -12,7 +12,7 @@ interface SackListProps {
 
 /** Sacks can be reported and blocked after grading too, which is when buyers get their photos. */
 export function SackList({ sacks, startsOpen, onReport }: SackListProps): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   if (sacks.length === 0) return null;
   return (
     <Fold icon="flag" label={t('grading.safety.open')} startsOpen={startsOpen}>

@@ -1,7 +1,7 @@
 import type { AssignedSack } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { Animated, Image, ScrollView, View } from 'react-native';
-import { useT, type Loaded } from '../../hooks';
+import { useTexts, type Loaded } from '../../hooks';
 import { useSackPhoto } from '../../parts/pool/sack-thumbnail';
 import { Button, Icon, IconButton, Loading, makeStyles, size, space, Text } from '../../ui';
 import { useZoom } from './use-zoom';
@@ -13,7 +13,7 @@ interface SackPhotoProps {
 
 /** Fills its parent. */
 export function SackPhoto({ sack, photo }: SackPhotoProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   if (sack.photoHidden) {
     return (
@@ -36,7 +36,7 @@ export function SackPhoto({ sack, photo }: SackPhotoProps): ReactElement {
 }
 
 function Zoomable({ sack, uri }: { sack: AssignedSack; uri: string }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   // The full photo costs many times the data, so it waits until the farmer looks closer.
   const [closer, setCloser] = useState(false);

@@ -8,7 +8,7 @@ import {
 import { fields, REPORT_KINDS } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useFarmer, useFarmerState, useT } from '../../hooks';
+import { useAction, useFarmer, useFarmerState, useTexts } from '../../hooks';
 import { problemText, textFault } from '../../i18n';
 import { SentStamp } from '../../parts/outbox/action-status';
 import { Dialog, Field, FieldError, Notice, Row, space, type IconName } from '../../ui';
@@ -33,7 +33,7 @@ function lastAction(outbox: Outbox, sackId: string, concern: Concern): QueuedAct
 
 /** Everything that can be done about one sack. After each, the farmer is back here with the others still on offer. */
 export function SafetyDialog({ sack, outbox, onClose }: SafetyDialogProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const [raising, setRaising] = useState<Concern | null>(null);
   const isBlocked = useFarmerState((state) => isSackBlocked(state, sack));
   if (raising) return <ConcernDialog sack={sack} concern={raising} onClose={() => setRaising(null)} />;
@@ -64,7 +64,7 @@ export function SafetyDialog({ sack, outbox, onClose }: SafetyDialogProps): Reac
 }
 
 function DangerNotice(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return <Notice tone="caution" icon="phone" text={t('grading.safety.danger')} />;
 }
 
@@ -73,7 +73,7 @@ interface ConcernDialogProps extends Omit<SafetyDialogProps, 'outbox'> {
 }
 
 function ConcernDialog({ sack: { poolId, sackId }, concern, onClose }: ConcernDialogProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const [note, setNote] = useState('');
   const noteFault = textFault(t, fields.note, note);

@@ -1,7 +1,7 @@
 import type { Criterion } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Choice, Column, space, Text } from '../../ui';
 import { ScalePicture, type ScaleEnd } from './scale-pictures';
 
@@ -15,7 +15,7 @@ interface ScoreScaleProps {
 }
 
 export function ScoreScale({ criterion, score, onChange }: ScoreScaleProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const name = t(`grading.criteria.${criterion}.name`);
   const options = SCORES.map((value) => {
     const end = ENDS[value];

@@ -2,7 +2,7 @@ import type { PoolState } from '@crop-pool/client';
 import type { PoolView } from '@crop-pool/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFarmerState, useT } from '../../hooks';
+import { useFarmerState, useTexts } from '../../hooks';
 import { NotFoundScreen } from '../../parts/not-found-screen';
 import { AwaitingPools } from '../../parts/pool/awaiting-pools';
 import { CopyCodeAndLink, InviteFarmers, SendToBuyer } from '../../parts/pool/share-buttons';
@@ -11,7 +11,7 @@ import { Code, Column, Empty, LinkBanner, Screen, Text } from '../../ui';
 import { QrCode } from './qr-code';
 
 export function InviteScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { pool, known } = useFarmerState(({ pools, poolsKnown }) => ({ pool: pools[id], known: poolsKnown }));
   if (pool?.view) return <Invite pool={pool} view={pool.view} />;
@@ -28,7 +28,7 @@ export function InviteScreen(): ReactElement {
 }
 
 function Invite({ pool, view }: { pool: PoolState; view: PoolView }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const { inviteFarmers: joinable, findBuyers: forSale } = useStanding(pool).may;
   return (
     <Screen

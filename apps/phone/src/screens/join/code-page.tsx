@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Button, Field, LATIN_KEYBOARD, LinkBanner, Notice, Screen, type, type FieldProps } from '../../ui';
 
 const CODE_STYLE = {
@@ -21,7 +21,7 @@ interface CodePageProps {
 }
 
 export function CodePage({ field, busy, onFind, onPrepare, children }: CodePageProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const action = (
     <>
       <Button variant={onPrepare ? 'text' : 'solid'} label={t('join.find')} busy={busy} onPress={onFind} />

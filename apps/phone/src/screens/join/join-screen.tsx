@@ -1,7 +1,7 @@
 import { parseJoinCode } from '@crop-pool/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useAction, useDraft, useFarmerState, useSavedDraft, useT } from '../../hooks';
+import { useAction, useDraft, useFarmerState, useSavedDraft, useTexts } from '../../hooks';
 import { inputText } from '../../i18n';
 import { ENTRY_CODE } from '../../parts/entry/entry-for-code';
 import { EntryForm } from '../../parts/entry/entry-form';
@@ -19,7 +19,7 @@ export function JoinScreen(): ReactElement {
 }
 
 function Join({ linked }: { linked: string }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const isOffline = useFarmerState(({ link }) => link === 'offline');
   const entryCode = useSavedDraft(ENTRY_CODE.name, ENTRY_CODE.schema, null);
   const draft = useEntryDraft(null);
@@ -100,7 +100,7 @@ function Join({ linked }: { linked: string }): ReactElement {
 }
 
 function DiscardEntry({ onDiscard }: { onDiscard(): Promise<void> }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const [asking, setAsking] = useState(false);
   const discard = useAction(() => onDiscard().then(goBack));
   const label = t('join.prepared.discard');

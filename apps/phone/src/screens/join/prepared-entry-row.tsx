@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import type { CompleteEntry } from '../../parts/entry/use-entry-draft';
 import { Row, Thumbnail } from '../../ui';
 
@@ -14,8 +14,7 @@ export function PreparedEntryRow({
   bagKg,
   onPress,
 }: PreparedEntryRowProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   return (
     <Row
       start={<Thumbnail uri={photoUri} />}

@@ -2,7 +2,7 @@ import { ownEntry } from '@crop-pool/client';
 import type { Invitation } from '@crop-pool/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useAction, useFarmer, useFarmerState, useFormat, useT } from '../../hooks';
+import { useAction, useFarmer, useFarmerState, useTexts } from '../../hooks';
 import { ENTRY_CODE } from '../../parts/entry/entry-for-code';
 import type { EntryDraft } from '../../parts/entry/use-entry-draft';
 import { openPage } from '../../parts/pool/pool-page';
@@ -20,8 +20,7 @@ interface TermsPageProps {
 }
 
 export function TermsPage({ code, invitation, draft, onEdit, onBack }: TermsPageProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const farmer = useFarmer();
   const { crop, joined, memberCount, poolId, bagKg } = invitation;
   const hasEntry = useFarmerState(({ pools: { [poolId]: pool }, outbox }) =>

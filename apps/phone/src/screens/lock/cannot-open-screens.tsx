@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useAction, useDevice, useFarmer, useT } from '../../hooks';
+import { useAction, useDevice, useFarmer, useTexts } from '../../hooks';
 import { ShareLogButton } from '../../parts/error-log';
 import { Restore } from '../../parts/words/restore';
 import { Button, DeliberateButton, Empty, Notice, Screen, type IconName } from '../../ui';
@@ -13,7 +13,7 @@ interface CannotOpenProps {
 }
 
 function CannotOpen({ kind, icon, children }: CannotOpenProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return (
     <Screen title={t('common.appName')} onBack={null} action={children}>
       <Empty icon={icon} title={t(`lock.${kind}.title`)} text={t(`lock.${kind}.text`)}>
@@ -24,7 +24,7 @@ function CannotOpen({ kind, icon, children }: CannotOpenProps): ReactElement {
 }
 
 export function KeyLostScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const [restoring, setRestoring] = useState(false);
   if (restoring) return <Restore intro={t('onboarding.restore.intro')} onBack={() => setRestoring(false)} />;
   return (
@@ -36,7 +36,7 @@ export function KeyLostScreen(): ReactElement {
 }
 
 export function UnreadableScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const device = useDevice();
   const retry = useAction(() => device.start());
   return (
@@ -49,7 +49,7 @@ export function UnreadableScreen(): ReactElement {
 }
 
 export function ErasedScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const device = useDevice();
   const wipe = useAction(() => device.removeFarmer(farmer.farmerId));

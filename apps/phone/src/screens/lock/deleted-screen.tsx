@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useDevice, useDeviceState, useT } from '../../hooks';
+import { useDevice, useDeviceState, useTexts } from '../../hooks';
 import { Button, Empty, Screen } from '../../ui';
 
 /** On a shared phone another farmer may be the one to see this, so it does not say "your". */
 export function DeletedScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const device = useDevice();
   const kind = useDeviceState(({ phase }) => (phase === 'new' ? 'deleted' : 'deletedOne'));
   return (

@@ -2,7 +2,7 @@ import { hasStepToDo, namesOnPhone } from '@crop-pool/client';
 import { LIMITS } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDevice, useDeviceState, useT } from '../../hooks';
+import { useDevice, useDeviceState, useTexts } from '../../hooks';
 import { Button, Icon, Initial, Notice, Row, Screen, space, type IconName } from '../../ui';
 
 interface FarmersScreenProps {
@@ -14,7 +14,7 @@ interface FarmersScreenProps {
 
 /** Farmers keep their places in the list, so that one who cannot read finds theirs by colour and position. */
 export function FarmersScreen({ calledIds, onChoose, onAdd }: FarmersScreenProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const nowMs = useDevice().serverNowMs();
   const { farmers, damagedFarmers, newcomers } = useDeviceState((state) => state);
   const names = namesOnPhone(farmers);
@@ -73,7 +73,7 @@ interface PersonProps {
 }
 
 function Person({ name, mark, onPress }: PersonProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return (
     <Row
       strong

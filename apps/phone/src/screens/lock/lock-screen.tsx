@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { lockReason, useDevice, useDeviceState, useIsShared, useT } from '../../hooks';
+import { lockReason, useDevice, useDeviceState, useIsShared, useTexts } from '../../hooks';
 import { Restore } from '../../parts/words/restore';
 import { FarmersScreen } from './farmers-screen';
 import { PinScreen } from './pin-screen';
@@ -7,7 +7,7 @@ import { LostWords } from './start-over';
 
 /** `onAdd` gets the alias of a newcomer who wants to finish, or nothing for a farmer who is new to the phone. */
 export function LockScreen({ onAdd }: { onAdd(newcomer?: string): void }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const device = useDevice();
   const shared = useIsShared();
   const calledIds = lockReason(device).tapped?.farmerIds ?? [];

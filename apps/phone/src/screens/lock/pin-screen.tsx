@@ -1,6 +1,6 @@
 import type { Farmer } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
-import { useIsShared, useNameOnPhone, useT } from '../../hooks';
+import { useIsShared, useNameOnPhone, useTexts } from '../../hooks';
 import { PinCheck } from '../../parts/pin/pin-check';
 import { Restore } from '../../parts/words/restore';
 import { Button, IconButton, Screen, space } from '../../ui';
@@ -13,7 +13,7 @@ interface PinScreenProps {
 }
 
 export function PinScreen({ farmer, onBack, onAdd }: PinScreenProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const shared = useIsShared();
   const name = useNameOnPhone(farmer.farmerId);
   const [forgot, setForgot] = useState(false);

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useAction, useDevice, useT } from '../../hooks';
+import { useAction, useDevice, useTexts } from '../../hooks';
 import { RemoveFarmerDialog } from '../../parts/remove-farmer-dialog';
 import { Button, Dialog, Notice } from '../../ui';
 
 /** The last resort when nobody's data can be opened: wipes the phone, after a warning. */
 export function StartOver({ label }: { label: string }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const device = useDevice();
   const [asking, setAsking] = useState(false);
   const wipe = useAction(() => device.startOver());
@@ -29,7 +29,7 @@ export function StartOver({ label }: { label: string }): ReactElement {
 
 /** The last resort for one farmer, who has neither PIN nor words. */
 export function LostWords({ farmerId }: { farmerId: string }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const [asking, setAsking] = useState(false);
   return (
     <>

@@ -1,7 +1,7 @@
 import { isWordAt, PHRASE_WORDS } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useSecretScreen, useT } from '../../hooks';
+import { useSecretScreen, useTexts } from '../../hooks';
 import type { StepProps } from '../../parts/words/step';
 import { WORD_INPUT } from '../../parts/words/word-input';
 import { Button, Field, Screen, Text } from '../../ui';
@@ -19,7 +19,7 @@ interface ConfirmStepProps extends StepProps {
 }
 
 export function ConfirmStep({ phrase, positions, onNext, ...screen }: ConfirmStepProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: { typed: positions.map(() => '') },
   });

@@ -1,7 +1,7 @@
 import { nameKey } from '@crop-pool/client';
 import { fields } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useAction, useDevice, useIsShared, useT } from '../../hooks';
+import { useAction, useDevice, useIsShared, useTexts } from '../../hooks';
 import { NewPin } from '../../parts/pin/new-pin';
 import { afterPaint } from '../../parts/words/after-paint';
 import { NameStep } from '../../parts/words/name-step';
@@ -16,7 +16,7 @@ const STEPS = ['name', 'words', 'confirm', 'pin'] as const;
 
 /** From the name to the PIN. Words that have been shown may be on paper, so they are never dropped without a question. */
 export function NewFarmer({ newcomer, onBack }: { newcomer?: string; onBack(): void }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const device = useDevice();
   const shared = useIsShared();
   const [page, setPage] = useState<'resume' | (typeof STEPS)[number]>(newcomer ? 'resume' : 'name');

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useDeviceState, useT } from '../../hooks';
+import { useDeviceState, useTexts } from '../../hooks';
 import { LanguageScreen } from '../../parts/language-screen';
 import { Restore } from '../../parts/words/restore';
 import { NewFarmer } from './new-farmer';
@@ -13,7 +13,7 @@ interface OnboardingProps {
 }
 
 export function Onboarding({ newcomer, onCancel }: OnboardingProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const chosen = useDeviceState((state) => state.preferences.language);
   const [page, setPage] = useState<'language' | 'welcome' | 'restore' | 'new' | 'resume'>(
     newcomer ? 'resume' : chosen ? 'welcome' : 'language',

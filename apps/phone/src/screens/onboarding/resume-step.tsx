@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useAction, useDevice, useSecretScreen, useT } from '../../hooks';
+import { useAction, useDevice, useSecretScreen, useTexts } from '../../hooks';
 import { WORD_INPUT } from '../../parts/words/word-input';
 import { Button, Field, Screen, Text } from '../../ui';
 
@@ -12,7 +12,7 @@ interface ResumeStepProps {
 
 /** Gives half-copied words back only to whoever has the paper. */
 export function ResumeStep({ alias, onBack, onResumed, onGiveUp }: ResumeStepProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const device = useDevice();
   const [typed, setTyped] = useState('');
   const resume = useAction(() => device.resumeNewcomer(alias, typed).then(onResumed));

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { makeStyles, space } from '../../ui';
 
 /** A line under the cover that shows how far along the farmer is, with nothing to read. */
 export function StepMarks({ step, steps }: { step: number; steps: number }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   return (
     <View accessible role="img" aria-label={t('onboarding.step', { step, steps })} style={styles.line}>

@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Button, Column, HarvestPicture, IconButton, Row, Screen, Text } from '../../ui';
 
 interface WelcomeScreenProps {
@@ -10,7 +10,7 @@ interface WelcomeScreenProps {
 }
 
 export function WelcomeScreen({ onBack, onChoose }: WelcomeScreenProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   // Whoever sent an invitation has said what the app is for.
   const isInvited = usePathname() === '/join';
   return (

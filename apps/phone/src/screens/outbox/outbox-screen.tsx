@@ -1,6 +1,6 @@
 import { refusedActions, waitingActions } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
-import { useAction, useDeviceState, useFarmer, useFarmerState, useT } from '../../hooks';
+import { useAction, useDeviceState, useFarmer, useFarmerState, useTexts } from '../../hooks';
 import { ShareLogRow } from '../../parts/error-log';
 import { ActionRow, UnreadableRow } from '../../parts/outbox/action-row';
 import {
@@ -18,7 +18,7 @@ import {
 } from '../../ui';
 
 export function OutboxScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const waiting = useFarmerState(({ outbox }) => waitingActions(outbox));
   const refused = useFarmerState(({ outbox }) => refusedActions(outbox));

@@ -1,6 +1,6 @@
 import { payoutTermsOfBid, sheetIfAgreed, type PayoutTerms } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import type { PayoutProps } from '../../parts/payout/payout-route';
 import { usePropose } from '../../parts/proposals/propose';
 import { Dialog, Field, Notice, Total } from '../../ui';
@@ -15,8 +15,7 @@ function termsOf(amounts: (bigint | null)[]): PayoutTerms | null {
 
 /** Proposes the money that really changed hands. Nothing changes until the group agrees. */
 export function AgreeDialog({ pool, view, sheet, onClose }: PayoutProps & { onClose(): void }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const propose = usePropose(pool, onClose);
   const standing = sheet.agreed ?? payoutTermsOfBid(sheet.bidTerms);
   const paid = useMoneyField('paid', view, standing.receivedMinor);

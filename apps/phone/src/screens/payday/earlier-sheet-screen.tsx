@@ -1,9 +1,9 @@
-import type { PoolState, ViewBeforeRestore } from '@crop-pool/client';
-import { payoutSheet } from '@crop-pool/core';
+import type { ViewBeforeRestore } from '@crop-pool/client';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useFarmerState, useT } from '../../hooks';
+import { useFarmerState, useTexts } from '../../hooks';
 import { KeptFigure } from '../../parts/payout/kept-figure';
+import { payoutOf } from '../../parts/payout/payout';
 import { Button, Column, Empty, Notice, Screen, space } from '../../ui';
 import { PapersDialog } from './papers-dialog';
 import { SheetList } from './sheet-list';
@@ -18,11 +18,11 @@ export function EarlierSheetScreen(): ReactElement {
 }
 
 function EarlierSheet({ view, checkedAtMs }: ViewBeforeRestore): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const [showsPapers, setShowsPapers] = useState(false);
   const isLost = useFarmerState(({ pools }) => !(view.id in pools));
-  const sheet = payoutSheet(view);
-  if (!sheet || !view.lot) {
+  const payout = payoutOf(useTexts(), view, checkedAtMs);
+  if (!payout) {
     return (
       <Screen title={view.crop}>
         <Empty
@@ -34,20 +34,10 @@ function EarlierSheet({ view, checkedAtMs }: ViewBeforeRestore): ReactElement {
     );
   }
 
-  const pool: PoolState = {
-    id: view.id,
-    terms: view,
-    view,
-    checkedAtMs,
-    lastCheck: 'none',
-    skippedProposals: [],
-    opening: null,
-  };
-  const sale = { pool, outbox: [], view, lot: view.lot, sheet, own: sheet };
   const header = (
     <Column gap="lg" style={{ paddingTop: space.lg }}>
       <Notice title={t('restore.title')} text={t(isLost ? 'restore.lostPool' : 'restore.keptSheet')} />
-      <KeptFigure {...sale} />
+      <KeptFigure {...payout} />
     </Column>
   );
   return (
@@ -57,8 +47,8 @@ function EarlierSheet({ view, checkedAtMs }: ViewBeforeRestore): ReactElement {
       scroll={false}
       action={<Button icon="share" label={t('payday.papers')} onPress={() => setShowsPapers(true)} />}
     >
-      <SheetList {...sale} header={header} />
-      {showsPapers && <PapersDialog {...sale} onClose={() => setShowsPapers(false)} />}
+      <SheetList {...payout} header={header} />
+      {showsPapers && <PapersDialog {...payout} onClose={() => setShowsPapers(false)} />}
     </Screen>
   );
 }

@@ -1,18 +1,17 @@
 import { namelessRowsLine } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useLanguage, usePorts, useT } from '../../hooks';
-import type { PayoutProps } from '../../parts/payout/payout-route';
+import { useAction, usePorts } from '../../hooks';
+import type { Payout } from '../../parts/payout/payout';
 import { Dialog, Notice, Row } from '../../ui';
 import { sheetCsv, sheetHtml } from './sheet-papers';
 import { statementHtml, statementText } from './statement';
 
 /** Each row hands one paper to the phone's share sheet. */
-export function PapersDialog({ onClose, ...sale }: PayoutProps & { onClose(): void }): ReactElement {
-  const t = useT();
-  const language = useLanguage();
+export function PapersDialog({ onClose, ...payout }: Payout & { onClose(): void }): ReactElement {
+  const { t } = payout;
   const { sharing } = usePorts();
-  const { crop } = sale.view;
+  const { crop } = payout.view;
   const sheetName = t('payday.sheet.file', { crop });
   const send = useAction((share: () => Promise<void>) => share());
   const sendPdf = (name: string, html: string): void =>
@@ -26,30 +25,30 @@ export function PapersDialog({ onClose, ...sale }: PayoutProps & { onClose(): vo
         <Row
           icon="send"
           label={t('payday.statement.text')}
-          onPress={() => send.run(() => sharing.shareText(statementText(sale, language)))}
+          onPress={() => send.run(() => sharing.shareText(statementText(payout)))}
         />
         <Row
           icon="person"
           label={t('payday.statement.pdf')}
-          onPress={() => sendPdf(t('payday.statement.file', { crop }), statementHtml(sale, language))}
+          onPress={() => sendPdf(t('payday.statement.file', { crop }), statementHtml(payout))}
         />
-        {sale.sheet.rows.length > 0 && (
+        {payout.sheet.rows.length > 0 && (
           <>
             <Row
               icon="file"
               label={t('payday.sheet.pdf')}
-              onPress={() => sendPdf(sheetName, sheetHtml(sale, language))}
+              onPress={() => sendPdf(sheetName, sheetHtml(payout))}
             />
             <Row
               icon="table"
               label={t('payday.sheet.csv')}
-              onPress={() => sendFile('csv', 'text/csv', sheetCsv(sale, language))}
+              onPress={() => sendFile('csv', 'text/csv', sheetCsv(payout))}
             />
             <Row
               icon="shieldCheck"
               label={t('payday.rows.share')}
               note={t('payday.rows.note')}
-              onPress={() => sendFile('json', 'application/json', `${namelessRowsLine(sale.sheet)}\n`)}
+              onPress={() => sendFile('json', 'application/json', `${namelessRowsLine(payout.sheet)}\n`)}
             />
           </>
         )}

@@ -2,7 +2,7 @@ import { myReceived } from '@crop-pool/client';
 import { takesDecisions } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDraft, useFarmer, useFormat, useT } from '../../hooks';
+import { useDraft, useFarmer } from '../../hooks';
 import { Refusals } from '../../parts/outbox/action-status';
 import { KeptFigure } from '../../parts/payout/kept-figure';
 import { payoutRoute, type PayoutProps } from '../../parts/payout/payout-route';
@@ -17,11 +17,9 @@ import { SheetList } from './sheet-list';
 
 const DIALOGS = { agree: AgreeDialog, papers: PapersDialog, received: ReceivedDialog };
 
-function Payday(sale: PayoutProps): ReactElement {
-  const { pool, outbox, view, own } = sale;
-  const t = useT();
+function Payday(payout: PayoutProps): ReactElement {
+  const { t, money, pool, outbox, view, own } = payout;
   const restore = useRestoreNotices(view);
-  const format = useFormat();
   const mayAgree = takesDecisions(view, useFarmer().serverNowMs());
   const [open, setOpen] = useDraft<keyof typeof DIALOGS | null>('dialog', null);
   const OpenDialog = open && DIALOGS[open];
@@ -32,14 +30,14 @@ function Payday(sale: PayoutProps): ReactElement {
   const header = (
     <Column gap="lg" style={{ paddingTop: space.lg }}>
       <Proposals pool={pool} outbox={outbox} kinds={['payout', 'correction']} />
-      <KeptFigure {...sale} />
+      <KeptFigure {...payout} />
       {restore.earlierSheet}
       <Refusals outbox={outbox} kinds={['markReceived', 'back']} />
       <View>
         {receivedMinor !== null && (
           <Row
             icon="check"
-            label={t('payday.received.amount', { amount: format.money(receivedMinor, view) })}
+            label={t('payday.received.amount', { amount: money(receivedMinor) })}
             onPress={() => setOpen('received')}
           >
             {waiting && <Stamp kind="pencil" label={t('common.savedOnPhone')} />}
@@ -70,8 +68,8 @@ function Payday(sale: PayoutProps): ReactElement {
         )
       }
     >
-      <SheetList {...sale} header={header} />
-      {OpenDialog && <OpenDialog {...sale} onClose={() => setOpen(null)} />}
+      <SheetList {...payout} header={header} />
+      {OpenDialog && <OpenDialog {...payout} onClose={() => setOpen(null)} />}
     </PoolPage>
   );
 }

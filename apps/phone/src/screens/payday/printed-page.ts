@@ -1,6 +1,5 @@
-import { directionOf, type Language } from '@crop-pool/core';
-import { translator } from '../../i18n';
-import type { PayoutProps } from '../../parts/payout/payout-route';
+import { directionOf } from '@crop-pool/core';
+import type { Payout } from '../../parts/payout/payout';
 import type { Line, LineSection } from '../../parts/payout/share-lines';
 import { statusNote, type PayoutStatus } from '../../parts/payout/status';
 import { PALETTES } from '../../ui/theme';
@@ -66,13 +65,9 @@ export function printedSections(sections: LineSection[]): Html[] {
 }
 
 /** A whole page for printing, with nothing to fetch. */
-export function printedPage(
-  sale: PayoutProps,
-  language: Language,
-  { title, status, body }: PrintedPage,
-): string {
-  const { t } = translator(language);
-  const warning = statusNote(sale, status, language);
+export function printedPage(payout: Payout, { title, status, body }: PrintedPage): string {
+  const { t, language } = payout;
+  const warning = statusNote(payout, status);
   return html`<!doctype html>
     <html lang="${language}" dir="${directionOf(language)}">
       <head>
@@ -83,10 +78,10 @@ export function printedPage(
       <body>
         <header>
           <h1>${title}</h1>
-          ${sale.sheet.agreed !== null && html`<div class="stamp">${t('share.agreed')}</div>`}
+          ${payout.sheet.agreed !== null && html`<div class="stamp">${t('share.agreed')}</div>`}
           <div class="stamp">${t(`share.${status}`)}</div>
         </header>
-        <p class="caption">${captionLines(sale, language).join(' · ')}</p>
+        <p class="caption">${captionLines(payout).join(' · ')}</p>
         ${warning !== '' && html`<p class="notice">${warning}</p>`} ${body}
         <p><small>${t('common.appName')} · ${t('payday.noMoney')}</small></p>
       </body>

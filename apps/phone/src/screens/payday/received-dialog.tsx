@@ -1,6 +1,6 @@
 import { myReceived } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useAction, useFarmer, useT } from '../../hooks';
+import { useAction, useFarmer, useTexts } from '../../hooks';
 import type { PayoutProps } from '../../parts/payout/payout-route';
 import { Button, Dialog, Field, Notice } from '../../ui';
 import { useMoneyField } from './use-money-field';
@@ -12,7 +12,7 @@ export function ReceivedDialog({
   own,
   onClose,
 }: PayoutProps & { onClose(): void }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const amount = useMoneyField('received', view, own.mine.toPayMinor);
   const mark = useAction(async (receivedMinor: bigint | null) => {

@@ -1,20 +1,16 @@
-import { groupRows, type PoolView, type SheetRow } from '@crop-pool/core';
+import { groupRows, type SheetRow } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormat, useLanguage, useT } from '../../hooks';
 import { Lines } from '../../parts/payout/lines';
-import type { PayoutProps } from '../../parts/payout/payout-route';
+import type { Payout } from '../../parts/payout/payout';
 import { nameOf } from '../../parts/pool/names';
 import { Footnote, Initial, List, Notice, Row, Section, space, Stamp, WideNote } from '../../ui';
 import { captionLines, sumLines, weightNotes } from './sheet-lines';
 
 /** The payout sheet, under `header`. Only the rows near the screen are drawn, since there may be 500. */
-export function SheetList({ header, ...sale }: PayoutProps & { header: ReactElement }): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const language = useLanguage();
+export function SheetList({ header, ...payout }: Payout & { header: ReactElement }): ReactElement {
   const [showsBid, setShowsBid] = useState(false);
-  const { sheet, view } = sale;
+  const { t, money, sheet, view } = payout;
   const { payable, heldBack } = groupRows(sheet);
 
   const group = (title: string, rows: SheetRow[]): ReactElement[] =>
@@ -22,16 +18,16 @@ export function SheetList({ header, ...sale }: PayoutProps & { header: ReactElem
       ? []
       : [
           <Heading key={title} title={title} />,
-          ...rows.map((row) => <FarmerRow key={row.seat} row={row} view={view} />),
+          ...rows.map((row) => <FarmerRow key={row.seat} row={row} payout={payout} />),
         ];
   const sums = (
     <View key="sums">
       <Heading title={t('share.total')} />
-      <Lines lines={sumLines(sale, language)} />
+      <Lines lines={sumLines(payout)} />
       {sheet.agreed && (
         <Row
           label={t('share.record.title')}
-          figure={format.money(sheet.bid.amountMinor, view)}
+          figure={money(sheet.bid.amountMinor)}
           expanded={showsBid}
           onPress={() => setShowsBid(!showsBid)}
         />
@@ -39,11 +35,7 @@ export function SheetList({ header, ...sale }: PayoutProps & { header: ReactElem
     </View>
   );
   const bidRows = (sheet.agreed && showsBid ? [...payable.rows, ...heldBack.rows] : []).map((row) => (
-    <Row
-      key={`bid ${row.seat}`}
-      label={nameOf(t, row, view.mySeat)}
-      value={format.money(row.ofBid.keptMinor, view)}
-    />
+    <Row key={`bid ${row.seat}`} label={nameOf(t, row, view.mySeat)} value={money(row.ofBid.keptMinor)} />
   ));
   const items =
     sheet.rows.length > 0
@@ -62,7 +54,7 @@ export function SheetList({ header, ...sale }: PayoutProps & { header: ReactElem
       ListHeaderComponent={header}
       ListFooterComponent={
         <>
-          <Footnote text={captionLines(sale, language).join('\n')} />
+          <Footnote text={captionLines(payout).join('\n')} />
           <Footnote text={t('payday.noMoney')} />
         </>
       }
@@ -78,11 +70,10 @@ function Heading({ title }: { title: string }): ReactElement {
   );
 }
 
-function FarmerRow({ row, view }: { row: SheetRow; view: PoolView }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+function FarmerRow({ row, payout }: { row: SheetRow; payout: Payout }): ReactElement {
+  const { t, format, money, view } = payout;
   const { weighedKg, toPayMinor, receivedMinor } = row;
-  const amount = format.money(toPayMinor, view);
+  const amount = money(toPayMinor);
   return (
     <Row
       start={<Initial name={row.alias} />}
@@ -90,13 +81,13 @@ function FarmerRow({ row, view }: { row: SheetRow; view: PoolView }): ReactEleme
       note={weighedKg === null ? undefined : format.kg(weighedKg)}
       {...(row.heldBack ? { value: amount } : { figure: amount })}
     >
-      <WideNote text={weightNotes(row, useLanguage())} />
+      <WideNote text={weightNotes(payout, row)} />
       {receivedMinor !== null && (
         <Stamp
           label={
             receivedMinor === toPayMinor
               ? t('payday.received.stamp')
-              : t('payday.received.amount', { amount: format.money(receivedMinor, view) })
+              : t('payday.received.amount', { amount: money(receivedMinor) })
           }
         />
       )}

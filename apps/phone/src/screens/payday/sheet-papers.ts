@@ -1,6 +1,5 @@
-import { formatAmount, groupRows, payoutCsv, type Language, type SheetRow } from '@crop-pool/core';
-import { formatFor, translator } from '../../i18n';
-import type { PayoutProps } from '../../parts/payout/payout-route';
+import { formatAmount, groupRows, payoutCsv, type SheetRow } from '@crop-pool/core';
+import type { Payout } from '../../parts/payout/payout';
 import { bidLine, uncoveredTransportNote } from '../../parts/payout/share-lines';
 import { sheetStatus, statusNote } from '../../parts/payout/status';
 import { nameOf } from '../../parts/pool/names';
@@ -8,16 +7,15 @@ import { html, type Html } from './html';
 import { linesTable, printedPage, printedSections } from './printed-page';
 import { captionLines, sumLines, weightNotes } from './sheet-lines';
 
-export function sheetCsv(sale: PayoutProps, language: Language): string {
-  const { t } = translator(language);
-  const { sheet, view } = sale;
-  const status = sheetStatus(sale);
+export function sheetCsv(payout: Payout): string {
+  const { t, language, sheet, view } = payout;
+  const status = sheetStatus(payout);
   const notes = [
-    ...captionLines(sale, language),
+    ...captionLines(payout),
     sheet.agreed && t('share.agreed'),
     t(`share.${status}`),
-    statusNote(sale, status, language),
-    uncoveredTransportNote(sale, language),
+    statusNote(payout, status),
+    uncoveredTransportNote(payout),
   ];
   const labels = {
     alias: t('payday.sheet.alias'),
@@ -37,15 +35,15 @@ export function sheetCsv(sale: PayoutProps, language: Language): string {
   return payoutCsv(sheet, view, labels, language);
 }
 
-function payableTable({ view }: PayoutProps, rows: SheetRow[], language: Language): Html {
-  const { t } = translator(language);
+function payableTable(payout: Payout, rows: SheetRow[]): Html {
+  const { t, format, language, view } = payout;
   const amount = (minor: bigint | null): string =>
     minor === null ? '' : formatAmount(minor, view.minorDigits, language);
   const cells = rows.map(
     (row) =>
       html`<tr>
-        <td><bdi>${nameOf(t, row)}</bdi><small>${weightNotes(row, language)}</small></td>
-        <td class="number">${formatFor(language).count(row.deliveredKg)}</td>
+        <td><bdi>${nameOf(t, row)}</bdi><small>${weightNotes(payout, row)}</small></td>
+        <td class="number">${format.count(row.deliveredKg)}</td>
         <td class="figure">${amount(row.toPayMinor)}</td>
         <td class="number">${amount(row.receivedMinor)}</td>
         <td></td>
@@ -68,17 +66,15 @@ function payableTable({ view }: PayoutProps, rows: SheetRow[], language: Languag
 }
 
 /** Held-back parts get a table of their own, with no room to sign. */
-export function sheetHtml(sale: PayoutProps, language: Language): string {
-  const { t } = translator(language);
-  const { sheet, view } = sale;
-  const money = (amountMinor: bigint): string => formatFor(language).money(amountMinor, view);
+export function sheetHtml(payout: Payout): string {
+  const { t, money, sheet } = payout;
   const { payable, heldBack } = groupRows(sheet);
   const heldBackLines = heldBack.rows.map((row) => {
     const received =
       row.receivedMinor === null ? '' : t('payday.received.amount', { amount: money(row.receivedMinor) });
     return {
       label: nameOf(t, row),
-      note: `${weightNotes(row, language)} ${received}`,
+      note: `${weightNotes(payout, row)} ${received}`,
       figure: money(row.toPayMinor),
     };
   });
@@ -88,11 +84,11 @@ export function sheetHtml(sale: PayoutProps, language: Language): string {
       figure: money(row.ofBid.keptMinor),
     })),
     { label: t('payday.sheet.transport'), figure: money(sheet.bidTerms.transportMinor) },
-    { ...bidLine(sale, language), total: true },
+    { ...bidLine(payout), total: true },
   ];
   const sections = [
     { title: t('payday.sheet.heldBack'), lines: heldBackLines },
-    { title: t('share.total'), lines: sumLines(sale, language) },
+    { title: t('share.total'), lines: sumLines(payout) },
   ].filter(({ lines }) => lines.length > 0);
   const record =
     sheet.agreed !== null &&
@@ -101,10 +97,10 @@ export function sheetHtml(sale: PayoutProps, language: Language): string {
       <p>${t('payday.sheet.recordNote')}</p>
       ${linesTable(bidLines)}
     </aside>`;
-  return printedPage(sale, language, {
+  return printedPage(payout, {
     title: t('payday.sheet.title'),
-    status: sheetStatus(sale),
-    body: html`${payable.rows.length > 0 && payableTable(sale, payable.rows, language)}
-    ${printedSections(sections)} ${record}`,
+    status: sheetStatus(payout),
+    body: html`${payable.rows.length > 0 && payableTable(payout, payable.rows)} ${printedSections(sections)}
+    ${record}`,
   });
 }

@@ -1,13 +1,11 @@
 import { formatPercent, GRADES, isWeakEstimate } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useFormat, useLanguage, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import type { LotProps } from '../../parts/pool/pool-route';
 import { Bar, Footnote, Row, Section, Total } from '../../ui';
 
 export function GradeMix({ lot: { gradeMixKg, totalKg, rows } }: Pick<LotProps, 'lot'>): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const language = useLanguage();
+  const { t, format, language } = useTexts();
   const grades = gradeMixKg.ungraded > 0 ? ([...GRADES, 'ungraded'] as const) : GRADES;
   return (
     <Section title={t('pool.mix.title')}>

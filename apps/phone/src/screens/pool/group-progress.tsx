@@ -1,6 +1,6 @@
 import { isAgreed, type MemberView, type PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Progress } from '../../ui';
 
 /** How far the whole group has come in this stage. */
@@ -9,7 +9,7 @@ export function GroupProgress({
 }: {
   view: PoolView;
 }): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   if (stage !== 'seal' && stage !== 'reveal' && stage !== 'delivery') return null;
   const count = (test: (member: MemberView) => boolean): number => members.filter(test).length;
   const entries = count(({ entryStatus }) => entryStatus !== null && entryStatus !== 'withdrawn');

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useAction, useFarmer, useT } from '../../hooks';
+import { useAction, useFarmer, useTexts } from '../../hooks';
 import { Button, Dialog, Notice } from '../../ui';
 
 export function LeavePool({ poolId, mayRejoin }: { poolId: string; mayRejoin: boolean }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const [asking, setAsking] = useState(false);
   const leave = useAction(async () => {

@@ -1,7 +1,7 @@
 import { isOwed } from '@crop-pool/client';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useServerNow, useT } from '../../hooks';
+import { useServerNow, useTexts } from '../../hooks';
 import { openInvite, openPage } from '../../parts/pool/pool-page';
 import type { StandingProps } from '../../parts/pool/pool-route';
 import { SendToBuyer } from '../../parts/pool/share-buttons';
@@ -14,7 +14,7 @@ export const NEW_ROUND = { kind: 'new_round' } as const;
 
 /** The pinned button. It is falsy while the farmer has only to wait, so that the screen leaves out its bar. */
 export function useMainAction({ pool, outbox, standing: { step, may } }: StandingProps): ReactNode {
-  const t = useT();
+  const { t } = useTexts();
   const nowMs = useServerNow();
   const { id, view } = pool;
 

@@ -2,7 +2,7 @@ import { mayPropose } from '@crop-pool/client';
 import { isBefore, UNKNOWN, type MemberView, type PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormat, useServerNow, useT } from '../../hooks';
+import { useServerNow, useTexts } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
 import type { PoolProps } from '../../parts/pool/pool-route';
 import { ProposeButton } from '../../parts/proposals/propose';
@@ -17,8 +17,7 @@ interface MemberRowProps extends PoolProps {
 }
 
 export function MemberRow({ pool, outbox, view, member, holdsMost, choosing }: MemberRowProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const nowMs = useServerNow();
   const { seat, entryStatus, revealedKg, removed } = member;
   const removal = { kind: 'remove', seat } as const;

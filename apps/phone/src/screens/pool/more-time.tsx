@@ -1,7 +1,7 @@
 import { mayPropose, openProposals } from '@crop-pool/client';
 import { LIMITS, type PoolView } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useServerNow, useT } from '../../hooks';
+import { useServerNow, useTexts } from '../../hooks';
 import type { PoolProps } from '../../parts/pool/pool-route';
 import { ProposeDialog } from '../../parts/proposals/propose';
 import { Button, IconButton, Inline, Text } from '../../ui';
@@ -14,7 +14,7 @@ export function mayAskForTime({ pool, outbox }: PoolProps, nowMs: number): boole
 }
 
 export function MoreTime({ pool, outbox, view }: PoolProps & { view: PoolView }): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const nowMs = useServerNow();
   const [days, setDays] = useState<number | null>(null);
   if (!mayAskForTime({ pool, outbox }, nowMs)) return null;

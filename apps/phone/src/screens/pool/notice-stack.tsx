@@ -1,7 +1,7 @@
 import type { Outbox } from '@crop-pool/client';
 import { proposalKey } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { useAfterBacking } from '../../parts/proposals/use-after-backing';
 import { Column, Fold, space } from '../../ui';
 import type { Notices } from './notices';
@@ -12,8 +12,7 @@ export function NoticeStack({
   skipped,
   outbox,
 }: Notices & { outbox: Outbox }): ReactElement | null {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const [first] = pressing;
   const others = [...pressing.slice(1), ...skipped];
   const [unfoldedFor, setUnfoldedFor] = useState<string>();

@@ -2,7 +2,7 @@ import { bidOfLostVote, majorityHolder, NEAR_DEADLINE_MS, openProposals } from '
 import { recentDecision, refusedActions, type OpenProposal } from '@crop-pool/client';
 import { DAY_MS, proposalKey, UNKNOWN } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { ActionRow } from '../../parts/outbox/action-row';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { LostVote } from '../../parts/pool/lost-vote';
@@ -29,8 +29,7 @@ export interface Notices {
 
 /** All that the page has to say besides the step. What needs the farmer comes before what only informs them. */
 export function useNotices({ pool, outbox, standing }: StandingProps): Notices {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const nowMs = usePoolNow(pool);
   const { view } = pool;
   const { step, deadlineMs, isOut, isStopped, may } = standing;

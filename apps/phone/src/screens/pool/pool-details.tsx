@@ -3,7 +3,7 @@ import { takesDecisions } from '@crop-pool/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useServerNow, useT } from '../../hooks';
+import { useServerNow, useTexts } from '../../hooks';
 import { openInvite, openPage } from '../../parts/pool/pool-page';
 import type { StandingProps } from '../../parts/pool/pool-route';
 import { CopyCodeAndLink } from '../../parts/pool/share-buttons';
@@ -18,7 +18,7 @@ import { SalePages } from './sale-pages';
 
 /** The rest of the pool's page, a row for each subject. */
 export function PoolDetails(props: StandingProps): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const nowMs = useServerNow();
   const { pool, outbox, standing } = props;
   const { id, view, terms } = pool;

@@ -1,7 +1,7 @@
 import { waitingActions } from '@crop-pool/client';
 import { useRef } from 'react';
 import { View, type ScrollView } from 'react-native';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { OpeningNotice } from '../../parts/entry/opening-notice';
 import { UploadProgress } from '../../parts/outbox/action-row';
 import { WaitingRow } from '../../parts/outbox/waiting-row';
@@ -22,8 +22,7 @@ import { Stepper } from './stepper';
 
 /** The step, at most one notice, and one button. All else is folded. */
 export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const standing = useStanding(pool);
   const { step, deadlineMs, isStopped, may } = standing;
   const { id, view, terms } = pool;

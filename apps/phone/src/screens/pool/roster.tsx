@@ -2,7 +2,7 @@ import { majorityHolder, mayPropose } from '@crop-pool/client';
 import { membersInSale, type MemberView } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useServerNow, useT } from '../../hooks';
+import { useServerNow, useTexts } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute, type PoolProps } from '../../parts/pool/pool-route';
@@ -22,7 +22,7 @@ interface RosterParts {
 }
 
 function useRoster({ pool, outbox }: PoolProps): RosterParts {
-  const t = useT();
+  const { t } = useTexts();
   const nowMs = useServerNow();
   const [choosing, setChoosing] = useState(false);
   const { view } = pool;
@@ -54,7 +54,7 @@ function useRoster({ pool, outbox }: PoolProps): RosterParts {
 }
 
 export function Roster(props: PoolProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const { members, rowOf, chooseButton } = useRoster(props);
   const first = members.slice(0, SHOWN_FOLDED);
   const names = first.map((member) => nameOf(t, member)).join(' · ');
@@ -83,7 +83,7 @@ export function Roster(props: PoolProps): ReactElement {
 }
 
 export const RosterScreen = poolRoute(function RosterPage({ pool, outbox }) {
-  const t = useT();
+  const { t } = useTexts();
   const { members, rowOf, chooseButton } = useRoster({ pool, outbox });
   // The proposal's card is on the pool's page.
   useAfterBacking(outbox, () => router.dismissTo(`/pool/${pool.id}`));

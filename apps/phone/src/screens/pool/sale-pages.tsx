@@ -1,7 +1,7 @@
 import type { PoolState, Standing } from '@crop-pool/client';
 import type { PoolView } from '@crop-pool/core';
 import { useMemo, type ReactElement } from 'react';
-import { useFormat, useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { boardLines } from '../../parts/pool/board';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { openPage } from '../../parts/pool/pool-page';
@@ -21,8 +21,7 @@ export function SalePages({
   view,
   standing: { stage, sees, may },
 }: SalePagesProps): ReactElement | false {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const nowMs = usePoolNow(pool);
   const [top] = useMemo(() => boardLines(pool, nowMs), [pool, nowMs]);
   const { id, lot } = view;

@@ -2,14 +2,14 @@ import { NEAR_DEADLINE_MS, type Standing } from '@crop-pool/client';
 import { isBefore, OPEN_STAGES } from '@crop-pool/core';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useServerNow, useT } from '../../hooks';
+import { useServerNow, useTexts } from '../../hooks';
 import { Column, Countdown, Icon, Inline, makeStyles, STAGE_ICONS, Text } from '../../ui';
 
 const STOPS = [...OPEN_STAGES, 'settled'] as const;
 
 /** For the cover: where the sale stands, and how long the stage has left by the server's clock. */
 export function Stepper({ standing: { stage, deadlineMs } }: { standing: Standing }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const styles = useStyles();
   const nowMs = useServerNow();
   const name = t(`stages.${stage}`);

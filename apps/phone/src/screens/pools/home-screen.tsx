@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Column, HarvestPicture, Screen, Text } from '../../ui';
 import { PoolsLinkBanner, PoolsScreen, useListIsAside } from './pools-screen';
 
 export function HomeScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   if (!useListIsAside()) return <PoolsScreen />;
   return (
     <Screen title={t('common.appName')} onBack={null} banner={<PoolsLinkBanner />}>

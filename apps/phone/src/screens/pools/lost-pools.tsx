@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFarmerState, useT } from '../../hooks';
+import { useFarmerState, useTexts } from '../../hooks';
 import { openPage } from '../../parts/pool/pool-page';
 import { Row, space } from '../../ui';
 
 /** The pools in which a restore of the server cost the farmer their place. */
 export function LostPools({ inset }: { inset?: boolean }): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const lost = useFarmerState(({ beforeRestore, pools }) =>
     Object.values(beforeRestore).filter(({ view }) => !(view.id in pools)),
   );

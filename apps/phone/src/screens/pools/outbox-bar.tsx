@@ -2,14 +2,13 @@ import { refusedActions } from '@crop-pool/client';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFarmerState, useFormat, useT } from '../../hooks';
+import { useFarmerState, useTexts } from '../../hooks';
 import { WaitingRow } from '../../parts/outbox/waiting-row';
 import { Row, space, useColors } from '../../ui';
 
 /** Counts what is unsent and, apart from that, what never will be sent. It draws nothing when there is neither. */
 export function OutboxBar(): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const { dangerGround } = useColors();
   const outbox = useFarmerState((state) => state.outbox);
   const unreadable = useFarmerState(({ unreadableActions }) => unreadableActions.length);

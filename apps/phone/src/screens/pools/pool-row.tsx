@@ -2,7 +2,7 @@ import { freshnessOf, isOwed, refusedActions, waitingActions, type PoolState } f
 import { isBefore, isOpenStage, OPEN_STAGES, type OpenStage } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFarmerState, useFormat, useServerNow, useT } from '../../hooks';
+import { useFarmerState, useServerNow, useTexts } from '../../hooks';
 import { poolDate, stepWords } from '../../parts/pool/steps';
 import { useStanding } from '../../parts/pool/use-standing';
 import {
@@ -28,13 +28,13 @@ interface PoolRowProps {
 }
 
 export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
-  const t = useT();
+  const texts = useTexts();
+  const { t, format } = texts;
   const styles = useStyles();
-  const format = useFormat();
   const large = useIsLargeText();
   const standing = useStanding(pool);
   const { stage, next, deadlineMs } = standing;
-  const { icon, title, text } = stepWords(t, format, pool, standing);
+  const { icon, title, text } = stepWords(texts, pool, standing);
   const owed = isOwed(next);
   const hasAmount = next === 'settled';
 
@@ -94,8 +94,7 @@ function StageTrack({ stage }: { stage: OpenStage }): ReactElement {
 }
 
 function SyncBadge({ pool }: { pool: PoolState }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const nowMs = useServerNow();
   const { waiting, refused, link } = useFarmerState(({ outbox, link }) => ({
     waiting: waitingActions(outbox, pool.id).length,

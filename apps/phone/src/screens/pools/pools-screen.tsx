@@ -2,7 +2,7 @@ import { poolsInOrder, type PoolState } from '@crop-pool/client';
 import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAction, useFarmer, useFarmerState, useIsShared, useOpenPool, useT } from '../../hooks';
+import { useAction, useFarmer, useFarmerState, useIsShared, useOpenPool, useTexts } from '../../hooks';
 import { EntryForCodeBar } from '../../parts/entry/entry-for-code';
 import { AwaitingPools } from '../../parts/pool/awaiting-pools';
 import { RemindersOffer } from '../../parts/reminders-switch';
@@ -38,7 +38,7 @@ export function PoolsLinkBanner(): ReactElement {
 }
 
 export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const alias = useFarmerState(({ profile }) => profile.alias);
   const pools = useFarmerState((state) => poolsInOrder(state.pools));
   const shared = useIsShared();
@@ -132,7 +132,7 @@ function PoolList({ pools, openId, onOpen }: PoolListProps): ReactElement {
 }
 
 function NoPools(): ReactElement | null {
-  const t = useT();
+  const { t } = useTexts();
   const hasLostPools = useFarmerState(({ beforeRestore }) => Object.keys(beforeRestore).length > 0);
   if (!useFarmerState(({ poolsKnown }) => poolsKnown)) return <AwaitingPools />;
   return hasLostPools ? null : (

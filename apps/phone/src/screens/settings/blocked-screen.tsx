@@ -1,13 +1,13 @@
 import { assignedSacks, listedBlocks, waitingActions, type ListedBlock } from '@crop-pool/client';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useFarmer, useFarmerState, useFetched, useFormat, useT } from '../../hooks';
+import { useAction, useFarmer, useFarmerState, useFetched, useTexts } from '../../hooks';
 import { ActionRow } from '../../parts/outbox/action-row';
 import { NoThumbnail, SackThumbnail } from '../../parts/pool/sack-thumbnail';
 import { Button, Empty, Failed, FieldError, LinkBanner, Loading, Row, Screen, Stamp, Text } from '../../ui';
 
 export function BlockedScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const fetched = useFetched(useCallback(() => farmer.blocks(), [farmer]));
   const state = useFarmerState(({ blocks, outbox, pools }) => ({ blocks, outbox, pools }));
@@ -52,8 +52,7 @@ function BlockRow({
 }: {
   block: ListedBlock;
 }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const farmer = useFarmer();
   const { pool, outbox } = useFarmerState(({ pools, outbox }) => ({ pool: pools[poolId ?? ''], outbox }));
   const sacks = pool ? assignedSacks(pool, outbox) : [];

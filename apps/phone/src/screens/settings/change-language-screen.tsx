@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useT } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { LanguageScreen } from '../../parts/language-screen';
 import { goBack } from '../../ui';
 
 export function ChangeLanguageScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   return <LanguageScreen doneLabel={t('common.done')} onDone={goBack} />;
 }

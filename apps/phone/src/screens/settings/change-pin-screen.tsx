@@ -1,12 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useFarmer, useT } from '../../hooks';
+import { useFarmer, useTexts } from '../../hooks';
 import { NewPin } from '../../parts/pin/new-pin';
 import { PinCheck } from '../../parts/pin/pin-check';
 import { Button, Empty, goBack, Screen } from '../../ui';
 
 export function ChangePinScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const [oldPin, setOldPin] = useState<string | null>(null);
   const [changed, setChanged] = useState(false);

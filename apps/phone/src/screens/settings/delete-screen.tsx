@@ -1,12 +1,12 @@
 import { currentDeadlineMs, unsentWork } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
-import { useFarmer, useFarmerState, useT } from '../../hooks';
+import { useFarmer, useFarmerState, useTexts } from '../../hooks';
 import { PinCheck } from '../../parts/pin/pin-check';
 import { WebPageRow } from '../../parts/web-pages';
 import { DeliberateButton, Notice, Row, Screen, Section } from '../../ui';
 
 export function DeleteScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const [decided, setDecided] = useState(false);
   const { unsent, running, offline } = useFarmerState((state) => ({

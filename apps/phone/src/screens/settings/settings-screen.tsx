@@ -1,7 +1,7 @@
 import { LANGUAGE_NAMES } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { lockFor, useDevice, useFarmerState, useIsShared, useLanguage, useT } from '../../hooks';
+import { lockFor, useDevice, useFarmerState, useIsShared, useTexts } from '../../hooks';
 import { ShareLogRow } from '../../parts/error-log';
 import { RemindersSwitch } from '../../parts/reminders-switch';
 import { RemoveFarmerDialog } from '../../parts/remove-farmer-dialog';
@@ -11,9 +11,8 @@ import { Button, Row, Screen, Section } from '../../ui';
 const open = (path: string) => (): void => router.navigate(path);
 
 export function SettingsScreen(): ReactElement {
-  const t = useT();
+  const { t, language } = useTexts();
   const device = useDevice();
-  const language = useLanguage();
   const { farmerId, alias } = useFarmerState(({ profile }) => profile);
   const shared = useIsShared();
   const [leaving, setLeaving] = useState(false);

@@ -1,13 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
-import { useFarmer, useT } from '../../hooks';
+import { useFarmer, useTexts } from '../../hooks';
 import { PinCheck } from '../../parts/pin/pin-check';
 import { WordsScreen } from '../../parts/words/words-screen';
 import { goBack, Screen } from '../../ui';
 
 export function ShowWordsScreen(): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const [phrase, setPhrase] = useState<string | null>(null);
   // The words must not wait under another screen or app for whoever picks the phone up next.

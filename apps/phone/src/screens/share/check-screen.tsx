@@ -1,7 +1,7 @@
 import type { AuditOutcome, AuditReport } from '@crop-pool/core';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFarmer, useFetched, useFormat, useT } from '../../hooks';
+import { useFarmer, useFetched, useTexts } from '../../hooks';
 import { payoutRoute, type PayoutProps } from '../../parts/payout/payout-route';
 import { PoolPage } from '../../parts/pool/pool-page';
 import { Button, Empty, Failed, Fold, Loading, Row, Section, type RowProps } from '../../ui';
@@ -19,7 +19,7 @@ function outcomesIn(checks: AuditReport['checks']): AuditOutcome[] {
 }
 
 function CheckPool({ pool }: PayoutProps): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const farmer = useFarmer();
   const report = useFetched(useCallback(() => farmer.checkPool(pool.id), [farmer, pool.id]));
   return (
@@ -45,8 +45,7 @@ function CheckPool({ pool }: PayoutProps): ReactElement {
 
 /** The checks with one outcome. Only failures need reading, so the others are folded. */
 function Checks({ outcome, checks }: { outcome: AuditOutcome; checks: AuditReport['checks'] }): ReactElement {
-  const t = useT();
-  const format = useFormat();
+  const { t, format } = useTexts();
   const title = t(`check.outcomes.${outcome}`);
   const rows = checks.map(({ name, count = 1 }) => (
     <Row
@@ -67,7 +66,7 @@ function Checks({ outcome, checks }: { outcome: AuditOutcome; checks: AuditRepor
 }
 
 function Findings({ ok, checks }: AuditReport): ReactElement {
-  const t = useT();
+  const { t } = useTexts();
   const [worst = 'not_seen'] = outcomesIn(checks);
   return (
     <>

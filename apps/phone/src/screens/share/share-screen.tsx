@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLanguage, useT } from '../../hooks';
 import { KeptFigure } from '../../parts/payout/kept-figure';
 import { Lines, LineSections } from '../../parts/payout/lines';
+import type { Payout } from '../../parts/payout/payout';
 import { payoutRoute, type PayoutProps } from '../../parts/payout/payout-route';
 import {
   bidRecordSections,
@@ -24,44 +24,41 @@ const KEYS: Record<Part, { icon: IconName; color: ColorName; ink: ColorName }> =
   transport: { icon: 'truck', color: 'rule', ink: 'ink' },
 };
 
-function MyShare(sale: PayoutProps): ReactElement {
-  const { pool, own } = sale;
-  const t = useT();
-  const restore = useRestoreNotices(sale.view);
-  const language = useLanguage();
+function MyShare(payout: PayoutProps): ReactElement {
+  const { t, pool, own } = payout;
+  const restore = useRestoreNotices(payout.view);
   return (
     <PoolPage
       pool={pool}
       title={t('share.title')}
       action={<Button icon="coins" label={t('payday.title')} onPress={() => openPage(pool.id, 'payday')} />}
     >
-      <KeptFigure {...sale} />
+      <KeptFigure {...payout} />
       {restore.earlierSheet}
-      {own.mine.deliveredKg === 0 && !own.mine.heldBack && !isChangeProposed(sale.view) && (
+      {own.mine.deliveredKg === 0 && !own.mine.heldBack && !isChangeProposed(payout.view) && (
         <Notice text={t('share.nothingCounted')} />
       )}
       <View>
-        <Parts {...sale} />
+        <Parts {...payout} />
         <Row icon="shieldCheck" label={t('check.title')} onPress={() => openPage(pool.id, 'check')} />
         <Fold icon="info" label={t('share.walk.title')}>
           <Column gap="lg">
-            <Lines lines={workingLines(sale, language)} />
-            <LineSections sections={inputSections(sale, language)} />
+            <Lines lines={workingLines(payout)} />
+            <LineSections sections={inputSections(payout)} />
           </Column>
         </Fold>
       </View>
-      <LineSections sections={bidRecordSections(sale, language)} />
+      <LineSections sections={bidRecordSections(payout)} />
     </PoolPage>
   );
 }
 
-function Parts(sale: PayoutProps): ReactElement {
-  const t = useT();
+function Parts(payout: Payout): ReactElement {
+  const { t } = payout;
   const styles = useStyles();
   const colors = useColors();
-  const language = useLanguage();
-  const { mine } = sale.own;
-  const amounts = shareAmounts(sale, language);
+  const { mine } = payout.own;
+  const amounts = shareAmounts(payout);
   const total = { label: t('share.total'), figure: amounts.total, total: true };
   return (
     <>
@@ -83,7 +80,7 @@ function Parts(sale: PayoutProps): ReactElement {
           figure={amounts[part]}
         />
       ))}
-      <Lines lines={[...roundingLines(sale, language), total]} />
+      <Lines lines={[...roundingLines(payout), total]} />
     </>
   );
 }
