@@ -13,7 +13,7 @@ export interface Action<Args extends unknown[]> {
   reset(): void;
 }
 
-export function useAction<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>): Action<Args> {
+export function useAction<Args extends unknown[]>(work: (...args: Args) => unknown): Action<Args> {
   const device = useDevice();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);

@@ -12,7 +12,7 @@ import {
   useTexts,
 } from '../hooks';
 import { turnOn } from '../notifications/use-notifications';
-import { Button, Notice, space, Toggle } from '../ui';
+import { ActionButton, Notice, space, Toggle } from '../ui';
 
 export function RemindersSwitch({ brief }: { brief?: boolean }): ReactElement {
   const { t } = useTexts();
@@ -24,7 +24,6 @@ export function RemindersSwitch({ brief }: { brief?: boolean }): ReactElement {
     if (wanted) setDenied(!(await turnOn(ports, t('reminders.channel'))));
     else await ports.device.setNotifications(false, null);
   });
-  const openSettings = useAction(() => ports.camera.openSettings());
   return (
     <>
       <Toggle
@@ -35,9 +34,9 @@ export function RemindersSwitch({ brief }: { brief?: boolean }): ReactElement {
         onChange={change.run}
       />
       <Notice tone="caution" text={denied ? t('reminders.denied') : null}>
-        <Button variant="outline" label={t('reminders.openSettings')} onPress={openSettings.run} />
+        <ActionButton label={t('reminders.openSettings')} onPress={ports.camera.openSettings} />
       </Notice>
-      <Notice tone="danger" text={change.error ?? openSettings.error} />
+      <Notice tone="danger" text={change.error} />
     </>
   );
 }

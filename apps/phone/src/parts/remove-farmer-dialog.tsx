@@ -1,6 +1,6 @@
 import { currentDeadlineMs, unsentWork, type FarmerState } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useAction, useDevice, useDeviceState, useNameOnPhone, useTexts } from '../hooks';
+import { useDevice, useDeviceState, useNameOnPhone, useTexts } from '../hooks';
 import { Dialog, Notice, Text } from '../ui';
 
 /** A farmer whose vault is damaged has no state, and may have unsent work all the same. */
@@ -25,16 +25,17 @@ export function RemoveFarmerDialog({
   const loss = useDeviceState(({ farmers }) =>
     worstLoss(farmers.find(({ profile }) => profile.farmerId === farmerId)),
   );
-  const remove = useAction(() => device.removeFarmer(farmerId));
   return (
     <Dialog
-      open
       title={t('lock.remove.title', { alias })}
       deliberate
-      confirm={{ label: t('lock.remove.confirm'), icon: 'trash', busy: remove.busy, onPress: remove.run }}
+      confirm={{
+        label: t('lock.remove.confirm'),
+        icon: 'trash',
+        onPress: () => device.removeFarmer(farmerId),
+      }}
       onClose={onClose}
     >
-      <Notice tone="danger" text={remove.error} />
       <Notice tone="caution" text={loss && t(`lock.remove.loss.${loss}`, { alias })} />
       <Text>{t('lock.remove.wayBack')}</Text>
     </Dialog>

@@ -2,8 +2,8 @@
 import { SITE_PAGES, type SitePage } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useFarmerState, usePorts, useTexts } from '../hooks';
-import { Button, FieldError, Row, space, useColors, type ButtonProps, type IconName } from '../ui';
+import { useFarmerState, usePorts, useTexts } from '../hooks';
+import { ActionButton, ActionRow, space, useColors, type IconName, type Work } from '../ui';
 
 const ICONS: Record<SitePage, IconName> = {
   home: 'refresh',
@@ -12,45 +12,23 @@ const ICONS: Record<SitePage, IconName> = {
   deletion: 'info',
 };
 
-interface WebPageLink {
-  icon: IconName;
-  label: string;
-  onPress(): void;
-  error: string | null;
-}
-
-function useWebPageLink(page: SitePage): WebPageLink {
+function useWebPageLink(page: SitePage): Work & { icon: IconName; label: string } {
   const { t, language } = useTexts();
-  const open = useAction(usePorts().openWebPage);
+  const { openWebPage } = usePorts();
   return {
     icon: ICONS[page],
     label: t(`web.pages.${page}`),
-    onPress: () => open.run(`${SITE_PAGES[page]}?lang=${language}`),
-    error: open.error && t('web.noBrowser'),
+    onPress: () => openWebPage(`${SITE_PAGES[page]}?lang=${language}`),
+    errorText: t('web.noBrowser'),
   };
 }
 
-export function WebPageButton({
-  page,
-  variant,
-}: { page: SitePage } & Pick<ButtonProps, 'variant'>): ReactElement {
-  const { error, ...link } = useWebPageLink(page);
-  return (
-    <>
-      <FieldError error={error} />
-      <Button {...link} variant={variant} />
-    </>
-  );
+export function WebPageButton({ page, variant }: { page: SitePage; variant?: 'text' }): ReactElement {
+  return <ActionButton {...useWebPageLink(page)} variant={variant} />;
 }
 
 export function WebPageRow({ page, note }: { page: SitePage; note?: string }): ReactElement {
-  const { error, ...link } = useWebPageLink(page);
-  return (
-    <>
-      <Row {...link} note={note} />
-      <FieldError error={error} />
-    </>
-  );
+  return <ActionRow {...useWebPageLink(page)} note={note} />;
 }
 
 export function NewerAppBar(): ReactElement | null {

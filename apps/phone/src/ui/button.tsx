@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
+import { useIsPinned } from './pinned';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { makeStyles, size, space, useColors } from './theme';
@@ -8,7 +9,7 @@ import { makeStyles, size, space, useColors } from './theme';
 export interface ButtonProps {
   label: string;
   onPress(): void;
-  /** A screen has one `solid` button. */
+  /** Unless given, a pinned button is solid and any other is outlined. A screen has one solid button. */
   variant?: 'solid' | 'outline' | 'text';
   tone?: 'action' | 'danger';
   icon?: IconName;
@@ -20,9 +21,11 @@ export interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, variant = 'solid', tone = 'action', icon, busy = false, disabled = false } = props;
+  const { label, onPress, tone = 'action', icon, busy = false, disabled = false } = props;
   const styles = useStyles();
   const colors = useColors();
+  const isPinned = useIsPinned();
+  const variant = props.variant ?? (isPinned ? 'solid' : 'outline');
   const solid = variant === 'solid';
   const ink = disabled ? 'inkSoft' : solid ? 'onAction' : tone;
   const paint = disabled ? colors.rule : colors[tone];
@@ -53,7 +56,7 @@ export function Button(props: ButtonProps): ReactElement {
   );
 }
 
-interface IconButtonProps {
+export interface IconButtonProps {
   icon: IconName;
   /** For screen readers. */
   label: string;
@@ -65,27 +68,16 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  onCover,
-  outlined,
-  repeatable,
-  disabled,
-}: IconButtonProps): ReactElement {
+export function IconButton({ icon, onCover, outlined, ...pressable }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
       role="button"
-      label={label}
-      repeatable={repeatable}
-      disabled={disabled}
-      onPress={onPress}
+      {...pressable}
       style={({ pressed }) => [
         styles.square,
         outlined && styles.outlined,
-        disabled && styles.faded,
+        pressable.disabled && styles.faded,
         pressed && (onCover ? styles.coverPressed : styles.tinted),
       ]}
     >

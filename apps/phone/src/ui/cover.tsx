@@ -1,9 +1,9 @@
-import { Children, createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { useHasVoice, useTexts } from '../hooks';
-import { IconButton } from './button';
+import { IconButton, type IconButtonProps } from './button';
 import { widthEm } from './fit';
 import { useLineWidth } from './frame';
 import { ReadAloud } from './read-aloud';
@@ -20,21 +20,21 @@ export interface CoverProps {
   title: string;
   subtitle?: string;
   onBack?: (() => void) | null;
-  /** An `IconButton` with `onCover`, or an array of them. */
-  tools?: ReactNode;
+  /** A button after the title. */
+  tool?: IconButtonProps | false;
   /** Sits in the band, under the title. */
   children?: ReactNode;
   level?: 1 | 2;
 }
 
 /** The green header band of every screen. */
-export function Cover({ title, subtitle, onBack, tools, children, level = 1 }: CoverProps): ReactElement {
+export function Cover({ title, subtitle, onBack, tool, children, level = 1 }: CoverProps): ReactElement {
   const { t } = useTexts();
   const styles = useStyles();
   const colors = useColors();
   const { top } = useSafeAreaInsets();
   const above = use(CoverTopContext);
-  const buttons = Children.toArray(tools).length + (onBack ? 1 : 0) + (useHasVoice() ? 1 : 0);
+  const buttons = [onBack, tool, useHasVoice()].filter(Boolean).length;
   const oneLineSize = (useLineWidth() - buttons * (size.target - space.xs)) / widthEm(title);
   const variant = oneLineSize >= type.title.fontSize ? 'title' : 'heading';
   return (
@@ -64,7 +64,7 @@ export function Cover({ title, subtitle, onBack, tools, children, level = 1 }: C
             </Text>
           ) : null}
         </View>
-        {tools}
+        {tool && <IconButton {...tool} onCover />}
         <ReadAloud key={title} onCover />
       </View>
       {children ? <View style={styles.more}>{children}</View> : null}

@@ -1,6 +1,6 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTexts } from '../hooks';
-import { Button, type ButtonProps } from './button';
+import { ActionButton, type ActionButtonProps } from './action-button';
 import { Directed } from './direction';
 import { Icon } from './icon';
 import { Column } from './layout';
@@ -14,7 +14,7 @@ const STEPS = [1, 2, 3];
  * A red button for what destroys data. It works only after 1, 2 and 3 are tapped in order, which a slip of the
  * thumb cannot do. That takes no reading, dragging or timing, so it suits screen readers and keyboards too.
  */
-export function DeliberateButton(button: Omit<ButtonProps, 'tone'>): ReactElement {
+export function DeliberateButton(button: Omit<ActionButtonProps, 'tone' | 'disabled'>): ReactElement {
   const { t } = useTexts();
   const styles = useStyles();
   const [stepsDone, setStepsDone] = useState(0);
@@ -59,7 +59,7 @@ export function DeliberateButton(button: Omit<ButtonProps, 'tone'>): ReactElemen
           );
         })}
       </Directed>
-      <Button {...button} tone="danger" disabled={button.disabled || stepsDone < STEPS.length} />
+      <ActionButton {...button} variant="solid" tone="danger" disabled={stepsDone < STEPS.length} />
     </Column>
   );
 }

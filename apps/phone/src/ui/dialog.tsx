@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTexts } from '../hooks';
-import { Button, type ButtonProps } from './button';
+import { ActionButton, type ActionButtonProps } from './action-button';
+import { Button } from './button';
 import { DeliberateButton } from './deliberate-button';
 import { Directed } from './direction';
 import { useIsTablet } from './frame';
@@ -14,11 +15,10 @@ import { Text } from './text';
 import { makeStyles, size, space } from './theme';
 
 export interface DialogProps {
-  open: boolean;
   title: string;
   text?: string;
   /** The main button. The dialog stays open until its owner closes it. */
-  confirm?: ButtonProps;
+  confirm?: ActionButtonProps;
   /** Makes the main button a `DeliberateButton`. */
   deliberate?: boolean;
   /** "Cancel" beside a main button, and "Close" without one, unless given. */
@@ -29,7 +29,6 @@ export interface DialogProps {
 
 /** Opens over the page: at the bottom on a phone, in the middle on a tablet. */
 export function Dialog({
-  open,
   title,
   text,
   confirm,
@@ -37,12 +36,11 @@ export function Dialog({
   closeLabel,
   onClose,
   children,
-}: DialogProps): ReactElement | null {
+}: DialogProps): ReactElement {
   const { t } = useTexts();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const tablet = useIsTablet();
-  if (!open) return null;
   return (
     <Modal
       transparent
@@ -78,7 +76,7 @@ export function Dialog({
             </ScrollView>
             <View style={styles.actions}>
               <Pinned>
-                {confirm && (deliberate ? <DeliberateButton {...confirm} /> : <Button {...confirm} />)}
+                {confirm && (deliberate ? <DeliberateButton {...confirm} /> : <ActionButton {...confirm} />)}
                 <Button
                   variant={confirm ? 'text' : 'outline'}
                   label={closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')}

@@ -1,3 +1,5 @@
+export * from './action-button';
+export * from './ask-first';
 export * from './banner';
 export * from './bar';
 export * from './button';

@@ -15,7 +15,7 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export interface ScreenProps extends Pick<CoverProps, 'title' | 'subtitle' | 'tools'> {
+export interface ScreenProps extends Pick<CoverProps, 'title' | 'subtitle' | 'tool'> {
   /** Goes back a screen unless given. Null leaves the arrow out. */
   onBack?: (() => void) | null;
   /** Sits in the cover band, under the title. */
@@ -34,15 +34,15 @@ export interface ScreenProps extends Pick<CoverProps, 'title' | 'subtitle' | 'to
 
 export function Screen(props: ScreenProps): ReactElement {
   const {
-    title,
-    subtitle,
-    tools,
     onBack = goBack,
+    cover,
+    banner,
     action,
     scroll = true,
     scrollRef,
     aside,
     children,
+    ...head
   } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -63,10 +63,10 @@ export function Screen(props: ScreenProps): ReactElement {
           <View style={[styles.statusBar, { height: top }]} />
         ) : (
           <Pinned>
-            <Cover title={title} subtitle={subtitle} tools={tools} onBack={onBack} level={aside ? 2 : 1}>
-              {props.cover}
+            <Cover {...head} onBack={onBack} level={aside ? 2 : 1}>
+              {cover}
             </Cover>
-            {props.banner}
+            {banner}
           </Pinned>
         )}
         {scroll ? (

@@ -50,7 +50,7 @@ export function Failed({ text, onRetry }: { text: string; onRetry(): void }): Re
   const { t } = useTexts();
   return (
     <Empty icon="warning" tone="danger" title={t('common.failed')} text={text}>
-      <Button variant="outline" icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
+      <Button icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
     </Empty>
   );
 }

@@ -2,17 +2,10 @@ import type { ReactElement } from 'react';
 import { useTexts } from '../hooks';
 import { Dialog } from './dialog';
 
-interface UnsavedDialogProps {
-  open: boolean;
-  onLeave(): void;
-  onStay(): void;
-}
-
-export function UnsavedDialog({ open, onLeave, onStay }: UnsavedDialogProps): ReactElement {
+export function UnsavedDialog({ onLeave, onStay }: { onLeave(): void; onStay(): void }): ReactElement {
   const { t } = useTexts();
   return (
     <Dialog
-      open={open}
       title={t('common.unsaved.title')}
       text={t('common.unsaved.text')}
       confirm={{ label: t('common.unsaved.leave'), tone: 'danger', onPress: onLeave }}

@@ -5,7 +5,7 @@ import { UnsavedDialog } from './unsaved-dialog';
 
 export interface LeaveGuard {
   /** Render this anywhere in the screen. */
-  dialog: ReactElement;
+  dialog: ReactElement | null;
   /** Call it once the work is saved, before navigating away. */
   release(): void;
 }
@@ -31,6 +31,6 @@ export function useLeaveGuard(unsaved: boolean, onLeave?: () => void): LeaveGuar
     release: () => {
       released.current = true;
     },
-    dialog: <UnsavedDialog open={held !== null} onLeave={leave} onStay={() => setHeld(null)} />,
+    dialog: held && <UnsavedDialog onLeave={leave} onStay={() => setHeld(null)} />,
   };
 }

@@ -26,7 +26,6 @@ export function BagsDialog({ bagKg, onTotal, onClose }: BagsDialogProps): ReactE
   };
   return (
     <Dialog
-      open
       title={t('seal.bags.open')}
       confirm={{ label: t('seal.bags.use'), onPress: submit }}
       onClose={onClose}

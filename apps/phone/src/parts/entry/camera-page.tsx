@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { AppState, View } from 'react-native';
 import { useAction, useLoad, usePorts, useTexts } from '../../hooks';
 import type { Shutter } from '../../ports';
-import { Button, Empty, Failed, Loading, makeStyles, Notice, Pinned, Screen } from '../../ui';
+import { ActionButton, Button, Empty, Failed, Loading, makeStyles, Notice, Pinned, Screen } from '../../ui';
 import { WebPageButton } from '../web-pages';
 
 interface CameraPageProps {
@@ -34,10 +34,10 @@ function Denied({ onRetry, onBack }: { onRetry(): void; onBack(): void }): React
   const { t } = useTexts();
   const { camera } = usePorts();
   const [inSettings, setInSettings] = useState(false);
-  const settings = useAction(() => {
+  function openSettings(): Promise<void> {
     setInSettings(true);
     return camera.openSettings();
-  });
+  }
   // Only after Settings: the system's own question also leaves the foreground, and would be asked without end.
   useEffect(() => {
     if (!inSettings) return undefined;
@@ -48,13 +48,12 @@ function Denied({ onRetry, onBack }: { onRetry(): void; onBack(): void }): React
   const action = (
     <>
       <Button variant="outline" icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
-      <Button icon="settings" label={t('seal.camera.settings')} onPress={settings.run} />
+      <ActionButton icon="settings" label={t('seal.camera.settings')} onPress={openSettings} />
     </>
   );
   return (
     <Screen title={t('seal.photo.title')} onBack={onBack} action={action}>
       <Empty icon="camera" title={t('seal.camera.deniedTitle')} text={t('seal.camera.deniedText')} />
-      <Notice tone="danger" text={settings.error} />
     </Screen>
   );
 }

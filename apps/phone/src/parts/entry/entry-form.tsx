@@ -51,8 +51,7 @@ export function EntryForm({
       <ReviewPage
         entry={complete}
         bagKg={bagKg}
-        submit={submit}
-        onSubmit={() => onSubmit(complete)}
+        submit={{ ...submit, onPress: () => onSubmit(complete) }}
         onAutoReveal={(autoReveal) => draft.change({ autoReveal })}
         onRetake={() => setPage('camera')}
         onBack={() => setPage('weight')}

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
-import { useAction, useTexts } from '../../hooks';
+import { useTexts } from '../../hooks';
 import {
+  ActionButton,
   Button,
   Inline,
   LeadFigure,
   makeStyles,
-  Notice,
   Screen,
   size,
   space,
   Text,
   Toggle,
-  type ButtonProps,
+  type ActionButtonProps,
 } from '../../ui';
 import { BagsPicture } from './bags-picture';
 import type { CompleteEntry } from './use-entry-draft';
@@ -20,8 +20,7 @@ import type { CompleteEntry } from './use-entry-draft';
 interface ReviewPageProps {
   entry: CompleteEntry;
   bagKg: number | null;
-  submit: Pick<ButtonProps, 'icon' | 'label'>;
-  onSubmit(): Promise<void>;
+  submit: ActionButtonProps;
   onAutoReveal(autoReveal: boolean): void;
   onRetake(): void;
   onBack(): void;
@@ -32,23 +31,15 @@ export function ReviewPage({
   entry,
   bagKg,
   submit,
-  onSubmit,
   onAutoReveal,
   onRetake,
   onBack,
 }: ReviewPageProps): ReactElement {
   const { t, format } = useTexts();
   const styles = useStyles();
-  const submission = useAction(onSubmit);
   const { qtyKg, grade, photoUri, autoReveal } = entry;
-  const action = (
-    <>
-      <Notice tone="danger" text={submission.error} />
-      <Button {...submit} busy={submission.busy} onPress={submission.run} />
-    </>
-  );
   return (
-    <Screen title={t('seal.review.title')} onBack={onBack} action={action}>
+    <Screen title={t('seal.review.title')} onBack={onBack} action={<ActionButton {...submit} />}>
       <View style={styles.pictures}>
         <Image
           accessible
@@ -73,20 +64,8 @@ export function ReviewPage({
       </View>
       <View>
         <Inline>
-          <Button
-            variant="outline"
-            icon="camera"
-            label={t('seal.review.retake')}
-            style={styles.half}
-            onPress={onRetake}
-          />
-          <Button
-            variant="outline"
-            icon="pencil"
-            label={t('seal.review.change')}
-            style={styles.half}
-            onPress={onBack}
-          />
+          <Button icon="camera" label={t('seal.review.retake')} style={styles.half} onPress={onRetake} />
+          <Button icon="pencil" label={t('seal.review.change')} style={styles.half} onPress={onBack} />
         </Inline>
         <Toggle
           icon="unlock"

@@ -56,12 +56,7 @@ export function WeightAndGradePage({
           error={submitted && !weight.ok ? inputText(t, weight) : null}
         />
         <Inline>
-          <Button
-            variant="outline"
-            icon="sack"
-            label={t('seal.bags.open')}
-            onPress={() => setCountingBags(true)}
-          />
+          <Button icon="sack" label={t('seal.bags.open')} onPress={() => setCountingBags(true)} />
         </Inline>
       </Column>
       <Choice<Grade>

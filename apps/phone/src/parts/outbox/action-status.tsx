@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../hooks';
 import { Stamp, type StampProps } from '../../ui';
-import { ActionRow } from './action-row';
+import { OutboxRow } from './outbox-row';
 
 /** The actions that the pool does not have: those on their way, and those that it refused. */
 export function UnreceivedActions({ outbox }: { outbox: Outbox }): ReactElement | null {
@@ -13,7 +13,7 @@ export function UnreceivedActions({ outbox }: { outbox: Outbox }): ReactElement 
   return (
     <View>
       {actions.map((action) => (
-        <ActionRow key={action.requestId} action={action} />
+        <OutboxRow key={action.requestId} action={action} />
       ))}
     </View>
   );

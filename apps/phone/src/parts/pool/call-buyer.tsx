@@ -1,17 +1,22 @@
 import type { BidView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useAction, usePorts, useTexts } from '../../hooks';
-import { Button, Column, FieldError, Text } from '../../ui';
+import { usePorts, useTexts } from '../../hooks';
+import { ActionButton, Column, Text } from '../../ui';
 
 /** Draws nothing for a buyer who left no number. The number shows too, for a tablet or a phone with no airtime. */
 export function CallBuyer({ bid }: { bid: Pick<BidView, 'phone'> | undefined }): ReactElement | null {
   const { t } = useTexts();
-  const call = useAction(usePorts().dial);
+  const { dial } = usePorts();
   const phone = bid?.phone;
   if (!phone) return null;
   return (
     <Column gap="xs">
-      <Button variant="outline" icon="phone" label={t('bids.call')} onPress={() => call.run(phone)} />
+      <ActionButton
+        icon="phone"
+        label={t('bids.call')}
+        errorText={t('bids.cannotCall')}
+        onPress={() => dial(phone)}
+      />
       <Text
         selectable
         center
@@ -21,7 +26,6 @@ export function CallBuyer({ bid }: { bid: Pick<BidView, 'phone'> | undefined }):
       >
         {`\u2066${phone}\u2069`}
       </Text>
-      <FieldError error={call.error && t('bids.cannotCall')} />
     </Column>
   );
 }

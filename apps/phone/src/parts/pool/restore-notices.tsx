@@ -45,7 +45,7 @@ export function useRestoreNotices(view: PoolView | null): RestoreNotices {
         icon="file"
         text={t('restore.earlierShare', { amount: format.money(losses.earlierSheet.mine.toPayMinor, view) })}
       >
-        <Button variant="outline" label={t('restore.earlierSheet')} onPress={() => openPage(id, 'earlier')} />
+        <Button label={t('restore.earlierSheet')} onPress={() => openPage(id, 'earlier')} />
       </Notice>
     ),
     progress: hasEnded(view) ? null : (

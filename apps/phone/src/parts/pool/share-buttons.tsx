@@ -1,83 +1,43 @@
 import type { PoolView } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { useAction, usePorts, useTexts } from '../../hooks';
-import { Button, FieldError, IconButton, type ButtonProps, type IconName } from '../../ui';
+import { ActionButton, Button, FieldError, IconButton } from '../../ui';
 import { shareMessages } from './share-messages';
 
-interface ShareProps extends Pick<ButtonProps, 'variant'> {
+interface ShareProps {
   view: PoolView;
 }
 
-function ShareButton({
-  share,
-  variant = 'outline',
-  iconOnly,
-  ...button
-}: Pick<ButtonProps, 'label' | 'variant'> & {
-  icon: IconName;
-  iconOnly?: boolean;
-  share(): Promise<void>;
-}): ReactElement {
-  const { run, error } = useAction(share);
+export function InviteFarmers({ view }: ShareProps): ReactElement {
+  const texts = useTexts();
+  const { shareText } = usePorts().sharing;
+  const { forFarmers } = shareMessages(texts, view);
   return (
-    <>
-      {iconOnly ? (
-        <IconButton outlined {...button} onPress={run} />
-      ) : (
-        <Button {...button} variant={variant} onPress={run} />
-      )}
-      <FieldError error={error} />
-    </>
+    <ActionButton icon="share" label={texts.t('invite.farmers')} onPress={() => shareText(forFarmers)} />
   );
 }
 
-export function InviteFarmers({ view, variant }: ShareProps): ReactElement {
-  const { t } = useTexts();
-  const { sharing } = usePorts();
-  const { forFarmers } = shareMessages(useTexts(), view);
-  return (
-    <ShareButton
-      icon="share"
-      label={t('invite.farmers')}
-      variant={variant}
-      share={() => sharing.shareText(forFarmers)}
-    />
-  );
-}
-
-export function SendToBuyer({ view, variant }: ShareProps): ReactElement | null {
-  const { t } = useTexts();
-  const { sharing } = usePorts();
-  const { forBuyer } = shareMessages(useTexts(), view);
+export function SendToBuyer({ view }: ShareProps): ReactElement | null {
+  const texts = useTexts();
+  const { shareText } = usePorts().sharing;
+  const { forBuyer } = shareMessages(texts, view);
   if (!forBuyer) return null;
-  return (
-    <ShareButton
-      icon="send"
-      label={t('invite.buyer')}
-      variant={variant}
-      share={() => sharing.shareText(forBuyer)}
-    />
-  );
+  return <ActionButton icon="send" label={texts.t('invite.buyer')} onPress={() => shareText(forBuyer)} />;
 }
 
-export function CopyCodeAndLink({
-  view,
-  iconOnly,
-}: {
-  view: PoolView;
-  iconOnly?: boolean;
-}): ReactElement | null {
-  const { t } = useTexts();
+export function CopyCodeAndLink({ view, iconOnly }: ShareProps & { iconOnly?: true }): ReactElement | null {
+  const texts = useTexts();
   const { sharing } = usePorts();
   const [copied, setCopied] = useState(false);
-  const { codeAndLink } = shareMessages(useTexts(), view);
+  const copy = useAction((text: string) => sharing.copy(text).then(() => setCopied(true)));
+  const { codeAndLink } = shareMessages(texts, view);
   if (!codeAndLink) return null;
+  const label = texts.t(copied ? 'invite.copied' : 'invite.copy');
+  const button = { icon: copied ? 'check' : 'copy', label, onPress: () => copy.run(codeAndLink) } as const;
   return (
-    <ShareButton
-      icon={copied ? 'check' : 'copy'}
-      label={t(copied ? 'invite.copied' : 'invite.copy')}
-      iconOnly={iconOnly}
-      share={() => sharing.copy(codeAndLink).then(() => setCopied(true))}
-    />
+    <>
+      {iconOnly ? <IconButton outlined {...button} /> : <Button {...button} />}
+      <FieldError error={copy.error} />
+    </>
   );
 }

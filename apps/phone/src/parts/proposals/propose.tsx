@@ -2,7 +2,7 @@ import { backingInput, mayPropose, openProposals, type PoolState } from '@crop-p
 import { proposalKey, type Proposal } from '@crop-pool/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAction, useFarmer, useServerNow, useTexts, type Action } from '../../hooks';
-import { Button, Dialog, Notice, Text, type ButtonProps } from '../../ui';
+import { Button, Dialog, Notice, Text } from '../../ui';
 import type { PoolProps } from '../pool/pool-route';
 import { Meaning } from './meaning';
 import { PROPOSAL_ICONS, proposalWords } from './wording';
@@ -40,7 +40,6 @@ export function ProposeDialog({
   const words = proposalWords({ t, format, pool, view: pool.view }, proposal);
   return (
     <Dialog
-      open
       title={title ?? t('proposals.question', { title: words.title })}
       confirm={{ label: t('proposals.propose'), busy: propose.busy, onPress: () => propose.run(proposal) }}
       onClose={onClose}
@@ -66,10 +65,8 @@ export function ProposeButton({
   pool,
   outbox,
   proposal,
-  ...button
-}: PoolProps & { proposal: Proposal } & Partial<
-    Pick<ButtonProps, 'label' | 'variant'>
-  >): ReactElement | null {
+  label,
+}: PoolProps & { proposal: Proposal; label?: string }): ReactElement | null {
   const { t, format } = useTexts();
   const nowMs = useServerNow();
   const [asking, setAsking] = useState(false);
@@ -77,11 +74,9 @@ export function ProposeButton({
   return (
     <>
       <Button
-        variant="outline"
         icon={PROPOSAL_ICONS[proposal.kind]}
-        label={proposalWords({ t, format, pool, view: pool.view }, proposal).title}
+        label={label ?? proposalWords({ t, format, pool, view: pool.view }, proposal).title}
         onPress={() => setAsking(true)}
-        {...button}
       />
       {asking && <ProposeDialog pool={pool} proposal={proposal} onClose={() => setAsking(false)} />}
     </>

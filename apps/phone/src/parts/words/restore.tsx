@@ -104,7 +104,7 @@ export function Restore({ farmer, intro, onBack, children }: RestoreProps): Reac
       />
       <FieldError error={check.error} />
       {children}
-      <UnsavedDialog open={leaving} onLeave={onBack} onStay={() => setLeaving(false)} />
+      {leaving && <UnsavedDialog onLeave={onBack} onStay={() => setLeaving(false)} />}
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { hasMajority } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useAction, useFarmer, useTexts } from '../../hooks';
+import { useFarmer, useTexts } from '../../hooks';
 import type { BoardLine } from '../../parts/pool/board';
 import { BuyerName } from '../../parts/pool/buyer-name';
 import { CallBuyer } from '../../parts/pool/call-buyer';
 import type { LotProps } from '../../parts/pool/pool-route';
-import { Button, Column, Dialog, Notice, Text, type ButtonProps } from '../../ui';
+import { Button, Column, Dialog, Notice, Text, type ActionButtonProps } from '../../ui';
 import { openPhonedBid } from './phoned-bids';
 
 interface BidDialogProps extends BoardLine, Pick<LotProps, 'view' | 'lot'> {
@@ -17,16 +17,14 @@ interface BidDialogProps extends BoardLine, Pick<LotProps, 'view' | 'lot'> {
 export function BidDialog({ bid, status, view, lot, hasMyVote, onClose }: BidDialogProps): ReactElement {
   const { t, format } = useTexts();
   const farmer = useFarmer();
-  const vote = useAction(async () => {
-    await farmer.queue('vote', { poolId: view.id, bidId: hasMyVote ? null : bid.id });
-    onClose();
-  });
+  const vote = (bidId: number | null): Promise<void> =>
+    farmer.queue('vote', { poolId: view.id, bidId }).then(onClose);
   const amount = format.money(bid.amountMinor, view);
   const addedKg = view.myVoteBidId === bid.id ? 0 : (view.myEntry?.qtyKg ?? 0);
   const warning = hasMajority(bid.votedKg + addedKg, lot.totalKg) ? 'deciding' : 'mayDecide';
-  const button: Omit<ButtonProps, 'onPress'> = hasMyVote
-    ? { icon: 'cross', variant: 'outline', label: t('bids.retract') }
-    : { icon: 'vote', label: t('bids.vote', { amount }) };
+  const button: ActionButtonProps = hasMyVote
+    ? { icon: 'cross', variant: 'outline', label: t('bids.retract'), onPress: () => vote(null) }
+    : { icon: 'vote', label: t('bids.vote', { amount }), onPress: () => vote(bid.id) };
   const change = (): void => {
     onClose();
     openPhonedBid(view.id, bid.phonedId);
@@ -34,9 +32,8 @@ export function BidDialog({ bid, status, view, lot, hasMyVote, onClose }: BidDia
 
   return (
     <Dialog
-      open
       title={amount}
-      confirm={status === 'open' ? { ...button, busy: vote.busy, onPress: vote.run } : undefined}
+      confirm={status === 'open' ? button : undefined}
       closeLabel={t('common.close')}
       onClose={onClose}
     >
@@ -49,7 +46,6 @@ export function BidDialog({ bid, status, view, lot, hasMyVote, onClose }: BidDia
         </Text>
         {!bid.phone && <Text variant="note">{t('bids.noPhone')}</Text>}
       </Column>
-      <Notice tone="danger" text={vote.error} />
       {status === 'open' && !hasMyVote && (
         <Notice
           tone={warning === 'deciding' ? 'caution' : 'info'}

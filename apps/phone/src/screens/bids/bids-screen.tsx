@@ -9,7 +9,7 @@ import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import { lotRoute, type LotProps } from '../../parts/pool/pool-route';
 import { SendToBuyer } from '../../parts/pool/share-buttons';
 import { usePoolNow } from '../../parts/pool/use-pool-now';
-import { Button, Column, Empty, IconButton, List, makeStyles, space, Text } from '../../ui';
+import { Button, Column, Empty, List, makeStyles, space, Text } from '../../ui';
 import { BidDialog } from './bid-dialog';
 import { BidRow } from './bid-row';
 import { BoardNotices } from './board-notices';
@@ -41,7 +41,7 @@ function BidBoard(props: LotProps): ReactElement {
   } as const;
   const findBuyers = (
     <>
-      <SendToBuyer view={view} variant={takesVotes ? 'outline' : 'solid'} />
+      <SendToBuyer view={view} />
       <Button variant="outline" {...addBid} />
     </>
   );
@@ -60,7 +60,7 @@ function BidBoard(props: LotProps): ReactElement {
     <PoolPage
       pool={pool}
       title={t('bids.title')}
-      tools={bidding && <IconButton onCover {...addBid} />}
+      tool={bidding && addBid}
       scroll={false}
       action={bidding ? !takesVotes && findBuyers : onwards}
     >

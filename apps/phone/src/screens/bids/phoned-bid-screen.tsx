@@ -8,8 +8,7 @@ import { useAction, useDraft, useFarmer, useTexts } from '../../hooks';
 import { inputText, textFault } from '../../i18n';
 import { PoolPage } from '../../parts/pool/pool-page';
 import { lotRoute, type LotProps } from '../../parts/pool/pool-route';
-import { Button, Choice, Field, Notice, Text, useLeaveGuard } from '../../ui';
-import { WithdrawPhonedBid } from './phoned-bids';
+import { AskFirst, Button, Choice, Field, Notice, Text, useLeaveGuard } from '../../ui';
 import { useUnitPrices } from './unit-prices';
 
 interface Typed {
@@ -129,7 +128,13 @@ function PhonedBidForm(props: LotProps): ReactElement {
         value={typed.validHours}
         onChange={(validHours) => change({ validHours })}
       />
-      {phonedId && !closed ? <WithdrawPhonedBid onWithdraw={() => send.run(null)} /> : null}
+      {phonedId && !closed ? (
+        <AskFirst
+          opener={{ tone: 'danger', label: t('bids.phoned.withdraw') }}
+          title={t('bids.phoned.withdrawTitle')}
+          confirm={{ label: t('bids.phoned.withdraw'), onPress: () => send.run(null) }}
+        />
+      ) : null}
       {guard.dialog}
     </PoolPage>
   );

@@ -1,11 +1,11 @@
 import { isWaiting, pendingActions } from '@crop-pool/client';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTexts } from '../../hooks';
-import { ActionRow } from '../../parts/outbox/action-row';
+import { OutboxRow } from '../../parts/outbox/outbox-row';
 import { SentStamp } from '../../parts/outbox/action-status';
 import type { PoolProps } from '../../parts/pool/pool-route';
-import { Button, Dialog, Row } from '../../ui';
+import { Row } from '../../ui';
 
 /** Opens the form for a new phoned bid or, with its id, for one of the farmer's own. */
 export function openPhonedBid(poolId: string, phonedId?: string): void {
@@ -20,7 +20,7 @@ export function PendingPhonedBids({ pool, outbox }: PoolProps): ReactElement[] {
   const { t, format } = useTexts();
   return pendingActions(outbox, pool.id, 'phonedBid').map((action) => {
     const { phonedId, offer } = action.input;
-    if (!offer) return <ActionRow key={action.requestId} action={action} />;
+    if (!offer) return <OutboxRow key={action.requestId} action={action} />;
     return (
       <Row
         key={action.requestId}
@@ -33,26 +33,4 @@ export function PendingPhonedBids({ pool, outbox }: PoolProps): ReactElement[] {
       </Row>
     );
   });
-}
-
-/** Asks first, since the bid's votes go with it. */
-export function WithdrawPhonedBid({ onWithdraw }: { onWithdraw(): void }): ReactElement {
-  const { t } = useTexts();
-  const [asking, setAsking] = useState(false);
-  const label = t('bids.phoned.withdraw');
-  const withdraw = (): void => {
-    setAsking(false);
-    onWithdraw();
-  };
-  return (
-    <>
-      <Button variant="text" tone="danger" label={label} onPress={() => setAsking(true)} />
-      <Dialog
-        open={asking}
-        title={t('bids.phoned.withdrawTitle')}
-        confirm={{ label, tone: 'danger', onPress: withdraw }}
-        onClose={() => setAsking(false)}
-      />
-    </>
-  );
 }

@@ -33,7 +33,6 @@ export function DeadlineDialog({
   };
   return (
     <Dialog
-      open
       title={t(`stages.${stage}`)}
       text={t(`create.stages.${stage}`)}
       confirm={{ label: t('create.setTime'), disabled: fault !== null, onPress: save }}

@@ -1,8 +1,8 @@
 import { awaitsConfirmation, isUnusuallyHeavy, type CommandInput, type MemberView } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useAction, useTexts } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
-import { Button, Dialog, LeadFigure, Notice, Text } from '../../ui';
+import { Button, Dialog, LeadFigure, Text } from '../../ui';
 import { WeightDialog } from './weight-dialog';
 
 export type SeenWeight = Omit<CommandInput<'confirm'>, 'poolId'>;
@@ -29,7 +29,6 @@ export function ConfirmDialog({ member, bagKg, save, onClose }: ConfirmDialogPro
   const alias = nameOf(t, member);
   const confirm = (deliveredKg: number): Promise<unknown> =>
     save({ seat: member.seat, deliveredKg, typed: shownKg === null });
-  const tap = useAction((deliveredKg: number) => confirm(deliveredKg).then(onClose));
 
   if (shownKg === null) {
     const heavy = awaitsConfirmation(member) && tappableKg(member) === null;
@@ -50,25 +49,17 @@ export function ConfirmDialog({ member, bagKg, save, onClose }: ConfirmDialogPro
   }
   return (
     <Dialog
-      open
       title={t('delivery.neighbours.tapTitle', { alias })}
       confirm={{
         icon: 'check',
         label: t('delivery.neighbours.tapYes'),
-        busy: tap.busy,
-        onPress: () => tap.run(shownKg),
+        onPress: () => confirm(shownKg).then(onClose),
       }}
       onClose={onClose}
     >
       <LeadFigure figure={format.kg(shownKg)} />
       {bagKg && shownKg > 0 ? <Text center>{format.bags(shownKg, bagKg)}</Text> : null}
-      <Button
-        variant="outline"
-        icon="pencil"
-        label={t('delivery.neighbours.other')}
-        onPress={() => setShownKg(null)}
-      />
-      <Notice tone="danger" text={tap.error} />
+      <Button icon="pencil" label={t('delivery.neighbours.other')} onPress={() => setShownKg(null)} />
     </Dialog>
   );
 }

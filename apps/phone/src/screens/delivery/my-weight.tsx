@@ -1,10 +1,10 @@
 import { differingConfirmation, myWeight } from '@crop-pool/client';
 import { awaitsConfirmation, isUnusuallyHeavy, type PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useAction, useTexts } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { SentStamp } from '../../parts/outbox/action-status';
 import { entryOf } from '../../parts/pool/entry-rows';
-import { Button, FieldError, Row, Section, Stamp, Text } from '../../ui';
+import { ActionButton, Row, Section, Stamp, Text } from '../../ui';
 import { SeenRow } from './seen-row';
 import { useNeighboursOnPhone } from './use-neighbours-on-phone';
 import { useRecord } from './use-record';
@@ -71,7 +71,7 @@ function DifferingWeight({
 }: DifferingWeightProps): ReactElement {
   const { t, format } = useTexts();
   const kg = format.kg(deliveredKg);
-  const record = useAction(useRecord(view));
+  const record = useRecord(view);
   const alias = view.members.find((member) => member.seat === seat)?.alias ?? null;
   return (
     <SeenRow by={{ alias, seat }} kg={deliveredKg}>
@@ -81,15 +81,12 @@ function DifferingWeight({
         </Text>
       )}
       {!isUnusuallyHeavy(deliveredKg, view.myEntry?.qtyKg ?? 0) && (
-        <Button
-          variant="outline"
+        <ActionButton
           icon="check"
           label={t('delivery.mine.agree', { kg })}
-          busy={record.busy}
-          onPress={() => record.run(deliveredKg)}
+          onPress={() => record(deliveredKg)}
         />
       )}
-      <FieldError error={record.error} />
     </SeenRow>
   );
 }

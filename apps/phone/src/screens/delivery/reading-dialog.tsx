@@ -23,20 +23,13 @@ export function ReadingDialog({ title, onChange, removable, onClose }: ReadingDi
   const submit = (): void => change(reading.submit());
   return (
     <Dialog
-      open
       title={title}
       confirm={{ icon: 'check', label: t('delivery.tally.keep'), onPress: submit }}
       onClose={onClose}
     >
       <Field {...reading.field} label={t('delivery.mine.field')} autoFocus onSubmitEditing={submit} />
       {removable && (
-        <Button
-          variant="outline"
-          tone="danger"
-          icon="trash"
-          label={t('delivery.tally.remove')}
-          onPress={() => change(0)}
-        />
+        <Button tone="danger" icon="trash" label={t('delivery.tally.remove')} onPress={() => change(0)} />
       )}
     </Dialog>
   );

@@ -31,7 +31,7 @@ export function RecordDialog({
       save={useRecord(view)}
       onClose={onClose}
     >
-      <Button variant="outline" icon="sack" label={t('delivery.tally.title')} onPress={openTally} />
+      <Button icon="sack" label={t('delivery.tally.title')} onPress={openTally} />
     </WeightDialog>
   );
 }

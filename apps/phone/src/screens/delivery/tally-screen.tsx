@@ -86,14 +86,15 @@ export const TallyScreen = weighingRoute(function TallyPage({ pool, view }) {
       />
       {bagCount > 0 && <TallySum tally={tally} onChange={setTally} />}
       <TallyBags tally={tally} onChange={setTally} />
-      <Dialog
-        open={warned}
-        title={t('delivery.mine.title')}
-        closeLabel={t('delivery.retype')}
-        onClose={() => setWarned(false)}
-      >
-        <WeightWarning text={warning} kg={cropKg} busy={save.busy} onSave={save.run} />
-      </Dialog>
+      {warned && (
+        <Dialog
+          title={t('delivery.mine.title')}
+          closeLabel={t('delivery.retype')}
+          onClose={() => setWarned(false)}
+        >
+          <WeightWarning text={warning} kg={cropKg} busy={save.busy} onSave={save.run} />
+        </Dialog>
+      )}
     </PoolPage>
   );
 });

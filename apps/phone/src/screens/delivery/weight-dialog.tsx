@@ -56,7 +56,7 @@ export function WeightDialog(props: WeightDialogProps): ReactElement {
         onPress: () => submit.run(false),
       };
   return (
-    <Dialog open title={title} text={warned ? undefined : text} confirm={confirm} onClose={onClose}>
+    <Dialog title={title} text={warned ? undefined : text} confirm={confirm} onClose={onClose}>
       <Field
         {...weight.field}
         {...(warned && { echo: null })}

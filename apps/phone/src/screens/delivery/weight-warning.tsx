@@ -32,7 +32,6 @@ export function WeightWarning({ text, kg, busy, onSave }: WeightWarningProps): R
     <>
       <Notice tone="danger" text={text} />
       <Button
-        variant="outline"
         tone="danger"
         label={t('delivery.saveAnyway', { kg: format.kg(kg) })}
         busy={busy}

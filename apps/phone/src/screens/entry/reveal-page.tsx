@@ -1,7 +1,7 @@
 import { entryActions } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useFarmer, useTexts } from '../../hooks';
+import { useFarmer, useTexts } from '../../hooks';
 import { OpeningNotice } from '../../parts/entry/opening-notice';
 import { WithdrawEntry } from '../../parts/entry/withdraw-entry';
 import { UnreceivedActions } from '../../parts/outbox/action-status';
@@ -11,17 +11,16 @@ import type { PoolProps } from '../../parts/pool/pool-route';
 import { StepHeadline } from '../../parts/pool/step-headline';
 import { useStanding } from '../../parts/pool/use-standing';
 import { RemindMe } from '../../parts/reminders-switch';
-import { Button, Headline, Notice, Stamp } from '../../ui';
+import { ActionButton, Headline, Stamp } from '../../ui';
 
 /** The entry once it can no longer be changed: its reveal, and what became of it. */
 export function RevealPage({ pool, outbox }: PoolProps): ReactElement {
   const { t } = useTexts();
   const farmer = useFarmer();
-  const reveal = useAction(() => farmer.reveal(pool.id));
   const { step, entry, noEntryReason, sees, may } = useStanding(pool);
   const action =
     step === 'reveal' ? (
-      <Button icon="unlock" label={t('reveal.action')} busy={reveal.busy} onPress={reveal.run} />
+      <ActionButton icon="unlock" label={t('reveal.action')} onPress={() => farmer.reveal(pool.id)} />
     ) : (
       <BackToPool poolId={pool.id} />
     );
@@ -41,7 +40,6 @@ export function RevealPage({ pool, outbox }: PoolProps): ReactElement {
         </>
       )}
       {noEntryReason === 'rejected' && <Stamp large kind="refused" label={t('pool.stamps.rejected')} />}
-      <Notice tone="danger" text={reveal.error} />
       <UnreceivedActions outbox={entryActions(outbox)} />
       <View>
         {sees.entry && <EntryRows entry={entryOf(pool)} bagKg={pool.terms.bagKg} />}

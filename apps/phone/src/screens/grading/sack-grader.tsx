@@ -6,7 +6,7 @@ import { useAction, useDraft, useFarmer, useTexts } from '../../hooks';
 import { PoolPage } from '../../parts/pool/pool-page';
 import type { PoolProps } from '../../parts/pool/pool-route';
 import { useSackPhoto } from '../../parts/pool/sack-thumbnail';
-import { Button, IconButton, makeStyles, Notice, space, Text, useLeaveGuard } from '../../ui';
+import { Button, makeStyles, Notice, space, Text, useLeaveGuard } from '../../ui';
 import { QuestionTabs, type GivenScores } from './question-tabs';
 import { SackPhoto } from './sack-photo';
 import { ScoreScale } from './score-scale';
@@ -88,7 +88,7 @@ export function SackGrader({ pool, view, sack, title, onReport, onDone }: SackGr
       pool={pool}
       title={title}
       subtitle={undefined}
-      tools={<IconButton onCover icon="flag" label={t('grading.safety.open')} onPress={onReport} />}
+      tool={{ icon: 'flag', label: t('grading.safety.open'), onPress: onReport }}
       scroll={false}
       action={sack.toGrade || save.busy ? questions : nothingToAsk}
     >

@@ -30,7 +30,7 @@ export function SackPhoto({ sack, photo }: SackPhotoProps): ReactElement {
       <Text role="alert" center>
         {photo.code === 'offline' ? t('grading.photoOffline') : photo.error}
       </Text>
-      <Button variant="outline" icon="refresh" label={t('common.tryAgain')} onPress={photo.reload} />
+      <Button icon="refresh" label={t('common.tryAgain')} onPress={photo.reload} />
     </ScrollView>
   );
 }

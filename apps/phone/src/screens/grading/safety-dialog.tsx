@@ -8,7 +8,7 @@ import {
 import { fields, REPORT_KINDS } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useFarmer, useFarmerState, useTexts } from '../../hooks';
+import { useFarmer, useFarmerState, useTexts } from '../../hooks';
 import { problemText, textFault } from '../../i18n';
 import { SentStamp } from '../../parts/outbox/action-status';
 import { Dialog, Field, FieldError, Notice, Row, space, type IconName } from '../../ui';
@@ -55,7 +55,7 @@ export function SafetyDialog({ sack, outbox, onClose }: SafetyDialogProps): Reac
     );
   };
   return (
-    <Dialog open title={t('grading.safety.open')} text={t('grading.safety.private')} onClose={onClose}>
+    <Dialog title={t('grading.safety.open')} text={t('grading.safety.private')} onClose={onClose}>
       {sack.myReports.includes('child_safety') && <DangerNotice />}
       {/* Lays the last row's line over the one above the dialog's buttons, so that only one shows. */}
       <View style={{ marginBottom: -space.lg - 1 }}>{CONCERNS.map(concernRow)}</View>
@@ -77,23 +77,21 @@ function ConcernDialog({ sack: { poolId, sackId }, concern, onClose }: ConcernDi
   const farmer = useFarmer();
   const [note, setNote] = useState('');
   const noteFault = textFault(t, fields.note, note);
-  const send = useAction(async () => {
+  async function send(): Promise<void> {
     if (noteFault) return;
     if (concern === 'block') await farmer.queue('block', { poolId, sackId });
     else await farmer.queue('report', { poolId, sackId, kind: concern, note });
     onClose();
-  });
+  }
   return (
     <Dialog
-      open
       title={t(`grading.safety.${concern}.title`)}
       text={t(`grading.safety.${concern}.text`)}
       confirm={{
         tone: 'danger',
         icon: ICONS[concern],
         label: t(`grading.safety.${concern}.confirm`),
-        busy: send.busy,
-        onPress: send.run,
+        onPress: send,
       }}
       onClose={onClose}
     >
@@ -107,7 +105,6 @@ function ConcernDialog({ sack: { poolId, sackId }, concern, onClose }: ConcernDi
           error={noteFault}
         />
       )}
-      <Notice tone="danger" text={send.error} />
     </Dialog>
   );
 }

@@ -35,13 +35,7 @@ function Invite({ pool, view }: { pool: PoolState; view: PoolView }): ReactEleme
       title={t('invite.title')}
       subtitle={view.crop}
       banner={<LinkBanner pool={pool} />}
-      action={
-        joinable ? (
-          <InviteFarmers view={view} variant="solid" />
-        ) : (
-          forSale && <SendToBuyer view={view} variant="solid" />
-        )
-      }
+      action={joinable ? <InviteFarmers view={view} /> : forSale && <SendToBuyer view={view} />}
     >
       {joinable ? (
         <>

@@ -1,12 +1,12 @@
 import { parseJoinCode } from '@crop-pool/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useAction, useDraft, useFarmerState, useSavedDraft, useTexts } from '../../hooks';
+import { useDraft, useFarmerState, useSavedDraft, useTexts } from '../../hooks';
 import { inputText } from '../../i18n';
 import { ENTRY_CODE } from '../../parts/entry/entry-for-code';
 import { EntryForm } from '../../parts/entry/entry-form';
 import { useEntryDraft } from '../../parts/entry/use-entry-draft';
-import { Button, Dialog, goBack, Notice } from '../../ui';
+import { AskFirst, goBack, Notice } from '../../ui';
 import { CodePage } from './code-page';
 import { PreparedEntryRow } from './prepared-entry-row';
 import { TermsPage } from './terms-page';
@@ -73,6 +73,7 @@ function Join({ linked }: { linked: string }): ReactElement {
       />
     );
   }
+  const discardEntry = (): Promise<void> => draft.discard().then(entryCode.discard).then(goBack);
   const hasNoSignal = isOffline || lookup.code === 'offline';
   const refusal = lookup.code === 'stage_closed' ? t('join.closed') : lookup.error;
   return (
@@ -92,27 +93,13 @@ function Join({ linked }: { linked: string }): ReactElement {
         <>
           {prepared && <PreparedEntryRow entry={prepared} onPress={prepare} />}
           <Notice tone="caution" icon="offline" text={hasNoSignal ? t('join.prepared.notJoined') : null} />
-          <DiscardEntry onDiscard={() => draft.discard().then(entryCode.discard)} />
+          <AskFirst
+            opener={{ tone: 'danger', icon: 'trash', label: t('join.prepared.discard') }}
+            title={t('join.prepared.discardTitle')}
+            confirm={{ label: t('join.prepared.discard'), onPress: discardEntry }}
+          />
         </>
       ) : null}
     </CodePage>
-  );
-}
-
-function DiscardEntry({ onDiscard }: { onDiscard(): Promise<void> }): ReactElement {
-  const { t } = useTexts();
-  const [asking, setAsking] = useState(false);
-  const discard = useAction(() => onDiscard().then(goBack));
-  const label = t('join.prepared.discard');
-  return (
-    <>
-      <Button variant="text" tone="danger" icon="trash" label={label} onPress={() => setAsking(true)} />
-      <Dialog
-        open={asking}
-        title={t('join.prepared.discardTitle')}
-        confirm={{ label, tone: 'danger', onPress: discard.run }}
-        onClose={() => setAsking(false)}
-      />
-    </>
   );
 }

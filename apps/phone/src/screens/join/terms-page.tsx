@@ -2,12 +2,12 @@ import { ownEntry } from '@crop-pool/client';
 import type { Invitation } from '@crop-pool/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useAction, useFarmer, useFarmerState, useTexts } from '../../hooks';
+import { useFarmer, useFarmerState, useTexts } from '../../hooks';
 import { ENTRY_CODE } from '../../parts/entry/entry-for-code';
 import type { EntryDraft } from '../../parts/entry/use-entry-draft';
 import { openPage } from '../../parts/pool/pool-page';
 import { Terms } from '../../parts/pool/terms';
-import { Button, LinkBanner, Notice, Screen, Text } from '../../ui';
+import { ActionButton, LinkBanner, Notice, Screen, Text } from '../../ui';
 import { PreparedEntryRow } from './prepared-entry-row';
 
 interface TermsPageProps {
@@ -28,7 +28,7 @@ export function TermsPage({ code, invitation, draft, onEdit, onBack }: TermsPage
   );
   const prepared = hasEntry ? null : draft?.complete;
 
-  const enter = useAction(async () => {
+  async function enter(): Promise<void> {
     await farmer.join(code, invitation);
     if (draft) {
       if (prepared) await farmer.seal({ ...prepared, poolId });
@@ -37,7 +37,7 @@ export function TermsPage({ code, invitation, draft, onEdit, onBack }: TermsPage
     }
     router.replace(`/pool/${poolId}`);
     if (prepared || !joined) openPage(poolId, 'seal');
-  });
+  }
   const label = t(prepared ? 'join.submitAndSeal' : joined ? 'join.open' : 'join.submit');
   return (
     <Screen
@@ -45,12 +45,7 @@ export function TermsPage({ code, invitation, draft, onEdit, onBack }: TermsPage
       subtitle={t('join.members', { count: memberCount })}
       onBack={onBack}
       banner={<LinkBanner />}
-      action={
-        <>
-          <Notice tone="danger" text={enter.error} />
-          <Button icon={prepared ? 'lock' : undefined} label={label} busy={enter.busy} onPress={enter.run} />
-        </>
-      }
+      action={<ActionButton icon={prepared ? 'lock' : undefined} label={label} onPress={enter} />}
     >
       {joined && <Text>{t('join.already')}</Text>}
       {prepared && <PreparedEntryRow entry={prepared} bagKg={bagKg} onPress={onEdit} />}

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useAction, useDevice, useFarmer, useTexts } from '../../hooks';
+import { useDevice, useFarmer, useTexts } from '../../hooks';
 import { ShareLogButton } from '../../parts/error-log';
 import { Restore } from '../../parts/words/restore';
-import { Button, DeliberateButton, Empty, Notice, Screen, type IconName } from '../../ui';
+import { ActionButton, Button, DeliberateButton, Empty, Screen, type IconName } from '../../ui';
 import { StartOver } from './start-over';
 
 interface CannotOpenProps {
@@ -38,11 +38,9 @@ export function KeyLostScreen(): ReactElement {
 export function UnreadableScreen(): ReactElement {
   const { t } = useTexts();
   const device = useDevice();
-  const retry = useAction(() => device.start());
   return (
     <CannotOpen kind="unreadable" icon="phone">
-      <Notice tone="danger" text={retry.error} />
-      <Button icon="refresh" label={t('common.tryAgain')} busy={retry.busy} onPress={retry.run} />
+      <ActionButton icon="refresh" label={t('common.tryAgain')} onPress={device.start} />
       <StartOver label={t('lock.unreadable.giveUp')} />
     </CannotOpen>
   );
@@ -50,13 +48,11 @@ export function UnreadableScreen(): ReactElement {
 
 export function ErasedScreen(): ReactElement {
   const { t } = useTexts();
-  const farmer = useFarmer();
+  const { farmerId } = useFarmer();
   const device = useDevice();
-  const wipe = useAction(() => device.removeFarmer(farmer.farmerId));
   return (
     <CannotOpen kind="erased" icon="trash">
-      <Notice tone="danger" text={wipe.error} />
-      <DeliberateButton label={t('settings.leavePhone')} busy={wipe.busy} onPress={wipe.run} />
+      <DeliberateButton label={t('settings.leavePhone')} onPress={() => device.removeFarmer(farmerId)} />
     </CannotOpen>
   );
 }

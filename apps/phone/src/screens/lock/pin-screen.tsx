@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useIsShared, useNameOnPhone, useTexts } from '../../hooks';
 import { PinCheck } from '../../parts/pin/pin-check';
 import { Restore } from '../../parts/words/restore';
-import { Button, IconButton, Screen, space } from '../../ui';
+import { Button, Screen, space } from '../../ui';
 import { LostWords } from './start-over';
 
 interface PinScreenProps {
@@ -24,10 +24,10 @@ export function PinScreen({ farmer, onBack, onAdd }: PinScreenProps): ReactEleme
       </Restore>
     );
   }
-  const addFarmer = <IconButton icon="addPerson" label={t('lock.addFarmer')} onPress={onAdd} onCover />;
+  const addFarmer = { icon: 'addPerson', label: t('lock.addFarmer'), onPress: onAdd } as const;
   const cover = shared
     ? { title: name, onBack }
-    : { title: t('common.appName'), onBack: null, tools: addFarmer };
+    : { title: t('common.appName'), onBack: null, tool: addFarmer };
   return (
     <Screen {...cover}>
       <PinCheck

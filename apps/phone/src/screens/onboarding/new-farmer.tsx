@@ -43,12 +43,12 @@ export function NewFarmer({ newcomer, onBack }: { newcomer?: string; onBack(): v
     showWords(held);
   });
 
-  const drop = useAction(async () => {
+  async function drop(): Promise<void> {
     await device.discardNewcomer(alias);
     setDropping(false);
     if (page === 'resume') setPage('name');
     else onBack();
-  });
+  }
 
   const leave = (): void => (phrase ? setDropping(true) : onBack());
   const step = (index: number): StepProps => ({
@@ -92,13 +92,14 @@ export function NewFarmer({ newcomer, onBack }: { newcomer?: string; onBack(): v
           <NewPin save={(pin) => afterPaint(() => device.createIdentity({ phrase, alias, pin }))} />
         </Screen>
       )}
-      <Dialog
-        open={dropping}
-        title={t('onboarding.drop.title', { alias })}
-        text={t('onboarding.drop.text')}
-        confirm={{ label: t('onboarding.drop.confirm'), tone: 'danger', onPress: drop.run }}
-        onClose={() => setDropping(false)}
-      />
+      {dropping && (
+        <Dialog
+          title={t('onboarding.drop.title', { alias })}
+          text={t('onboarding.drop.text')}
+          confirm={{ label: t('onboarding.drop.confirm'), tone: 'danger', onPress: drop }}
+          onClose={() => setDropping(false)}
+        />
+      )}
     </>
   );
 }

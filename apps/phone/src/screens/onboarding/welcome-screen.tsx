@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../hooks';
-import { Button, Column, HarvestPicture, IconButton, Row, Screen, Text } from '../../ui';
+import { Button, Column, HarvestPicture, Row, Screen, Text } from '../../ui';
 
 interface WelcomeScreenProps {
   onBack: (() => void) | null;
@@ -18,14 +18,7 @@ export function WelcomeScreen({ onBack, onChoose }: WelcomeScreenProps): ReactEl
       title={t('onboarding.welcome.title')}
       subtitle={t('common.appName')}
       onBack={onBack}
-      tools={
-        <IconButton
-          icon="globe"
-          label={t('onboarding.language')}
-          onPress={() => onChoose('language')}
-          onCover
-        />
-      }
+      tool={{ icon: 'globe', label: t('onboarding.language'), onPress: () => onChoose('language') }}
       action={
         <>
           <Button label={t('onboarding.welcome.start')} onPress={() => onChoose('new')} />

@@ -2,7 +2,7 @@ import { refusedActions, waitingActions } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { useAction, useDeviceState, useFarmer, useFarmerState, useTexts } from '../../hooks';
 import { ShareLogRow } from '../../parts/error-log';
-import { ActionRow, UnreadableRow } from '../../parts/outbox/action-row';
+import { OutboxRow, UnreadableRow } from '../../parts/outbox/outbox-row';
 import {
   Button,
   Column,
@@ -53,7 +53,7 @@ export function OutboxScreen(): ReactElement {
         <List
           data={waiting}
           keyExtractor={({ requestId }) => requestId}
-          renderItem={({ item }) => <ActionRow action={item} showPool />}
+          renderItem={({ item }) => <OutboxRow action={item} showPool />}
           ListFooterComponent={
             <>
               {hasFailures && isAnyWaiting && (
@@ -65,7 +65,7 @@ export function OutboxScreen(): ReactElement {
                 <UnreadableRow key={action.id} action={action} />
               ))}
               {refused.map((action) => (
-                <ActionRow key={action.requestId} action={action} showPool />
+                <OutboxRow key={action.requestId} action={action} showPool />
               ))}
               {hasAppError && <ShareLogRow />}
             </>

@@ -31,7 +31,6 @@ export function AgreeDialog({ pool, view, sheet, onClose }: PayoutProps & { onCl
   }
   return (
     <Dialog
-      open
       title={t('payday.agree.title')}
       confirm={{ label: t('proposals.propose'), busy: propose.busy, onPress: submit }}
       onClose={onClose}

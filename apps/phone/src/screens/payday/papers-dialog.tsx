@@ -19,7 +19,7 @@ export function PapersDialog({ onClose, ...payout }: Payout & { onClose(): void 
   const sendFile = (extension: string, mimeType: string, text: string): void =>
     send.run(() => sharing.shareFile({ name: `${sheetName}.${extension}`, mimeType, text }));
   return (
-    <Dialog open title={t('payday.papers')} onClose={onClose}>
+    <Dialog title={t('payday.papers')} onClose={onClose}>
       <Notice tone="danger" text={send.error} />
       <View>
         <Row

@@ -26,7 +26,6 @@ export function ReceivedDialog({
   }
   return (
     <Dialog
-      open
       title={t('payday.received.mark')}
       text={t('payday.received.note')}
       confirm={{ label: t('payday.received.save'), busy: mark.busy, onPress: submit }}
@@ -34,7 +33,7 @@ export function ReceivedDialog({
     >
       <Field {...amount.field} label={t('payday.received.field')} onSubmitEditing={submit} />
       {myReceived(pool, outbox).receivedMinor !== null && (
-        <Button variant="outline" label={t('payday.received.undo')} onPress={() => mark.run(null)} />
+        <Button label={t('payday.received.undo')} onPress={() => mark.run(null)} />
       )}
       <Notice tone="danger" text={mark.error} />
     </Dialog>

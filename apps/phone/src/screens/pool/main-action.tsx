@@ -32,9 +32,9 @@ export function useMainAction({ pool, outbox, standing: { step, may } }: Standin
       );
     if (step === 'sealed')
       return <Button icon="qr" label={t('invite.farmers')} onPress={() => openInvite(id)} />;
-    if (step === 'await_bids' && view) return <SendToBuyer view={view} variant="solid" />;
+    if (step === 'await_bids' && view) return <SendToBuyer view={view} />;
     if (step === 'cancelled' && isOffered({ pool, outbox }, NEW_ROUND, nowMs))
-      return <ProposeButton pool={pool} outbox={outbox} proposal={NEW_ROUND} variant="solid" />;
+      return <ProposeButton pool={pool} outbox={outbox} proposal={NEW_ROUND} />;
     return null;
   }
 

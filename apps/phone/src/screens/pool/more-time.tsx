@@ -22,12 +22,7 @@ export function MoreTime({ pool, outbox, view }: PoolProps & { view: PoolView })
   const mostDays = Math.min(LIMITS.addedDaysAtOnce, LIMITS.addedDaysPerRound - view.addedDays);
   return (
     <>
-      <Button
-        variant="outline"
-        icon="clock"
-        label={t('proposals.more_time.ask')}
-        onPress={() => setDays(1)}
-      />
+      <Button icon="clock" label={t('proposals.more_time.ask')} onPress={() => setDays(1)} />
       {days !== null && (
         <ProposeDialog
           title={t('proposals.more_time.ask')}

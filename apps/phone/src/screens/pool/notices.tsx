@@ -3,7 +3,7 @@ import { recentDecision, refusedActions, type OpenProposal } from '@crop-pool/cl
 import { DAY_MS, proposalKey, UNKNOWN } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { useTexts } from '../../hooks';
-import { ActionRow } from '../../parts/outbox/action-row';
+import { OutboxRow } from '../../parts/outbox/outbox-row';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { LostVote } from '../../parts/pool/lost-vote';
 import type { StandingProps } from '../../parts/pool/pool-route';
@@ -40,7 +40,7 @@ export function useNotices({ pool, outbox, standing }: StandingProps): Notices {
 
   const restore = useRestoreNotices(view);
   const refusals = refusedActions(outbox).map((action) => (
-    <ActionRow key={action.requestId} action={action} />
+    <OutboxRow key={action.requestId} action={action} />
   ));
   if (isOut) return { pressing: refusals.concat(restore.earlierSheet ?? []), skipped: [] };
   if (!view) return { pressing: [...refusals, <Notice key="unread" text={t('pool.unread')} />], skipped: [] };

@@ -73,14 +73,8 @@ export function PoolDetails(props: StandingProps): ReactElement | null {
             <MoreTime pool={pool} outbox={outbox} view={view} />
             {mayCorrectSums && (
               <>
+                <Button icon="coins" label={t('payday.agree.title')} onPress={() => openPage(id, 'payday')} />
                 <Button
-                  variant="outline"
-                  icon="coins"
-                  label={t('payday.agree.title')}
-                  onPress={() => openPage(id, 'payday')}
-                />
-                <Button
-                  variant="outline"
                   icon="scale"
                   label={t('delivery.mine.correct')}
                   onPress={() => openPage(id, 'delivery')}

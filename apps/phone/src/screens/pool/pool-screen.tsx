@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useTexts } from '../../hooks';
 import { OpeningNotice } from '../../parts/entry/opening-notice';
-import { UploadProgress } from '../../parts/outbox/action-row';
+import { UploadProgress } from '../../parts/outbox/outbox-row';
 import { WaitingRow } from '../../parts/outbox/waiting-row';
 import { openInvite, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute } from '../../parts/pool/pool-route';
@@ -12,7 +12,7 @@ import { poolDate, STEP_LOOKS } from '../../parts/pool/steps';
 import { useStanding } from '../../parts/pool/use-standing';
 import { ProposalCard } from '../../parts/proposals/proposal-card';
 import { useAfterBacking } from '../../parts/proposals/use-after-backing';
-import { IconButton, Stamp } from '../../ui';
+import { Stamp } from '../../ui';
 import { GroupProgress } from './group-progress';
 import { useMainAction } from './main-action';
 import { NoticeStack } from './notice-stack';
@@ -45,11 +45,7 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       pool={pool}
       title={terms.crop}
       subtitle={view && deadlineMs === null ? poolDate(format, view) : undefined}
-      tools={
-        may.findBuyers && (
-          <IconButton onCover icon="share" label={t('pool.share')} onPress={() => openInvite(id)} />
-        )
-      }
+      tool={may.findBuyers && { icon: 'share', label: t('pool.share'), onPress: () => openInvite(id) }}
       cover={(deadlineMs !== null || step === 'settled') && <Stepper standing={standing} />}
       action={action}
     >

@@ -7,18 +7,7 @@ import { EntryForCodeBar } from '../../parts/entry/entry-for-code';
 import { AwaitingPools } from '../../parts/pool/awaiting-pools';
 import { RemindersOffer } from '../../parts/reminders-switch';
 import { NewerAppBar } from '../../parts/web-pages';
-import {
-  Button,
-  Empty,
-  IconButton,
-  Inline,
-  LinkBanner,
-  List,
-  Screen,
-  size,
-  space,
-  useIsTablet,
-} from '../../ui';
+import { Button, Empty, Inline, LinkBanner, List, Screen, size, space, useIsTablet } from '../../ui';
 import { LostPools } from './lost-pools';
 import { OutboxBar } from './outbox-bar';
 import { PoolRow } from './pool-row';
@@ -52,14 +41,7 @@ export function PoolsScreen({ aside }: { aside?: boolean }): ReactElement {
       title={t('pools.title')}
       subtitle={shared ? undefined : alias}
       onBack={null}
-      tools={
-        <IconButton
-          icon="settings"
-          label={t('settings.title')}
-          onPress={() => router.navigate('/settings')}
-          onCover
-        />
-      }
+      tool={{ icon: 'settings', label: t('settings.title'), onPress: () => router.navigate('/settings') }}
       banner={
         <>
           {!aside && <PoolsLinkBanner />}

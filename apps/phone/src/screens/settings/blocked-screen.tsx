@@ -1,10 +1,10 @@
 import { assignedSacks, listedBlocks, waitingActions, type ListedBlock } from '@crop-pool/client';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, useFarmer, useFarmerState, useFetched, useTexts } from '../../hooks';
-import { ActionRow } from '../../parts/outbox/action-row';
+import { useFarmer, useFarmerState, useFetched, useTexts } from '../../hooks';
+import { OutboxRow } from '../../parts/outbox/outbox-row';
 import { NoThumbnail, SackThumbnail } from '../../parts/pool/sack-thumbnail';
-import { Button, Empty, Failed, FieldError, LinkBanner, Loading, Row, Screen, Stamp, Text } from '../../ui';
+import { ActionButton, Empty, Failed, LinkBanner, Loading, Row, Screen, Stamp, Text } from '../../ui';
 
 export function BlockedScreen(): ReactElement {
   const { t } = useTexts();
@@ -40,7 +40,7 @@ export function BlockedScreen(): ReactElement {
         withNoBlocks()
       )}
       {unblocks.map((action) => (
-        <ActionRow key={action.requestId} action={action} />
+        <OutboxRow key={action.requestId} action={action} />
       ))}
     </Screen>
   );
@@ -57,7 +57,6 @@ function BlockRow({
   const { pool, outbox } = useFarmerState(({ pools, outbox }) => ({ pool: pools[poolId ?? ''], outbox }));
   const sacks = pool ? assignedSacks(pool, outbox) : [];
   const sack = sacks.find((each) => each.sackId === sackId);
-  const unblock = useAction((blockId: string) => farmer.queue('unblock', { blockId }));
   const notes = [
     sack && t('grading.position', { number: sack.number, total: sacks.length }),
     format.dateTime(blockedAtMs),
@@ -69,11 +68,13 @@ function BlockRow({
       note={notes.filter(Boolean).join(' · ')}
     >
       {id ? (
-        <Button variant="outline" label={t('settings.blocked.undo')} onPress={() => unblock.run(id)} />
+        <ActionButton
+          label={t('settings.blocked.undo')}
+          onPress={() => farmer.queue('unblock', { blockId: id })}
+        />
       ) : (
         <Stamp kind="pencil" label={t('common.savedOnPhone')} />
       )}
-      <FieldError error={unblock.error} />
     </Row>
   );
 }

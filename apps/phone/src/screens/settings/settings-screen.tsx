@@ -48,9 +48,7 @@ export function SettingsScreen(): ReactElement {
           onPress={open('/settings/delete')}
         />
       </Section>
-      {!shared && (
-        <Button variant="outline" icon="lock" label={t('settings.lockNow')} onPress={device.lock} />
-      )}
+      {!shared && <Button icon="lock" label={t('settings.lockNow')} onPress={device.lock} />}
       {leaving && <RemoveFarmerDialog farmerId={farmerId} onClose={() => setLeaving(false)} />}
     </Screen>
   );

@@ -1,18 +1,8 @@
 import { isDeadlineNear, isWaiting, type QueuedAction, type UnreadableAction } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useAction, useFarmer, useFarmerState, useServerNow, useTexts } from '../../hooks';
+import { useFarmer, useFarmerState, useServerNow, useTexts } from '../../hooks';
 import { problemText, type Texts } from '../../i18n';
-import {
-  Button,
-  FieldError,
-  Notice,
-  Progress,
-  Row,
-  Stamp,
-  Text,
-  type IconName,
-  type StampProps,
-} from '../../ui';
+import { ActionButton, Notice, Progress, Row, Stamp, Text, type IconName, type StampProps } from '../../ui';
 
 const ICONS: Record<QueuedAction['kind'], IconName> = {
   create: 'sack',
@@ -62,13 +52,13 @@ function stampOf({ t }: Texts, { status }: QueuedAction): StampProps {
   return { kind: 'pencil', label: t('common.savedOnPhone') };
 }
 
-interface ActionRowProps {
+interface OutboxRowProps {
   action: QueuedAction;
   /** Names the pool, for a list that mixes several. */
   showPool?: boolean;
 }
 
-export function ActionRow({ action, showPool }: ActionRowProps): ReactElement {
+export function OutboxRow({ action, showPool }: OutboxRowProps): ReactElement {
   const texts = useTexts();
   const { t } = texts;
   const heldCrop = useFarmerState(({ pools }) => pools[action.poolId ?? '']?.terms.crop);
@@ -140,15 +130,13 @@ function Waiting({ action }: { action: QueuedAction }): ReactElement {
 function Failure({ id, reason, remedy }: { id: string; reason: string; remedy?: string }): ReactElement {
   const { t } = useTexts();
   const farmer = useFarmer();
-  const dismiss = useAction(() => farmer.dismiss(id));
   return (
     <>
       <Text role="alert" color="danger">
         {reason}
       </Text>
       <Notice icon="send" text={remedy} />
-      <Button variant="outline" label={t('outbox.dismiss')} busy={dismiss.busy} onPress={dismiss.run} />
-      <FieldError error={dismiss.error} />
+      <ActionButton label={t('outbox.dismiss')} onPress={() => farmer.dismiss(id)} />
     </>
   );
 }
