@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDevice, useFarmer, useNameOnPhone, useTexts } from '../hooks';
-import { Icon, Initial, makeStyles, Pressable, size, space, Text } from '../ui';
+import { Icon, Initial, makeStyles, Pressable, sideBySide, size, space, Text } from '../ui';
 
 /** Tops every cover of a shared phone: whose turn it is, and the way to end it. */
 export function TurnBar(): ReactElement {
@@ -19,7 +19,8 @@ export function TurnBar(): ReactElement {
         role="button"
         label={t('lock.handOver')}
         onPress={device.lock}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        style={styles.button}
+        pressedStyle={styles.pressed}
       >
         <Icon name="swap" size={20} color="onCover" />
         <Text variant="label" color="onCover" spoken={null}>
@@ -37,21 +38,12 @@ export function EmptyTurnBar(): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+    ...sideBySide(space.sm),
     height: size.target,
     paddingStart: space.lg,
     backgroundColor: colors.coverPressed,
   },
   name: { flex: 1 },
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'stretch',
-    gap: space.sm,
-    paddingStart: space.sm,
-    paddingEnd: space.lg,
-  },
+  button: { ...sideBySide(space.sm), alignSelf: 'stretch', paddingStart: space.sm, paddingEnd: space.lg },
   pressed: { backgroundColor: colors.cover },
 }));

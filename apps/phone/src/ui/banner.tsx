@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { makeStyles, space } from './theme';
+import { makeStyles, sideBySide, space } from './theme';
 
 /** A line of caution that stays under the cover, as a `Screen`'s banner. */
 export function Banner({ icon, text }: { icon: IconName; text: string }): ReactElement {
@@ -19,9 +19,7 @@ export function Banner({ icon, text }: { icon: IconName; text: string }): ReactE
 
 const useStyles = makeStyles((colors) => ({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+    ...sideBySide(space.sm),
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     backgroundColor: colors.cautionGround,

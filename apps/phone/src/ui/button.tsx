@@ -4,7 +4,7 @@ import { Icon, type IconName } from './icon';
 import { useIsPinned } from './pinned';
 import { Pressable } from './pressable';
 import { Text } from './text';
-import { makeStyles, size, space, useColors } from './theme';
+import { makeStyles, sideBySide, size, space, square, useColors } from './theme';
 
 export interface ButtonProps {
   label: string;
@@ -36,13 +36,13 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={({ pressed }) => [
+      style={[
         styles.button,
         solid && { minHeight: size.row, backgroundColor: paint },
         variant === 'outline' && { borderWidth: 1.5, borderColor: paint },
-        pressed && (solid ? styles.dimmed : styles.tinted),
         props.style,
       ]}
+      pressedStyle={solid ? styles.dimmed : undefined}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
@@ -74,12 +74,8 @@ export function IconButton({ icon, onCover, outlined, ...pressable }: IconButton
     <Pressable
       role="button"
       {...pressable}
-      style={({ pressed }) => [
-        styles.square,
-        outlined && styles.outlined,
-        pressable.disabled && styles.faded,
-        pressed && (onCover ? styles.coverPressed : styles.tinted),
-      ]}
+      style={[styles.square, outlined && styles.outlined, pressable.disabled && styles.faded]}
+      pressedStyle={onCover ? styles.coverPressed : undefined}
     >
       <Icon name={icon} color={onCover ? 'onCover' : 'action'} />
     </Pressable>
@@ -88,10 +84,8 @@ export function IconButton({ icon, onCover, outlined, ...pressable }: IconButton
 
 const useStyles = makeStyles((colors) => ({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...sideBySide(space.sm),
     justifyContent: 'center',
-    gap: space.sm,
     minHeight: size.target,
     maxWidth: '100%',
     paddingHorizontal: space.lg,
@@ -99,16 +93,9 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: size.corner,
   },
   label: { flexShrink: 1, minWidth: 0 },
-  square: {
-    width: size.target,
-    height: size.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: size.corner,
-  },
+  square: square(size.target),
   outlined: { borderWidth: 1.5, borderColor: colors.action },
   dimmed: { opacity: 0.8 },
   faded: { opacity: 0.35 },
-  tinted: { backgroundColor: colors.tint },
   coverPressed: { backgroundColor: colors.coverPressed },
 }));

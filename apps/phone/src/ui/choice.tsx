@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FieldError } from './field';
-import { Icon, type IconName } from './icon';
+import { FieldError, FieldLabel } from './field';
+import { Icon } from './icon';
 import { Pressable, TEXT_INSIDE } from './pressable';
+import { ruledRow } from './row';
 import { Text } from './text';
-import { makeStyles, size, space } from './theme';
+import { centred, disc, makeStyles, size, space } from './theme';
 
 export interface ChoiceOption<Value> {
   value: Value;
   label: string;
+  /** Shown only when `segmented`. */
   note?: string;
-  icon?: IconName;
   /** Said by screen readers and read aloud in place of the label and note, where those say too little. */
   spokenLabel?: string;
 }
@@ -31,51 +32,53 @@ export interface ChoiceProps<Value> {
 export function Choice<Value extends string | number>(props: ChoiceProps<Value>): ReactElement {
   const { label, hideLabel, hint, error, options, value, onChange, segmented } = props;
   const styles = useStyles();
-  const Face = segmented ? SegmentFace : LineFace;
   return (
     <View style={styles.choice}>
-      {!hideLabel && (
-        <View>
-          <Text variant="strong">{label}</Text>
-          {hint ? <Text variant="note">{hint}</Text> : null}
-        </View>
-      )}
+      {!hideLabel && <FieldLabel label={label} hint={hint} />}
       <View role="radiogroup" aria-label={label} style={segmented && styles.segments}>
-        {options.map((option) => {
-          const checked = option.value === value;
-          return (
-            <Pressable
-              key={option.value}
-              role="radio"
-              aria-checked={checked}
-              label={option.spokenLabel ?? TEXT_INSIDE}
-              onPress={() => onChange(option.value)}
-              style={({ pressed }) => [
-                segmented ? styles.segment : styles.line,
-                pressed && styles.pressed,
-                segmented && checked && styles.filled,
-              ]}
-            >
-              <Face option={option} checked={checked} />
-            </Pressable>
-          );
-        })}
+        {options.map((option) => (
+          <Option
+            key={option.value}
+            {...option}
+            segmented={segmented}
+            checked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
       </View>
       <FieldError error={error} />
     </View>
   );
 }
 
-interface FaceProps {
-  option: ChoiceOption<unknown>;
+interface OptionProps extends ChoiceOption<unknown> {
+  segmented?: boolean;
   checked: boolean;
+  onPress(): void;
 }
 
-function SegmentFace({ option: { label, note, icon, spokenLabel }, checked }: FaceProps): ReactElement {
+function Option({ label, note, spokenLabel, segmented, checked, onPress }: OptionProps): ReactElement {
+  const styles = useStyles();
+  const fill = checked ? styles.filled : undefined;
+  const radio = {
+    role: 'radio',
+    'aria-checked': checked,
+    label: spokenLabel ?? TEXT_INSIDE,
+    onPress,
+  } as const;
+  if (!segmented) {
+    return (
+      <Pressable {...radio} style={styles.line}>
+        <Text variant={checked ? 'strong' : 'body'} spoken={spokenLabel} style={styles.words}>
+          {label}
+        </Text>
+        <View style={[styles.dot, fill]}>{checked && <Icon name="check" size={16} color="onAction" />}</View>
+      </Pressable>
+    );
+  }
   const color = checked ? 'onAction' : undefined;
   return (
-    <>
-      {icon && <Icon name={icon} color={color} />}
+    <Pressable {...radio} style={[styles.segment, fill]} pressedStyle={fill}>
       <Text variant={label.length <= 2 ? 'heading' : 'strong'} color={color} center spoken={spokenLabel}>
         {label}
       </Text>
@@ -84,29 +87,7 @@ function SegmentFace({ option: { label, note, icon, spokenLabel }, checked }: Fa
           {note}
         </Text>
       ) : null}
-    </>
-  );
-}
-
-function LineFace({ option: { label, note, icon, spokenLabel }, checked }: FaceProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <>
-      {icon && <Icon name={icon} />}
-      <View style={styles.words}>
-        <Text variant={checked ? 'strong' : 'body'} spoken={spokenLabel}>
-          {label}
-        </Text>
-        {note ? (
-          <Text variant="note" spoken={spokenLabel ? null : note}>
-            {note}
-          </Text>
-        ) : null}
-      </View>
-      <View style={[styles.dot, checked && styles.filled]}>
-        {checked && <Icon name="check" size={16} color="onAction" />}
-      </View>
-    </>
+    </Pressable>
   );
 }
 
@@ -114,9 +95,8 @@ const useStyles = makeStyles((colors) => ({
   choice: { gap: 6 },
   segments: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   segment: {
+    ...centred,
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     minWidth: size.target,
     maxWidth: '100%',
     minHeight: size.target + space.xs,
@@ -127,25 +107,8 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.inkSoft,
     borderRadius: size.corner,
   },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: size.row,
-    paddingVertical: space.md,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
+  line: ruledRow(colors),
   words: { flex: 1 },
-  dot: {
-    width: 28,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: colors.inkSoft,
-    borderRadius: 14,
-  },
-  pressed: { backgroundColor: colors.tint },
+  dot: { ...disc(28), borderWidth: 2, borderColor: colors.inkSoft },
   filled: { backgroundColor: colors.action, borderColor: colors.action },
 }));

@@ -9,7 +9,7 @@ import { useLineWidth } from './frame';
 import { ReadAloud } from './read-aloud';
 import { rosette } from './shapes';
 import { Text } from './text';
-import { makeStyles, size, space, type, useColors } from './theme';
+import { makeStyles, sideBySide, size, space, type, useColors } from './theme';
 
 const WATERMARK = rosette(100, 16, 16, 5) + rosette(62, 16, 10, 5);
 
@@ -75,7 +75,7 @@ export function Cover({ title, subtitle, onBack, tool, children, level = 1 }: Co
 const useStyles = makeStyles((colors) => ({
   band: { backgroundColor: colors.cover, borderBottomWidth: 3, borderColor: colors.gilt, overflow: 'hidden' },
   watermark: { position: 'absolute', top: -110, end: -80, pointerEvents: 'none' },
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 76, padding: space.xs },
+  bar: { ...sideBySide(), minHeight: 76, padding: space.xs },
   lowBar: { minHeight: size.row, paddingVertical: 0 },
   titles: { flex: 1, padding: space.xs },
   indented: { paddingStart: space.md },

@@ -6,7 +6,7 @@ import { Icon } from './icon';
 import { Column } from './layout';
 import { Pressable } from './pressable';
 import { Text } from './text';
-import { makeStyles, size, space } from './theme';
+import { disc, makeStyles, sideBySide, size, space } from './theme';
 
 const STEPS = [1, 2, 3];
 
@@ -35,12 +35,8 @@ export function DeliberateButton(button: Omit<ActionButtonProps, 'tone' | 'disab
                 label={String(step)}
                 aria-checked={done}
                 onPress={() => setStepsDone(next ? step : 0)}
-                style={({ pressed }) => [
-                  styles.step,
-                  next && styles.next,
-                  done && styles.done,
-                  pressed && styles.pressed,
-                ]}
+                style={[styles.step, next && styles.next, done && styles.done]}
+                pressedStyle={styles.pressed}
               >
                 {done ? (
                   <Icon name="check" color="onAction" />
@@ -65,23 +61,8 @@ export function DeliberateButton(button: Omit<ActionButtonProps, 'tone' | 'disab
 }
 
 const useStyles = makeStyles((colors) => ({
-  steps: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.md,
-    marginBottom: space.xs,
-  },
-  step: {
-    width: size.row,
-    height: size.row,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.slip,
-    borderWidth: 1,
-    borderColor: colors.inkSoft,
-    borderRadius: size.row / 2,
-  },
+  steps: { ...sideBySide(space.md), justifyContent: 'center', marginBottom: space.xs },
+  step: { ...disc(size.row), backgroundColor: colors.slip, borderWidth: 1, borderColor: colors.inkSoft },
   next: { borderWidth: 3, borderColor: colors.danger, backgroundColor: colors.dangerGround },
   done: { borderColor: colors.danger, backgroundColor: colors.danger },
   pressed: { opacity: 0.7 },

@@ -4,12 +4,12 @@ import { useDirection } from './direction';
 import { Icon } from './icon';
 import { Unspoken, useSpoken } from './spoken';
 import { Text } from './text';
-import { makeStyles, size, space, type, useColors } from './theme';
+import { makeStyles, sideBySide, size, space, type, useColors } from './theme';
 
 /** Any larger, and the first digits of a long amount would slide out of the box. */
 const MAX_FIGURE_SCALE = 1.5;
 
-export interface FieldProps extends TextInputProps {
+export interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'secureTextEntry'> {
   label: string;
   hint?: string;
   /** What was typed, as the app reads it. */
@@ -33,26 +33,20 @@ export function Field({
   figure,
   secret,
   style,
-  onFocus,
-  onBlur,
   ...input
 }: FieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const writingDirection = useDirection();
   const [focused, setFocused] = useState(false);
-  const hidden = secret || input.secureTextEntry;
   // An echo says the same as the box, and more clearly.
   const box = useSpoken<View>(
-    hidden || (echo && !error) ? null : input.value && `${input.value} ${unit ?? ''}`,
+    secret || (echo && !error) ? null : input.value && `${input.value} ${unit ?? ''}`,
   );
   const remark = error ? <FieldError error={error} /> : <Echo text={echo} />;
   return (
     <View style={styles.field}>
-      <View>
-        <Text variant="strong">{label}</Text>
-        {hint ? <Text variant="note">{hint}</Text> : null}
-      </View>
+      <FieldLabel label={label} hint={hint} />
       <View ref={box} style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
           aria-label={label}
@@ -62,14 +56,8 @@ export function Field({
           cursorColor={colors.action}
           maxFontSizeMultiplier={figure ? MAX_FIGURE_SCALE : undefined}
           {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           style={[
             styles.input,
             figure && styles.figure,
@@ -90,7 +78,16 @@ export function Field({
           </Text>
         ) : null}
       </View>
-      {hidden ? <Unspoken>{remark}</Unspoken> : remark}
+      {secret ? <Unspoken>{remark}</Unspoken> : remark}
+    </View>
+  );
+}
+
+export function FieldLabel({ label, hint }: Pick<FieldProps, 'label' | 'hint'>): ReactElement {
+  return (
+    <View>
+      <Text variant="strong">{label}</Text>
+      {hint ? <Text variant="note">{hint}</Text> : null}
     </View>
   );
 }
@@ -124,8 +121,7 @@ export function FieldError({ error }: { error?: string | null }): ReactElement |
 const useStyles = makeStyles((colors) => ({
   field: { gap: 6 },
   box: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    ...sideBySide(),
     padding: 1,
     backgroundColor: colors.slip,
     borderWidth: 1,
@@ -149,6 +145,6 @@ const useStyles = makeStyles((colors) => ({
   figure: { ...type.heading, lineHeight: undefined },
   lines: { minHeight: 2 * size.row, textAlignVertical: 'top' },
   unit: { paddingEnd: space.md },
-  remark: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  remark: { ...sideBySide(6) },
   words: { flexShrink: 1 },
 }));

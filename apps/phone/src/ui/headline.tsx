@@ -5,7 +5,7 @@ import { type IconName } from './icon';
 import { Column } from './layout';
 import { Medallion } from './medallion';
 import { Text } from './text';
-import { space } from './theme';
+import { sideBySide, space } from './theme';
 
 interface HeadlineProps {
   icon: IconName;
@@ -34,6 +34,6 @@ export function Headline({ icon, title, text }: HeadlineProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  headline: { ...sideBySide(space.md) },
   words: { flex: 1 },
 });

@@ -14,7 +14,6 @@ const CLOUD = 'M7 19a4.5 4.5 0 0 1-.6-9 6 6 0 0 1 11.5 1.1A4 4 0 0 1 17.5 19z';
 const PATHS = {
   back: 'M20 12H4m7-7-7 7 7 7',
   next: 'm9 5 7 7-7 7',
-  previous: 'm15 5-7 7 7 7',
   down: 'm5 9 7 7 7-7',
   up: 'm5 15 7-7 7 7',
   check: 'm4 13 5 5L20 6',
@@ -72,7 +71,7 @@ const PATHS = {
 
 export type IconName = keyof typeof PATHS;
 
-const DIRECTIONAL = new Set<IconName>(['back', 'next', 'previous', 'backspace', 'send', 'speaker', 'leave']);
+const DIRECTIONAL = new Set<IconName>(['back', 'next', 'backspace', 'send', 'speaker', 'leave']);
 
 export const STAGE_ICONS: Record<Stage | Unknown, IconName> = {
   seal: 'lock',

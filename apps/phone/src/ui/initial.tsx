@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './icon';
 import { initialLook } from './initial-look';
 import { Text } from './text';
-import { useColors, useScheme } from './theme';
+import { disc, useColors, useScheme } from './theme';
 
 interface InitialProps {
   /** The alias alone, with no "(you)" added. Null for a farmer who has deleted their data. */
@@ -19,10 +19,7 @@ export function Initial({ name, size = 40, onCover }: InitialProps): ReactElemen
   const [ground, color] = useScheme() === 'dark' || onCover ? [hue.pale, hue.deep] : [hue.deep, hue.pale];
   const backgroundColor = letter ? ground : colors.tint;
   return (
-    <View
-      aria-hidden
-      style={[styles.disc, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}
-    >
+    <View aria-hidden style={[disc(size), { backgroundColor }]}>
       {letter ? (
         <Text
           variant="heading"
@@ -38,5 +35,3 @@ export function Initial({ name, size = 40, onCover }: InitialProps): ReactElemen
     </View>
   );
 }
-
-const styles = StyleSheet.create({ disc: { alignItems: 'center', justifyContent: 'center' } });

@@ -18,24 +18,13 @@ export function Inline({ gap = 'sm', style, ...props }: GroupProps): ReactElemen
   );
 }
 
-interface SectionProps {
-  title: string;
-  /** Sits opposite the title. */
-  end?: ReactNode;
-  children?: ReactNode;
-}
-
 /** A heading over a thick line. Its children follow with no gap, which suits `Row`s. */
-export function Section({ title, end, children }: SectionProps): ReactElement {
-  const styles = useStyles();
+export function Section({ title, children }: { title: string; children?: ReactNode }): ReactElement {
   return (
     <View>
-      <Inline style={styles.head}>
-        <Text variant="heading" level={2} style={styles.title}>
-          {title}
-        </Text>
-        {end}
-      </Inline>
+      <Text variant="heading" level={2} style={useStyles().head}>
+        {title}
+      </Text>
       {children}
     </View>
   );
@@ -43,11 +32,5 @@ export function Section({ title, end, children }: SectionProps): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  head: {
-    justifyContent: 'space-between',
-    paddingVertical: space.sm,
-    borderBottomWidth: 2,
-    borderColor: colors.action,
-  },
-  title: { flexShrink: 1 },
+  head: { paddingVertical: space.sm, borderBottomWidth: 2, borderColor: colors.action },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon, type IconName } from './icon';
 import { circlePath, rosette } from './shapes';
-import { useColors } from './theme';
+import { square, useColors } from './theme';
 
 const BORDER = rosette(42, 6, 14, 4);
 
@@ -18,7 +18,7 @@ export function Medallion({ icon, size = 128, tone = 'action' }: MedallionProps)
   const colors = useColors();
   const fill = tone === 'danger' ? colors.dangerGround : colors.giltWash;
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+    <View aria-hidden style={[square(size), { alignSelf: 'center' }]}>
       <Svg width={size} height={size} viewBox="-50 -50 100 100" style={StyleSheet.absoluteFill}>
         <Path d={BORDER} fill="none" stroke={colors[tone]} strokeWidth={0.45} />
         <Path d={circlePath(0, 0, 33)} fill={fill} stroke={colors[tone]} strokeWidth={1.2} />
@@ -28,7 +28,3 @@ export function Medallion({ icon, size = 128, tone = 'action' }: MedallionProps)
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
-});

@@ -3,17 +3,20 @@ import {
   Pressable as NativePressable,
   type GestureResponderEvent,
   type PressableProps as NativePressableProps,
+  type StyleProp,
   type View,
+  type ViewStyle,
 } from 'react-native';
 import { useTexts } from '../hooks';
 import { useSpoken } from './spoken';
 import { guardIfUnderLastTap, guardSpot, isGuarded } from './tap-guard';
+import { useColors } from './theme';
 
 /** The `label` of a control that screen readers should name by all the text inside it. */
 export const TEXT_INSIDE = Symbol('the text inside');
 
 type PassedOn =
-  'children' | 'style' | 'disabled' | 'accessibilityHint' | 'aria-busy' | 'aria-checked' | 'aria-expanded';
+  'children' | 'disabled' | 'accessibilityHint' | 'aria-busy' | 'aria-checked' | 'aria-expanded';
 
 interface PressableProps extends Pick<NativePressableProps, PassedOn> {
   role: 'button' | 'checkbox' | 'radio' | 'switch';
@@ -22,11 +25,16 @@ interface PressableProps extends Pick<NativePressableProps, PassedOn> {
   onPress(): void;
   /** Every tap counts, however quick: for keys and steppers. */
   repeatable?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** How it looks under a finger, if not tinted. */
+  pressedStyle?: ViewStyle;
 }
 
 /** Every control is built on this, so each has a label and is safe from double taps. */
-export function Pressable({ label, onPress, repeatable, ...props }: PressableProps): ReactElement {
+export function Pressable(props: PressableProps): ReactElement {
+  const { label, onPress, repeatable, style, pressedStyle, ...passedOn } = props;
   const { t } = useTexts();
+  const { tint } = useColors();
   const state = spokenState(props);
   const ref = useSpoken<View>(state && t(`common.spokenState.${state}`));
 
@@ -47,10 +55,11 @@ export function Pressable({ label, onPress, repeatable, ...props }: PressablePro
 
   return (
     <NativePressable
-      {...props}
+      {...passedOn}
       ref={ref}
       aria-label={label === TEXT_INSIDE ? undefined : label}
       onPress={press}
+      style={({ pressed }) => [style, pressed && (pressedStyle ?? { backgroundColor: tint })]}
     />
   );
 }

@@ -7,11 +7,9 @@ interface ProgressProps {
   /** From 0 to 1. */
   value: number;
   label: string;
-  /** Leaves the label to screen readers. */
-  hideLabel?: boolean;
 }
 
-export function Progress({ value, label, hideLabel }: ProgressProps): ReactElement {
+export function Progress({ value, label }: ProgressProps): ReactElement {
   const styles = useStyles();
   const percent = Math.round(100 * Math.min(1, Math.max(0, value || 0)));
   return (
@@ -27,7 +25,7 @@ export function Progress({ value, label, hideLabel }: ProgressProps): ReactEleme
       >
         <View style={[styles.fill, { width: `${percent}%` }]} />
       </View>
-      {!hideLabel && <Text variant="note">{label}</Text>}
+      <Text variant="note">{label}</Text>
     </View>
   );
 }

@@ -1,10 +1,11 @@
+import type { Colors } from '@crop-pool/core';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useIsLargeText } from './frame';
 import { Icon, type IconName } from './icon';
 import { Pressable, TEXT_INSIDE } from './pressable';
 import { Text } from './text';
-import { makeStyles, size, space } from './theme';
+import { makeStyles, sideBySide, size, space } from './theme';
 
 export interface RowProps {
   label: string;
@@ -29,50 +30,18 @@ export interface RowProps {
 }
 
 /** A label and a figure over a thin line. What does not fit beside the label wraps below it. */
-export function Row({
-  label,
-  note,
-  icon,
-  start,
-  figure,
-  value,
-  end,
-  tone,
-  strong,
-  onPress,
-  expanded,
-  children,
-}: RowProps): ReactElement {
+export function Row({ icon, start, onPress, expanded, children, ...line }: RowProps): ReactElement {
   const styles = useStyles();
-  const words = useIsLargeText() ? styles.largeWords : styles.words;
   const content = (
     <>
       {start ??
         (icon && (
           <View style={Boolean(children) && styles.top}>
-            <Icon name={icon} color={tone} />
+            <Icon name={icon} color={line.tone} />
           </View>
         ))}
       <View style={styles.body}>
-        <View style={[styles.line, Boolean(value) && styles.fromStart]}>
-          <View style={words}>
-            <Text variant={strong || expanded ? 'strong' : 'body'} color={tone}>
-              {label}
-            </Text>
-            {note ? <Text variant="note">{note}</Text> : null}
-          </View>
-          {value ? (
-            <Text variant="strong" style={styles.figure}>
-              {value}
-            </Text>
-          ) : null}
-          {figure ? (
-            <Text variant="heading" style={styles.figure}>
-              {figure}
-            </Text>
-          ) : null}
-          {end}
-        </View>
+        <Line {...line} strong={line.strong || expanded} />
         {children}
       </View>
     </>
@@ -84,7 +53,7 @@ export function Row({
       label={TEXT_INSIDE}
       aria-expanded={expanded}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       {content}
       <Icon name={expanded === undefined ? 'next' : expanded ? 'up' : 'down'} size={18} color="inkSoft" />
@@ -93,44 +62,55 @@ export function Row({
 }
 
 /** A sum: one line above it and two below. */
-export function Total({
-  label,
-  note,
-  figure,
-}: {
-  label: string;
-  note?: string;
-  figure: string;
-}): ReactElement {
+export function Total(line: Pick<RowProps, 'label' | 'note'> & { figure: string }): ReactElement {
   const styles = useStyles();
-  const words = useIsLargeText() ? styles.largeWords : styles.words;
   return (
     <View style={styles.secondRule}>
-      <View style={[styles.line, styles.total]}>
-        <View style={words}>
-          <Text variant="strong">{label}</Text>
-          {note ? <Text variant="note">{note}</Text> : null}
-        </View>
-        <Text variant="heading" style={styles.figure}>
-          {figure}
-        </Text>
+      <View style={styles.total}>
+        <Line {...line} strong />
       </View>
     </View>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+function Line({ label, note, figure, value, end, tone, strong }: RowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.line, Boolean(value) && styles.fromStart]}>
+      <View style={useIsLargeText() ? styles.largeWords : styles.words}>
+        <Text variant={strong ? 'strong' : 'body'} color={tone}>
+          {label}
+        </Text>
+        {note ? <Text variant="note">{note}</Text> : null}
+      </View>
+      {value ? (
+        <Text variant="strong" style={styles.figure}>
+          {value}
+        </Text>
+      ) : null}
+      {figure ? (
+        <Text variant="heading" style={styles.figure}>
+          {figure}
+        </Text>
+      ) : null}
+      {end}
+    </View>
+  );
+}
+
+export function ruledRow(colors: Colors): ViewStyle {
+  return {
+    ...sideBySide(space.md),
     minHeight: size.row,
     paddingVertical: space.md,
     borderBottomWidth: 1,
     borderColor: colors.rule,
-  },
+  };
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: ruledRow(colors),
   top: { alignSelf: 'flex-start' },
-  pressed: { backgroundColor: colors.tint },
   body: { flex: 1, gap: space.sm },
   line: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { makeStyles, size, space, useColors } from './theme';
+import { makeStyles, sideBySide, size, space, useColors } from './theme';
 
 const KINDS = {
   recorded: { ink: 'stamp', icon: 'check' },
@@ -38,10 +38,8 @@ const useStyles = makeStyles(() => ({
   holder: { flexDirection: 'row', maxWidth: '100%' },
   tilted: { justifyContent: 'center', marginVertical: space.sm, transform: [{ rotate: '-3deg' }] },
   box: {
+    ...sideBySide(6),
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
     paddingHorizontal: space.sm,
     paddingVertical: 3,
     borderWidth: 1.5,

@@ -6,7 +6,7 @@ import { useIsLargeText } from './frame';
 import type { IconName } from './icon';
 import { Medallion } from './medallion';
 import { Text } from './text';
-import { space, useColors } from './theme';
+import { centred, space, useColors } from './theme';
 
 interface EmptyProps {
   icon: IconName;
@@ -56,12 +56,6 @@ export function Failed({ text, onRetry }: { text: string; onRetry(): void }): Re
 }
 
 const styles = StyleSheet.create({
-  state: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.md,
-    paddingVertical: space.xl,
-  },
+  state: { ...centred, flexGrow: 1, gap: space.md, paddingVertical: space.xl },
   words: { width: '100%', maxWidth: 400 },
 });

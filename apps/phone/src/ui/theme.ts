@@ -1,5 +1,5 @@
 import { PALETTES, type ColorName, type Colors } from '@crop-pool/core';
-import { Platform, StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
 
 export { PALETTES, type ColorName, type Colors };
 
@@ -34,6 +34,22 @@ export const type = {
   note: { fontSize: 14, lineHeight: 20 },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '700' },
 } satisfies Record<string, TextStyle>;
+
+/** Styles a box to set its children side by side, level with each other. */
+export function sideBySide(gap = 0): ViewStyle {
+  return { flexDirection: 'row', alignItems: 'center', gap };
+}
+
+export const centred = { alignItems: 'center', justifyContent: 'center' } as const;
+
+/** Styles a box of a fixed size, with its content in the middle. */
+export function square(side: number): ViewStyle {
+  return { ...centred, width: side, height: side, borderRadius: size.corner };
+}
+
+export function disc(diameter: number): ViewStyle {
+  return { ...square(diameter), borderRadius: diameter / 2 };
+}
 
 export function useScheme(): keyof typeof PALETTES {
   return useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -1,25 +1,17 @@
 import type { ReactElement } from 'react';
-import { Image } from 'react-native';
-import { makeStyles, size } from './theme';
+import { Image, StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { square, useColors } from './theme';
 
-export const THUMBNAIL_SIZE = 72;
-
-export function Thumbnail({ uri }: { uri: string | undefined }): ReactElement {
+/** A small photo or, until there is one, an icon in its place. */
+export function Thumbnail({ uri, icon = 'sack' }: { uri?: string; icon?: IconName }): ReactElement {
   return (
-    <Image
-      aria-hidden
-      source={uri ? { uri } : undefined}
-      resizeMethod="resize"
-      style={useStyles().thumbnail}
-    />
+    <View aria-hidden style={[square(72), { overflow: 'hidden', backgroundColor: useColors().tint }]}>
+      {uri ? (
+        <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name={icon} size={32} color="inkSoft" />
+      )}
+    </View>
   );
 }
-
-const useStyles = makeStyles((colors) => ({
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    backgroundColor: colors.tint,
-    borderRadius: size.corner,
-  },
-}));

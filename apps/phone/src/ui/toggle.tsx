@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { Row, type RowProps } from './row';
-import { makeStyles } from './theme';
+import { disc, makeStyles } from './theme';
 
 interface ToggleProps extends Pick<RowProps, 'label' | 'note' | 'icon'> {
   value: boolean;
@@ -27,7 +27,6 @@ export function Toggle({ value, onChange, disabled, ...row }: ToggleProps): Reac
       accessibilityHint={row.note}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => pressed && styles.pressed}
     >
       <Row {...row} end={track} />
     </Pressable>
@@ -37,14 +36,6 @@ export function Toggle({ value, onChange, disabled, ...row }: ToggleProps): Reac
 const useStyles = makeStyles((colors) => ({
   track: { width: 52, padding: 3, borderWidth: 2, borderColor: colors.inkSoft, borderRadius: 16 },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.action, borderColor: colors.action },
-  thumb: {
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.inkSoft,
-    borderRadius: 11,
-  },
+  thumb: { ...disc(22), backgroundColor: colors.inkSoft },
   thumbOn: { backgroundColor: colors.onAction },
-  pressed: { backgroundColor: colors.tint },
 }));

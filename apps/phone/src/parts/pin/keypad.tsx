@@ -1,7 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useTexts } from '../../hooks';
-import { Directed, Icon, makeStyles, Pressable, size, space, Text, useColors, useIsShort } from '../../ui';
+import {
+  centred,
+  Directed,
+  Icon,
+  makeStyles,
+  Pressable,
+  size,
+  space,
+  Text,
+  useColors,
+  useIsShort,
+} from '../../ui';
 
 interface KeypadProps {
   onDigit(digit: string): void;
@@ -79,7 +90,8 @@ function Key({ face, ...props }: KeyProps): ReactElement {
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [styles.key, { minHeight }, styles[face], pressed && styles.pressed]}
+      style={[styles.key, { minHeight }, styles[face]]}
+      pressedStyle={styles.pressed}
       {...props}
     />
   );
@@ -88,13 +100,7 @@ function Key({ face, ...props }: KeyProps): ReactElement {
 const useStyles = makeStyles((colors) => ({
   keypad: { width: '100%', maxWidth: 400, alignSelf: 'center', gap: space.sm },
   keys: { flexDirection: 'row', gap: space.sm },
-  key: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: size.corner,
-  },
+  key: { ...centred, flex: 1, borderWidth: 1, borderRadius: size.corner },
   digit: { backgroundColor: colors.slip, borderColor: colors.rule },
   bare: { backgroundColor: colors.tint, borderColor: colors.tint },
   danger: { backgroundColor: colors.danger, borderColor: colors.danger },

@@ -8,6 +8,7 @@ import {
   Inline,
   makeStyles,
   Medallion,
+  sideBySide,
   size,
   space,
   Text,
@@ -128,13 +129,7 @@ export function PinEntry(props: PinEntryProps): ReactElement {
 const useStyles = makeStyles((colors) => ({
   entry: { flexGrow: 1, justifyContent: 'center' },
   display: { flexGrow: 1, justifyContent: 'center', gap: space.xs },
-  slots: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.lg,
-    height: size.target,
-  },
+  slots: { ...sideBySide(space.lg), justifyContent: 'center', height: size.target },
   slot: { width: 20, height: 20, borderRadius: 10, borderWidth: 2, borderColor: colors.action },
   optional: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inkSoft },
   filled: { borderStyle: 'solid', borderColor: colors.action, backgroundColor: colors.action },

@@ -5,7 +5,18 @@ import { useTexts } from '../../hooks';
 import type { BoardLine } from '../../parts/pool/board';
 import { useBuyerLabel } from '../../parts/pool/buyer-name';
 import type { LotProps } from '../../parts/pool/pool-route';
-import { Bar, Icon, Inline, makeStyles, Pressable, space, Stamp, Text, TEXT_INSIDE } from '../../ui';
+import {
+  Bar,
+  Icon,
+  Inline,
+  makeStyles,
+  Pressable,
+  sideBySide,
+  space,
+  Stamp,
+  Text,
+  TEXT_INSIDE,
+} from '../../ui';
 import { BidPreview } from './bid-preview';
 import { useUnitPrices } from './unit-prices';
 
@@ -31,7 +42,7 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
       role="button"
       label={TEXT_INSIDE}
       onPress={() => onOpen(bid.id)}
-      style={({ pressed }) => [styles.row, (pressed || vote) && styles.tinted]}
+      style={[styles.row, vote && styles.tinted]}
     >
       <View style={styles.head}>
         <Inline style={[styles.line, styles.rest]}>
@@ -99,7 +110,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.inkSoft,
   },
   tinted: { backgroundColor: colors.tint },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  head: { ...sideBySide(space.xs) },
   line: { justifyContent: 'space-between', rowGap: 0 },
   rest: { flex: 1 },
   bar: { width: '36%', paddingVertical: 6 },

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, scheduleFault, type DeadlinesMs, type OpenS
 import { useState, type ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { problemText } from '../../i18n';
-import { Column, Dialog, FieldError, IconButton, Inline, Text } from '../../ui';
+import { Column, Dialog, FieldError, Stepper, Text } from '../../ui';
 import { addDays, moveDeadline } from './schedule';
 
 const STEPS_MS = [7 * DAY_MS, DAY_MS, HOUR_MS, 10 * MINUTE_MS];
@@ -54,25 +54,14 @@ export function DeadlineDialog({
         {STEPS_MS.map((stepMs) => {
           const duration = format.duration(stepMs);
           return (
-            <Inline key={stepMs}>
-              <IconButton
-                outlined
-                repeatable
-                icon="minus"
-                label={t('create.earlier', { duration })}
-                onPress={() => step(-stepMs)}
-              />
-              <Text variant="strong" center style={{ flex: 1 }}>
-                {duration}
-              </Text>
-              <IconButton
-                outlined
-                repeatable
-                icon="plus"
-                label={t('create.later', { duration })}
-                onPress={() => step(stepMs)}
-              />
-            </Inline>
+            <Stepper
+              key={stepMs}
+              variant="strong"
+              minus={{ label: t('create.earlier', { duration }), onPress: () => step(-stepMs) }}
+              plus={{ label: t('create.later', { duration }), onPress: () => step(stepMs) }}
+            >
+              {duration}
+            </Stepper>
           );
         })}
       </Column>

@@ -2,7 +2,7 @@ import { CRITERIA, type Criterion } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../hooks';
-import { makeStyles, Pressable, size, space, Text } from '../../ui';
+import { makeStyles, Pressable, sideBySide, size, space, Text } from '../../ui';
 import { ScalePicture } from './scale-pictures';
 
 export type GivenScores = Partial<Record<Criterion, number>>;
@@ -29,11 +29,7 @@ export function QuestionTabs({ scores, asked, onPress }: QuestionTabsProps): Rea
             role="button"
             label={label}
             onPress={() => onPress(criterion)}
-            style={({ pressed }) => [
-              styles.tab,
-              criterion === asked && styles.asked,
-              pressed && styles.pressed,
-            ]}
+            style={[styles.tab, criterion === asked && styles.asked]}
           >
             <ScalePicture criterion={criterion} end="best" height={28} />
             <Text variant="heading" color={score ? 'ink' : 'inkSoft'} spoken={score ? label : null}>
@@ -49,15 +45,12 @@ export function QuestionTabs({ scores, asked, onPress }: QuestionTabsProps): Rea
 const useStyles = makeStyles((colors) => ({
   tabs: { flexDirection: 'row', gap: space.sm, marginTop: -space.sm },
   tab: {
+    ...sideBySide(space.sm),
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
     minHeight: size.target,
     borderBottomWidth: 3,
     borderColor: colors.rule,
   },
   asked: { borderColor: colors.action },
-  pressed: { backgroundColor: colors.tint },
 }));

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Animated, Image, ScrollView, View } from 'react-native';
 import { useTexts, type Loaded } from '../../hooks';
 import { useSackPhoto } from '../../parts/pool/sack-thumbnail';
-import { Button, Icon, IconButton, Loading, makeStyles, size, space, Text } from '../../ui';
+import { Button, centred, Icon, IconButton, Loading, makeStyles, size, space, Text } from '../../ui';
 import { useZoom } from './use-zoom';
 
 interface SackPhotoProps {
@@ -78,14 +78,8 @@ function Zoomable({ sack, uri }: { sack: AssignedSack; uri: string }): ReactElem
 }
 
 const useStyles = makeStyles((colors) => ({
-  noPhoto: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.lg },
-  frame: {
-    flex: 1,
-    overflow: 'hidden',
-
-    touchAction: 'none',
-    userSelect: 'none',
-  },
+  noPhoto: { ...centred, flexGrow: 1, gap: space.sm, padding: space.lg },
+  frame: { flex: 1, overflow: 'hidden', touchAction: 'none', userSelect: 'none' },
   photo: { flex: 1, pointerEvents: 'none' },
   // Phones decode a photo at its view's size, so the view is four times the frame and drawn at a quarter.
   image: {

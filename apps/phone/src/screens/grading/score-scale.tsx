@@ -2,7 +2,7 @@ import type { Criterion } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../hooks';
-import { Choice, Column, space, Text } from '../../ui';
+import { Choice, Column, sideBySide, space, Text } from '../../ui';
 import { ScalePicture, type ScaleEnd } from './scale-pictures';
 
 const SCORES = [1, 2, 3, 4, 5];
@@ -47,6 +47,6 @@ export function ScoreScale({ criterion, score, onChange }: ScoreScaleProps): Rea
 }
 
 const styles = StyleSheet.create({
-  ends: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  ends: { ...sideBySide(space.sm), justifyContent: 'space-between' },
   words: { flexShrink: 1 },
 });

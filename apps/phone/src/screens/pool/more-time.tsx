@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useServerNow, useTexts } from '../../hooks';
 import type { PoolProps } from '../../parts/pool/pool-route';
 import { ProposeDialog } from '../../parts/proposals/propose';
-import { Button, IconButton, Inline, Text } from '../../ui';
+import { Button, Stepper } from '../../ui';
 
 export function mayAskForTime({ pool, outbox }: PoolProps, nowMs: number): boolean {
   const hasAsked = openProposals(pool, outbox, nowMs).some(
@@ -20,6 +20,7 @@ export function MoreTime({ pool, outbox, view }: PoolProps & { view: PoolView })
   if (!mayAskForTime({ pool, outbox }, nowMs)) return null;
 
   const mostDays = Math.min(LIMITS.addedDaysAtOnce, LIMITS.addedDaysPerRound - view.addedDays);
+  const add = (change: number): void => setDays((days ?? 0) + change);
   return (
     <>
       <Button icon="clock" label={t('proposals.more_time.ask')} onPress={() => setDays(1)} />
@@ -30,27 +31,14 @@ export function MoreTime({ pool, outbox, view }: PoolProps & { view: PoolView })
           proposal={{ kind: 'more_time', days }}
           onClose={() => setDays(null)}
         >
-          <Inline>
-            <IconButton
-              outlined
-              repeatable
-              icon="minus"
-              label={t('proposals.more_time.fewer')}
-              disabled={days <= 1}
-              onPress={() => setDays(days - 1)}
-            />
-            <Text variant="title" center aria-live="polite" style={{ flex: 1 }}>
-              {t('time.days', { count: days })}
-            </Text>
-            <IconButton
-              outlined
-              repeatable
-              icon="plus"
-              label={t('proposals.more_time.more')}
-              disabled={days >= mostDays}
-              onPress={() => setDays(days + 1)}
-            />
-          </Inline>
+          <Stepper
+            variant="title"
+            aria-live="polite"
+            minus={{ label: t('proposals.more_time.fewer'), disabled: days <= 1, onPress: () => add(-1) }}
+            plus={{ label: t('proposals.more_time.more'), disabled: days >= mostDays, onPress: () => add(1) }}
+          >
+            {t('time.days', { count: days })}
+          </Stepper>
         </ProposeDialog>
       )}
     </>

@@ -18,7 +18,7 @@ import { useMainAction } from './main-action';
 import { NoticeStack } from './notice-stack';
 import { useNotices } from './notices';
 import { PoolDetails } from './pool-details';
-import { Stepper } from './stepper';
+import { StageTrack } from './stage-track';
 
 /** The step, at most one notice, and one button. All else is folded. */
 export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
@@ -46,7 +46,7 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
       title={terms.crop}
       subtitle={view && deadlineMs === null ? poolDate(format, view) : undefined}
       tool={may.findBuyers && { icon: 'share', label: t('pool.share'), onPress: () => openInvite(id) }}
-      cover={(deadlineMs !== null || step === 'settled') && <Stepper standing={standing} />}
+      cover={(deadlineMs !== null || step === 'settled') && <StageTrack standing={standing} />}
       action={action}
     >
       {!leadsWithProposal && <StepHeadline pool={pool} />}

@@ -13,6 +13,7 @@ import {
   makeStyles,
   Medallion,
   Pressable,
+  sideBySide,
   space,
   Stamp,
   Text,
@@ -44,7 +45,7 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
       label={TEXT_INSIDE}
       aria-current={current}
       onPress={() => onOpen(pool.id)}
-      style={({ pressed }) => [styles.row, (pressed || current) && styles.tinted]}
+      style={[styles.row, current && styles.tinted]}
     >
       <View style={styles.head}>
         {large ? <Icon name={icon} /> : <Medallion icon={icon} size={60} />}
@@ -125,7 +126,7 @@ function SyncBadge({ pool }: { pool: PoolState }): ReactElement {
 const useStyles = makeStyles((colors) => ({
   row: { gap: space.sm, padding: space.lg, borderBottomWidth: 1, borderColor: colors.rule },
   tinted: { backgroundColor: colors.tint },
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  head: { ...sideBySide(space.md) },
   words: { flex: 1 },
   spread: { justifyContent: 'space-between', rowGap: space.xs, paddingVertical: 2 },
   track: { flexDirection: 'row', gap: space.xs, marginTop: space.xs },

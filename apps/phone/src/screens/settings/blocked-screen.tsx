@@ -3,8 +3,19 @@ import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFarmer, useFarmerState, useFetched, useTexts } from '../../hooks';
 import { OutboxRow } from '../../parts/outbox/outbox-row';
-import { NoThumbnail, SackThumbnail } from '../../parts/pool/sack-thumbnail';
-import { ActionButton, Empty, Failed, LinkBanner, Loading, Row, Screen, Stamp, Text } from '../../ui';
+import { SackThumbnail } from '../../parts/pool/sack-thumbnail';
+import {
+  ActionButton,
+  Empty,
+  Failed,
+  LinkBanner,
+  Loading,
+  Row,
+  Screen,
+  Stamp,
+  Text,
+  Thumbnail,
+} from '../../ui';
 
 export function BlockedScreen(): ReactElement {
   const { t } = useTexts();
@@ -63,7 +74,7 @@ function BlockRow({
   ];
   return (
     <Row
-      start={sack ? <SackThumbnail sack={sack} /> : <NoThumbnail icon="person" />}
+      start={sack ? <SackThumbnail sack={sack} /> : <Thumbnail icon="person" />}
       label={t('settings.blocked.farmerIn', { crop })}
       note={notes.filter(Boolean).join(' · ')}
     >

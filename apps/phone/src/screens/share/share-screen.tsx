@@ -15,7 +15,7 @@ import { isChangeProposed } from '../../parts/payout/status';
 import { inputSections, workingLines } from '../../parts/payout/working';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
 import { useRestoreNotices } from '../../parts/pool/restore-notices';
-import { Bar, Button, Column, Fold, Icon, makeStyles, Notice, Row, size, space, useColors } from '../../ui';
+import { Bar, Button, Column, Fold, Icon, Notice, Row, space, square, useColors } from '../../ui';
 import type { ColorName, IconName } from '../../ui';
 
 const KEYS: Record<Part, { icon: IconName; color: ColorName; ink: ColorName }> = {
@@ -55,7 +55,6 @@ function MyShare(payout: PayoutProps): ReactElement {
 
 function Parts(payout: Payout): ReactElement {
   const { t } = payout;
-  const styles = useStyles();
   const colors = useColors();
   const { mine } = payout.own;
   const amounts = shareAmounts(payout);
@@ -71,7 +70,7 @@ function Parts(payout: Payout): ReactElement {
         <Row
           key={part}
           start={
-            <View style={[styles.key, { backgroundColor: colors[KEYS[part].color] }]}>
+            <View style={[square(32), { backgroundColor: colors[KEYS[part].color] }]}>
               <Icon name={KEYS[part].icon} size={20} color={KEYS[part].ink} />
             </View>
           }
@@ -86,7 +85,3 @@ function Parts(payout: Payout): ReactElement {
 }
 
 export const ShareScreen = payoutRoute(MyShare, 'share.title');
-
-const useStyles = makeStyles(() => ({
-  key: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: size.corner },
-}));

@@ -3,12 +3,12 @@ import { isBefore, OPEN_STAGES } from '@crop-pool/core';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useServerNow, useTexts } from '../../hooks';
-import { Column, Countdown, Icon, Inline, makeStyles, STAGE_ICONS, Text } from '../../ui';
+import { Column, Countdown, disc, Icon, Inline, makeStyles, sideBySide, STAGE_ICONS, Text } from '../../ui';
 
 const STOPS = [...OPEN_STAGES, 'settled'] as const;
 
 /** For the cover: where the sale stands, and how long the stage has left by the server's clock. */
-export function Stepper({ standing: { stage, deadlineMs } }: { standing: Standing }): ReactElement {
+export function StageTrack({ standing: { stage, deadlineMs } }: { standing: Standing }): ReactElement {
   const { t } = useTexts();
   const styles = useStyles();
   const nowMs = useServerNow();
@@ -59,18 +59,10 @@ export function Stepper({ standing: { stage, deadlineMs } }: { standing: Standin
 }
 
 const useStyles = makeStyles((colors) => ({
-  stops: { flexDirection: 'row', alignItems: 'center' },
-  stop: {
-    width: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderColor: colors.gilt,
-    borderRadius: 20,
-  },
+  stops: { ...sideBySide() },
+  stop: { ...disc(32), borderWidth: 1.5, borderColor: colors.gilt },
   stopAhead: { borderWidth: 1, borderColor: colors.onCoverSoft, opacity: 0.75 },
-  here: { width: 40, height: 40, backgroundColor: colors.gilt },
+  here: { ...disc(40), backgroundColor: colors.gilt },
   path: { flex: 1, height: 2, backgroundColor: colors.gilt },
   pathAhead: { height: 1, backgroundColor: colors.onCoverSoft, opacity: 0.5 },
   words: { justifyContent: 'space-between', rowGap: 0 },
