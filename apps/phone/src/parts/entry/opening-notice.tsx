@@ -1,14 +1,13 @@
-import type { PoolState } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useServerNow, useTexts } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { Notice } from '../../ui';
-import { useStanding } from '../pool/use-standing';
+import { usePool } from '../pool/use-pool';
 
 /** Says whether the farmer needs a signal to open their sealed entry, and what staying away costs. */
-export function OpeningNotice({ pool }: { pool: PoolState }): ReactElement | null {
+export function OpeningNotice(): ReactElement | null {
   const { t, format } = useTexts();
-  const nowMs = useServerNow();
-  const how = useStanding(pool).entry?.opens;
+  const { pool, standing, nowMs } = usePool();
+  const how = standing.entry?.opens;
   const { deadlinesMs, premiumRateBp } = pool.terms;
   if (!how) return null;
   if (how === 'by_neighbour') {

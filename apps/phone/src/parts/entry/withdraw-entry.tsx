@@ -1,15 +1,14 @@
-import type { PoolState } from '@crop-pool/client';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
-import { useFarmer, useServerNow, useTexts } from '../../hooks';
+import { useFarmer, useTexts } from '../../hooks';
 import { AskFirst, Text } from '../../ui';
-import { useStanding } from '../pool/use-standing';
+import { usePool } from '../pool/use-pool';
 
-export function WithdrawEntry({ pool }: { pool: PoolState }): ReactElement | null {
+export function WithdrawEntry(): ReactElement | null {
   const { t } = useTexts();
+  const { pool, standing, nowMs } = usePool();
   const farmer = useFarmer();
-  const nowMs = useServerNow();
-  const { stage, entry, may } = useStanding(pool);
+  const { stage, entry, may } = standing;
   if (!entry || !may.withdraw) return null;
   const canSealAgain = may.seal && nowMs < pool.terms.deadlinesMs.seal;
   const withdraw = async (): Promise<void> => {

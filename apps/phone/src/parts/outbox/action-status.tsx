@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../hooks';
 import { Stamp, type StampProps } from '../../ui';
+import { usePool } from '../pool/use-pool';
 import { OutboxRow } from './outbox-row';
 
 /** The actions that the pool does not have: those on their way, and those that it refused. */
@@ -19,20 +20,14 @@ export function UnreceivedActions({ outbox }: { outbox: Outbox }): ReactElement 
   );
 }
 
-export function Refusals({ outbox, kinds }: { outbox: Outbox; kinds: FarmerCommandName[] }): ReactElement {
-  return (
-    <UnreceivedActions
-      outbox={outbox.filter(({ status, kind }) => status === 'refused' && kinds.includes(kind))}
-    />
-  );
+export function Refusals({ kinds }: { kinds: FarmerCommandName[] }): ReactElement {
+  const refused = refusedActions(usePool().outbox);
+  return <UnreceivedActions outbox={refused.filter(({ kind }) => kinds.includes(kind))} />;
 }
 
-/** Shows "Saved on this phone" until the pool has the action, and then the given stamp. */
-export function SentStamp({ waiting, ...stamp }: StampProps & { waiting: boolean }): ReactElement {
+/** Shows "Saved on this phone" until the pool has the action, and then the given stamp, or else "Received". */
+export function SentStamp({ waiting, ...stamp }: Partial<StampProps> & { waiting: boolean }): ReactElement {
   const { t } = useTexts();
-  return waiting ? (
-    <Stamp kind="pencil" label={t('common.savedOnPhone')} large={stamp.large} />
-  ) : (
-    <Stamp {...stamp} />
-  );
+  if (waiting) return <Stamp kind="pencil" label={t('common.savedOnPhone')} large={stamp.large} />;
+  return <Stamp label={t('common.receivedByPool')} {...stamp} />;
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../hooks';
 import { Row } from '../../ui';
+import { usePool } from './use-pool';
 
 interface Entry {
   qtyKg: number;
@@ -17,14 +18,11 @@ export function entryOf({ view, opening }: PoolState): Entry | null {
   return opening?.status === 'stored' ? opening : null;
 }
 
-export function EntryRows({
-  entry,
-  bagKg,
-}: {
-  entry: Entry | null;
-  bagKg: number | null;
-}): ReactElement | null {
+export function EntryRows(): ReactElement | null {
   const { t, format } = useTexts();
+  const { pool } = usePool();
+  const entry = entryOf(pool);
+  const { bagKg } = pool.terms;
   if (!entry) return null;
   return (
     <View>

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { Notice } from '../../ui';
 import { endingOf } from './board';
-import type { PoolProps } from './pool-route';
-import { usePoolNow } from './use-pool-now';
+import { usePool } from './use-pool';
 
 /** Says that the farmer's vote ended with its bid, until they vote again. */
-export function LostVote({ pool, outbox }: PoolProps): ReactElement | null {
+export function LostVote(): ReactElement | null {
   const { t, format } = useTexts();
-  const bid = bidOfLostVote(pool, outbox, usePoolNow(pool));
+  const { pool, outbox, nowMs } = usePool();
+  const bid = bidOfLostVote(pool, outbox, nowMs);
   if (!bid) return null;
   return (
     <Notice

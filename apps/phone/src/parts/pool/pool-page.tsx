@@ -1,8 +1,8 @@
-import type { PoolState } from '@crop-pool/client';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { Button, LinkBanner, Screen, type ScreenProps } from '../../ui';
+import { usePool } from './use-pool';
 
 export type PageName =
   | 'farmers'
@@ -28,11 +28,13 @@ export function openInvite(poolId: string): void {
 }
 
 /** A screen inside a pool. It names the crop, and says how old its figures are unless they are current. */
-export function PoolPage({ pool, ...screen }: ScreenProps & { pool: PoolState }): ReactElement {
+export function PoolPage(screen: ScreenProps): ReactElement {
+  const { pool } = usePool();
   return <Screen subtitle={pool.terms.crop} banner={<LinkBanner pool={pool} />} {...screen} />;
 }
 
-export function BackToPool({ poolId }: { poolId: string }): ReactElement {
+export function BackToPool(): ReactElement {
   const { t } = useTexts();
-  return <Button label={t('pool.backToPool')} onPress={() => router.dismissTo(`/pool/${poolId}`)} />;
+  const { pool } = usePool();
+  return <Button label={t('pool.backToPool')} onPress={() => router.dismissTo(`/pool/${pool.id}`)} />;
 }

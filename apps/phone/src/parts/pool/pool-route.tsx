@@ -1,5 +1,4 @@
-import type { Outbox, PoolState, Standing } from '@crop-pool/client';
-import type { PoolView } from '@crop-pool/core';
+import type { PoolState } from '@crop-pool/client';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType, ReactElement } from 'react';
@@ -8,33 +7,25 @@ import { Button, Empty, LinkBanner, Screen } from '../../ui';
 import { AwaitingPools } from './awaiting-pools';
 import { BackToPool, PoolPage } from './pool-page';
 import { stepWords } from './steps';
-import { useStanding } from './use-standing';
+import { PoolContext, usePool, usePoolProps, type LotProps, type PoolProps } from './use-pool';
 
-export interface PoolProps {
-  pool: PoolState;
-  /** This pool's actions alone. */
-  outbox: Outbox;
-}
-
-export interface StandingProps extends PoolProps {
-  standing: Standing;
-}
-
-/** Available once grading has ended, to a farmer whose crop is in the sale. */
-export interface LotProps extends PoolProps {
-  view: PoolView;
-  lot: NonNullable<PoolView['lot']>;
-}
-
-/** Makes a route that hands its screen the pool named in the address. */
+/** Makes a route that hands its screen the pool named in the address. The screen's parts get it from `usePool`. */
 export function poolRoute(Page: ComponentType<PoolProps>): () => ReactElement {
+  function WithPool({ pool }: { pool: PoolState }): ReactElement {
+    const props = usePoolProps(pool);
+    return (
+      <PoolContext value={props}>
+        <Page {...props} />
+      </PoolContext>
+    );
+  }
+
   return function PoolRoute() {
     const { t } = useTexts();
     const { id } = useLocalSearchParams<{ id: string }>();
     const pool = useFarmerState(({ pools }) => (Object.hasOwn(pools, id) ? pools[id] : undefined));
-    const outbox = useFarmerState((state) => state.outbox.filter(({ poolId }) => poolId === id));
     const known = useFarmerState((state) => state.poolsKnown);
-    if (pool) return <Page key={id} pool={pool} outbox={outbox} />;
+    if (pool) return <WithPool key={id} pool={pool} />;
 
     const home = <Button label={t('common.notFound.home')} onPress={() => router.dismissTo('/')} />;
     return (
@@ -58,21 +49,18 @@ interface Wording {
 export function lotRoute(Page: ComponentType<LotProps>, wording: Wording): () => ReactElement {
   return poolRoute(function LotRoute(props) {
     const { view } = props.pool;
-    return useStanding(props.pool).sees.bids && view?.lot ? (
-      <Page {...props} view={view} lot={view.lot} />
-    ) : (
-      <Unavailable pool={props.pool} {...wording} />
-    );
+    if (!props.standing.sees.bids || !view?.lot) return <Unavailable {...wording} />;
+    return <Page {...props} view={view} lot={view.lot} />;
   });
 }
 
 /** Why a page of the pool has nothing for this farmer. */
-export function Unavailable({ pool, title, notYet }: Wording & { pool: PoolState }): ReactElement {
+export function Unavailable({ title, notYet }: Wording): ReactElement {
   const texts = useTexts();
   const { t } = texts;
-  const standing = useStanding(pool);
+  const { pool, standing } = usePool();
   return (
-    <PoolPage pool={pool} title={t(title)} action={<BackToPool poolId={pool.id} />}>
+    <PoolPage title={t(title)} action={<BackToPool />}>
       {standing.isStopped ? (
         <Empty {...stepWords(texts, pool, standing)} />
       ) : (

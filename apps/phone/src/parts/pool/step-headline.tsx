@@ -1,11 +1,11 @@
-import type { PoolState } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { Headline } from '../../ui';
 import { stepWords } from './steps';
-import { useStanding } from './use-standing';
+import { usePool } from './use-pool';
 
 /** Where the farmer stands, in a picture and one sentence. */
-export function StepHeadline({ pool }: { pool: PoolState }): ReactElement {
-  return <Headline {...stepWords(useTexts(), pool, useStanding(pool))} />;
+export function StepHeadline(): ReactElement {
+  const { pool, standing } = usePool();
+  return <Headline {...stepWords(useTexts(), pool, standing)} />;
 }

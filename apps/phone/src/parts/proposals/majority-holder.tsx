@@ -4,19 +4,18 @@ import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { Notice } from '../../ui';
 import { nameOf } from '../pool/names';
-import type { PoolProps } from '../pool/pool-route';
+import { usePool } from '../pool/use-pool';
 import { ProposeButton } from './propose';
 
 /** Until a bid is accepted, names another farmer whose one vote decides, and offers the remedy for a stranger. */
-export function MajorityHolder({ pool, outbox }: PoolProps): ReactElement | null {
+export function MajorityHolder(): ReactElement | null {
   const { t } = useTexts();
-  const holder = pool.view && isBefore(pool.view.stage, 'delivery') && majorityHolder(pool.view);
+  const { view } = usePool().pool;
+  const holder = view && isBefore(view.stage, 'delivery') && majorityHolder(view);
   if (!holder) return null;
   return (
     <Notice tone="caution" text={t('proposals.remove.holdsMost', { alias: nameOf(t, holder) })}>
       <ProposeButton
-        pool={pool}
-        outbox={outbox}
         proposal={{ kind: 'remove', seat: holder.seat }}
         label={t('proposals.remove.stranger')}
       />

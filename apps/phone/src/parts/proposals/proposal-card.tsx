@@ -1,28 +1,26 @@
-import type { OpenProposal, PoolState } from '@crop-pool/client';
-import { decisionRule, type PoolView } from '@crop-pool/core';
+import type { OpenProposal } from '@crop-pool/client';
+import { decisionRule } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useAction, useFarmer, useTexts } from '../../hooks';
 import { Button, Column, Icon, Inline, makeStyles, Notice, Progress, space, Text } from '../../ui';
 import { SentStamp } from '../outbox/action-status';
+import { usePool } from '../pool/use-pool';
 import { Meaning } from './meaning';
 import { usePropose } from './propose';
-import { PROPOSAL_ICONS, proposalWords } from './wording';
-
-interface ProposalCardProps {
-  pool: PoolState;
-  view: PoolView;
-  open: OpenProposal;
-}
+import { PROPOSAL_ICONS, useProposalWords } from './wording';
 
 /** What is proposed, what it means for this farmer, how many agree, and the farmer's answer. */
-export function ProposalCard({ pool, view, open }: ProposalCardProps): ReactElement {
-  const { t, format } = useTexts();
+export function ProposalCard({ open }: { open: OpenProposal }): ReactElement | null {
+  const { t } = useTexts();
+  const { pool } = usePool();
   const styles = useStyles();
-  const back = usePropose(pool);
+  const back = usePropose();
   const { proposal, heads, headsNeeded, mine, waiting } = open;
   const farmer = useFarmer();
   const skip = useAction(() => farmer.skipProposal(pool.id, proposal));
-  const { title, ...meaning } = proposalWords({ t, format, pool, view }, proposal);
+  const words = useProposalWords(proposal);
+  if (!words) return null;
+  const { title, ...meaning } = words;
   const lacksKg = heads >= headsNeeded && !waiting && decisionRule(proposal).needsKg;
   const label = t(mine ? 'proposals.takeBack' : 'proposals.agree');
   return (

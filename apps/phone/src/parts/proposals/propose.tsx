@@ -1,14 +1,15 @@
-import { backingInput, mayPropose, openProposals, type PoolState } from '@crop-pool/client';
+import { backingInput, mayPropose, openProposals } from '@crop-pool/client';
 import { proposalKey, type Proposal } from '@crop-pool/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useAction, useFarmer, useServerNow, useTexts, type Action } from '../../hooks';
+import { useAction, useFarmer, useTexts, type Action } from '../../hooks';
 import { Button, Dialog, Notice, Text } from '../../ui';
-import type { PoolProps } from '../pool/pool-route';
+import { usePool, type PoolProps } from '../pool/use-pool';
 import { Meaning } from './meaning';
-import { PROPOSAL_ICONS, proposalWords } from './wording';
+import { PROPOSAL_ICONS, useProposalWords } from './wording';
 
 /** Makes or backs a proposal, or with `false` takes that back. `onSaved` runs once it is in the outbox. */
-export function usePropose({ view }: PoolState, onSaved?: () => void): Action<[Proposal, boolean?]> {
+export function usePropose(onSaved?: () => void): Action<[Proposal, boolean?]> {
+  const { view } = usePool().pool;
   const farmer = useFarmer();
   return useAction(async (proposal: Proposal, backed?: boolean) => {
     if (view) await farmer.queue('back', backingInput(view, proposal, backed));
@@ -17,7 +18,6 @@ export function usePropose({ view }: PoolState, onSaved?: () => void): Action<[P
 }
 
 interface ProposeDialogProps {
-  pool: PoolState;
   proposal: Proposal;
   onClose(): void;
   /** In place of the proposal's own. */
@@ -28,16 +28,15 @@ interface ProposeDialogProps {
 
 /** Says what a proposal would do, before the others are asked. */
 export function ProposeDialog({
-  pool,
   proposal,
   onClose,
   children,
   title,
 }: ProposeDialogProps): ReactElement | null {
-  const { t, format } = useTexts();
-  const propose = usePropose(pool, onClose);
-  if (!pool.view) return null;
-  const words = proposalWords({ t, format, pool, view: pool.view }, proposal);
+  const { t } = useTexts();
+  const propose = usePropose(onClose);
+  const words = useProposalWords(proposal);
+  if (!words) return null;
   return (
     <Dialog
       title={title ?? t('proposals.question', { title: words.title })}
@@ -53,7 +52,7 @@ export function ProposeDialog({
 }
 
 /** A remedy is offered while the farmer can propose it, and nobody has. */
-export function isOffered({ pool, outbox }: PoolProps, proposal: Proposal, nowMs: number): boolean {
+export function isOffered({ pool, outbox, nowMs }: PoolProps, proposal: Proposal): boolean {
   const isMade = openProposals(pool, outbox, nowMs).some(
     (open) => proposalKey(open.proposal) === proposalKey(proposal),
   );
@@ -62,23 +61,23 @@ export function isOffered({ pool, outbox }: PoolProps, proposal: Proposal, nowMs
 
 /** Draws nothing unless the remedy `isOffered`. */
 export function ProposeButton({
-  pool,
-  outbox,
   proposal,
   label,
-}: PoolProps & { proposal: Proposal; label?: string }): ReactElement | null {
-  const { t, format } = useTexts();
-  const nowMs = useServerNow();
+}: {
+  proposal: Proposal;
+  label?: string;
+}): ReactElement | null {
+  const words = useProposalWords(proposal);
   const [asking, setAsking] = useState(false);
-  if (!pool.view || !isOffered({ pool, outbox }, proposal, nowMs)) return null;
+  if (!isOffered(usePool(), proposal) || !words) return null;
   return (
     <>
       <Button
         icon={PROPOSAL_ICONS[proposal.kind]}
-        label={label ?? proposalWords({ t, format, pool, view: pool.view }, proposal).title}
+        label={label ?? words.title}
         onPress={() => setAsking(true)}
       />
-      {asking && <ProposeDialog pool={pool} proposal={proposal} onClose={() => setAsking(false)} />}
+      {asking && <ProposeDialog proposal={proposal} onClose={() => setAsking(false)} />}
     </>
   );
 }

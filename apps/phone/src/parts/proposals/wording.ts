@@ -1,10 +1,11 @@
 import { currentDeadlineMs, type PoolState } from '@crop-pool/client';
 import { DAY_MS, isSold, membersInSale, payoutSheet, revealedKgOf, sheetIfAgreed } from '@crop-pool/core';
 import type { PoolView, Proposal, ProposalKind, ProposalOf } from '@crop-pool/core';
-import type { TFunction } from 'i18next';
-import type { Format } from '../../i18n';
+import { useTexts } from '../../hooks';
+import type { Texts } from '../../i18n';
 import type { IconName } from '../../ui';
 import { nameOf } from '../pool/names';
+import { usePool } from '../pool/use-pool';
 
 export const PROPOSAL_ICONS: Record<ProposalKind, IconName> = {
   more_time: 'clock',
@@ -22,9 +23,7 @@ export interface ProposalWords {
   figure?: { label: string; value: string; now?: string };
 }
 
-interface Context {
-  t: TFunction;
-  format: Format;
+interface Context extends Texts {
   pool: PoolState;
   view: PoolView;
 }
@@ -109,6 +108,10 @@ const WORDS: { [Kind in ProposalKind]: (context: Context, proposal: ProposalOf<K
   },
 };
 
-export function proposalWords(context: Context, proposal: Proposal): ProposalWords {
-  return (WORDS[proposal.kind] as (context: Context, proposal: Proposal) => ProposalWords)(context, proposal);
+/** Null until the phone has read the pool. */
+export function useProposalWords(proposal: Proposal): ProposalWords | null {
+  const texts = useTexts();
+  const { pool } = usePool();
+  const wordsOf = WORDS[proposal.kind] as (context: Context, proposal: Proposal) => ProposalWords;
+  return pool.view && wordsOf({ ...texts, pool, view: pool.view }, proposal);
 }

@@ -4,7 +4,7 @@ import { useFarmer, useTexts } from '../../hooks';
 import type { BoardLine } from '../../parts/pool/board';
 import { BuyerName } from '../../parts/pool/buyer-name';
 import { CallBuyer } from '../../parts/pool/call-buyer';
-import type { LotProps } from '../../parts/pool/pool-route';
+import type { LotProps } from '../../parts/pool/use-pool';
 import { Button, Column, Dialog, Notice, Text, type ActionButtonProps } from '../../ui';
 import { openPhonedBid } from './phoned-bids';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useTexts } from '../../hooks';
 import type { BoardLine } from '../../parts/pool/board';
 import { useBuyerLabel } from '../../parts/pool/buyer-name';
-import type { LotProps } from '../../parts/pool/pool-route';
+import type { LotProps } from '../../parts/pool/use-pool';
 import {
   Bar,
   Icon,

@@ -6,9 +6,9 @@ import { useTexts } from '../../hooks';
 import { boardLines } from '../../parts/pool/board';
 import { nameOf } from '../../parts/pool/names';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
-import { lotRoute, type LotProps } from '../../parts/pool/pool-route';
+import { lotRoute } from '../../parts/pool/pool-route';
 import { SendToBuyer } from '../../parts/pool/share-buttons';
-import { usePoolNow } from '../../parts/pool/use-pool-now';
+import type { LotProps } from '../../parts/pool/use-pool';
 import { Button, Column, Empty, List, makeStyles, space, Text } from '../../ui';
 import { BidDialog } from './bid-dialog';
 import { BidRow } from './bid-row';
@@ -17,10 +17,9 @@ import { openPhonedBid } from './phoned-bids';
 import { PreviewSwitch } from './preview-switch';
 
 function BidBoard(props: LotProps): ReactElement {
-  const { pool, outbox, view, lot } = props;
+  const { pool, outbox, view, lot, nowMs } = props;
   const { t, format } = useTexts();
   const styles = useStyles();
-  const nowMs = usePoolNow(pool);
   const [scenario, setScenario] = useState<Scenario>({ percent: 100, who: 'everyone' });
   const [openedId, setOpenedId] = useState<number | null>(null);
   const lines = useMemo(() => boardLines(pool, nowMs), [pool, nowMs]);
@@ -53,12 +52,11 @@ function BidBoard(props: LotProps): ReactElement {
         onPress={() => router.replace(`/pool/${pool.id}/delivery`)}
       />
     ) : (
-      <BackToPool poolId={pool.id} />
+      <BackToPool />
     );
 
   return (
     <PoolPage
-      pool={pool}
       title={t('bids.title')}
       tool={bidding && addBid}
       scroll={false}

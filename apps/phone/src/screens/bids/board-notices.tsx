@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { Refusals, UnreceivedActions } from '../../parts/outbox/action-status';
 import { LostVote } from '../../parts/pool/lost-vote';
-import type { LotProps } from '../../parts/pool/pool-route';
 import { useRestoreNotices } from '../../parts/pool/restore-notices';
+import type { LotProps } from '../../parts/pool/use-pool';
 import { MajorityHolder } from '../../parts/proposals/majority-holder';
 import { Proposals } from '../../parts/proposals/proposals';
 import { Notice } from '../../ui';
@@ -12,7 +12,6 @@ import { PendingPhonedBids } from './phoned-bids';
 
 /** What stands above the bids. In a sale that goes well, that is nothing. */
 export function BoardNotices({
-  pool,
   outbox,
   view,
   lot,
@@ -23,20 +22,20 @@ export function BoardNotices({
   return (
     <>
       {restore.bids}
-      <Refusals outbox={outbox} kinds={hasVoted ? ['phonedBid', 'vote'] : ['phonedBid']} />
+      <Refusals kinds={hasVoted ? ['phonedBid', 'vote'] : ['phonedBid']} />
       {/* A vote that is being taken back has no bid to show it. */}
       {!hasVoted && <UnreceivedActions outbox={outbox.filter(({ kind }) => kind === 'vote')} />}
-      <LostVote pool={pool} outbox={outbox} />
+      <LostVote />
       {view.stage === 'bidding' && (
         <>
           {hasMajority(view.myEntry?.qtyKg ?? 0, lot.totalKg) && (
             <Notice tone="caution" icon="person" text={t('bids.myMajority')} />
           )}
-          <MajorityHolder pool={pool} outbox={outbox} />
-          <Proposals pool={pool} outbox={outbox} kinds={['remove']} />
+          <MajorityHolder />
+          <Proposals kinds={['remove']} />
         </>
       )}
-      <PendingPhonedBids pool={pool} outbox={outbox} />
+      <PendingPhonedBids />
     </>
   );
 }

@@ -7,7 +7,8 @@ import { useState, type ReactElement } from 'react';
 import { useAction, useDraft, useFarmer, useTexts } from '../../hooks';
 import { inputText, textFault } from '../../i18n';
 import { PoolPage } from '../../parts/pool/pool-page';
-import { lotRoute, type LotProps } from '../../parts/pool/pool-route';
+import { lotRoute } from '../../parts/pool/pool-route';
+import type { LotProps } from '../../parts/pool/use-pool';
 import { AskFirst, Button, Choice, Field, Notice, Text, useLeaveGuard } from '../../ui';
 import { useUnitPrices } from './unit-prices';
 
@@ -84,7 +85,7 @@ function PhonedBidForm(props: LotProps): ReactElement {
     </>
   );
   return (
-    <PoolPage pool={pool} title={t('outbox.actions.phonedBid')} action={action}>
+    <PoolPage title={t('outbox.actions.phonedBid')} action={action}>
       <Text>{t(phonedId ? 'bids.phoned.losesVotes' : 'bids.phoned.intro')}</Text>
       <Choice
         segmented

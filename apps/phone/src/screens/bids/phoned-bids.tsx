@@ -4,7 +4,7 @@ import { type ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { OutboxRow } from '../../parts/outbox/outbox-row';
 import { SentStamp } from '../../parts/outbox/action-status';
-import type { PoolProps } from '../../parts/pool/pool-route';
+import { usePool } from '../../parts/pool/use-pool';
 import { Row } from '../../ui';
 
 /** Opens the form for a new phoned bid or, with its id, for one of the farmer's own. */
@@ -16,8 +16,9 @@ export function openPhonedBid(poolId: string, phonedId?: string): void {
 }
 
 /** The farmer's phoned bids that the board does not show yet. They can still be changed. */
-export function PendingPhonedBids({ pool, outbox }: PoolProps): ReactElement[] {
+export function PendingPhonedBids(): ReactElement[] {
   const { t, format } = useTexts();
+  const { pool, outbox } = usePool();
   return pendingActions(outbox, pool.id, 'phonedBid').map((action) => {
     const { phonedId, offer } = action.input;
     if (!offer) return <OutboxRow key={action.requestId} action={action} />;
@@ -29,7 +30,7 @@ export function PendingPhonedBids({ pool, outbox }: PoolProps): ReactElement[] {
         figure={format.money(offer.amountMinor, pool.terms)}
         onPress={() => openPhonedBid(pool.id, phonedId)}
       >
-        <SentStamp waiting={isWaiting(action)} label={t('common.receivedByPool')} />
+        <SentStamp waiting={isWaiting(action)} />
       </Row>
     );
   });

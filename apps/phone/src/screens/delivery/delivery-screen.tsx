@@ -1,10 +1,11 @@
 import { myConfirmations, myWeight, weightCommands } from '@crop-pool/client';
 import { awaitsConfirmation, isBefore, isTakingPart, takesDecisions, type MemberView } from '@crop-pool/core';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useFarmer, useServerNow, useTexts } from '../../hooks';
+import { useFarmer, useTexts } from '../../hooks';
 import { Refusals } from '../../parts/outbox/action-status';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { PoolPage } from '../../parts/pool/pool-page';
+import type { ViewProps } from '../../parts/pool/use-pool';
 import { Proposals } from '../../parts/proposals/proposals';
 import { Column, List, Notice, Progress, Section, space } from '../../ui';
 import { ConfirmDialog } from './confirm-dialog';
@@ -13,14 +14,14 @@ import { MainAction } from './main-action';
 import { MyWeight } from './my-weight';
 import { NeighbourRow } from './neighbour-row';
 import { RecordDialog } from './record-dialog';
-import { weighingRoute, type WeighingProps } from './weighing-route';
+import { weighingRoute } from './weighing-route';
 
 /** Those who wait for a confirmation, then those still to be weighed, then the confirmed. */
 const listRankOf = (member: MemberView): number =>
   awaitsConfirmation(member) ? 0 : member.confirmedKg === null ? 1 : 2;
 
-function Delivery(props: WeighingProps): ReactElement {
-  const { pool, outbox, view } = props;
+function Delivery(props: ViewProps): ReactElement {
+  const { pool, outbox, view, nowMs } = props;
   const { t, format } = useTexts();
   const farmer = useFarmer();
   const [recording, setRecording] = useState(false);
@@ -36,13 +37,13 @@ function Delivery(props: WeighingProps): ReactElement {
   const saw = useMemo(() => myConfirmations(pool, outbox), [pool, outbox]);
   const settled = stage === 'settled';
   const mustRecord = !settled && myWeight(pool, outbox).recordedKg === null;
-  const takesWeights = takesDecisions(view, useServerNow());
+  const takesWeights = takesDecisions(view, nowMs);
   const confirmedKg = members.reduce((sum, member) => sum + (member.confirmedKg ?? 0), 0);
   const record = (): void => setRecording(true);
 
   const action = <MainAction {...props} onRecord={record} onConfirm={setConfirming} />;
   return (
-    <PoolPage pool={pool} title={t('stages.delivery')} scroll={false} action={action}>
+    <PoolPage title={t('stages.delivery')} scroll={false} action={action}>
       <List
         data={neighbours}
         keyExtractor={({ seat }) => String(seat)}
@@ -58,8 +59,8 @@ function Delivery(props: WeighingProps): ReactElement {
         ListHeaderComponent={
           <Column gap="lg" style={{ paddingTop: space.lg }}>
             {isBefore(stage, 'delivery') && <Notice icon="offline" text={t('delivery.unheard')} />}
-            <Refusals outbox={outbox} kinds={['delivery', 'lateWeight', 'confirm', 'lateConfirm']} />
-            <Proposals pool={pool} outbox={outbox} kinds={['new_round', 'correction']} />
+            <Refusals kinds={['delivery', 'lateWeight', 'confirm', 'lateConfirm']} />
+            <Proposals kinds={['new_round', 'correction']} />
             <GraceNotice view={view} />
             {mustRecord && <Handover {...props} />}
             <MyWeight {...props} onCorrect={takesWeights && !mustRecord ? record : null} />

@@ -3,17 +3,14 @@ import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { BuyerName } from '../../parts/pool/buyer-name';
 import { CallBuyer } from '../../parts/pool/call-buyer';
+import type { ViewProps } from '../../parts/pool/use-pool';
 import { ProposeButton } from '../../parts/proposals/propose';
 import { Code, Column, Row, Text } from '../../ui';
-import type { WeighingProps } from './weighing-route';
 
 /** The winning buyer: the code that proves who they are, a way to call, and once they are overdue, a way out. */
-export function Handover({
-  pool,
-  outbox,
-  view: { sale, bids, graceEndsAtMs, collectionPlace },
-}: WeighingProps): ReactElement | null {
+export function Handover({ view }: ViewProps): ReactElement | null {
   const { t } = useTexts();
+  const { sale, bids, graceEndsAtMs, collectionPlace } = view;
   if (!sale) return null;
   const bid = bids.find(({ id }) => id === sale.bidId);
   // A no-break space, because with a plain one an Arabic page would show the second group first.
@@ -30,9 +27,7 @@ export function Handover({
       </Column>
       {collectionPlace && <Row icon="place" label={t('terms.place')} value={collectionPlace} />}
       <CallBuyer bid={bid} />
-      {graceEndsAtMs !== null && (
-        <ProposeButton pool={pool} outbox={outbox} proposal={{ kind: 'new_round' }} />
-      )}
+      {graceEndsAtMs !== null && <ProposeButton proposal={{ kind: 'new_round' }} />}
     </Column>
   );
 }

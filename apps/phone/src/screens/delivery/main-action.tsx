@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
 import { BackToPool, openPage } from '../../parts/pool/pool-page';
+import type { ViewProps } from '../../parts/pool/use-pool';
 import { Button } from '../../ui';
 import { useNeighboursOnPhone } from './use-neighbours-on-phone';
-import type { WeighingProps } from './weighing-route';
 
-interface MainActionProps extends WeighingProps {
+interface MainActionProps extends ViewProps {
   onRecord(): void;
   onConfirm(member: MemberView): void;
 }
@@ -40,5 +40,5 @@ export function MainAction({ pool, outbox, view, onRecord, onConfirm }: MainActi
     const label = t('delivery.neighbours.next', { alias: nameOf(t, awaiting) });
     return <Button icon="people" label={label} onPress={() => onConfirm(awaiting)} />;
   }
-  return view.myShare ? toShare : <BackToPool poolId={pool.id} />;
+  return view.myShare ? toShare : <BackToPool />;
 }

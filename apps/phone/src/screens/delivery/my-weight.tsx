@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { SentStamp } from '../../parts/outbox/action-status';
 import { entryOf } from '../../parts/pool/entry-rows';
+import type { ViewProps } from '../../parts/pool/use-pool';
 import { ActionButton, Row, Section, Stamp, Text } from '../../ui';
 import { SeenRow } from './seen-row';
 import { useNeighboursOnPhone } from './use-neighbours-on-phone';
 import { useRecord } from './use-record';
-import type { WeighingProps } from './weighing-route';
 
-interface MyWeightProps extends WeighingProps {
+interface MyWeightProps extends ViewProps {
   /** Null while there is nothing to correct, and once it is too late. */
   onCorrect: (() => void) | null;
 }
@@ -42,14 +42,14 @@ export function MyWeight({ pool, outbox, view, onCorrect }: MyWeightProps): Reac
       )}
       {recordedKg !== null && (awaitsConfirmation(weight) || waiting) && (
         <Row icon="pencil" label={t('delivery.mine.recorded')} {...amount(recordedKg)}>
-          <SentStamp waiting={waiting} label={t('common.receivedByPool')} />
+          <SentStamp waiting={waiting} />
           {isUnseen && <Text variant="note">{t(`delivery.mine.${outlook}`)}</Text>}
         </Row>
       )}
       {seen && <DifferingWeight view={view} seen={seen} hasRecord={recordedKg !== null} />}
       {seenHere.map(({ member, kg }) => (
         <SeenRow key={member.seat} by={member} kg={kg}>
-          <Stamp kind="pencil" label={t('common.savedOnPhone')} />
+          <SentStamp waiting />
         </SeenRow>
       ))}
       {onCorrect && <Row icon="refresh" label={t('delivery.mine.correct')} onPress={onCorrect} />}

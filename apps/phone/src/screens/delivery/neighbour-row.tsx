@@ -93,7 +93,7 @@ function WhatISaw({
       <Text variant="note" color={differs ? 'caution' : undefined}>
         {t(`delivery.neighbours.${differs ? 'differs' : 'youSaw'}`, { kg: format.kg(saw.kg) })}
       </Text>
-      <SentStamp waiting={saw.waiting} label={t('common.receivedByPool')} />
+      <SentStamp waiting={saw.waiting} />
     </>
   );
 }

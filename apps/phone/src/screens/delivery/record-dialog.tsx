@@ -2,19 +2,14 @@ import { myWeight } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { openPage } from '../../parts/pool/pool-page';
+import type { ViewProps } from '../../parts/pool/use-pool';
 import { Button } from '../../ui';
 import { useRecord } from './use-record';
-import type { WeighingProps } from './weighing-route';
 import { WeightDialog } from './weight-dialog';
 import { useWarningForMyWeight } from './weight-warning';
 
 /** Takes the farmer's own weight as one total, and leads to the tally for those who weigh bag by bag. */
-export function RecordDialog({
-  pool,
-  outbox,
-  view,
-  onClose,
-}: WeighingProps & { onClose(): void }): ReactElement {
+export function RecordDialog({ pool, outbox, view, onClose }: ViewProps & { onClose(): void }): ReactElement {
   const { t } = useTexts();
   const isCorrection = myWeight(pool, outbox).recordedKg !== null;
   const openTally = (): void => {

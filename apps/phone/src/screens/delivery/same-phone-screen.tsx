@@ -47,7 +47,7 @@ export const SamePhoneScreen = weighingRoute(function SamePhone({ pool, outbox, 
     );
   }
   return (
-    <PoolPage pool={pool} title={t('delivery.samePhone.title')}>
+    <PoolPage title={t('delivery.samePhone.title')}>
       <Section title={t('delivery.samePhone.who')}>
         {neighbours.map((neighbour) => (
           <Row

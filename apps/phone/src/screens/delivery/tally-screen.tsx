@@ -67,7 +67,7 @@ export const TallyScreen = weighingRoute(function TallyPage({ pool, view }) {
       />
     );
   return (
-    <PoolPage pool={pool} title={t('delivery.tally.title')} action={action}>
+    <PoolPage title={t('delivery.tally.title')} action={action}>
       <Field
         {...bag.field}
         {...(!bag.field.value && { error: null, echo: lastBag })}

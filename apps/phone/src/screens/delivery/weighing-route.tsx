@@ -1,23 +1,14 @@
-import type { PoolView } from '@crop-pool/core';
 import { router } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
-import { poolRoute, Unavailable, type PoolProps } from '../../parts/pool/pool-route';
-import { useStanding } from '../../parts/pool/use-standing';
-
-export interface WeighingProps extends PoolProps {
-  view: PoolView;
-}
+import { poolRoute, Unavailable } from '../../parts/pool/pool-route';
+import type { ViewProps } from '../../parts/pool/use-pool';
 
 /** A route for sellers from delivery on. It also opens on a phone that has had no signal since an earlier stage. */
-export function weighingRoute(Page: ComponentType<WeighingProps>): () => ReactElement {
-  return poolRoute(function WeighingRoute({ pool, outbox }) {
-    const { sees } = useStanding(pool);
-    const { view } = pool;
-    return view && sees.delivery ? (
-      <Page pool={pool} outbox={outbox} view={view} />
-    ) : (
-      <Unavailable pool={pool} title="stages.delivery" notYet="delivery.notOpen" />
-    );
+export function weighingRoute(Page: ComponentType<ViewProps>): () => ReactElement {
+  return poolRoute(function WeighingRoute(props) {
+    const { view } = props.pool;
+    if (view && props.standing.sees.delivery) return <Page {...props} view={view} />;
+    return <Unavailable title="stages.delivery" notYet="delivery.notOpen" />;
   });
 }
 

@@ -18,7 +18,6 @@ export function Restoring({ pool }: { pool: PoolState }): ReactElement {
   });
   return (
     <PoolPage
-      pool={pool}
       title={t('pool.myEntry')}
       action={
         <Button icon="search" label={t('reveal.restoring.action')} busy={guess.busy} onPress={guess.run} />

@@ -4,8 +4,7 @@ import { useAction, useFarmer, useTexts } from '../../hooks';
 import { problemText } from '../../i18n';
 import { EntryForm } from '../../parts/entry/entry-form';
 import { useEntryDraft, type CompleteEntry } from '../../parts/entry/use-entry-draft';
-import type { PoolProps } from '../../parts/pool/pool-route';
-import { useStanding } from '../../parts/pool/use-standing';
+import type { PoolProps } from '../../parts/pool/use-pool';
 import { Notice } from '../../ui';
 
 interface SealFormProps extends PoolProps {
@@ -14,12 +13,12 @@ interface SealFormProps extends PoolProps {
   onClose(): void;
 }
 
-export function SealForm({ pool, outbox, replace, onClose }: SealFormProps): ReactElement {
+export function SealForm({ pool, outbox, standing, replace, onClose }: SealFormProps): ReactElement {
   const { t } = useTexts();
   const farmer = useFarmer();
   const { id, terms, opening } = pool;
   const refusalCode = refusedActions(outbox).findLast(({ kind }) => kind === 'seal')?.lastError;
-  const isPhotoRefused = useStanding(pool).noEntryReason === 'photo_refused';
+  const isPhotoRefused = standing.noEntryReason === 'photo_refused';
   const draft = useEntryDraft(
     id,
     opening?.status === 'stored' ? { ...opening, isPhotoUsable: !isPhotoRefused } : undefined,

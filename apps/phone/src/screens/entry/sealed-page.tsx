@@ -7,9 +7,8 @@ import { WithdrawEntry } from '../../parts/entry/withdraw-entry';
 import { UnreceivedActions } from '../../parts/outbox/action-status';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
-import type { PoolProps } from '../../parts/pool/pool-route';
 import { StepHeadline } from '../../parts/pool/step-headline';
-import { useStanding } from '../../parts/pool/use-standing';
+import type { PoolProps } from '../../parts/pool/use-pool';
 import { RemindMe } from '../../parts/reminders-switch';
 import { Column, Fold, Headline, Notice, Row, Stamp, Toggle } from '../../ui';
 
@@ -17,20 +16,15 @@ interface SealedPageProps extends PoolProps {
   onChange(): void;
 }
 
-export function SealedPage({ pool, outbox, onChange }: SealedPageProps): ReactElement {
+export function SealedPage({ pool, outbox, standing, onChange }: SealedPageProps): ReactElement {
   const { t, format } = useTexts();
   const figures = entryOf(pool);
   const summary = figures
     ? t('pool.entrySummary', { kg: format.kg(figures.qtyKg), grade: figures.grade })
     : undefined;
-  const isSealed = useStanding(pool).step === 'sealed';
+  const isSealed = standing.step === 'sealed';
   return (
-    <PoolPage
-      pool={pool}
-      title={pool.terms.crop}
-      subtitle={undefined}
-      action={<BackToPool poolId={pool.id} />}
-    >
+    <PoolPage title={pool.terms.crop} subtitle={undefined} action={<BackToPool />}>
       {isSealed ? (
         <Column gap="sm">
           <Headline
@@ -41,16 +35,16 @@ export function SealedPage({ pool, outbox, onChange }: SealedPageProps): ReactEl
           <Stamp large label={t('pool.stamps.sealed')} />
         </Column>
       ) : (
-        <StepHeadline pool={pool} />
+        <StepHeadline />
       )}
       <UnreceivedActions outbox={entryActions(outbox)} />
-      <OpeningNotice pool={pool} />
+      <OpeningNotice />
       <View>
         <RemindMe />
         <Fold icon="pencil" label={t('seal.changeOrWithdraw')} note={isSealed ? undefined : summary}>
           <Row icon="scale" label={t('seal.change')} onPress={onChange} />
           <AutoRevealSwitch pool={pool} />
-          <WithdrawEntry pool={pool} />
+          <WithdrawEntry />
         </Fold>
       </View>
     </PoolPage>

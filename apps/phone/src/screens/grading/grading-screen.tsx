@@ -4,16 +4,15 @@ import { useDraft, useTexts } from '../../hooks';
 import { SentStamp, Refusals } from '../../parts/outbox/action-status';
 import { BackToPool, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute, Unavailable } from '../../parts/pool/pool-route';
-import { useStanding } from '../../parts/pool/use-standing';
 import { Empty, Text } from '../../ui';
 import { SackGrader } from './sack-grader';
 import { SackList } from './sack-list';
 import { SafetyDialog } from './safety-dialog';
 
-export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
+export const GradingScreen = poolRoute(function GradingPage({ pool, outbox, standing }) {
   const { t } = useTexts();
   const { id: poolId, view } = pool;
-  const { stage, sees } = useStanding(pool);
+  const { stage, sees } = standing;
   const sacks = assignedSacks(pool, outbox);
   const [reportingId, setReportingId] = useState<string | null>(null);
   // Only the farmer moves on to the next sack. Otherwise news from the pool could put another under their thumb.
@@ -21,9 +20,7 @@ export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
   const shown = sacks.find(({ sackId }) => sackId === shownId) ?? sacks.find(({ toGrade }) => toGrade);
   if (shown && shown.sackId !== shownId) setShownId(shown.sackId);
 
-  if (!view || !sees.grade) {
-    return <Unavailable pool={pool} title="stages.grading" notYet="grading.notOpen" />;
-  }
+  if (!view || !sees.grade) return <Unavailable title="stages.grading" notYet="grading.notOpen" />;
 
   const reporting = sacks.find(({ sackId }) => sackId === reportingId);
   return (
@@ -31,7 +28,6 @@ export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
       {shown ? (
         <SackGrader
           key={shown.sackId}
-          pool={pool}
           view={view}
           sack={shown}
           title={t('grading.position', { number: shown.number, total: sacks.length })}
@@ -39,8 +35,8 @@ export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
           onDone={() => setShownId(null)}
         />
       ) : (
-        <PoolPage pool={pool} title={t('stages.grading')} action={<BackToPool poolId={poolId} />}>
-          <Refusals outbox={outbox} kinds={['grade', 'report', 'block']} />
+        <PoolPage title={t('stages.grading')} action={<BackToPool />}>
+          <Refusals kinds={['grade', 'report', 'block']} />
           {stage === 'grading' ? (
             <Empty icon="star" title={t('pool.steps.graded.title')} text={t('pool.steps.graded.text')}>
               <SentStamp
@@ -57,7 +53,7 @@ export const GradingScreen = poolRoute(function GradingPage({ pool, outbox }) {
           <SackList sacks={sacks} startsOpen={stage !== 'grading'} onReport={setReportingId} />
         </PoolPage>
       )}
-      {reporting && <SafetyDialog sack={reporting} outbox={outbox} onClose={() => setReportingId(null)} />}
+      {reporting && <SafetyDialog sack={reporting} onClose={() => setReportingId(null)} />}
     </>
   );
 });

@@ -4,14 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAction, useDraft, useFarmer, useTexts } from '../../hooks';
 import { PoolPage } from '../../parts/pool/pool-page';
-import type { PoolProps } from '../../parts/pool/pool-route';
 import { useSackPhoto } from '../../parts/pool/sack-thumbnail';
 import { Button, makeStyles, Notice, space, Text, useLeaveGuard } from '../../ui';
 import { QuestionTabs, type GivenScores } from './question-tabs';
 import { SackPhoto } from './sack-photo';
 import { ScoreScale } from './score-scale';
 
-interface SackGraderProps extends Pick<PoolProps, 'pool'> {
+interface SackGraderProps {
   view: PoolView;
   sack: AssignedSack;
   title: string;
@@ -20,7 +19,7 @@ interface SackGraderProps extends Pick<PoolProps, 'pool'> {
 }
 
 /** Asks one question at a time, so that the photo gets the rest of the screen. Saving comes only after the last. */
-export function SackGrader({ pool, view, sack, title, onReport, onDone }: SackGraderProps): ReactElement {
+export function SackGrader({ view, sack, title, onReport, onDone }: SackGraderProps): ReactElement {
   const { t } = useTexts();
   const styles = useStyles();
   const farmer = useFarmer();
@@ -85,7 +84,6 @@ export function SackGrader({ pool, view, sack, title, onReport, onDone }: SackGr
   );
   return (
     <PoolPage
-      pool={pool}
       title={title}
       subtitle={undefined}
       tool={{ icon: 'flag', label: t('grading.safety.open'), onPress: onReport }}

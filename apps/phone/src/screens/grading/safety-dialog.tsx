@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { useFarmer, useFarmerState, useTexts } from '../../hooks';
 import { problemText, textFault } from '../../i18n';
 import { SentStamp } from '../../parts/outbox/action-status';
+import { usePool } from '../../parts/pool/use-pool';
 import { Dialog, Field, FieldError, Notice, Row, space, type IconName } from '../../ui';
 
 const CONCERNS = [...REPORT_KINDS, 'block'] as const;
@@ -20,7 +21,6 @@ const ICONS: Record<Concern, IconName> = { unsafe: 'flag', child_safety: 'warnin
 
 interface SafetyDialogProps {
   sack: AssignedSack;
-  outbox: Outbox;
   onClose(): void;
 }
 
@@ -32,8 +32,9 @@ function lastAction(outbox: Outbox, sackId: string, concern: Concern): QueuedAct
 }
 
 /** Everything that can be done about one sack. After each, the farmer is back here with the others still on offer. */
-export function SafetyDialog({ sack, outbox, onClose }: SafetyDialogProps): ReactElement {
+export function SafetyDialog({ sack, onClose }: SafetyDialogProps): ReactElement {
   const { t } = useTexts();
+  const { outbox } = usePool();
   const [raising, setRaising] = useState<Concern | null>(null);
   const isBlocked = useFarmerState((state) => isSackBlocked(state, sack));
   if (raising) return <ConcernDialog sack={sack} concern={raising} onClose={() => setRaising(null)} />;
@@ -44,7 +45,7 @@ export function SafetyDialog({ sack, outbox, onClose }: SafetyDialogProps): Reac
     const isDone = concern === 'block' ? isBlocked : sack.myReports.includes(concern);
     return isDone ? (
       <Row key={concern} {...row} note={t(`grading.safety.${concern}.done`)}>
-        <SentStamp waiting={action !== undefined && isWaiting(action)} label={t('common.receivedByPool')} />
+        <SentStamp waiting={action !== undefined && isWaiting(action)} />
       </Row>
     ) : (
       <Row key={concern} {...row} onPress={() => setRaising(concern)}>
@@ -68,7 +69,7 @@ function DangerNotice(): ReactElement {
   return <Notice tone="caution" icon="phone" text={t('grading.safety.danger')} />;
 }
 
-interface ConcernDialogProps extends Omit<SafetyDialogProps, 'outbox'> {
+interface ConcernDialogProps extends SafetyDialogProps {
   concern: Concern;
 }
 

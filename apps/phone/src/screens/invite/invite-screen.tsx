@@ -6,7 +6,7 @@ import { useFarmerState, useTexts } from '../../hooks';
 import { NotFoundScreen } from '../../parts/not-found-screen';
 import { AwaitingPools } from '../../parts/pool/awaiting-pools';
 import { CopyCodeAndLink, InviteFarmers, SendToBuyer } from '../../parts/pool/share-buttons';
-import { useStanding } from '../../parts/pool/use-standing';
+import { usePoolProps } from '../../parts/pool/use-pool';
 import { Code, Column, Empty, LinkBanner, Screen, Text } from '../../ui';
 import { QrCode } from './qr-code';
 
@@ -29,7 +29,7 @@ export function InviteScreen(): ReactElement {
 
 function Invite({ pool, view }: { pool: PoolState; view: PoolView }): ReactElement {
   const { t } = useTexts();
-  const { inviteFarmers: joinable, findBuyers: forSale } = useStanding(pool).may;
+  const { inviteFarmers: joinable, findBuyers: forSale } = usePoolProps(pool).standing.may;
   return (
     <Screen
       title={t('invite.title')}

@@ -1,7 +1,6 @@
 import { payoutTermsOfBid, sheetIfAgreed, type PayoutTerms } from '@crop-pool/core';
 import type { ReactElement } from 'react';
-import { useTexts } from '../../hooks';
-import type { PayoutProps } from '../../parts/payout/payout-route';
+import type { Payout } from '../../parts/payout/payout';
 import { usePropose } from '../../parts/proposals/propose';
 import { Dialog, Field, Notice, Total } from '../../ui';
 import { useMoneyField } from './use-money-field';
@@ -14,13 +13,12 @@ function termsOf(amounts: (bigint | null)[]): PayoutTerms | null {
 }
 
 /** Proposes the money that really changed hands. Nothing changes until the group agrees. */
-export function AgreeDialog({ pool, view, sheet, onClose }: PayoutProps & { onClose(): void }): ReactElement {
-  const { t, format } = useTexts();
-  const propose = usePropose(pool, onClose);
-  const standing = sheet.agreed ?? payoutTermsOfBid(sheet.bidTerms);
-  const paid = useMoneyField('paid', view, standing.receivedMinor);
-  const transport = useMoneyField('transport', view, standing.transportMinor);
-  const cashUnit = useMoneyField('cashUnit', view, standing.cashUnitMinor);
+export function AgreeDialog({ t, money, view, sheet, onClose }: Payout & { onClose(): void }): ReactElement {
+  const propose = usePropose(onClose);
+  const current = sheet.agreed ?? payoutTermsOfBid(sheet.bidTerms);
+  const paid = useMoneyField('paid', view, current.receivedMinor);
+  const transport = useMoneyField('transport', view, current.transportMinor);
+  const cashUnit = useMoneyField('cashUnit', view, current.cashUnitMinor);
   const amounts = [paid, transport, cashUnit];
   const typed = termsOf(amounts.map(({ value }) => value));
   const mine = typed && sheetIfAgreed(view, typed)?.mine;
@@ -38,9 +36,7 @@ export function AgreeDialog({ pool, view, sheet, onClose }: PayoutProps & { onCl
       <Field {...paid.field} label={t('payday.agree.paid')} />
       <Field {...transport.field} label={t('payday.agree.transport')} />
       <Field {...cashUnit.field} label={t('payday.agree.cashUnit')} onSubmitEditing={submit} />
-      {mine && !mine.heldBack && (
-        <Total label={t('payday.agree.kept')} figure={format.money(mine.toPayMinor, view)} />
-      )}
+      {mine && !mine.heldBack && <Total label={t('payday.agree.kept')} figure={money(mine.toPayMinor)} />}
       <Notice tone="danger" text={propose.error} />
     </Dialog>
   );

@@ -3,13 +3,13 @@ import { takesDecisions } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDraft, useFarmer } from '../../hooks';
-import { Refusals } from '../../parts/outbox/action-status';
+import { Refusals, SentStamp } from '../../parts/outbox/action-status';
 import { KeptFigure } from '../../parts/payout/kept-figure';
 import { payoutRoute, type PayoutProps } from '../../parts/payout/payout-route';
 import { PoolPage } from '../../parts/pool/pool-page';
 import { useRestoreNotices } from '../../parts/pool/restore-notices';
 import { Proposals } from '../../parts/proposals/proposals';
-import { Button, Column, Row, space, Stamp } from '../../ui';
+import { Button, Column, Row, space } from '../../ui';
 import { AgreeDialog } from './agree-dialog';
 import { PapersDialog } from './papers-dialog';
 import { ReceivedDialog } from './received-dialog';
@@ -29,10 +29,10 @@ function Payday(payout: PayoutProps): ReactElement {
 
   const header = (
     <Column gap="lg" style={{ paddingTop: space.lg }}>
-      <Proposals pool={pool} outbox={outbox} kinds={['payout', 'correction']} />
+      <Proposals kinds={['payout', 'correction']} />
       <KeptFigure {...payout} />
       {restore.earlierSheet}
-      <Refusals outbox={outbox} kinds={['markReceived', 'back']} />
+      <Refusals kinds={['markReceived', 'back']} />
       <View>
         {receivedMinor !== null && (
           <Row
@@ -40,7 +40,7 @@ function Payday(payout: PayoutProps): ReactElement {
             label={t('payday.received.amount', { amount: money(receivedMinor) })}
             onPress={() => setOpen('received')}
           >
-            {waiting && <Stamp kind="pencil" label={t('common.savedOnPhone')} />}
+            {waiting && <SentStamp waiting />}
           </Row>
         )}
         {awaitsMoney && <Row {...papers} />}
@@ -57,7 +57,6 @@ function Payday(payout: PayoutProps): ReactElement {
   );
   return (
     <PoolPage
-      pool={pool}
       title={t('payday.title')}
       scroll={false}
       action={

@@ -1,18 +1,13 @@
 import { myReceived } from '@crop-pool/client';
 import type { ReactElement } from 'react';
-import { useAction, useFarmer, useTexts } from '../../hooks';
-import type { PayoutProps } from '../../parts/payout/payout-route';
+import { useAction, useFarmer } from '../../hooks';
+import type { Payout } from '../../parts/payout/payout';
+import { usePool } from '../../parts/pool/use-pool';
 import { Button, Dialog, Field, Notice } from '../../ui';
 import { useMoneyField } from './use-money-field';
 
-export function ReceivedDialog({
-  pool,
-  outbox,
-  view,
-  own,
-  onClose,
-}: PayoutProps & { onClose(): void }): ReactElement {
-  const { t } = useTexts();
+export function ReceivedDialog({ t, view, own, onClose }: Payout & { onClose(): void }): ReactElement {
+  const { pool, outbox } = usePool();
   const farmer = useFarmer();
   const amount = useMoneyField('received', view, own.mine.toPayMinor);
   const mark = useAction(async (receivedMinor: bigint | null) => {

@@ -1,7 +1,7 @@
 import { formatPercent, GRADES, isWeakEstimate } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
-import type { LotProps } from '../../parts/pool/pool-route';
+import type { LotProps } from '../../parts/pool/use-pool';
 import { Bar, Footnote, Row, Section, Total } from '../../ui';
 
 export function GradeMix({ lot: { gradeMixKg, totalKg, rows } }: Pick<LotProps, 'lot'>): ReactElement {

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useServerNow, useTexts } from '../../hooks';
 import { openInvite, openPage } from '../../parts/pool/pool-page';
-import type { StandingProps } from '../../parts/pool/pool-route';
 import { SendToBuyer } from '../../parts/pool/share-buttons';
 import { STEP_LOOKS } from '../../parts/pool/steps';
+import type { PoolProps } from '../../parts/pool/use-pool';
 import { isOffered, ProposeButton } from '../../parts/proposals/propose';
 import { WebPageButton } from '../../parts/web-pages';
 import { Button } from '../../ui';
@@ -13,10 +13,11 @@ import { Button } from '../../ui';
 export const NEW_ROUND = { kind: 'new_round' } as const;
 
 /** The pinned button. It is falsy while the farmer has only to wait, so that the screen leaves out its bar. */
-export function useMainAction({ pool, outbox, standing: { step, may } }: StandingProps): ReactNode {
+export function useMainAction(props: PoolProps): ReactNode {
   const { t } = useTexts();
   const nowMs = useServerNow();
-  const { id, view } = pool;
+  const { id, view } = props.pool;
+  const { step, may } = props.standing;
 
   function stepButton(): ReactNode {
     const { icon, page } = STEP_LOOKS[step];
@@ -33,8 +34,7 @@ export function useMainAction({ pool, outbox, standing: { step, may } }: Standin
     if (step === 'sealed')
       return <Button icon="qr" label={t('invite.farmers')} onPress={() => openInvite(id)} />;
     if (step === 'await_bids' && view) return <SendToBuyer view={view} />;
-    if (step === 'cancelled' && isOffered({ pool, outbox }, NEW_ROUND, nowMs))
-      return <ProposeButton pool={pool} outbox={outbox} proposal={NEW_ROUND} />;
+    if (step === 'cancelled' && isOffered(props, NEW_ROUND)) return <ProposeButton proposal={NEW_ROUND} />;
     return null;
   }
 

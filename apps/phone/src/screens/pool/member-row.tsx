@@ -2,13 +2,13 @@ import { mayPropose } from '@crop-pool/client';
 import { isBefore, UNKNOWN, type MemberView, type PoolView } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useServerNow, useTexts } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
-import type { PoolProps } from '../../parts/pool/pool-route';
+import { usePool } from '../../parts/pool/use-pool';
 import { ProposeButton } from '../../parts/proposals/propose';
 import { Initial, Row, Stamp, Text, WideNote, type RowProps } from '../../ui';
 
-interface MemberRowProps extends PoolProps {
+interface MemberRowProps {
   view: PoolView;
   member: MemberView;
   holdsMost: boolean;
@@ -16,9 +16,9 @@ interface MemberRowProps extends PoolProps {
   choosing: boolean;
 }
 
-export function MemberRow({ pool, outbox, view, member, holdsMost, choosing }: MemberRowProps): ReactElement {
+export function MemberRow({ view, member, holdsMost, choosing }: MemberRowProps): ReactElement {
   const { t, format } = useTexts();
-  const nowMs = useServerNow();
+  const { pool, nowMs } = usePool();
   const { seat, entryStatus, revealedKg, removed } = member;
   const removal = { kind: 'remove', seat } as const;
   const offersRemoval = (holdsMost || choosing) && mayPropose(pool, removal, nowMs);
@@ -49,12 +49,7 @@ export function MemberRow({ pool, outbox, view, member, holdsMost, choosing }: M
         </Text>
       )}
       {offersRemoval && (
-        <ProposeButton
-          pool={pool}
-          outbox={outbox}
-          proposal={removal}
-          {...(!choosing && { label: t('proposals.remove.stranger') })}
-        />
+        <ProposeButton proposal={removal} label={choosing ? undefined : t('proposals.remove.stranger')} />
       )}
     </Row>
   );

@@ -1,23 +1,22 @@
 import { mayPropose, openProposals } from '@crop-pool/client';
 import { LIMITS, type PoolView } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
-import { useServerNow, useTexts } from '../../hooks';
-import type { PoolProps } from '../../parts/pool/pool-route';
+import { useTexts } from '../../hooks';
+import { usePool, type PoolProps } from '../../parts/pool/use-pool';
 import { ProposeDialog } from '../../parts/proposals/propose';
 import { Button, Stepper } from '../../ui';
 
-export function mayAskForTime({ pool, outbox }: PoolProps, nowMs: number): boolean {
+export function mayAskForTime({ pool, outbox, nowMs }: PoolProps): boolean {
   const hasAsked = openProposals(pool, outbox, nowMs).some(
     ({ proposal, mine }) => mine && proposal.kind === 'more_time',
   );
   return !hasAsked && mayPropose(pool, { kind: 'more_time', days: 1 }, nowMs);
 }
 
-export function MoreTime({ pool, outbox, view }: PoolProps & { view: PoolView }): ReactElement | null {
+export function MoreTime({ view }: { view: PoolView }): ReactElement | null {
   const { t } = useTexts();
-  const nowMs = useServerNow();
   const [days, setDays] = useState<number | null>(null);
-  if (!mayAskForTime({ pool, outbox }, nowMs)) return null;
+  if (!mayAskForTime(usePool())) return null;
 
   const mostDays = Math.min(LIMITS.addedDaysAtOnce, LIMITS.addedDaysPerRound - view.addedDays);
   const add = (change: number): void => setDays((days ?? 0) + change);
@@ -27,7 +26,6 @@ export function MoreTime({ pool, outbox, view }: PoolProps & { view: PoolView })
       {days !== null && (
         <ProposeDialog
           title={t('proposals.more_time.ask')}
-          pool={pool}
           proposal={{ kind: 'more_time', days }}
           onClose={() => setDays(null)}
         >

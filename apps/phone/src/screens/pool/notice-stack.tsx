@@ -1,4 +1,3 @@
-import type { Outbox } from '@crop-pool/client';
 import { proposalKey } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { useTexts } from '../../hooks';
@@ -7,16 +6,12 @@ import { Column, Fold, space } from '../../ui';
 import type { Notices } from './notices';
 
 /** Shows the most pressing notice, and folds the others. The fold opens if the farmer's own proposal lands in it. */
-export function NoticeStack({
-  pressing,
-  skipped,
-  outbox,
-}: Notices & { outbox: Outbox }): ReactElement | null {
+export function NoticeStack({ pressing, skipped }: Notices): ReactElement | null {
   const { t, format } = useTexts();
   const [first] = pressing;
   const others = [...pressing.slice(1), ...skipped];
   const [unfoldedFor, setUnfoldedFor] = useState<string>();
-  useAfterBacking(outbox, ({ requestId, input }) => {
+  useAfterBacking(({ requestId, input }) => {
     if (others.some(({ key }) => key === proposalKey(input.proposal))) setUnfoldedFor(requestId);
   });
   if (!first && others.length === 0) return null;

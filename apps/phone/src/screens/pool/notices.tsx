@@ -6,9 +6,8 @@ import { useTexts } from '../../hooks';
 import { OutboxRow } from '../../parts/outbox/outbox-row';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { LostVote } from '../../parts/pool/lost-vote';
-import type { StandingProps } from '../../parts/pool/pool-route';
 import { useRestoreNotices } from '../../parts/pool/restore-notices';
-import { usePoolNow } from '../../parts/pool/use-pool-now';
+import type { PoolProps } from '../../parts/pool/use-pool';
 import { MajorityHolder } from '../../parts/proposals/majority-holder';
 import { ProposalCard } from '../../parts/proposals/proposal-card';
 import { AgreedNotice } from '../../parts/proposals/proposals';
@@ -28,12 +27,11 @@ export interface Notices {
 }
 
 /** All that the page has to say besides the step. What needs the farmer comes before what only informs them. */
-export function useNotices({ pool, outbox, standing }: StandingProps): Notices {
+export function useNotices(props: PoolProps): Notices {
   const { t, format } = useTexts();
-  const nowMs = usePoolNow(pool);
+  const { pool, outbox, standing, nowMs } = props;
   const { view } = pool;
   const { step, deadlineMs, isOut, isStopped, may } = standing;
-  const props = { pool, outbox };
   const proposals = openProposals(pool, outbox, nowMs);
   // Noted once, so that a card does not move away under the finger that agrees to it.
   const [answeredKeys] = useState(() => proposals.filter(({ mine }) => mine).map(keyOf));
@@ -46,9 +44,7 @@ export function useNotices({ pool, outbox, standing }: StandingProps): Notices {
   if (!view) return { pressing: [...refusals, <Notice key="unread" text={t('pool.unread')} />], skipped: [] };
 
   const isAnswered = (open: OpenProposal): boolean => !open.skipped && answeredKeys.includes(keyOf(open));
-  const card = (open: OpenProposal): ReactElement => (
-    <ProposalCard key={keyOf(open)} pool={pool} view={view} open={open} />
-  );
+  const card = (open: OpenProposal): ReactElement => <ProposalCard key={keyOf(open)} open={open} />;
   const { entriesToOpen, graceEndsAtMs, downtimeDeadlineMs } = view;
   const isRunning = !isStopped && deadlineMs !== null;
   const decided = recentDecision(view, nowMs);
@@ -64,7 +60,7 @@ export function useNotices({ pool, outbox, standing }: StandingProps): Notices {
       </Column>
     ),
     restore.progress,
-    isRunning && bidOfLostVote(pool, outbox, nowMs) && <LostVote key="lostVote" {...props} />,
+    isRunning && bidOfLostVote(pool, outbox, nowMs) && <LostVote key="lostVote" />,
     ...refusals,
     isRunning && entriesToOpen && entriesToOpen.seats.length > 0 && (
       // Cheap phones stop apps in the background, so a neighbour's entry may depend on this farmer coming back.
@@ -78,17 +74,15 @@ export function useNotices({ pool, outbox, standing }: StandingProps): Notices {
     isRunning && graceEndsAtMs !== null && (
       <Column key="overdue" gap="sm">
         <GraceNotice view={view} />
-        <ProposeButton {...props} proposal={NEW_ROUND} />
+        <ProposeButton proposal={NEW_ROUND} />
       </Column>
     ),
-    decided && <AgreedNotice key="agreed" pool={pool} view={view} proposal={decided} />,
-    holder && isOffered(props, { kind: 'remove', seat: holder.seat }, nowMs) && (
-      <MajorityHolder key="majority" {...props} />
-    ),
+    decided && <AgreedNotice key="agreed" proposal={decided} />,
+    holder && isOffered(props, { kind: 'remove', seat: holder.seat }) && <MajorityHolder key="majority" />,
     isRunning && downtimeDeadlineMs !== null && nowMs <= downtimeDeadlineMs + DOWNTIME_IS_NEWS_MS && (
       <Notice key="downtime" icon="clock" text={t('pool.downtime')} />
     ),
-    isTimeShort && mayAskForTime(props, nowMs) && <MoreTime key="moreTime" {...props} view={view} />,
+    isTimeShort && mayAskForTime(props) && <MoreTime key="moreTime" view={view} />,
     step !== 'update_app' && view.proposals.some(({ proposal }) => proposal.kind === UNKNOWN) && (
       <Notice key="unknown" tone="caution" text={t('proposals.unknown')} />
     ),

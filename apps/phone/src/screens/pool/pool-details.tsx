@@ -3,11 +3,11 @@ import { takesDecisions } from '@crop-pool/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useServerNow, useTexts } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { openInvite, openPage } from '../../parts/pool/pool-page';
-import type { StandingProps } from '../../parts/pool/pool-route';
 import { CopyCodeAndLink } from '../../parts/pool/share-buttons';
 import { TermRows } from '../../parts/pool/terms';
+import type { PoolProps } from '../../parts/pool/use-pool';
 import { isOffered, ProposeButton } from '../../parts/proposals/propose';
 import { Button, CodeText, Column, Fold, Inline, Row, space } from '../../ui';
 import { LeavePool } from './leave-pool';
@@ -17,10 +17,9 @@ import { Roster } from './roster';
 import { SalePages } from './sale-pages';
 
 /** The rest of the pool's page, a row for each subject. */
-export function PoolDetails(props: StandingProps): ReactElement | null {
+export function PoolDetails(props: PoolProps): ReactElement | null {
   const { t } = useTexts();
-  const nowMs = useServerNow();
-  const { pool, outbox, standing } = props;
+  const { pool, standing, nowMs } = props;
   const { id, view, terms } = pool;
   const { step, isOut, may } = standing;
   if (isOut && step !== 'watching') return null;
@@ -33,7 +32,7 @@ export function PoolDetails(props: StandingProps): ReactElement | null {
   if (!view) return termsFold;
 
   // A cancelled pool offers another buyer as its main button.
-  const offersNewRound = step !== 'cancelled' && isOffered(props, NEW_ROUND, nowMs);
+  const offersNewRound = step !== 'cancelled' && isOffered(props, NEW_ROUND);
   const mayCorrectSums = step === 'settled' && takesDecisions(view, nowMs);
   return (
     <>
@@ -64,13 +63,13 @@ export function PoolDetails(props: StandingProps): ReactElement | null {
           onPress={() => router.navigate(`/create?like=${id}`)}
         />
       )}
-      <SalePages pool={pool} view={view} standing={standing} />
-      <Roster pool={pool} outbox={outbox} />
+      <SalePages {...props} view={view} />
+      <Roster poolId={id} />
       {termsFold}
-      {(mayAskForTime(props, nowMs) || mayCorrectSums || offersNewRound || may.leave) && (
+      {(mayAskForTime(props) || mayCorrectSums || offersNewRound || may.leave) && (
         <Fold icon="flag" label={t('pool.trouble')}>
           <Column gap="sm" style={{ paddingTop: space.md }}>
-            <MoreTime pool={pool} outbox={outbox} view={view} />
+            <MoreTime view={view} />
             {mayCorrectSums && (
               <>
                 <Button icon="coins" label={t('payday.agree.title')} onPress={() => openPage(id, 'payday')} />
@@ -81,7 +80,7 @@ export function PoolDetails(props: StandingProps): ReactElement | null {
                 />
               </>
             )}
-            {offersNewRound && <ProposeButton pool={pool} outbox={outbox} proposal={NEW_ROUND} />}
+            {offersNewRound && <ProposeButton proposal={NEW_ROUND} />}
             {may.leave && <LeavePool poolId={id} mayRejoin={may.seal} />}
           </Column>
         </Fold>

@@ -9,7 +9,6 @@ import { openInvite, PoolPage } from '../../parts/pool/pool-page';
 import { poolRoute } from '../../parts/pool/pool-route';
 import { StepHeadline } from '../../parts/pool/step-headline';
 import { poolDate, STEP_LOOKS } from '../../parts/pool/steps';
-import { useStanding } from '../../parts/pool/use-standing';
 import { ProposalCard } from '../../parts/proposals/proposal-card';
 import { useAfterBacking } from '../../parts/proposals/use-after-backing';
 import { Stamp } from '../../ui';
@@ -21,12 +20,11 @@ import { PoolDetails } from './pool-details';
 import { StageTrack } from './stage-track';
 
 /** The step, at most one notice, and one button. All else is folded. */
-export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
+export const PoolScreen = poolRoute(function PoolHome(props) {
   const { t, format } = useTexts();
-  const standing = useStanding(pool);
+  const { pool, outbox, standing } = props;
   const { step, deadlineMs, isStopped, may } = standing;
   const { id, view, terms } = pool;
-  const props = { pool, outbox, standing };
   const notices = useNotices(props);
   // Under the step, a card's buttons would be out of sight, and the pinned one would seem to answer it.
   const leadsWithProposal = notices.pressing[0]?.type === ProposalCard;
@@ -37,24 +35,23 @@ export const PoolScreen = poolRoute(function PoolHome({ pool, outbox }) {
 
   // A proposal can be made far down the page, and its card is at the top.
   const scrollRef = useRef<ScrollView>(null);
-  useAfterBacking(outbox, () => scrollRef.current?.scrollTo({ y: 0 }));
+  useAfterBacking(() => scrollRef.current?.scrollTo({ y: 0 }));
 
   return (
     <PoolPage
       scrollRef={scrollRef}
-      pool={pool}
       title={terms.crop}
       subtitle={view && deadlineMs === null ? poolDate(format, view) : undefined}
       tool={may.findBuyers && { icon: 'share', label: t('pool.share'), onPress: () => openInvite(id) }}
       cover={(deadlineMs !== null || step === 'settled') && <StageTrack standing={standing} />}
       action={action}
     >
-      {!leadsWithProposal && <StepHeadline pool={pool} />}
+      {!leadsWithProposal && <StepHeadline />}
       {stamp && <Stamp large label={t(`pool.stamps.${stamp}`)} />}
       {waiting.map(({ requestId, upload }) => upload && <UploadProgress key={requestId} upload={upload} />)}
-      {step !== 'reveal' && <OpeningNotice pool={pool} />}
-      <NoticeStack {...notices} outbox={outbox} />
-      {leadsWithProposal && <StepHeadline pool={pool} />}
+      {step !== 'reveal' && <OpeningNotice />}
+      <NoticeStack {...notices} />
+      {leadsWithProposal && <StepHeadline />}
       {view && !isStopped && <GroupProgress view={view} />}
       <View>
         <WaitingRow outbox={outbox} />

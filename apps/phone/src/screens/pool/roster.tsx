@@ -2,10 +2,11 @@ import { majorityHolder, mayPropose } from '@crop-pool/client';
 import { membersInSale, type MemberView } from '@crop-pool/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useServerNow, useTexts } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
 import { openPage, PoolPage } from '../../parts/pool/pool-page';
-import { poolRoute, type PoolProps } from '../../parts/pool/pool-route';
+import { poolRoute } from '../../parts/pool/pool-route';
+import { usePool } from '../../parts/pool/use-pool';
 import { useAfterBacking } from '../../parts/proposals/use-after-backing';
 import { Button, Column, Fold, Footnote, Initial, Inline, List, Notice, Row, space } from '../../ui';
 import { MemberRow } from './member-row';
@@ -21,9 +22,9 @@ interface RosterParts {
   chooseButton: ReactElement | false;
 }
 
-function useRoster({ pool, outbox }: PoolProps): RosterParts {
+function useRoster(): RosterParts {
   const { t } = useTexts();
-  const nowMs = useServerNow();
+  const { pool, nowMs } = usePool();
   const [choosing, setChoosing] = useState(false);
   const { view } = pool;
   if (!view) return { members: [], rowOf: () => null, chooseButton: false };
@@ -37,11 +38,7 @@ function useRoster({ pool, outbox }: PoolProps): RosterParts {
       .filter(({ removed }) => !removed)
       .sort((a, b) => Number(b.seat === holderSeat) - Number(a.seat === holderSeat) || a.seat - b.seat),
     rowOf: (member) => (
-      <MemberRow
-        key={member.seat}
-        {...{ pool, outbox, view, member, choosing }}
-        holdsMost={member.seat === holderSeat}
-      />
+      <MemberRow key={member.seat} {...{ view, member, choosing }} holdsMost={member.seat === holderSeat} />
     ),
     chooseButton: mayChoose && (
       <Button
@@ -53,9 +50,9 @@ function useRoster({ pool, outbox }: PoolProps): RosterParts {
   };
 }
 
-export function Roster(props: PoolProps): ReactElement {
+export function Roster({ poolId }: { poolId: string }): ReactElement {
   const { t } = useTexts();
-  const { members, rowOf, chooseButton } = useRoster(props);
+  const { members, rowOf, chooseButton } = useRoster();
   const first = members.slice(0, SHOWN_FOLDED);
   const names = first.map((member) => nameOf(t, member)).join(' · ');
   const initials = (
@@ -74,7 +71,7 @@ export function Roster(props: PoolProps): ReactElement {
     >
       {members.slice(0, SHOWN_ON_POOL).map(rowOf)}
       {members.length > SHOWN_ON_POOL && (
-        <Row icon="people" label={t('pool.roster.all')} onPress={() => openPage(props.pool.id, 'farmers')} />
+        <Row icon="people" label={t('pool.roster.all')} onPress={() => openPage(poolId, 'farmers')} />
       )}
       <Footnote text={t('pool.roster.note')} />
       {members.length <= SHOWN_ON_POOL && chooseButton}
@@ -82,13 +79,13 @@ export function Roster(props: PoolProps): ReactElement {
   );
 }
 
-export const RosterScreen = poolRoute(function RosterPage({ pool, outbox }) {
+export const RosterScreen = poolRoute(function RosterPage({ pool }) {
   const { t } = useTexts();
-  const { members, rowOf, chooseButton } = useRoster({ pool, outbox });
+  const { members, rowOf, chooseButton } = useRoster();
   // The proposal's card is on the pool's page.
-  useAfterBacking(outbox, () => router.dismissTo(`/pool/${pool.id}`));
+  useAfterBacking(() => router.dismissTo(`/pool/${pool.id}`));
   return (
-    <PoolPage pool={pool} title={t('pool.roster.title')} scroll={false}>
+    <PoolPage title={t('pool.roster.title')} scroll={false}>
       <List
         data={members}
         keyExtractor={({ seat }) => String(seat)}

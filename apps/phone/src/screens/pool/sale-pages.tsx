@@ -1,28 +1,16 @@
-import type { PoolState, Standing } from '@crop-pool/client';
-import type { PoolView } from '@crop-pool/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { boardLines } from '../../parts/pool/board';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { openPage } from '../../parts/pool/pool-page';
-import { usePoolNow } from '../../parts/pool/use-pool-now';
+import type { ViewProps } from '../../parts/pool/use-pool';
 import { Column, Fold, Row, space } from '../../ui';
 import { GradeMix } from './grade-mix';
 
-interface SalePagesProps {
-  pool: PoolState;
-  view: PoolView;
-  standing: Standing;
-}
-
 /** Links to the pool's pages that have something for this farmer so far. */
-export function SalePages({
-  pool,
-  view,
-  standing: { stage, sees, may },
-}: SalePagesProps): ReactElement | false {
+export function SalePages({ pool, view, standing, nowMs }: ViewProps): ReactElement | false {
   const { t, format } = useTexts();
-  const nowMs = usePoolNow(pool);
+  const { stage, sees, may } = standing;
   const [top] = useMemo(() => boardLines(pool, nowMs), [pool, nowMs]);
   const { id, lot } = view;
   const entry = entryOf(pool);

@@ -2,9 +2,9 @@ import { freshnessOf, isOwed, refusedActions, waitingActions, type PoolState } f
 import { isBefore, isOpenStage, OPEN_STAGES, type OpenStage } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFarmerState, useServerNow, useTexts } from '../../hooks';
+import { useFarmerState, useTexts } from '../../hooks';
 import { poolDate, stepWords } from '../../parts/pool/steps';
-import { useStanding } from '../../parts/pool/use-standing';
+import { usePoolProps, type PoolProps } from '../../parts/pool/use-pool';
 import {
   Countdown,
   FRESHNESS_ICONS,
@@ -33,9 +33,9 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
   const { t, format } = texts;
   const styles = useStyles();
   const large = useIsLargeText();
-  const standing = useStanding(pool);
-  const { stage, next, deadlineMs } = standing;
-  const { icon, title, text } = stepWords(texts, pool, standing);
+  const props = usePoolProps(pool);
+  const { stage, next, deadlineMs } = props.standing;
+  const { icon, title, text } = stepWords(texts, pool, props.standing);
   const owed = isOwed(next);
   const hasAmount = next === 'settled';
 
@@ -76,7 +76,7 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
               <Text variant="label">{`${t(`stages.${stage}`)} · ${poolDate(format, pool.view)}`}</Text>
             )
           )}
-          <SyncBadge pool={pool} />
+          <SyncBadge {...props} />
         </Inline>
       </View>
     </Pressable>
@@ -94,14 +94,11 @@ function StageTrack({ stage }: { stage: OpenStage }): ReactElement {
   );
 }
 
-function SyncBadge({ pool }: { pool: PoolState }): ReactElement {
+function SyncBadge({ pool, outbox, nowMs }: PoolProps): ReactElement {
   const { t, format } = useTexts();
-  const nowMs = useServerNow();
-  const { waiting, refused, link } = useFarmerState(({ outbox, link }) => ({
-    waiting: waitingActions(outbox, pool.id).length,
-    refused: refusedActions(outbox, pool.id).length,
-    link,
-  }));
+  const link = useFarmerState((state) => state.link);
+  const waiting = waitingActions(outbox).length;
+  const refused = refusedActions(outbox).length;
   if (refused || waiting) {
     return (
       <Inline style={{ flexShrink: 1 }}>

@@ -2,20 +2,10 @@ import { assignedSacks, listedBlocks, waitingActions, type ListedBlock } from '@
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFarmer, useFarmerState, useFetched, useTexts } from '../../hooks';
+import { SentStamp } from '../../parts/outbox/action-status';
 import { OutboxRow } from '../../parts/outbox/outbox-row';
 import { SackThumbnail } from '../../parts/pool/sack-thumbnail';
-import {
-  ActionButton,
-  Empty,
-  Failed,
-  LinkBanner,
-  Loading,
-  Row,
-  Screen,
-  Stamp,
-  Text,
-  Thumbnail,
-} from '../../ui';
+import { ActionButton, Empty, Failed, LinkBanner, Loading, Row, Screen, Text, Thumbnail } from '../../ui';
 
 export function BlockedScreen(): ReactElement {
   const { t } = useTexts();
@@ -84,7 +74,7 @@ function BlockRow({
           onPress={() => farmer.queue('unblock', { blockId: id })}
         />
       ) : (
-        <Stamp kind="pencil" label={t('common.savedOnPhone')} />
+        <SentStamp waiting />
       )}
     </Row>
   );

@@ -24,7 +24,6 @@ function CheckPool({ pool }: PayoutProps): ReactElement {
   const report = useFetched(useCallback(() => farmer.checkPool(pool.id), [farmer, pool.id]));
   return (
     <PoolPage
-      pool={pool}
       title={t('check.title')}
       action={
         report.value && (

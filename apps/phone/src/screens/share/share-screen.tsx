@@ -29,7 +29,6 @@ function MyShare(payout: PayoutProps): ReactElement {
   const restore = useRestoreNotices(payout.view);
   return (
     <PoolPage
-      pool={pool}
       title={t('share.title')}
       action={<Button icon="coins" label={t('payday.title')} onPress={() => openPage(pool.id, 'payday')} />}
     >
