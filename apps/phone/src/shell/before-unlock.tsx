@@ -2,9 +2,13 @@ import { currentFarmerState, type DeviceState } from '@crop-pool/client';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { lockReason, useDevice, useDeviceState, useTexts } from '../hooks';
-import { ErasedScreen, KeyLostScreen, UnreadableScreen } from '../screens/lock/cannot-open-screens';
-import { DeletedScreen } from '../screens/lock/deleted-screen';
 import { LockScreen } from '../screens/lock/lock-screen';
+import {
+  DeletedScreen,
+  ErasedScreen,
+  KeyLostScreen,
+  UnreadableScreen,
+} from '../screens/lock/message-screens';
 import { Onboarding } from '../screens/onboarding/onboarding';
 import { makeStyles, Text } from '../ui';
 

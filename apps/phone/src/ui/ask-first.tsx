@@ -4,15 +4,15 @@ import { Button, type ButtonProps } from './button';
 import { Dialog, type DialogProps } from './dialog';
 import { Row } from './row';
 
-interface AskFirstProps extends Omit<DialogProps, 'onClose'> {
-  /** The text button that opens the question. */
-  opener: Pick<ButtonProps, 'label' | 'icon'> & { tone?: 'danger' };
+export interface AskFirstProps extends Omit<DialogProps, 'onClose'> {
+  /** The button that opens the question. The dialog's main button takes its tone. */
+  opener: Pick<ButtonProps, 'label' | 'icon' | 'variant'> & { tone?: 'danger' };
   /** Draws the opener as a row. */
   asRow?: boolean;
   confirm: ActionButtonProps;
 }
 
-/** For what is hard to undo. The question closes once its red button's work is done, and stays open if that fails. */
+/** For what is hard to undo. The question closes once its work is done, and stays open if that fails. */
 export function AskFirst({ opener, asRow, confirm, ...dialog }: AskFirstProps): ReactElement {
   const [asking, setAsking] = useState(false);
   const open = (): void => setAsking(true);
@@ -23,8 +23,8 @@ export function AskFirst({ opener, asRow, confirm, ...dialog }: AskFirstProps): 
   }
   return (
     <>
-      {asRow ? <Row {...opener} onPress={open} /> : <Button variant="text" {...opener} onPress={open} />}
-      {asking && <Dialog {...dialog} confirm={{ ...confirm, tone: 'danger', onPress }} onClose={close} />}
+      {asRow ? <Row {...opener} onPress={open} /> : <Button {...opener} onPress={open} />}
+      {asking && <Dialog {...dialog} confirm={{ tone: opener.tone, ...confirm, onPress }} onClose={close} />}
     </>
   );
 }

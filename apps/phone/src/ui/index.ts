@@ -34,6 +34,7 @@ export * from './shapes';
 export { Unspoken } from './spoken';
 export * from './stamp';
 export * from './states';
+export * from './step-marks';
 export * from './stepper';
 export * from './text';
 export * from './theme';

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, useColorScheme, type TextStyle, type ViewStyle } 
 
 export { PALETTES, type ColorName, type Colors };
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const size = {
   corner: 4,
   target: 48,

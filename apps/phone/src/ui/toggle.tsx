@@ -8,11 +8,10 @@ import { disc, makeStyles } from './theme';
 interface ToggleProps extends Pick<RowProps, 'label' | 'note' | 'icon'> {
   value: boolean;
   onChange(value: boolean): void;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch, and a tick says "on" without colour. */
-export function Toggle({ value, onChange, disabled, ...row }: ToggleProps): ReactElement {
+export function Toggle({ value, onChange, ...row }: ToggleProps): ReactElement {
   const styles = useStyles();
   const track = (
     <View style={[styles.track, value && styles.trackOn]}>
@@ -25,7 +24,6 @@ export function Toggle({ value, onChange, disabled, ...row }: ToggleProps): Reac
       aria-checked={value}
       label={row.label}
       accessibilityHint={row.note}
-      disabled={disabled}
       onPress={() => onChange(!value)}
     >
       <Row {...row} end={track} />

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { AppState, View } from 'react-native';
-import { useAction, useLoad, usePorts, useTexts } from '../../hooks';
+import { useLoad, usePorts, useTexts } from '../../hooks';
 import type { Shutter } from '../../ports';
 import { ActionButton, Button, Empty, Failed, Loading, makeStyles, Notice, Pinned, Screen } from '../../ui';
 import { WebPageButton } from '../web-pages';
@@ -64,19 +64,12 @@ function TakePhoto({ onPhoto, onBack, onError }: CameraPageProps & { onError(): 
   const { Viewfinder } = usePorts().camera;
   const shutter = useRef<Shutter>(null);
   const [ready, setReady] = useState(false);
-  const capture = useAction(async () => shutter.current?.capture().then(onPhoto, onError));
+  const capture = async (): Promise<void> => shutter.current?.capture().then(onPhoto, onError);
   const action = (
     <>
-      <Notice tone="danger" text={capture.error} />
       {/* Every photo comes from this shutter, whose label accepts the terms of use. */}
       <WebPageButton page="terms" variant="text" />
-      <Button
-        icon="camera"
-        label={t('seal.camera.shutter')}
-        disabled={!ready}
-        busy={capture.busy}
-        onPress={capture.run}
-      />
+      <ActionButton icon="camera" label={t('seal.camera.shutter')} disabled={!ready} onPress={capture} />
     </>
   );
   return (

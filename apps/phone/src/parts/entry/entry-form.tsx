@@ -17,19 +17,11 @@ interface EntryFormProps extends Pick<ScreenProps, 'subtitle' | 'onBack'> {
 }
 
 /** Three pages: the weight and grade, the camera, and "Is this right?". */
-export function EntryForm({
-  draft,
-  notice,
-  submit,
-  onSubmit,
-  subtitle,
-  onBack,
-  ...props
-}: EntryFormProps): ReactElement {
+export function EntryForm({ draft, submit, onSubmit, ...firstPage }: EntryFormProps): ReactElement {
   const { t } = useTexts();
   const [page, setPage] = useDraft<'weight' | 'camera' | 'review'>('entryPage', 'weight');
   const { complete, photoUri, typed } = draft;
-  const bagKg = typed.bagKg ?? props.bagKg;
+  const bagKg = typed.bagKg ?? firstPage.bagKg;
 
   if (page === 'camera') {
     return (
@@ -60,11 +52,9 @@ export function EntryForm({
   }
   return (
     <WeightAndGradePage
+      {...firstPage}
       draft={draft}
       bagKg={bagKg}
-      subtitle={subtitle}
-      notice={notice}
-      onBack={onBack}
       onDone={() => setPage(photoUri ? 'review' : 'camera')}
     />
   );

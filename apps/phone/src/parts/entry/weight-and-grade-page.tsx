@@ -10,7 +10,7 @@ import type { EntryDraft } from './use-entry-draft';
 interface WeightAndGradeProps extends Pick<ScreenProps, 'subtitle' | 'onBack'> {
   draft: EntryDraft;
   bagKg: number | null;
-  notice: ReactNode;
+  notice?: ReactNode;
   onDone(): void;
 }
 

@@ -14,28 +14,23 @@ import {
   useIsShort,
 } from '../../ui';
 
-interface KeypadProps {
+export interface KeypadState {
+  tone?: 'action' | 'danger';
+  submitLabel: string;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+interface KeypadProps extends KeypadState {
   onDigit(digit: string): void;
   onErase(): void;
   onSubmit(): void;
-  tone: 'action' | 'danger';
-  submitLabel: string;
   canSubmit: boolean;
-  busy: boolean;
-  disabled: boolean;
 }
 
 /** Laid out as a telephone's, in every language. */
-export function Keypad({
-  onDigit,
-  onErase,
-  onSubmit,
-  tone,
-  submitLabel,
-  canSubmit,
-  busy,
-  disabled,
-}: KeypadProps): ReactElement {
+export function Keypad({ onDigit, onErase, onSubmit, canSubmit, ...state }: KeypadProps): ReactElement {
+  const { tone = 'action', submitLabel, busy, disabled } = state;
   const { t } = useTexts();
   const styles = useStyles();
   const colors = useColors();
@@ -77,8 +72,8 @@ export function Keypad({
 
 interface KeyProps {
   label: string;
-  face: 'digit' | 'bare' | KeypadProps['tone'];
-  disabled: boolean;
+  face: 'digit' | 'bare' | 'action' | 'danger';
+  disabled?: boolean;
   repeatable?: boolean;
   onPress(): void;
   children: ReactNode;

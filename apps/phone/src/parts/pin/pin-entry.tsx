@@ -15,39 +15,25 @@ import {
   useIsShort,
   type IconName,
 } from '../../ui';
-import { Keypad } from './keypad';
+import { Keypad, type KeypadState } from './keypad';
 
 /** One for each digit of the longest PIN. True where the digit may be left out. */
 const SLOTS = [false, false, false, false, true, true];
 
-export interface PinEntryProps {
+export interface PinEntryProps extends KeypadState {
   icon: IconName;
   /** The name of the farmer whose PIN it is, where it could be another's. Their initial takes the icon's place. */
   initialOf?: string;
-  tone?: 'action' | 'danger';
   prompt: string;
   hint?: string;
   /** Takes the hint's place. */
   error?: string | null;
-  submitLabel: string;
   onSubmit(pin: string): void;
-  busy?: boolean;
-  disabled?: boolean;
 }
 
 export function PinEntry(props: PinEntryProps): ReactElement {
-  const {
-    icon,
-    initialOf,
-    tone = 'action',
-    prompt,
-    hint,
-    error,
-    submitLabel,
-    onSubmit,
-    busy = false,
-    disabled = false,
-  } = props;
+  const { icon, initialOf, prompt, hint, error, onSubmit, ...keypad } = props;
+  const { tone, busy, disabled } = keypad;
   const { t } = useTexts();
   const styles = useStyles();
   const short = useIsShort();
@@ -117,10 +103,11 @@ export function PinEntry(props: PinEntryProps): ReactElement {
         </View>
       </View>
       <Keypad
+        {...keypad}
         onDigit={(digit) => type(pin + digit)}
         onErase={() => type(pin.slice(0, -1))}
         onSubmit={submit}
-        {...{ tone, submitLabel, canSubmit, busy, disabled }}
+        canSubmit={canSubmit}
       />
     </View>
   );

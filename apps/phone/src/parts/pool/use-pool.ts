@@ -14,12 +14,12 @@ export interface PoolProps {
 }
 
 /** Available once the phone has read the pool from the server. */
-export interface ViewProps extends PoolProps {
+export interface PoolViewProps extends PoolProps {
   view: PoolView;
 }
 
 /** Available once grading has ended, to a farmer whose crop is in the sale. */
-export interface LotProps extends ViewProps {
+export interface LotProps extends PoolViewProps {
   lot: NonNullable<PoolView['lot']>;
 }
 

@@ -14,7 +14,7 @@ export function ProposalCard({ open }: { open: OpenProposal }): ReactElement | n
   const { t } = useTexts();
   const { pool } = usePool();
   const styles = useStyles();
-  const back = usePropose();
+  const back = useAction(usePropose());
   const { proposal, heads, headsNeeded, mine, waiting } = open;
   const farmer = useFarmer();
   const skip = useAction(() => farmer.skipProposal(pool.id, proposal));

@@ -104,13 +104,7 @@ function BidBoard(props: LotProps): ReactElement {
         }
       />
       {opened && (
-        <BidDialog
-          {...opened}
-          view={view}
-          lot={lot}
-          hasMyVote={opened === voted}
-          onClose={() => setOpenedId(null)}
-        />
+        <BidDialog {...props} {...opened} hasMyVote={opened === voted} onClose={() => setOpenedId(null)} />
       )}
     </PoolPage>
   );

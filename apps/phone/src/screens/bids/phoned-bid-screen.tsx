@@ -131,7 +131,7 @@ function PhonedBidForm(props: LotProps): ReactElement {
       />
       {phonedId && !closed ? (
         <AskFirst
-          opener={{ tone: 'danger', label: t('bids.phoned.withdraw') }}
+          opener={{ variant: 'text', tone: 'danger', label: t('bids.phoned.withdraw') }}
           title={t('bids.phoned.withdrawTitle')}
           confirm={{ label: t('bids.phoned.withdraw'), onPress: () => send.run(null) }}
         />

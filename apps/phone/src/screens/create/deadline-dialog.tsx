@@ -7,28 +7,21 @@ import { addDays, moveDeadline } from './schedule';
 
 const STEPS_MS = [7 * DAY_MS, DAY_MS, HOUR_MS, 10 * MINUTE_MS];
 
-interface DeadlineDialogProps {
-  stage: OpenStage;
+export interface DeadlinesProps {
   deadlinesMs: DeadlinesMs;
   nowMs: number;
-  onSave(deadlinesMs: DeadlinesMs): void;
-  onClose(): void;
+  onChange(deadlinesMs: DeadlinesMs): void;
 }
 
-export function DeadlineDialog({
-  stage,
-  deadlinesMs,
-  nowMs,
-  onSave,
-  onClose,
-}: DeadlineDialogProps): ReactElement {
+export function DeadlineDialog(props: DeadlinesProps & { stage: OpenStage; onClose(): void }): ReactElement {
+  const { stage, deadlinesMs, nowMs, onChange, onClose } = props;
   const { t, format } = useTexts();
   const [atMs, setAtMs] = useState(deadlinesMs[stage]);
   const moved = moveDeadline(deadlinesMs, stage, atMs);
   const fault = scheduleFault(moved, nowMs);
   const step = (byMs: number): void => setAtMs(byMs % DAY_MS ? atMs + byMs : addDays(atMs, byMs / DAY_MS));
   const save = (): void => {
-    onSave(moved);
+    onChange(moved);
     onClose();
   };
   return (

@@ -1,18 +1,13 @@
-import { OPEN_STAGES, scheduleFault, type DeadlinesMs, type OpenStage } from '@crop-pool/core';
+import { OPEN_STAGES, scheduleFault, type OpenStage } from '@crop-pool/core';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useTexts } from '../../hooks';
 import { problemText } from '../../i18n';
 import { FieldError, Row, STAGE_ICONS } from '../../ui';
-import { DeadlineDialog } from './deadline-dialog';
+import { DeadlineDialog, type DeadlinesProps } from './deadline-dialog';
 
-interface DeadlineRowsProps {
-  deadlinesMs: DeadlinesMs;
-  nowMs: number;
-  onChange(deadlinesMs: DeadlinesMs): void;
-}
-
-export function DeadlineRows({ deadlinesMs, nowMs, onChange }: DeadlineRowsProps): ReactElement {
+export function DeadlineRows(props: DeadlinesProps): ReactElement {
+  const { deadlinesMs, nowMs } = props;
   const { t, format } = useTexts();
   const [editing, setEditing] = useState<OpenStage | null>(null);
   const fault = scheduleFault(deadlinesMs, nowMs);
@@ -33,15 +28,7 @@ export function DeadlineRows({ deadlinesMs, nowMs, onChange }: DeadlineRowsProps
           {fault?.stage === stage && <FieldError error={problemText(t, fault.code)} />}
         </Row>
       ))}
-      {editing && (
-        <DeadlineDialog
-          stage={editing}
-          deadlinesMs={deadlinesMs}
-          nowMs={nowMs}
-          onSave={onChange}
-          onClose={() => setEditing(null)}
-        />
-      )}
+      {editing && <DeadlineDialog {...props} stage={editing} onClose={() => setEditing(null)} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { awaitsConfirmation, isUnusuallyHeavy, type CommandInput, type MemberVie
 import { useState, type ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
+import { usePool } from '../../parts/pool/use-pool';
 import { Button, Dialog, LeadFigure, Text } from '../../ui';
 import { WeightDialog } from './weight-dialog';
 
@@ -18,13 +19,13 @@ export function tappableKg(member: MemberView): number | null {
 interface ConfirmDialogProps {
   /** The owner's figures when the dialog opened: a correction must not change the number under the farmer's thumb. */
   member: MemberView;
-  bagKg: number | null;
   save(seen: SeenWeight): Promise<unknown>;
   onClose(): void;
 }
 
-export function ConfirmDialog({ member, bagKg, save, onClose }: ConfirmDialogProps): ReactElement {
+export function ConfirmDialog({ member, save, onClose }: ConfirmDialogProps): ReactElement {
   const { t, format } = useTexts();
+  const { bagKg } = usePool().pool.terms;
   const [shownKg, setShownKg] = useState(tappableKg(member));
   const alias = nameOf(t, member);
   const confirm = (deliveredKg: number): Promise<unknown> =>
@@ -41,7 +42,6 @@ export function ConfirmDialog({ member, bagKg, save, onClose }: ConfirmDialogPro
         title={t('delivery.neighbours.typeTitle', { alias })}
         text={t(heavy ? 'delivery.neighbours.heavyRecord' : 'delivery.neighbours.hint')}
         warningFor={(kg) => (looksMistyped(kg) ? t('delivery.neighbours.heavy') : null)}
-        bagKg={bagKg}
         save={confirm}
         onClose={onClose}
       />

@@ -5,7 +5,7 @@ import { useFarmer, useTexts } from '../../hooks';
 import { Refusals } from '../../parts/outbox/action-status';
 import { GraceNotice } from '../../parts/pool/grace-notice';
 import { PoolPage } from '../../parts/pool/pool-page';
-import type { ViewProps } from '../../parts/pool/use-pool';
+import type { PoolViewProps } from '../../parts/pool/use-pool';
 import { Proposals } from '../../parts/proposals/proposals';
 import { Column, List, Notice, Progress, Section, space } from '../../ui';
 import { ConfirmDialog } from './confirm-dialog';
@@ -20,7 +20,7 @@ import { weighingRoute } from './weighing-route';
 const listRankOf = (member: MemberView): number =>
   awaitsConfirmation(member) ? 0 : member.confirmedKg === null ? 1 : 2;
 
-function Delivery(props: ViewProps): ReactElement {
+function Delivery(props: PoolViewProps): ReactElement {
   const { pool, outbox, view, nowMs } = props;
   const { t, format } = useTexts();
   const farmer = useFarmer();
@@ -86,7 +86,6 @@ function Delivery(props: ViewProps): ReactElement {
       {confirming && (
         <ConfirmDialog
           member={confirming}
-          bagKg={bagKg}
           save={(seen) => farmer.queue(weightCommands(view).confirm, { poolId: pool.id, ...seen })}
           onClose={() => setConfirming(null)}
         />

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { BuyerName } from '../../parts/pool/buyer-name';
 import { CallBuyer } from '../../parts/pool/call-buyer';
-import type { ViewProps } from '../../parts/pool/use-pool';
+import type { PoolViewProps } from '../../parts/pool/use-pool';
 import { ProposeButton } from '../../parts/proposals/propose';
 import { Code, Column, Row, Text } from '../../ui';
 
 /** The winning buyer: the code that proves who they are, a way to call, and once they are overdue, a way out. */
-export function Handover({ view }: ViewProps): ReactElement | null {
+export function Handover({ view }: PoolViewProps): ReactElement | null {
   const { t } = useTexts();
   const { sale, bids, graceEndsAtMs, collectionPlace } = view;
   if (!sale) return null;

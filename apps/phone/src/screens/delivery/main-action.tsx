@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { nameOf } from '../../parts/pool/names';
 import { BackToPool, openPage } from '../../parts/pool/pool-page';
-import type { ViewProps } from '../../parts/pool/use-pool';
+import type { PoolViewProps } from '../../parts/pool/use-pool';
 import { Button } from '../../ui';
 import { useNeighboursOnPhone } from './use-neighbours-on-phone';
 
-interface MainActionProps extends ViewProps {
+interface MainActionProps extends PoolViewProps {
   onRecord(): void;
   onConfirm(member: MemberView): void;
 }

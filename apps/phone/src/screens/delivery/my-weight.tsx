@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { SentStamp } from '../../parts/outbox/action-status';
 import { entryOf } from '../../parts/pool/entry-rows';
-import type { ViewProps } from '../../parts/pool/use-pool';
+import type { PoolViewProps } from '../../parts/pool/use-pool';
 import { ActionButton, Row, Section, Stamp, Text } from '../../ui';
 import { SeenRow } from './seen-row';
 import { useNeighboursOnPhone } from './use-neighbours-on-phone';
 import { useRecord } from './use-record';
 
-interface MyWeightProps extends ViewProps {
+interface MyWeightProps extends PoolViewProps {
   /** Null while there is nothing to correct, and once it is too late. */
   onCorrect: (() => void) | null;
 }

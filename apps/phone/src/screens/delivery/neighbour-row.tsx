@@ -42,7 +42,7 @@ function CountedWeight({ member, saw, bagKg, onConfirm }: NeighbourRowProps): Re
       onPress={onConfirm ? () => onConfirm(member) : undefined}
     >
       {isAgreed(member) && <Stamp label={t('pool.stamps.confirmed')} />}
-      {saw && saw.kg !== confirmedKg && <WhatISaw member={member} saw={saw} />}
+      {saw && saw.kg !== confirmedKg && <WhatISaw saw={saw} recordedKg={member.recordedKg} />}
     </Row>
   );
 }
@@ -74,18 +74,12 @@ function OpenWeight({
         />
       }
     >
-      {saw && <WhatISaw member={member} saw={saw} />}
+      {saw && <WhatISaw saw={saw} recordedKg={recordedKg} />}
     </Row>
   );
 }
 
-function WhatISaw({
-  member: { recordedKg },
-  saw,
-}: {
-  member: MemberView;
-  saw: MyConfirmation;
-}): ReactElement {
+function WhatISaw({ saw, recordedKg }: { saw: MyConfirmation; recordedKg: number | null }): ReactElement {
   const { t, format } = useTexts();
   const differs = recordedKg !== null && saw.kg !== recordedKg;
   return (

@@ -61,7 +61,6 @@ export const SamePhoneScreen = weighingRoute(function SamePhone({ pool, outbox, 
       {asked && owner && (
         <ConfirmDialog
           member={owner}
-          bagKg={view.bagKg}
           save={async (seen) => setAnswer({ ...asked, seen })}
           onClose={() => setAsked(undefined)}
         />

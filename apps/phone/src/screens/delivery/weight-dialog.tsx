@@ -2,6 +2,7 @@ import { GRAMS_PER_KG, roundToKg } from '@crop-pool/core';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { useAction, useTexts } from '../../hooks';
+import { usePool } from '../../parts/pool/use-pool';
 import { Dialog, Field, Notice, type ButtonProps } from '../../ui';
 import { useScaleField, useScaleText } from './use-scale';
 import { WeightWarning, type WarningFor } from './weight-warning';
@@ -11,7 +12,6 @@ interface WeightDialogProps {
   title: string;
   text: string;
   warningFor: WarningFor;
-  bagKg: number | null;
   save(deliveredKg: number): Promise<unknown>;
   onClose(): void;
   /** Sits under the field. */
@@ -20,8 +20,9 @@ interface WeightDialogProps {
 
 /** Takes a weight from the scale, rounded to whole kg. One that is warned of takes a second tap. */
 export function WeightDialog(props: WeightDialogProps): ReactElement {
-  const { whose, title, text, warningFor, bagKg, save, onClose, children } = props;
+  const { whose, title, text, warningFor, save, onClose, children } = props;
   const { t, format } = useTexts();
+  const { bagKg } = usePool().pool.terms;
   const scaleText = useScaleText();
   const weight = useScaleField(title, (grams) => {
     const kg = format.kg(roundToKg(grams));

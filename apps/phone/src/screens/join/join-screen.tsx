@@ -94,7 +94,7 @@ function Join({ linked }: { linked: string }): ReactElement {
           {prepared && <PreparedEntryRow entry={prepared} onPress={prepare} />}
           <Notice tone="caution" icon="offline" text={hasNoSignal ? t('join.prepared.notJoined') : null} />
           <AskFirst
-            opener={{ tone: 'danger', icon: 'trash', label: t('join.prepared.discard') }}
+            opener={{ variant: 'text', tone: 'danger', icon: 'trash', label: t('join.prepared.discard') }}
             title={t('join.prepared.discardTitle')}
             confirm={{ label: t('join.prepared.discard'), onPress: discardEntry }}
           />

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useDevice, useTexts } from '../../hooks';
-import { RemoveFarmerDialog } from '../../parts/remove-farmer-dialog';
-import { AskFirst, Button, Notice } from '../../ui';
+import { RemoveFarmer } from '../../parts/remove-farmer';
+import { AskFirst, Notice } from '../../ui';
 
 /** The last resort when nobody's data can be opened: wipes the phone, after a warning. */
 export function StartOver({ label }: { label: string }): ReactElement {
@@ -9,7 +9,7 @@ export function StartOver({ label }: { label: string }): ReactElement {
   const device = useDevice();
   return (
     <AskFirst
-      opener={{ label }}
+      opener={{ variant: 'text', label }}
       title={t('lock.startOver.title')}
       text={t('lock.startOver.text')}
       deliberate
@@ -23,11 +23,5 @@ export function StartOver({ label }: { label: string }): ReactElement {
 /** The last resort for one farmer, who has neither PIN nor words. */
 export function LostWords({ farmerId }: { farmerId: string }): ReactElement {
   const { t } = useTexts();
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <Button variant="text" label={t('lock.lostWords')} onPress={() => setAsking(true)} />
-      {asking && <RemoveFarmerDialog farmerId={farmerId} onClose={() => setAsking(false)} />}
-    </>
-  );
+  return <RemoveFarmer farmerId={farmerId} opener={{ variant: 'text', label: t('lock.lostWords') }} />;
 }

@@ -7,10 +7,9 @@ import { afterPaint } from '../../parts/words/after-paint';
 import { NameStep } from '../../parts/words/name-step';
 import type { StepProps } from '../../parts/words/step';
 import { WordsScreen } from '../../parts/words/words-screen';
-import { Dialog, Screen } from '../../ui';
+import { Dialog, Screen, StepMarks } from '../../ui';
 import { ConfirmStep, pickPositions } from './confirm-step';
 import { ResumeStep } from './resume-step';
-import { StepMarks } from './step-marks';
 
 const STEPS = ['name', 'words', 'confirm', 'pin'] as const;
 
@@ -51,9 +50,12 @@ export function NewFarmer({ newcomer, onBack }: { newcomer?: string; onBack(): v
   }
 
   const leave = (): void => (phrase ? setDropping(true) : onBack());
+  const marks = (count: { step: number; steps: number }): ReactElement => (
+    <StepMarks {...count} accessible role="img" aria-label={t('onboarding.step', count)} />
+  );
   const step = (index: number): StepProps => ({
     subtitle: shared && index > 0 ? alias : undefined,
-    banner: <StepMarks step={index + 1} steps={STEPS.length} />,
+    banner: marks({ step: index + 1, steps: STEPS.length }),
     onBack: () => setPage(STEPS[index - 1] ?? 'name'),
     onNext: () => setPage(STEPS[index + 1] ?? 'pin'),
   });

@@ -1,5 +1,6 @@
 import { payoutTermsOfBid, sheetIfAgreed, type PayoutTerms } from '@crop-pool/core';
 import type { ReactElement } from 'react';
+import { useAction } from '../../hooks';
 import type { Payout } from '../../parts/payout/payout';
 import { usePropose } from '../../parts/proposals/propose';
 import { Dialog, Field, Notice, Total } from '../../ui';
@@ -14,7 +15,7 @@ function termsOf(amounts: (bigint | null)[]): PayoutTerms | null {
 
 /** Proposes the money that really changed hands. Nothing changes until the group agrees. */
 export function AgreeDialog({ t, money, view, sheet, onClose }: Payout & { onClose(): void }): ReactElement {
-  const propose = usePropose(onClose);
+  const propose = usePropose();
   const current = sheet.agreed ?? payoutTermsOfBid(sheet.bidTerms);
   const paid = useMoneyField('paid', view, current.receivedMinor);
   const transport = useMoneyField('transport', view, current.transportMinor);
@@ -23,21 +24,21 @@ export function AgreeDialog({ t, money, view, sheet, onClose }: Payout & { onClo
   const typed = termsOf(amounts.map(({ value }) => value));
   const mine = typed && sheetIfAgreed(view, typed)?.mine;
 
-  function submit(): void {
+  const submit = useAction(async () => {
     const terms = termsOf(amounts.map((amount) => amount.submit()));
-    if (terms) propose.run({ kind: 'payout', ...terms });
-  }
+    if (terms) await propose({ kind: 'payout', ...terms }).then(onClose);
+  });
   return (
     <Dialog
       title={t('payday.agree.title')}
-      confirm={{ label: t('proposals.propose'), busy: propose.busy, onPress: submit }}
+      confirm={{ label: t('proposals.propose'), busy: submit.busy, onPress: submit.run }}
       onClose={onClose}
     >
       <Field {...paid.field} label={t('payday.agree.paid')} />
       <Field {...transport.field} label={t('payday.agree.transport')} />
-      <Field {...cashUnit.field} label={t('payday.agree.cashUnit')} onSubmitEditing={submit} />
+      <Field {...cashUnit.field} label={t('payday.agree.cashUnit')} onSubmitEditing={submit.run} />
       {mine && !mine.heldBack && <Total label={t('payday.agree.kept')} figure={money(mine.toPayMinor)} />}
-      <Notice tone="danger" text={propose.error} />
+      <Notice tone="danger" text={submit.error} />
     </Dialog>
   );
 }

@@ -1,9 +1,9 @@
 import { namelessRowsLine } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAction, usePorts } from '../../hooks';
+import { usePorts } from '../../hooks';
 import type { Payout } from '../../parts/payout/payout';
-import { Dialog, Notice, Row } from '../../ui';
+import { ActionRow, Dialog } from '../../ui';
 import { sheetCsv, sheetHtml } from './sheet-papers';
 import { statementHtml, statementText } from './statement';
 
@@ -13,38 +13,36 @@ export function PapersDialog({ onClose, ...payout }: Payout & { onClose(): void 
   const { sharing } = usePorts();
   const { crop } = payout.view;
   const sheetName = t('payday.sheet.file', { crop });
-  const send = useAction((share: () => Promise<void>) => share());
-  const sendPdf = (name: string, html: string): void =>
-    send.run(() => sharing.sharePdf({ name: `${name}.pdf`, html }));
-  const sendFile = (extension: string, mimeType: string, text: string): void =>
-    send.run(() => sharing.shareFile({ name: `${sheetName}.${extension}`, mimeType, text }));
+  const sendPdf = (name: string, html: string): Promise<void> =>
+    sharing.sharePdf({ name: `${name}.pdf`, html });
+  const sendFile = (extension: string, mimeType: string, text: string): Promise<void> =>
+    sharing.shareFile({ name: `${sheetName}.${extension}`, mimeType, text });
   return (
     <Dialog title={t('payday.papers')} onClose={onClose}>
-      <Notice tone="danger" text={send.error} />
       <View>
-        <Row
+        <ActionRow
           icon="send"
           label={t('payday.statement.text')}
-          onPress={() => send.run(() => sharing.shareText(statementText(payout)))}
+          onPress={() => sharing.shareText(statementText(payout))}
         />
-        <Row
+        <ActionRow
           icon="person"
           label={t('payday.statement.pdf')}
           onPress={() => sendPdf(t('payday.statement.file', { crop }), statementHtml(payout))}
         />
         {payout.sheet.rows.length > 0 && (
           <>
-            <Row
+            <ActionRow
               icon="file"
               label={t('payday.sheet.pdf')}
               onPress={() => sendPdf(sheetName, sheetHtml(payout))}
             />
-            <Row
+            <ActionRow
               icon="table"
               label={t('payday.sheet.csv')}
               onPress={() => sendFile('csv', 'text/csv', sheetCsv(payout))}
             />
-            <Row
+            <ActionRow
               icon="shieldCheck"
               label={t('payday.rows.share')}
               note={t('payday.rows.note')}

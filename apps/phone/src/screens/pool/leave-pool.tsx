@@ -9,7 +9,7 @@ export function LeavePool({ poolId, mayRejoin }: { poolId: string; mayRejoin: bo
   const leave = (): Promise<void> => farmer.queue('leave', { poolId }).then(() => router.dismissTo('/'));
   return (
     <AskFirst
-      opener={{ tone: 'danger', icon: 'leave', label: t('pool.leave.action') }}
+      opener={{ variant: 'text', tone: 'danger', icon: 'leave', label: t('pool.leave.action') }}
       title={t('pool.leave.title')}
       text={mayRejoin ? t('pool.leave.text') : undefined}
       confirm={{ label: t('pool.leave.confirm'), onPress: leave }}

@@ -3,12 +3,12 @@ import { useTexts } from '../../hooks';
 import { boardLines } from '../../parts/pool/board';
 import { entryOf } from '../../parts/pool/entry-rows';
 import { openPage } from '../../parts/pool/pool-page';
-import type { ViewProps } from '../../parts/pool/use-pool';
+import type { PoolViewProps } from '../../parts/pool/use-pool';
 import { Column, Fold, Row, space } from '../../ui';
 import { GradeMix } from './grade-mix';
 
 /** Links to the pool's pages that have something for this farmer so far. */
-export function SalePages({ pool, view, standing, nowMs }: ViewProps): ReactElement | false {
+export function SalePages({ pool, view, standing, nowMs }: PoolViewProps): ReactElement | false {
   const { t, format } = useTexts();
   const { stage, sees, may } = standing;
   const [top] = useMemo(() => boardLines(pool, nowMs), [pool, nowMs]);

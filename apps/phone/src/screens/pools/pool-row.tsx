@@ -1,5 +1,5 @@
 import { freshnessOf, isOwed, refusedActions, waitingActions, type PoolState } from '@crop-pool/client';
-import { isBefore, isOpenStage, OPEN_STAGES, type OpenStage } from '@crop-pool/core';
+import { isOpenStage, OPEN_STAGES } from '@crop-pool/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFarmerState, useTexts } from '../../hooks';
@@ -16,6 +16,7 @@ import {
   sideBySide,
   space,
   Stamp,
+  StepMarks,
   Text,
   TEXT_INSIDE,
   useIsLargeText,
@@ -60,7 +61,9 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
         </View>
         <Icon name="next" size={18} color="inkSoft" />
       </View>
-      {deadlineMs !== null && isOpenStage(stage) && <StageTrack stage={stage} />}
+      {deadlineMs !== null && isOpenStage(stage) && (
+        <StepMarks step={OPEN_STAGES.indexOf(stage) + 1} steps={OPEN_STAGES.length} style={styles.stages} />
+      )}
       <View>
         {deadlineMs !== null && (
           <Inline style={styles.spread}>
@@ -80,17 +83,6 @@ export function PoolRow({ pool, current, onOpen }: PoolRowProps): ReactElement {
         </Inline>
       </View>
     </Pressable>
-  );
-}
-
-function StageTrack({ stage }: { stage: OpenStage }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.track}>
-      {OPEN_STAGES.map((each) => (
-        <View key={each} style={[styles.tick, !isBefore(stage, each) && styles.reached]} />
-      ))}
-    </View>
   );
 }
 
@@ -126,7 +118,5 @@ const useStyles = makeStyles((colors) => ({
   head: { ...sideBySide(space.md) },
   words: { flex: 1 },
   spread: { justifyContent: 'space-between', rowGap: space.xs, paddingVertical: 2 },
-  track: { flexDirection: 'row', gap: space.xs, marginTop: space.xs },
-  tick: { flex: 1, height: space.xs, backgroundColor: colors.rule },
-  reached: { backgroundColor: colors.action },
+  stages: { gap: space.xs, paddingTop: space.xs },
 }));

@@ -1,10 +1,10 @@
 import { LANGUAGE_NAMES } from '@crop-pool/core';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { lockFor, useDevice, useFarmerState, useIsShared, useTexts } from '../../hooks';
 import { ShareLogRow } from '../../parts/error-log';
 import { RemindersSwitch } from '../../parts/reminders-switch';
-import { RemoveFarmerDialog } from '../../parts/remove-farmer-dialog';
+import { RemoveFarmer } from '../../parts/remove-farmer';
 import { WebPageRow } from '../../parts/web-pages';
 import { Button, Row, Screen, Section } from '../../ui';
 
@@ -15,7 +15,6 @@ export function SettingsScreen(): ReactElement {
   const device = useDevice();
   const { farmerId, alias } = useFarmerState(({ profile }) => profile);
   const shared = useIsShared();
-  const [leaving, setLeaving] = useState(false);
   return (
     <Screen title={t('settings.title')} subtitle={shared ? undefined : alias}>
       <Section title={t('settings.thisPhone')}>
@@ -40,7 +39,13 @@ export function SettingsScreen(): ReactElement {
         <Row icon="block" label={t('settings.blocked.title')} onPress={open('/settings/blocked')} />
         <WebPageRow page="privacy" />
         <WebPageRow page="terms" />
-        {shared && <Row icon="leave" label={t('settings.leavePhone')} onPress={() => setLeaving(true)} />}
+        {shared && (
+          <RemoveFarmer
+            farmerId={farmerId}
+            asRow
+            opener={{ icon: 'leave', label: t('settings.leavePhone') }}
+          />
+        )}
         <Row
           icon="trash"
           tone="danger"
@@ -49,7 +54,6 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       {!shared && <Button icon="lock" label={t('settings.lockNow')} onPress={device.lock} />}
-      {leaving && <RemoveFarmerDialog farmerId={farmerId} onClose={() => setLeaving(false)} />}
     </Screen>
   );
 }

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useTexts } from '../../hooks';
-import { makeStyles, space } from '../../ui';
+import { View, type ViewProps } from 'react-native';
+import { makeStyles, space } from './theme';
 
-/** A line under the cover that shows how far along the farmer is, with nothing to read. */
-export function StepMarks({ step, steps }: { step: number; steps: number }): ReactElement {
-  const { t } = useTexts();
+/** A line that shows how many steps are reached, with nothing to read. */
+export function StepMarks({
+  step,
+  steps,
+  ...line
+}: ViewProps & { step: number; steps: number }): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="img" aria-label={t('onboarding.step', { step, steps })} style={styles.line}>
+    <View {...line} style={[styles.line, line.style]}>
       {Array.from({ length: steps }, (_, index) => (
         <View key={index} style={[styles.mark, index < step && styles.done]} />
       ))}

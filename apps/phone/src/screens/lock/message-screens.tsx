@@ -1,18 +1,19 @@
+// The screens that stand in for the lock when a farmer's data is gone or cannot be opened.
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useDevice, useFarmer, useTexts } from '../../hooks';
+import { useDevice, useDeviceState, useFarmer, useTexts } from '../../hooks';
 import { ShareLogButton } from '../../parts/error-log';
 import { Restore } from '../../parts/words/restore';
 import { ActionButton, Button, DeliberateButton, Empty, Screen, type IconName } from '../../ui';
 import { StartOver } from './start-over';
 
-interface CannotOpenProps {
-  kind: 'keyLost' | 'unreadable' | 'erased';
+interface MessageProps {
+  kind: 'keyLost' | 'unreadable' | 'erased' | 'deleted' | 'deletedOne';
   icon: IconName;
   /** Buttons for what the farmer can do about it. */
   children: ReactNode;
 }
 
-function CannotOpen({ kind, icon, children }: CannotOpenProps): ReactElement {
+function Message({ kind, icon, children }: MessageProps): ReactElement {
   const { t } = useTexts();
   return (
     <Screen title={t('common.appName')} onBack={null} action={children}>
@@ -28,10 +29,10 @@ export function KeyLostScreen(): ReactElement {
   const [restoring, setRestoring] = useState(false);
   if (restoring) return <Restore intro={t('onboarding.restore.intro')} onBack={() => setRestoring(false)} />;
   return (
-    <CannotOpen kind="keyLost" icon="key">
+    <Message kind="keyLost" icon="key">
       <Button icon="key" label={t('onboarding.welcome.restore')} onPress={() => setRestoring(true)} />
       <StartOver label={t('lock.lostWords')} />
-    </CannotOpen>
+    </Message>
   );
 }
 
@@ -39,10 +40,10 @@ export function UnreadableScreen(): ReactElement {
   const { t } = useTexts();
   const device = useDevice();
   return (
-    <CannotOpen kind="unreadable" icon="phone">
+    <Message kind="unreadable" icon="phone">
       <ActionButton icon="refresh" label={t('common.tryAgain')} onPress={device.start} />
       <StartOver label={t('lock.unreadable.giveUp')} />
-    </CannotOpen>
+    </Message>
   );
 }
 
@@ -51,8 +52,20 @@ export function ErasedScreen(): ReactElement {
   const { farmerId } = useFarmer();
   const device = useDevice();
   return (
-    <CannotOpen kind="erased" icon="trash">
+    <Message kind="erased" icon="trash">
       <DeliberateButton label={t('settings.leavePhone')} onPress={() => device.removeFarmer(farmerId)} />
-    </CannotOpen>
+    </Message>
+  );
+}
+
+/** On a shared phone another farmer may be the one to see this, so it does not say "your". */
+export function DeletedScreen(): ReactElement {
+  const { t } = useTexts();
+  const device = useDevice();
+  const kind = useDeviceState(({ phase }) => (phase === 'new' ? 'deleted' : 'deletedOne'));
+  return (
+    <Message kind={kind} icon="check">
+      <Button label={t('common.done')} onPress={device.dismissDeletion} />
+    </Message>
   );
 }

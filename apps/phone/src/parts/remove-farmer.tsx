@@ -1,7 +1,7 @@
 import { currentDeadlineMs, unsentWork, type FarmerState } from '@crop-pool/client';
 import type { ReactElement } from 'react';
 import { useDevice, useDeviceState, useNameOnPhone, useTexts } from '../hooks';
-import { Dialog, Notice, Text } from '../ui';
+import { AskFirst, Notice, Text, type AskFirstProps } from '../ui';
 
 /** A farmer whose vault is damaged has no state, and may have unsent work all the same. */
 function worstLoss(farmer: FarmerState | undefined): 'unknown' | 'unsent' | 'running' | null {
@@ -10,14 +10,10 @@ function worstLoss(farmer: FarmerState | undefined): 'unknown' | 'unsent' | 'run
   return Object.values(farmer.pools).some(currentDeadlineMs) ? 'running' : null;
 }
 
+type RemoveFarmerProps = Pick<AskFirstProps, 'opener' | 'asRow'> & { farmerId: string };
+
 /** Anyone who holds the phone can reach this, so it names the farmer and leads with what they would lose. */
-export function RemoveFarmerDialog({
-  farmerId,
-  onClose,
-}: {
-  farmerId: string;
-  onClose(): void;
-}): ReactElement {
+export function RemoveFarmer({ farmerId, ...button }: RemoveFarmerProps): ReactElement {
   const { t } = useTexts();
   const device = useDevice();
   const damagedAlias = useDeviceState(({ damagedFarmers }) => damagedFarmers[farmerId]);
@@ -26,7 +22,8 @@ export function RemoveFarmerDialog({
     worstLoss(farmers.find(({ profile }) => profile.farmerId === farmerId)),
   );
   return (
-    <Dialog
+    <AskFirst
+      {...button}
       title={t('lock.remove.title', { alias })}
       deliberate
       confirm={{
@@ -34,10 +31,9 @@ export function RemoveFarmerDialog({
         icon: 'trash',
         onPress: () => device.removeFarmer(farmerId),
       }}
-      onClose={onClose}
     >
       <Notice tone="caution" text={loss && t(`lock.remove.loss.${loss}`, { alias })} />
       <Text>{t('lock.remove.wayBack')}</Text>
-    </Dialog>
+    </AskFirst>
   );
 }
