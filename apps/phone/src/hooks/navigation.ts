@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 export const HOME_ROUTE = { name: 'index' };
 
-export function poolRoute(id: string): { name: string; params: { id: string } } {
+export function routeToPool(id: string): { name: string; params: { id: string } } {
   return { name: 'pool/[id]/index', params: { id } };
 }
 
@@ -11,7 +11,7 @@ export function poolRoute(id: string): { name: string; params: { id: string } } 
 export function useOpenPool(): (poolId: string) => void {
   const navigation = useNavigationContainerRef();
   return useCallback(
-    (id) => navigation.reset({ index: 1, routes: [HOME_ROUTE, poolRoute(id)] }),
+    (id) => navigation.reset({ index: 1, routes: [HOME_ROUTE, routeToPool(id)] }),
     [navigation],
   );
 }

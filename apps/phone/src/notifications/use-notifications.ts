@@ -6,7 +6,10 @@ import { openNotification } from './open-notification';
 import { keepRemindersSet } from './reminders';
 
 /** Says whether the phone allowed it. */
-export async function turnOn({ device, notifications }: PhonePorts, channelName: string): Promise<boolean> {
+export async function turnOnNotifications(
+  { device, notifications }: PhonePorts,
+  channelName: string,
+): Promise<boolean> {
   const { granted, pushToken } = await notifications.enable(channelName);
   await device.setNotifications(granted, pushToken);
   return granted;
@@ -43,6 +46,6 @@ export function useNotifications(): void {
     if (!connected || renewed.current) return;
     renewed.current = true;
     if (device.store.getState().preferences.notifications)
-      turnOn(ports, t('reminders.channel')).catch(device.reportError);
+      turnOnNotifications(ports, t('reminders.channel')).catch(device.reportError);
   }, [connected, device, ports, t]);
 }

@@ -11,7 +11,7 @@ import {
   useServerNow,
   useTexts,
 } from '../hooks';
-import { turnOn } from '../notifications/use-notifications';
+import { turnOnNotifications } from '../notifications/use-notifications';
 import { ActionButton, Notice, space, Toggle } from '../ui';
 
 export function RemindersSwitch({ brief }: { brief?: boolean }): ReactElement {
@@ -21,7 +21,7 @@ export function RemindersSwitch({ brief }: { brief?: boolean }): ReactElement {
   const note = t(useIsShared() ? 'reminders.sharedNote' : 'reminders.switchNote');
   const [denied, setDenied] = useState(false);
   const change = useAction(async (wanted: boolean) => {
-    if (wanted) setDenied(!(await turnOn(ports, t('reminders.channel'))));
+    if (wanted) setDenied(!(await turnOnNotifications(ports, t('reminders.channel'))));
     else await ports.device.setNotifications(false, null);
   });
   return (

@@ -12,7 +12,7 @@ import {
 import { Onboarding } from '../screens/onboarding/onboarding';
 import { makeStyles, Text } from '../ui';
 
-export function isAdmitted(state: DeviceState): boolean {
+export function maySeePools(state: DeviceState): boolean {
   return state.phase === 'unlocked' && currentFarmerState(state)?.link !== 'erased';
 }
 

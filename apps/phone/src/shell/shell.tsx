@@ -6,17 +6,17 @@ import { useDeviceState, useIsShared } from '../hooks';
 import { useNotifications } from '../notifications/use-notifications';
 import { PoolsScreen, useListIsAside } from '../screens/pools/pools-screen';
 import { CoverTopContext, Frame, makeStyles, size, useDirection } from '../ui';
-import { BeforeUnlock, isAdmitted } from './before-unlock';
-import { EmptyTurnBar, TurnBar } from './turn-bar';
+import { BeforeUnlock, maySeePools } from './before-unlock';
+import { EmptyFarmerBar, FarmerBar } from './farmer-bar';
 import { useOwnsRoutes, useRoutesFollowFarmer } from './use-routes-owner';
 
-function WhenAdmitted({ children }: { children: ReactNode }): ReactNode {
+function WhenUnlocked({ children }: { children: ReactNode }): ReactNode {
   const ownsRoutes = useOwnsRoutes(useDeviceState(({ currentFarmerId }) => currentFarmerId));
-  return useDeviceState(isAdmitted) && ownsRoutes ? children : null;
+  return useDeviceState(maySeePools) && ownsRoutes ? children : null;
 }
 
-const guarded = ({ children }: { children: ReactNode }): ReactElement => (
-  <WhenAdmitted>{children}</WhenAdmitted>
+const emptyWhileLocked = ({ children }: { children: ReactNode }): ReactElement => (
+  <WhenUnlocked>{children}</WhenUnlocked>
 );
 
 /**
@@ -26,27 +26,29 @@ const guarded = ({ children }: { children: ReactNode }): ReactElement => (
 export function Shell(): ReactElement {
   const styles = useStyles();
   const direction = useDirection();
-  const admitted = useDeviceState(isAdmitted);
+  const showsPools = useDeviceState(maySeePools);
   const unlocked = useDeviceState(({ phase }) => phase === 'unlocked');
-  const showsTurn = useIsShared() && unlocked;
+  const showsFarmer = useIsShared() && unlocked;
   useNotifications();
   useRoutesFollowFarmer();
   return (
     <Frame>
       <StatusBar style="light" />
       <View style={styles.panes}>
-        <CoverTopContext value={showsTurn && <EmptyTurnBar />}>{admitted && <Sidebar />}</CoverTopContext>
-        <CoverTopContext value={showsTurn && <TurnBar />}>
+        <CoverTopContext value={showsFarmer && <EmptyFarmerBar />}>
+          {showsPools && <Sidebar />}
+        </CoverTopContext>
+        <CoverTopContext value={showsFarmer && <FarmerBar />}>
           {/* Without `collapsable`, Android drops this view on unlocking and moves the whole stack to its parent. */}
-          <View collapsable={false} aria-hidden={!admitted} style={styles.detail}>
+          <View collapsable={false} aria-hidden={!showsPools} style={styles.detail}>
             <LocaleProvider direction={direction}>
               <Stack
-                screenLayout={guarded}
+                screenLayout={emptyWhileLocked}
                 screenOptions={{ headerShown: false, contentStyle: styles.page }}
               />
             </LocaleProvider>
           </View>
-          {!admitted && (
+          {!showsPools && (
             <View style={StyleSheet.absoluteFill}>
               <BeforeUnlock />
             </View>

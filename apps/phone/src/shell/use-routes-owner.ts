@@ -1,7 +1,7 @@
 import { useNavigationContainerRef } from 'expo-router';
 import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
-import { forgetDrafts, HOME_ROUTE, lockReason, poolRoute, useDevice, useDeviceState } from '../hooks';
+import { forgetDrafts, HOME_ROUTE, lockReason, routeToPool, useDevice, useDeviceState } from '../hooks';
 
 /** The farmer whose routes the stack holds. */
 const owner = createStore<string | null>(() => null);
@@ -25,9 +25,9 @@ export function useRoutesFollowFarmer(): void {
       const { tapped } = lockReason(device);
       const { name, params }: { name?: string; params?: object } = navigation.getCurrentRoute() ?? {};
       const invitation = name === 'join' && params && 'code' in params ? [{ name, params }] : [];
-      const isCalled = tapped?.farmerIds.includes(farmerId ?? '');
+      const isNotified = tapped?.farmerIds.includes(farmerId ?? '');
       navigation.reset({
-        routes: [HOME_ROUTE, ...(tapped && isCalled ? [poolRoute(tapped.poolId)] : invitation)],
+        routes: [HOME_ROUTE, ...(tapped && isNotified ? [routeToPool(tapped.poolId)] : invitation)],
       });
       forgetDrafts();
     }

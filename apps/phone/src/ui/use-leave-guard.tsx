@@ -14,23 +14,23 @@ export interface LeaveGuard {
 export function useLeaveGuard(unsaved: boolean, onLeave?: () => void): LeaveGuard {
   const navigation = useNavigation();
   const released = useRef(false);
-  const [held, setHeld] = useState<NavigationAction | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(unsaved, ({ data: { action } }) => {
     if (released.current) navigation.dispatch(action);
-    else setHeld(action);
+    else setBlockedAction(action);
   });
 
   const leave = (): void => {
-    setHeld(null);
+    setBlockedAction(null);
     onLeave?.();
-    if (held) navigation.dispatch(held);
+    if (blockedAction) navigation.dispatch(blockedAction);
   };
 
   return {
     release: () => {
       released.current = true;
     },
-    dialog: held && <UnsavedDialog onLeave={leave} onStay={() => setHeld(null)} />,
+    dialog: blockedAction && <UnsavedDialog onLeave={leave} onStay={() => setBlockedAction(null)} />,
   };
 }

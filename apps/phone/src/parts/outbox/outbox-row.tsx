@@ -61,8 +61,8 @@ interface OutboxRowProps {
 export function OutboxRow({ action, showPool }: OutboxRowProps): ReactElement {
   const texts = useTexts();
   const { t } = texts;
-  const heldCrop = useFarmerState(({ pools }) => pools[action.poolId ?? '']?.terms.crop);
-  const crop = action.kind === 'create' ? action.input.crop : heldCrop;
+  const savedCrop = useFarmerState(({ pools }) => pools[action.poolId ?? '']?.terms.crop);
+  const crop = action.kind === 'create' ? action.input.crop : savedCrop;
   return (
     <Row icon={ICONS[action.kind]} label={describe(texts, action)} note={showPool ? crop : undefined}>
       <Stamp {...stampOf(texts, action)} />

@@ -32,7 +32,7 @@ export function useRestoreNotices(view: PoolView | null): RestoreNotices {
       .map((kind) => (
         <Notice key={kind} tone="caution" title={title} text={t(`restore.${kind}`)}>
           <Column gap="sm">
-            {mostWanted(losses[kind]).map((bid) => (
+            {mostVoted(losses[kind]).map((bid) => (
               <BidLines key={bid.id} bid={bid} view={view} />
             ))}
           </Column>
@@ -62,7 +62,7 @@ export function useRestoreNotices(view: PoolView | null): RestoreNotices {
   };
 }
 
-function mostWanted(bids: BidView[]): BidView[] {
+function mostVoted(bids: BidView[]): BidView[] {
   return [...bids]
     .sort((a, b) => b.votedKg - a.votedKg || Number(b.amountMinor - a.amountMinor))
     .slice(0, BIDS_SHOWN);

@@ -36,7 +36,7 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
   const styles = useStyles();
   const label = useBuyerLabel(bid.label);
   const unitPrices = useUnitPrices(terms);
-  const stands = status === 'open' || status === 'accepted';
+  const isLive = status === 'open' || status === 'accepted';
   return (
     <Pressable
       role="button"
@@ -46,7 +46,7 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
     >
       <View style={styles.head}>
         <Inline style={[styles.line, styles.rest]}>
-          <Text variant="heading" color={stands ? 'ink' : 'inkSoft'} style={styles.words}>
+          <Text variant="heading" color={isLive ? 'ink' : 'inkSoft'} style={styles.words}>
             {format.money(bid.amountMinor, terms)}
           </Text>
           {status === 'accepted' && <Stamp label={t('bids.status.accepted')} />}
@@ -60,7 +60,7 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
         </Inline>
         <Icon name="next" size={18} />
       </View>
-      <Text variant="note" color={stands ? 'ink' : 'inkSoft'}>
+      <Text variant="note" color={isLive ? 'ink' : 'inkSoft'}>
         {unitPrices(bid.amountMinor, bid.lotKg ?? lot.totalKg)}
       </Text>
       <Inline style={styles.line}>
@@ -75,7 +75,7 @@ export const BidRow = memo(function BidRow(props: BidRowProps): ReactElement {
       {status === 'open' && (
         <BidPreview amountMinor={bid.amountMinor} lot={lot} terms={terms} scenario={scenario} />
       )}
-      {stands ? (
+      {isLive ? (
         <Votes bid={bid} totalKg={lot.totalKg} />
       ) : (
         <Text variant="note" color={status === 'too_low' ? 'caution' : 'inkSoft'}>

@@ -49,15 +49,15 @@ export function TallySum({ tally, onChange }: TallyRowsProps): ReactElement {
   );
 }
 
-/** Each bag, the latest first. A tap mends one or takes it out. */
+/** Each bag, the latest first. A tap corrects one or takes it out. */
 export function TallyBags({ tally, onChange }: TallyRowsProps): ReactElement {
   const { t, format } = useTexts();
   const scaleText = useScaleText();
-  const [mendingAt, setMendingAt] = useState<number>();
+  const [editedAt, setEditedAt] = useState<number>();
   const isDoubtful = doubtfulBags(tally);
   const nameAt = (at: number): string => t('delivery.tally.bag', { number: format.count(at + 1) });
-  const mend = (mended: number): void => {
-    const bagsGrams = tally.bagsGrams.map((grams, at) => (at === mendingAt ? mended : grams));
+  const replaceBag = (newGrams: number): void => {
+    const bagsGrams = tally.bagsGrams.map((grams, at) => (at === editedAt ? newGrams : grams));
     onChange({ ...tally, bagsGrams: bagsGrams.filter((grams) => grams > 0) });
   };
   const rows = tally.bagsGrams.map((grams, at) => (
@@ -68,18 +68,18 @@ export function TallyBags({ tally, onChange }: TallyRowsProps): ReactElement {
       {...(isDoubtful[at]
         ? { icon: 'warning', tone: 'danger', note: t('delivery.tally.doubtful') }
         : { icon: 'sack' })}
-      onPress={() => setMendingAt(at)}
+      onPress={() => setEditedAt(at)}
     />
   ));
   return (
     <View>
       {rows.reverse()}
-      {mendingAt !== undefined && (
+      {editedAt !== undefined && (
         <ReadingDialog
-          title={nameAt(mendingAt)}
+          title={nameAt(editedAt)}
           removable
-          onChange={mend}
-          onClose={() => setMendingAt(undefined)}
+          onChange={replaceBag}
+          onClose={() => setEditedAt(undefined)}
         />
       )}
     </View>

@@ -14,7 +14,7 @@ import { useWarningForMyWeight, WeightWarning } from './weight-warning';
 const savedTally = z.object({ bagsGrams: z.array(fields.count), emptyBagGrams: fields.count });
 const NO_BAGS: Tally = { bagsGrams: [], emptyBagGrams: 0 };
 
-/** Adds up bags as they come off the scale. The list stays after saving, so that a correction need mend only one bag. */
+/** Adds up bags as they come off the scale. The list stays after saving, so that a correction changes only one bag. */
 export const TallyScreen = weighingRoute(function TallyPage({ pool, view }) {
   const { t, format } = useTexts();
   const scaleText = useScaleText();

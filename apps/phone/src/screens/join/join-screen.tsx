@@ -29,7 +29,7 @@ function Join({ linked }: { linked: string }): ReactElement {
   const reading = parseJoinCode(typed);
   const code = asked && reading.ok ? reading.value : null;
   const lookup = useInvitation(code);
-  // A retyped code puts a slip right, and keeps the entry. A link to another pool leaves it alone.
+  // The entry follows a retyped code, since the first may have been mistyped. It does not follow a link to another pool.
   const hasDraft = entryCode.value !== null && (linked === '' || code === entryCode.value);
   const prepared = hasDraft ? draft.complete : null;
 

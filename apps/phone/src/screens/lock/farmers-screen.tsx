@@ -7,13 +7,13 @@ import { Button, Icon, Initial, Notice, Row, Screen, space, type IconName } from
 
 interface FarmersScreenProps {
   /** Those whom a tapped notification was for. */
-  calledIds: string[];
+  notifiedIds: string[];
   onChoose(farmerId: string): void;
   onAdd(newcomer?: string): void;
 }
 
 /** Farmers keep their places in the list, so that one who cannot read finds theirs by colour and position. */
-export function FarmersScreen({ calledIds, onChoose, onAdd }: FarmersScreenProps): ReactElement {
+export function FarmersScreen({ notifiedIds, onChoose, onAdd }: FarmersScreenProps): ReactElement {
   const { t } = useTexts();
   const nowMs = useDevice().serverNowMs();
   const { farmers, damagedFarmers, newcomers } = useDeviceState((state) => state);
@@ -33,8 +33,8 @@ export function FarmersScreen({ calledIds, onChoose, onAdd }: FarmersScreenProps
       <View style={{ marginTop: -space.lg }}>
         {farmers.map((farmer) => {
           const { farmerId } = farmer.profile;
-          const isAwaited = calledIds.includes(farmerId) || hasStepToDo(farmer, nowMs);
-          const mark = isAwaited ? ({ icon: 'bell', note: t('lock.hasStep') } as const) : undefined;
+          const hasStep = notifiedIds.includes(farmerId) || hasStepToDo(farmer, nowMs);
+          const mark = hasStep ? ({ icon: 'bell', note: t('lock.hasStep') } as const) : undefined;
           return (
             <Person
               key={farmerId}

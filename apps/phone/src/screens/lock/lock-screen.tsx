@@ -10,8 +10,8 @@ export function LockScreen({ onAdd }: { onAdd(newcomer?: string): void }): React
   const { t } = useTexts();
   const device = useDevice();
   const shared = useIsShared();
-  const calledIds = lockReason(device).tapped?.farmerIds ?? [];
-  const [chosenId, setChosenId] = useState(calledIds.length === 1 ? calledIds[0] : undefined);
+  const notifiedIds = lockReason(device).tapped?.farmerIds ?? [];
+  const [chosenId, setChosenId] = useState(notifiedIds.length === 1 ? notifiedIds[0] : undefined);
   const farmerId = useDeviceState(({ currentFarmerId }) => (shared ? chosenId : currentFarmerId) ?? '');
   const isReadable = useDeviceState(({ farmers }) =>
     farmers.some(({ profile }) => profile.farmerId === farmerId),
@@ -23,7 +23,7 @@ export function LockScreen({ onAdd }: { onAdd(newcomer?: string): void }): React
     return (
       <PinScreen key={farmerId} farmer={device.farmer(farmerId)} onBack={toList} onAdd={() => onAdd()} />
     );
-  if (!isDamaged) return <FarmersScreen calledIds={calledIds} onChoose={setChosenId} onAdd={onAdd} />;
+  if (!isDamaged) return <FarmersScreen notifiedIds={notifiedIds} onChoose={setChosenId} onAdd={onAdd} />;
   return (
     <Restore intro={t('lock.damaged.intro')} onBack={toList}>
       <LostWords farmerId={farmerId} />

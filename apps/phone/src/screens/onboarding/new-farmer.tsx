@@ -20,13 +20,13 @@ export function NewFarmer({ newcomer, onBack }: { newcomer?: string; onBack(): v
   const shared = useIsShared();
   const [page, setPage] = useState<'resume' | (typeof STEPS)[number]>(newcomer ? 'resume' : 'name');
   const [typedAlias, setTypedAlias] = useState(newcomer ?? '');
-  /** The newcomer that the device holds. The phrase is empty until it has been shown. */
-  const [{ alias, phrase }, setHeld] = useState({ alias: newcomer ?? '', phrase: '' });
+  /** The newcomer that the device has saved. The phrase is empty until it has been shown. */
+  const [{ alias, phrase }, setSaved] = useState({ alias: newcomer ?? '', phrase: '' });
   const [positions] = useState(pickPositions);
   const [dropping, setDropping] = useState(false);
 
-  function showWords(held: { alias: string; phrase: string }): void {
-    setHeld(held);
+  function showWords(saved: { alias: string; phrase: string }): void {
+    setSaved(saved);
     setPage('words');
   }
 
@@ -34,12 +34,12 @@ export function NewFarmer({ newcomer, onBack }: { newcomer?: string; onBack(): v
     const { newcomers } = device.store.getState();
     const namesake = newcomers.find((other) => nameKey(other) === nameKey(typedAlias));
     if (namesake && !(phrase && namesake === alias)) {
-      setHeld({ alias: namesake, phrase: '' });
+      setSaved({ alias: namesake, phrase: '' });
       return setPage('resume');
     }
-    const held = { alias: fields.alias.parse(typedAlias), phrase: phrase || device.newPhrase() };
-    await device.saveNewcomer(held);
-    showWords(held);
+    const saved = { alias: fields.alias.parse(typedAlias), phrase: phrase || device.newPhrase() };
+    await device.saveNewcomer(saved);
+    showWords(saved);
   });
 
   async function drop(): Promise<void> {

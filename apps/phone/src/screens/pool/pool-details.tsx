@@ -14,7 +14,7 @@ import { LeavePool } from './leave-pool';
 import { NEW_ROUND } from './main-action';
 import { mayAskForTime, MoreTime } from './more-time';
 import { Roster } from './roster';
-import { SalePages } from './sale-pages';
+import { PageLinks } from './page-links';
 
 /** The rest of the pool's page, a row for each subject. */
 export function PoolDetails(props: PoolProps): ReactElement | null {
@@ -63,7 +63,7 @@ export function PoolDetails(props: PoolProps): ReactElement | null {
           onPress={() => router.navigate(`/create?like=${id}`)}
         />
       )}
-      <SalePages {...props} view={view} />
+      <PageLinks {...props} view={view} />
       <Roster poolId={id} />
       {termsFold}
       {(mayAskForTime(props) || mayCorrectSums || offersNewRound || may.leave) && (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useServerNow, useTexts } from '../../hooks';
 import { Column, Countdown, disc, Icon, Inline, makeStyles, sideBySide, STAGE_ICONS, Text } from '../../ui';
 
-const STOPS = [...OPEN_STAGES, 'settled'] as const;
+const SHOWN_STAGES = [...OPEN_STAGES, 'settled'] as const;
 
 /** For the cover: where the sale stands, and how long the stage has left by the server's clock. */
 export function StageTrack({ standing: { stage, deadlineMs } }: { standing: Standing }): ReactElement {
@@ -13,25 +13,25 @@ export function StageTrack({ standing: { stage, deadlineMs } }: { standing: Stan
   const styles = useStyles();
   const nowMs = useServerNow();
   const name = t(`stages.${stage}`);
-  const number = STOPS.findIndex((stop) => stop === stage) + 1;
+  const number = SHOWN_STAGES.findIndex((each) => each === stage) + 1;
   return (
     <Column gap="sm">
       <View
         accessible
         role="img"
-        aria-label={t('pool.stepper', { number, total: STOPS.length, stage: name })}
-        style={styles.stops}
+        aria-label={t('pool.stepper', { number, total: SHOWN_STAGES.length, stage: name })}
+        style={styles.track}
       >
-        {STOPS.map((stop, index) => {
-          const ahead = isBefore(stage, stop);
+        {SHOWN_STAGES.map((each, index) => {
+          const ahead = isBefore(stage, each);
           return (
-            <Fragment key={stop}>
-              {index > 0 && <View style={[styles.path, ahead && styles.pathAhead]} />}
-              <View style={[styles.stop, ahead && styles.stopAhead, stop === stage && styles.here]}>
+            <Fragment key={each}>
+              {index > 0 && <View style={[styles.line, ahead && styles.lineAhead]} />}
+              <View style={[styles.disc, ahead && styles.discAhead, each === stage && styles.current]}>
                 <Icon
-                  name={isBefore(stop, stage) ? 'check' : STAGE_ICONS[stop]}
-                  size={stop === stage ? 22 : 17}
-                  color={stop === stage ? 'cover' : ahead ? 'onCoverSoft' : 'gilt'}
+                  name={isBefore(each, stage) ? 'check' : STAGE_ICONS[each]}
+                  size={each === stage ? 22 : 17}
+                  color={each === stage ? 'cover' : ahead ? 'onCoverSoft' : 'gilt'}
                 />
               </View>
             </Fragment>
@@ -59,12 +59,12 @@ export function StageTrack({ standing: { stage, deadlineMs } }: { standing: Stan
 }
 
 const useStyles = makeStyles((colors) => ({
-  stops: { ...sideBySide() },
-  stop: { ...disc(32), borderWidth: 1.5, borderColor: colors.gilt },
-  stopAhead: { borderWidth: 1, borderColor: colors.onCoverSoft, opacity: 0.75 },
-  here: { ...disc(40), backgroundColor: colors.gilt },
-  path: { flex: 1, height: 2, backgroundColor: colors.gilt },
-  pathAhead: { height: 1, backgroundColor: colors.onCoverSoft, opacity: 0.5 },
+  track: { ...sideBySide() },
+  disc: { ...disc(32), borderWidth: 1.5, borderColor: colors.gilt },
+  discAhead: { borderWidth: 1, borderColor: colors.onCoverSoft, opacity: 0.75 },
+  current: { ...disc(40), backgroundColor: colors.gilt },
+  line: { flex: 1, height: 2, backgroundColor: colors.gilt },
+  lineAhead: { height: 1, backgroundColor: colors.onCoverSoft, opacity: 0.5 },
   words: { justifyContent: 'space-between', rowGap: 0 },
   time: { flexShrink: 1, flexWrap: 'nowrap' },
 }));

@@ -18,7 +18,7 @@ import { useRestoreNotices } from '../../parts/pool/restore-notices';
 import { Bar, Button, Column, Fold, Icon, Notice, Row, space, square, useColors } from '../../ui';
 import type { ColorName, IconName } from '../../ui';
 
-const KEYS: Record<Part, { icon: IconName; color: ColorName; ink: ColorName }> = {
+const LEGEND: Record<Part, { icon: IconName; color: ColorName; ink: ColorName }> = {
   core: { icon: 'sack', color: 'action', ink: 'onAction' },
   premium: { icon: 'star', color: 'gilt', ink: 'cover' },
   transport: { icon: 'truck', color: 'rule', ink: 'ink' },
@@ -63,14 +63,14 @@ function Parts(payout: Payout): ReactElement {
       <Bar
         height={space.lg}
         whole={Number(mine.totalMinor)}
-        parts={PARTS.map((part) => ({ value: Number(mine[part].amountMinor), color: KEYS[part].color }))}
+        parts={PARTS.map((part) => ({ value: Number(mine[part].amountMinor), color: LEGEND[part].color }))}
       />
       {PARTS.map((part) => (
         <Row
           key={part}
           start={
-            <View style={[square(32), { backgroundColor: colors[KEYS[part].color] }]}>
-              <Icon name={KEYS[part].icon} size={20} color={KEYS[part].ink} />
+            <View style={[square(32), { backgroundColor: colors[LEGEND[part].color] }]}>
+              <Icon name={LEGEND[part].icon} size={20} color={LEGEND[part].ink} />
             </View>
           }
           label={t(`share.parts.${part}.name`)}

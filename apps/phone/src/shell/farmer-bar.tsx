@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useDevice, useFarmer, useNameOnPhone, useTexts } from '../hooks';
 import { Icon, Initial, makeStyles, Pressable, sideBySide, size, space, Text } from '../ui';
 
-/** Tops every cover of a shared phone: whose turn it is, and the way to end it. */
-export function TurnBar(): ReactElement {
+/** Tops every cover of a shared phone: the current farmer, and the way to change to another. */
+export function FarmerBar(): ReactElement {
   const { t } = useTexts();
   const styles = useStyles();
   const device = useDevice();
@@ -32,7 +32,7 @@ export function TurnBar(): ReactElement {
 }
 
 /** Keeps the cover of a tablet's side list level with the one beside it. */
-export function EmptyTurnBar(): ReactElement {
+export function EmptyFarmerBar(): ReactElement {
   return <View style={useStyles().bar} />;
 }
 

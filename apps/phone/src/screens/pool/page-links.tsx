@@ -8,7 +8,7 @@ import { Column, Fold, Row, space } from '../../ui';
 import { GradeMix } from './grade-mix';
 
 /** Links to the pool's pages that have something for this farmer so far. */
-export function SalePages({ pool, view, standing, nowMs }: PoolViewProps): ReactElement | false {
+export function PageLinks({ pool, view, standing, nowMs }: PoolViewProps): ReactElement | false {
   const { t, format } = useTexts();
   const { stage, sees, may } = standing;
   const [top] = useMemo(() => boardLines(pool, nowMs), [pool, nowMs]);
