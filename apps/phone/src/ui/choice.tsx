@@ -7,7 +7,7 @@ import { ruledRow } from './row';
 import { Text } from './text';
 import { centred, disc, makeStyles, size, space } from './theme';
 
-export interface ChoiceOption<Value> {
+interface ChoiceOption<Value> {
   value: Value;
   label: string;
   /** Shown only when `segmented`. */

@@ -1,7 +1,7 @@
 import { PALETTES, type ColorName, type Colors } from '@crop-pool/core';
 import { Platform, StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
 
-export { PALETTES, type ColorName, type Colors };
+export { PALETTES, type ColorName };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const size = {

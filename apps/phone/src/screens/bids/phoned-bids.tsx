@@ -17,7 +17,7 @@ export function openPhonedBid(poolId: string, phonedId?: string): void {
 
 /** The farmer's phoned bids that the board does not show yet. They can still be changed. */
 export function PendingPhonedBids(): ReactElement[] {
-  const { t, format } = useTexts();
+  const { format } = useTexts();
   const { pool, outbox } = usePool();
   return pendingActions(outbox, pool.id, 'phonedBid').map((action) => {
     const { phonedId, offer } = action.input;

@@ -1,7 +1,7 @@
 import { isOwed } from '@crop-pool/client';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useServerNow, useTexts } from '../../hooks';
+import { useTexts } from '../../hooks';
 import { openInvite, openPage } from '../../parts/pool/pool-page';
 import { SendToBuyer } from '../../parts/pool/share-buttons';
 import { STEP_LOOKS } from '../../parts/pool/steps';
@@ -15,7 +15,6 @@ export const NEW_ROUND = { kind: 'new_round' } as const;
 /** The pinned button. It is falsy while the farmer has only to wait, so that the screen leaves out its bar. */
 export function useMainAction(props: PoolProps): ReactNode {
   const { t } = useTexts();
-  const nowMs = useServerNow();
   const { id, view } = props.pool;
   const { step, may } = props.standing;
 
