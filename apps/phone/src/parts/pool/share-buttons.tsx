@@ -10,19 +10,25 @@ interface ShareProps {
 
 export function InviteFarmers({ view }: ShareProps): ReactElement {
   const texts = useTexts();
-  const { shareText } = usePorts().sharing;
+  const { sharing } = usePorts();
   const { forFarmers } = shareMessages(texts, view);
   return (
-    <ActionButton icon="share" label={texts.t('invite.farmers')} onPress={() => shareText(forFarmers)} />
+    <ActionButton
+      icon="share"
+      label={texts.t('invite.farmers')}
+      onPress={() => sharing.shareText(forFarmers)}
+    />
   );
 }
 
 export function SendToBuyer({ view }: ShareProps): ReactElement | null {
   const texts = useTexts();
-  const { shareText } = usePorts().sharing;
+  const { sharing } = usePorts();
   const { forBuyer } = shareMessages(texts, view);
   if (!forBuyer) return null;
-  return <ActionButton icon="send" label={texts.t('invite.buyer')} onPress={() => shareText(forBuyer)} />;
+  return (
+    <ActionButton icon="send" label={texts.t('invite.buyer')} onPress={() => sharing.shareText(forBuyer)} />
+  );
 }
 
 export function CopyCodeAndLink({ view, iconOnly }: ShareProps & { iconOnly?: true }): ReactElement | null {
