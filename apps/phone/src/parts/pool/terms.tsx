@@ -22,7 +22,7 @@ export function TermRows({ terms }: { terms: PoolTerms }): ReactElement {
       <Row icon="star" label={t('terms.premium')} figure={format.percentBp(terms.premiumRateBp)} />
       <Row
         icon="truck"
-        label={t('terms.transport')}
+        label={t('terms.lotTransport')}
         note={carrier}
         figure={format.money(terms.transportMinor, terms)}
       />
