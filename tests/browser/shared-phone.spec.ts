@@ -1,7 +1,8 @@
 import { shortFarmerId } from '@crop-pool/core';
-import { saleAt } from '../../dev/kit';
+import { newFarmer, saleAt } from '../../dev/kit';
 import { expect, test } from '../support/browser';
 import { expectAccessible } from '../support/screens/access';
+import { atPool } from '../support/screens/at-pool';
 import {
   addFarmers,
   choosePin,
@@ -107,4 +108,28 @@ test("a reminder names its farmers, and leads through that farmer's PIN to the p
   await typePhrase(page, phrase);
   await choosePin(page, '2468');
   await expect(poolRow(page, 'Beans')).toBeVisible();
+});
+
+test('a farmer invites the next on the phone, who needs no code, and nobody else hears of the pool', async ({
+  server,
+  openPhone,
+}) => {
+  const sale = await saleAt(server, 'seal');
+  const { page } = await openPhone(atPool(sale));
+  await addFarmers(page, [await newFarmer(server, 'Baraka'), await newFarmer(server, 'Chiku')]);
+  await handTo(page, sale.farmers[0]!.alias);
+  const { crop } = await sale.view();
+  await poolRow(page, crop).click();
+  await row(page, 'Pool code').click();
+  await button(page, 'Invite a farmer on this phone').click();
+  await row(page, 'Baraka').click();
+  expect(await page.locator('body').textContent()).not.toMatch(new RegExp(`${sale.code}|${crop}`));
+  await unlock(page);
+  await expect(page.getByText('Transport for the whole lot')).toBeVisible();
+  await button(page, 'Join this pool').click();
+  await expect.poll(async () => (await sale.view()).members.at(-1)?.alias).toBe('Baraka');
+
+  await handTo(page, 'Chiku');
+  await expect(page).toHaveURL('/');
+  expect(await page.locator('body').textContent()).not.toContain(crop);
 });

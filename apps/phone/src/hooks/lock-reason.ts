@@ -2,6 +2,8 @@ import type { Device } from '@crop-pool/client';
 
 interface LockReason {
   addsFarmer?: boolean;
+  /** The pool to which the last farmer invites the next. */
+  joinCode?: string;
   /** The pool that a tapped notification was about, and whom it was for. */
   tapped?: { poolId: string; farmerIds: string[] };
 }

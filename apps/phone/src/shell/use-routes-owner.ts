@@ -22,9 +22,10 @@ export function useRoutesFollowFarmer(): void {
   useEffect(() => {
     const lastId = owner.getState();
     if (lastId !== null && lastId !== farmerId) {
-      const { tapped } = lockReason(device);
+      const { tapped, joinCode } = lockReason(device);
       const { name, params }: { name?: string; params?: object } = navigation.getCurrentRoute() ?? {};
-      const invitation = name === 'join' && params && 'code' in params ? [{ name, params }] : [];
+      const code = name === 'join' && params && 'code' in params ? params.code : joinCode;
+      const invitation = code ? [{ name: 'join', params: { code } }] : [];
       const isNotified = tapped?.farmerIds.includes(farmerId ?? '');
       navigation.reset({
         routes: [HOME_ROUTE, ...(tapped && isNotified ? [routeToPool(tapped.poolId)] : invitation)],

@@ -2,12 +2,12 @@ import type { PoolState } from '@crop-pool/client';
 import type { PoolView } from '@crop-pool/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFarmerState, useTexts } from '../../hooks';
+import { lockFor, useDevice, useFarmerState, useIsShared, useTexts } from '../../hooks';
 import { NotFoundScreen } from '../../parts/not-found-screen';
 import { AwaitingPools } from '../../parts/pool/awaiting-pools';
 import { CopyCodeAndLink, InviteFarmers, SendToBuyer } from '../../parts/pool/share-buttons';
 import { usePoolProps } from '../../parts/pool/use-pool';
-import { Code, Column, Empty, LinkBanner, Screen, Text } from '../../ui';
+import { Button, Code, Column, Empty, LinkBanner, Screen, Text } from '../../ui';
 import { QrCode } from './qr-code';
 
 export function InviteScreen(): ReactElement {
@@ -29,6 +29,9 @@ export function InviteScreen(): ReactElement {
 
 function Invite({ pool, view }: { pool: PoolState; view: PoolView }): ReactElement {
   const { t } = useTexts();
+  const device = useDevice();
+  const shared = useIsShared();
+  const inviteOnPhone = (): void => lockFor(device, { joinCode: view.code });
   const { inviteFarmers: joinable, findBuyers: forSale } = usePoolProps(pool).standing.may;
   return (
     <Screen
@@ -41,6 +44,7 @@ function Invite({ pool, view }: { pool: PoolState; view: PoolView }): ReactEleme
         <>
           <Code code={view.code} label={t('invite.code')} />
           <QrCode text={view.joinUrl} label={t('invite.qr')} />
+          {shared && <Button icon="swap" label={t('invite.onThisPhone')} onPress={inviteOnPhone} />}
         </>
       ) : (
         <Empty
