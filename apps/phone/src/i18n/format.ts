@@ -21,7 +21,7 @@ export interface Format {
   bags(weightKg: number, bagKg: number): string;
   count(count: number): string;
   percentBp(rateBp: number): string;
-  /** In the phone's time zone. */
+  /** In the phone's time zone. "6:35 AM" never breaks over two lines. */
   dateTime(atMs: number): string;
   date(atMs: number): string;
   /** Its two largest units: "2 days 3 hours". */
@@ -56,7 +56,7 @@ export function createFormat(language: Language, t: TFunction): Format {
     bags: bagsText,
     count: (count) => formatCount(count, language),
     percentBp: (rateBp) => formatPercentBp(rateBp, language),
-    dateTime: (atMs) => formatDateTime(atMs, language),
+    dateTime: (atMs) => formatDateTime(atMs, language).replace(/(:\d\d) /, '$1\u00a0'),
     date: (atMs) => formatDate(atMs, language),
     duration,
     timeLeft: (ms) => (ms > 0 ? t('time.left', { duration: duration(ms) }) : t('time.up')),

@@ -13,6 +13,11 @@ export function inputText(t: TFunction, { cause, detail = '' }: Unreadable): str
   return t(`input.${cause}`, { detail });
 }
 
+/** The SMS alphabet has no non-breaking space, and one would more than double the messages paid for. */
+export function forSms(text: string): string {
+  return text.replace(/[\u00a0\u202f]/g, ' ');
+}
+
 interface TextRule {
   safeParse(text: string): { error?: { issues: { message: string }[] } };
   meta(): Record<string, unknown> | undefined;

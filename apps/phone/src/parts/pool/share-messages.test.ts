@@ -25,6 +25,10 @@ test('a buyer is told the crop, place and closing time, and the quantity once bi
   expect(plainText(messages('en').forFarmers)).toMatch(/COFFEE.*KWMQOZ.*Jan.*KITALE.*\/j\//);
 });
 
+test('no message holds a no-break space, which would make an SMS dearer', () => {
+  expect(Object.values(messages('en')).join()).not.toMatch(/[\u00a0\u202f]/);
+});
+
 describe.each(LANGUAGES)('pasted into Join in %s', (language) => {
   // A field of one line gets the message with spaces in place of its line breaks.
   const readings = (message: string | null) => [message!, message!.replaceAll('\n', ' ')].map(parseJoinCode);

@@ -1,6 +1,6 @@
 import { UNKNOWN, type PoolTerms, type PoolView } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
-import type { Format, Texts } from '../../i18n';
+import { forSms, type Format, type Texts } from '../../i18n';
 
 export interface ShareMessages {
   forFarmers: string;
@@ -21,7 +21,7 @@ function quantityText(t: TFunction, format: Format, { lot, bagKg }: PoolView): s
   return t('invite.quantity', { quantity: bagKg ? `${kg} (${format.bags(lot.totalKg, bagKg)})` : kg });
 }
 
-const lines = (...all: (string | null | undefined)[]): string => all.filter(Boolean).join('\n');
+const lines = (...all: (string | null | undefined)[]): string => forSms(all.filter(Boolean).join('\n'));
 
 export function shareMessages({ t, format }: Texts, view: PoolView): ShareMessages {
   const { crop, code, joinUrl, buyerUrl, collectionPlace, deadlinesMs } = view;

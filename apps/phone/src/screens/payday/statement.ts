@@ -1,3 +1,4 @@
+import { forSms } from '../../i18n';
 import type { Payout } from '../../parts/payout/payout';
 import {
   bidRecordSections,
@@ -50,6 +51,5 @@ export function statementText(payout: Payout): string {
     ...statementValues(payout),
     status: t(status === 'heldBack' ? 'payday.sheet.heldBack' : `share.${status}`),
   });
-  // The SMS alphabet has no non-breaking space, and one would more than double the messages paid for.
-  return message.replace(/[\u00a0\u202f]/g, ' ');
+  return forSms(message);
 }
