@@ -15,6 +15,7 @@ export * from './format/codes';
 export * from './format/currencies';
 export * from './format/dates';
 export * from './format/numbers';
+export * from './format/quantities';
 export * from './grading/assignment';
 export * from './grading/grade-mix';
 export * from './grading/scores';

@@ -1,25 +1,17 @@
 import {
-  countBags,
   durationParts,
-  formatBags,
-  formatCount,
   formatDate,
   formatDateTime,
-  formatMoney,
   formatPercentBp,
   MINUTE_MS,
+  quantityFormat,
   SECOND_MS,
   type Language,
-  type MoneyTerms,
+  type QuantityFormat,
 } from '@crop-pool/core';
 import type { TFunction } from 'i18next';
 
-export interface Format {
-  money(amountMinor: bigint, terms: MoneyTerms): string;
-  kg(weightKg: number): string;
-  /** A weight counted in bags: "2½ bags", or "about 3 bags". */
-  bags(weightKg: number, bagKg: number): string;
-  count(count: number): string;
+export interface Format extends QuantityFormat {
   percentBp(rateBp: number): string;
   /** In the phone's time zone. "6:35 AM" never breaks over two lines. */
   dateTime(atMs: number): string;
@@ -42,19 +34,13 @@ export function createFormat(language: Language, t: TFunction): Format {
     return t('time.seconds', { count: Math.max(0, Math.floor(ms / SECOND_MS)) });
   }
 
-  function bagsText(weightKg: number, bagKg: number): string {
-    const { bags, exact } = countBags(weightKg, bagKg);
-    const { amount, count } = formatBags(bags, language);
-    const text = t('terms.bags', { amount, count });
-    if (exact) return text;
-    return bags === 0 ? t('terms.partOfBag') : t('terms.aboutBags', { bags: text });
-  }
-
   return {
-    money: (amountMinor, terms) => formatMoney(amountMinor, terms, language),
-    kg: (weightKg) => t('common.kg', { amount: formatCount(weightKg, language) }),
-    bags: bagsText,
-    count: (count) => formatCount(count, language),
+    ...quantityFormat(language, {
+      kg: (amount) => t('common.kg', { amount }),
+      bags: (values) => t('terms.bags', values),
+      aboutBags: (bags) => t('terms.aboutBags', { bags }),
+      partOfBag: t('terms.partOfBag'),
+    }),
     percentBp: (rateBp) => formatPercentBp(rateBp, language),
     dateTime: (atMs) => formatDateTime(atMs, language).replace(/(:\d\d) /, '$1\u00a0'),
     date: (atMs) => formatDate(atMs, language),

@@ -1,21 +1,9 @@
-import {
-  countBags,
-  durationParts,
-  formatBags,
-  formatCount,
-  formatDateTime,
-  formatMoney,
-} from '@crop-pool/core';
-import type { MoneyTerms, PoolTerms } from '@crop-pool/core';
+import { durationParts, formatDateTime, quantityFormat } from '@crop-pool/core';
+import type { PoolTerms, QuantityFormat } from '@crop-pool/core';
 import { timeZoneOf } from './time-zones';
 import { useVisit } from './visit';
 
-export interface Format {
-  money(amountMinor: bigint, terms: MoneyTerms): string;
-  kg(weightKg: number): string;
-  /** "140 bags", or "about 11 bags". */
-  bags(weightKg: number, bagKg: number): string;
-  count(count: number): string;
+export interface Format extends QuantityFormat {
   /** Its two largest units, rounded down. */
   duration(ms: number): string;
   /** The time left until a moment this far ahead, or how long ago it was. */
@@ -64,13 +52,6 @@ export function useFormat(): Format {
     ).format(-count, count ? unit : 'second');
   }
 
-  function bagsText(weightKg: number, bagKg: number): string {
-    const { bags, exact } = countBags(weightKg, bagKg);
-    const { amount, count } = formatBags(bags, locale);
-    const text = t('pages.lot.bags', { amount, count });
-    return exact ? text : t('pages.lot.aboutBags', { bags: text });
-  }
-
   const dateTime: Format['dateTime'] = (atMs, terms) => formatDateTime(atMs, language, timeZoneOf(terms));
 
   function zoneName(atMs: number, terms: PoolTerms): string {
@@ -83,10 +64,11 @@ export function useFormat(): Format {
   }
 
   return {
-    money: (amountMinor, terms) => formatMoney(amountMinor, terms, locale),
-    kg: (weightKg) => t('pages.kg', { amount: formatCount(weightKg, locale) }).replace(' ', '\u00a0'),
-    bags: bagsText,
-    count: (count) => formatCount(count, locale),
+    ...quantityFormat(locale, {
+      kg: (amount) => t('pages.kg', { amount }).replace(' ', '\u00a0'),
+      bags: (values) => t('pages.lot.bags', values),
+      aboutBags: (bags) => t('pages.lot.aboutBags', { bags }),
+    }),
     duration,
     distance: (aheadMs) =>
       aheadMs > 0 ? t('pages.timeLeft', { duration: duration(aheadMs) }) : ago(-aheadMs),
