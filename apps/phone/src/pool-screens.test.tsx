@@ -26,8 +26,10 @@ import { CLAIMS, DUTIES, type Facts } from './testing/pool-claims';
 import { LINKS, SCENES } from './testing/pool-scenes';
 
 const mockPoolId = SCENES[0]!.pool.id;
+const mockParams = { id: mockPoolId };
+afterEach(() => void (mockParams.id = mockPoolId));
 jest.mock('expo-router', () => ({
-  useLocalSearchParams: () => ({ id: mockPoolId }),
+  useLocalSearchParams: () => mockParams,
   useRoute: () => ({ key: 'route' }),
   usePathname: () => '/',
   useNavigation: () => ({}),
@@ -171,4 +173,9 @@ test('past sales are told apart by their dates', () => {
   expect(open(Pools)(stateAt('settled', 'revealed', { endedAtMs: day(-200) }))).toMatch(
     /Sums done · Jun \d+, 2026/,
   );
+});
+
+test('an address that names a property of every object is no pool to invite to', () => {
+  mockParams.id = 'constructor';
+  expect(open(Invite)({})).toContain(translator('en').t('common.notFound.heading'));
 });

@@ -7,7 +7,7 @@ import { Button } from './button';
 import { DeliberateButton } from './deliberate-button';
 import { Directed } from './direction';
 import { useIsTablet } from './frame';
-import { Pinned } from './pinned';
+import { Pinned, PinnedContext } from './pinned';
 import { ReadAloud } from './read-aloud';
 import { SpokenGroup } from './spoken';
 import { TapGuard } from './tap-guard';
@@ -63,16 +63,19 @@ export function Dialog({
               style={styles.scroll}
               contentContainerStyle={styles.content}
             >
-              <View style={styles.head}>
-                <Text variant="heading" level={2} style={styles.title}>
-                  {title}
-                </Text>
-                <View style={styles.speaker}>
-                  <ReadAloud key={title} />
+              {/* The button that opened the dialog may be pinned, but this part scrolls. */}
+              <PinnedContext value={false}>
+                <View style={styles.head}>
+                  <Text variant="heading" level={2} style={styles.title}>
+                    {title}
+                  </Text>
+                  <View style={styles.speaker}>
+                    <ReadAloud key={title} />
+                  </View>
                 </View>
-              </View>
-              {text ? <Text>{text}</Text> : null}
-              {children}
+                {text ? <Text>{text}</Text> : null}
+                {children}
+              </PinnedContext>
             </ScrollView>
             <View style={styles.actions}>
               <Pinned>

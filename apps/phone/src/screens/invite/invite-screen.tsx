@@ -13,7 +13,8 @@ import { QrCode } from './qr-code';
 export function InviteScreen(): ReactElement {
   const { t } = useTexts();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { pool, known } = useFarmerState(({ pools, poolsKnown }) => ({ pool: pools[id], known: poolsKnown }));
+  const pool = useFarmerState(({ pools }) => (Object.hasOwn(pools, id) ? pools[id] : undefined));
+  const known = useFarmerState(({ poolsKnown }) => poolsKnown);
   if (pool?.view) return <Invite pool={pool} view={pool.view} />;
   if (!pool && known) return <NotFoundScreen />;
   return (
