@@ -145,6 +145,6 @@ const useStyles = makeStyles((colors) => ({
   figure: { ...type.heading, lineHeight: undefined },
   lines: { minHeight: 2 * size.row, textAlignVertical: 'top' },
   unit: { paddingEnd: space.md },
-  remark: { ...sideBySide(6) },
+  remark: sideBySide(6),
   words: { flexShrink: 1 },
 }));

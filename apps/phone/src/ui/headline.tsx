@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from './frame';
-import { type IconName } from './icon';
+import type { IconName } from './icon';
 import { Column } from './layout';
 import { Medallion } from './medallion';
 import { Text } from './text';
@@ -34,6 +34,6 @@ export function Headline({ icon, title, text }: HeadlineProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  headline: { ...sideBySide(space.md) },
+  headline: sideBySide(space.md),
   words: { flex: 1 },
 });

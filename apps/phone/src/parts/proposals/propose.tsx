@@ -1,6 +1,6 @@
 import { backingInput, mayPropose, openProposals } from '@crop-pool/client';
 import { proposalKey, type Proposal } from '@crop-pool/core';
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFarmer, useTexts } from '../../hooks';
 import { AskFirst, Text } from '../../ui';
 import { usePool, type PoolProps } from '../pool/use-pool';

@@ -110,7 +110,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.inkSoft,
   },
   tinted: { backgroundColor: colors.tint },
-  head: { ...sideBySide(space.xs) },
+  head: sideBySide(space.xs),
   line: { justifyContent: 'space-between', rowGap: 0 },
   rest: { flex: 1 },
   bar: { width: '36%', paddingVertical: 6 },

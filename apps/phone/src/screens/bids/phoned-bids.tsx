@@ -1,6 +1,6 @@
 import { isWaiting, pendingActions } from '@crop-pool/client';
 import { router } from 'expo-router';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTexts } from '../../hooks';
 import { OutboxRow } from '../../parts/outbox/outbox-row';
 import { SentStamp } from '../../parts/outbox/action-status';

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useDevice, useTexts } from '../../hooks';
 import { RemoveFarmer } from '../../parts/remove-farmer';
 import { AskFirst, Notice } from '../../ui';

@@ -1,6 +1,6 @@
 // The payout sheet in words and figures. The screen and the papers both show these lines.
 import { groupRows, type SheetRow } from '@crop-pool/core';
-import { type Texts } from '../../i18n';
+import type { Texts } from '../../i18n';
 import type { Payout } from '../../parts/payout/payout';
 import { splitAmountLine, uncoveredTransportNote, type Line } from '../../parts/payout/share-lines';
 import { poolDate } from '../../parts/pool/steps';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFarmer, useTexts } from '../../hooks';
 import { AskFirst } from '../../ui';
 

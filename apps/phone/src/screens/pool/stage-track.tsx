@@ -59,7 +59,7 @@ export function StageTrack({ standing: { stage, deadlineMs } }: { standing: Stan
 }
 
 const useStyles = makeStyles((colors) => ({
-  track: { ...sideBySide() },
+  track: sideBySide(),
   disc: { ...disc(32), borderWidth: 1.5, borderColor: colors.gilt },
   discAhead: { borderWidth: 1, borderColor: colors.onCoverSoft, opacity: 0.75 },
   current: { ...disc(40), backgroundColor: colors.gilt },

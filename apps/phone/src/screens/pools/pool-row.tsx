@@ -115,7 +115,7 @@ function SyncBadge({ pool, outbox, nowMs }: PoolProps): ReactElement {
 const useStyles = makeStyles((colors) => ({
   row: { gap: space.sm, padding: space.lg, borderBottomWidth: 1, borderColor: colors.rule },
   tinted: { backgroundColor: colors.tint },
-  head: { ...sideBySide(space.md) },
+  head: sideBySide(space.md),
   words: { flex: 1 },
   spread: { justifyContent: 'space-between', rowGap: space.xs, paddingVertical: 2 },
   stages: { gap: space.xs, paddingTop: space.xs },

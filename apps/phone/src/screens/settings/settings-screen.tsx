@@ -1,6 +1,6 @@
 import { LANGUAGE_NAMES } from '@crop-pool/core';
 import { router } from 'expo-router';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { lockFor, useDevice, useFarmerState, useIsShared, useTexts } from '../../hooks';
 import { ShareLogRow } from '../../parts/error-log';
 import { RemindersSwitch } from '../../parts/reminders-switch';
