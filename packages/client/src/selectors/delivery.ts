@@ -102,7 +102,7 @@ export function weightDuties(pool: PoolState, outbox: Outbox): ('record' | 'weig
 }
 
 export function hasUnsentWeights({ id }: PoolState, outbox: Outbox): boolean {
-  return pendingActions(outbox, id, 'delivery', 'lateWeight', 'confirm').some(isWaiting);
+  return pendingActions(outbox, id, 'delivery', 'lateWeight', 'confirm', 'lateConfirm').some(isWaiting);
 }
 
 export interface NeighbourOnPhone {

@@ -33,6 +33,8 @@ export interface DueReminder {
 const LEADS_MS = [DAY_MS, 3 * HOUR_MS, 90 * MINUTE_MS];
 /** Apart from the others, so that two reminders never come at once. The first is for a pool that has ended. */
 const PROPOSAL_LEADS_MS = [23 * DAY_MS, 2 * DAY_MS, 6 * HOUR_MS];
+/** After settlement a weight still needs the group's agreement, which takes days. */
+const CORRECTION_LEADS_MS = [28, 21, 14, 7, 3, 1].map((days) => days * DAY_MS);
 const LATER_STAGE_LEAD_MS = 3 * HOUR_MS;
 
 const DUTY: Record<OpenStage, OwedStep> = {
@@ -65,6 +67,8 @@ function remindersOf(
     const closesAtMs = stageEndsAtMs ?? (pool.view ? decisionsCloseAtMs(pool.view) : 0);
     remind('decide', closesAtMs, PROPOSAL_LEADS_MS);
   }
+  if (stage === 'settled' && pool.view && hasUnsentWeights(pool, outbox))
+    remind('unsent', decisionsCloseAtMs(pool.view), CORRECTION_LEADS_MS);
   if (!isOpenStage(stage)) return reminders;
 
   if (pool.view?.entriesToOpen?.seats.length) remind('reveal_for', deadlinesMs.reveal);

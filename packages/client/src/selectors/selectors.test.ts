@@ -149,6 +149,14 @@ describe('dueReminders', () => {
     );
   });
 
+  test.each(['lateWeight', 'lateConfirm'] as const)('go on after settlement while a %s is unsent', (kind) => {
+    const settled = pool({ stage: 'settled', endedAtMs: day(10) });
+    const late = (status: QueuedAction['status']) => [action(kind, { seat: 2, deliveredKg: 90 }, status)];
+    expect(kinds(settled, late('waiting'), day(30))).toBe('unsent unsent unsent');
+    expect(kinds(settled, late('received'), day(30))).toBe('');
+    expect(kinds(settled, late('waiting'), day(40))).toBe('');
+  });
+
   test('leave alone a farmer who is out of the sale, or has turned them off', () => {
     expect(kinds(pool({ stage: 'grading', myEntry: null }), [], day(0))).toBe('');
     expect(kinds(unsealed, [], day(0), false)).toBe('');
