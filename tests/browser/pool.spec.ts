@@ -57,7 +57,9 @@ test('in every stage of a sale that goes well, the pool’s page names the step,
   server,
 }) => {
   const sale = await saleAt(server, 'seal', { kgs: [450, 270, 360, 180, 240] });
-  const { page } = await openPhone({ ...atPool(sale), viewport: { width: 360, height: 640 } });
+  const { page, state } = await openPhone({ ...atPool(sale), viewport: { width: 360, height: 640 } });
+  // An opening that a restored phone finds only during reveal would wait for a tap.
+  await expect.poll(async () => (await state()).pools[sale.poolId]?.opening?.status).toBe('stored');
   const steps = ['seal', 'revealed', 'grade', 'await_bids', 'record', 'settled'] as const;
   const { t } = await wordsOf(page);
   const words: Record<string, number> = {};
