@@ -28,17 +28,19 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: chromiumPath, args: ['--use-fake-device-for-media-stream'] },
   },
+  // Projects start in this order. Long tests come before short ones, so that no core idles at the end.
   projects: [
     { name: 'web-build', testMatch: 'support/web-build.setup.ts', timeout: 600_000 },
+    { name: 'simulation', testMatch: 'simulation/*.spec.ts', workers: 1 },
     {
       name: 'server',
       testMatch: '**/*.spec.ts',
-      testIgnore: ['acceptance/**', 'browser/**', 'operations/**'],
+      testIgnore: ['acceptance/**', 'browser/**', 'operations/**', 'simulation/**'],
     },
     { name: 'server-build', testMatch: 'support/server-build.setup.ts' },
     // Each of these starts several servers, and PostgreSQL allows 100 connections by default.
     { name: 'operations', testMatch: 'operations/**/*.spec.ts', dependencies: ['server-build'], workers: 1 },
-    { name: 'acceptance', testMatch: 'acceptance/**/*.spec.ts', ...phoneTests },
     { name: 'browser', testMatch: 'browser/**/*.spec.ts', ...phoneTests },
+    { name: 'acceptance', testMatch: 'acceptance/**/*.spec.ts', ...phoneTests },
   ],
 });
