@@ -1,5 +1,5 @@
 import { DAY_MS, STAGES } from '@crop-pool/core';
-import { saleAt } from '../../dev/kit';
+import { saleAt, sealCalls, sendInOrder } from '../../dev/kit';
 import { expect, test } from '../support/browser';
 import { expectAccessible } from '../support/screens/access';
 import { atPool } from '../support/screens/at-pool';
@@ -58,12 +58,17 @@ test('in every stage of a sale that goes well, the pool’s page names the step,
 }) => {
   const sale = await saleAt(server, 'seal', { kgs: [450, 270, 360, 180, 240] });
   const { page, state } = await openPhone({ ...atPool(sale), viewport: { width: 360, height: 640 } });
-  // An opening that a restored phone finds only during reveal would wait for a tap.
-  await expect.poll(async () => (await state()).pools[sale.poolId]?.opening?.status).toBe('stored');
   const steps = ['seal', 'revealed', 'grade', 'await_bids', 'record', 'settled'] as const;
   const { t } = await wordsOf(page);
   const words: Record<string, number> = {};
   for (const [at, stage] of STAGES.filter((each) => each !== 'cancelled').entries()) {
+    // An opening that the phone finds only during reveal would wait for a tap.
+    if (stage === 'reveal') {
+      const [own, ...others] = await sealCalls(sale);
+      await own!();
+      await expect.poll(async () => (await state()).pools[sale.poolId]?.opening?.status).toBe('stored');
+      await sendInOrder(others);
+    }
     // The phone has opened its own entry.
     if (stage === 'grading') for (const other of sale.farmers.slice(1)) await other.reveal(sale.poolId);
     await sale.advanceTo(stage);
