@@ -25,11 +25,22 @@ test('a bid is echoed before it counts, and then reaches the farmers', async ({ 
   expect(bid!.validUntilMs - bid!.createdAtMs).toBe(3 * DAY_MS);
 });
 
-test('a small phone shows the amount, the warning and the button with no scroll', async ({ buyer, page }) => {
+test('on a small phone the button needs no scroll, unless a warning has pushed the figures down', async ({
+  buyer,
+  page,
+}) => {
   await page.setViewportSize({ width: 360, height: 640 });
+  const [figures, place] = [page.locator('.review dl'), page.locator('.review form')];
+  async function expectFiguresUncovered() {
+    const { y, height } = (await figures.boundingBox())!;
+    expect(y + height).toBeLessThanOrEqual((await place.boundingBox())!.y);
+  }
   await buyer.review({ amount: '9000', label: 'Mill' });
-  for (const part of ['.lead', '.notice', 'form button'])
-    await expect(page.locator(part), part).toBeInViewport({ ratio: 1 });
+  await expectFiguresUncovered();
+  await page.goBack();
+  await buyer.review({ amount: '9000', label: 'Mill', phone: '+254 700 000 000' });
+  await expectFiguresUncovered();
+  await expect(place.getByRole('button')).toBeInViewport({ ratio: 1 });
 });
 
 test('each fault is named beside its field, and nothing typed is lost', async ({ buyer, page }) => {

@@ -41,7 +41,6 @@ export function ReviewPage({ lot, draft, offer, requestId, earlier, hasCookies }
         <Stamp kind="pencil" icon="pencil">
           {t('pages.review.draft')}
         </Stamp>
-        {/* Warnings come first, since a pinned button can be pressed with no scroll. */}
         {tooLow && <Notice tone="danger">{t('pages.review.tooLow')}</Notice>}
         {earlier?.state === 'open' && (
           <Notice tone="caution">
@@ -59,7 +58,7 @@ export function ReviewPage({ lot, draft, offer, requestId, earlier, hasCookies }
           <TimeRow lot={lot} label={t('pages.review.validUntil')} atMs={offer.validUntilMs} />
         </OfferTable>
         {tooLow && change}
-        <form class={tooLow || mayHaveBid ? 'tight' : 'tight pinned'} method="post" action={url}>
+        <form class="tight" method="post" action={url}>
           <p class="note">
             {offer.validUntilMs < lot.deadlinesMs.bidding && `${t('pages.review.endsEarly')} `}
             {t('pages.review.terms')}

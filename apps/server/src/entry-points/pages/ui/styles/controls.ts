@@ -10,9 +10,6 @@ export const CONTROLS = /* CSS */ `
   .button.solid:active { opacity: 0.8; }
   .button.plain { border-color: transparent; text-decoration: underline; text-underline-offset: 0.2em; }
   .button.grave { --action: var(--danger); --tint: var(--danger-ground); }
-  @media (min-height: 32em) {
-    .pinned { position: sticky; bottom: 0; padding: 8px 0; background: var(--page); box-shadow: 0 -1px var(--rule); }
-  }
   .pair { display: flex; flex-wrap: wrap; gap: 12px; }
   .pair > * { flex: 1 1 8rem; }
   span.button, span.button:hover { border: 1.5px dashed var(--rule); background: none; color: var(--ink-soft); font-weight: 400; cursor: default; }

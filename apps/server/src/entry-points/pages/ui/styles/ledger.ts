@@ -8,7 +8,6 @@ export const LEDGER = /* CSS */ `
   .review { margin-top: -12px; }
   .review .row { min-height: 0; padding: 3px 0; }
   .review > * + *, .review .tight > * + * { margin-top: 8px; }
-  .review .pinned { margin-top: 0; }
   a.row { flex-wrap: nowrap; justify-content: space-between; font-weight: 700; text-decoration: none; }
   a.row:hover, a.row:active { background: var(--tint); }
   .row dt, .line > :first-child { flex: 1 1 7rem; }
