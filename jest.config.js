@@ -5,7 +5,7 @@ const COMPILED_RENDERER = '/react-native/Libraries/Renderer/implementations/';
 
 const babel = {
   // The profile is the one that Metro picks for a phone. Without it, Babel also rewrites what only old engines lack.
-  presets: [['babel-preset-expo', { unstable_transformProfile: 'hermes-stable', reanimated: false }]],
+  presets: [['babel-preset-expo', { unstable_transformProfile: 'hermes-stable' }]],
   // Gives Jest Metro's `require.context`, by which the phone finds its texts.
   plugins: ['require-context-hook'],
 };
