@@ -183,6 +183,16 @@ test('a pool that was left goes, but not while an action for it still waits', as
   expect(phone.state().pools).toEqual({});
 });
 
+test('a pool that was left is not kept by an action that waits for a later stage', async ({ phoneAt }) => {
+  const { phone, poolId, farmers } = await phoneAt('seal');
+  await phone.farmer.queue('delivery', { poolId, deliveredKg: 90 });
+  await phone.farmer.queue('confirm', { poolId, seat: 2, deliveredKg: 90, typed: true });
+  await farmers[0]!.do('leave', { poolId });
+  await phone.farmer.sync();
+  expect(phone.state().pools).toEqual({});
+  expect(phone.state().outbox.map(({ lastError }) => lastError)).toEqual(['unknown_pool', 'unknown_pool']);
+});
+
 test('after an upgrade a cached pool shows at once, and is read again in full, once', async ({ phoneAt }) => {
   const { phone, poolId, bid } = await phoneAt('bidding');
   const { view } = phone.pool(poolId);

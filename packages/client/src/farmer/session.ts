@@ -87,7 +87,13 @@ export class Session implements FarmerParts, Subscriber {
     this.draftPhotos = new DraftPhotos(this);
     this.photos = new PhotoStore(this, () => [...entriesWithPhoto(this), ...this.draftPhotos.photoIds()]);
     this.uploader = new Uploader(this, connection.uplink);
-    this.reader = new PoolReader(this, this.cache, this.outbox, (id, view) => this.afterRead(id, view));
+    this.reader = new PoolReader(
+      this,
+      this.cache,
+      this.outbox,
+      (poolId, view) => this.afterRead(poolId, view),
+      (action) => this.sender.isHeld(action),
+    );
     this.lister = new PoolLister(this, this.cache, this.reader, () => connection.afterList(this));
     this.blocks = new Blocks(this);
     this.viewsBefore = new ViewsBeforeRestore(this);

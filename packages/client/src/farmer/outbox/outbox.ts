@@ -117,11 +117,16 @@ export class Outbox {
     return { ...this.withoutActions(received), kept: withKept(this.record.kept, received) };
   }
 
-  /** Changes that leave nothing of a pool but its refusals and kept actions. */
+  /** Changes that leave nothing of a pool but its refusals and kept actions. What was unsent shows as refused. */
   withoutPool(poolId: string): Partial<OutboxRecord> {
     const { actions, openings, replacedOpenings, autoReveal, terms } = this.record;
+    const ended = actions.flatMap((action): QueuedAction[] => {
+      if (action.poolId !== poolId || action.status === 'refused') return [action];
+      // The phone may have queued a reveal by itself, and it holds the opening.
+      return action.kind === 'reveal' ? [] : [{ ...action, status: 'refused', lastError: 'unknown_pool' }];
+    });
     return {
-      actions: actions.filter((action) => action.poolId !== poolId || action.status === 'refused'),
+      actions: ended,
       openings: without(openings, poolId),
       replacedOpenings: without(replacedOpenings, poolId),
       autoReveal: without(autoReveal, poolId),

@@ -31,7 +31,7 @@ export class Sender {
     private readonly outbox: Outbox,
     private readonly rules: SendRules,
     /** As a rule's `isHeld`, for actions of every kind. */
-    private readonly isHeld: (action: QueuedAction) => boolean,
+    private readonly isAnyKindHeld: (action: QueuedAction) => boolean,
     private readonly onOutcome: (poolId: string) => void,
   ) {
     this.jobsByQueue = new JobsByKey(context.lifetime, 'send', async (queue) => {
@@ -48,6 +48,11 @@ export class Sender {
     for (const action of waitingActions(this.outbox.actions)) this.jobOf(action)[run]();
   }
 
+  /** Whether a waiting action must stay on the phone for now. */
+  isHeld(action: QueuedAction): boolean {
+    return isWaiting(action) && (this.isAnyKindHeld(action) || !!this.ruleOf(action).isHeld?.(action));
+  }
+
   private ruleOf({ kind }: QueuedAction): SendRule<QueuedAction> {
     return this.rules[kind] ?? {};
   }
@@ -61,9 +66,7 @@ export class Sender {
   }
 
   private sendable(): QueuedAction[] {
-    return this.outbox.actions.filter(
-      (action) => isWaiting(action) && !this.isHeld(action) && !this.ruleOf(action).isHeld?.(action),
-    );
+    return this.outbox.actions.filter((action) => isWaiting(action) && !this.isHeld(action));
   }
 
   private async attempt(action: QueuedAction): Promise<void> {

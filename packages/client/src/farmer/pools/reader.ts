@@ -40,6 +40,7 @@ export class PoolReader {
     private readonly cache: PoolCache,
     private readonly outbox: Outbox,
     private readonly onRead: (poolId: string, view: PoolView | null) => void,
+    private readonly isHeld: (action: QueuedAction) => boolean,
   ) {
     this.jobs = new JobsByKey(context.lifetime, 'read', async (poolId) => {
       this.announced.get(poolId)?.cancelWait?.();
@@ -146,8 +147,8 @@ export class PoolReader {
   private drop(poolId: string, received: QueuedAction[]): void {
     this.failedIds.delete(poolId);
     const others = this.outbox.withoutActions(received).actions.filter((action) => action.poolId === poolId);
-    // A reveal would wait for ever, as its stage can no longer come.
-    const isAwaited = others.some(({ kind, status }) => status !== 'refused' && kind !== 'reveal');
+    // A held action would wait for ever, as the stage that it needs can no longer come.
+    const isAwaited = others.some((action) => action.status !== 'refused' && !this.isHeld(action));
     const showsRefusal = others.some(isEntering) && !this.cache.view(poolId);
     if (received.length) this.outbox.saveOrRetryLater(this.outbox.withReceivedKept(received));
     if (!isAwaited && !showsRefusal) {
