@@ -6,7 +6,7 @@ import { uploadPath, UPLOADS_PATH } from '@crop-pool/core';
 import { creationHeaders, saleAt, smallPhoto, TUS_HEADERS, type ServerProcess } from '../../dev/kit';
 import { subscribe } from '../support/socket';
 import { KGS, startLoad, type Load } from './load';
-import { test as base, expect, holdCommands } from './processes';
+import { test as base, expect, holdCommands, LOCK_WAITERS } from './processes';
 import { relayDatabase, startRelay } from './relay';
 
 interface Cluster {
@@ -154,6 +154,8 @@ test('jobs that lose PostgreSQL in mid-run are done when it is back, by the same
       { poolId },
     );
     await expect.poll(jobs).toEqual(Array(3).fill({ locked_by: expect.any(String) }));
+    // A job is marked as taken a moment before the server hears of it and starts it.
+    await expect.poll(() => db.rows(LOCK_WAITERS)).toHaveLength(3);
     server.stdout = '';
     link.cut();
     await expect.poll(() => server.stdout + server.stderr).toContain('waiting for the database');

@@ -31,14 +31,15 @@ export const test = base.extend<Fixtures>({
   },
 });
 
+export const LOCK_WAITERS = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
 /** Stops every command just short of its commit, with its changes written, until released. */
 export async function holdCommands(db: Fixtures['db']) {
   const holder = await db.pool.connect();
   await holder.query('begin; lock table requests in exclusive mode');
   const held = (applicationName: string) =>
     db.rows(
-      `select from pg_stat_activity where datname = current_database() and application_name like $1
-        and wait_event_type = 'Lock' and query like 'insert into "requests"%'`,
+      `${LOCK_WAITERS} and application_name like $1 and query like 'insert into "requests"%'`,
       applicationName,
     );
   return {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { newFarmer, saleAt, termsFrom, type Actor, type Answer } from '../../dev/kit';
 import { test as base, expect, startServer, type TestServer } from '../support/server';
+import { LOCK_WAITERS } from './processes';
 
 const test = base.extend<{ second: TestServer }>({
   async second({ server }, use) {
@@ -23,11 +24,7 @@ async function race(
   const answers = [];
   for (const request of requests) {
     answers.push(request());
-    const waiting = () =>
-      server.rows(
-        `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-      );
-    await expect.poll(waiting, { intervals: [5] }).toHaveLength(answers.length);
+    await expect.poll(() => server.rows(LOCK_WAITERS), { intervals: [5] }).toHaveLength(answers.length);
   }
   meanwhile();
   await holder.query('commit');
