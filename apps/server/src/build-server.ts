@@ -51,11 +51,12 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   await addPages(app, services);
   addMonitoring(app, services);
 
-  const document = openApiDocument(routes, services.publicUrl);
+  // Made when first asked for, since it takes longer than the rest of the start.
+  let document: object | undefined;
   app.get(
     '/openapi.json',
     { config: { rule: { who: 'anyone', summary: 'This API' } } },
-    async () => document,
+    async () => (document ??= openApiDocument(routes, services.publicUrl)),
   );
 
   let stopWorker: (() => Promise<void>) | undefined;
