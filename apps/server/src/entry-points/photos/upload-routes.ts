@@ -3,7 +3,6 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { farmerCaller } from '../http/callers';
 import type { Services } from '../../foundation/services/services';
 import { uploadProblem } from '../../sale/photos/access';
-import { readCurrentPool } from '../../sale/stages/deadlines';
 import { readBody, type BodyReader } from './body-reader';
 import { namedPhoto, TUS_METHODS } from './tus';
 import { addTusHandshake } from './tus-handshake';
@@ -16,7 +15,7 @@ const ROUTES = [
 
 /** Call in a scope of its own: it turns the parsing of bodies off. */
 export function addUploadRoutes(scope: FastifyInstance, services: Services): void {
-  const { db, limiter, photos: storage } = services;
+  const { limiter, photos: storage } = services;
   const newest = new Map<string, { body: BodyReader; done: Promise<void> }>();
 
   /** Stops any earlier request for the same upload, which may have stalled, lets it save its bytes, then serves this one. */
@@ -41,9 +40,7 @@ export function addUploadRoutes(scope: FastifyInstance, services: Services): voi
     const key = { ...namedPhoto(request), accountId };
     const body = readBody(request.raw);
     await replaceEarlierRequest(JSON.stringify(key), body, async () => {
-      // Applies any deadline that has passed.
-      await readCurrentPool(services, { id: key.poolId });
-      const problem = await uploadProblem(db.sql, key);
+      const problem = await uploadProblem(services, key);
       if (problem) throw new Refusal(problem);
       if (request.method === 'POST') {
         limiter.take('uploadsByFarmer', accountId);

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { subtle } from 'node:crypto';
 import { open } from 'node:fs/promises';
 import { LIMITS, Refusal } from '@crop-pool/core';
 import { writeWhole } from './disk';
@@ -15,26 +15,22 @@ export interface CheckedUpload {
   checkedPath: string;
 }
 
-const READ_BYTES = 4 * 1024 * 1024;
-
 /** Buffers are reused, because allocating one for each photo takes longer than hashing the photo. */
 const freeBuffers: Buffer[] = [];
 
-async function readHashing(path: string, buffer: Buffer): Promise<{ bytes: Buffer; hash: string }> {
-  const hash = createHash('sha256');
+async function readInto(buffer: Buffer, path: string): Promise<Buffer> {
   const file = await open(path);
   let filled = 0;
   try {
     while (filled < buffer.length) {
-      const { bytesRead } = await file.read(buffer, filled, Math.min(READ_BYTES, buffer.length - filled));
+      const { bytesRead } = await file.read(buffer, filled, buffer.length - filled);
       if (bytesRead === 0) break;
-      hash.update(buffer.subarray(filled, filled + bytesRead));
       filled += bytesRead;
     }
   } finally {
     await file.close();
   }
-  return { bytes: buffer.subarray(0, filled), hash: hash.digest('hex') };
+  return buffer.subarray(0, filled);
 }
 
 /** Checks an upload, and writes the checked bytes to a new file, so that an upload request still open cannot alter them. */
@@ -48,8 +44,10 @@ export async function checkUpload(paths: Layout, claim: PhotoClaim): Promise<Che
 
   const buffer = freeBuffers.pop() ?? Buffer.allocUnsafe(LIMITS.photoBytes);
   try {
-    const { bytes, hash } = await readHashing(upload.path, buffer.subarray(0, upload.lengthBytes));
+    const bytes = await readInto(buffer.subarray(0, upload.lengthBytes), upload.path);
     if (bytes.length < upload.lengthBytes) return new Refusal('photo_missing');
+    // Unlike `createHash`, this runs off the main thread.
+    const hash = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
     const problem = hash === claim.photoHash ? await jpegProblem(bytes) : 'photo_mismatch';
     if (problem) return new Refusal(problem);
     await writeWhole(checked.checkedPath, bytes);

@@ -9,8 +9,18 @@ export async function bringUpToDate(services: Services, poolId: string): Promise
   await changePool(services, poolId, async () => {});
 }
 
-/** Reads a pool's row, first applying any deadline that has passed, since timed jobs run a little late. */
-export async function readCurrentPool(
+/** Timed jobs run a little late. If `read` finds its pool overdue, this applies the deadline and reads again. */
+export async function readCurrent<Found extends Pick<Row<'pools'>, 'id' | 'due_at_ms'>>(
+  services: Services,
+  read: () => Promise<Found | undefined>,
+): Promise<Found | undefined> {
+  const found = await read();
+  if (!found || !isDue(found, services.clock.nowMs())) return found;
+  await bringUpToDate(services, found.id);
+  return read();
+}
+
+export function readCurrentPool(
   services: Services,
   match: { id: string } | { buyer_token: string },
 ): Promise<Row<'pools'> | undefined> {
@@ -18,11 +28,7 @@ export async function readCurrentPool(
     .selectFrom('pools')
     .select(wholePool)
     .where((where) => where.and(match));
-  const read = async (): Promise<Row<'pools'> | undefined> => (await query.execute()).map(parsePoolRow)[0];
-  const pool = await read();
-  if (!pool || !isDue(pool, services.clock.nowMs())) return pool;
-  await bringUpToDate(services, pool.id);
-  return read();
+  return readCurrent(services, async () => (await query.execute()).map(parsePoolRow)[0]);
 }
 
 /** The job that runs at a pool's deadline, so that it advances with nobody connected. */
