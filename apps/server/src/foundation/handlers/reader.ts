@@ -17,8 +17,8 @@ export interface Viewer {
   /** In a read-only transaction. Every query on it sees the same moment as `pool` and `entry`. */
   tables: PoolTables;
   /**
-   * For a read that does not depend on who is asking. A change makes every phone ask at once, and those that see the
-   * same version of the pool then share one read. Filter its result for the viewer afterwards.
+   * For a read that depends on the pool's version alone, and not on the asker or the time. A change makes every phone
+   * ask at once, and they then share one read. Filter its result for the viewer afterwards.
    */
   shared: SharedTasks;
   pool: Row<'pools'>;

@@ -16,6 +16,9 @@ export interface ServiceOptions extends Pick<Services, 'db' | 'clock' | 'push' |
   site?: SiteSettings;
 }
 
+/** Long enough for a burst of reads to wait their turn for a connection. */
+const SHARED_READ_MS = 100;
+
 export function createServices({ photoDir, jwtSecret, logger, site, ...given }: ServiceOptions): Services {
   const { db, clock, restores } = given;
   const log = createLog(logger);
@@ -29,7 +32,7 @@ export function createServices({ photoDir, jwtSecret, logger, site, ...given }: 
     tokens: createTokens(jwtSecret + (restores.latestAtMs ?? ''), clock),
     limiter: createLimiter(db.sql, clock, jwtSecret),
     announcer: createAnnouncer(db.sql, log),
-    sharedReads: createSharedTasks(),
+    sharedReads: createSharedTasks({ keepMs: SHARED_READ_MS }),
     metrics: createMetrics(),
     site: site ?? siteSettings.parse({}),
   };

@@ -1,5 +1,5 @@
 import { Refusal } from '@crop-pool/core';
-import { onSeat } from '../../foundation/db/joins';
+import { sql } from 'kysely';
 import type { Row, Sql } from '../../foundation/db/tables';
 import { hasOutcome, type CommandRequest } from '../../foundation/requests/outcomes';
 import { wholeEntry } from '../../subjects/entries/entries';
@@ -24,13 +24,13 @@ export async function loadSender(tx: Sql, request: CommandRequest, poolId: strin
   const { caller } = request;
   const repeat = hasOutcome(request).as('isRepeat');
   if (caller.kind === 'buyer') return tx.selectNoFrom(repeat).executeTakeFirstOrThrow();
-  const { isRepeat, ...farmer } = await tx
-    .selectFrom('accounts')
-    .leftJoin('members', (join) => join.onRef('account_id', '=', 'accounts.id').on('pool_id', '=', poolId))
-    .leftJoin('entries', onSeat('entries', 'members'))
-    .select([repeat, 'accounts.alias', 'members.seat', 'members.removed', wholeEntry])
-    .where('accounts.id', '=', caller.accountId)
-    .where('accounts.farmer_id', '=', caller.farmerId)
-    .executeTakeFirstOrThrow(() => new Refusal('unauthenticated'));
+  const { rows } = await sql<Farmer & { isRepeat: boolean }>`
+    select ${repeat}, accounts.alias, seat, removed, ${wholeEntry}
+    from accounts
+    left join members on account_id = accounts.id and pool_id = ${poolId}
+    left join entries using (pool_id, seat)
+    where accounts.id = ${caller.accountId} and accounts.farmer_id = ${caller.farmerId}`.execute(tx);
+  if (!rows[0]) throw new Refusal('unauthenticated');
+  const { isRepeat, ...farmer } = rows[0];
   return { isRepeat, farmer };
 }

@@ -1,4 +1,4 @@
-import type { PoolUpdate } from '@crop-pool/core';
+import { isOpenStage, type PoolUpdate } from '@crop-pool/core';
 import type { Viewer } from '../../foundation/handlers/reader';
 import { soleConfirmerSeat } from '../decisions/facts';
 import { loadOpenProposals } from '../decisions/open-proposals';
@@ -13,7 +13,10 @@ export async function proposalsView(
   { tables, shared, pool, seat }: Viewer,
   nowMs: number,
 ): Promise<typeof EMPTY_PROPOSALS_VIEW> {
-  const open = await shared('proposals', () => loadOpenProposals(tables, pool, nowMs));
+  // Once a pool has ended, its proposals lapse with time and no new version, so they are read each time.
+  const open = isOpenStage(pool.stage)
+    ? await shared('proposals', () => loadOpenProposals(tables, pool, nowMs))
+    : await loadOpenProposals(tables, pool, nowMs);
   return {
     proposals: open.map(({ proposal, backerSeats }) => ({
       proposal,

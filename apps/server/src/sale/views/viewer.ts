@@ -1,8 +1,8 @@
 import { accessProblem, Refusal, type AccessRule } from '@crop-pool/core';
-import { onSeat } from '../../foundation/db/joins';
-import type { Sql } from '../../foundation/db/tables';
+import { sql } from 'kysely';
+import type { Row, Sql } from '../../foundation/db/tables';
 import type { Viewer } from '../../foundation/handlers/reader';
-import { parsePoolRow, wholePool } from '../../foundation/pool/pool-row';
+import { parsePoolRow, wholePool, type WithPool } from '../../foundation/pool/pool-row';
 import { PoolTables } from '../../foundation/pool/pool-tables';
 import type { Services } from '../../foundation/services/services';
 import type { Session } from '../../foundation/services/tokens';
@@ -11,22 +11,22 @@ import { wholeEntry } from '../../subjects/entries/entries';
 import { bringUpToDate } from '../stages/deadlines';
 import { isDue } from '../stages/due-time';
 
+type Membership = WithPool &
+  Pick<Row<'members'>, 'alias' | 'last_seen_code'> &
+  Pick<Viewer, 'entry' | 'seat' | 'removed' | 'joinedAtMs'>;
+
 async function loadViewer(
   { sharedReads }: Services,
   db: Sql,
   session: Session,
   poolId: string,
 ): Promise<Viewer> {
-  const found = await db
-    .selectFrom('members')
-    .innerJoin('pools', 'pools.id', 'members.pool_id')
-    .leftJoin('entries', onSeat('entries', 'members'))
-    .select([wholePool, wholeEntry, 'members.seat', 'removed', 'last_seen_code', 'alias'])
-    .select('joined_at_ms as joinedAtMs')
-    .where('members.pool_id', '=', poolId)
-    .where('account_id', '=', session.accountId)
-    .where('farmer_id', '=', session.farmerId)
-    .executeTakeFirst();
+  const { rows } = await sql<Membership>`
+    select ${wholePool}, ${wholeEntry}, seat, removed, last_seen_code, alias, joined_at_ms as "joinedAtMs"
+    from members left join entries using (pool_id, seat) join pools on pools.id = pool_id
+    where pool_id = ${poolId} and account_id = ${session.accountId} and farmer_id = ${session.farmerId}
+  `.execute(db);
+  const [found] = rows;
   if (!found) {
     await requireAccount(db, session);
     throw new Refusal('unknown_pool');

@@ -2,6 +2,7 @@ import type { PoolUpdate, ReportKind } from '@crop-pool/core';
 import { sql } from 'kysely';
 import type { Row } from '../../foundation/db/tables';
 import type { Viewer } from '../../foundation/handlers/reader';
+import type { PoolTables } from '../../foundation/pool/pool-tables';
 
 export const EMPTY_GRADING_VIEW: Pick<PoolUpdate, 'mySacks' | 'hiddenSacks'> = {
   mySacks: [],
@@ -10,26 +11,16 @@ export const EMPTY_GRADING_VIEW: Pick<PoolUpdate, 'mySacks' | 'hiddenSacks'> = {
 
 interface AssignedSack extends Pick<Row<'assignments'>, 'status'> {
   sackId: string;
-  shownToGraders: boolean;
-  myReports: ReportKind[];
 }
 
 /** Sack ids are random, so their order gives no hint of the owners. */
 function assignedSacks({ tables, seat }: Viewer): Promise<AssignedSack[]> {
-  const isShown = sql<boolean>`entries.status = 'revealed' and photo_state in ('shown', 'hidden_from_buyers')`;
-  const reports = sql<ReportKind[]>`array(select kind from reports
-    where pool_id = entries.pool_id and sack_seat = entries.seat and reporter_seat = grader_seat)`;
   return tables
     .selectFrom('assignments', { grader_seat: seat })
     .innerJoin('entries', (join) =>
       join.onRef('entries.pool_id', '=', 'assignments.pool_id').onRef('entries.seat', '=', 'sack_seat'),
     )
-    .select([
-      'sack_id as sackId',
-      'assignments.status',
-      isShown.as('shownToGraders'),
-      reports.as('myReports'),
-    ])
+    .select(['sack_id as sackId', 'assignments.status'])
     .orderBy('sack_id')
     .execute();
 }
@@ -38,14 +29,39 @@ export async function assignedSackIds(viewer: Viewer): Promise<string[]> {
   return (await assignedSacks(viewer)).map(({ sackId }) => sackId);
 }
 
+interface HiddenSack {
+  graderSeat: number;
+  sackId: string;
+  reports: ReportKind[];
+}
+
+/** Each sack that one of its graders may no longer see, with that grader's reports of it. Most pools have none. */
+async function loadHiddenSacks({ tx, id }: PoolTables): Promise<HiddenSack[]> {
+  const { rows } = await sql<HiddenSack>`
+    select grader_seat as "graderSeat", array_remove(array_agg(kind order by kind), null) as reports,
+      (select sack_id from entries where pool_id = ${id} and seat = sack_seat) as "sackId"
+    from (
+      select reporter_seat as grader_seat, sack_seat, kind from reports where pool_id = ${id}
+      union all
+      select grader_seat, sack_seat, null from assignments where pool_id = ${id} and sack_seat = any(array(
+        select seat from entries
+        where pool_id = ${id} and not (status = 'revealed' and photo_state in ('shown', 'hidden_from_buyers'))))
+    ) hidden
+    group by grader_seat, sack_seat
+    order by "sackId"`.execute(tx);
+  return rows;
+}
+
 export async function gradingView(viewer: Viewer): Promise<typeof EMPTY_GRADING_VIEW> {
-  const sacks = await assignedSacks(viewer);
+  const { tables, shared, pool, seat } = viewer;
+  const toGrade = pool.stage === 'grading' ? await assignedSacks(viewer) : [];
+  const hidden = await shared('hidden sacks', () => loadHiddenSacks(tables));
   return {
-    mySacks: sacks
-      .filter(({ status }) => viewer.pool.stage === 'grading' && status !== 'excused')
+    mySacks: toGrade
+      .filter(({ status }) => status !== 'excused')
       .map(({ sackId, status }) => ({ sackId, graded: status === 'graded' })),
-    hiddenSacks: sacks
-      .filter(({ shownToGraders, myReports }) => !shownToGraders || myReports.length > 0)
-      .map(({ sackId, myReports }) => ({ sackId, myReports })),
+    hiddenSacks: hidden
+      .filter(({ graderSeat }) => graderSeat === seat)
+      .map(({ sackId, reports }) => ({ sackId, myReports: reports })),
   };
 }
