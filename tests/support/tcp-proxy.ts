@@ -34,7 +34,9 @@ export async function startTcpProxy(targetPort: number) {
     const link = {
       cut() {
         fate = 'cut';
-        phone.resetAndDestroy();
+        // Resetting a socket that is closing keeps Node from ever exiting.
+        if (phone.writableEnded) phone.destroy();
+        else phone.resetAndDestroy();
         // What had crossed the link before the cut still reaches the server.
         server.end();
       },
