@@ -77,6 +77,15 @@ test('rejected and unrevealed entries are left out, and their farmers only watch
   await expect(absent.do('vote', { poolId, bidId: null })).rejects.toThrow('not_taking_part');
 });
 
+test('a deadline puts a farmer out of the sale before their own command is checked', async ({ server }) => {
+  const { farmers, poolId, terms } = await saleAt(server, 'reveal', { kgs: [10, 20, 30] });
+  const [first, second, absent] = farmers as [ApiFarmer, ApiFarmer, ApiFarmer];
+  await Promise.all([first.reveal(poolId), second.reveal(poolId)]);
+  server.clock.jumpTo(terms.deadlinesMs.reveal);
+  const moreTime = { poolId, stage: 'grading', extensionCount: 0, wanted: false } as const;
+  await expect(absent.do('extend', moreTime)).rejects.toThrow('not_taking_part');
+});
+
 for (const [stage, cancelReason] of [
   ['seal', 'no_entries'],
   ['reveal', 'too_few_revealed'],

@@ -1,7 +1,7 @@
 /**
  * Every command, from the API or a buyer page, runs through `runCommand`, in one transaction. It locks the pool's
- * row, so that the commands of one pool run one at a time. If the requestId has been seen before, it answers from the
- * stored outcome and changes nothing. Otherwise it applies any deadline that has passed, checks the caller and the
+ * row, so that the commands of one pool run one at a time, and applies any deadline that has passed. If the requestId
+ * has been seen before, it answers from the stored outcome and changes nothing. Otherwise it checks the caller and the
  * stage against the command's rule in `COMMANDS`, runs the handler and stores the result. `changePools` then moves
  * the pool on if its stage is complete, commits, and tells the phones.
  *
@@ -49,11 +49,12 @@ async function apply(services: Services, request: CommandRequest): Promise<unkno
 
   return changePools(services, poolIdsToLock, async (context) => {
     const { tx, nowMs, lockedPools } = context;
+    // First, since a deadline can put the sender out of the sale.
+    for (const locked of lockedPools) await applyOverdue(locked);
     const { isRepeat, farmer } = await loadSender(tx, request, poolId);
     // Checked before the stage, so that a late repeat of a request that arrived in time is not "stage closed".
     if (isRepeat) throw new AlreadyAnswered();
 
-    for (const locked of lockedPools) await applyOverdue(locked);
     const pool = lockedPools.find(({ id }) => id === poolId);
     if (farmer?.removed && rule.who !== 'grader') throw new Refusal('removed_from_pool');
     const member = farmer?.seat ? { entryStatus: farmer.entry?.status ?? null } : null;
