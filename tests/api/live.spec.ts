@@ -149,3 +149,14 @@ test('a vote or a hidden photo sends no member again, which would show whose it 
     bids: [{ id: bidId, votedKg: 10, votedHeads: 1 }],
   });
 });
+
+test('a photo that is hidden after grading is announced to its other graders', async ({ server }) => {
+  const { poolId, farmers } = await saleAt(server, 'settled', { kgs: [10, 20, 30] });
+  const [owner, reporter, grader] = farmers as [ApiFarmer, ApiFarmer, ApiFarmer];
+  const { version, myEntry } = await owner.view(poolId);
+  const heard = await subscribe(grader, poolId);
+  await reporter.do('report', { poolId, sackId: myEntry!.sackId, kind: 'child_safety', note: '' });
+  await expect
+    .poll(() => heard.messages)
+    .toContainEqual({ type: 'pool-changed', poolId, version: version + 1 });
+});

@@ -26,6 +26,10 @@ export async function reviewPhoto(pool: LockedPool, seat: number): Promise<Photo
 
   if (state === 'removed') await removePhoto(pool, entry);
   else await pool.update('entries', { seat }, { photo_state: state });
-  if (state === 'hidden' || state === 'removed') await excuseGraders(pool, seat);
+  if (state === 'hidden' || state === 'removed') {
+    // In any stage, since its graders' phones keep their copies until they hear of this.
+    pool.announce();
+    await excuseGraders(pool, seat);
+  }
   return state;
 }
