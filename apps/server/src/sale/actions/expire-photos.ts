@@ -15,20 +15,20 @@ const KEPT_MS = 30 * DAY_MS;
 export async function expirePhotos(services: Services): Promise<void> {
   const beforeMs = services.clock.nowMs() - KEPT_MS;
   const keptPhotos = sql`
-    select pool_id, seat from entries join pools on pools.id = pool_id
+    select pool_id, seat, entries.id from entries join pools on pools.id = pool_id
     where photo_state <> 'removed' and photo_state <> 'hidden'`;
-  const { rows } = await sql<SeatKey>`
+  const { rows } = await sql<SeatKey & { id: string }>`
     ${keptPhotos} and status in ('rejected', 'unrevealed', 'withdrawn')
       and coalesce(withdrawn_at_ms, reveal_deadline_ms) <= ${beforeMs}
     union
     ${keptPhotos} and cancel_reason = 'too_few_revealed' and ended_at_ms <= ${beforeMs}
   `.execute(services.db.sql);
 
-  for (const { pool_id, seat } of rows) {
+  for (const { pool_id, seat, id } of rows) {
     await changePool(services, pool_id, async (pool) => {
       // Read again with the pool locked, since the farmer may have sealed anew or a report may have come.
       const entry = await findEntry(pool, seat);
-      if (entry && entry.status !== 'sealed' && entry.photo_state !== 'hidden')
+      if (entry?.id === id && entry.status !== 'sealed' && entry.photo_state !== 'hidden')
         await removePhoto(pool, entry);
     });
   }
