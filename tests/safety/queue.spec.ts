@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { runQueueCommand } from '../../apps/server/src/entry-points/cli/safety-command';
-import { saleAt } from '../../dev/kit';
+import { freePort, saleAt } from '../../dev/kit';
 import { entryOf, filesOf, jobsDone } from '../photos/helpers';
 import { expect, test, type TestServer } from '../support/server';
 
@@ -81,5 +81,7 @@ test('a mistake gets a message that names it, and changes nothing', async ({ ser
   await expect(safety(server, ['remove', '7'])).rejects.toThrow('No open report has the number 7');
   await expect(safety(server, ['remove', '1'], mistyped)).rejects.toThrow('PHOTO_DIR cannot be used');
   await expect(safety(server, [], { DATABASE_URL: '' })).rejects.toThrow('DATABASE_URL is not set');
+  const noDatabase = { DATABASE_URL: `postgres://127.0.0.1:${await freePort()}/none` };
+  await expect(safety(server, [], noDatabase)).rejects.toThrow('DATABASE_URL cannot be used');
   expect(await server.rows('select status from reports')).toEqual([{ status: 'open' }]);
 });

@@ -57,7 +57,7 @@ function show({ photos }: Services, item: QueueItem): string {
 }
 
 async function answer(services: Services, action: string, number: string): Promise<string> {
-  const queue = await using('DATABASE_URL', () => safetyQueue(services.db.sql));
+  const queue = await safetyQueue(services.db.sql);
   // In a mistyped directory, a removal would find nothing to delete and still report success.
   await using('PHOTO_DIR', () => checkMark(services.photos.paths, services.db.sql));
   if (action === 'list') return queue.map(summary).join('\n\n') || 'The safety queue is empty.';
@@ -76,7 +76,7 @@ export async function runQueueCommand(words: string[], env: NodeJS.ProcessEnv): 
   const settings = readSettings(storageSettings, env);
   const db = openDatabase(settings.DATABASE_URL);
   const services = createServices({
-    restores: await loadRestores(db.sql),
+    restores: await using('DATABASE_URL', () => loadRestores(db.sql)),
     db,
     clock: { nowMs: Date.now },
     photoDir: settings.PHOTO_DIR,
