@@ -111,6 +111,21 @@ test('a farmer changes 900 kg to 90 with the same photo, and later withdraws', a
   await expect(shown(page, /You withdrew your entry/)).toBeVisible();
 });
 
+test('when seal ends early, an unsent reveal asks for a signal from now on', async ({
+  openPhone,
+  server,
+}) => {
+  const sale = await saleAt(server, 'seal', { kgs: [120, 100] });
+  const { page, setOffline } = await openPhone(atPool(sale));
+  await seal(page, { kg: 120, autoReveal: false });
+  await sale.farmers[1]!.seal(sale.poolId, 100);
+  await openPage(page, 'reveal');
+  await button(page, 'Open my entry').waitFor();
+  await setOffline(true);
+  await button(page, 'Open my entry').click();
+  await expect(shown(page, /Find a signal before/)).toBeVisible();
+});
+
 test('a second phone skips the search when the farmer types the sealed weight', async ({
   openPhone,
   server,

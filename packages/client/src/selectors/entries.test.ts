@@ -19,6 +19,12 @@ test.each([
   ['an unsent seal', atSeal(null), [action('seal')], ['send_first', null, null]],
   ['no copy', atSeal(entry('sealed')), [], ['by_phone', 'by_phone', null]],
   ['the choice off', atSeal(entry('sealed'), { autoReveal: false }), [], ['by_hand', 'by_hand', null]],
+  [
+    'an unsent reveal',
+    atSeal(entry('sealed'), { autoReveal: false }),
+    [action('reveal')],
+    ['by_phone', 'by_phone', null],
+  ],
   ['a usable copy', atSeal(entry('sealed'), { neighbourCanOpen: true }), [], Array(3).fill('by_neighbour')],
   ['an unsent withdrawal', atSeal(entry('sealed')), [action('withdrawEntry')], [null, null, null]],
 ])(

@@ -52,5 +52,5 @@ export function howEntryOpens(
     return entry.waiting && nowMs < terms.deadlinesMs.seal ? 'send_first' : null;
   if (opening.neighbourCanOpen) return 'by_neighbour';
   if (nowMs >= terms.deadlinesMs.reveal) return null;
-  return opening.autoReveal ? 'by_phone' : 'by_hand';
+  return opening.autoReveal || pendingActions(outbox, pool.id, 'reveal').length ? 'by_phone' : 'by_hand';
 }

@@ -15,9 +15,11 @@ export function OpeningNotice(): ReactElement | null {
     return <Notice icon="people" title={t('seal.opening.by_neighbour')} text={cost} />;
   }
   const [from, to] = [format.dateTime(deadlinesMs.seal), format.dateTime(deadlinesMs.reveal)];
+  // Seal can end early, once everyone has sealed.
+  const when = standing.stage === 'seal' && nowMs < deadlinesMs.seal ? 'between' : 'before';
   const title =
     how === 'send_first'
       ? t('seal.opening.by_phone.before', { to: from })
-      : t(`seal.opening.${how}.${nowMs < deadlinesMs.seal ? 'between' : 'before'}`, { from, to });
+      : t(`seal.opening.${how}.${when}`, { from, to });
   return <Notice tone="caution" icon="clock" title={title} text={t('seal.opening.costsPlace')} />;
 }
