@@ -14,7 +14,6 @@ function mayConfirm({ model, me, input }: CommandContext<'confirm' | 'lateConfir
 
 /** In an ended pool, a figure that does not count yet makes a proposal of the owner's record. */
 function afterFigure(model: PoolModel, sender: Member, owner: Member, givenKg: number): void {
-  matchWeight(model, owner);
   if (owner.recordedKg === null) return;
   const proposal = { kind: 'correction', seat: owner.seat, deliveredKg: owner.recordedKg } as const;
   if (givenKg !== owner.recordedKg) takeBack(model, sender.seat, proposal);
@@ -26,6 +25,7 @@ function afterFigure(model: PoolModel, sender: Member, owner: Member, givenKg: n
 
 function record({ model, me, input }: CommandContext<'delivery' | 'lateWeight'>): void {
   me.recordedKg = input.deliveredKg;
+  matchWeight(model, me);
   afterFigure(model, me, me, input.deliveredKg);
 }
 
@@ -36,6 +36,7 @@ function confirm({ model, me, input }: CommandContext<'confirm' | 'lateConfirm'>
     return dropFigure(owner, me.seat);
   }
   owner.seenKg[me.seat] = input.deliveredKg;
+  if (!isAgreed(owner)) matchWeight(model, owner);
   afterFigure(model, me, owner, input.deliveredKg);
 }
 
