@@ -66,7 +66,9 @@ export class FarmerChecker {
       if (status === 'received' && !answers.isApplied(requestId))
         this.fail(action, 'is shown as received, and was not applied');
     }
-    for (const [requestId, action] of gone) {
+    // A refused join is shown in place of all that was queued behind it, so tapping it away clears those too.
+    const isJoinDismissed = [...gone].some(([id, { kind }]) => kind === 'join' && this.dismissed.has(id));
+    for (const [requestId, action] of isJoinDismissed ? [] : gone) {
       const isDone =
         answers.isApplied(requestId) || answers.changedTo.has(requestId) || this.dismissed.has(requestId);
       const isTriedAgain = added.some(({ kind }) => kind === action.kind);

@@ -9,11 +9,10 @@ export function dismiss(outbox: Outbox, id: string): void {
   const action = actions.find(({ requestId }) => requestId === id);
   if (action?.status !== 'refused') return;
   const { poolId } = action;
-  const wasEntering = poolId && poolId in outbox.record.terms;
-  outbox.saveOrRetryLater(outbox.withoutActions([action]));
+  const changes = outbox.withoutActions([action]);
+  const wasEntering = poolId && poolId in outbox.record.terms && !(poolId in changes.terms);
+  if (!wasEntering) return outbox.saveOrRetryLater(changes);
   // With its refused create or join gone, nothing more is shown of the pool, so an entry made for it goes too.
-  if (wasEntering && !(poolId in outbox.record.terms)) {
-    const others = outbox.actions.filter((other) => other.poolId !== poolId);
-    outbox.saveOrRetryLater({ ...outbox.withoutPool(poolId), actions: others });
-  }
+  const others = actions.filter((other) => other.poolId !== poolId);
+  outbox.saveOrRetryLater({ ...outbox.withoutPool(poolId), actions: others });
 }
