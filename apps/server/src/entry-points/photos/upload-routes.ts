@@ -2,7 +2,8 @@ import { COMMANDS, Refusal, uploadPath, UPLOADS_PATH } from '@crop-pool/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { farmerCaller } from '../http/callers';
 import type { Services } from '../../foundation/services/services';
-import { uploadProblem } from '../../sale/photos/access';
+import { findUploader, uploadProblem } from '../../sale/photos/access';
+import { readCurrent } from '../../sale/stages/deadlines';
 import { readBody, type BodyReader } from './body-reader';
 import { namedPhoto, TUS_METHODS } from './tus';
 import { addTusHandshake } from './tus-handshake';
@@ -15,7 +16,7 @@ const ROUTES = [
 
 /** Call in a scope of its own: it turns the parsing of bodies off. */
 export function addUploadRoutes(scope: FastifyInstance, services: Services): void {
-  const { limiter, photos: storage } = services;
+  const { db, limiter, photos: storage } = services;
   const newest = new Map<string, { body: BodyReader; done: Promise<void> }>();
 
   /** Stops any earlier request for the same upload, which may have stalled, lets it save its bytes, then serves this one. */
@@ -40,7 +41,7 @@ export function addUploadRoutes(scope: FastifyInstance, services: Services): voi
     const key = { ...namedPhoto(request), accountId };
     const body = readBody(request.raw);
     await replaceEarlierRequest(JSON.stringify(key), body, async () => {
-      const problem = await uploadProblem(services, key);
+      const problem = uploadProblem(await readCurrent(services, () => findUploader(db.sql, key)));
       if (problem) throw new Refusal(problem);
       if (request.method === 'POST') {
         limiter.take('uploadsByFarmer', accountId);

@@ -2,8 +2,6 @@ import { accessProblem, COMMANDS, type ProblemCode, type Stage } from '@crop-poo
 import { sql } from 'kysely';
 import type { Row, Sql } from '../../foundation/db/tables';
 import type { PhotoKey, UploadKey } from '../../foundation/photos/layout';
-import type { Services } from '../../foundation/services/services';
-import { readCurrent } from '../stages/deadlines';
 
 interface AccountInPool {
   accountId: number;
@@ -17,18 +15,22 @@ interface Uploader extends Pick<Row<'pools'>, 'id' | 'due_at_ms'> {
   isAwaited: boolean | null;
 }
 
-/** Why this farmer may not upload this photo: whatever would stop the `seal` or `attachPhoto` that follows it. */
-export async function uploadProblem(services: Services, key: UploadKey): Promise<ProblemCode | null> {
-  const query = sql<Uploader>`
+/** Undefined if the account is gone. */
+export async function findUploader(db: Sql, key: UploadKey): Promise<Uploader | undefined> {
+  const { rows } = await sql<Uploader>`
     select p.id, p.due_at_ms, p.stage, e.status = 'sealed' and not e.photo_stored as "isAwaited"
     from accounts a
     left join members m on m.account_id = a.id and m.pool_id = ${key.poolId} and not m.removed
     left join pools p on p.id = m.pool_id
     left join entries e on e.pool_id = m.pool_id and e.seat = m.seat and e.id = ${key.entryId}
-    where a.id = ${key.accountId}`;
-  const found = await readCurrent(services, async () => (await query.execute(services.db.sql)).rows[0]);
-  if (!found) return 'unauthenticated';
-  const { stage, isAwaited } = found;
+    where a.id = ${key.accountId}`.execute(db);
+  return rows[0];
+}
+
+/** Why this farmer may not upload this photo: whatever would stop the `seal` or `attachPhoto` that follows it. */
+export function uploadProblem(uploader: Uploader | undefined): ProblemCode | null {
+  if (!uploader) return 'unauthenticated';
+  const { stage, isAwaited } = uploader;
   if (!stage) return 'unknown_pool';
   const problem = accessProblem(COMMANDS[isAwaited ? 'attachPhoto' : 'seal'], stage, { entryStatus: null });
   return problem ?? (isAwaited === false ? 'already_sealed' : null);

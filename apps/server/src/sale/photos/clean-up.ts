@@ -6,7 +6,7 @@ import type { PhotoKey, PhotoStorage } from '../../foundation/photos/layout';
 import { deleteOriginal } from '../../foundation/photos/originals';
 import { uploadFiles, uploadsWithProgress, type UploadFile } from '../../foundation/photos/uploads';
 import type { Services } from '../../foundation/services/services';
-import { uploadProblem } from './access';
+import { findUploader, uploadProblem } from './access';
 
 const ABANDONED_AFTER_MS = 7 * DAY_MS;
 
@@ -35,12 +35,11 @@ export async function discardUpload(storage: PhotoStorage, file: UploadFile): Pr
 }
 
 /** Deletes a farmer's uploads that can no longer be sealed, or that have received nothing for a week. */
-async function cleanUploadsOf(services: Services, accountId: number): Promise<void> {
-  const { photos } = services;
+async function cleanUploadsOf({ photos, db }: Services, accountId: number): Promise<void> {
   for (const file of await uploadsWithProgress(photos.paths, accountId)) {
     // File times come from the machine's clock, so they are compared with it and not with `clock`.
     const abandoned = Date.now() - file.writtenAtMs > ABANDONED_AFTER_MS;
-    if (abandoned || (await uploadProblem(services, file))) await discardUpload(photos, file);
+    if (abandoned || uploadProblem(await findUploader(db.sql, file))) await discardUpload(photos, file);
   }
   await rmdir(photos.paths.uploadsOf(accountId)).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'ENOTEMPTY' && error.code !== 'ENOENT') throw error;
