@@ -78,7 +78,8 @@ export const test = base.extend<Fixtures>({
   async photoDir({}, use) {
     const dir = await mkdtemp(join(tmpdir(), 'crop-pool-photos-'));
     await use(dir);
-    await rm(dir, { recursive: true, force: true });
+    // A stopping server does not wait for a copy whose caller has gone, so one may still be written.
+    await rm(dir, { recursive: true, force: true, maxRetries: 5 });
   },
   serverOptions: [{}, { option: true }],
   async server({ databaseUrl, photoDir, serverOptions }, use, testInfo) {
