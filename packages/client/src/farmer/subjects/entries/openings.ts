@@ -10,7 +10,8 @@ import { withStandingOpening } from './stored-openings';
 /** Short enough that a tap is still answered at once, and long beside the frame that each pause costs. */
 const SLICE_MS = 24;
 const STEP_KG = 20;
-const SHOW_EVERY_MS = 200;
+/** Counted in slices and not in time, or a phone that is slow to draw would do little but draw the progress. */
+const SLICES_BETWEEN_SHOWS = 12;
 
 type Search = Exclude<OpeningState, { status: 'stored' }>;
 
@@ -85,15 +86,16 @@ export class Openings {
     const { lifetime } = this.parts;
     const { clock } = lifetime.ports;
     let pausedAtMs = -Infinity;
-    let shownAtMs = clock.monotonicMs();
+    let sliceCount = 0;
     for (let searchedKg = 0; searchedKg < LIMITS.qtyKg; searchedKg += STEP_KG) {
       if (clock.monotonicMs() - pausedAtMs >= SLICE_MS) {
         await lifetime.nextTimerTurn();
         pausedAtMs = clock.monotonicMs();
+        sliceCount++;
       }
       if (!this.isMissing(poolId, commitment)) return;
-      if (pausedAtMs - shownAtMs >= SHOW_EVERY_MS) {
-        shownAtMs = pausedAtMs;
+      if (sliceCount === SLICES_BETWEEN_SHOWS) {
+        sliceCount = 0;
         this.searches.set(commitment, { status: 'searching', searchedKg });
         this.parts.publish();
       }
